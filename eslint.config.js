@@ -1,0 +1,59 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig } from 'eslint/config';
+import globals from 'globals';
+
+const TESTS = ['**/*.test.{ts,tsx}', 'mobile/test/**'];
+
+/** Imports run one way: screens → components → hooks and contexts → services → api → domain. */
+const MAY_NOT_IMPORT = {
+  app: ['services', 'api'],
+  components: ['app', 'services', 'api'],
+  hooks: ['app', 'components', 'api'],
+  contexts: ['app', 'components', 'api'],
+  services: ['app', 'components', 'hooks', 'contexts'],
+  api: ['app', 'components', 'hooks', 'contexts', 'services'],
+  domain: ['app', 'components', 'hooks', 'contexts', 'services', 'api', 'theme'],
+  utils: ['app', 'components', 'hooks', 'contexts', 'services', 'api'],
+};
+
+const NOT_PURE = { regex: '^(@?react|@?expo|node:|axios)', message: 'domain/ imports no React, Expo or I/O.' };
+
+const layers = Object.entries(MAY_NOT_IMPORT).map(([layer, others]) => ({
+  files: [`mobile/src/${layer}/**`],
+  ignores: TESTS,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          { regex: `^(@|(\\.\\./)*\\.\\.)/(${others.join('|')})/`, message: `${layer}/ may not import from there.` },
+          ...(layer === 'domain' ? [NOT_PURE] : []),
+        ],
+      },
+    ],
+  },
+}));
+
+export default defineConfig([
+  { ignores: ['dist', 'data', 'test-results', 'mobile/{generated,ios,android,.expo}'] },
+  expo,
+  {
+    settings: {
+      'import/resolver': {
+        typescript: { project: ['tsconfig.json', 'mobile/tsconfig.json'], noWarnOnMultipleProjects: true },
+      },
+      'import/ignore': ['node_modules'],
+    },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-unresolved': ['error', { ignore: ['^@test/', '/generated/'] }],
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  { files: ['mobile/src/**'], ignores: TESTS, rules: { 'no-console': 'error' } },
+  // A test that restarts the app loads its modules again.
+  { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  // Playwright's fixtures call `use`, which is no React hook.
+  { files: ['e2e/**', 'bench/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  ...layers,
+]);

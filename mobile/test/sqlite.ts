@@ -1,0 +1,19 @@
+// Real SQLite, in memory, behind the expo-sqlite calls that the app makes.
+import { Database } from 'node-sqlite3-wasm';
+
+/** Kept outside the module registry, so that the data outlives `jest.resetModules()` as a file outlives a restart. */
+const shared = (globalThis.testSqlite ??= { database: new Database(':memory:'), onStatement: undefined });
+
+/** Calls `listener(sql)` before each statement; a listener that throws makes that statement fail. */
+export function watchStatements(listener) {
+  shared.onStatement = listener;
+}
+
+const call = (method) => async (sql, params) => {
+  shared.onStatement?.(sql);
+  return shared.database[method](sql, params);
+};
+
+export async function openDatabaseAsync() {
+  return { execAsync: call('exec'), runAsync: call('run'), getAllAsync: call('all'), getFirstAsync: call('get') };
+}
