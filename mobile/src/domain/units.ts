@@ -1,0 +1,60 @@
+import type { Figures } from '@/types/measurement';
+
+export type Units = 'metric' | 'imperial';
+
+const FOOT_M = 0.3048;
+const MILE_M = 1609.344;
+const ACRE_M2 = 4046.8564224;
+const HECTARE_M2 = 10_000;
+export const MPH_MS = 0.44704;
+
+/** The short and the long unit of length, in metres. */
+export const LENGTH_UNITS = {
+  metric: { short: { name: 'm', sizeM: 1 }, long: { name: 'km', sizeM: 1000 } },
+  imperial: { short: { name: 'ft', sizeM: FOOT_M }, long: { name: 'mi', sizeM: MILE_M } },
+} as const;
+
+/** A dot for decimals and commas for thousands, in every locale, like the rest of the app's English. */
+export function formatNumber(value: number, decimals = 0): string {
+  const [whole = '', fraction] = Math.abs(value).toFixed(decimals).split('.');
+  const digits = whole.replace(/\B(?=(\d{3})+$)/g, ',') + (fraction ? `.${fraction}` : '');
+  return value < 0 && /[1-9]/.test(digits) ? `-${digits}` : digits;
+}
+
+export const formatCount = (count: number, noun: string): string =>
+  `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+/** "412.6 m" or "1.32 km". */
+export function formatLength(lengthM: number, units: Units): string {
+  const { short, long } = LENGTH_UNITS[units];
+  return lengthM < long.sizeM - 0.05 * short.sizeM
+    ? `${formatNumber(lengthM / short.sizeM, 1)} ${short.name}`
+    : `${formatNumber(lengthM / long.sizeM, 2)} ${long.name}`;
+}
+
+/** A height or an accuracy, in whole metres or feet unless `decimals` says otherwise. */
+export function formatShortLength(lengthM: number, units: Units, decimals = 0): string {
+  const { short } = LENGTH_UNITS[units];
+  return `${formatNumber(lengthM / short.sizeM, decimals)} ${short.name}`;
+}
+
+/** "12.40 ha" or "30.64 ac", with four decimals for a plot that two would blur. */
+export function formatArea(areaM2: number, units: Units): string {
+  const value = areaM2 / (units === 'metric' ? HECTARE_M2 : ACRE_M2);
+  const decimals = value > 0 && value < 0.095 ? 4 : 2;
+  return `${formatNumber(value, decimals)} ${units === 'metric' ? 'ha' : 'ac'}`;
+}
+
+/** "124,000 m²" or "1,334,725 ft²". */
+export const formatSmallArea = (areaM2: number, units: Units): string =>
+  units === 'metric' ? `${formatNumber(areaM2)} m²` : `${formatNumber(areaM2 / FOOT_M ** 2)} ft²`;
+
+/** The one figure that stands for a measurement wherever it is shown. */
+export const formatSize = ({ areaM2, lengthM }: Pick<Figures, 'areaM2' | 'lengthM'>, units: Units): string =>
+  areaM2 === null ? formatLength(lengthM, units) : formatArea(areaM2, units);
+
+export const formatSpeed = (speedMs: number, units: Units): string =>
+  units === 'metric' ? `${formatNumber(speedMs, 1)} m/s` : `${formatNumber(speedMs / MPH_MS, 1)} mph`;
+
+export const formatTemperature = (tempC: number, units: Units): string =>
+  units === 'metric' ? `${formatNumber(tempC)} °C` : `${formatNumber(tempC * 1.8 + 32)} °F`;

@@ -1,0 +1,73 @@
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { createSignal } from '@/utils/signal';
+import { migrations } from './schema/migrations';
+
+type Params = (string | number | null)[];
+
+/** The connection, lent to one piece of work at a time. */
+export interface Sql {
+  run(statement: string, params?: Params): Promise<{ changes: number }>;
+  all<Row>(statement: string, params?: Params): Promise<Row[]>;
+  first<Row>(statement: string, params?: Params): Promise<Row | null>;
+}
+
+/** What a write can outdate. Each is also the first part of the query keys that show it. */
+export type Topic = 'library' | 'preferences';
+
+export const storedChanges = createSignal<Topic>();
+
+let connection: SQLiteDatabase | undefined;
+let queue: Promise<unknown> = Promise.resolve();
+
+async function inTransaction<T>(db: SQLiteDatabase, work: () => Promise<T>): Promise<T> {
+  await db.execAsync('BEGIN IMMEDIATE');
+  try {
+    const result = await work();
+    await db.execAsync('COMMIT');
+    return result;
+  } catch (error) {
+    // After some failures, such as a full disk, SQLite has rolled back by itself and refuses to do it again.
+    await db.execAsync('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+async function open(): Promise<SQLiteDatabase> {
+  const db = await openDatabaseAsync('field-mapping.db', { useNewConnection: true });
+  await db.execAsync(
+    'PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON',
+  );
+  const version = (await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
+  if (version > migrations.length) throw new Error('These records were saved by a newer version. Update the app.');
+  for (const [index, migration] of migrations.entries()) {
+    if (index >= version)
+      await inTransaction(db, () => db.execAsync(`${migration}; PRAGMA user_version = ${index + 1}`));
+  }
+  return db;
+}
+
+/** One queue serves the screens and the location task, since unrelated statements would join an open transaction. */
+function enqueue<T>(work: (db: SQLiteDatabase, sql: Sql) => Promise<T>): Promise<T> {
+  const result = queue.then(async () => {
+    const db = (connection ??= await open());
+    return work(db, {
+      run: (statement, params = []) => db.runAsync(statement, params),
+      all: (statement, params = []) => db.getAllAsync(statement, params),
+      first: (statement, params = []) => db.getFirstAsync(statement, params),
+    });
+  });
+  queue = result.catch(() => undefined);
+  return result;
+}
+
+/** Runs `work` alone on the connection. Calling `read` or `write` from inside it would wait for ever: pass `sql` on. */
+export function read<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
+  return enqueue((_, sql) => work(sql));
+}
+
+/** Runs `work` as one transaction, and announces `topics` once it has committed. */
+export async function write<T>(topics: Topic[], work: (sql: Sql) => Promise<T>): Promise<T> {
+  const result = await enqueue((db, sql) => inTransaction(db, () => work(sql)));
+  topics.forEach(storedChanges.emit);
+  return result;
+}

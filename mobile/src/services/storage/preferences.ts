@@ -1,0 +1,14 @@
+import type { Sql } from './database';
+
+/** Small things that the app remembers for an account, such as the last camera. */
+export async function readPreference<T>(sql: Sql, account: string, key: string): Promise<T | null> {
+  const row = await sql.first<{ value: string }>('SELECT value FROM preferences WHERE account = ? AND key = ?', [
+    account,
+    key,
+  ]);
+  return row && (JSON.parse(row.value) as T);
+}
+
+export async function writePreference<T>(sql: Sql, account: string, key: string, value: T): Promise<void> {
+  await sql.run('INSERT OR REPLACE INTO preferences VALUES (?, ?, ?)', [account, key, JSON.stringify(value)]);
+}

@@ -1,0 +1,59 @@
+import type { Ref } from 'react';
+import type { Bounds, LatLon } from './geometry';
+
+/** The map's centre, and its zoom on the scale of 256 px Web Mercator tiles. */
+export interface Camera extends LatLon {
+  zoom: number;
+}
+
+/** A camera with the size of the view it fills, in density-independent pixels. */
+export interface Viewport extends Camera {
+  width: number;
+  height: number;
+}
+
+export interface ScreenPoint {
+  x: number;
+  y: number;
+}
+
+export type ShapeRole = 'saved' | 'draft' | 'bridge';
+
+export interface MapShape {
+  id: string;
+  role: ShapeRole;
+  /** A `line` is only stroked, a `fill` only shaded, and a `polygon` is both. */
+  type: 'line' | 'fill' | 'polygon';
+  points: LatLon[];
+  holes?: LatLon[][];
+}
+
+/** 256 px Web Mercator tiles kept on the device, drawn between the base map and the shapes. */
+export interface TileOverlay {
+  id: string;
+  bounds: Bounds;
+  minZoom: number;
+  maxZoom: number;
+  opacity: number;
+  /** A `file://…/{z}/{x}/{y}.png` template on a phone; a reader in the browser, which has no file addresses. */
+  source: string | ((z: number, x: number, y: number) => Promise<Blob | undefined>);
+}
+
+export interface MapHandle {
+  moveTo(camera: Camera): void;
+}
+
+export interface MapCanvasProps {
+  ref?: Ref<MapHandle>;
+  /** The first camera, and the view's present size. */
+  initial: Viewport;
+  /** An XYZ template on our backend. */
+  baseTilesUrl: string;
+  overlays: TileOverlay[];
+  shapes: MapShape[];
+  /** Whether fingers pan and zoom the map. */
+  movable: boolean;
+  onTap(place: LatLon): void;
+  /** `settled` is false while the map is still moving. */
+  onCamera(camera: Camera, settled: boolean): void;
+}
