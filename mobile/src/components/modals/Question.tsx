@@ -1,0 +1,28 @@
+import type { ComponentProps } from 'react';
+import { Button } from '@/components/shared/Button';
+import { Text } from '@/components/shared/Text';
+import { Sheet } from './Sheet';
+
+interface Props {
+  title: string;
+  text: string;
+  answers: ComponentProps<typeof Button>[];
+  cancelLabel?: string;
+  onCancel(): void;
+}
+
+/** Asks before something that cannot be taken back. */
+export function Question({ title, text, answers, cancelLabel = 'Cancel', onCancel }: Props) {
+  const buttons = [...answers, { label: cancelLabel, look: 'outline' as const, onPress: onCancel }];
+  return (
+    <Sheet
+      title={title}
+      onClose={onCancel}
+      footer={buttons.map((button) => (
+        <Button key={button.label} {...button} />
+      ))}
+    >
+      <Text>{text}</Text>
+    </Sheet>
+  );
+}

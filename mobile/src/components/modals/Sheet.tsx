@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from '@/components/shared/Text';
+import { colors, radius, space } from '@/theme';
+
+interface Props {
+  title: string;
+  /** Called by a tap outside the sheet, Android's back button and the Escape key. */
+  onClose(): void;
+  /** Stays in view below the content. */
+  footer?: ReactNode;
+  /** False for content that scrolls by itself, such as a long list. */
+  scrolls?: boolean;
+  children?: ReactNode;
+}
+
+/**
+ * A bottom sheet, open while it is mounted. A sheet that opens over another must be its child,
+ * since iOS presents only one modal from each view controller.
+ */
+export function Sheet({ title, onClose, footer, scrolls = true, children }: Props) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.sheet, { paddingBottom: insets.bottom + space.l }]}>
+          <Text role="heading" size="heading" numberOfLines={3} style={styles.title}>
+            {title}
+          </Text>
+          {scrolls ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.content, styles.shrinks]}>{children}</View>
+          )}
+          {footer && <View style={styles.content}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    gap: space.m,
+    paddingTop: space.l,
+    borderTopLeftRadius: radius,
+    borderTopRightRadius: radius,
+    backgroundColor: colors.surface,
+  },
+  title: { marginHorizontal: space.l, paddingBottom: space.s, borderBottomWidth: 1, borderColor: colors.rule },
+  content: { gap: space.m, paddingHorizontal: space.l },
+  shrinks: { flexShrink: 1 },
+});

@@ -1,0 +1,59 @@
+import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { colors, controlState, radius, space, touchTarget } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+/** `light` and `outlineLight` are for navy pages. */
+const LOOKS = {
+  primary: { fill: colors.ink, border: colors.ink, text: 'onDark' },
+  outline: { fill: 'transparent', border: colors.ink, text: 'ink' },
+  danger: { fill: colors.danger, border: colors.danger, text: 'onDark' },
+  light: { fill: colors.surface, border: colors.surface, text: 'ink' },
+  outlineLight: { fill: 'transparent', border: colors.onDark, text: 'onDark' },
+} as const;
+
+interface Props {
+  label: string;
+  onPress(): void;
+  look?: keyof typeof LOOKS;
+  icon?: IconName;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({ label, onPress, look = 'primary', icon, disabled, style }: Props) {
+  const { fill, border, text } = LOOKS[look];
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.button,
+        { backgroundColor: fill, borderColor: border },
+        controlState(pressed, disabled),
+        style,
+      ]}
+    >
+      {icon && <Icon name={icon} color={text} size={20} />}
+      <Text bold color={text} style={styles.label}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.s,
+    paddingHorizontal: space.m,
+    borderWidth: 2,
+    borderRadius: radius,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

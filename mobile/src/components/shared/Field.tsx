@@ -1,0 +1,49 @@
+import type { Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { colors, fonts, fontSizes, radius, space, touchTarget } from '@/theme';
+import { Text } from './Text';
+
+interface Props extends TextInputProps {
+  ref?: Ref<TextInput>;
+  label: string;
+  error?: string | null;
+}
+
+/** A labelled text input with its error beside it, for light surfaces. */
+export function Field({ label, error, multiline, style, ...input }: Props) {
+  return (
+    <View style={styles.field}>
+      <Text size="detail">{label}</Text>
+      <TextInput
+        aria-label={label}
+        multiline={multiline}
+        placeholderTextColor={colors.inkMuted}
+        style={[styles.input, multiline && styles.multiline, !!error && styles.wrong, style]}
+        {...input}
+      />
+      {!!error && (
+        <Text role="alert" size="detail" color="danger">
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  input: {
+    minHeight: touchTarget,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    borderRadius: radius,
+    backgroundColor: colors.field,
+    color: colors.ink,
+    fontFamily: fonts.regular,
+    fontSize: fontSizes.body,
+  },
+  multiline: { minHeight: 72, textAlignVertical: 'top' },
+  wrong: { borderColor: colors.danger, borderWidth: 2 },
+});
