@@ -1,0 +1,26 @@
+import { PAGE_READY } from '@/types/embeddedPage';
+
+declare global {
+  interface Window {
+    ReactNativeWebView?: { postMessage(text: string): void };
+  }
+}
+
+function post(text: string): void {
+  if (window.ReactNativeWebView) window.ReactNativeWebView.postMessage(text);
+  else window.parent.postMessage(text, window.location.origin);
+}
+
+/** The page's end of <EmbeddedPage>: starts listening, tells the app so, and returns the call that sends to it. */
+export function connectToApp<ToPage, FromPage>(onMessage: (message: ToPage) => void): (message: FromPage) => void {
+  // Android dispatches on the document without bubbling, iOS and browsers on the window: capturing hears both.
+  window.addEventListener(
+    'message',
+    ({ data, origin }) => {
+      if (window.ReactNativeWebView || origin === window.location.origin) onMessage(JSON.parse(data));
+    },
+    { capture: true },
+  );
+  post(PAGE_READY);
+  return (message) => post(JSON.stringify(message));
+}

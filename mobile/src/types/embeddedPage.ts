@@ -1,0 +1,16 @@
+import type { StyleProp, ViewStyle } from 'react-native';
+
+/** What a page sends once it listens. Every other message is JSON. */
+export const PAGE_READY = 'ready';
+
+export interface PageFrameProps {
+  /** `import page from '…/generated/NAME.html'`. It is an asset, read only when the frame mounts. */
+  page: number;
+  /** The frame's accessible name. */
+  title: string;
+  /** `reply` sends to the page. */
+  onText(text: string, reply: (text: string) => void): void;
+  /** The page could not be loaded, or the system killed its process. Mount it again, under a new key, to retry. */
+  onFailure(): void;
+  style?: StyleProp<ViewStyle>;
+}
