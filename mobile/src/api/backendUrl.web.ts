@@ -1,0 +1,2 @@
+/** The backend serves the browser build itself. */
+export const backendUrl = window.location.origin;

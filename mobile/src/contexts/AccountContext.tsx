@@ -1,0 +1,74 @@
+import type { Credentials } from '@field-mapping/contract/auth';
+import { createContext, use, useEffect, useMemo, useReducer, type ReactNode } from 'react';
+import { closeSession, openSession, restoreSession, tokenRejections, type Entry } from '@/services/auth/session';
+
+export type { Entry };
+
+export type Session =
+  | { status: 'loading' }
+  /** The device's database could not be opened, so nobody can say who is signed in. */
+  | { status: 'unreadable'; error: unknown }
+  | { status: 'signedOut' }
+  /** A rejected token only stops calls to the backend; local work goes on. */
+  | { status: 'signedIn'; account: string; tokenRejected: boolean };
+
+type Change = { type: 'known'; account: string | null } | { type: 'unreadable'; error: unknown } | { type: 'rejected' };
+
+interface AccountActions {
+  restore(): void;
+  signIn(entry: Entry, credentials: Credentials): Promise<void>;
+  signOut(account: string): Promise<void>;
+}
+
+function nextSession(session: Session, change: Change): Session {
+  switch (change.type) {
+    case 'known':
+      return change.account
+        ? { status: 'signedIn', account: change.account, tokenRejected: false }
+        : { status: 'signedOut' };
+    case 'unreadable':
+      return { status: 'unreadable', error: change.error };
+    case 'rejected':
+      return session.status === 'signedIn' && !session.tokenRejected ? { ...session, tokenRejected: true } : session;
+  }
+}
+
+const AccountContext = createContext<{ session: Session; actions: AccountActions } | null>(null);
+
+export function AccountProvider({ children }: { children: ReactNode }) {
+  const [session, dispatch] = useReducer(nextSession, { status: 'loading' });
+
+  const actions = useMemo<AccountActions>(() => {
+    const settle = (account: string | null) => dispatch({ type: 'known', account });
+    return {
+      restore: () => void restoreSession().then(settle, (error) => dispatch({ type: 'unreadable', error })),
+      signIn: (entry, credentials) => openSession(entry, credentials).then(() => settle(credentials.email)),
+      signOut: (account) => closeSession(account).then(() => settle(null)),
+    };
+  }, []);
+
+  useEffect(() => {
+    actions.restore();
+    return tokenRejections.subscribe(() => dispatch({ type: 'rejected' }));
+  }, [actions]);
+
+  const value = useMemo(() => ({ session, actions }), [session, actions]);
+  return <AccountContext value={value}>{children}</AccountContext>;
+}
+
+function useAccountContext() {
+  const value = use(AccountContext);
+  if (!value) throw new Error('The account is only known inside AccountProvider');
+  return value;
+}
+
+export const useSession = (): Session => useAccountContext().session;
+
+export const useAccountActions = (): AccountActions => useAccountContext().actions;
+
+/** The normalised e-mail of the signed-in account. */
+export function useAccount(): string {
+  const session = useSession();
+  if (session.status !== 'signedIn') throw new Error('Nobody is signed in');
+  return session.account;
+}

@@ -1,0 +1,31 @@
+// Who is signed in is kept beside the records, and only the token in the secure store. So a secure store that cannot
+// be read signs nobody out, and a token that outlives an iOS reinstall signs nobody in.
+import { readDeviceValue, writeDeviceValue } from '@/services/storage/deviceValues';
+import { readSecret, writeSecret } from './vault';
+
+const ACCOUNT = 'account';
+const TOKEN = 'token';
+
+interface OwnedToken {
+  account: string;
+  token: string;
+}
+
+export const readSignedInAccount = (): Promise<string | null> => readDeviceValue<string>(ACCOUNT);
+
+/** Null also when the secure store cannot be read, which signing in again mends. */
+export async function readToken(account: string): Promise<string | null> {
+  const stored = await readSecret<OwnedToken>(TOKEN).catch(() => null);
+  return stored?.account === account ? stored.token : null;
+}
+
+export async function storeSession(account: string, token: string): Promise<void> {
+  await writeSecret<OwnedToken>(TOKEN, { account, token });
+  await writeDeviceValue(ACCOUNT, account);
+}
+
+export async function forgetSession(): Promise<void> {
+  await writeDeviceValue(ACCOUNT, null);
+  // A token that stays behind opens nothing, and the next sign-in replaces it.
+  await writeSecret(TOKEN, null).catch(() => undefined);
+}

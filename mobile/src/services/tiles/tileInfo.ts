@@ -1,0 +1,17 @@
+import { tileInfoSchema, type TileInfo } from '@field-mapping/contract/tiles';
+import { publicApi } from '@/api/client';
+import { readDeviceValue, writeDeviceValue } from '@/services/storage/deviceValues';
+
+const KEY = 'tileInfo';
+
+/** What the backend last said about its tiles, or null if it was never reached. */
+export async function rememberedTileInfo(): Promise<TileInfo | null> {
+  return tileInfoSchema.safeParse(await readDeviceValue(KEY)).data ?? null;
+}
+
+/** Asks the backend and remembers its answer. Rejects offline. */
+export async function fetchTileInfo(): Promise<TileInfo> {
+  const info = tileInfoSchema.parse((await publicApi.get('/tiles/info')).data);
+  await writeDeviceValue(KEY, info);
+  return info;
+}
