@@ -1,0 +1,116 @@
+import type { NamedNode, NodeKind } from '@/types/library';
+import { Refusal } from '@/utils/refusal';
+import { identityKey } from './keys';
+import { freeName } from './names';
+import { formatRows, placeName, quoted } from './wording';
+
+export const MAX_LEVELS = 20;
+export const TOO_DEEP = `Folders nest at most ${MAX_LEVELS} levels deep`;
+
+export interface Placed extends NamedNode {
+  kind: NodeKind;
+  folderId: string | null;
+}
+
+export const nameTaken = (name: string): string => `There is already a folder named ${quoted(name)} here`;
+
+const slotOf = (folderId: string | null, name: string) => `${folderId}/${identityKey(name)}`;
+const isFolder = (row: Placed) => row.kind === 'folder';
+
+/** The folders as they would stand with `changes` made. */
+function arrange(folders: Placed[], changes: Placed[]) {
+  const byId = new Map([...folders, ...changes.filter(isFolder)].map((folder) => [folder.id, folder]));
+  const get = (id: string | null) => (id === null ? undefined : byId.get(id));
+
+  /** The folders that hold `row`, nearest first. In a cycle, each comes once. */
+  function above(row: Placed): Placed[] {
+    const found = new Set<Placed>();
+    for (let at = get(row.folderId); at && !found.has(at); at = get(at.folderId)) found.add(at);
+    return [...found];
+  }
+
+  /** Each folder that nests too deep, followed by those that hold it. */
+  const overlong = () => [...byId.values()].map((row) => [row, ...above(row)]).filter((c) => c.length > MAX_LEVELS);
+
+  return { get, overlong, insideItself: changes.find((row) => isFolder(row) && above(row).includes(row)) };
+}
+
+/** The names in use in the folders that `arrivals` go to. */
+function takenSlots(folders: Placed[], arrivals: Placed[]): Map<string, string> {
+  const destinations = new Set(arrivals.map((row) => row.folderId));
+  const siblings = folders.filter((folder) => destinations.has(folder.folderId));
+  return new Map(siblings.map((folder) => [slotOf(folder.folderId, folder.name), folder.id]));
+}
+
+/** Refuses a move that would make a cycle, nest too deep or bring two folders of one name together. */
+export function checkMove(folders: Placed[], rows: Placed[], folderId: string | null): void {
+  const moved = rows.filter(isFolder).map((row) => ({ ...row, folderId }));
+  if (moved.length === 0) return;
+  const tree = arrange(folders, moved);
+  if (tree.insideItself) throw new Refusal(`${quoted(tree.insideItself.name)} cannot be moved into itself`);
+  if (tree.overlong().length > 0) throw new Refusal(TOO_DEEP);
+
+  const taken = takenSlots(folders, moved);
+  const arriving = new Set<string>();
+  for (const { name } of moved) {
+    const slot = slotOf(folderId, name);
+    if (taken.has(slot)) throw new Refusal(nameTaken(name));
+    if (arriving.has(slot)) throw new Refusal(`Two of these folders are named ${quoted(name)}. Rename one first`);
+    arriving.add(slot);
+  }
+}
+
+/** A row on its way back. `folderId` is the nearest folder left, and `homeGone` says that this is not its own. */
+export interface Returning extends Placed {
+  homeGone: boolean;
+}
+
+/**
+ * Where the rows of an Undo go and what they are called, with a sentence for each way in which that differs from
+ * before. `folders` are the live ones and those that come back inside `rows`.
+ */
+export function planReturn(folders: Placed[], rows: Returning[]): { placed: Placed[]; remarks: string[] } {
+  const placed = rows.map((row) => ({ ...row }));
+  const tree = arrange(folders, placed);
+  if (tree.insideItself) {
+    const name = quoted(tree.insideItself.name);
+    throw new Refusal(`Cannot undo: the folder that ${name} came from is now inside it`);
+  }
+
+  const returning = new Set<Placed>(placed.filter(isFolder));
+  const lifted = new Set<Placed>();
+  for (let chain; (chain = tree.overlong()[0]); ) {
+    const row = chain.find((folder) => returning.has(folder));
+    if (!row?.folderId) throw new Refusal(TOO_DEEP);
+    row.folderId = tree.get(row.folderId)?.folderId ?? null;
+    lifted.add(row);
+  }
+
+  const remarks = [
+    ...displaced(
+      placed.filter((row) => row.homeGone),
+      (many) => (many ? 'their folders are gone' : 'its folder is gone'),
+    ),
+    ...displaced([...lifted], () => `folders nest at most ${MAX_LEVELS} levels deep`),
+  ];
+
+  function displaced([first, ...others]: Placed[], reason: (many: boolean) => string): string[] {
+    if (!first) return [];
+    const together = others.every((row) => row.folderId === first.folderId);
+    const place = together ? placeName(tree.get(first.folderId)) : 'the nearest folders left';
+    return [`${formatRows([first, ...others])} went to ${place}: ${reason(others.length > 0)}.`];
+  }
+
+  const taken = takenSlots(folders, [...returning]);
+  const renamed: string[] = [];
+  for (const row of returning) {
+    const name = freeName(row.name, (candidate) => (taken.get(slotOf(row.folderId, candidate)) ?? row.id) !== row.id);
+    taken.set(slotOf(row.folderId, name), row.id);
+    if (name !== row.name) renamed.push(`${quoted(row.name)} is now ${quoted(name)}`);
+    row.name = name;
+  }
+  if (renamed.length === 1) remarks.push(`${renamed[0]}: its name was taken.`);
+  if (renamed.length > 1) remarks.push(`${renamed[0]}, and ${renamed.length - 1} more got a number: names were taken.`);
+
+  return { placed, remarks };
+}

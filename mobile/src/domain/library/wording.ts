@@ -1,0 +1,33 @@
+import { formatCount } from '@/domain/units';
+import type { NamedNode, NodeKind } from '@/types/library';
+
+/** What the place outside every folder is called. */
+export const TOP_LEVEL = 'Library';
+
+export const quoted = (name: string): string => `“${name}”`;
+
+export const formatPath = (path: { name: string }[]): string => path.map(({ name }) => name).join(' › ') || TOP_LEVEL;
+
+export const placeName = (folder: NamedNode | undefined): string => (folder ? quoted(folder.name) : `the ${TOP_LEVEL}`);
+
+export type Census = Partial<Record<NodeKind, number>>;
+
+/** "2 folders, 62 measurements", or nothing for none. */
+export function formatCensus({ folder = 0, area = 0, distance = 0, geopdf = 0 }: Census): string {
+  return Object.entries({ folder, measurement: area + distance, GeoPDF: geopdf })
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => formatCount(count, noun))
+    .join(', ');
+}
+
+/** One row by its name, several by their number. */
+export const formatRows = ([first, ...others]: { name: string }[]): string =>
+  first && others.length === 0 ? quoted(first.name) : formatCount(others.length + 1, 'item');
+
+/** `gone` counts all that went, the chosen rows included. */
+export function deletionSummary(chosen: { name: string; kind: NodeKind }[], gone: Census): string {
+  const [only] = chosen;
+  if (!only || chosen.length > 1) return `Deleted ${formatCensus(gone)}`;
+  const contents = formatCensus({ ...gone, [only.kind]: (gone[only.kind] ?? 1) - 1 });
+  return `Deleted ${quoted(only.name)}${contents && `: ${contents}`}`;
+}

@@ -1,0 +1,39 @@
+import { read, write } from '../database';
+import { purged } from './undo';
+
+export interface RecordCounts {
+  folders: number;
+  measurements: number;
+  geoPdfs: number;
+  drafts: number;
+}
+
+/** What the account has on this device, leaving out what it has just deleted. */
+export async function countAccountRecords(account: string): Promise<RecordCounts> {
+  const [counts] = await read((sql) =>
+    sql.all<RecordCounts>(
+      `SELECT count(*) FILTER (WHERE kind = 'folder') AS folders,
+         count(*) FILTER (WHERE kind IN ('area', 'distance')) AS measurements,
+         count(*) FILTER (WHERE kind = 'geopdf') AS geoPdfs,
+         (SELECT count(*) FROM drafts WHERE account = ?1) AS drafts
+       FROM nodes WHERE account = ?1 AND deleted_at IS NULL`,
+      [account],
+    ),
+  );
+  return counts as RecordCounts;
+}
+
+/** Removes all of the account's rows for good, with no Undo. */
+export async function eraseAccountRecords(account: string): Promise<void> {
+  await write(['library', 'preferences'], async (sql) => {
+    await sql.run(
+      `DELETE FROM points WHERE shape_id IN
+       (SELECT id FROM nodes WHERE account = ?1 UNION ALL SELECT id FROM drafts WHERE account = ?1)`,
+      [account],
+    );
+    for (const table of ['nodes', 'operations', 'purged_folders', 'drafts', 'preferences']) {
+      await sql.run(`DELETE FROM ${table} WHERE account = ?`, [account]);
+    }
+  });
+  purged.emit();
+}

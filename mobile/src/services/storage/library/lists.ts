@@ -1,0 +1,103 @@
+// What the Library and the folder picker list. Nothing here reads points, and a list reads only as many rows as it shows.
+import { searchKey } from '@/domain/library/keys';
+import type { LibraryRow, SortOrder } from '@/types/library';
+import { write, type Sql } from '../database';
+import { readPreference, writePreference } from '../preferences';
+import { parentsOf, readPaths } from './tree';
+
+/** Each has an index. By size, areas come before distances, which come before GeoPDFs. */
+const ORDERS: Record<SortOrder, string> = {
+  name: 'is_item, sort_key, row',
+  date: 'is_item, created_at DESC, sort_key, row',
+  size: 'is_item, area_m2 DESC, length_m DESC, sort_key, row',
+};
+
+export async function readSortOrder(sql: Sql, account: string): Promise<SortOrder> {
+  return (await readPreference<SortOrder>(sql, account, 'sortOrder')) ?? 'name';
+}
+
+export function saveSortOrder(account: string, order: SortOrder): Promise<void> {
+  return write(['library'], (sql) => writePreference(sql, account, 'sortOrder', order));
+}
+
+const readOrder = async (sql: Sql, account: string) => ORDERS[await readSortOrder(sql, account)];
+
+const ROW = `n.id, n.parent_id AS folderId, n.name, n.kind, n.item_count AS itemCount, n.area_m2 AS areaM2,
+  n.length_m AS lengthM, n.created_at AS createdAt, n.open, n.hidden,
+  (SELECT method FROM measurements m WHERE m.id = n.id) AS method`;
+
+type StoredRow = Omit<LibraryRow, 'open' | 'hidden'> & { open: number; hidden: number };
+
+const unpack = (row: StoredRow): LibraryRow => ({ ...row, open: row.open === 1, hidden: row.hidden === 1 });
+
+/** The first `limit` rows of the tree under `folderId`, each open folder followed by what it holds. */
+export async function readTreeRows(
+  sql: Sql,
+  account: string,
+  folderId: string | null,
+  limit: number,
+): Promise<LibraryRow[]> {
+  const order = await readOrder(sql, account);
+  const firstChildren = (parent: string) => `n.rowid IN (
+    SELECT row FROM (
+      SELECT rowid AS row FROM nodes WHERE parent_id IS ${parent} AND account = ?1 AND deleted_at IS NULL
+      ORDER BY ${order} LIMIT ?3))`;
+  const columns = 'n.rowid AS row, n.id, n.open, n.is_item, n.sort_key, n.created_at, n.area_m2, n.length_m';
+  // Taking the deepest waiting row first makes the recursion walk the tree in the order in which it is shown.
+  const rows = await sql.all<StoredRow>(
+    `WITH RECURSIVE shown AS (
+       SELECT 0 AS level, ${columns} FROM nodes n WHERE ${firstChildren('?2')}
+       UNION ALL
+       SELECT level + 1, ${columns} FROM shown CROSS JOIN nodes n WHERE shown.open AND ${firstChildren('shown.id')}
+       ORDER BY level DESC, ${order} LIMIT ?3
+     )
+     SELECT level, ${ROW} FROM shown CROSS JOIN nodes n ON n.rowid = shown.row`,
+    [account, folderId, limit],
+  );
+  return rows.map(unpack);
+}
+
+export async function readSubfolders(sql: Sql, account: string, folderId: string | null): Promise<LibraryRow[]> {
+  const rows = await sql.all<StoredRow>(
+    `SELECT 0 AS level, ${ROW} FROM (SELECT rowid AS row, * FROM nodes) n
+     WHERE parent_id IS ? AND account = ? AND is_item = 0 AND deleted_at IS NULL
+     ORDER BY ${await readOrder(sql, account)}`,
+    [folderId, account],
+  );
+  return rows.map(unpack);
+}
+
+export async function readChildIds(sql: Sql, account: string, folderId: string | null): Promise<string[]> {
+  const rows = await sql.all<{ id: string }>(
+    'SELECT id FROM nodes WHERE parent_id IS ? AND account = ? AND deleted_at IS NULL',
+    [folderId, account],
+  );
+  return rows.map(({ id }) => id);
+}
+
+const MAX_SEARCH_WORDS = 12;
+
+/** The live rows of account ?1 whose name and notes hold every word of `text`. Their parameters start at ?2. */
+function matching(text: string) {
+  const words = [...new Set(searchKey(text).split(' '))].slice(0, MAX_SEARCH_WORDS);
+  const tests = words.map((_, index) => `(instr(search_key, ?${index + 2}) OR instr(notes_key, ?${index + 2}))`);
+  return { words, from: `FROM nodes NOT INDEXED WHERE ${tests.join(' AND ')} AND account = ?1 AND deleted_at IS NULL` };
+}
+
+/** The first `limit` hits with their paths. Names that hold the words as they were typed come first. */
+export async function searchRows(sql: Sql, account: string, text: string, limit: number): Promise<LibraryRow[]> {
+  const { words, from } = matching(text);
+  const rows = await sql.all<StoredRow>(
+    `SELECT 0 AS level, ${ROW} FROM (
+       SELECT rowid AS row ${from} ORDER BY instr(search_key, ?) = 0, ${await readOrder(sql, account)} LIMIT ?
+     ) CROSS JOIN nodes n ON n.rowid = row`,
+    [account, ...words, searchKey(text), limit],
+  );
+  const pathTo = await readPaths(sql, account, parentsOf(rows));
+  return rows.map((row) => ({ ...unpack(row), path: pathTo(row.folderId) }));
+}
+
+export async function searchIds(sql: Sql, account: string, text: string): Promise<string[]> {
+  const { words, from } = matching(text);
+  return (await sql.all<{ id: string }>(`SELECT id ${from}`, [account, ...words])).map(({ id }) => id);
+}

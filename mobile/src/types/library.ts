@@ -1,0 +1,51 @@
+import type { Bounds, LatLon, Patch } from './geometry';
+import type { MeasurementKind, MeasurementMethod } from './measurement';
+
+export type NodeKind = 'folder' | 'geopdf' | MeasurementKind;
+export type SortOrder = 'name' | 'date' | 'size';
+
+export interface NamedNode {
+  id: string;
+  name: string;
+}
+
+/** The folders that lead to a place, outermost first. The top level has none. */
+export type FolderPath = NamedNode[];
+
+/** A folder, a measurement or a GeoPDF as a list shows it. A folder's figures are sums over all its levels. */
+export interface LibraryRow extends NamedNode {
+  folderId: string | null;
+  kind: NodeKind;
+  method: MeasurementMethod | null;
+  itemCount: number;
+  areaM2: number;
+  /** Of distances only: an area's perimeter does not count. */
+  lengthM: number;
+  createdAt: string;
+  open: boolean;
+  /** Whether this folder was itself hidden from the map. */
+  hidden: boolean;
+  /** How many listed folders it lies in. */
+  level: number;
+  /** Where a search found it. */
+  path?: FolderPath;
+}
+
+/** A simplified copy of a measurement, for the map. `ground` is given only when the line crosses itself. */
+export interface Outline {
+  line: LatLon[];
+  ground: Patch[] | null;
+}
+
+export interface SavedOutline extends NamedNode {
+  kind: MeasurementKind;
+  bounds: Bounds;
+  outline: Outline;
+}
+
+/** An operation that can still be undone. */
+export interface UndoOffer {
+  id: number;
+  kind: 'delete' | 'move' | 'rename';
+  summary: string;
+}
