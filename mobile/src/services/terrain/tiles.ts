@@ -1,0 +1,46 @@
+import { decode } from 'fast-png';
+import { fetchTerrainTile } from '@/api/terrain';
+import type { TerrainTile } from '@/domain/terrain/terrarium';
+import { readStoredTile, storeTile } from './tileStore';
+
+const TILES_IN_MEMORY = 24;
+
+/** In order of use, the latest last. */
+const recent = new Map<string, Promise<TerrainTile | null>>();
+
+function decodeTile(png: Uint8Array): TerrainTile {
+  const { width, height, depth, channels, data } = decode(png);
+  if (width !== height || depth !== 8 || channels < 3) throw new Error('Not a Terrarium tile');
+  return { width, channels, data };
+}
+
+/** The store only saves downloads: where it is damaged or full, the backend's tile still serves. */
+async function load(key: string, revision: string, mayDownload: () => boolean): Promise<TerrainTile | null> {
+  const storedKey = `${revision}/${key}`;
+  const stored = await readStoredTile(storedKey)
+    .then((png) => png && decodeTile(png))
+    .catch(() => null);
+  if (stored) return stored;
+
+  if (!mayDownload()) throw new Error('The tile is not on this device');
+  const png = await fetchTerrainTile(key, revision);
+  if (!png) return null;
+  const tile = decodeTile(png);
+  await storeTile(storedKey, png).catch(() => undefined);
+  return tile;
+}
+
+/** From memory, the device or the backend, in that order. `null` where the terrain has no tile; rejects when none could be had. */
+export function loadTile(key: string, revision: string, mayDownload: () => boolean): Promise<TerrainTile | null> {
+  const id = `${revision}/${key}`;
+  const tile =
+    recent.get(id) ??
+    load(key, revision, mayDownload).catch((error: unknown) => {
+      recent.delete(id);
+      throw error;
+    });
+  recent.delete(id);
+  recent.set(id, tile);
+  if (recent.size > TILES_IN_MEMORY) recent.delete(recent.keys().next().value!);
+  return tile;
+}
