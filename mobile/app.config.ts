@@ -1,0 +1,71 @@
+import type { ExpoConfig } from 'expo/config';
+import { withAndroidManifest, withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
+import { version } from '../package.json';
+
+const NAVY = '#023047';
+const APP_ID = process.env.APP_ID ?? 'org.fieldmapping.app';
+const mapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY?.trim();
+
+function requireBackendUrl(): void {
+  if (/^https?:\/\/[^/\s]+/.test(process.env.EXPO_PUBLIC_BACKEND_URL?.trim() ?? '')) return;
+  throw new Error("Set EXPO_PUBLIC_BACKEND_URL to your backend's address, such as https://maps.example.com.");
+}
+
+function requireMapsKey(): void {
+  if (mapsKey) return;
+  throw new Error(
+    'Set GOOGLE_MAPS_ANDROID_KEY. On Android the map runs on the Maps SDK, which crashes without a key even though ' +
+      `only your own tiles are shown. Create a key for "Maps SDK for Android" and the package ${APP_ID}: ` +
+      'https://developers.google.com/maps/documentation/android-sdk/get-api-key',
+  );
+}
+
+/** Stops the making of a native project that could not work. Other commands, such as the browser build, need neither. */
+const withRequiredSettings: ConfigPlugin = (base) => {
+  const android = withAndroidManifest(base, (config) => {
+    requireMapsKey();
+    requireBackendUrl();
+    return config;
+  });
+  return withInfoPlist(android, (config) => {
+    requireBackendUrl();
+    return config;
+  });
+};
+
+const WHILE_IN_USE = 'Field Mapping shows where you are on the map and records the fields that you walk.';
+const ALWAYS = 'Field Mapping keeps recording your walk while the screen is locked, until you pause or finish it.';
+
+const config: ExpoConfig = {
+  name: 'Field Mapping',
+  slug: 'field-mapping',
+  version,
+  orientation: 'portrait',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: NAVY },
+    // The task manager persists its jobs, and Android crashes an app that does so without this permission.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+  },
+  web: { favicon: './assets/icon.png', themeColor: NAVY, output: 'single' },
+  plugins: [
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: WHILE_IN_USE,
+        locationAlwaysAndWhenInUsePermission: ALWAYS,
+        locationAlwaysPermission: ALWAYS,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: NAVY }],
+    ['expo-secure-store', { faceIDPermission: false }],
+  ],
+};
+
+export default withRequiredSettings(config);
