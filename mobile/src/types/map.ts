@@ -6,18 +6,21 @@ export interface Camera extends LatLon {
   zoom: number;
 }
 
-/** A camera with the size of the view it fills, in density-independent pixels. */
-export interface Viewport extends Camera {
+/** In density-independent pixels. */
+export interface Size {
   width: number;
   height: number;
 }
+
+export interface Viewport extends Camera, Size {}
 
 export interface ScreenPoint {
   x: number;
   y: number;
 }
 
-export type ShapeRole = 'saved' | 'draft' | 'bridge';
+/** A bridge's white dashes lie on a dark casing, so that they show on any ground. */
+export type ShapeRole = 'saved' | 'draft' | 'bridge' | 'bridgeCasing';
 
 export interface MapShape {
   id: string;
@@ -45,8 +48,9 @@ export interface MapHandle {
 
 export interface MapCanvasProps {
   ref?: Ref<MapHandle>;
-  /** The first camera, and the view's present size. */
-  initial: Viewport;
+  /** Asked once, when the map mounts. */
+  firstCamera(): Camera;
+  size: Size;
   /** An XYZ template on our backend. */
   baseTilesUrl: string;
   overlays: TileOverlay[];

@@ -1,4 +1,5 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { createSerial } from '@/utils/serial';
 import { createSignal } from '@/utils/signal';
 import { migrations } from './schema/migrations';
 
@@ -12,12 +13,12 @@ export interface Sql {
 }
 
 /** What a write can outdate. Each is also the first part of the query keys that show it. */
-export type Topic = 'library' | 'preferences';
+export type Topic = 'library' | 'preferences' | 'camera';
 
 export const storedChanges = createSignal<Topic>();
 
 let connection: SQLiteDatabase | undefined;
-let queue: Promise<unknown> = Promise.resolve();
+const inTurn = createSerial();
 
 async function inTransaction<T>(db: SQLiteDatabase, work: () => Promise<T>): Promise<T> {
   await db.execAsync('BEGIN IMMEDIATE');
@@ -48,7 +49,7 @@ async function open(): Promise<SQLiteDatabase> {
 
 /** One queue serves the screens and the location task, since unrelated statements would join an open transaction. */
 function enqueue<T>(work: (db: SQLiteDatabase, sql: Sql) => Promise<T>): Promise<T> {
-  const result = queue.then(async () => {
+  return inTurn(async () => {
     const db = (connection ??= await open());
     return work(db, {
       run: (statement, params = []) => db.runAsync(statement, params),
@@ -56,8 +57,6 @@ function enqueue<T>(work: (db: SQLiteDatabase, sql: Sql) => Promise<T>): Promise
       first: (statement, params = []) => db.getFirstAsync(statement, params),
     });
   });
-  queue = result.catch(() => undefined);
-  return result;
 }
 
 /** Runs `work` alone on the connection. Calling `read` or `write` from inside it would wait for ever: pass `sql` on. */

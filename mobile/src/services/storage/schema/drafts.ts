@@ -17,8 +17,14 @@ export const drafts = `
     id TEXT NOT NULL UNIQUE,
     kind TEXT NOT NULL CHECK (kind IN ('area', 'distance')),
     method TEXT NOT NULL CHECK (method IN ('gps', 'manual')),
-    state TEXT NOT NULL CHECK (state IN ('recording', 'paused')),
-    -- JSON: what the method needs to carry on after a restart.
-    progress TEXT NOT NULL,
+    -- JSON, for the GPS method: whether it is recording, and what it needs to carry on after a restart.
+    walk TEXT,
     created_at TEXT NOT NULL
-  )`;
+  );
+
+  CREATE TABLE draft_undo_steps (
+    draft_id TEXT NOT NULL REFERENCES drafts (id) ON DELETE CASCADE,
+    seq INTEGER NOT NULL,
+    splice TEXT NOT NULL,
+    PRIMARY KEY (draft_id, seq)
+  ) WITHOUT ROWID`;

@@ -1,0 +1,101 @@
+import * as L from 'leaflet';
+import 'leaflet/dist/leaflet.css';
+import { memo, useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { lonNear } from '@field-mapping/contract/mercator';
+import { MAX_ZOOM, MIN_ZOOM } from '@/domain/map/viewport';
+import type { LatLon } from '@/types/geometry';
+import type { MapCanvasProps, MapShape } from '@/types/map';
+import { overlayLayer, reconcile, shapeLayer } from './leafletLayers';
+
+interface Scene {
+  map: L.Map;
+  /** Saved shapes have a canvas of their own, so that dragging a vertex does not repaint them. */
+  renderers: { saved: L.Renderer; other: L.Renderer };
+  shapes: Map<MapShape, L.Layer>;
+  overlays: Map<string, L.GridLayer>;
+}
+
+const placeOf = ({ lat, lng }: L.LatLng): LatLon => ({ lat, lon: lonNear(lng) });
+
+export const MapCanvas = memo(function MapCanvas(props: MapCanvasProps) {
+  const { ref, size, baseTilesUrl, overlays, shapes, movable } = props;
+  const element = useRef<HTMLDivElement>(null);
+  const scene = useRef<Scene>(null);
+  const [nearLon, setNearLon] = useState(0);
+
+  const firstCamera = useEffectEvent(props.firstCamera);
+  const tapped = useEffectEvent(({ latlng }: L.LeafletMouseEvent) => props.onTap(placeOf(latlng)));
+  const moved = useEffectEvent((map: L.Map, settled: boolean) => {
+    // Not getCenter(): Leaflet rounds its origin to a pixel, and the handles must sit on what it draws.
+    const centre = map.containerPointToLatLng(map.getSize().divideBy(2));
+    props.onCamera({ ...placeOf(centre), zoom: map.getZoom() }, settled);
+    if (settled) setNearLon(Math.round(centre.lng / 180) * 180);
+  });
+
+  useLayoutEffect(() => {
+    if (!element.current) return;
+    const map = L.map(element.current, {
+      minZoom: MIN_ZOOM,
+      maxZoom: MAX_ZOOM,
+      zoomSnap: 0.5,
+      zoomAnimation: false,
+      fadeAnimation: false,
+      zoomControl: false,
+      attributionControl: false,
+      doubleClickZoom: false,
+      boxZoom: false,
+      trackResize: false,
+      worldCopyJump: true,
+      dragging: movable,
+      touchZoom: movable,
+      scrollWheelZoom: movable,
+      keyboard: movable,
+    });
+    map.on({ click: (event) => tapped(event), move: () => moved(map, false), moveend: () => moved(map, true) });
+    const { lat, lon, zoom } = firstCamera();
+    map.setView([lat, lon], zoom);
+    L.tileLayer(baseTilesUrl, { maxZoom: MAX_ZOOM, zIndex: 0 }).addTo(map);
+    const renderers = { saved: L.canvas().addTo(map), other: L.svg().addTo(map) };
+    scene.current = { map, renderers, shapes: new Map(), overlays: new Map() };
+    return () => void map.remove();
+  }, [baseTilesUrl, movable]);
+
+  useImperativeHandle(ref, () => ({
+    moveTo: ({ lat, lon, zoom }) => scene.current?.map.setView([lat, lon], zoom, { animate: false }),
+  }));
+
+  useLayoutEffect(() => void scene.current?.map.invalidateSize(), [size]);
+
+  useEffect(() => {
+    if (!scene.current) return;
+    const { map, overlays: drawn } = scene.current;
+    const byId = new Map(overlays.map((overlay) => [overlay.id, overlay]));
+    reconcile(map, drawn, [...byId.keys()], (id) => overlayLayer(byId.get(id)!));
+    overlays.forEach(({ id, opacity }, index) =>
+      drawn
+        .get(id)
+        ?.setOpacity(opacity)
+        .setZIndex(index + 1),
+    );
+  }, [overlays, baseTilesUrl, movable]);
+
+  useLayoutEffect(() => {
+    const drawn = scene.current?.shapes;
+    return () => {
+      drawn?.forEach((layer) => layer.remove());
+      drawn?.clear();
+    };
+  }, [nearLon, baseTilesUrl, movable]);
+
+  useLayoutEffect(() => {
+    if (!scene.current) return;
+    const { map, renderers, shapes: drawn } = scene.current;
+    reconcile(map, drawn, shapes, (shape) =>
+      shapeLayer(shape, nearLon, shape.role === 'saved' ? renderers.saved : renderers.other),
+    );
+  }, [shapes, nearLon, baseTilesUrl, movable]);
+
+  return <div ref={element} role="application" aria-label="Map view" style={FILL} />;
+});
+
+const FILL = { position: 'absolute', inset: 0, zIndex: 0, background: 'transparent' } as const;

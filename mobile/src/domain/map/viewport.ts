@@ -1,0 +1,66 @@
+import { latAt, lonAt, lonNear, metresPerPixel, TILE_PX, worldX, worldY } from '@field-mapping/contract/mercator';
+import type { Bounds, LatLon } from '@/types/geometry';
+import type { Camera, ScreenPoint, Size, Viewport } from '@/types/map';
+import { formatNumber, LENGTH_UNITS, type Units } from '../units';
+
+export const MIN_ZOOM = 2;
+export const MAX_ZOOM = 20;
+const CLOSEST_FIT_ZOOM = 19;
+const FIT_SHARE = 0.8;
+
+const worldPx = (zoom: number): number => TILE_PX * 2 ** zoom;
+
+export function toScreen(view: Viewport, place: LatLon): ScreenPoint {
+  const size = worldPx(view.zoom);
+  return {
+    x: view.width / 2 + (lonNear(place.lon - view.lon) / 360) * size,
+    y: view.height / 2 + (worldY(place.lat) - worldY(view.lat)) * size,
+  };
+}
+
+export function toPlace(view: Viewport, { x, y }: ScreenPoint): LatLon {
+  const size = worldPx(view.zoom);
+  return {
+    lat: latAt(worldY(view.lat) + (y - view.height / 2) / size),
+    lon: lonNear(lonAt(worldX(view.lon) + (x - view.width / 2) / size)),
+  };
+}
+
+/** Whether `point` is in the view grown by `marginPx` on each side. */
+export const isInView = (view: Viewport, { x, y }: ScreenPoint, marginPx = 0): boolean =>
+  x >= -marginPx && x <= view.width + marginPx && y >= -marginPx && y <= view.height + marginPx;
+
+export const pixelsBetween = (a: ScreenPoint, b: ScreenPoint): number => Math.hypot(a.x - b.x, a.y - b.y);
+
+export function boundsInView(view: Viewport, marginPx = 0): Bounds {
+  const { lat: north, lon: west } = toPlace(view, { x: -marginPx, y: -marginPx });
+  const { lat: south } = toPlace(view, { x: 0, y: view.height + marginPx });
+  return { north, south, west, east: west + Math.min(1, (view.width + 2 * marginPx) / worldPx(view.zoom)) * 360 };
+}
+
+export const centreOf = ({ north, south, east, west }: Bounds): LatLon => ({
+  lat: latAt((worldY(north) + worldY(south)) / 2),
+  lon: lonNear((east + west) / 2),
+});
+
+/** The zoom at which `spanDeg` of longitude fills `widthPx`. */
+export const zoomFor = (spanDeg: number, widthPx: number): number => Math.log2((widthPx * 360) / (TILE_PX * spanDeg));
+
+/** The closest camera, in half zoom levels, that shows all of `bounds` with a margin. */
+export function cameraFor(bounds: Bounds, { width, height }: Size): Camera {
+  const across = zoomFor(bounds.east - bounds.west, width * FIT_SHARE);
+  const down = zoomFor((worldY(bounds.south) - worldY(bounds.north)) * 360, height * FIT_SHARE);
+  const zoom = Math.floor(Math.min(across, down, CLOSEST_FIT_ZOOM) * 2) / 2;
+  return { ...centreOf(bounds), zoom: Math.max(MIN_ZOOM, zoom) };
+}
+
+/** The longest round length that fits in `maxWidthPx` at the camera's latitude. */
+export function scaleBar(camera: Camera, units: Units, maxWidthPx: number): { label: string; widthPx: number } {
+  const pixelM = metresPerPixel(camera.lat, camera.zoom);
+  const { short, long } = LENGTH_UNITS[units];
+  const unit = pixelM * maxWidthPx >= long.sizeM ? long : short;
+  const most = (pixelM * maxWidthPx) / unit.sizeM;
+  const decade = 10 ** Math.floor(Math.log10(most));
+  const round = decade * ([5, 2].find((step) => step * decade <= most) ?? 1);
+  return { label: `${formatNumber(round, round < 1 ? 1 : 0)} ${unit.name}`, widthPx: (round * unit.sizeM) / pixelM };
+}
