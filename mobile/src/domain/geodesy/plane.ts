@@ -1,0 +1,71 @@
+import { lonNear } from '@field-mapping/contract/mercator';
+import type { LatLon } from '@/types/geometry';
+import { RADIANS, radiiAt } from './geodesic';
+
+/** East and north of a plane's origin. */
+export interface XY {
+  x: number;
+  y: number;
+}
+
+export interface Plane {
+  project(place: LatLon): XY;
+  unproject(xy: XY): LatLon;
+}
+
+/**
+ * A stereographic plane in metres, true to scale at `origin`, with no seam at the antimeridian or the poles.
+ * It settles what crosses what and what lies near what; reported lengths and areas come from the spheroid.
+ */
+export function planeAt(origin: LatLon): Plane {
+  const sin0 = Math.sin(origin.lat * RADIANS);
+  const cos0 = Math.cos(origin.lat * RADIANS);
+  const { northM, eastM } = radiiAt(sin0);
+
+  return {
+    project({ lat, lon }) {
+      const turn = (lon - origin.lon) * RADIANS;
+      const sinLat = Math.sin(lat * RADIANS);
+      const cosLat = Math.cos(lat * RADIANS);
+      const ahead = cosLat * Math.cos(turn);
+      // The floor keeps the origin's antipode finite.
+      const scale = 2 / Math.max(1 + sin0 * sinLat + cos0 * ahead, 1e-9);
+      return { x: eastM * scale * cosLat * Math.sin(turn), y: northM * scale * (cos0 * sinLat - sin0 * ahead) };
+    },
+
+    unproject({ x, y }) {
+      const east = x / eastM;
+      const north = y / northM;
+      const up = 1 - (east * east + north * north) / 4;
+      const ahead = up * cos0 - north * sin0;
+      return {
+        lat: Math.atan2(up * sin0 + north * cos0, Math.sqrt(ahead * ahead + east * east)) / RADIANS,
+        lon: lonNear(origin.lon + Math.atan2(east, ahead) / RADIANS),
+      };
+    },
+  };
+}
+
+/** Twice the signed area of a triangle: positive when `c` lies left of the way from `a` to `b`. */
+export const turnOf = (a: XY, b: XY, c: XY): number => (b.x - a.x) * (c.y - a.y) - (b.y - a.y) * (c.x - a.x);
+
+export function spanOf(a: XY, b: XY): number {
+  const x = b.x - a.x;
+  const y = b.y - a.y;
+  return Math.sqrt(x * x + y * y);
+}
+
+export const between = (a: XY, b: XY, share: number): XY => ({
+  x: a.x + (b.x - a.x) * share,
+  y: a.y + (b.y - a.y) * share,
+});
+
+/** How far `p` lies from the nearest point of the edge from `a` to `b`. */
+export function offEdge(p: XY, a: XY, b: XY): number {
+  const x = b.x - a.x;
+  const y = b.y - a.y;
+  const along = (p.x - a.x) * x + (p.y - a.y) * y;
+  const squared = x * x + y * y;
+  if (along <= 0) return spanOf(p, a);
+  return along >= squared ? spanOf(p, b) : Math.abs(turnOf(a, b, p)) / Math.sqrt(squared);
+}

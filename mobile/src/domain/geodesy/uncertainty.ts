@@ -1,0 +1,77 @@
+import type { Point } from '@/types/measurement';
+import { planeAt, type Plane, type XY } from './plane';
+
+/** A claimed accuracy is the radius that holds 68 % of fixes, which is this many standard deviations of one axis. */
+const ACCURACY_IN_SIGMAS = 1.51;
+/** A receiver's error drifts: two fixes Δt apart share exp(−Δt / this) of it. */
+const MEMORY_MS = 60_000;
+
+interface Reading extends XY {
+  sigmaM: number;
+  t: number;
+}
+
+/** The area that one standard deviation of a point's error adds, eastwards and northwards. */
+const leverOf = (before: XY, { sigmaM }: Reading, after: XY): XY => ({
+  x: (sigmaM * (after.y - before.y)) / 2,
+  y: (sigmaM * (before.x - after.x)) / 2,
+});
+
+const shared = (earlier: Reading, later: Reading): number => Math.exp(-Math.abs(later.t - earlier.t) / MEMORY_MS);
+const dot = (a: XY, b: XY): number => a.x * b.x + a.y * b.y;
+
+/**
+ * Carries each point's error into the area's. The variance is a sum over all pairs of points, but exponential memory
+ * lets two running sums stand for all the inner points, so each new point costs the same.
+ */
+export function createAreaError() {
+  let plane: Plane | undefined;
+  let first: Reading, second: Reading, previous: Reading, last: Reading;
+  let count = 0;
+  let accuracySumM = 0;
+  let walked = true;
+  let innerVariance = 0;
+  // The inner points' levers, each faded by its time from the first point and from the last.
+  const fromFirst = { x: 0, y: 0 };
+  const fromLast = { x: 0, y: 0 };
+
+  return {
+    add(point: Point): void {
+      if (point.accuracyM === null || point.t === null) {
+        walked = false;
+        return;
+      }
+      plane ??= planeAt(point);
+      const { x, y } = plane.project(point);
+      const next = { x, y, sigmaM: point.accuracyM / ACCURACY_IN_SIGMAS, t: Date.parse(point.t) };
+      if (count === 0) first = next;
+      else if (count === 1) second = next;
+      else {
+        const lever = leverOf(previous, last, next);
+        const early = shared(first, last);
+        const late = shared(last, next);
+        innerVariance += dot(lever, lever) + 2 * dot(lever, fromLast);
+        fromFirst.x += early * lever.x;
+        fromFirst.y += early * lever.y;
+        fromLast.x = late * (fromLast.x + lever.x);
+        fromLast.y = late * (fromLast.y + lever.y);
+      }
+      previous = last;
+      last = next;
+      accuracySumM += point.accuracyM;
+      count++;
+    },
+
+    /** 0 for points placed by hand. */
+    meanAccuracyM: (): number => (count === 0 ? 0 : accuracySumM / count),
+
+    /** The signed area's standard deviation; `null` unless there are three points, all with accuracy and time. */
+    sigmaM2(): number | null {
+      if (!walked || count < 3) return null;
+      const head = leverOf(last, first, second);
+      const tail = leverOf(previous, last, first);
+      const withEnds = dot(head, fromFirst) + dot(tail, fromLast) + shared(first, last) * dot(head, tail);
+      return Math.sqrt(Math.max(0, innerVariance + dot(head, head) + dot(tail, tail) + 2 * withEnds));
+    },
+  };
+}

@@ -1,0 +1,28 @@
+// Measures shapes and replays tracks with the app's own rules: npm run -s figures -- FILE
+import { readFileSync } from 'node:fs';
+import { measure } from '@/domain/geodesy/measure';
+import { replay } from '@/domain/recording/fixFilter';
+import type { Fix, MeasurementKind, Point } from '@/types/measurement';
+
+type LoggedFix = Pick<Fix, 'lat' | 'lon'> & Partial<Omit<Fix, 't'>> & { t: string | number };
+type Input = { kind: MeasurementKind } & ({ points: [number, number][] } | { fixes: LoggedFix[] });
+
+function pointsOf(input: Input): Point[] {
+  if ('points' in input) {
+    return input.points.map(([lat, lon]) => ({ lat, lon, elevM: null, accuracyM: null, t: null, afterGap: false }));
+  }
+  const unknown = { elevM: null, accuracyM: null, speedMs: null };
+  return replay(input.fixes.map((fix) => ({ ...unknown, ...fix, t: new Date(fix.t).getTime() })));
+}
+
+const file = process.argv[2];
+if (!file) {
+  console.error('Usage: npm run -s figures -- FILE');
+  process.exit(2);
+}
+const inputs = JSON.parse(readFileSync(file, 'utf8')) as Input[];
+const replies = inputs.map((input) => {
+  const { bridgedM, closingM, ...reply } = measure(input.kind, pointsOf(input)).figures;
+  return reply;
+});
+console.log(JSON.stringify(replies));
