@@ -1,0 +1,46 @@
+import * as Location from 'expo-location';
+import { Linking, Platform } from 'react-native';
+import type { Access } from './access';
+import type { HeightDatum } from './fixes';
+
+export const EVERY_SECOND = {
+  accuracy: Location.Accuracy.BestForNavigation,
+  timeInterval: 1000,
+  distanceInterval: 0,
+  mayShowUserSettingsDialog: false,
+};
+
+export const WATCH_DATUM: HeightDatum = Platform.OS === 'ios' ? 'seaLevel' : 'ellipsoid';
+
+/** Phones report 0 or less for a figure that they do not have, and a height of 0 along with it. */
+export function withUnknownsNull({ coords, timestamp }: Location.LocationObject): Location.LocationObject {
+  // Android 7 gives no vertical accuracy at all.
+  const hasHeight = (coords.altitudeAccuracy ?? Math.abs(coords.altitude ?? 0)) > 0;
+  return {
+    timestamp,
+    coords: {
+      ...coords,
+      accuracy: (coords.accuracy ?? 0) > 0 ? coords.accuracy : null,
+      altitude: hasHeight ? coords.altitude : null,
+      speed: (coords.speed ?? -1) >= 0 ? coords.speed : null,
+    },
+  };
+}
+
+export const watchDevice = (listener: (location: Location.LocationObject) => void): Promise<{ remove(): void }> =>
+  Location.watchPositionAsync(EVERY_SECOND, (location) => listener(withUnknownsNull(location)));
+
+export const checkBackgroundAccess = async (): Promise<boolean> =>
+  (await Location.getBackgroundPermissionsAsync()).granted;
+
+/** Android 11 and later answer by opening the app's location page in the settings. */
+export const requestBackgroundAccess = async (): Promise<boolean> =>
+  (await Location.requestBackgroundPermissionsAsync()).granted;
+
+/** Opens the page that can put `access` right, and says whether there is one. */
+export async function openSettings(access?: Access): Promise<boolean> {
+  if (access === 'off' && Platform.OS === 'android')
+    await Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
+  else await Linking.openSettings();
+  return true;
+}

@@ -1,0 +1,24 @@
+import type { Fix } from '@/types/measurement';
+import { fixesDelivered } from './fixes';
+import { watchFixes } from './watch';
+
+let handle: (fixes: Fix[]) => Promise<void>;
+let stop: (() => void) | undefined;
+
+export function defineFixTask(handler: typeof handle): void {
+  handle = handler;
+}
+
+export async function startFixTask(): Promise<void> {
+  const startedMs = Date.now();
+  // A browser reports a position only when it changes, so the latest one is where the user stands now.
+  stop ??= watchFixes((fix) => void handle([{ ...fix, t: Math.max(fix.t, startedMs) }]));
+}
+
+export const isFixTaskRunning = async (): Promise<boolean> => stop !== undefined;
+
+export async function stopFixTask(): Promise<void> {
+  await fixesDelivered();
+  stop?.();
+  stop = undefined;
+}
