@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/shared/Text';
+import { useCoverScreen } from '@/hooks/useScreenSpace';
 import { colors, radius, space } from '@/theme';
 
 interface Props {
@@ -21,6 +22,7 @@ interface Props {
  */
 export function Sheet({ title, onClose, footer, scrolls = true, children }: Props) {
   const insets = useSafeAreaInsets();
+  useCoverScreen();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>

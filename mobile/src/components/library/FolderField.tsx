@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/shared/Icon';
+import { Text } from '@/components/shared/Text';
+import { formatPath } from '@/domain/library/wording';
+import { useFolderPath } from '@/hooks/library/useFolders';
+import { colors, controlState, radius, space, touchTarget } from '@/theme';
+import { FolderPicker } from './FolderPicker';
+
+interface Props {
+  value: string | null;
+  /** `value` stands in for a folder that is gone. */
+  fellBack?: boolean;
+  onChange(folderId: string | null): void;
+}
+
+/** The "Folder" row of a form. */
+export function FolderField({ value, fellBack, onChange }: Props) {
+  const [picking, setPicking] = useState(false);
+  const { data: path, isError } = useFolderPath(value);
+  const shown = path ? formatPath(path) : isError ? 'Could not read the folders' : '';
+  const gone = fellBack || (path && (path.at(-1)?.id ?? null) !== value);
+
+  function pick() {
+    Keyboard.dismiss();
+    setPicking(true);
+  }
+
+  return (
+    <View style={styles.field}>
+      <Text size="detail">Folder</Text>
+      <Pressable
+        role="button"
+        aria-label="Folder"
+        accessibilityValue={{ text: shown }}
+        onPress={pick}
+        style={({ pressed }) => [styles.box, controlState(pressed)]}
+      >
+        <Icon name="folder" />
+        <Text style={styles.path}>{shown}</Text>
+        <Icon name="chevron-right" />
+      </Pressable>
+      {gone && (
+        <Text size="detail" color="inkMuted">
+          The last folder was deleted. This is the nearest one left.
+        </Text>
+      )}
+      {picking && (
+        <FolderPicker
+          title="Choose a folder"
+          startAt={value}
+          confirmLabel="Choose"
+          onChoose={onChange}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  box: {
+    minHeight: touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    borderRadius: radius,
+    backgroundColor: colors.field,
+  },
+  path: { flex: 1 },
+});

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Sheet } from '@/components/modals/Sheet';
+import { Button } from '@/components/shared/Button';
+import { ButtonRow } from '@/components/shared/ButtonRow';
+import { IconButton } from '@/components/shared/IconButton';
+import { Notice } from '@/components/shared/Notice';
+import { Text } from '@/components/shared/Text';
+import { formatCount } from '@/domain/units';
+import { useFolderLevel } from '@/hooks/library/useFolders';
+import { useAttempt } from '@/hooks/useAttempt';
+import { space } from '@/theme';
+import { Breadcrumbs } from './Breadcrumbs';
+import { NewFolderSheet } from './editSheets';
+import { MenuItem } from './MenuItem';
+
+interface Props {
+  title: string;
+  startAt: string | null;
+  /** Folders that are being moved: neither they nor anything inside them can be chosen. */
+  barredIds?: string[];
+  confirmLabel: string;
+  /** The picker closes when this resolves, and shows the reason when it rejects. */
+  onChoose(folderId: string | null): unknown;
+  onClose(): void;
+}
+
+/** Walks the folders level by level. The one that is open is the one chosen. */
+export function FolderPicker({ title, startAt, barredIds, confirmLabel, onChoose, onClose }: Props) {
+  const [folderId, setFolderId] = useState(startAt);
+  const [creating, setCreating] = useState(false);
+  const { data: level, isError, isPlaceholderData, refetch } = useFolderLevel(folderId);
+  const { attempt, failure, clearFailure } = useAttempt('Could not move. Nothing has changed');
+  const here = level?.path.at(-1);
+  const barred = new Set(barredIds);
+  const unusable = !level || level.path.some(({ id }) => barred.has(id));
+
+  function go(id: string | null) {
+    setFolderId(id);
+    clearFailure();
+  }
+
+  async function choose() {
+    await onChoose(isPlaceholderData ? folderId : (here?.id ?? null));
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={title}
+      scrolls={false}
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          <Button label="Cancel" look="outline" onPress={onClose} />
+          <Button label={confirmLabel} disabled={unusable} onPress={() => attempt(choose)} />
+        </ButtonRow>
+      }
+    >
+      <View style={styles.bar}>
+        <View style={styles.path}>
+          <Breadcrumbs path={level?.path ?? []} onGo={go} />
+        </View>
+        <IconButton icon="create-new-folder" label="New folder" disabled={unusable} onPress={() => setCreating(true)} />
+      </View>
+      <FlatList
+        key={here?.id}
+        data={level?.folders}
+        style={styles.list}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={level && <Text color="inkMuted">No folders in here</Text>}
+        renderItem={({ item }) => (
+          <MenuItem
+            icon="folder"
+            label={item.name}
+            detail={barred.has(item.id) ? 'Being moved' : formatCount(item.itemCount, 'item')}
+            trailingIcon="chevron-right"
+            disabled={unusable || barred.has(item.id)}
+            onPress={() => go(item.id)}
+          />
+        )}
+      />
+      {isError && <Notice text="Could not read the folders" action={{ label: 'Try again', onPress: refetch }} />}
+      {failure && <Notice text={failure} />}
+      {creating && <NewFolderSheet parent={here} onCreated={go} onClose={() => setCreating(false)} />}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: space.s, marginVertical: -space.s },
+  path: { flex: 1 },
+  // A fixed height, so that nothing moves under the thumb from one level to the next.
+  list: { height: 312, flexGrow: 0, flexShrink: 1 },
+});

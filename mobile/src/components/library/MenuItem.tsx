@@ -1,0 +1,48 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '@/components/shared/Icon';
+import { Text } from '@/components/shared/Text';
+import { controlState, space, touchTarget } from '@/theme';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  detail?: string;
+  trailingIcon?: IconName;
+  color?: 'ink' | 'danger';
+  disabled?: boolean;
+  /** Makes it one of a set of choices. */
+  checked?: boolean;
+  onPress(): void;
+}
+
+/** One line of a list on a sheet. */
+export function MenuItem({ icon, label, detail, trailingIcon, color = 'ink', disabled, checked, onPress }: Props) {
+  return (
+    <Pressable
+      role={checked === undefined ? 'button' : 'radio'}
+      aria-label={label}
+      aria-checked={checked}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.item, controlState(pressed, disabled)]}
+    >
+      <Icon name={icon} color={color} />
+      <View style={styles.words}>
+        <Text color={color} bold={checked} numberOfLines={2}>
+          {label}
+        </Text>
+        {!!detail && (
+          <Text size="caption" color="inkMuted">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {trailingIcon && <Icon name={trailingIcon} />}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { minHeight: touchTarget, flexDirection: 'row', alignItems: 'center', gap: space.m },
+  words: { flex: 1 },
+});

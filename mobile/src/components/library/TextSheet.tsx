@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { Question } from '@/components/modals/Question';
+import { Sheet } from '@/components/modals/Sheet';
+import { Button } from '@/components/shared/Button';
+import { ButtonRow } from '@/components/shared/ButtonRow';
+import { Field } from '@/components/shared/Field';
+import { useAttempt } from '@/hooks/useAttempt';
+
+interface Props {
+  title: string;
+  label: string;
+  initial?: string;
+  multiline?: boolean;
+  confirmLabel: string;
+  /** The sheet closes when this resolves, and shows the reason when it rejects. */
+  onConfirm(text: string): Promise<unknown>;
+  onClose(): void;
+}
+
+/** Asks for one text. */
+export function TextSheet({ title, label, initial = '', multiline, confirmLabel, onConfirm, onClose }: Props) {
+  const [text, setText] = useState(initial);
+  const [leaving, setLeaving] = useState(false);
+  const { attempt, failure, clearFailure } = useAttempt('Could not save. Try again');
+  const confirm = () => attempt(() => onConfirm(text).then(onClose));
+
+  return (
+    <Sheet
+      title={title}
+      onClose={() => (text === initial ? onClose() : setLeaving(true))}
+      footer={
+        <ButtonRow>
+          <Button label="Cancel" look="outline" onPress={onClose} />
+          <Button label={confirmLabel} onPress={confirm} />
+        </ButtonRow>
+      }
+    >
+      <Field
+        label={label}
+        value={text}
+        error={failure}
+        multiline={multiline}
+        numberOfLines={multiline ? 5 : 1}
+        autoFocus
+        selectTextOnFocus={!multiline}
+        autoCorrect={!!multiline}
+        enterKeyHint={multiline ? undefined : 'done'}
+        onSubmitEditing={multiline ? undefined : confirm}
+        onChangeText={(typed) => {
+          setText(typed);
+          clearFailure();
+        }}
+      />
+      {leaving && (
+        <Question
+          title="Discard what you typed?"
+          text="It has not been saved."
+          answers={[{ label: 'Discard', look: 'danger', onPress: onClose }]}
+          cancelLabel="Keep editing"
+          onCancel={() => setLeaving(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

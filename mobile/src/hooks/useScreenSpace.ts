@@ -1,0 +1,34 @@
+// What lies over the screen and along its bottom edge. Sheets also open before sign-in, so this needs no provider.
+import { useEffect, useSyncExternalStore } from 'react';
+import { createSignal } from '@/utils/signal';
+
+/** A sum to which each mounted component adds its share. */
+function createTally() {
+  const changed = createSignal();
+  let total = 0;
+  const add = (amount: number) => {
+    total += amount;
+    changed.emit();
+  };
+  return {
+    useShare(amount: number) {
+      useEffect(() => {
+        add(Math.ceil(amount));
+        return () => add(-Math.ceil(amount));
+      }, [amount]);
+    },
+    useTotal: () => useSyncExternalStore(changed.subscribe, () => total),
+  };
+}
+
+const covers = createTally();
+
+/** Says that something, such as a sheet, hides the snackbars. */
+export const useCoverScreen = (covering = true): void => covers.useShare(Number(covering));
+export const useScreenCovered = (): boolean => covers.useTotal() > 0;
+
+/** The bars that the snackbars stay above, in pixels. */
+export const { useShare: useClaimBottomBar, useTotal: useBottomBarsHeight } = createTally();
+
+/** The snackbars themselves, so that a list can scroll its last row clear of them. */
+export const { useShare: useClaimSnackbarSpace, useTotal: useSnackbarsHeight } = createTally();
