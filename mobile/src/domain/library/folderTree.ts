@@ -79,7 +79,7 @@ export function planReturn(folders: Placed[], rows: Returning[]): { placed: Plac
 
   const returning = new Set<Placed>(placed.filter(isFolder));
   const lifted = new Set<Placed>();
-  for (let chain; (chain = tree.overlong()[0]);) {
+  for (let chain; (chain = tree.overlong()[0]); ) {
     const row = chain.find((folder) => returning.has(folder));
     if (!row?.folderId) throw new Refusal(TOO_DEEP);
     row.folderId = tree.get(row.folderId)?.folderId ?? null;

@@ -109,13 +109,7 @@ export async function readOutlinesInView(
      ) CROSS JOIN measurements m ON m.rowid = row`,
     [account, view.north, view.south, view.east, view.west, limit],
   );
-  return rows.map(({ id, name, kind, outline, ...bounds }) => ({
-    id,
-    name,
-    kind,
-    bounds,
-    outline: JSON.parse(outline),
-  }));
+  return rows.map(({ id, name, kind, outline, ...bounds }) => ({ id, name, kind, bounds, outline: JSON.parse(outline) }));
 }
 
 export function saveNotes(account: string, id: string, typed: string): Promise<void> {

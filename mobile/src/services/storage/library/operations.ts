@@ -78,10 +78,11 @@ export function renameNode(account: string, id: string, typed: string): Promise<
     if (!row) throw new Refusal('This item has been deleted');
     if (name === row.name) return;
     if (row.kind === 'folder') await checkFolderName(sql, account, id, row.folderId, name);
-    await sql.run(
-      'UPDATE nodes SET (name, name_key, sort_key, search_key, updated_at) = (?, ?, ?, ?, ?) WHERE id = ?',
-      [...nameColumns(name), new Date().toISOString(), id],
-    );
+    await sql.run('UPDATE nodes SET (name, name_key, sort_key, search_key, updated_at) = (?, ?, ?, ?, ?) WHERE id = ?', [
+      ...nameColumns(name),
+      new Date().toISOString(),
+      id,
+    ]);
     const step = { id, name: row.name, updatedAt: row.updatedAt };
     await offerUndo(sql, account, 'rename', `Renamed ${quoted(row.name)} to ${quoted(name)}`, [step]);
   });
