@@ -1,0 +1,26 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { OutgoingFile } from './outgoingFile';
+
+const outbox = () => new Directory(Paths.cache, 'outbox');
+
+/** Removes the copy that the last share left for the receiving app to read. */
+export function emptyOutbox(): void {
+  if (outbox().exists) outbox().delete();
+}
+
+/** Opens the system's share sheet. Resolves when it closes, whether or not anything was sent. */
+export async function shareFile({ name, mimeType, uti, compose }: OutgoingFile): Promise<void> {
+  emptyOutbox();
+  // A new address each time, so that an app which was given one export can never read a later one of the same name.
+  const file = new File(outbox(), randomUUID(), name);
+  file.create({ intermediates: true });
+  const handle = file.open();
+  try {
+    await compose((text) => handle.writeBytes(new TextEncoder().encode(text)));
+  } finally {
+    handle.close();
+  }
+  await shareAsync(file.uri, { mimeType, UTI: uti, dialogTitle: name });
+}

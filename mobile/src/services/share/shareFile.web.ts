@@ -1,0 +1,16 @@
+import type { OutgoingFile } from './outgoingFile';
+
+let lastUrl = '';
+
+export function emptyOutbox(): void {
+  URL.revokeObjectURL(lastUrl);
+}
+
+/** Downloads the file. */
+export async function shareFile({ name, mimeType, compose }: OutgoingFile): Promise<void> {
+  emptyOutbox();
+  const parts: string[] = [];
+  await compose((text) => parts.push(text));
+  lastUrl = URL.createObjectURL(new Blob(parts, { type: mimeType }));
+  Object.assign(document.createElement('a'), { href: lastUrl, download: name }).click();
+}
