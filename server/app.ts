@@ -1,0 +1,34 @@
+import rateLimit from '@fastify/rate-limit';
+import { fastify, type FastifyInstance } from 'fastify';
+import { accountRoutes } from './accounts/routes';
+import { openAccounts } from './accounts/store';
+import { usingSetting, type Config } from './config';
+import { answerFailure } from './http';
+import { tileRoutes } from './tiles/routes';
+import { serveWebApp } from './webApp';
+
+/** The whole backend, ready to listen. Without `webDir` it serves the API alone. */
+export async function buildApp(config: Config, webDir?: string): Promise<FastifyInstance> {
+  const app = fastify({
+    // Tile paths and queries are locations, so no address reaches the log.
+    logger: { level: 'warn', stream: process.stderr, base: null, serializers: { req: ({ method }) => ({ method }) } },
+    bodyLimit: 4096,
+    requestTimeout: 30_000,
+    trustProxy: config.trustedProxies,
+  });
+  app.setErrorHandler(answerFailure);
+  app.setNotFoundHandler((_, reply) => reply.code(404).send({ message: 'Not found' }));
+  await app.register(rateLimit, { global: false });
+
+  const accounts = await usingSetting('DATA_DIR', () => openAccounts(config.dataDir));
+  app.addHook('onClose', async () => accounts.close());
+  app.get('/health', async () => {
+    await accounts.check();
+    return { status: 'ok' };
+  });
+
+  await app.register(accountRoutes, { accounts });
+  await app.register(tileRoutes, config);
+  if (webDir) await serveWebApp(app, webDir);
+  return app;
+}

@@ -1,0 +1,37 @@
+import { TILE_PX } from '@field-mapping/contract/mercator';
+
+/** A Web Mercator tile, with rows counted from the north. */
+export interface TileId {
+  z: number;
+  x: number;
+  y: number;
+}
+
+export interface Box {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+export const keyOf = ({ z, x, y }: TileId): string => `${z}/${x}/${y}`;
+
+export const ancestorAt = (zoom: number, { z, x, y }: TileId): TileId => ({
+  z: zoom,
+  x: x >> (z - zoom),
+  y: y >> (z - zoom),
+});
+
+/** The tile in world coordinates, widened by `marginPx` on each side. */
+export function boxOf({ z, x, y }: TileId, marginPx = 0): Box {
+  const [size, margin] = [2 ** -z, marginPx / TILE_PX];
+  return {
+    left: (x - margin) * size,
+    top: (y - margin) * size,
+    right: (x + 1 + margin) * size,
+    bottom: (y + 1 + margin) * size,
+  };
+}
+
+/** A world coordinate as pixels from the edge of the tile in that column or row. */
+export const pixelIn = (index: number, z: number, world: number): number => (world * 2 ** z - index) * TILE_PX;
