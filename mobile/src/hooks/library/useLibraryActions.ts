@@ -4,6 +4,7 @@ import { saveSortOrder } from '@/services/storage/library/lists';
 import { saveNotes } from '@/services/storage/library/measurements';
 import { createFolder, setFolderHidden } from '@/services/storage/library/nodes';
 import { deleteNodes, moveNodes, renameNode } from '@/services/storage/library/operations';
+import { showOnMap } from '@/services/storage/library/showOnMap';
 
 /** Each rejects with a `Refusal` or a storage error, and has then changed nothing. */
 export function useLibraryActions() {
@@ -16,6 +17,7 @@ export function useLibraryActions() {
       remove: deleteNodes.bind(null, account),
       saveNotes: saveNotes.bind(null, account),
       setHidden: setFolderHidden.bind(null, account),
+      showOnMap: showOnMap.bind(null, account),
       sortBy: saveSortOrder.bind(null, account),
     }),
     [account],

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { EmptyList } from '@/components/library/EmptyList';
+import { ListTop } from '@/components/library/ListTop';
+import { NodeList } from '@/components/library/NodeList';
+import { OpenSheet } from '@/components/library/OpenSheet';
+import { SelectionBar } from '@/components/library/SelectionBar';
+import { IconButton } from '@/components/shared/IconButton';
+import { Page } from '@/components/shared/Page';
+import { formatCount, formatNumber } from '@/domain/units';
+import { useLibraryBrowser } from '@/hooks/library/useLibraryBrowser';
+import type { LibrarySheet } from '@/types/librarySheet';
+
+export function LibraryScreen() {
+  const browser = useLibraryBrowser();
+  const [sheet, setSheet] = useState<LibrarySheet | null>(null);
+  const { selecting, selection, here } = browser;
+  const ids = [...selection.ids];
+
+  const sort = () => setSheet({ type: 'sort' });
+  const newFolder = () => setSheet({ type: 'newFolder', parent: here });
+  const importMap = () => setSheet({ type: 'import', folderId: here?.id ?? null });
+  const move = () =>
+    setSheet({ type: 'move', ids, subject: formatCount(ids.length, 'item'), startAt: selection.folderId });
+
+  return (
+    <Page
+      title={selecting ? `${formatNumber(ids.length)} selected` : 'Library'}
+      actions={
+        selecting ? (
+          <IconButton icon="close" label="Clear selection" look="onDark" onPress={browser.clearSelection} />
+        ) : (
+          <>
+            <IconButton icon="sort" label="Sort" look="onDark" onPress={sort} />
+            <IconButton icon="create-new-folder" label="New folder" look="onDark" onPress={newFolder} />
+            <IconButton icon="upload-file" label="Import a GeoPDF" look="onDark" onPress={importMap} />
+          </>
+        )
+      }
+    >
+      <ListTop browser={browser} />
+      <NodeList
+        browser={browser}
+        empty={<EmptyList browser={browser} onImport={importMap} />}
+        onMenu={(row) => setSheet({ type: 'menu', row })}
+      />
+      {selecting && <SelectionBar onSelectAll={browser.selectAll} onMove={move} onDelete={() => browser.remove(ids)} />}
+      {sheet && <OpenSheet sheet={sheet} browser={browser} onSheet={setSheet} />}
+    </Page>
+  );
+}

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/shared/Button';
+import { ButtonRow } from '@/components/shared/ButtonRow';
+import { Icon } from '@/components/shared/Icon';
+import { Text } from '@/components/shared/Text';
+import { quoted } from '@/domain/library/wording';
+import type { LibraryBrowser } from '@/hooks/library/useLibraryBrowser';
+import { space } from '@/theme';
+
+export function EmptyList({ browser, onImport }: { browser: LibraryBrowser; onImport(): void }) {
+  const searched = !!browser.list.shown?.search;
+  const nothingYet = browser.here ? 'Nothing in this folder yet' : 'No maps or measurements yet';
+  return (
+    <View style={styles.empty}>
+      <View style={styles.words}>
+        <Icon name={searched ? 'search-off' : 'map'} color="onDarkMuted" size={48} />
+        <Text size="heading" color="onDark" numberOfLines={3} style={styles.centred}>
+          {searched ? `Nothing matches ${quoted(browser.listing.search.trim())}` : nothingYet}
+        </Text>
+        <Text color="onDarkMuted" style={styles.centred}>
+          {searched ? 'Try fewer words, from a name or from the notes.' : 'Bring in a GeoPDF, or mark out a field.'}
+        </Text>
+      </View>
+      {!searched && (
+        <ButtonRow>
+          <Button label="Import" icon="upload-file" look="outlineLight" onPress={onImport} />
+          <Button label="Measure" icon="touch-app" look="light" onPress={browser.measure} />
+        </ButtonRow>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { gap: space.xl, paddingHorizontal: space.m, paddingTop: space.xl * 3 },
+  words: { alignItems: 'center', gap: space.s },
+  centred: { textAlign: 'center' },
+});

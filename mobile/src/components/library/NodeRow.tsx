@@ -1,0 +1,97 @@
+import { memo } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Card } from '@/components/shared/Card';
+import { Icon, type IconName } from '@/components/shared/Icon';
+import { IconButton } from '@/components/shared/IconButton';
+import { Text } from '@/components/shared/Text';
+import { useSettings } from '@/contexts/SettingsContext';
+import { formatPath } from '@/domain/library/wording';
+import { colors, controlState, space } from '@/theme';
+import type { LibraryRow, NodeKind } from '@/types/library';
+import { describeRow } from './describeRow';
+
+export type RowGesture = 'tap' | 'hold' | 'menu' | 'toggleOpen';
+
+interface Props {
+  row: LibraryRow;
+  /** `undefined` while nothing is selected. */
+  ticked: boolean | undefined;
+  onGesture(gesture: RowGesture, row: LibraryRow): void;
+}
+
+const ICONS: Record<NodeKind, IconName> = {
+  folder: 'folder',
+  area: 'pentagon',
+  distance: 'timeline',
+  geopdf: 'picture-as-pdf',
+};
+
+/** The steps shrink after the fourth, so that the twentieth level still has room for a name. */
+const indentPx = (level: number) => Math.min(level, 4) * space.m + Math.min(level, 12) * space.xs;
+
+export const NodeRow = memo(function NodeRow({ row, ticked, onGesture }: Props) {
+  const { units } = useSettings().settings;
+  const selecting = ticked !== undefined;
+  const expands = row.kind === 'folder' && !row.path;
+  const icon = expands && row.open ? 'folder-open' : ICONS[row.kind];
+
+  return (
+    <Card style={[styles.card, ticked && styles.ticked, { marginLeft: indentPx(row.level) }]}>
+      <Pressable
+        role={selecting ? 'checkbox' : 'button'}
+        aria-checked={ticked}
+        aria-expanded={expands && !selecting ? row.open : undefined}
+        onPress={() => onGesture('tap', row)}
+        onLongPress={() => onGesture('hold', row)}
+        style={({ pressed }) => [styles.main, controlState(pressed)]}
+      >
+        <Icon name={selecting ? (ticked ? 'check-box' : 'check-box-outline-blank') : icon} color="onDark" />
+        <View style={styles.words}>
+          <Text bold color="onDark" numberOfLines={2}>
+            {row.name}
+          </Text>
+          <Text size="detail" color="onDarkMuted">
+            {describeRow(row, units)}
+          </Text>
+          {row.path && (
+            <Text size="caption" color="onDark">
+              in {formatPath(row.path)}
+            </Text>
+          )}
+          {row.hidden && (
+            <View style={styles.hidden}>
+              <Icon name="visibility-off" color="onDark" size={16} />
+              <Text size="caption" color="onDark">
+                Hidden from the map
+              </Text>
+            </View>
+          )}
+        </View>
+      </Pressable>
+      {selecting && expands ? (
+        <IconButton
+          icon={row.open ? 'expand-less' : 'expand-more'}
+          label={`${row.open ? 'Collapse' : 'Expand'} ${row.name}`}
+          look="onDark"
+          onPress={() => onGesture('toggleOpen', row)}
+        />
+      ) : (
+        <IconButton
+          icon="more-vert"
+          label={`Actions for ${row.name}`}
+          look="onDark"
+          disabled={selecting}
+          onPress={() => onGesture('menu', row)}
+        />
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0, marginBottom: space.s },
+  ticked: { borderColor: colors.onDarkMuted, backgroundColor: colors.savedFill },
+  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.s, padding: space.s, paddingRight: 0 },
+  words: { flex: 1 },
+  hidden: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

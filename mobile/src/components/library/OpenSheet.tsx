@@ -1,0 +1,30 @@
+import type { LibraryBrowser } from '@/hooks/library/useLibraryBrowser';
+import type { LibrarySheet } from '@/types/librarySheet';
+import { NewFolderSheet, RenameSheet } from './editSheets';
+import { MoveSheet } from './MoveSheet';
+import { RowMenu } from './RowMenu';
+import { SortSheet } from './SortSheet';
+
+interface Props {
+  sheet: LibrarySheet;
+  browser: LibraryBrowser;
+  onSheet(sheet: LibrarySheet | null): void;
+}
+
+export function OpenSheet({ sheet, browser, onSheet }: Props) {
+  const close = () => onSheet(null);
+  switch (sheet.type) {
+    case 'sort':
+      return <SortSheet onClose={close} />;
+    case 'menu':
+      return <RowMenu row={sheet.row} browser={browser} onSheet={onSheet} />;
+    case 'rename':
+      return <RenameSheet node={sheet.node} onClose={close} />;
+    case 'newFolder':
+      return <NewFolderSheet parent={sheet.parent} onClose={close} />;
+    case 'move':
+      return <MoveSheet {...sheet} onMoved={browser.clearSelection} onClose={close} />;
+    case 'import':
+      return null;
+  }
+}

@@ -1,0 +1,18 @@
+import { formatArea, formatCount, formatLength, type Units } from '@/domain/units';
+import type { LibraryRow } from '@/types/library';
+import { formatDate } from '@/utils/formatDate';
+
+const METHODS = { gps: 'GPS', manual: 'Manual' };
+
+function facts(row: LibraryRow, units: Units) {
+  const area = formatArea(row.areaM2, units);
+  const length = formatLength(row.lengthM, units);
+  if (row.kind === 'folder') {
+    return [formatCount(row.itemCount, 'item'), row.areaM2 > 0 && area, row.lengthM > 0 && length];
+  }
+  const what = { area, distance: length, geopdf: 'GeoPDF' }[row.kind];
+  return [what, row.method && METHODS[row.method], formatDate(row.createdAt)];
+}
+
+/** The line under a row's name. */
+export const describeRow = (row: LibraryRow, units: Units): string => facts(row, units).filter(Boolean).join(' · ');
