@@ -1,0 +1,66 @@
+import assert from 'node:assert/strict';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { ismrRow, writeStation } from '../test/ismr';
+import { FARM, scratchFolder, setUp } from '../test/setup';
+import { parseIsmr } from './ismr';
+
+const northOfFarm = (km) => ({ lat: FARM.lat + km / 111.195, lon: FARM.lon });
+
+async function withStations(t) {
+  const ismrDir = scratchFolder(t);
+  const { conditions } = await setUp(t, { ismrDir });
+  const add = (name, place, ...rows) => writeStation(ismrDir, name, place, `${rows.map(ismrRow).join('\r\n')}\r\n`);
+  return { conditions, add };
+}
+
+test('corrects the total, and dates it in UTC', () => {
+  const row = `2000,18,5,0,10,30,40,0.5,0.3,${'nan,'.repeat(15)}240`;
+  assert.deepEqual(parseIsmr(row), [{ timeMs: Date.parse('2018-05-06T00:00:00Z'), value: 0.4 }]);
+  assert.equal(parseIsmr(ismrRow({ total: 0.1, correction: 0.2 }))[0].value, 0);
+});
+
+test('passes over low satellites, fresh locks, blanks and half a line', () => {
+  const rows = [{ elevation: 29 }, { lockS: 239 }, { total: 'nan' }, { total: '' }, { lockS: 'nan' }];
+  const lines = ['WN,TOW,SVID', '', ...rows.map((row) => ismrRow({ total: 0.9, ...row }))];
+  assert.deepEqual(parseIsmr([...lines, ismrRow({ total: 0.9 }).slice(0, 70)].join('\n')), []);
+});
+
+test('gives the highest of the last 15 minutes at the nearest station that is reporting', async (t) => {
+  const { conditions, add } = await withStations(t);
+  add('Broken', '{lat:', { total: 1 });
+  add('Far', northOfFarm(300), { total: 0.9 });
+  add('Silent', northOfFarm(10), { total: 0.8, minutesAgo: 60 });
+  const rows = [
+    { total: 0.7, minutesAgo: 16 },
+    { total: 0.45, minutesAgo: 15 },
+    { total: 0.2 },
+    { total: 1, minutesAgo: -60 },
+  ];
+  add('Near', `\uFEFF${JSON.stringify(northOfFarm(100))}`, ...rows);
+  const { s4, s4Origin } = await conditions();
+  assert.deepEqual([s4, s4Origin], [0.45, { station: 'Near', time: '2030-03-14T12:05:00.000Z' }]);
+});
+
+for (const [km, expected] of [
+  [499, 0.3],
+  [501, null],
+]) {
+  test(`a station ${km} km away gives ${expected}`, async (t) => {
+    const { conditions, add } = await withStations(t);
+    add('Only', northOfFarm(km), { total: 0.3 });
+    assert.equal((await conditions()).s4, expected);
+  });
+}
+
+test('reads the end of a long file', async (t) => {
+  const { conditions, add } = await withStations(t);
+  add('Busy', FARM, ...Array(15_000).fill({ total: 0.9, minutesAgo: 200 }), { total: 0.25 });
+  assert.equal((await conditions()).s4, 0.25);
+});
+
+test('a missing folder costs only S4', async (t) => {
+  const { conditions } = await setUp(t, { ismrDir: join(scratchFolder(t), 'absent') });
+  const { s4, kp, weather } = await conditions();
+  assert.deepEqual([s4, kp.length, weather[0].windMs], [null, 8, 3]);
+});

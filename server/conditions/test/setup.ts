@@ -1,0 +1,71 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { conditionsReply } from '@field-mapping/contract/conditions';
+import Fastify from 'fastify';
+import { conditionsPlugin } from '../plugin';
+import { startNoaaMock } from './noaaMock';
+
+export const HOUR_MS = 3_600_000;
+/** The newest cycle is that of 06:00. */
+export const NOW_MS = Date.parse('2030-03-14T12:20:00Z');
+export const NOW_HOUR = Math.floor(NOW_MS / HOUR_MS);
+export const FARM = { lat: -15.83, lon: -47.91 };
+
+export function scratchFolder(t) {
+  const folder = mkdtempSync(join(tmpdir(), 'conditions-'));
+  t.after(() => rmSync(folder, { recursive: true, force: true, maxRetries: 3 }));
+  return folder;
+}
+
+export async function until(holds) {
+  for (let tries = 0; !(await holds()); tries++) {
+    if (tries > 3000) throw new Error(`Never held: ${holds}`);
+    await sleep(10);
+  }
+}
+
+/** The routes against a mock of NOAA, with a clock that stands still until `advance`. */
+export async function setUp(t, options = {}) {
+  t.mock.timers.enable({ apis: ['Date'], now: NOW_MS });
+  const noaa = await startNoaaMock();
+  t.after(() => app.close().then(noaa.close));
+  const dataDir = scratchFolder(t);
+  const open = () =>
+    Fastify().register(conditionsPlugin, {
+      dataDir,
+      swpcUrl: noaa.url,
+      nomadsUrl: noaa.url,
+      standIns: false,
+      requireUser: async () => {},
+      ...options,
+    });
+  let app = await open();
+
+  const get = (url, query) => app.inject({ url, query });
+  const conditions = async (place = FARM) => conditionsReply.parse((await get('/conditions', place)).json());
+  const asked = (source) => noaa.requests.filter((request) => request.source === source);
+  return {
+    noaa,
+    dataDir,
+    get,
+    conditions,
+    asked,
+    advance: (ms) => t.mock.timers.tick(ms),
+    close: () => app.close(),
+    async restart() {
+      await app.close();
+      app = await open();
+    },
+    /** Asks until nothing more is coming, or the limiter holds the rest back. */
+    async filled(place = FARM, hours = 48) {
+      let reply;
+      await until(async () => {
+        reply = await conditions(place);
+        return !reply.filling || (hours < 48 && reply.weather.length >= hours);
+      });
+      return reply;
+    },
+  };
+}
