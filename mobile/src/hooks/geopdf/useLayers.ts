@@ -1,0 +1,36 @@
+import { useMemo } from 'react';
+import { useAccount } from '@/contexts/AccountContext';
+import { MIN_ZOOM } from '@/domain/georeference/limits';
+import { useLibraryQuery } from '@/hooks/library/useLibraryQuery';
+import { tileSource } from '@/services/geopdf/files';
+import { changeLayer, readLayers, type LayerChange } from '@/services/geopdf/records';
+import type { TileOverlay } from '@/types/map';
+
+/** The account's GeoPDFs, the newest first. */
+export const useLayers = () => useLibraryQuery(['layers'], readLayers);
+
+/** Switches a GeoPDF on or off, or sets its opacity. */
+export function useChangeLayer(): (id: string, change: LayerChange) => Promise<void> {
+  const account = useAccount();
+  return (id, change) => changeLayer(account, id, change);
+}
+
+/** What the map draws, from the bottom up. */
+export function useOverlays(): TileOverlay[] {
+  const { data: layers } = useLayers();
+  return useMemo(
+    () =>
+      (layers ?? [])
+        .filter((layer) => layer.visible && !layer.inHiddenFolder)
+        .map(({ id, bounds, maxZoom, opacity, rasterUri }) => ({
+          id,
+          bounds,
+          minZoom: MIN_ZOOM,
+          maxZoom,
+          opacity,
+          source: tileSource(rasterUri),
+        }))
+        .reverse(),
+    [layers],
+  );
+}
