@@ -14,7 +14,7 @@ export interface Placed extends NamedNode {
 
 export const nameTaken = (name: string): string => `There is already a folder named ${quoted(name)} here`;
 
-const slotOf = (folderId: string | null, name: string) => `${folderId}/${identityKey(name)}`;
+const slotOf = ({ folderId, name }: Placed) => `${folderId}/${identityKey(name)}`;
 const isFolder = (row: Placed) => row.kind === 'folder';
 
 /** The folders as they would stand with `changes` made. */
@@ -35,11 +35,14 @@ function arrange(folders: Placed[], changes: Placed[]) {
   return { get, overlong, insideItself: changes.find((row) => isFolder(row) && above(row).includes(row)) };
 }
 
-/** The names in use in the folders that `arrivals` go to. */
-function takenSlots(folders: Placed[], arrivals: Placed[]): Map<string, string> {
+/** Who holds which name in the folders that `arrivals` go to. */
+function nameRegister(folders: Placed[], arrivals: Placed[]) {
+  const holders = new Map<string, string[]>();
+  const holdersOf = (row: Placed) => holders.get(slotOf(row)) ?? [];
+  const claim = (row: Placed) => void holders.set(slotOf(row), [...holdersOf(row), row.id]);
   const destinations = new Set(arrivals.map((row) => row.folderId));
-  const siblings = folders.filter((folder) => destinations.has(folder.folderId));
-  return new Map(siblings.map((folder) => [slotOf(folder.folderId, folder.name), folder.id]));
+  folders.filter((folder) => destinations.has(folder.folderId)).forEach(claim);
+  return { claim, rivalOf: (row: Placed) => holdersOf(row).find((id) => id !== row.id) };
 }
 
 /** Refuses a move that would make a cycle, nest too deep or bring two folders of one name together. */
@@ -50,13 +53,14 @@ export function checkMove(folders: Placed[], rows: Placed[], folderId: string | 
   if (tree.insideItself) throw new Refusal(`${quoted(tree.insideItself.name)} cannot be moved into itself`);
   if (tree.overlong().length > 0) throw new Refusal(TOO_DEEP);
 
-  const taken = takenSlots(folders, moved);
-  const arriving = new Set<string>();
-  for (const { name } of moved) {
-    const slot = slotOf(folderId, name);
-    if (taken.has(slot)) throw new Refusal(nameTaken(name));
-    if (arriving.has(slot)) throw new Refusal(`Two of these folders are named ${quoted(name)}. Rename one first`);
-    arriving.add(slot);
+  const names = nameRegister(folders, moved);
+  for (const row of moved) {
+    const rivalId = names.rivalOf(row);
+    if (rivalId && moved.some(({ id }) => id === rivalId)) {
+      throw new Refusal(`Two of these folders are named ${quoted(row.name)}. Rename one first`);
+    }
+    if (rivalId) throw new Refusal(nameTaken(row.name));
+    names.claim(row);
   }
 }
 
@@ -65,9 +69,24 @@ export interface Returning extends Placed {
   homeGone: boolean;
 }
 
+/** Numbers each of `rows` whose name is taken where it goes, and says so. */
+function giveFreeNames(folders: Placed[], rows: Placed[]): string[] {
+  const names = nameRegister(folders, rows);
+  const renamed: string[] = [];
+  for (const row of rows) {
+    const name = freeName(row.name, (candidate) => !!names.rivalOf({ ...row, name: candidate }));
+    if (name !== row.name) renamed.push(`${quoted(row.name)} is now ${quoted(name)}`);
+    row.name = name;
+    names.claim(row);
+  }
+  if (renamed.length > 1)
+    return [`${renamed[0]}, and ${renamed.length - 1} more got a number: their names were taken.`];
+  return renamed.map((change) => `${change}: its name was taken.`);
+}
+
 /**
  * Where the rows of an Undo go and what they are called, with a sentence for each way in which that differs from
- * before. `folders` are the live ones and those that come back inside `rows`.
+ * before. `folders` are the live ones and those that come back.
  */
 export function planReturn(folders: Placed[], rows: Returning[]): { placed: Placed[]; remarks: string[] } {
   const placed = rows.map((row) => ({ ...row }));
@@ -79,38 +98,25 @@ export function planReturn(folders: Placed[], rows: Returning[]): { placed: Plac
 
   const returning = new Set<Placed>(placed.filter(isFolder));
   const lifted = new Set<Placed>();
-  for (let chain; (chain = tree.overlong()[0]); ) {
+  for (let chain; (chain = tree.overlong()[0]);) {
     const row = chain.find((folder) => returning.has(folder));
     if (!row?.folderId) throw new Refusal(TOO_DEEP);
     row.folderId = tree.get(row.folderId)?.folderId ?? null;
     lifted.add(row);
   }
 
-  const remarks = [
-    ...displaced(
-      placed.filter((row) => row.homeGone),
-      (many) => (many ? 'their folders are gone' : 'its folder is gone'),
-    ),
-    ...displaced([...lifted], () => `folders nest at most ${MAX_LEVELS} levels deep`),
-  ];
-
-  function displaced([first, ...others]: Placed[], reason: (many: boolean) => string): string[] {
+  function displaced([first, ...others]: Placed[], reason: string): string[] {
     if (!first) return [];
     const together = others.every((row) => row.folderId === first.folderId);
     const place = together ? placeName(tree.get(first.folderId)) : 'the nearest folders left';
-    return [`${formatRows([first, ...others])} went to ${place}: ${reason(others.length > 0)}.`];
+    return [`${formatRows([first, ...others])} went to ${place}: ${reason}.`];
   }
 
-  const taken = takenSlots(folders, [...returning]);
-  const renamed: string[] = [];
-  for (const row of returning) {
-    const name = freeName(row.name, (candidate) => (taken.get(slotOf(row.folderId, candidate)) ?? row.id) !== row.id);
-    taken.set(slotOf(row.folderId, name), row.id);
-    if (name !== row.name) renamed.push(`${quoted(row.name)} is now ${quoted(name)}`);
-    row.name = name;
-  }
-  if (renamed.length === 1) remarks.push(`${renamed[0]}: its name was taken.`);
-  if (renamed.length > 1) remarks.push(`${renamed[0]}, and ${renamed.length - 1} more got a number: names were taken.`);
-
+  const homeless = placed.filter((row) => row.homeGone);
+  const remarks = [
+    ...displaced(homeless, homeless.length > 1 ? 'the folders they were in are gone' : 'its folder is gone'),
+    ...displaced([...lifted], TOO_DEEP.toLowerCase()),
+    ...giveFreeNames(folders, [...returning]),
+  ];
   return { placed, remarks };
 }
