@@ -1,7 +1,13 @@
 import { deletionReplySchema, sessionReplySchema, type Credentials } from '@field-mapping/contract/auth';
+import { isAxiosError } from 'axios';
+import { ZodError } from 'zod';
 import { bearer, publicApi } from './client';
 
 export type Entry = 'login' | 'signup';
+
+/** No answer came, or one that is not the backend's, such as a Wi-Fi network's own sign-in page. */
+export const isUnanswered = (error: unknown): boolean =>
+  error instanceof ZodError || (isAxiosError(error) && !error.response);
 
 export async function fetchToken(entry: Entry, credentials: Credentials): Promise<string> {
   const { data } = await publicApi.post(`/auth/${entry}`, credentials);
@@ -12,8 +18,16 @@ export async function revokeToken(token: string): Promise<void> {
   await publicApi.post('/auth/logout', {}, { headers: bearer(token) });
 }
 
-/** Resolves only on the backend's own receipt, which a Wi-Fi sign-in page answering in its place cannot give. */
+/** Resolves only on the backend's own receipt. */
 export async function postDeletion(id: string, token: string | null): Promise<void> {
   const { data } = await publicApi.post('/account/deletion', { id }, { headers: bearer(token) });
   deletionReplySchema.parse(data);
+}
+
+/** A device can have a network and still no way to the backend. */
+export function isBackendReachable(): Promise<boolean> {
+  return publicApi.get<{ status?: string }>('/health', { timeout: 3000 }).then(
+    ({ data }) => data.status === 'ok',
+    () => false,
+  );
 }

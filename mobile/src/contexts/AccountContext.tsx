@@ -1,6 +1,15 @@
 import type { Credentials } from '@field-mapping/contract/auth';
 import { createContext, use, useEffect, useMemo, useReducer, type ReactNode } from 'react';
-import { closeSession, openSession, restoreSession, tokenRejections, type Entry } from '@/services/auth/session';
+import { useDeletionRetries } from '@/hooks/useDeletions';
+import {
+  closeAccount,
+  closeSession,
+  isBackendReachable,
+  openSession,
+  restoreSession,
+  tokenRejections,
+  type Entry,
+} from '@/services/auth/session';
 
 export type { Entry };
 
@@ -17,7 +26,10 @@ type Change = { type: 'known'; account: string | null } | { type: 'unreadable'; 
 interface AccountActions {
   restore(): void;
   signIn(entry: Entry, credentials: Credentials): Promise<void>;
+  /** Whether signing in would be possible just now. */
+  isBackendReachable(): Promise<boolean>;
   signOut(account: string): Promise<void>;
+  requestDeletion(account: string, eraseRecords: boolean): Promise<void>;
 }
 
 function nextSession(session: Session, change: Change): Session {
@@ -43,7 +55,9 @@ export function AccountProvider({ children }: { children: ReactNode }) {
     return {
       restore: () => void restoreSession().then(settle, (error) => dispatch({ type: 'unreadable', error })),
       signIn: (entry, credentials) => openSession(entry, credentials).then(() => settle(credentials.email)),
+      isBackendReachable,
       signOut: (account) => closeSession(account).then(() => settle(null)),
+      requestDeletion: (account, eraseRecords) => closeAccount(account, eraseRecords).then(() => settle(null)),
     };
   }, []);
 
@@ -51,6 +65,8 @@ export function AccountProvider({ children }: { children: ReactNode }) {
     actions.restore();
     return tokenRejections.subscribe(() => dispatch({ type: 'rejected' }));
   }, [actions]);
+
+  useDeletionRetries(session.status === 'signedIn' ? session.account : null);
 
   const value = useMemo(() => ({ session, actions }), [session, actions]);
   return <AccountContext value={value}>{children}</AccountContext>;

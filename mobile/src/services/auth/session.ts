@@ -1,12 +1,13 @@
 import type { Credentials } from '@field-mapping/contract/auth';
-import { fetchToken, revokeToken, type Entry } from '@/api/auth';
+import { fetchToken, isBackendReachable, isUnanswered, revokeToken, type Entry } from '@/api/auth';
 import { setTokenHolder, statusOf } from '@/api/client';
 import { Refusal } from '@/utils/refusal';
 import { createSignal } from '@/utils/signal';
+import { finishDeletionsOf, forgetDeletions, isBeingDeleted, queueDeletion } from './deletion';
 import { runSignOutTasks } from './signOutTasks';
 import { forgetSession, readSignedInAccount, readToken, storeSession } from './storedSession';
 
-export type { Entry };
+export { isBackendReachable, type Entry };
 
 export const tokenRejections = createSignal();
 
@@ -17,8 +18,9 @@ const REFUSALS: Record<number, string> = {
 };
 
 function refuse(error: unknown): never {
+  if (isUnanswered(error)) throw new Refusal('No connection – try again');
   const status = statusOf(error);
-  if (status === undefined) throw new Refusal('No connection – try again');
+  if (status === undefined) throw error;
   throw new Refusal(REFUSALS[status] ?? 'The server has a problem – try again later');
 }
 
@@ -26,15 +28,27 @@ function callAs(account: string | null): void {
   setTokenHolder(account ? { read: () => readToken(account), onRejected: tokenRejections.emit } : null);
 }
 
+async function endSession(): Promise<void> {
+  await forgetSession();
+  callAs(null);
+}
+
 /** The account that was signed in when the app last ran. Needs no connection. */
 export async function restoreSession(): Promise<string | null> {
   const account = await readSignedInAccount();
+  if (account && (await isBeingDeleted(account))) {
+    // The app was stopped between storing the request and signing out.
+    await endSession();
+    return null;
+  }
   callAs(account);
   return account;
 }
 
 export async function openSession(entry: Entry, credentials: Credentials): Promise<void> {
+  await finishDeletionsOf(credentials.email).catch(refuse);
   const token = await fetchToken(entry, credentials).catch(refuse);
+  await forgetDeletions('sent');
   await storeSession(credentials.email, token);
   callAs(credentials.email);
 }
@@ -43,7 +57,14 @@ export async function openSession(entry: Entry, credentials: Credentials): Promi
 export async function closeSession(account: string): Promise<void> {
   await runSignOutTasks(account);
   const token = await readToken(account);
-  await forgetSession();
-  callAs(null);
+  await endSession();
   if (token) revokeToken(token).catch(() => undefined);
+}
+
+/** Signs out as soon as the request is stored. `retryDeletions` carries it out. */
+export async function closeAccount(account: string, eraseRecords: boolean): Promise<void> {
+  await runSignOutTasks(account);
+  await queueDeletion(account, await readToken(account), eraseRecords);
+  // The stored request keeps the account signed out, even if this write fails.
+  await endSession().catch(() => callAs(null));
 }

@@ -1,0 +1,14 @@
+import { AccountSection } from '@/components/settings/AccountSection';
+import { SettingsPage } from '@/components/settings/SettingsPage';
+import { ThresholdsSection } from '@/components/settings/ThresholdsSection';
+import { UnitsSection } from '@/components/settings/UnitsSection';
+
+export function SettingsScreen() {
+  return (
+    <SettingsPage>
+      <UnitsSection />
+      <ThresholdsSection />
+      <AccountSection />
+    </SettingsPage>
+  );
+}

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { Button } from '@/components/shared/Button';
+import { ButtonRow } from '@/components/shared/ButtonRow';
+import { Field } from '@/components/shared/Field';
+import { Notice } from '@/components/shared/Notice';
+import { Text } from '@/components/shared/Text';
+import { useSettings } from '@/contexts/SettingsContext';
+import {
+  applyTyped,
+  thresholdLabel,
+  thresholdText,
+  type ThresholdName,
+  type TypedThresholds,
+} from '@/domain/thresholds';
+import type { Units } from '@/domain/units';
+import { useAttempt } from '@/hooks/useAttempt';
+import { Section } from './Section';
+
+const ROWS: ThresholdName[][] = [
+  ['maxWindMs', 'maxGustMs'],
+  ['maxPrecipPct'],
+  ['kpCaution', 'kpNoGo'],
+  ['s4Caution', 's4NoGo'],
+];
+
+export function ThresholdsSection() {
+  const { settings, update } = useSettings();
+  const { attempt, failure } = useAttempt('The thresholds could not be saved – try again');
+  // Unsaved text keeps the units it was typed in, so that 15 m/s never turns into 15 mph.
+  const [edit, setEdit] = useState<{ typed: TypedThresholds; units: Units } | null>(null);
+  const [submitted, setSubmitted] = useState(false);
+  const { typed, units } = edit ?? { typed: {}, units: settings.units };
+  const { thresholds, problems } = applyTyped(settings, typed, units);
+
+  function change(name: ThresholdName, text: string) {
+    setEdit({ typed: { ...typed, [name]: text }, units });
+    if (!edit) setSubmitted(false);
+  }
+
+  function save() {
+    setSubmitted(true);
+    if (!thresholds) return;
+    Keyboard.dismiss();
+    void attempt(() => update(thresholds).then(() => setEdit(null)));
+  }
+
+  return (
+    <Section title="Flight thresholds">
+      {ROWS.map((names) => (
+        <ButtonRow key={names[0]}>
+          {names.map((name) => (
+            <Field
+              key={name}
+              label={thresholdLabel(name, units)}
+              value={typed[name] ?? thresholdText(name, settings[name], units)}
+              error={submitted ? problems[name] : null}
+              onChangeText={(text) => change(name, text)}
+              onSubmitEditing={save}
+              inputMode="decimal"
+              selectTextOnFocus
+            />
+          ))}
+        </ButtonRow>
+      ))}
+      {failure && <Notice text={failure} />}
+      <Text role="status" size="detail" color="inkMuted">
+        {edit ? 'Not saved yet.' : submitted ? 'Thresholds saved.' : 'The flight summary is judged by these.'}
+      </Text>
+      <Button label="Save thresholds" disabled={!edit} onPress={save} />
+    </Section>
+  );
+}

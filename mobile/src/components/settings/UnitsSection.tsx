@@ -1,0 +1,26 @@
+import { Choice } from '@/components/shared/Choice';
+import { Notice } from '@/components/shared/Notice';
+import { useSettings } from '@/contexts/SettingsContext';
+import { useAttempt } from '@/hooks/useAttempt';
+import { Section } from './Section';
+
+export function UnitsSection() {
+  const { settings, unreadable, update } = useSettings();
+  const { attempt, failure } = useAttempt('The units could not be saved – try again');
+  return (
+    <Section title="Units">
+      {unreadable && (
+        <Notice
+          text="Your settings could not be read, so the defaults are in use."
+          action={{ label: 'Try again', onPress: () => void attempt(() => update({})) }}
+        />
+      )}
+      <Choice
+        options={{ metric: 'Metric', imperial: 'Imperial' }}
+        value={settings.units}
+        onChange={(units) => void attempt(() => update({ units }))}
+      />
+      {failure && <Notice text={failure} />}
+    </Section>
+  );
+}

@@ -1,0 +1,76 @@
+// A request carries the token of the session that made it, and is sent with no other.
+// So it can only ever delete that user: never whoever signs in next, nor a newer account with the same e-mail.
+import { randomUUID } from 'expo-crypto';
+import { postDeletion } from '@/api/auth';
+import { statusOf } from '@/api/client';
+import { emptyOutbox } from '@/services/share/shareFile';
+import { eraseAccountValues } from '@/services/storage/accountValues';
+import { eraseAccountRecords } from '@/services/storage/library/accountRecords';
+import { createSerial } from '@/utils/serial';
+import { editDeletions, isUnfinished, readDeletions, type DeletionRequest } from './deletionRequests';
+import { readSecret, writeSecret } from './vault';
+
+const tokenKey = (id: string): string => `deletion.${id}`;
+
+export async function queueDeletion(account: string, token: string | null, erasing: boolean): Promise<void> {
+  const id = randomUUID();
+  await writeSecret(tokenKey(id), token);
+  const requestedAt = new Date().toISOString();
+  await editDeletions((requests) => [...requests, { id, account, requestedAt, status: 'pending_offline', erasing }]);
+}
+
+function record(id: string, change: Partial<DeletionRequest>): Promise<void> {
+  const changed = (request: DeletionRequest): DeletionRequest => {
+    const next = { ...request, ...change };
+    return next.status === 'sent' && !next.erasing ? { ...next, account: '' } : next;
+  };
+  return editDeletions((requests) => requests.map((request) => (request.id === id ? changed(request) : request)));
+}
+
+async function erase({ id, account }: DeletionRequest): Promise<void> {
+  await eraseAccountRecords(account);
+  await eraseAccountValues(account);
+  emptyOutbox();
+  await record(id, { erasing: false });
+}
+
+async function send({ id }: DeletionRequest): Promise<void> {
+  const status = await postDeletion(id, await readSecret<string>(tokenKey(id))).then(
+    () => 'sent' as const,
+    (error: unknown) => (statusOf(error) === 401 ? ('refused' as const) : Promise.reject(error)),
+  );
+  await record(id, { status });
+  await writeSecret(tokenKey(id), null);
+}
+
+// Each kind of work has its own queue, so that erasing never waits for a connection.
+const erasures = createSerial();
+const sendings = createSerial();
+
+async function finish(concerns: (request: DeletionRequest) => boolean): Promise<void> {
+  const each = (isDue: (request: DeletionRequest) => boolean, work: typeof send) => async () =>
+    Promise.allSettled((await readDeletions()).filter(concerns).filter(isDue).map(work));
+  const outcomes = await Promise.all([
+    erasures(each(({ erasing }) => erasing, erase)),
+    sendings(each(({ status }) => status === 'pending_offline', send)),
+  ]);
+  const failure = outcomes.flat().find((outcome) => outcome.status === 'rejected');
+  if (failure) throw failure.reason;
+}
+
+/** Tries every unfinished request once. What fails stays stored for the next try. */
+export const retryDeletions = (): Promise<void> => finish(() => true).catch(() => undefined);
+
+export async function isBeingDeleted(account: string): Promise<boolean> {
+  return (await readDeletions()).some((request) => request.account === account && isUnfinished(request));
+}
+
+/** Rejects unless the account's requests are all finished, so that none can catch up with its next session. */
+export async function finishDeletionsOf(account: string): Promise<void> {
+  if (await isBeingDeleted(account)) await finish((request) => request.account === account);
+}
+
+/** Drops the finished requests with that outcome, once the user has been told. */
+export function forgetDeletions(status: DeletionRequest['status']): Promise<void> {
+  return editDeletions((requests) => requests.filter((request) => request.status !== status || isUnfinished(request)));
+}

@@ -1,0 +1,34 @@
+import { readDeviceValue, writeDeviceValue } from '@/services/storage/deviceValues';
+import { createSerial } from '@/utils/serial';
+import { createSignal } from '@/utils/signal';
+
+const KEY = 'deletionRequests';
+
+export interface DeletionRequest {
+  id: string;
+  /** Emptied once nothing more is to be done or said about the account. */
+  account: string;
+  requestedAt: string;
+  /** `refused`: the backend no longer knew the request's token, so the account may still exist. */
+  status: 'pending_offline' | 'sent' | 'refused';
+  /** The account's records on this device are still to be erased. */
+  erasing: boolean;
+}
+
+export const isUnfinished = ({ status, erasing }: DeletionRequest): boolean => status === 'pending_offline' || erasing;
+
+export const deletionChanges = createSignal<DeletionRequest[]>();
+
+export async function readDeletions(): Promise<DeletionRequest[]> {
+  return (await readDeviceValue<DeletionRequest[]>(KEY)) ?? [];
+}
+
+const oneAtATime = createSerial();
+
+export function editDeletions(edit: (requests: DeletionRequest[]) => DeletionRequest[]): Promise<void> {
+  return oneAtATime(async () => {
+    const requests = edit(await readDeletions());
+    await writeDeviceValue(KEY, requests);
+    deletionChanges.emit(requests);
+  });
+}
