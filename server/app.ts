@@ -1,7 +1,9 @@
 import rateLimit from '@fastify/rate-limit';
 import { fastify, type FastifyInstance } from 'fastify';
+import { requireUser } from './accounts/requireUser';
 import { accountRoutes } from './accounts/routes';
 import { openAccounts } from './accounts/store';
+import { conditionsPlugin } from './conditions/plugin';
 import { usingSetting, type Config } from './config';
 import { answerFailure } from './http';
 import { tileRoutes } from './tiles/routes';
@@ -29,6 +31,7 @@ export async function buildApp(config: Config, webDir?: string): Promise<Fastify
 
   await app.register(accountRoutes, { accounts });
   await app.register(tileRoutes, config);
+  await app.register(conditionsPlugin, { ...config, requireUser: requireUser(accounts) });
   if (webDir) await serveWebApp(app, webDir);
   return app;
 }
