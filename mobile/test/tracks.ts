@@ -17,7 +17,12 @@ const RECEIVERS = {
 
 export function placeAt(eastM: number, northM: number, origin = ORIGIN) {
   const azimuth = (Math.atan2(eastM, northM) * 180) / Math.PI;
-  const { lat2, lon2 } = geographiclib.Geodesic.WGS84.Direct(origin.lat, origin.lon, azimuth, Math.hypot(eastM, northM));
+  const { lat2, lon2 } = geographiclib.Geodesic.WGS84.Direct(
+    origin.lat,
+    origin.lon,
+    azimuth,
+    Math.hypot(eastM, northM),
+  );
   return { lat: lat2!, lon: lon2! };
 }
 
@@ -57,6 +62,8 @@ interface TrackOptions {
   speedMs?: number;
   /** Seconds spent standing, by the index of the route's corner. */
   stands?: Record<number, number>;
+  /** From and to which second the sky is blocked: up to 20 m more error, which the accuracy owns up to. */
+  blockedS?: [number, number];
   origin?: typeof ORIGIN;
   startMs?: number;
 }
@@ -79,17 +86,20 @@ export function noisyTrack(route: Route, options: TrackOptions = {}): Fix[] {
 
   const { driftM, jitterM, accuracyM } = RECEIVERS[receiver];
   const normal = normalsFrom(seed);
+  const [blockedFromS, blockedToS] = options.blockedS ?? [0, 0];
+  const blockedM = (s: number) => 20 * Math.max(0, Math.min(1, (s - blockedFromS) / 10, (blockedToS - s) / 10));
   const axis = () => {
     const [drift, jitter] = [wander(normal, driftM, 100), wander(normal, jitterM, 3)];
-    return () => drift() + jitter();
+    const echo = options.blockedS ? wander(normal, 1, 15) : () => 0;
+    return (s: number) => drift() + jitter() + blockedM(s) * echo();
   };
   const [east, north] = [axis(), axis()];
   const blur = () => (driftM > 0 ? 0.15 * normal() : 0);
   return truth.map(([x, y, speed], s) => ({
     t: startMs + s * 1000,
-    ...placeAt(x + east(), y + north(), origin),
+    ...placeAt(x + east(s), y + north(s), origin),
     elevM: 1000 + y / 50,
-    accuracyM: accuracyM * Math.exp(blur()),
+    accuracyM: Math.hypot(accuracyM, 1.51 * blockedM(s)) * Math.exp(blur()),
     speedMs: Math.hypot(speed + blur(), blur()),
   }));
 }
