@@ -17,7 +17,15 @@ function terrain(heightAt, width = 32) {
 test('decodes Terrarium colours, with and without alpha', () => {
   expect(pixelHeightM({ width: 1, channels: 3, data: [137, 219, 68] }, 0, 0)).toBe(2523.265625);
   expect(pixelHeightM({ width: 1, channels: 4, data: [127, 255, 128, 255] }, 0, 0)).toBe(-0.5);
-  expect(pixelHeightM({ width: 1, channels: 4, data: [128, 0, 0, 0] }, 0, 0)).toBeNull();
+});
+
+test.each([
+  ['transparent', [128, 0, 0, 0]],
+  ['black', [0, 0, 0, 255]],
+  ['white', [255, 255, 255, 255]],
+  ['Terrain-RGB', [1, 156, 248, 255]],
+])('a %s pixel has no height', (_, data) => {
+  expect(pixelHeightM({ width: 1, channels: 4, data }, 0, 0)).toBeNull();
 });
 
 test.each([32, 256, 512])('reads an even slope truly, across the seams of %i px tiles', async (width) => {

@@ -1,0 +1,183 @@
+import { kmlOf, measurementOf, readPlacemarks, signedAreaM2 } from '@test/kml';
+import { byHand, lap, straight } from '@test/tracks';
+import fc from 'fast-check';
+import { kmlFileName } from './fileName';
+
+const SQUARE = lap(100).slice(0, 4);
+
+async function exported(kind, points, fields?, units?) {
+  const placemarks = readPlacemarks(await kmlOf([measurementOf(kind, points, fields)], units));
+  expect(placemarks).toHaveLength(1);
+  return placemarks[0];
+}
+
+const tupleOf = ({ lon, lat, elevM }) => [expect.closeTo(lon, 7), expect.closeTo(lat, 7), elevM ?? 0];
+
+describe('geometry', () => {
+  test('an area is one ring of lon,lat,elev that repeats its first point', async () => {
+    const points = byHand(SQUARE).map((point, index) => ({ ...point, elevM: 570.25 + index }));
+    expect(await exported('area', points)).toMatchObject({
+      geometry: 'Polygon',
+      paths: [[...points, points[0]].map(tupleOf)],
+    });
+  });
+
+  test('a clockwise outline is written anticlockwise from the same first point', async () => {
+    const points = byHand(SQUARE.toReversed());
+    expect((await exported('area', points)).paths).toEqual([[0, 3, 2, 1, 0].map((index) => tupleOf(points[index]))]);
+  });
+
+  test('a line keeps its order, with 0 for an unknown height, and is clamped to the ground', async () => {
+    const points = byHand(SQUARE.toReversed()).map((point, index) => ({ ...point, elevM: [null, -3.5, 0, 12][index] }));
+    expect(await exported('distance', points)).toMatchObject({ geometry: 'LineString', paths: [points.map(tupleOf)] });
+    expect(await kmlOf([measurementOf('distance', points)])).toContain('<altitudeMode>clampToGround</altitudeMode>');
+  });
+
+  test('coordinates next to zero are plain decimals, and longitudes stay within 180°', async () => {
+    const [point] = byHand(SQUARE);
+    const points = [
+      { ...point, lat: 1e-7, lon: 180.5 },
+      { ...point, lat: 0, lon: -2e-7 },
+    ];
+    expect(await kmlOf([measurementOf('distance', points)])).toContain(
+      '>-179.50000000,0.00000010,0 -0.00000020,0.00000000,0<',
+    );
+  });
+
+  test('the small overlap where a walk closes leaves the recorded points', async () => {
+    const points = byHand([
+      [-3, 0],
+      [100, 0],
+      [100, 100],
+      [0, 100],
+      [0, -3],
+    ]);
+    const { paths, description } = await exported('area', points);
+    expect(paths).toEqual([[...points, points[0]].map(tupleOf)]);
+    expect(description).not.toContain('crosses');
+  });
+
+  test.each([
+    [
+      'a bow tie',
+      [
+        [0, 0],
+        [100, 100],
+        [100, 0],
+        [0, 100],
+      ],
+      'MultiGeometry',
+      2,
+      5000,
+    ],
+    ['two laps', [...SQUARE, [-1, -1], [101, -1], [101, 101], [-1, 101]], 'Polygon', 1, 102 * 102 - 25.5],
+    [
+      'a ring round a pond, with ends that overlap',
+      [
+        [0, 0],
+        [100, 0],
+        [100, 100],
+        [0, 100],
+        [0, 10],
+        [20, 10],
+        [20, 80],
+        [80, 80],
+        [80, 20],
+        [-10, 20],
+        [-10, 0],
+      ],
+      'Polygon',
+      2,
+      6600,
+    ],
+  ])('%s is written as the ground that it encloses', async (_, route, geometry, rings, areaM2) => {
+    const { paths, ...placemark } = await exported('area', byHand(route));
+    expect(placemark.description).toContain('The outline crosses itself');
+    expect([placemark.geometry, paths.length]).toEqual([geometry, rings]);
+    expect(signedAreaM2(paths)).toBeCloseTo(areaM2, -1);
+  });
+
+  test("any outline's area in another program is within 0.5 % of ours", async () => {
+    const corner = fc.tuple(fc.integer({ min: -500, max: 500 }), fc.integer({ min: -500, max: 500 }));
+    const origin = fc.constantFrom({ lat: -15.6, lon: -47.7 }, { lat: -16.8, lon: 180 }, { lat: 69, lon: 19 });
+    await fc.assert(
+      fc.asyncProperty(fc.array(corner, { minLength: 3, maxLength: 9 }), origin, async (route, place) => {
+        const { points, figures } = measurementOf('area', byHand(route, place));
+        fc.pre(figures.areaM2 > 500);
+        const { paths } = await exported('area', points);
+        expect(Math.abs(signedAreaM2(paths) / figures.areaM2 - 1)).toBeLessThan(0.0051);
+      }),
+      { seed: 5 },
+    );
+  });
+});
+
+describe('text', () => {
+  test('the description gives the figures, method, date and notes', async () => {
+    const { description } = await exported('area', byHand(SQUARE), { notes: 'Soy\r\nwet corner' });
+    expect(description.split('<br>')).toEqual([
+      ...['Area: 1.00 ha (10,000 m²)', 'Perimeter: 400.0 m', 'Points: 4', 'Method: Manual', 'Created: 6 Jan 2027'],
+      ...['', 'Soy', 'wet corner'],
+    ]);
+  });
+
+  test("a walk's description states its uncertainty and the edges that were not walked", async () => {
+    const points = byHand(SQUARE).map((point, index) => ({ ...point, afterGap: index === 2 }));
+    const figures = { ...measurementOf('area', points).figures, areaUncertaintyM2: 1800 };
+    const { description } = await exported('area', points, { figures, method: 'gps' });
+    expect(description).toMatch(
+      /^Area: 1.00 ha ± 0.18 ha .*Bridged gaps: 100.0 m<br>Closing edge: 100.0 m<br>Method: GPS/,
+    );
+  });
+
+  test('figures follow the chosen units', async () => {
+    expect((await exported('distance', byHand(straight(3218.688)), {}, 'imperial')).description).toMatch(
+      /^Length: 2.00 mi<br>/,
+    );
+  });
+
+  test('notes stay text in a viewer that renders HTML', async () => {
+    const { description } = await exported('area', byHand(SQUARE), { notes: '<img src=x onerror=alert(1)> ]]> &amp;' });
+    expect(description).toMatch(/<br>&lt;img src=x onerror=alert\(1\)&gt; ]]&gt; &amp;amp;$/);
+  });
+
+  test('what XML cannot hold is dropped, and every script is kept', async () => {
+    const name = 'a\u0000\u001b\u0085\uffffb\ud83c 🌱 田 حقل';
+    expect((await exported('area', byHand(SQUARE), { name })).name).toBe('ab 🌱 田 حقل');
+  });
+
+  test('any printable name comes back as it was typed', async () => {
+    await fc.assert(
+      fc.asyncProperty(fc.string({ minLength: 1 }), async (name) => {
+        expect((await exported('distance', byHand(straight(9)), { name, notes: name })).name).toBe(name);
+      }),
+      { seed: 5 },
+    );
+  });
+
+  test.each([
+    ['Plot A', 'Plot-A.kml'],
+    ['A & B <norte> "São João"', 'A-B-norte-Sao-Joao.kml'],
+    ['../../etc/passwd', 'etc-passwd.kml'],
+    ['Große Wiese, Łąka', 'Grosse-Wiese-Laka.kml'],
+    ['北の畑', 'field-mapping.kml'],
+  ])('the file of %s is called %s', (name, file) => expect(kmlFileName(name)).toBe(file));
+});
+
+test('folders nest, each written once, in the order of their names', async () => {
+  const folder = (name) => ({ id: name, name });
+  const filed = (name, ...path) => measurementOf('area', byHand(SQUARE), { name, path: path.map(folder) });
+  const kml = await kmlOf([
+    filed('a', 'Silva', 'Farm 10'),
+    filed('b', 'Silva'),
+    filed('c', 'Silva', 'Farm 2', '<2027>'),
+    filed('d', 'Silva', 'Farm 10'),
+  ]);
+  expect(readPlacemarks(kml).map(({ folders, name }) => [...folders, name].join('/'))).toEqual([
+    'Silva/Farm 2/<2027>/c',
+    'Silva/Farm 10/a',
+    'Silva/Farm 10/d',
+    'Silva/b',
+  ]);
+  expect(kml.match(/<Folder>/g)).toHaveLength(4);
+});
