@@ -4,6 +4,7 @@ import { ListTop } from '@/components/library/ListTop';
 import { NodeList } from '@/components/library/NodeList';
 import { OpenSheet } from '@/components/library/OpenSheet';
 import { SelectionBar } from '@/components/library/SelectionBar';
+import { SheetStack } from '@/components/modals/SheetStack';
 import { IconButton } from '@/components/shared/IconButton';
 import { Page } from '@/components/shared/Page';
 import { formatCount, formatNumber } from '@/domain/units';
@@ -44,7 +45,11 @@ export function LibraryScreen() {
         onMenu={(row) => setSheet({ type: 'menu', row })}
       />
       {selecting && <SelectionBar onSelectAll={browser.selectAll} onMove={move} onDelete={() => browser.remove(ids)} />}
-      {sheet && <OpenSheet sheet={sheet} browser={browser} onSheet={setSheet} />}
+      {sheet && (
+        <SheetStack>
+          <OpenSheet sheet={sheet} browser={browser} onSheet={setSheet} />
+        </SheetStack>
+      )}
     </Page>
   );
 }

@@ -1,3 +1,4 @@
+import { ImportSheet } from '@/components/map/Layers/ImportSheet';
 import type { LibraryBrowser } from '@/hooks/library/useLibraryBrowser';
 import type { LibrarySheet } from '@/types/librarySheet';
 import { NewFolderSheet, RenameSheet } from './editSheets';
@@ -25,6 +26,6 @@ export function OpenSheet({ sheet, browser, onSheet }: Props) {
     case 'move':
       return <MoveSheet {...sheet} onMoved={browser.clearSelection} onClose={close} />;
     case 'import':
-      return null;
+      return <ImportSheet folderId={sheet.folderId} onClose={close} />;
   }
 }

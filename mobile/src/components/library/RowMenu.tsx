@@ -1,7 +1,10 @@
 import { View } from 'react-native';
 import { Sheet } from '@/components/modals/Sheet';
+import { Notice } from '@/components/shared/Notice';
 import { quoted } from '@/domain/library/wording';
 import type { LibraryBrowser } from '@/hooks/library/useLibraryBrowser';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useShareFolder } from '@/hooks/useShareKml';
 import type { LibraryRow } from '@/types/library';
 import type { LibrarySheet } from '@/types/librarySheet';
 import { MenuItem } from './MenuItem';
@@ -14,15 +17,24 @@ interface Props {
 }
 
 export function RowMenu({ row, browser, onSheet }: Props) {
+  const shareFolder = useShareFolder();
+  const { attempt, busy, failure } = useAttempt('Could not share the file. Check that there is free space');
   const close = () => onSheet(null);
   const closing = (action: (row: LibraryRow) => void) => () => {
     close();
     action(row);
   };
   const move = () => onSheet({ type: 'move', ids: [row.id], subject: quoted(row.name), startAt: row.folderId });
+  // The menu stays until the share sheet has closed, since iOS presents that from this one.
+  const share = () => attempt(() => shareFolder(row).then(close));
+
+  function importHere() {
+    if (!row.open) browser.toggleOpen(row);
+    onSheet({ type: 'import', folderId: row.id });
+  }
 
   return (
-    <Sheet title={row.name} onClose={close}>
+    <Sheet title={row.name} onClose={close} footer={failure && <Notice text={failure} />}>
       <View>
         <MenuItem icon="edit" label="Rename" onPress={() => onSheet({ type: 'rename', node: row })} />
         <MenuItem icon="drive-file-move" label="Move" onPress={move} />
@@ -42,11 +54,8 @@ export function RowMenu({ row, browser, onSheet }: Props) {
               label="New subfolder"
               onPress={() => onSheet({ type: 'newFolder', parent: row })}
             />
-            <MenuItem
-              icon="upload-file"
-              label="Import here"
-              onPress={() => onSheet({ type: 'import', folderId: row.id })}
-            />
+            <MenuItem icon="upload-file" label="Import here" onPress={importHere} />
+            <MenuItem icon="share" label="Share KML" disabled={busy || row.itemCount === 0} onPress={share} />
           </>
         )}
         {row.path && (

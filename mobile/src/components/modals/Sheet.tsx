@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/shared/Text';
-import { useCoverScreen } from '@/hooks/useScreenSpace';
 import { colors, radius, space } from '@/theme';
+import { SheetLayer } from './SheetStack';
 
 interface Props {
   title: string;
@@ -16,15 +16,11 @@ interface Props {
   children?: ReactNode;
 }
 
-/**
- * A bottom sheet, open while it is mounted. A sheet that opens over another must be its child,
- * since iOS presents only one modal from each view controller.
- */
+/** A bottom sheet, open while it is mounted. A sheet that opens over another must be its child. */
 export function Sheet({ title, onClose, footer, scrolls = true, children }: Props) {
   const insets = useSafeAreaInsets();
-  useCoverScreen();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <SheetLayer title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.sheet, { paddingBottom: insets.bottom + space.l }]}>
@@ -41,7 +37,7 @@ export function Sheet({ title, onClose, footer, scrolls = true, children }: Prop
           {footer && <View style={styles.content}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetLayer>
   );
 }
 

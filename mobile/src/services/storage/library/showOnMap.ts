@@ -4,7 +4,7 @@ import { Refusal } from '@/utils/refusal';
 import { write } from '../database';
 import { readPath, SUBTREE } from './tree';
 
-/** Stops hiding a row and the folders that hold it, and returns the box around what the map now shows of it. */
+/** Stops hiding a row (a GeoPDF is switched on) and the folders that hold it, and returns the box around what the map now shows of it. */
 export function showOnMap(account: string, { id, folderId }: { id: string; folderId: string | null }): Promise<Bounds> {
   return write(['library'], async (sql) => {
     const path = await readPath(sql, account, folderId);
@@ -12,9 +12,11 @@ export function showOnMap(account: string, { id, folderId }: { id: string; folde
       JSON.stringify([id, ...path.map((folder) => folder.id)]),
       account,
     ]);
+    await sql.run('UPDATE geopdfs SET visible = 1 WHERE id = ?', [id]);
     const boxes = await sql.all<Bounds>(
       `WITH RECURSIVE ${SUBTREE}, shown AS (SELECT id FROM subtree CROSS JOIN nodes_on_map USING (id))
        SELECT north, south, east, west FROM shown CROSS JOIN measurements USING (id)
+       UNION ALL SELECT north, south, east, west FROM shown CROSS JOIN geopdfs USING (id)
        ORDER BY west`,
       [account, JSON.stringify([id])],
     );

@@ -77,13 +77,13 @@ export function readFolders(sql: Sql, account: string, deletedBy: number | null 
 
 /**
  * Adds up the totals of `folderIds` and of every folder above them afresh, from their children's.
- * Nothing is ever subtracted, so rounding cannot build up.
+ * Nothing is ever subtracted, so rounding cannot build up. A deleted folder keeps the totals that it will return with.
  */
 export async function refreshTotals(sql: Sql, folderIds: (string | null)[]): Promise<void> {
   await sql.run(
     `WITH RECURSIVE
        stale (id) AS (
-         SELECT value FROM json_each(?) WHERE value IS NOT NULL
+         SELECT n.id FROM json_each(?) CROSS JOIN nodes n ON n.id = value AND n.deleted_at IS NULL
          UNION
          SELECT parent_id FROM stale JOIN nodes USING (id) WHERE parent_id IS NOT NULL
        ),

@@ -1,0 +1,64 @@
+import { createContext, use, useCallback, useId, useLayoutEffect, useState, type ReactNode } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { useCoverScreen } from '@/hooks/useScreenSpace';
+
+interface Layer {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+const StackContext = createContext<((id: string, layer: Layer | null) => void) | null>(null);
+
+/**
+ * One native modal for sheets that open over each other or take each other's place. iOS drops a presentation or a
+ * dismissal that comes while another is under way, which would leave an unseen modal over the app.
+ * Only the top sheet shows; those below keep their state.
+ */
+export function SheetStack({ base, children }: { base?: Layer; children?: ReactNode }) {
+  const [added, setAdded] = useState<ReadonlyMap<string, Layer>>(new Map());
+  const put = useCallback((id: string, layer: Layer | null) => {
+    setAdded((before) => {
+      const after = new Map(before);
+      if (layer) after.set(id, layer);
+      else after.delete(id);
+      return after;
+    });
+  }, []);
+  useCoverScreen();
+
+  const layers = base ? [['base', base] as const, ...added] : [...added];
+  const top = layers.at(-1)?.[1];
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={top?.title}
+      onRequestClose={() => top?.onClose()}
+    >
+      <StackContext value={put}>
+        {children}
+        {layers.map(([id, layer]) => (
+          <View key={id} style={layer === top ? styles.shown : styles.covered}>
+            {layer.children}
+          </View>
+        ))}
+      </StackContext>
+    </Modal>
+  );
+}
+
+/** Shows its children on top of the stack that it lies in, or starts a stack. */
+export function SheetLayer(layer: Layer) {
+  const put = use(StackContext);
+  const id = useId();
+  useLayoutEffect(() => put?.(id, layer), [put, id, layer]);
+  useLayoutEffect(() => () => put?.(id, null), [put, id]);
+  return put ? null : <SheetStack base={layer} />;
+}
+
+const styles = StyleSheet.create({
+  shown: { flex: 1 },
+  covered: { display: 'none' },
+});

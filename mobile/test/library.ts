@@ -1,0 +1,102 @@
+// Builds libraries for tests and benches, through the app's own storage code.
+import { randomUUID } from 'node:crypto';
+import { boundsOf } from '@/domain/geodesy/bounds';
+import { measure } from '@/domain/geodesy/measure';
+import { read, write } from '@/services/storage/database';
+import { insertMeasurement } from '@/services/storage/library/measurements';
+import { insertNode } from '@/services/storage/library/nodes';
+import { writePoints } from '@/services/storage/points';
+
+/** A ring of `pointCount` points around a place. */
+function ring({ lat, lon, radiusDeg, pointCount }) {
+  return Array.from({ length: pointCount }, (_, index) => ({
+    lat: lat + radiusDeg * Math.sin((2 * Math.PI * (index + 0.5)) / pointCount),
+    lon: lon + radiusDeg * Math.cos((2 * Math.PI * (index + 0.5)) / pointCount),
+    ...{ elevM: null, accuracyM: null, t: null, afterGap: false },
+  }));
+}
+
+/** `areaM2` and `lengthM` stand in for the ring's own figures, so that a test's sums are plain to see. */
+async function insertRing(sql, account, given) {
+  const shape = { lat: -22.7, lon: -47.6, radiusDeg: 0.001, pointCount: 4, ...given };
+  const { id = randomUUID(), name, folderId = null, notes = '', createdAt = new Date().toISOString() } = given;
+  const kind = given.kind ?? (given.lengthM ? 'distance' : 'area');
+  const points = ring(shape);
+  const own = measure(kind, points).figures;
+  const figures = { ...own, areaM2: given.areaM2 ?? own.areaM2, lengthM: given.lengthM ?? own.lengthM };
+  const outline = { line: points.map(({ lat, lon }) => ({ lat, lon })), ground: null };
+  await writePoints(sql, id, 0, points);
+  await insertMeasurement(sql, account, {
+    ...{ id, folderId, name, notes, kind, createdAt },
+    ...{ method: 'manual', figures, bounds: boundsOf(points), outline },
+  });
+  return id;
+}
+
+async function insertFolder(sql, account, folderId, name) {
+  const id = randomUUID();
+  await insertNode(sql, account, { id, kind: 'folder', name, folderId });
+  return id;
+}
+
+export const addMeasurement = (account, given) => write(['library'], (sql) => insertRing(sql, account, given));
+
+/**
+ * Files a tree such as `{ 'Silva/': { 'Plot 1': { areaM2: 10_000 } } }`, in which a folder's name ends in a slash.
+ * Returns the ids by name.
+ */
+export async function addTree(account, tree) {
+  const ids: Record<string, string> = {};
+  async function add(sql, level, folderId) {
+    for (const [key, inside] of Object.entries<object>(level)) {
+      const name = key.replace(/\/$/, '');
+      if (name === key) ids[name] = await insertRing(sql, account, { ...inside, name, folderId });
+      else await add(sql, inside, (ids[name] = await insertFolder(sql, account, folderId, name)));
+    }
+  }
+  await write(['library'], (sql) => add(sql, tree, null));
+  return ids;
+}
+
+/**
+ * "Plot 1" to "Plot N" on a grid 0.003° apart that runs north and east from `origin`, dealt out over clients, farms
+ * and seasons, ten folders to a client. With no folders they lie at the top level.
+ */
+export function fillLibrary(
+  account,
+  { measurements, folders = 0, pointCount = 8, origin = { lat: -22.7, lon: -47.6 } },
+) {
+  return write(['library'], async (sql) => {
+    const [clients, seasons, plots] = [[], [], []] as string[][];
+    for (let client = 1; client <= folders / 10; client++) {
+      clients.push(await insertFolder(sql, account, null, `Client ${client}`));
+      for (const farm of ['Boa Vista', 'Santa Rita', 'São João']) {
+        const farmId = await insertFolder(sql, account, clients.at(-1), farm);
+        for (const season of ['2026', '2027']) seasons.push(await insertFolder(sql, account, farmId, season));
+      }
+    }
+    const side = Math.ceil(Math.sqrt(measurements));
+    for (let index = 0; index < measurements; index++) {
+      const plot = {
+        name: `Plot ${index + 1}`,
+        folderId: seasons[index % seasons.length],
+        kind: index % 5 === 4 ? 'distance' : 'area',
+        notes: ['Soybean after maize', 'Limed in March', ''][index % 3],
+        lat: origin.lat + Math.floor(index / side) * 0.003,
+        lon: origin.lon + (index % side) * 0.003,
+        radiusDeg: 0.0006 + ((index * 37) % 80) * 1e-5,
+        pointCount,
+      };
+      plots.push(await insertRing(sql, account, plot));
+    }
+    return { clients, plots };
+  });
+}
+
+/** Every row of the tables that the library's operations may touch. */
+export const dumpTables = (tables = ['nodes', 'measurements', 'points', 'operations', 'purged_folders']) =>
+  read(async (sql) => {
+    const dump = {};
+    for (const table of tables) dump[table] = await sql.all(`SELECT * FROM ${table} ORDER BY 1, 2`);
+    return dump;
+  });
