@@ -58,3 +58,17 @@ export const formatSpeed = (speedMs: number, units: Units): string =>
 
 export const formatTemperature = (tempC: number, units: Units): string =>
   units === 'metric' ? `${formatNumber(tempC)} °C` : `${formatNumber(tempC * 1.8 + 32)} °F`;
+
+/** "18:42" or "1:18:42". */
+export function formatDuration(durationMs: number): string {
+  const clock = new Date(durationMs).toISOString().slice(14, 19);
+  const hours = Math.floor(durationMs / 3_600_000);
+  return hours > 0 ? `${hours}:${clock}` : clock;
+}
+
+/** What goes beside an area's size: "± 0.18 ha · 124,000 m²". Nothing for a distance. */
+export function formatAreaDetail({ areaM2, areaUncertaintyM2 }: Figures, units: Units): string {
+  if (areaM2 === null) return '';
+  const small = formatSmallArea(areaM2, units);
+  return areaUncertaintyM2 ? `± ${formatArea(areaUncertaintyM2, units)} · ${small}` : small;
+}

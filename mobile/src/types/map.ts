@@ -42,6 +42,13 @@ export interface TileOverlay {
   source: string | ((z: number, x: number, y: number) => Promise<Blob | undefined>);
 }
 
+export interface BaseTiles {
+  /** An XYZ template on our backend. */
+  url: string;
+  /** Changes with the backend's source. */
+  revision: string;
+}
+
 export interface MapHandle {
   moveTo(camera: Camera): void;
 }
@@ -51,8 +58,7 @@ export interface MapCanvasProps {
   /** Asked once, when the map mounts. */
   firstCamera(): Camera;
   size: Size;
-  /** An XYZ template on our backend. */
-  baseTilesUrl: string;
+  base: BaseTiles;
   overlays: TileOverlay[];
   shapes: MapShape[];
   /** Whether fingers pan and zoom the map. */

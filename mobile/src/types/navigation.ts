@@ -3,7 +3,7 @@ import type { Bounds, LatLon } from './geometry';
 
 export type TabRoutes = {
   /** `fit` shows those bounds; `tool` opens that tool. */
-  Map: { fit?: Bounds; tool?: 'manual' } | undefined;
+  Map: { fit?: Bounds; tool?: 'gps' | 'manual' } | undefined;
   Library: undefined;
   Conditions: undefined;
   Settings: undefined;

@@ -8,6 +8,12 @@ export const MAX_ZOOM = 20;
 const CLOSEST_FIT_ZOOM = 19;
 const FIT_SHARE = 0.8;
 
+export const WHOLE_WORLD: Camera = { lat: 15, lon: 0, zoom: 2 };
+
+/** Whether a map still shows the view that it starts with when it has no camera to restore. */
+export const isWholeWorld = (camera: Camera): boolean =>
+  camera.zoom < WHOLE_WORLD.zoom + 0.5 && Math.hypot(camera.lat - WHOLE_WORLD.lat, camera.lon - WHOLE_WORLD.lon) < 1;
+
 const worldPx = (zoom: number): number => TILE_PX * 2 ** zoom;
 
 export function toScreen(view: Viewport, place: LatLon): ScreenPoint {

@@ -1,4 +1,5 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { Refusal } from '@/utils/refusal';
 import { createSerial } from '@/utils/serial';
 import { createSignal } from '@/utils/signal';
 import { migrations } from './schema/migrations';
@@ -36,10 +37,10 @@ async function inTransaction<T>(db: SQLiteDatabase, work: () => Promise<T>): Pro
 async function open(): Promise<SQLiteDatabase> {
   const db = await openDatabaseAsync('field-mapping.db', { useNewConnection: true });
   await db.execAsync(
-    'PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON',
+    'PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',
   );
   const version = (await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
-  if (version > migrations.length) throw new Error('These records were saved by a newer version. Update the app.');
+  if (version > migrations.length) throw new Refusal('These records were saved by a newer version. Update the app.');
   for (const [index, migration] of migrations.entries()) {
     if (index >= version)
       await inTransaction(db, () => db.execAsync(`${migration}; PRAGMA user_version = ${index + 1}`));

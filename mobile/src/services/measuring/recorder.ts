@@ -1,0 +1,144 @@
+import { finished, type DraftHead, type Finished, type GpsDraft } from '@/domain/draft/draft';
+import {
+  afterRestart,
+  interrupted,
+  paused,
+  resumed,
+  startWalk,
+  unchanged,
+  withFixes,
+  type Walk,
+  type WalkStep,
+} from '@/domain/draft/walk';
+import { createLiveTrack, type LiveTrack } from '@/domain/recording/liveTrack';
+import type { Fix, MeasurementKind, Point } from '@/types/measurement';
+import { createSignal } from '@/utils/signal';
+import { fixesDelivered } from '../location/fixes';
+import { isFixTaskRunning, startFixTask, stopFixTask } from '../location/fixTask';
+import { read, write, type Sql } from '../storage/database';
+import { readDraft, readRecordingDraft, writeDraft, writeWalk, type StoredDraft } from '../storage/drafts';
+import { readPoints, writePoints } from '../storage/points';
+import { inTurn } from './turn';
+
+/** The open walk, after each committed change. */
+export const walkChanges = createSignal<GpsDraft>();
+/** Whether the last batch of fixes reached the database. */
+export const fixesStored = createSignal<boolean>();
+
+/** The walk that a screen has open. The task needs none. */
+let shown: { head: DraftHead; track: LiveTrack } | null = null;
+/** The walk that this process has itself seen recording. */
+let watchedId: string | null = null;
+/** Fixes that wait for a write to succeed. */
+let unstored: Fix[] = [];
+
+function show(walk: Walk): void {
+  if (shown) walkChanges.emit({ ...shown.head, method: 'gps', walk, live: shown.track.snapshot() });
+}
+
+function open(head: DraftHead, walk: Walk, points: Point[]): void {
+  shown = { head, track: createLiveTrack(head.kind, points) };
+  show(walk);
+}
+
+/** Stores the waiting fixes and then `event` as one transaction, and stops the task unless a walk is still recording. */
+async function advance(
+  find: (sql: Sql) => Promise<StoredDraft | null>,
+  event: (walk: Walk, nowMs: number) => WalkStep,
+) {
+  const step = await write([], async (sql) => {
+    const draft = await find(sql);
+    if (!draft?.walk) return null;
+    const nowMs = Date.now();
+    const before = withFixes(draft.id === watchedId ? draft.walk : afterRestart(draft.walk, nowMs), unstored, nowMs);
+    const after = event(before.walk, nowMs);
+    const points = before.points.concat(after.points);
+    if (points.length > 0) await writePoints(sql, draft.id, draft.walk.pointCount, points);
+    await writeWalk(sql, draft.id, after.walk);
+    return { id: draft.id, walk: after.walk, points };
+  });
+  unstored = [];
+  fixesStored.emit(true);
+  watchedId = step?.walk.state === 'recording' ? step.id : null;
+  if (step && step.id === shown?.head.id) {
+    step.points.forEach(shown.track.add);
+    show(step.walk);
+  }
+  if (!watchedId) await stopFixTask();
+  return step?.walk;
+}
+
+const ownedBy = (account: string) => (sql: Sql) => readDraft(sql, account);
+
+/** The location task's handler. It needs no screen, and a batch that cannot be stored is tried again with the next. */
+export function recordFixes(fixes: Fix[]): Promise<void> {
+  return inTurn(async () => {
+    unstored = unstored.concat(fixes);
+    await advance(readRecordingDraft, unchanged).catch(() => fixesStored.emit(false));
+  });
+}
+
+/** A walk never says that it is recording while nothing delivers fixes. */
+async function runTask(account: string): Promise<void> {
+  try {
+    await startFixTask();
+  } catch (error) {
+    await advance(ownedBy(account), (walk) => unchanged(interrupted(walk)));
+    throw error;
+  }
+}
+
+/** Shows the account's stored walk: still recording if the task kept it going, otherwise interrupted. */
+export function reopenWalk(account: string, head: DraftHead): Promise<void> {
+  return inTurn(async () => {
+    shown = null;
+    const running = await isFixTaskRunning();
+    const walk = await advance(ownedBy(account), (stored) => unchanged(running ? stored : interrupted(stored)));
+    if (!walk) return;
+    open(head, walk, await read((sql) => readPoints(sql, head.id)));
+    // Android remembers the task through a kill, but delivers nothing until it is started again.
+    if (walk.state === 'recording') await runTask(account).catch(() => undefined);
+  });
+}
+
+export function startRecording(account: string, head: DraftHead): Promise<void> {
+  return inTurn(async () => {
+    const walk = startWalk(Date.now());
+    await write([], (sql) => writeDraft(sql, account, { ...head, walk }));
+    watchedId = head.id;
+    open(head, walk, []);
+    await runTask(account);
+  });
+}
+
+export async function pauseRecording(account: string): Promise<void> {
+  await fixesDelivered();
+  return inTurn(async () => void (await advance(ownedBy(account), paused)));
+}
+
+export function resumeRecording(account: string): Promise<void> {
+  return inTurn(async () => {
+    const walk = await advance(ownedBy(account), resumed);
+    if (walk?.state === 'recording') await runTask(account);
+  });
+}
+
+/** Measures the walk as `kind`, and pauses it. A walk that cannot be saved yet goes on as it was, with no gap. */
+export async function finishRecording(account: string, head: DraftHead, kind: MeasurementKind): Promise<Finished> {
+  await fixesDelivered();
+  return inTurn(async () => {
+    const walk = await advance(ownedBy(account), unchanged);
+    const stored = await read((sql) => readPoints(sql, head.id));
+    const result = finished(head, kind, stored.concat(walk ? paused(walk, Date.now()).points : []));
+    if (!result.problem) await advance(ownedBy(account), paused);
+    return result;
+  });
+}
+
+/** Lets go of the walk once it is saved or discarded. */
+export async function closeWalk(): Promise<void> {
+  shown = watchedId = null;
+  unstored = [];
+  // A task that fails to stop here stops itself at its next batch, which finds no walk.
+  await stopFixTask().catch(() => undefined);
+}
