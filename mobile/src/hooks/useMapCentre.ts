@@ -1,14 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { useAccount } from '@/contexts/AccountContext';
+import { WHOLE_WORLD } from '@/domain/map/viewport';
 import { readCamera, writeCamera } from '@/services/storage/camera';
-import type { LatLon } from '@/types/geometry';
 import type { Camera } from '@/types/map';
 
-/** The Map tab's last camera: `undefined` while it is read, `null` when there is none. */
-export function useLastCamera(): Camera | null | undefined {
+/** Where the Map tab's camera last came to rest; `null` while that is being read. */
+export function useMapCentre(): Camera | null {
   const account = useAccount();
-  const { data, isError } = useQuery({ queryKey: ['camera', account], queryFn: () => readCamera(account) });
-  return isError ? null : data;
+  const { data, isPending } = useQuery({ queryKey: ['camera', account], queryFn: () => readCamera(account) });
+  return isPending ? null : (data ?? WHOLE_WORLD);
 }
 
 export function useRememberCamera(): (camera: Camera) => void {
@@ -16,5 +16,3 @@ export function useRememberCamera(): (camera: Camera) => void {
   // A camera that fails to be stored costs the user one pan.
   return (camera) => void writeCamera(account, camera).catch(() => undefined);
 }
-
-export const useMapCentre = (): LatLon | null => useLastCamera() ?? null;

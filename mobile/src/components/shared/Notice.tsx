@@ -8,16 +8,20 @@ interface Props {
   text: string;
   icon?: IconName;
   action?: { label: string; onPress(): void };
+  /** Puts the action under a long text instead of beside it. */
+  stacked?: boolean;
 }
 
-/** A warning or a failure, with what can be done about it. */
-export function Notice({ text, icon = 'warning-amber', action }: Props) {
+/** A warning or a failure, with what can be done about it. Taps pass through all but its button. */
+export function Notice({ text, icon = 'warning-amber', action, stacked }: Props) {
   return (
-    <View style={styles.notice}>
-      <Icon name={icon} />
-      <Text role="alert" size="detail" bold style={styles.text}>
-        {text}
-      </Text>
+    <View style={[styles.notice, !stacked && styles.row]}>
+      <View style={[styles.row, styles.words]}>
+        <Icon name={icon} />
+        <Text role="alert" size="detail" bold style={styles.words}>
+          {text}
+        </Text>
+      </View>
       {action && <Button {...action} />}
     </View>
   );
@@ -25,12 +29,13 @@ export function Notice({ text, icon = 'warning-amber', action }: Props) {
 
 const styles = StyleSheet.create({
   notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    maxWidth: '100%',
     gap: space.s,
     padding: space.s,
     borderRadius: radius,
     backgroundColor: colors.warning,
+    pointerEvents: 'box-none',
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  words: { flexGrow: 1, flexShrink: 1, pointerEvents: 'none' },
 });

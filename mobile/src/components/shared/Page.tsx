@@ -10,20 +10,30 @@ interface Props {
   /** Given by a screen that lies over the tabs, which then also keeps clear of the home bar. */
   onBack?(): void;
   actions?: ReactNode;
+  /** Gives the children the whole screen. */
+  bare?: boolean;
   children: ReactNode;
 }
 
 /** A navy screen with its title bar. */
-export function Page({ title, onBack, actions, children }: Props) {
+export function Page({ title, onBack, actions, bare, children }: Props) {
   return (
-    <SafeAreaView edges={onBack ? undefined : ['top', 'left', 'right']} style={styles.page}>
-      <View style={[styles.bar, !onBack && styles.indented]}>
-        {onBack && <IconButton icon="arrow-back" label="Back" look="onDark" onPress={onBack} />}
-        <Text role="heading" size={onBack ? 'heading' : 'title'} color="onDark" numberOfLines={2} style={styles.title}>
-          {title}
-        </Text>
-        {actions}
-      </View>
+    <SafeAreaView edges={bare ? [] : onBack ? undefined : ['top', 'left', 'right']} style={styles.page}>
+      {!bare && (
+        <View style={[styles.bar, !onBack && styles.indented]}>
+          {onBack && <IconButton icon="arrow-back" label="Back" look="onDark" onPress={onBack} />}
+          <Text
+            role="heading"
+            size={onBack ? 'heading' : 'title'}
+            color="onDark"
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {actions}
+        </View>
+      )}
       {children}
     </SafeAreaView>
   );

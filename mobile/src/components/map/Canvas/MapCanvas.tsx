@@ -4,7 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 import MapView, { UrlTile } from 'react-native-maps';
 import { TILE_PX } from '@field-mapping/contract/mercator';
 import { MAX_ZOOM } from '@/domain/map/viewport';
-import type { MapCanvasProps, TileOverlay } from '@/types/map';
+import type { BaseTiles, MapCanvasProps, TileOverlay } from '@/types/map';
 import { NativeShape } from './NativeShape';
 import { cameraOf, regionOf } from './region';
 
@@ -13,11 +13,11 @@ const TILE_MAX_AGE_S = 7 * 24 * 3600;
 const BASE_Z_INDEX = -1000;
 
 /** iOS lifts a layer that mounts or changes above the rest, so what belongs over it is mounted again. */
-const keyAbove = (below: TileOverlay[]): string =>
-  Platform.OS === 'ios' ? below.map(({ id, opacity }) => `${id}@${opacity}`).join() : '';
+const keyAbove = (base: BaseTiles, below: TileOverlay[]): string =>
+  Platform.OS === 'ios' ? [base.revision, ...below.map(({ id, opacity }) => `${id}@${opacity}`)].join() : '';
 
 export const MapCanvas = memo(function MapCanvas(props: MapCanvasProps) {
-  const { ref, firstCamera, size, baseTilesUrl, overlays, shapes, movable, onTap, onCamera } = props;
+  const { ref, firstCamera, size, base, overlays, shapes, movable, onTap, onCamera } = props;
   const map = useRef<MapView>(null);
   const [initialRegion] = useState(() => regionOf({ ...firstCamera(), ...size }));
   // The native map ignores commands until it is ready.
@@ -32,7 +32,7 @@ export const MapCanvas = memo(function MapCanvas(props: MapCanvasProps) {
     },
   }));
 
-  const shapesKey = keyAbove(overlays);
+  const shapesKey = keyAbove(base, overlays);
   return (
     <MapView
       ref={map}
@@ -55,10 +55,11 @@ export const MapCanvas = memo(function MapCanvas(props: MapCanvasProps) {
       onRegionChangeComplete={(region) => onCamera(cameraOf(region, size.width), true)}
     >
       <UrlTile
-        urlTemplate={baseTilesUrl}
+        key={base.revision}
+        urlTemplate={base.url}
         tileSize={TILE_PX}
         maximumNativeZ={MAX_ZOOM}
-        tileCachePath={Paths.join(Paths.cache, 'base-tiles')}
+        tileCachePath={Paths.join(Paths.cache, 'base-tiles', base.revision)}
         tileCacheMaxAge={TILE_MAX_AGE_S}
         shouldReplaceMapContent
         zIndex={BASE_Z_INDEX}
@@ -67,7 +68,7 @@ export const MapCanvas = memo(function MapCanvas(props: MapCanvasProps) {
         ({ id, source, minZoom, maxZoom, opacity }, index) =>
           typeof source === 'string' && (
             <UrlTile
-              key={`${id}/${keyAbove(overlays.slice(0, index))}`}
+              key={`${id}/${keyAbove(base, overlays.slice(0, index))}`}
               urlTemplate={source}
               tileSize={TILE_PX}
               minimumZ={minZoom}

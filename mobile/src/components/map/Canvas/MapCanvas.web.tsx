@@ -18,7 +18,7 @@ interface Scene {
 const placeOf = ({ lat, lng }: L.LatLng): LatLon => ({ lat, lon: lonNear(lng) });
 
 export const MapCanvas = memo(function MapCanvas(props: MapCanvasProps) {
-  const { ref, size, baseTilesUrl, overlays, shapes, movable } = props;
+  const { ref, size, base, overlays, shapes, movable } = props;
   const element = useRef<HTMLDivElement>(null);
   const scene = useRef<Scene>(null);
   const [nearLon, setNearLon] = useState(0);
@@ -54,11 +54,16 @@ export const MapCanvas = memo(function MapCanvas(props: MapCanvasProps) {
     map.on({ click: (event) => tapped(event), move: () => moved(map, false), moveend: () => moved(map, true) });
     const { lat, lon, zoom } = firstCamera();
     map.setView([lat, lon], zoom);
-    L.tileLayer(baseTilesUrl, { maxZoom: MAX_ZOOM, zIndex: 0 }).addTo(map);
     const renderers = { saved: L.canvas().addTo(map), other: L.svg().addTo(map) };
     scene.current = { map, renderers, shapes: new Map(), overlays: new Map() };
     return () => void map.remove();
-  }, [baseTilesUrl, movable]);
+  }, [movable]);
+
+  useLayoutEffect(() => {
+    if (!scene.current) return;
+    const tiles = L.tileLayer(base.url, { maxZoom: MAX_ZOOM, zIndex: 0 }).addTo(scene.current.map);
+    return () => void tiles.remove();
+  }, [base, movable]);
 
   useImperativeHandle(ref, () => ({
     moveTo: ({ lat, lon, zoom }) => scene.current?.map.setView([lat, lon], zoom, { animate: false }),
@@ -77,7 +82,7 @@ export const MapCanvas = memo(function MapCanvas(props: MapCanvasProps) {
         ?.setOpacity(opacity)
         .setZIndex(index + 1),
     );
-  }, [overlays, baseTilesUrl, movable]);
+  }, [overlays, movable]);
 
   useLayoutEffect(() => {
     const drawn = scene.current?.shapes;
@@ -85,7 +90,7 @@ export const MapCanvas = memo(function MapCanvas(props: MapCanvasProps) {
       drawn?.forEach((layer) => layer.remove());
       drawn?.clear();
     };
-  }, [nearLon, baseTilesUrl, movable]);
+  }, [nearLon, movable]);
 
   useLayoutEffect(() => {
     if (!scene.current) return;
@@ -93,7 +98,7 @@ export const MapCanvas = memo(function MapCanvas(props: MapCanvasProps) {
     reconcile(map, drawn, shapes, (shape) =>
       shapeLayer(shape, nearLon, shape.role === 'saved' ? renderers.saved : renderers.other),
     );
-  }, [shapes, nearLon, baseTilesUrl, movable]);
+  }, [shapes, nearLon, movable]);
 
   return <div ref={element} role="application" aria-label="Map view" style={FILL} />;
 });

@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo';
+import { App } from '@/app/App';
+import { defineFixTask } from '@/services/location/fixTask';
+import { recordFixes } from '@/services/measuring/recorder';
+
+// At the top level, since the system also starts the app with no screen, only to deliver fixes.
+defineFixTask(recordFixes);
+
+registerRootComponent(App);

@@ -1,0 +1,61 @@
+import { RobotoSlab_400Regular } from '@expo-google-fonts/roboto-slab/400Regular';
+import { RobotoSlab_700Bold } from '@expo-google-fonts/roboto-slab/700Bold';
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import { useFonts } from 'expo-font';
+import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from '@/components/shared/ErrorBoundary';
+import { UnopenedRecords } from '@/components/shared/UnopenedRecords';
+import { AccountProvider, useSession } from '@/contexts/AccountContext';
+import { DraftProvider } from '@/contexts/DraftContext';
+import { QueryProvider } from '@/contexts/QueryProvider';
+import { SettingsProvider } from '@/contexts/SettingsContext';
+import { UndoProvider } from '@/contexts/UndoContext';
+import { useGeoPdfSweep } from '@/hooks/geopdf/useSweep';
+import { Navigation } from './Navigation';
+import { SignInScreen } from './SignInScreen';
+
+void preventAutoHideAsync();
+
+function Content() {
+  const session = useSession();
+  const [fontsLoaded, fontError] = useFonts({ RobotoSlab_400Regular, RobotoSlab_700Bold, ...MaterialIcons.font });
+  const ready = session.status !== 'loading' && (fontsLoaded || fontError !== null);
+  useGeoPdfSweep();
+  useEffect(() => {
+    if (ready) hideSplash();
+  }, [ready]);
+
+  if (!ready) return null;
+  if (session.status === 'unreadable') return <UnopenedRecords error={session.error} />;
+  if (session.status === 'signedOut') return <SignInScreen />;
+  return (
+    <QueryProvider key={session.account}>
+      <StatusBar style="light" />
+      <SettingsProvider>
+        <DraftProvider>
+          <UndoProvider>
+            <Navigation />
+          </UndoProvider>
+        </DraftProvider>
+      </SettingsProvider>
+    </QueryProvider>
+  );
+}
+
+export function App() {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ErrorBoundary>
+          <AccountProvider>
+            <Content />
+          </AccountProvider>
+        </ErrorBoundary>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

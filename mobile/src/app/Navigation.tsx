@@ -1,0 +1,38 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StyleSheet, View } from 'react-native';
+import { TabBar } from '@/components/shared/TabBar';
+import { UndoSnackbars } from '@/components/undo/UndoSnackbars';
+import type { StackRoutes, TabRoutes } from '@/types/navigation';
+import { LibraryScreen } from './LibraryScreen';
+import { MapScreen } from './MapScreen';
+import { SettingsScreen } from './SettingsScreen';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+function TabScreens() {
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tabs.Screen name="Map" component={MapScreen} />
+      <Tabs.Screen name="Library" component={LibraryScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}
+
+export function Navigation() {
+  return (
+    <View style={styles.root}>
+      <NavigationContainer documentTitle={{ enabled: false }}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={TabScreens} />
+        </Stack.Navigator>
+      </NavigationContainer>
+      <UndoSnackbars />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '@/components/shared/Button';
+import { useMapTool } from '@/contexts/MapToolContext';
+import { finishProblem } from '@/domain/recording/finishProblem';
+import { Readout } from './Readout';
+
+export function ProfilePanel() {
+  const navigation = useNavigation();
+  const { shape, actions } = useMapTool();
+
+  function show() {
+    const problem = finishProblem('distance', shape.figures);
+    if (problem) actions.say(problem.message);
+    else navigation.navigate('Profile', { line: shape.line.map(({ lat, lon }) => ({ lat, lon })) });
+  }
+
+  return (
+    <>
+      <Readout hint="Tap the map to draw a line" />
+      <Button label="Elevation profile" icon="show-chart" onPress={show} />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { Icon, type IconName } from '@/components/shared/Icon';
+import { Text } from '@/components/shared/Text';
+import { colors, controlState, space, touchTarget } from '@/theme';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  active: boolean;
+  disabled?: boolean;
+  onPress(): void;
+}
+
+export function ToolButton({ icon, label, active, disabled, onPress }: Props) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-expanded={active}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.button, active && styles.active, controlState(pressed, disabled)]}
+    >
+      <Icon name={icon} />
+      <Text size="caption" bold={active} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexGrow: 1,
+    minHeight: touchTarget,
+    minWidth: touchTarget,
+    alignItems: 'center',
+    paddingTop: space.s,
+    borderBottomWidth: space.xs,
+    borderColor: 'transparent',
+  },
+  active: { borderColor: colors.selection },
+});

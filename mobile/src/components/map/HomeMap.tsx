@@ -1,0 +1,96 @@
+import { useIsFocused, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import { useMemo, useRef } from 'react';
+import { View } from 'react-native';
+import { Notice } from '@/components/shared/Notice';
+import { useDraft } from '@/contexts/DraftContext';
+import { useMapTool } from '@/contexts/MapToolContext';
+import { outlineAt } from '@/domain/map/hitTest';
+import { shapesOf } from '@/domain/map/shapesOf';
+import { toScreen } from '@/domain/map/viewport';
+import { useOverlays } from '@/hooks/geopdf/useLayers';
+import { useFollowPosition } from '@/hooks/map/useFollowPosition';
+import type { MapControl } from '@/hooks/map/useMapCamera';
+import { useSavedShapes } from '@/hooks/map/useSavedShapes';
+import { useMapCentre, useRememberCamera } from '@/hooks/useMapCentre';
+import { usePosition } from '@/hooks/usePosition';
+import type { LatLon } from '@/types/geometry';
+import type { Camera, Viewport } from '@/types/map';
+import type { TabRoutes } from '@/types/navigation';
+import { tick } from '@/utils/tick';
+import { Handles } from './Editor/Handles';
+import { MapSurface } from './MapSurface';
+import { AccessNotice } from './Notices/AccessNotice';
+import { Notices } from './Notices/Notices';
+import { Rail } from './Rail/Rail';
+import { SavedLabels } from './SavedLabels';
+import { Anchored } from './Surface/Anchored';
+import { Dot } from './Surface/Dot';
+
+/** The Map tab's map, with everything that lies on it. */
+export function HomeMap() {
+  const start = useMapCentre();
+  return start ? <RestoredMap start={start} /> : <View style={{ flex: 1 }} />;
+}
+
+function RestoredMap({ start }: { start: Camera }) {
+  const navigation = useNavigation();
+  const fit = useRoute<RouteProp<TabRoutes, 'Map'>>().params?.fit;
+  const map = useRef<MapControl>(null);
+  const { draft } = useDraft();
+  const { tool, kind, sketch, shape, selected, actions } = useMapTool();
+  const { outlines, shapes: savedShapes, retry, showAround } = useSavedShapes();
+  const rememberCamera = useRememberCamera();
+  const position = usePosition(useIsFocused());
+  const recording = draft?.method === 'gps' && draft.walk.state === 'recording';
+  const { recentre, waiting } = useFollowPosition(map, position, recording);
+
+  const shapes = useMemo(() => {
+    const { line, figures, ground } = shape;
+    const drawing = { kind, line, ground: figures.selfCrossing ? ground : null, walked: tool === 'gps' };
+    return [...savedShapes, ...shapesOf({ id: 'draft', role: 'draft', ...drawing })];
+  }, [savedShapes, shape, kind, tool]);
+
+  function tap(place: LatLon) {
+    const view = map.current?.viewport();
+    if (selected !== null) actions.select(null);
+    else if (sketch) {
+      tick();
+      actions.edit({ type: 'add', place });
+    } else if (view && !tool) {
+      const hit = outlineAt(view, toScreen(view, place), outlines);
+      if (hit) navigation.navigate('Measurement', { id: hit.id });
+    }
+  }
+
+  function settle(view: Viewport) {
+    showAround(view);
+    rememberCamera(view);
+  }
+
+  return (
+    <MapSurface
+      ref={map}
+      movable
+      start={start}
+      fit={fit}
+      overlays={useOverlays()}
+      shapes={shapes}
+      crossings={shape.crossings}
+      onTap={tap}
+      onSettle={settle}
+    >
+      <Anchored>
+        <SavedLabels outlines={outlines} />
+      </Anchored>
+      {position && <Dot place={position} label="Your position" />}
+      <Anchored>
+        <Handles />
+      </Anchored>
+      <Notices>
+        {retry && <Notice text="Saved measurements could not be read." action={{ label: 'Retry', onPress: retry }} />}
+        {(tool === 'gps' || waiting) && <AccessNotice locating={waiting} />}
+      </Notices>
+      <Rail onRecentre={recentre} />
+    </MapSurface>
+  );
+}

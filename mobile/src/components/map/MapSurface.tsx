@@ -1,0 +1,77 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useImperativeHandle, useMemo, useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useBaseTiles } from '@/hooks/map/useBaseTiles';
+import { useMapCamera, type CameraOptions, type MapControl } from '@/hooks/map/useMapCamera';
+import { colors } from '@/theme';
+import type { LatLon } from '@/types/geometry';
+import type { MapShape, Size, TileOverlay } from '@/types/map';
+import { MapCanvas } from './Canvas/MapCanvas';
+import { Crossings } from './Surface/Crossings';
+import { Dot } from './Surface/Dot';
+import { Legend } from './Surface/Legend';
+import { LiveViewport, SettledViewport } from './Surface/ViewportContext';
+
+interface Props extends CameraOptions {
+  ref?: Ref<MapControl>;
+  shapes: MapShape[];
+  overlays?: TileOverlay[];
+  movable?: boolean;
+  /** Places to highlight. */
+  marks?: LatLon[];
+  crossings?: LatLon[];
+  onTap?(place: LatLon): void;
+  /** Views above the map, which can read its viewport. */
+  children?: ReactNode;
+}
+
+const NONE: never[] = [];
+const ignore = () => undefined;
+
+/** A map that fills its parent, with its scale bar and attribution. */
+export function MapSurface(props: Props) {
+  const [size, setSize] = useState<Size | null>(null);
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A screen that is out of sight has no size in the browser.
+    if (layout.width > 0 && layout.height > 0) setSize({ width: layout.width, height: layout.height });
+  }
+  return (
+    <View style={styles.surface} onLayout={measure}>
+      {size && <SizedMap {...props} size={size} />}
+    </View>
+  );
+}
+
+function SizedMap({
+  ref,
+  size,
+  shapes,
+  overlays = NONE,
+  movable = false,
+  onTap = ignore,
+  ...props
+}: Props & { size: Size }) {
+  const { live, settled, control, canvas } = useMapCamera(size, props);
+  const base = useBaseTiles();
+  // Android's map restores stale children when it returns to the window, so it is mounted only while it shows.
+  const focused = useIsFocused();
+  useImperativeHandle(ref, () => control, [control]);
+  const liveView = useMemo(() => ({ ...live, ...size }), [live, size]);
+  const settledView = useMemo(() => ({ ...settled, ...size }), [settled, size]);
+
+  return (
+    <SettledViewport value={settledView}>
+      <LiveViewport value={liveView}>
+        {focused && <MapCanvas {...{ ...canvas, size, base, overlays, shapes, movable, onTap }} />}
+        <Crossings places={props.crossings ?? NONE} />
+        {props.marks?.map((place, index) => (
+          <Dot key={index} place={place} label="Highlighted point" />
+        ))}
+        <Legend />
+        {props.children}
+      </LiveViewport>
+    </SettledViewport>
+  );
+}
+
+const styles = StyleSheet.create({ surface: { flex: 1, overflow: 'hidden', backgroundColor: colors.rule } });

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { Notice } from '@/components/shared/Notice';
+import { useDraft } from '@/contexts/DraftContext';
+import { MAX_POINTS } from '@/domain/recording/fixFilter';
+import { formatNumber } from '@/domain/units';
+import { useSignal } from '@/hooks/map/useSignal';
+import { useLocationAccess } from '@/hooks/useLocationAccess';
+
+const UNASKED_PAUSES = {
+  interrupted: 'Recording was interrupted. Your points are safe: Resume, Finish or Discard.',
+  full: `Recording paused at ${formatNumber(MAX_POINTS)} points, the most that one measurement holds. Finish to save it.`,
+};
+
+function BackgroundNotice() {
+  const { background, requestBackground } = useLocationAccess();
+  const [read, setRead] = useState(false);
+  if (background !== false || read) return null;
+  return Platform.OS === 'web' ? (
+    <Notice text="Recording pauses while this page is hidden." action={{ label: 'OK', onPress: () => setRead(true) }} />
+  ) : (
+    <Notice
+      text="Without background location, recording pauses when the screen locks."
+      action={{ label: 'Allow', onPress: requestBackground }}
+    />
+  );
+}
+
+export function GpsNotices() {
+  const { draft } = useDraft();
+  const { access } = useLocationAccess();
+  const { weak } = useSignal();
+  const state = draft?.method === 'gps' ? draft.walk.state : null;
+  const live = access === 'granted' && (state === null || state === 'recording');
+  return (
+    <>
+      {(state === 'interrupted' || state === 'full') && <Notice icon="pause" text={UNASKED_PAUSES[state]} />}
+      {live && weak && <Notice icon="gps-not-fixed" text="Weak GPS" />}
+      {live && <BackgroundNotice />}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { Question } from '@/components/modals/Question';
+import { Button } from '@/components/shared/Button';
+import { useDraft, type SaveDetails } from '@/contexts/DraftContext';
+import { useMapTool } from '@/contexts/MapToolContext';
+import type { Finished } from '@/domain/draft/draft';
+import { finishProblem } from '@/domain/recording/finishProblem';
+import { useToolAttempt } from '@/hooks/map/useToolAttempt';
+import type { MeasurementKind } from '@/types/measurement';
+import { SaveSheet } from './SaveSheet';
+
+/** Finish, and the Save sheet or the objection that follows it. */
+export function FinishButton() {
+  const { draft, actions: draftActions } = useDraft();
+  const { kind, shape, actions } = useMapTool();
+  const attempt = useToolAttempt();
+  const [result, setResult] = useState<Finished | null>(null);
+  // Kept here, so that Cancel loses nothing that was typed.
+  const [typed, setTyped] = useState<Partial<SaveDetails>>({});
+
+  const finish = (as: MeasurementKind) =>
+    attempt(async () => {
+      const next = draft && (await draftActions.finish(draft, as));
+      const problem = next ? next.problem : finishProblem(as, shape.figures);
+      const offersDistance =
+        next?.method === 'gps' && (problem?.reason === 'noArea' || problem?.reason === 'uncertain');
+      if (problem && !offersDistance) actions.say(problem.message);
+      setResult(!problem || offersDistance ? next : null);
+    }, 'The measurement could not be read. Nothing is lost: try again.');
+
+  function goOn() {
+    setResult(null);
+    void attempt(draftActions.resume, 'Recording could not resume. Try again.');
+  }
+
+  return (
+    <>
+      <Button label="Finish" onPress={() => finish(kind)} />
+      {result?.problem && (
+        <Question
+          title={result.problem.message}
+          text="A walk that doubles back on itself encloses almost nothing, so this area cannot be trusted."
+          answers={[
+            { label: 'Keep as a distance', onPress: () => finish('distance') },
+            { label: 'Go on recording', onPress: goOn },
+          ]}
+          onCancel={() => setResult(null)}
+        />
+      )}
+      {result && !result.problem && (
+        <SaveSheet
+          result={result}
+          typed={typed}
+          onType={(change) => setTyped((before) => ({ ...before, ...change }))}
+          onCancel={() => setResult(null)}
+          onSaved={() => actions.open(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { toScreen } from '@/domain/map/viewport';
+import { useLiveViewport, useSettledViewport } from './ViewportContext';
+
+/** Holds views placed for the settled map, and carries them along as one during a pan. They hide during a pinch. */
+export function Anchored({ children }: { children: ReactNode }) {
+  const live = useLiveViewport();
+  const settled = useSettledViewport();
+  const { x, y } = toScreen(live, settled);
+  const moved = {
+    opacity: Math.abs(live.zoom - settled.zoom) < 0.01 ? 1 : 0,
+    transform: [{ translateX: x - live.width / 2 }, { translateY: y - live.height / 2 }],
+  };
+  return <View style={[StyleSheet.absoluteFill, styles.layer, moved]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({ layer: { pointerEvents: 'box-none' } });

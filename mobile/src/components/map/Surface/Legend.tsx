@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/shared/Text';
+import { useSettings } from '@/contexts/SettingsContext';
+import { scaleBar } from '@/domain/map/viewport';
+import { useTileInfo } from '@/hooks/useTileInfo';
+import { colors, space } from '@/theme';
+import { useLiveViewport } from './ViewportContext';
+
+/** The scale bar and the base map's attribution. */
+export function Legend() {
+  const { label, widthPx } = scaleBar(useLiveViewport(), useSettings().settings.units, 130);
+  const attribution = useTileInfo()?.base.attribution;
+  return (
+    <View style={styles.legend}>
+      <View accessible role="img" aria-label={`Scale ${label}`} style={[styles.scale, { width: widthPx }]}>
+        <Text size="caption" numberOfLines={1} maxFontSizeMultiplier={1}>
+          {label}
+        </Text>
+      </View>
+      {!!attribution && (
+        <Text size="caption" numberOfLines={2} maxFontSizeMultiplier={1} style={styles.attribution}>
+          {attribution}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: {
+    position: 'absolute',
+    left: space.s,
+    right: space.s,
+    bottom: space.s,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: space.s,
+    pointerEvents: 'none',
+  },
+  scale: {
+    paddingLeft: space.xs,
+    borderWidth: 2,
+    borderTopWidth: 0,
+    borderColor: colors.ink,
+    backgroundColor: colors.surface,
+  },
+  attribution: { flexShrink: 1, paddingHorizontal: space.xs, backgroundColor: colors.surface },
+});

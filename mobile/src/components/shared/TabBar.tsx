@@ -1,0 +1,55 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { BelowSnackbars } from '@/components/undo/BelowSnackbars';
+import { colors, controlState, space, touchTarget } from '@/theme';
+import type { TabRoutes } from '@/types/navigation';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const ICONS: Record<keyof TabRoutes, IconName> = {
+  Map: 'map',
+  Library: 'folder',
+  Conditions: 'air',
+  Settings: 'settings',
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  return (
+    <BelowSnackbars>
+      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        {state.routes.map(({ key, name, params }, index) => {
+          const selected = index === state.index;
+          const color = selected ? 'ink' : 'inkMuted';
+          return (
+            <Pressable
+              key={key}
+              role="tab"
+              aria-label={name}
+              aria-selected={selected}
+              onPress={() => navigation.navigate(name, params)}
+              style={({ pressed }) => [styles.tab, selected && styles.selected, controlState(pressed)]}
+            >
+              <Icon name={ICONS[name as keyof TabRoutes]} color={color} />
+              <Text size="caption" color={color} bold={selected} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                {name}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </BelowSnackbars>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.rule, backgroundColor: colors.surface },
+  tab: {
+    flex: 1,
+    minHeight: touchTarget,
+    alignItems: 'center',
+    paddingVertical: space.xs,
+    borderTopWidth: 3,
+    borderColor: 'transparent',
+  },
+  selected: { borderColor: colors.active },
+});
