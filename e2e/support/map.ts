@@ -76,3 +76,6 @@ export async function drawAndSave(
   await expectPoints(phone, places.length);
   await finishAndSave(phone, name, notes);
 }
+
+/** The large figure under the map. */
+export const liveSize = (phone: Phone) => phone.page.getByTestId('live-size');

@@ -121,6 +121,12 @@ export class Phone {
     return this.enter(email, 'Sign in');
   }
 
+  async signOut() {
+    await this.openTab('Settings');
+    await this.press('Sign out');
+    await expect(this.button('Sign in')).toBeVisible();
+  }
+
   private async enter(email: string, button: string) {
     await this.page.getByLabel('E-mail', { exact: true }).fill(email);
     await this.page.getByLabel('Password', { exact: true }).fill(PASSWORD);

@@ -1,0 +1,238 @@
+import { noisyTrack, straight } from '../mobile/test/tracks';
+import { expectAccessible } from './support/axe';
+import { expect, test } from './support/fixtures';
+import { drawAndSave, expectPoints, FARM, finishAndSave, goTo, liveSize, offset, pill } from './support/map';
+import type { Phone, Place } from './support/phone';
+
+/** Places every `stepM` along corners given in metres east and north of the farm. */
+function route(corners: number[][], stepM: number): Place[] {
+  const legs = corners.slice(1).flatMap(([east, north], index) => {
+    const [fromEast, fromNorth] = corners[index];
+    const steps = Math.round(Math.hypot(east - fromEast, north - fromNorth) / stepM);
+    const share = (step: number) => (step + 1) / steps;
+    return Array.from({ length: steps }, (_, step) =>
+      offset(fromEast + (east - fromEast) * share(step), fromNorth + (north - fromNorth) * share(step)),
+    );
+  });
+  return legs.map((place, index) => ({ ...place, elevM: 500 + index }));
+}
+
+async function start(phone: Phone, kind: 'Area' | 'Distance') {
+  await goTo(phone, { ...FARM, elevM: 500 });
+  await phone.press('Measure GPS');
+  await phone.press(kind);
+  await phone.press('Start');
+  await expect(phone.button('Pause')).toBeVisible();
+}
+
+async function walk(phone: Phone, places: Place[]) {
+  for (const place of places) {
+    await phone.standAt(place);
+    // The browser keeps only the latest position, so each must arrive before the next is set.
+    await phone.page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 5))));
+  }
+}
+
+async function sizeOnSaveSheet(phone: Phone) {
+  await phone.press('Finish');
+  return parseFloat((await phone.page.getByRole('heading', { name: /^Save / }).innerText()).slice('Save '.length));
+}
+
+test('acceptance check 4: a 500 m track measures 500 m, with an elevation for each point', async ({ phone }) => {
+  await start(phone, 'Distance');
+  await walk(
+    phone,
+    route(
+      [
+        [0, 0],
+        [500, 0],
+      ],
+      10,
+    ),
+  );
+  await expect(pill(phone, 'Elevation')).toHaveAccessibleName(/^Elevation 5\d\d m$/);
+  await expectAccessible(phone.page);
+  expect(Math.abs((await sizeOnSaveSheet(phone)) - 500)).toBeLessThan(2);
+  await phone.field('Name').fill('Track');
+  await phone.press('Save');
+  await phone.openTab('Library');
+  await phone.text('Track').click();
+  await expect.poll(() => phone.text(/^5\d\d\.\d m$/).count()).toBeGreaterThan(5);
+});
+
+test('acceptance check 4 on a noisy track', async ({ phone }) => {
+  // The browser stamps each position with the present, so six minutes of walking are handed over with their own times.
+  await phone.context.addInitScript(() => {
+    navigator.geolocation.watchPosition = (listener) => Object.assign(window, { deliver: listener }) && 1;
+  });
+  await phone.page.reload();
+  await phone.press('Measure GPS');
+  await phone.press('Distance');
+  await phone.press('Start');
+  await expect(phone.button('Pause')).toBeVisible();
+  await phone.page.evaluate(
+    (fixes) => {
+      for (const { t, lat, lon, elevM, accuracyM, speedMs } of fixes) {
+        const coords = { latitude: lat, longitude: lon, altitude: elevM, accuracy: accuracyM, speed: speedMs };
+        window['deliver']({ timestamp: t, coords });
+      }
+    },
+    noisyTrack(straight(500), { seed: 4, receiver: 'good', startMs: Date.now() }),
+  );
+  expect(Math.abs((await sizeOnSaveSheet(phone)) - 500)).toBeLessThan(10);
+});
+
+test('acceptance check 5: with location denied, GPS is explained and measuring by hand works', async ({ phone }) => {
+  await goTo(phone);
+  await phone.allowLocation(false);
+  await phone.page.reload();
+  await phone.press('Measure GPS');
+  await expect(phone.text('Location is not allowed')).toBeVisible();
+  await expect(phone.button('Start')).toBeDisabled();
+  await expectAccessible(phone.page);
+  await phone.press('Settings');
+  await expect(phone.text('site’s settings')).toBeVisible();
+  await drawAndSave(phone, { name: 'By hand' });
+});
+
+test('400 accepted points outlive a kill, and the walk comes back paused', async ({ phone }) => {
+  test.slow();
+  await start(phone, 'Distance');
+  const places = route(
+    [
+      [0, 0],
+      [6000, 0],
+    ],
+    10,
+  );
+  const count = async () => Number((await pill(phone, 'Points').getAttribute('aria-label')).split(' ')[1]);
+  await walk(phone, places.splice(0, 380));
+  while ((await count()) < 400) {
+    await walk(phone, places.splice(0, 1));
+    await phone.page.waitForTimeout(200);
+  }
+  await phone.page.waitForTimeout(1000);
+  const [points, size] = [await count(), await liveSize(phone).innerText()];
+
+  await phone.restart();
+  await expectPoints(phone, points);
+  await expect(liveSize(phone)).toHaveText(size);
+  await expect(phone.text('Recording was interrupted')).toBeVisible();
+  for (const name of ['Resume', 'Finish', 'Discard']) await expect(phone.button(name)).toBeEnabled();
+  await finishAndSave(phone, 'Long walk');
+});
+
+test('a pause is bridged and stated, and so is a long closing edge', async ({ phone }) => {
+  await start(phone, 'Area');
+  await walk(
+    phone,
+    route(
+      [
+        [0, 0],
+        [200, 0],
+        [200, 50],
+      ],
+      10,
+    ),
+  );
+  await phone.press('Pause');
+  await expect(phone.text(/^Paused/)).toBeVisible();
+  await walk(
+    phone,
+    route(
+      [
+        [200, 50],
+        [400, 100],
+        [200, 150],
+      ],
+      50,
+    ),
+  );
+  await phone.press('Resume');
+  await expect(phone.button('Pause')).toBeVisible();
+  await walk(
+    phone,
+    route(
+      [
+        [200, 150],
+        [200, 200],
+        [0, 200],
+      ],
+      10,
+    ),
+  );
+  await expect(phone.text(/^100\.\d m bridged$/)).toBeVisible();
+  await expect(phone.text(/^± 0\.\d+ ha/)).toBeVisible();
+  expect(await sizeOnSaveSheet(phone)).toBeCloseTo(4, 1);
+  await expect(phone.text(/The walk ends (200\.0|199\.9) m from its start/)).toBeVisible();
+});
+
+test('poor or missing fixes show Weak GPS and add nothing, and too few points keep the walk going', async ({
+  phone,
+}) => {
+  await start(phone, 'Area');
+  await walk(
+    phone,
+    route(
+      [
+        [0, 0],
+        [50, 0],
+      ],
+      10,
+    ).map((place) => ({ ...place, accuracyM: 24 })),
+  );
+  await expect(phone.text('Weak GPS')).toBeVisible();
+  await expect(pill(phone, 'Accuracy')).toHaveAccessibleName('Accuracy 24 m');
+  await phone.press('Finish');
+  await expect(phone.text('Need at least 3 points')).toBeVisible();
+  await expect(phone.button('Pause')).toBeVisible();
+  await phone.standAt(offset(10, 0));
+  await expect(phone.text('Weak GPS')).toBeHidden();
+  await expect(phone.text('Weak GPS')).toBeVisible({ timeout: 20_000 });
+});
+
+test('a lap and a lap in reverse can be kept as a distance', async ({ phone }) => {
+  const lap = [
+    [0, 0],
+    [100, 0],
+    [100, 100],
+    [0, 100],
+    [0, 0],
+  ];
+  await start(phone, 'Area');
+  await walk(phone, route([...lap, ...lap.toReversed().slice(1)], 20));
+  await phone.press('Finish');
+  await phone.press('Go on recording');
+  await expect(phone.button('Pause')).toBeVisible();
+  await phone.press('Finish');
+  await phone.press('Keep as a distance');
+  await expect(phone.page.getByRole('heading', { name: /^Save (79|80)\d\.\d m$/ })).toBeVisible();
+});
+
+test('signing out pauses a walk, which waits for its owner', async ({ phone, email }) => {
+  await start(phone, 'Distance');
+  await walk(
+    phone,
+    route(
+      [
+        [0, 0],
+        [100, 0],
+      ],
+      10,
+    ),
+  );
+  await phone.signOut();
+  await walk(
+    phone,
+    route(
+      [
+        [100, 0],
+        [300, 0],
+      ],
+      10,
+    ),
+  );
+  await phone.signIn(email);
+  await expect(phone.button('Resume')).toBeEnabled();
+  await expect(liveSize(phone)).toHaveText('100.0 m');
+});
