@@ -7,6 +7,8 @@ import { UndoSnackbars } from '@/components/undo/UndoSnackbars';
 import type { StackRoutes, TabRoutes } from '@/types/navigation';
 import { LibraryScreen } from './LibraryScreen';
 import { MapScreen } from './MapScreen';
+import { MeasurementScreen } from './MeasurementScreen';
+import { ProfileScreen } from './ProfileScreen';
 import { SettingsScreen } from './SettingsScreen';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -28,6 +30,9 @@ export function Navigation() {
       <NavigationContainer documentTitle={{ enabled: false }}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabScreens} />
+          <Stack.Screen name="Measurement" component={MeasurementScreen} />
+          {/* On iOS a swipe anywhere goes back, which would take the drag along the chart. */}
+          <Stack.Screen name="Profile" component={ProfileScreen} options={{ fullScreenGestureEnabled: false }} />
         </Stack.Navigator>
       </NavigationContainer>
       <UndoSnackbars />

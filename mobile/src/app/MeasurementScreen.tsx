@@ -1,0 +1,20 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { MeasurementDetail } from '@/components/measurement/MeasurementDetail';
+import { ReadStatus } from '@/components/measurement/ReadStatus';
+import { Page } from '@/components/shared/Page';
+import { useMeasurement } from '@/hooks/library/useMeasurements';
+import type { StackRoutes } from '@/types/navigation';
+
+export function MeasurementScreen({ route, navigation }: NativeStackScreenProps<StackRoutes, 'Measurement'>) {
+  const query = useMeasurement(route.params.id);
+  const measurement = query.isError ? undefined : query.data;
+  return (
+    <Page title={measurement?.name ?? 'Measurement'} onBack={navigation.goBack}>
+      {measurement ? (
+        <MeasurementDetail key={measurement.id} measurement={measurement} />
+      ) : (
+        <ReadStatus subject="this measurement" query={query} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,78 @@
+import { useMemo, useState } from 'react';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { MapSurface } from '@/components/map/MapSurface';
+import { ReadStatus } from '@/components/measurement/ReadStatus';
+import { Text } from '@/components/shared/Text';
+import { useSettings } from '@/contexts/SettingsContext';
+import { previewOf } from '@/domain/map/previewOf';
+import { useMeasurement, useMeasurementPoints } from '@/hooks/library/useMeasurements';
+import { useProfile } from '@/hooks/useTerrain';
+import { useTileInfo } from '@/hooks/useTileInfo';
+import { colors, space } from '@/theme';
+import type { LatLon } from '@/types/geometry';
+import type { Measurement, Point } from '@/types/measurement';
+import { GapNotice } from './GapNotice';
+import { ProfileChart } from './ProfileChart';
+import { ProfileFigures } from './ProfileFigures';
+
+function Profile({ kind, method, points }: Pick<Measurement, 'kind' | 'method'> & { points: Point[] }) {
+  const { units } = useSettings().settings;
+  const attribution = useTileInfo()?.terrain?.attribution;
+  const preview = useMemo(() => previewOf({ kind, method }, points), [kind, method, points]);
+  const { data: profile, isFetching, refetch } = useProfile(kind, points);
+  const [marked, setMarked] = useState<number | null>(null);
+  const mark = marked === null ? undefined : profile?.samples[marked];
+
+  return (
+    <>
+      <View style={styles.map}>
+        <MapSurface {...preview} movable marks={mark && [mark]} />
+      </View>
+      <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
+        {!profile && <ActivityIndicator aria-label="Reading terrain" color={colors.ink} style={styles.waiting} />}
+        {profile?.gapCause && (
+          <GapNotice cause={profile.gapCause} whole={!profile.summary} busy={isFetching} onRetry={refetch} />
+        )}
+        {profile?.summary && (
+          <>
+            <ProfileChart
+              samples={profile.samples}
+              summary={profile.summary}
+              {...{ units, marked }}
+              onMark={setMarked}
+            />
+            <ProfileFigures summary={profile.summary} lengthM={profile.samples.at(-1)!.distM} units={units} />
+            {!!attribution && (
+              <Text size="caption" color="inkMuted">
+                Terrain: {attribution}
+              </Text>
+            )}
+          </>
+        )}
+      </ScrollView>
+    </>
+  );
+}
+
+export function DrawnProfile({ line }: { line: LatLon[] }) {
+  const points = useMemo(
+    () => line.map((place) => ({ ...place, elevM: null, accuracyM: null, t: null, afterGap: false })),
+    [line],
+  );
+  return <Profile kind="distance" method="manual" points={points} />;
+}
+
+export function SavedProfile({ id }: { id: string }) {
+  const measurement = useMeasurement(id);
+  const points = useMeasurementPoints(id);
+  if (!measurement.data) return <ReadStatus subject="this measurement" query={measurement} />;
+  if (!points.data) return <ReadStatus subject="the points" query={points} />;
+  return <Profile kind={measurement.data.kind} method={measurement.data.method} points={points.data} />;
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, minHeight: 180 },
+  panel: { flexGrow: 0, backgroundColor: colors.surface },
+  content: { gap: space.s, padding: space.m },
+  waiting: { padding: space.xl },
+});

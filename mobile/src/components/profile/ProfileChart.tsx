@@ -1,0 +1,99 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Svg, { Circle, Line } from 'react-native-svg';
+import { Text } from '@/components/shared/Text';
+import { layOutChart } from '@/domain/profile/chart';
+import type { ProfileSample, ProfileSummary } from '@/domain/profile/summary';
+import { formatLength, formatShortLength, type Units } from '@/domain/units';
+import { colors, space } from '@/theme';
+import { ChartDrawing } from './ChartDrawing';
+
+interface Props {
+  samples: ProfileSample[];
+  summary: ProfileSummary;
+  units: Units;
+  /** The index of the marked sample. */
+  marked: number | null;
+  onMark(index: number): void;
+}
+
+const HEIGHT = 160;
+/** Room for the labels, up to "-12,000 ft" on the left. */
+const MARGIN = { left: 64, right: 28, top: space.s, bottom: space.xl };
+const SCREEN_READER_STEPS = 20;
+
+const describe = ({ distM, elevM }: ProfileSample, units: Units) =>
+  `At ${formatLength(distM, units)}: ${elevM === null ? 'no terrain' : `elevation ${formatShortLength(elevM, units, 1)}`}`;
+
+export function ProfileChart({ samples, summary, units, marked, onMark }: Props) {
+  const [width, setWidth] = useState(0);
+  const { layout, plot, drawing } = useMemo(() => {
+    const plot = { left: MARGIN.left, right: width - MARGIN.right, top: MARGIN.top, bottom: HEIGHT - MARGIN.bottom };
+    const layout = layOutChart(samples, summary, units, plot);
+    return { layout, plot, drawing: <ChartDrawing layout={layout} plot={plot} /> };
+  }, [samples, summary, units, width]);
+
+  const touch = useMemo(() => {
+    const mark = ({ x }: { x: number }) => onMark(layout.sampleAt(x));
+    // Only a sideways drag is the chart's: one up or down scrolls the page.
+    const drag = Gesture.Pan().withTestId('chart-drag').runOnJS(true).activeOffsetX([-space.xs, space.xs]);
+    const tap = Gesture.Tap().withTestId('chart-tap').runOnJS(true).maxDuration(5000).maxDistance(space.m);
+    return Gesture.Race(drag.onStart(mark).onUpdate(mark), tap.onStart(mark));
+  }, [layout, onMark]);
+
+  const last = samples.length - 1;
+  function step(direction: number) {
+    const next = (marked ?? 0) + direction * Math.ceil(last / SCREEN_READER_STEPS);
+    onMark(Math.max(0, Math.min(last, next)));
+  }
+
+  const sample = marked === null ? undefined : samples[marked];
+  const reading = sample ? describe(sample, units) : 'Touch the chart to find a place';
+  const x = layout.xAt(sample?.distM ?? 0);
+  return (
+    <View style={styles.block}>
+      <Text bold={!!sample} color={sample ? 'ink' : 'inkMuted'}>
+        {reading}
+      </Text>
+      <GestureDetector gesture={touch} touchAction="pan-y">
+        <View
+          accessible
+          collapsable={false}
+          accessibilityRole="adjustable"
+          aria-label="Elevation chart"
+          aria-valuemin={0}
+          aria-valuemax={last}
+          aria-valuenow={marked ?? 0}
+          aria-valuetext={reading}
+          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+          onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === 'increment' ? 1 : -1)}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          style={styles.chart}
+        >
+          {width > 0 && (
+            <Svg width={width} height={HEIGHT} pointerEvents="none">
+              {drawing}
+              {sample && <Line x1={x} x2={x} y1={plot.top} y2={plot.bottom} stroke={colors.ink} />}
+              {sample && sample.elevM !== null && (
+                <Circle
+                  cx={x}
+                  cy={layout.yAt(sample.elevM)}
+                  r={6}
+                  fill={colors.active}
+                  stroke={colors.ink}
+                  strokeWidth={2}
+                />
+              )}
+            </Svg>
+          )}
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { gap: space.xs },
+  chart: { height: HEIGHT },
+});
