@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
+import { endOf } from '@/domain/library/folderTree';
 import { formatPath } from '@/domain/library/wording';
 import { useFolderPath } from '@/hooks/library/useFolders';
 import { colors, controlState, radius, space, touchTarget } from '@/theme';
@@ -19,7 +20,7 @@ export function FolderField({ value, fellBack, onChange }: Props) {
   const [picking, setPicking] = useState(false);
   const { data: path, isError } = useFolderPath(value);
   const shown = path ? formatPath(path) : isError ? 'Could not read the folders' : '';
-  const gone = fellBack || (path && (path.at(-1)?.id ?? null) !== value);
+  const gone = fellBack || (path && endOf(path) !== value);
 
   function pick() {
     Keyboard.dismiss();

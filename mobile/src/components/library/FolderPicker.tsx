@@ -6,10 +6,13 @@ import { ButtonRow } from '@/components/shared/ButtonRow';
 import { IconButton } from '@/components/shared/IconButton';
 import { Notice } from '@/components/shared/Notice';
 import { Text } from '@/components/shared/Text';
+import { endOf } from '@/domain/library/folderTree';
+import { formatPath } from '@/domain/library/wording';
 import { formatCount } from '@/domain/units';
 import { useFolderLevel } from '@/hooks/library/useFolders';
 import { useAttempt } from '@/hooks/useAttempt';
-import { space } from '@/theme';
+import { colors, space } from '@/theme';
+import type { FolderPath } from '@/types/library';
 import { Breadcrumbs } from './Breadcrumbs';
 import { NewFolderSheet } from './editSheets';
 import { MenuItem } from './MenuItem';
@@ -19,6 +22,8 @@ interface Props {
   startAt: string | null;
   /** Folders that are being moved: neither they nor anything inside them can be chosen. */
   barredIds?: string[];
+  /** Shortcuts, shown where the picker starts. */
+  recent?: FolderPath[];
   confirmLabel: string;
   /** The picker closes when this resolves, and shows the reason when it rejects. */
   onChoose(folderId: string | null): unknown;
@@ -26,14 +31,16 @@ interface Props {
 }
 
 /** Walks the folders level by level. The one that is open is the one chosen. */
-export function FolderPicker({ title, startAt, barredIds, confirmLabel, onChoose, onClose }: Props) {
+export function FolderPicker({ title, startAt, barredIds, recent = [], confirmLabel, onChoose, onClose }: Props) {
   const [folderId, setFolderId] = useState(startAt);
   const [creating, setCreating] = useState(false);
   const { data: level, isError, isPlaceholderData, refetch } = useFolderLevel(folderId);
   const { attempt, failure, clearFailure } = useAttempt('Could not move. Nothing has changed');
   const here = level?.path.at(-1);
   const barred = new Set(barredIds);
-  const unusable = !level || level.path.some(({ id }) => barred.has(id));
+  const isBarred = (path: FolderPath) => path.some(({ id }) => barred.has(id));
+  const unusable = !level || isBarred(level.path);
+  const shortcuts = folderId === startAt ? recent.filter((path) => !isBarred(path) && endOf(path) !== startAt) : [];
 
   function go(id: string | null) {
     setFolderId(id);
@@ -68,6 +75,14 @@ export function FolderPicker({ title, startAt, barredIds, confirmLabel, onChoose
         data={level?.folders}
         style={styles.list}
         keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          <>
+            {shortcuts.map((path) => (
+              <MenuItem key={endOf(path)} icon="history" label={formatPath(path)} onPress={() => go(endOf(path))} />
+            ))}
+          </>
+        }
+        ListHeaderComponentStyle={shortcuts.length > 0 && styles.shortcuts}
         ListEmptyComponent={level && <Text color="inkMuted">No folders in here</Text>}
         renderItem={({ item }) => (
           <MenuItem
@@ -90,6 +105,7 @@ export function FolderPicker({ title, startAt, barredIds, confirmLabel, onChoose
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: space.s, marginVertical: -space.s },
   path: { flex: 1 },
+  shortcuts: { marginBottom: space.xs, borderBottomWidth: 1, borderColor: colors.rule },
   // A fixed height, so that nothing moves under the thumb from one level to the next.
   list: { height: 312, flexGrow: 0, flexShrink: 1 },
 });

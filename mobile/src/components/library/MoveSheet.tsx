@@ -1,3 +1,4 @@
+import { useRecentDestinations } from '@/hooks/library/useFolders';
 import { useLibraryActions } from '@/hooks/library/useLibraryActions';
 import { FolderPicker } from './FolderPicker';
 
@@ -12,11 +13,13 @@ interface Props {
 
 export function MoveSheet({ ids, subject, startAt, onMoved, onClose }: Props) {
   const { move } = useLibraryActions();
+  const { data: recent } = useRecentDestinations();
   return (
     <FolderPicker
       title={`Move ${subject}`}
       startAt={startAt}
       barredIds={ids}
+      recent={recent}
       confirmLabel="Move here"
       onChoose={(folderId) => move(ids, folderId).then(() => onMoved?.(folderId))}
       onClose={onClose}

@@ -34,6 +34,7 @@ export function NodeList({ browser, empty, onMenu }: Props) {
       initialNumToRender={14}
       windowSize={7}
       onEndReached={list.readMore}
+      onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.content, { paddingBottom }]}

@@ -1,4 +1,4 @@
-import type { NamedNode, NodeKind } from '@/types/library';
+import type { FolderPath, NamedNode, NodeKind } from '@/types/library';
 import { Refusal } from '@/utils/refusal';
 import { identityKey } from './keys';
 import { freeName } from './names';
@@ -11,6 +11,9 @@ export interface Placed extends NamedNode {
   kind: NodeKind;
   folderId: string | null;
 }
+
+/** The folder that a path leads to. */
+export const endOf = (path: FolderPath): string | null => path.at(-1)?.id ?? null;
 
 export const nameTaken = (name: string): string => `There is already a folder named ${quoted(name)} here`;
 

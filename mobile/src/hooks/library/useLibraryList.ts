@@ -1,14 +1,20 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useAccount } from '@/contexts/AccountContext';
+import { endOf } from '@/domain/library/folderTree';
 import { searchKey } from '@/domain/library/keys';
 import { read } from '@/services/storage/database';
-import { readChildIds, readSortOrder, readTreeRows, searchIds, searchRows } from '@/services/storage/library/lists';
+import {
+  FIRST_ROWS,
+  readChildIds,
+  readSortOrder,
+  readTreeRows,
+  searchIds,
+  searchRows,
+} from '@/services/storage/library/lists';
 import { setFolderOpen } from '@/services/storage/library/nodes';
-import { endOf, readPath } from '@/services/storage/library/tree';
+import { readPath } from '@/services/storage/library/tree';
 import { useLibraryQuery } from './useLibraryQuery';
-
-const FIRST_ROWS = 60;
 
 /** What the Library lists: the hits of `search` or, without one, the tree under `folderId`. */
 export interface Listing {

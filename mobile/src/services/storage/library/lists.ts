@@ -5,6 +5,9 @@ import { write, type Sql } from '../database';
 import { readPreference, writePreference } from '../preferences';
 import { parentsOf, readPaths } from './tree';
 
+/** How many rows a list starts with: more than two screens. */
+export const FIRST_ROWS = 32;
+
 /** Each has an index. By size, areas come before distances, which come before GeoPDFs. */
 const ORDERS: Record<SortOrder, string> = {
   name: 'is_item, sort_key, row',

@@ -1,3 +1,4 @@
+import { endOf } from '@/domain/library/folderTree';
 import { searchKey } from '@/domain/library/keys';
 import { cleanName, nextName, validNotes } from '@/domain/library/names';
 import type { Bounds } from '@/types/geometry';
@@ -7,7 +8,7 @@ import { Refusal } from '@/utils/refusal';
 import { write, type Sql } from '../database';
 import { readPreference, writePreference } from '../preferences';
 import { insertNode } from './nodes';
-import { endOf, readPath, readPaths, SUBTREE } from './tree';
+import { readPath, readPaths, SUBTREE } from './tree';
 
 export interface NewMeasurement extends Omit<Measurement, 'updatedAt'> {
   bounds: Bounds;
@@ -109,7 +110,13 @@ export async function readOutlinesInView(
      ) CROSS JOIN measurements m ON m.rowid = row`,
     [account, view.north, view.south, view.east, view.west, limit],
   );
-  return rows.map(({ id, name, kind, outline, ...bounds }) => ({ id, name, kind, bounds, outline: JSON.parse(outline) }));
+  return rows.map(({ id, name, kind, outline, ...bounds }) => ({
+    id,
+    name,
+    kind,
+    bounds,
+    outline: JSON.parse(outline),
+  }));
 }
 
 export function saveNotes(account: string, id: string, typed: string): Promise<void> {

@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
-import { MAX_LEVELS, nameTaken, TOO_DEEP } from '@/domain/library/folderTree';
+import { endOf, MAX_LEVELS, nameTaken, TOO_DEEP } from '@/domain/library/folderTree';
 import { identityKey, searchKey, sortKey } from '@/domain/library/keys';
 import { validName } from '@/domain/library/names';
 import type { FolderPath, NodeKind } from '@/types/library';
 import { Refusal } from '@/utils/refusal';
 import { write, type Sql } from '../database';
-import { endOf, readPath, refreshTotals } from './tree';
+import { readPath, refreshTotals } from './tree';
 
 export const FOLDER_GONE = 'That folder has been deleted';
 

@@ -1,12 +1,13 @@
 // Delete, move and rename. Each is one transaction of a fixed number of statements, and leaves an offer to undo it.
-import { checkMove } from '@/domain/library/folderTree';
+import { endOf, checkMove } from '@/domain/library/folderTree';
 import { validName } from '@/domain/library/names';
 import { deletionSummary, formatRows, placeName, quoted } from '@/domain/library/wording';
 import type { NodeKind, UndoOffer } from '@/types/library';
 import { Refusal } from '@/utils/refusal';
 import { write, type Sql } from '../database';
+import { rememberDestination } from './destinations';
 import { checkFolderName, FOLDER_GONE, nameColumns } from './nodes';
-import { endOf, parentsOf, readFolders, readOutermost, readPath, refreshTotals, SUBTREE } from './tree';
+import { parentsOf, readFolders, readOutermost, readPath, refreshTotals, SUBTREE } from './tree';
 
 /** A row that was acted on, with the values that the operation replaced. */
 export interface Step {
@@ -62,6 +63,7 @@ export function moveNodes(account: string, ids: string[], folderId: string | nul
       idsOf(rows),
     ]);
     await refreshTotals(sql, [folderId, ...parentsOf(rows)]);
+    await rememberDestination(sql, account, folderId);
     const steps = rows.map((row) => ({ id: row.id, folderId: row.folderId }));
     await offerUndo(sql, account, 'move', `Moved ${formatRows(rows)} to ${placeName(path.at(-1))}`, steps);
   });
@@ -78,11 +80,10 @@ export function renameNode(account: string, id: string, typed: string): Promise<
     if (!row) throw new Refusal('This item has been deleted');
     if (name === row.name) return;
     if (row.kind === 'folder') await checkFolderName(sql, account, id, row.folderId, name);
-    await sql.run('UPDATE nodes SET (name, name_key, sort_key, search_key, updated_at) = (?, ?, ?, ?, ?) WHERE id = ?', [
-      ...nameColumns(name),
-      new Date().toISOString(),
-      id,
-    ]);
+    await sql.run(
+      'UPDATE nodes SET (name, name_key, sort_key, search_key, updated_at) = (?, ?, ?, ?, ?) WHERE id = ?',
+      [...nameColumns(name), new Date().toISOString(), id],
+    );
     const step = { id, name: row.name, updatedAt: row.updatedAt };
     await offerUndo(sql, account, 'rename', `Renamed ${quoted(row.name)} to ${quoted(name)}`, [step]);
   });

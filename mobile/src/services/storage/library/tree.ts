@@ -50,8 +50,6 @@ export async function readPath(sql: Sql, account: string, folderId: string | nul
   return (await readPaths(sql, account, [folderId]))(folderId);
 }
 
-export const endOf = (path: FolderPath): string | null => path.at(-1)?.id ?? null;
-
 /** The live rows among `ids`, without those that lie inside another of them. */
 export async function readOutermost(sql: Sql, account: string, ids: string[]): Promise<Placed[]> {
   const chosen = new Set(ids);

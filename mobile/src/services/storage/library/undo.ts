@@ -1,4 +1,4 @@
-import { planReturn, type Placed } from '@/domain/library/folderTree';
+import { endOf, planReturn, type Placed } from '@/domain/library/folderTree';
 import { formatCount } from '@/domain/units';
 import type { UndoOffer } from '@/types/library';
 import { Refusal } from '@/utils/refusal';
@@ -6,7 +6,7 @@ import { createSignal } from '@/utils/signal';
 import { write, type Sql } from '../database';
 import { nameColumns } from './nodes';
 import type { Step } from './operations';
-import { endOf, parentsOf, PLACED, readFolders, readPaths, refreshTotals } from './tree';
+import { parentsOf, PLACED, readFolders, readPaths, refreshTotals } from './tree';
 
 /** Fires once rows are gone for good, so that their files can be freed. */
 export const purged = createSignal();

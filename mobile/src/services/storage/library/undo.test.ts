@@ -1,0 +1,150 @@
+import { addMeasurement, addTree, dumpTables } from '@test/library';
+import { read } from '../database';
+import { eraseAccountRecords } from './accountRecords';
+import { readPath } from './tree';
+import { createFolder } from './nodes';
+import { deleteNodes, moveNodes, renameNode } from './operations';
+import { expireOperation, purged, readUndoOffers, undoOperation } from './undo';
+
+const ANA = 'ana@farm.test';
+afterEach(() => eraseAccountRecords(ANA));
+
+const offers = () => read((sql) => readUndoOffers(sql, ANA));
+const undo = async (index) => undoOperation(ANA, (await offers()).at(index).id);
+const expire = async (index) => expireOperation(ANA, (await offers()).at(index).id);
+
+/** The path of every live row. */
+async function livePaths() {
+  const paths = [];
+  for (const node of (await dumpTables(['nodes'])).nodes.filter((row) => !row.deleted_at)) {
+    const above = await read((sql) => readPath(sql, ANA, node.parent_id));
+    paths.push([...above, node].map(({ name }) => name).join('/'));
+  }
+  return paths.sort();
+}
+
+const nested = (levels, prefix) => (levels ? { [`${prefix}${levels}/`]: nested(levels - 1, prefix) } : {});
+
+test('each offer says what it did', async () => {
+  const ids = await addTree(ANA, { '2026/': { 'A/': { p: {}, q: {} }, 'B/': {} }, 'Old/': {}, r: {}, s: {}, t: {} });
+  await renameNode(ANA, ids.r, 'Rio');
+  await moveNodes(ANA, [ids.s], ids.Old);
+  await moveNodes(ANA, [ids.s, ids.p, ids.t], null);
+  await deleteNodes(ANA, [ids['2026'], ids.q]);
+  await deleteNodes(ANA, [ids.t]);
+  await deleteNodes(ANA, [ids.Old, ids.p, ids.s]);
+  expect((await offers()).map(({ summary }) => summary)).toEqual([
+    'Renamed “r” to “Rio”',
+    'Moved “s” to “Old”',
+    'Moved 2 items to the Library',
+    'Deleted “2026”: 2 folders, 1 measurement',
+    'Deleted “t”',
+    'Deleted 1 folder, 2 measurements',
+  ]);
+});
+
+test('undoing a parent leaves its deleted child to its own Undo', async () => {
+  const ids = await addTree(ANA, { 'Farm/': { p: {}, q: {} } });
+  await deleteNodes(ANA, [ids.p]);
+  await deleteNodes(ANA, [ids.Farm]);
+  expect(await undo(1)).toEqual([]);
+  expect(await livePaths()).toEqual(['Farm', 'Farm/q']);
+  expect(await undo(0)).toEqual([]);
+  expect(await livePaths()).toEqual(['Farm', 'Farm/p', 'Farm/q']);
+});
+
+test('a purge takes its own rows and points, and spares a row whose Undo is open', async () => {
+  const ids = await addTree(ANA, { 'Silva/': { 'Farm/': { '2026/': { p: {}, q: {} } } } });
+  const onPurged = jest.fn();
+  const stop = purged.subscribe(onPurged);
+  await deleteNodes(ANA, [ids.p]);
+  await deleteNodes(ANA, [ids.Farm]);
+  await expire(1);
+  stop();
+
+  const { nodes, points, measurements } = await dumpTables();
+  expect(nodes.map(({ name }) => name).sort()).toEqual(['Silva', 'p']);
+  expect(new Set([...points.map((row) => row.shape_id), ...measurements.map(({ id }) => id)])).toEqual(
+    new Set([ids.p]),
+  );
+  expect(onPurged).toHaveBeenCalledTimes(1);
+  expect(await undo(0)).toEqual(['“p” went to “Silva”: its folder is gone.']);
+
+  await addMeasurement(ANA, { name: 'late', folderId: ids['2026'] });
+  expect(await livePaths()).toEqual(['Silva', 'Silva/late', 'Silva/p']);
+});
+
+test('a folder whose name was taken returns with a number, and nothing is merged', async () => {
+  const ids = await addTree(ANA, { 'Silva/': { p: {} }, 'Silva (2)/': {} });
+  await deleteNodes(ANA, [ids.Silva]);
+  await createFolder(ANA, null, 'SILVA');
+  expect(await undo(0)).toEqual(['“Silva” is now “Silva (3)”: its name was taken.']);
+  expect(await livePaths()).toEqual(['SILVA', 'Silva (2)', 'Silva (3)', 'Silva (3)/p']);
+});
+
+test('one Undo sends 50 items home to 5 folders', async () => {
+  const plots = (farm) => Object.fromEntries(Array.from({ length: 10 }, (_, n) => [`p${farm}${n}`, { areaM2: n }]));
+  const ids = await addTree(ANA, Object.fromEntries([0, 1, 2, 3, 4].map((farm) => [`F${farm}/`, plots(farm)])));
+  const target = await createFolder(ANA, null, 'All');
+  const before = await dumpTables();
+  const plotIds = Object.keys(ids).flatMap((name) => (name.startsWith('p') ? ids[name] : []));
+  await moveNodes(ANA, plotIds, target);
+  expect((await livePaths()).filter((path) => path.startsWith('All/'))).toHaveLength(50);
+  await undo(0);
+  expect(await dumpTables()).toEqual(before);
+});
+
+test('an undo that would make a cycle is refused, and still stands afterwards', async () => {
+  const ids = await addTree(ANA, { 'A/': { 'B/': {} } });
+  await moveNodes(ANA, [ids.B], null);
+  await moveNodes(ANA, [ids.A], ids.B);
+  await expect(undo(0)).rejects.toThrow('Cannot undo: the folder that “B” came from is now inside it');
+  await undo(1);
+  await undo(0);
+  expect(await livePaths()).toEqual(['A', 'A/B']);
+});
+
+test('undoing a move leaves alone what was deleted since', async () => {
+  const ids = await addTree(ANA, { 'Farm/': {}, p: {}, q: {} });
+  await moveNodes(ANA, [ids.p, ids.q], ids.Farm);
+  await deleteNodes(ANA, [ids.Farm]);
+  await expect(undo(0)).rejects.toThrow('Cannot undo: they were deleted since');
+  await undo(1);
+  await deleteNodes(ANA, [ids.p]);
+  expect(await undo(0)).toEqual(['1 item stayed deleted.']);
+  expect(await livePaths()).toEqual(['Farm', 'q']);
+});
+
+test('a folder that no longer fits the depth returns as far down as it can', async () => {
+  const ids = await addTree(ANA, { ...nested(18, 'a'), ...nested(4, 'b') });
+  await deleteNodes(ANA, [ids.b3]);
+  await moveNodes(ANA, [ids.b4], ids.a1);
+  expect(await undo(0)).toEqual(['“b3” went to “a2”: folders nest at most 20 levels deep.']);
+  expect(await read((sql) => readPath(sql, ANA, ids.b1))).toHaveLength(20);
+});
+
+test('refusals name their reason and change nothing', async () => {
+  const ids = await addTree(ANA, { ...nested(20, 'a'), 'São/': { 'X/': {} }, 'Rio/': { 'x/': {} }, 'Gone/': {} });
+  await deleteNodes(ANA, [ids.Gone]);
+  const before = await dumpTables();
+  const refusals = [
+    [() => createFolder(ANA, null, ' SA\u0303O '), 'There is already a folder named “São” here'],
+    [() => renameNode(ANA, ids.Rio, 'são'), 'There is already a folder named “São” here'],
+    [() => moveNodes(ANA, [ids.x], ids.São), 'There is already a folder named “x” here'],
+    [() => moveNodes(ANA, [ids.x, ids.X], null), 'Two of these folders are named “X”. Rename one first'],
+    [() => moveNodes(ANA, [ids.São], ids.São), '“São” cannot be moved into itself'],
+    [() => moveNodes(ANA, [ids.a20], ids.a3), '“a20” cannot be moved into itself'],
+    [() => createFolder(ANA, ids.a1, 'One more'), 'Folders nest at most 20 levels deep'],
+    [() => moveNodes(ANA, [ids.São], ids.a2), 'Folders nest at most 20 levels deep'],
+    [() => moveNodes(ANA, [ids.São], ids.Gone), 'That folder has been deleted'],
+    [() => renameNode(ANA, ids.Rio, ' '), 'Enter a name'],
+  ];
+  for (const [operation, reason] of refusals) await expect(operation()).rejects.toThrow(reason);
+  expect(await dumpTables()).toEqual(before);
+});
+
+test('a folder can change its own letter case', async () => {
+  const ids = await addTree(ANA, { 'silva/': {} });
+  await renameNode(ANA, ids.silva, 'Silva');
+  expect(await livePaths()).toEqual(['Silva']);
+});
