@@ -1,0 +1,28 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { PositionNotice } from '@/components/conditions/PositionNotice';
+import { Report } from '@/components/conditions/Report';
+import { Choice } from '@/components/shared/Choice';
+import { Page } from '@/components/shared/Page';
+import { usePlace, type PlaceSource } from '@/hooks/conditions/usePlace';
+import { space } from '@/theme';
+
+const SOURCES = { centre: 'Map centre', position: 'My position' };
+
+export function ConditionsScreen() {
+  const active = useIsFocused();
+  const [source, setSource] = useState<PlaceSource>('centre');
+  const { place, fixedAtMs } = usePlace(source, active);
+  return (
+    <Page title="Conditions">
+      <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        <Choice options={SOURCES} value={source} onChange={setSource} />
+        {source === 'position' && <PositionNotice fixedAtMs={fixedAtMs} active={active} />}
+        {place && <Report place={place} active={active} />}
+      </ScrollView>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: space.s, paddingHorizontal: space.m, paddingBottom: space.m } });

@@ -1,0 +1,72 @@
+import { HOUR_MS, hourAt } from '@field-mapping/contract/conditions';
+import { format } from 'date-fns/format';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text } from '@/components/shared/Text';
+import { useSettings } from '@/contexts/SettingsContext';
+import { hourFigures } from '@/domain/flight/hourFigures';
+import { SPEED_UNITS } from '@/domain/flight/readings';
+import { weatherAt, type Snapshot } from '@/domain/flight/snapshot';
+import { colors, space } from '@/theme';
+import { spoken } from './Figure';
+import { Section } from './Section';
+
+const HOURS = 24;
+/** At the usual text size. With larger text the table scrolls sideways. */
+const MIN_WIDTH = 290;
+
+export function HourTable({ snapshot, nowMs }: { snapshot: Snapshot; nowMs: number }) {
+  const { settings } = useSettings();
+  const { fontScale } = useWindowDimensions();
+  const timesMs = Array.from({ length: HOURS }, (_, index) => (hourAt(nowMs) + index + 1) * HOUR_MS);
+  if (!timesMs.some((timeMs) => weatherAt(snapshot, timeMs))) return null;
+
+  const speed = SPEED_UNITS[settings.units].name;
+  const units = [speed, speed, '', '%', '%', settings.units === 'metric' ? '°C' : '°F'];
+  return (
+    <Section title="Next 24 h" note="! marks a figure past your limit.">
+      <ScrollView horizontal contentContainerStyle={styles.scrolled}>
+        <View style={[styles.scrolled, { minWidth: MIN_WIDTH * fontScale }]}>
+          <View aria-hidden style={styles.row}>
+            <View style={styles.time} />
+            {hourFigures(undefined, settings).map(({ short }, index) => (
+              <Text key={short} size="caption" color="onDarkMuted" style={styles.cell}>
+                {`${short}\n${units[index]}`}
+              </Text>
+            ))}
+          </View>
+          {timesMs.map((timeMs) => {
+            const figures = hourFigures(weatherAt(snapshot, timeMs), settings);
+            const time = format(timeMs, 'HH:mm');
+            const label = [time, ...figures.map((each) => spoken(each.label, each.reading))].join('. ');
+            return (
+              <View key={timeMs} accessible role="group" aria-label={label} style={[styles.row, styles.ruled]}>
+                <Text size="detail" color="onDarkMuted" style={styles.time}>
+                  {time}
+                </Text>
+                {figures.map(({ short, reading }) => (
+                  <Text
+                    key={short}
+                    size="detail"
+                    bold={!!reading?.broken}
+                    color={reading?.broken ? 'warning' : 'onDark'}
+                    style={styles.cell}
+                  >
+                    {`${reading?.broken ? '!' : ''}${reading?.number ?? '–'}`}
+                  </Text>
+                ))}
+              </View>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrolled: { flexGrow: 1 },
+  row: { flexDirection: 'row', paddingVertical: space.xs },
+  ruled: { borderTopWidth: 1, borderColor: colors.cardBorder },
+  time: { flex: 1 },
+  cell: { flex: 1, textAlign: 'right' },
+});

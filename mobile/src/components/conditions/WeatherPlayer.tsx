@@ -1,0 +1,66 @@
+import type { WeatherLayer } from '@field-mapping/contract/conditions';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Choice } from '@/components/shared/Choice';
+import { IconButton } from '@/components/shared/IconButton';
+import { Notice } from '@/components/shared/Notice';
+import { Text } from '@/components/shared/Text';
+import { usePlayback } from '@/hooks/conditions/usePlayback';
+import { useTileInfo } from '@/hooks/useTileInfo';
+import { colors, space } from '@/theme';
+import type { LatLon } from '@/types/geometry';
+import { FailureNotice } from './FailureNotice';
+import { Legend } from './Legend';
+import { Timeline } from './Timeline';
+import { WeatherMap } from './WeatherMap';
+
+const LAYERS = { rain: 'Rain', wind: 'Wind' };
+
+interface Props {
+  place: LatLon;
+  fullScreen: boolean;
+  onFullScreen(fullScreen: boolean): void;
+}
+
+export function WeatherPlayer({ place, fullScreen, onFullScreen }: Props) {
+  const [layer, setLayer] = useState<WeatherLayer>('rain');
+  const playback = usePlayback(place, layer);
+  const { frame, drawn, failure } = playback;
+  const attribution = useTileInfo()?.base.attribution;
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={styles.player}>
+      <View style={styles.player}>
+        <WeatherMap place={place} frame={failure ? null : frame} onDrawn={playback.setDrawn} />
+        <View style={[styles.notices, fullScreen && { marginTop: insets.top }]}>
+          <FailureNotice failure={failure} noData="There is no forecast for this hour." onRetry={playback.retry} />
+          {drawn?.sample && <Notice icon="science" text="Sample data" />}
+        </View>
+        {!!attribution && (
+          <Text size="caption" style={styles.attribution}>
+            {attribution}
+          </Text>
+        )}
+      </View>
+      <View style={[styles.controls, fullScreen && { paddingBottom: insets.bottom }]}>
+        {!fullScreen && <Choice options={LAYERS} value={layer} onChange={setLayer} />}
+        <Legend layer={drawn?.layer ?? layer} />
+        <Timeline playback={playback}>
+          <IconButton
+            icon={fullScreen ? 'fullscreen-exit' : 'fullscreen'}
+            label={fullScreen ? 'Exit full screen' : 'Full screen'}
+            onPress={() => onFullScreen(!fullScreen)}
+          />
+        </Timeline>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  player: { flex: 1 },
+  notices: { position: 'absolute', top: space.s, left: space.s, right: space.s, gap: space.s },
+  attribution: { position: 'absolute', right: 0, bottom: 0, paddingHorizontal: space.xs, backgroundColor: colors.surface },
+  controls: { gap: space.s, paddingTop: space.s, paddingHorizontal: space.m, backgroundColor: colors.surface },
+});

@@ -1,0 +1,20 @@
+import { useState } from 'react';
+import { distanceM } from '@/domain/geodesy/geodesic';
+import { roughly } from '@/domain/flight/snapshot';
+import { useMapCentre } from '@/hooks/useMapCentre';
+import { usePosition } from '@/hooks/usePosition';
+import type { LatLon } from '@/types/geometry';
+
+const MOVED_M = 1000;
+
+export type PlaceSource = 'centre' | 'position';
+
+/** The place to give conditions for. It holds still while a fix wanders, so that no request is dropped for that. */
+export function usePlace(source: PlaceSource, active: boolean): { place: LatLon | null; fixedAtMs?: number } {
+  const centre = useMapCentre();
+  const fix = usePosition(active && source === 'position');
+  const exact = source === 'position' ? fix : centre;
+  const [place, setPlace] = useState<LatLon | null>(null);
+  if (exact && (!place || distanceM(place, exact) > MOVED_M)) setPlace(roughly(exact));
+  return { place: exact && place, fixedAtMs: source === 'position' ? fix?.t : undefined };
+}
