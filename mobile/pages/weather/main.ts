@@ -57,7 +57,10 @@ async function show(frame: Frame | null): Promise<void> {
 
   image.alt = `Forecast of ${frame.layer}`;
   // Leaflet takes a loaded element in place of an address, though its types do not say so.
-  picture = L.imageOverlay(image as unknown as string, corners(frame.bounds), { opacity: FRAME_OPACITY, pane: 'weather' }).addTo(map);
+  picture = L.imageOverlay(image as unknown as string, corners(frame.bounds), {
+    opacity: FRAME_OPACITY,
+    pane: 'weather',
+  }).addTo(map);
   send({ time: frame.time, layer: frame.layer });
 }
 

@@ -17,7 +17,7 @@ export function ConditionsScreen() {
   return (
     <Page title="Conditions">
       <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-        <Choice options={SOURCES} value={source} onChange={setSource} />
+        <Choice<PlaceSource> options={SOURCES} value={source} onChange={setSource} />
         {source === 'position' && <PositionNotice fixedAtMs={fixedAtMs} active={active} />}
         {place && <Report place={place} active={active} />}
       </ScrollView>

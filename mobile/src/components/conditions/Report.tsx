@@ -35,7 +35,9 @@ export function Report({ place, active }: { place: LatLon; active: boolean }) {
           </Text>
           {snapshot && (
             <Text size="detail" color="onDarkMuted">
-              {filling ? 'The forecast is still filling in…' : `Updated ${formatAgo(Date.parse(snapshot.fetchedAt), nowMs)}`}
+              {filling
+                ? 'The forecast is still filling in…'
+                : `Updated ${formatAgo(Date.parse(snapshot.fetchedAt), nowMs)}`}
             </Text>
           )}
         </View>
@@ -62,7 +64,9 @@ export function Report({ place, active }: { place: LatLon; active: boolean }) {
         <ActivityIndicator aria-label="Loading the conditions" size="large" color={colors.onDark} />
       ) : (
         <Section title="Unavailable">
-          <Text color="onDark">Nothing is saved for this place. Its conditions will appear once the server answers.</Text>
+          <Text color="onDark">
+            Nothing is saved for this place. Its conditions will appear once the server answers.
+          </Text>
         </Section>
       )}
     </>

@@ -36,7 +36,9 @@ export function SpaceWeather({ snapshot, nowMs }: { snapshot: Snapshot; nowMs: n
       {s4 !== null && (
         <View style={styles.row}>
           <Figure label="S4" reading={readingOf('s4', s4, settings)} />
-          {s4Origin && <Details lines={[`Measured ${formatAgo(Date.parse(s4Origin.time), nowMs)}`, s4Origin.station]} />}
+          {s4Origin && (
+            <Details lines={[`Measured ${formatAgo(Date.parse(s4Origin.time), nowMs)}`, s4Origin.station]} />
+          )}
         </View>
       )}
     </Section>

@@ -44,7 +44,7 @@ export function WeatherPlayer({ place, fullScreen, onFullScreen }: Props) {
         )}
       </View>
       <View style={[styles.controls, fullScreen && { paddingBottom: insets.bottom }]}>
-        {!fullScreen && <Choice options={LAYERS} value={layer} onChange={setLayer} />}
+        {!fullScreen && <Choice<WeatherLayer> options={LAYERS} value={layer} onChange={setLayer} />}
         <Legend layer={drawn?.layer ?? layer} />
         <Timeline playback={playback}>
           <IconButton
@@ -61,6 +61,12 @@ export function WeatherPlayer({ place, fullScreen, onFullScreen }: Props) {
 const styles = StyleSheet.create({
   player: { flex: 1 },
   notices: { position: 'absolute', top: space.s, left: space.s, right: space.s, gap: space.s },
-  attribution: { position: 'absolute', right: 0, bottom: 0, paddingHorizontal: space.xs, backgroundColor: colors.surface },
+  attribution: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: space.xs,
+    backgroundColor: colors.surface,
+  },
   controls: { gap: space.s, paddingTop: space.s, paddingHorizontal: space.m, backgroundColor: colors.surface },
 });

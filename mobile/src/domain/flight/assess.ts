@@ -36,7 +36,9 @@ export function assess(conditions: Conditions, settings: Settings, nowMs: number
     const { name, breaks } = WORDS[gauge];
     if (value === null || value === undefined) return missing(`${name} is missing`);
     const { text, broken } = readingOf(gauge, value, settings);
-    return broken ? [{ verdict: broken.verdict, reason: `${name} ${text} ${breaks} your limit of ${broken.limit}` }] : [];
+    return broken
+      ? [{ verdict: broken.verdict, reason: `${name} ${text} ${breaks} your limit of ${broken.limit}` }]
+      : [];
   }
 
   const hour = weatherAt(conditions, nowMs);

@@ -9,7 +9,12 @@ const plain = (number: string, text = number): Reading => ({ number, text, broke
 
 /** An hour's six figures as they are shown, with a short label for a table. A missing one has no reading. */
 export function hourFigures(hour: WeatherHour | undefined, settings: Settings) {
-  const figure = (label: string, short: string, value: number | null | undefined, read: (value: number) => Reading) => ({
+  const figure = (
+    label: string,
+    short: string,
+    value: number | null | undefined,
+    read: (value: number) => Reading,
+  ) => ({
     label,
     short,
     reading: typeof value === 'number' ? read(value) : null,

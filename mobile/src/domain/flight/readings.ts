@@ -52,4 +52,3 @@ export function readingOf(gauge: Gauge, value: number, settings: Settings): Read
     broken: broken ? { verdict: broken[0], limit: withUnit(shownLimit(broken[1])) } : null,
   };
 }
-
