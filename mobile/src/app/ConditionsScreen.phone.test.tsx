@@ -37,7 +37,13 @@ test("shows the summary and the figures in the user's units, and sends only a ro
   await show(<ConditionsScreen />);
 
   expect(calls).toEqual([{ lat: -15.83, lon: -47.91 }]);
-  for (const text of ['No-go', 'Advisory only', 'Wind 24.6 mph is above your limit of 22.37 mph', '70 °F', /33 ft above/]) {
+  for (const text of [
+    'No-go',
+    'Advisory only',
+    'Wind 24.6 mph is above your limit of 22.37 mph',
+    '70 °F',
+    /33 ft above/,
+  ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
   expect(screen.getByLabelText('GNSS risk Moderate')).toBeOnTheScreen();
@@ -67,7 +73,8 @@ test('offline after a restart, shows the saved hour that matches the clock, unti
   jest.setSystemTime(NOW_MS + 120 * MINUTE_MS);
   mockPhone.online = false;
   await show(<ConditionsScreen />);
-  for (const text of ['Updated 2 hours ago', 'No connection', '30 °C', 'Go']) expect(screen.getByText(text)).toBeOnTheScreen();
+  for (const text of ['Updated 2 hours ago', 'No connection', '30 °C', 'Go'])
+    expect(screen.getByText(text)).toBeOnTheScreen();
 
   jest.setSystemTime(NOW_MS + 360 * MINUTE_MS);
   await pass(15_000);

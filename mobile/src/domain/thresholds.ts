@@ -1,5 +1,5 @@
 import type { Thresholds } from '@/types/settings';
-import { MPH_MS, type Units } from './units';
+import { SPEED_UNITS, type Units } from './units';
 
 export type ThresholdName = keyof Thresholds;
 
@@ -15,8 +15,8 @@ interface Scale {
 }
 
 const SPEED: Record<Units, Scale> = {
-  metric: { unit: 'm/s', factor: 1, most: 50 },
-  imperial: { unit: 'mph', factor: MPH_MS, most: 112 },
+  metric: { unit: SPEED_UNITS.metric.name, factor: SPEED_UNITS.metric.size, most: 50 },
+  imperial: { unit: SPEED_UNITS.imperial.name, factor: SPEED_UNITS.imperial.size, most: 112 },
 };
 const inAnyUnits = (most: number, unit = '') => ({
   metric: { unit, factor: 1, most },

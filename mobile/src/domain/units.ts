@@ -6,13 +6,15 @@ const FOOT_M = 0.3048;
 const MILE_M = 1609.344;
 const ACRE_M2 = 4046.8564224;
 const HECTARE_M2 = 10_000;
-export const MPH_MS = 0.44704;
 
 /** The short and the long unit of length, in metres. */
 export const LENGTH_UNITS = {
   metric: { short: { name: 'm', sizeM: 1 }, long: { name: 'km', sizeM: 1000 } },
   imperial: { short: { name: 'ft', sizeM: FOOT_M }, long: { name: 'mi', sizeM: MILE_M } },
 } as const;
+
+/** The unit of speed, and its size in m/s. */
+export const SPEED_UNITS = { metric: { name: 'm/s', size: 1 }, imperial: { name: 'mph', size: 0.44704 } } as const;
 
 /** A dot for decimals and commas for thousands, in every locale, like the rest of the app's English. */
 export function formatNumber(value: number, decimals = 0): string {
@@ -52,9 +54,6 @@ export const formatSmallArea = (areaM2: number, units: Units): string =>
 /** The one figure that stands for a measurement wherever it is shown. */
 export const formatSize = ({ areaM2, lengthM }: Pick<Figures, 'areaM2' | 'lengthM'>, units: Units): string =>
   areaM2 === null ? formatLength(lengthM, units) : formatArea(areaM2, units);
-
-export const formatSpeed = (speedMs: number, units: Units): string =>
-  units === 'metric' ? `${formatNumber(speedMs, 1)} m/s` : `${formatNumber(speedMs / MPH_MS, 1)} mph`;
 
 export const formatTemperature = (tempC: number, units: Units): string =>
   units === 'metric' ? `${formatNumber(tempC)} °C` : `${formatNumber(tempC * 1.8 + 32)} °F`;

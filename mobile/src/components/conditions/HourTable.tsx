@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
 import { hourFigures } from '@/domain/flight/hourFigures';
-import { SPEED_UNITS } from '@/domain/flight/readings';
+import { SPEED_UNITS } from '@/domain/units';
 import { weatherAt, type Snapshot } from '@/domain/flight/snapshot';
 import { colors, space } from '@/theme';
 import { spoken } from './Figure';

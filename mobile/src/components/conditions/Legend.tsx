@@ -2,7 +2,7 @@ import { FRAME_BANDS, type WeatherLayer } from '@field-mapping/contract/conditio
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
-import { SPEED_UNITS } from '@/domain/flight/readings';
+import { SPEED_UNITS } from '@/domain/units';
 import { space } from '@/theme';
 import { FRAME_OPACITY } from '@/types/weatherPage';
 

@@ -1,4 +1,4 @@
-import { formatNumber, MPH_MS } from '@/domain/units';
+import { formatNumber, SPEED_UNITS } from '@/domain/units';
 import type { Settings } from '@/types/settings';
 
 const MAX_DECIMALS = 6;
@@ -14,8 +14,6 @@ export interface Reading {
   /** The highest limit that the value breaks, and what that does to a flight. */
   broken: { limit: string; verdict: 'caution' | 'nogo' } | null;
 }
-
-export const SPEED_UNITS = { metric: { name: 'm/s', size: 1 }, imperial: { name: 'mph', size: MPH_MS } } as const;
 
 /** Weather breaks a limit by passing it; Kp and S4 by reaching it. */
 function scaleOf(gauge: Gauge, settings: Settings) {
