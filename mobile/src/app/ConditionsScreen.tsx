@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { PositionNotice } from '@/components/conditions/PositionNotice';
 import { Report } from '@/components/conditions/Report';
 import { Choice } from '@/components/shared/Choice';
+import { Notice } from '@/components/shared/Notice';
 import { Page } from '@/components/shared/Page';
 import { usePlace, type PlaceSource } from '@/hooks/conditions/usePlace';
 import { space } from '@/theme';
@@ -13,12 +14,15 @@ const SOURCES = { centre: 'Map centre', position: 'My position' };
 export function ConditionsScreen() {
   const active = useIsFocused();
   const [source, setSource] = useState<PlaceSource>('centre');
-  const { place, fixedAtMs } = usePlace(source, active);
+  const { place, fixedAtMs, zoomedOut } = usePlace(source, active);
   return (
     <Page title="Conditions">
       <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
         <Choice<PlaceSource> options={SOURCES} value={source} onChange={setSource} />
         {source === 'position' && <PositionNotice fixedAtMs={fixedAtMs} active={active} />}
+        {source === 'centre' && zoomedOut && (
+          <Notice icon="public" text="The map is zoomed far out. Move it to your site." />
+        )}
         {place && <Report place={place} active={active} />}
       </ScrollView>
     </Page>

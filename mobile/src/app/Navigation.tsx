@@ -5,11 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { TabBar } from '@/components/shared/TabBar';
 import { UndoSnackbars } from '@/components/undo/UndoSnackbars';
 import type { StackRoutes, TabRoutes } from '@/types/navigation';
+import { ConditionsScreen } from './ConditionsScreen';
 import { LibraryScreen } from './LibraryScreen';
 import { MapScreen } from './MapScreen';
 import { MeasurementScreen } from './MeasurementScreen';
 import { ProfileScreen } from './ProfileScreen';
 import { SettingsScreen } from './SettingsScreen';
+import { WeatherAnimationScreen } from './WeatherAnimationScreen';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -19,6 +21,7 @@ function TabScreens() {
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Map" component={MapScreen} />
       <Tabs.Screen name="Library" component={LibraryScreen} />
+      <Tabs.Screen name="Conditions" component={ConditionsScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );
@@ -33,6 +36,7 @@ export function Navigation() {
           <Stack.Screen name="Measurement" component={MeasurementScreen} />
           {/* On iOS a swipe anywhere goes back, which would take the drag along the chart. */}
           <Stack.Screen name="Profile" component={ProfileScreen} options={{ fullScreenGestureEnabled: false }} />
+          <Stack.Screen name="WeatherAnimation" component={WeatherAnimationScreen} />
         </Stack.Navigator>
       </NavigationContainer>
       <UndoSnackbars />
