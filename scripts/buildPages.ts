@@ -35,6 +35,25 @@ const inlined: Plugin = {
   },
 };
 
+/** Esri's lists of coordinate systems are 15 MB, of which domain/georeference/catalogue.ts reads a third. */
+const trimmedCatalogue: Plugin = {
+  name: 'trimmed catalogue',
+  setup(bundler) {
+    const kept = [
+      'GeographicCoordinateSystems',
+      'ProjectedCoordinateSystems',
+      'wkid',
+      'latestWkid',
+      'description',
+      'wkt',
+    ];
+    bundler.onLoad({ filter: /pe_list_\w+\.json$/ }, async ({ path }) => ({
+      loader: 'json',
+      contents: JSON.stringify(JSON.parse(await readFile(path, 'utf8')), kept),
+    }));
+  },
+};
+
 async function bundle(entry: string): Promise<{ js: string; css: string }> {
   const { outputFiles } = await build({
     entryPoints: [entry],
@@ -46,7 +65,7 @@ async function bundle(entry: string): Promise<{ js: string; css: string }> {
     target: ['safari16.4', 'chrome110'],
     tsconfig: join(MOBILE, 'tsconfig.json'),
     loader: { '.png': 'dataurl' },
-    plugins: [inlined],
+    plugins: [inlined, trimmedCatalogue],
     logLevel: 'error',
   });
   const text = (extension: string) => outputFiles.find((file) => file.path.endsWith(extension))?.text ?? '';

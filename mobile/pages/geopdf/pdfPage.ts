@@ -1,0 +1,67 @@
+/* eslint import/no-unresolved: ["error", { ignore: ["^(files|script):"] }] -- scripts/buildPages.ts resolves these */
+import cMaps from 'files:pdfjs-dist/cmaps';
+import fonts from 'files:pdfjs-dist/standard_fonts';
+import decoders from 'files:pdfjs-dist/wasm';
+import { getDocument, GlobalWorkerOptions, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import workerSource from 'script:./worker.ts';
+import type { Placement } from '@/domain/georeference/placement';
+import { cornersOf, sizeOf, type Affine, type Box, type Xy } from '@/domain/georeference/plane';
+import { PdfRefusal } from '@/domain/georeference/refusals';
+import { decodeBase64 } from '@/utils/base64';
+import { createCanvas } from './canvas';
+
+const BUNDLED = { ...cMaps, ...fonts, ...decoders };
+
+class BundledFiles {
+  async fetch({ filename }: { filename: string }) {
+    return decodeBase64(BUNDLED[filename]!);
+  }
+}
+
+// pdf.js draws a slice at each animation frame, and a page that nobody sees is given none.
+window.requestAnimationFrame = (draw) => {
+  const { port1, port2 } = new MessageChannel();
+  port1.onmessage = () => {
+    port1.close();
+    draw(performance.now());
+  };
+  port2.postMessage(null);
+  return 0;
+};
+
+/** Starts at once, while the file is still being read. */
+export const worker = new Worker(URL.createObjectURL(new Blob([workerSource], { type: 'text/javascript' })));
+GlobalWorkerOptions.workerPort = worker;
+
+/** Moves `bytes` to the worker: they are not copied, and are empty here afterwards. */
+export async function openPage(bytes: Uint8Array, pageNumber: number): Promise<PDFPageProxy> {
+  const options = { BinaryDataFactory: BundledFiles, useSystemFonts: false, isEvalSupported: false, verbosity: 0 };
+  try {
+    return await (await getDocument({ data: bytes, ...options }).promise).getPage(pageNumber);
+  } catch {
+    throw new PdfRefusal('damaged');
+  }
+}
+
+function keepInside(context: CanvasRenderingContext2D, ring: Xy[]): void {
+  context.beginPath();
+  ring.forEach((point) => context.lineTo(...point));
+  context.globalCompositeOperation = 'destination-in';
+  context.fill();
+}
+
+/** Draws the `source` pixels of the page, transparent outside the map frame. */
+export async function drawPiece(page: PDFPageProxy, placement: Placement, toPixels: Affine, source: Box) {
+  const context = createCanvas(...sizeOf(source));
+  // /Rotate and /UserUnit only say how to show the paper: the georeference is in the space before them.
+  const viewport = page.getViewport({ scale: toPixels[0] / page.userUnit, rotation: 0 });
+  const [originX, originY] = viewport.convertToViewportPoint(0, 0);
+  const transform = [1, 0, 0, 1, -originX - source.minX, -originY - source.minY];
+  await page.render({ canvas: null, canvasContext: context, viewport, transform }).promise;
+
+  context.setTransform(1, 0, 0, 1, -source.minX, -source.minY);
+  context.transform(...toPixels);
+  keepInside(context, placement.outline);
+  keepInside(context, cornersOf(placement.box));
+  return context;
+}

@@ -1,0 +1,61 @@
+// EPSG's and Esri's coordinate systems, as Esri publishes them.
+import geographicList from '@esri/proj-codes/pe_list_geogcs.json';
+import projectedList from '@esri/proj-codes/pe_list_projcs.json';
+
+/** scripts/buildPages.ts keeps only these fields. */
+interface Entry {
+  wkid: number;
+  latestWkid: number;
+  /** EPSG's name, such as "SAD69 / UTM zone 22S". */
+  description: string;
+  wkt: string;
+}
+
+const geographic: Entry[] = geographicList.GeographicCoordinateSystems;
+const projected: Entry[] = projectedList.ProjectedCoordinateSystems;
+
+export function wktOfCode(code: number): string | undefined {
+  // The code that Web Mercator had before EPSG took it in.
+  if (code === 900913) return wktOfCode(3857);
+  const hasCode = (entry: Entry) => entry.wkid === code || entry.latestWkid === code;
+  return (projected.find(hasCode) ?? geographic.find(hasCode))?.wkt;
+}
+
+export const wktOfProjectedName = (name: string): string | undefined =>
+  projected.find((entry) => entry.description === name)?.wkt;
+
+export function wktOfStatePlane(year: 1927 | 1983, fipsZone: number): string | undefined {
+  const name = new RegExp(`^PROJCS\\["NAD_${year}_StatePlane_\\w+_FIPS_0*${Math.round(fipsZone)}"`);
+  return projected.find((entry) => name.test(entry.wkt))?.wkt;
+}
+
+const wordsOf = (name: string) =>
+  name
+    .toLowerCase()
+    .replace(/^(d|gcs)_/, '')
+    .split(/[^a-z0-9+]+/)
+    .filter((word) => !['', 'of', 'ensemble'].includes(word));
+
+/** Makes "D_South_American_1969" and "South American Datum 1969" alike. */
+const spelling = (name: string) =>
+  wordsOf(name)
+    .filter((word) => word !== 'datum' && word !== 'geodetic')
+    .join('');
+
+/** Esri shortens "Ordnance Survey of Great Britain 1936" to "OSGB_1936". */
+const initials = (name: string) =>
+  wordsOf(name)
+    .map((word) => (/\d/.test(word) ? word : word[0]))
+    .join('');
+
+/** The codes of the geographic systems that have this name, or whose datum has, and that are on this ellipsoid. */
+export function geographicCodesOfName(name: string, semiMajorM: number): number[] {
+  const wanted = [spelling(name), ...(wordsOf(name).length > 3 ? [initials(name)] : [])];
+  return geographic
+    .filter(({ description, wkt }) => {
+      const [, system = '', , datum = '', , , ellipsoid = ''] = wkt.split('"');
+      const sameEllipsoid = Math.abs(Number(ellipsoid.split(',')[1]) - semiMajorM) < 1;
+      return sameEllipsoid && [description, system, datum].some((known) => wanted.includes(spelling(known)));
+    })
+    .map((entry) => entry.latestWkid);
+}

@@ -1,0 +1,88 @@
+import proj4 from 'proj4';
+import { axesOf, type Datum } from './datum';
+import type { Xy } from './plane';
+
+export const DEGREE_RAD = Math.PI / 180;
+
+/** A map's grid, and the datum that it stands on. */
+export interface CoordinateSystem {
+  datum: Datum;
+  /** Whether the grid is plain longitude and latitude. */
+  geographic: boolean;
+  /** One unit of the grid: metres if it is projected, degrees if not. */
+  unit: number;
+  /** From the system's own longitude and latitude, which may be in grads from Paris, to degrees from Greenwich. */
+  toDegrees(lonLat: Xy): Xy;
+  /** From degrees from Greenwich on the map's own datum. NaN outside the projection. */
+  project(lonLat: Xy): Xy;
+  unproject(grid: Xy): Xy;
+}
+
+interface Angles {
+  unitDeg: number;
+  primeMeridianDeg: number;
+}
+
+const GREENWICH_DEGREES: Angles = { unitDeg: 1, primeMeridianDeg: 0 };
+
+export function geographicSystem(datum: Datum, { unitDeg, primeMeridianDeg } = GREENWICH_DEGREES): CoordinateSystem {
+  const toDegrees = ([lon, lat]: Xy): Xy => [lon * unitDeg + primeMeridianDeg, lat * unitDeg];
+  return {
+    datum,
+    geographic: true,
+    unit: unitDeg,
+    toDegrees,
+    project: ([lon, lat]) => [(lon - primeMeridianDeg) / unitDeg, lat / unitDeg],
+    unproject: toDegrees,
+  };
+}
+
+/** A projection in proj's terms, such as `{ proj: 'tmerc', lon_0: -51 }`. Angles are degrees and lengths metres. */
+export interface Terms {
+  proj: string;
+  /** Its formulas take the Earth for a sphere as wide as the equator. */
+  sphere?: boolean;
+  [term: string]: string | number | boolean | undefined;
+}
+
+/** Polar stereographic, around the pole nearer to the latitude of true scale. */
+export const polarTerms = (trueScaleDeg: number, others: Partial<Terms>): Terms => ({
+  ...others,
+  proj: 'stere',
+  lat_0: 90 * Math.sign(trueScaleDeg),
+  lat_ts: Math.abs(trueScaleDeg) < 90 ? trueScaleDeg : undefined,
+});
+
+interface Grid {
+  unitM: number;
+  angles?: Angles;
+}
+
+/** Outside their domain proj4's methods return `null`, or a number, or nothing. */
+const scaled = (point: { x?: number; y?: number } | null, factor: number): Xy => [
+  (point?.x ?? NaN) * factor,
+  (point?.y ?? NaN) * factor,
+];
+
+export function projectedSystem(
+  { sphere, ...terms }: Terms,
+  datum: Datum,
+  { unitM, angles = GREENWICH_DEGREES }: Grid,
+): CoordinateSystem {
+  const { a, b } = axesOf(datum);
+  const given = Object.entries({ ...terms, a, b: sphere ? a : b }).filter(([, value]) => value !== undefined);
+  // Only its forward and inverse are used, which know of no unit, prime meridian or datum shift.
+  const projection = new proj4.Proj(given.map(([key, value]) => `+${key}=${value}`).join(' '));
+  return {
+    datum,
+    geographic: false,
+    unit: unitM,
+    toDegrees: geographicSystem(datum, angles).toDegrees,
+    project: ([lon, lat]) =>
+      scaled(projection.forward({ x: (lon - angles.primeMeridianDeg) * DEGREE_RAD, y: lat * DEGREE_RAD }), 1 / unitM),
+    unproject([x, y]) {
+      const [lon, lat] = scaled(projection.inverse({ x: x * unitM, y: y * unitM }), 1 / DEGREE_RAD);
+      return [lon + angles.primeMeridianDeg, lat];
+    },
+  };
+}

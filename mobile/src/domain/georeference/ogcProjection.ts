@@ -1,0 +1,105 @@
+import { wktOfProjectedName, wktOfStatePlane } from './catalogue';
+import { geographicSystem, polarTerms, projectedSystem, type CoordinateSystem, type Terms } from './coordinateSystem';
+import { ogcDatum } from './ogcDatum';
+import type { PdfValue } from './pdfValue';
+import { PdfRefusal } from './refusals';
+import { systemOfWkt } from './wkt';
+
+const NAD27 = 4267;
+
+const UNITS_M: Record<string, number> = { M: 1, FT: 0.3048, USSF: 1200 / 3937 };
+
+/** Reads one of the dictionary's numbers. A number that is missing, and has no `otherwise`, is refused. */
+type Read = (key: string, otherwise?: number) => number;
+
+const meridian = (read: Read) => ({ lon_0: read('CentralMeridian') });
+const origin = (read: Read) => ({ ...meridian(read), lat_0: read('OriginLatitude', 0) });
+const scale = (read: Read) => ({ k_0: read('ScaleFactor', 1) });
+
+function cone(read: Read) {
+  const lat_1 = read('StandardParallelOne');
+  return { ...origin(read), lat_1, lat_2: read('StandardParallelTwo', lat_1) };
+}
+
+/** The encoding's projection codes. */
+const PROJECTIONS: Record<string, (read: Read) => Terms> = {
+  AC: (read) => ({ proj: 'aea', ...cone(read) }),
+  AL: (read) => ({ proj: 'aeqd', ...origin(read) }),
+  BF: (read) => ({ proj: 'bonne', ...meridian(read), lat_1: read('OriginLatitude') }),
+  CP: (read) => ({ proj: 'eqc', sphere: true, ...meridian(read), lat_ts: read('StandardParallel') }),
+  CS: (read) => ({ proj: 'cass', ...origin(read) }),
+  ED: (read) => ({ proj: 'eck6', sphere: true, ...meridian(read) }),
+  GN: (read) => ({ proj: 'gnom', sphere: true, ...origin(read) }),
+  LE: (read) => ({ proj: 'lcc', ...cone(read) }),
+  LI: (read) => ({ proj: 'cea', ...meridian(read), lat_ts: read('OriginLatitude') }),
+  MC: (read) => ({ proj: 'merc', ...meridian(read), ...scale(read), lat_ts: read('OriginLatitude', 0) }),
+  MH: (read) => ({ proj: 'mill', sphere: true, ...meridian(read) }),
+  MP: (read) => ({ proj: 'moll', sphere: true, ...meridian(read) }),
+  NT: () => ({ proj: 'nzmg', lat_0: -41, lon_0: 173, x_0: 2_510_000, y_0: 6_023_150 }),
+  OC: (read) => ({
+    proj: 'omerc',
+    ...scale(read),
+    lat_0: read('OriginLatitude'),
+    lat_1: read('LatitudeOne'),
+    lon_1: read('LongitudeOne'),
+    lat_2: read('LatitudeTwo'),
+    lon_2: read('LongitudeTwo'),
+  }),
+  OD: (read) => ({ proj: 'ortho', ...origin(read) }),
+  PG: (read) => polarTerms(read('LatitudeTrueScale'), { lon_0: read('LongitudeDownFromPole') }),
+  PH: (read) => ({ proj: 'poly', ...origin(read) }),
+  SA: (read) => ({ proj: 'sinu', ...meridian(read) }),
+  SD: (read) => ({ proj: 'stere', ...origin(read), ...scale(read) }),
+  TC: (read) => ({ proj: 'tmerc', ...origin(read), ...scale(read) }),
+  UP: (read) => polarTerms(90 * read('Hemisphere'), { k_0: 0.994, x_0: 2_000_000, y_0: 2_000_000 }),
+  UT: (read) => ({ proj: 'utm', zone: read('Zone'), south: read('Hemisphere') < 0 || undefined }),
+  VA: (read) => ({ proj: 'vandg', sphere: true, ...meridian(read) }),
+};
+
+/** A hemisphere reads as its sign. */
+const readerOf =
+  (projection: PdfValue): Read =>
+  (key, otherwise) => {
+    const entry = projection.at(key);
+    const value = entry.number ?? { N: 1, S: -1 }[entry.text?.[0]?.toUpperCase() ?? ''] ?? otherwise;
+    if (value === undefined) throw new PdfRefusal('bad_coordinates');
+    return value;
+  };
+
+/**
+ * TerraGo keeps the grid in metres and states the false origin in /Units. GDAL does the opposite, and where it leaves
+ * out its WKT, only the system's name tells so. Returns that system if it is in feet and the false origin bears it out.
+ */
+function gdalSystemInFeet(projection: PdfValue, systemName: string): CoordinateSystem | undefined {
+  const wkt = wktOfProjectedName(systemName);
+  const falseEasting = Number(wkt?.match(/"False_Easting",([-\d.]+)/)?.[1]);
+  if (!wkt || !falseEasting || /UNIT\["Meter"/.test(wkt)) return undefined;
+  const system = systemOfWkt(wkt);
+  return Math.abs(falseEasting * system.unit - (projection.at('FalseEasting').number ?? 0)) < 0.01 ? system : undefined;
+}
+
+/** Reads a /Projection dictionary. `systemName` is its frame's description. */
+export function ogcSystem(projection: PdfValue, systemName: string): CoordinateSystem {
+  const wkt = projection.at('WKT').text;
+  const stated = wkt ? systemOfWkt(wkt) : gdalSystemInFeet(projection, systemName);
+  if (stated) return stated;
+
+  const name = projection.at('ProjectionType').text?.toUpperCase();
+  if (!name) throw new PdfRefusal('bad_coordinates');
+  const datum = ogcDatum(projection.at('Datum'), systemName);
+  if (name === 'GEOGRAPHIC' || name === 'GEODETIC') return geographicSystem(datum);
+
+  const read = readerOf(projection);
+  if (name === 'SPCS') {
+    const zone = read('Zone');
+    const definition = wktOfStatePlane(datum.code === NAD27 ? 1927 : 1983, zone);
+    if (!definition) throw new PdfRefusal('unknown_projection', `SPCS zone ${zone}`);
+    return { ...systemOfWkt(definition, 1), datum };
+  }
+
+  const units = projection.at('Units').text?.toUpperCase() ?? 'M';
+  const [termsOf, unitM] = [PROJECTIONS[name], UNITS_M[units]];
+  if (!termsOf || !unitM) throw new PdfRefusal('unknown_projection', termsOf ? `${name} in ${units}` : name);
+  const falseOrigin = { x_0: read('FalseEasting', 0) * unitM, y_0: read('FalseNorthing', 0) * unitM };
+  return projectedSystem({ ...falseOrigin, ...termsOf(read) }, datum, { unitM: 1 });
+}

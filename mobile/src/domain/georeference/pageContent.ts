@@ -1,0 +1,44 @@
+import type { PdfStream } from '@libpdf/core';
+import type { PdfValue } from './pdfValue';
+import { PdfRefusal } from './refusals';
+
+/** What a page is made of, which decides how finely it is drawn. */
+export interface PageContent {
+  /** The pixels of all its pictures. */
+  picturePixels: number;
+  /** Whether it has text or line work too. */
+  drawn: boolean;
+}
+
+/** Placing pictures takes a line each, so a longer stream is not worth unpacking: it draws. */
+const LONGEST_PLACING_BYTES = 200_000;
+const PAINTING_OPERATOR = /(?:^|[\s\])>])(?:[SsfFBb]\*?|T[jJ]|sh|BI)(?=\s|$)/;
+
+const draws = (stream: PdfStream) =>
+  stream.data.length > LONGEST_PLACING_BYTES ||
+  PAINTING_OPERATOR.test(new TextDecoder().decode(stream.getDecodedData()));
+
+/** Refuses a page whose content is missing from the file, which pdf.js would draw as blank paper. */
+export function surveyPage(page: PdfValue): PageContent {
+  const content = { picturePixels: 0, drawn: false };
+  const seen = new Set<PdfStream>();
+
+  function visit(parts: PdfValue[]): void {
+    for (const part of parts) {
+      const { stream } = part;
+      if (!stream && part.object?.type !== 'null') throw new PdfRefusal('damaged');
+      if (!stream || seen.has(stream)) continue;
+      seen.add(stream);
+      if (part.at('Subtype').text === 'Image') {
+        content.picturePixels += (part.at('Width').number ?? 0) * (part.at('Height').number ?? 0);
+      } else {
+        content.drawn ||= draws(stream);
+        visit(part.at('Resources').at('XObject').values);
+      }
+    }
+  }
+
+  if (page.at('Contents').list.length === 0) throw new PdfRefusal('damaged');
+  visit([...page.at('Contents').list, ...page.inherited('Resources').at('XObject').values]);
+  return content;
+}

@@ -1,0 +1,64 @@
+export type Xy = [x: number, y: number];
+
+export interface Box {
+  minX: number;
+  minY: number;
+  maxX: number;
+  maxY: number;
+}
+
+/** As in PDF and canvas: x' = a x + c y + e, y' = b x + d y + f. */
+export type Affine = [a: number, b: number, c: number, d: number, e: number, f: number];
+
+export const applyAffine = ([a, b, c, d, e, f]: Affine, [x, y]: Xy): Xy => [a * x + c * y + e, b * x + d * y + f];
+
+export function invertAffine([a, b, c, d, e, f]: Affine): Affine {
+  const det = a * d - b * c;
+  return [d / det, -b / det, -c / det, a / det, (c * f - d * e) / det, (b * e - a * f) / det];
+}
+
+export const gap = (p: Xy, q: Xy): number => Math.hypot(p[0] - q[0], p[1] - q[1]);
+
+export const isFinitePoint = ([x, y]: Xy): boolean => Number.isFinite(x) && Number.isFinite(y);
+
+export const pairsOf = (values: number[]): Xy[] =>
+  Array.from({ length: Math.floor(values.length / 2) }, (_, i) => [values[2 * i]!, values[2 * i + 1]!]);
+
+export function boxOf(points: Xy[]): Box {
+  const box = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
+  for (const [x, y] of points) {
+    box.minX = Math.min(box.minX, x);
+    box.minY = Math.min(box.minY, y);
+    box.maxX = Math.max(box.maxX, x);
+    box.maxY = Math.max(box.maxY, y);
+  }
+  return box;
+}
+
+/** Where two boxes overlap; `null` if they do not. */
+export function overlap(p: Box, q: Box): Box | null {
+  const [minX, minY] = [Math.max(p.minX, q.minX), Math.max(p.minY, q.minY)];
+  const [maxX, maxY] = [Math.min(p.maxX, q.maxX), Math.min(p.maxY, q.maxY)];
+  return minX < maxX && minY < maxY ? { minX, minY, maxX, maxY } : null;
+}
+
+export const sizeOf = (box: Box): Xy => [box.maxX - box.minX, box.maxY - box.minY];
+
+export const areaOf = (box: Box): number => (box.maxX - box.minX) * (box.maxY - box.minY);
+
+export const centreOf = (box: Box): Xy => [(box.minX + box.maxX) / 2, (box.minY + box.maxY) / 2];
+
+/** With y upwards, as on a page: top left, top right, bottom right, bottom left. */
+export const cornersOf = ({ minX, minY, maxX, maxY }: Box): Xy[] => [
+  [minX, maxY],
+  [maxX, maxY],
+  [maxX, minY],
+  [minX, minY],
+];
+
+/** The ring's corners and points between them, `steps` to an edge. */
+export const alongRing = (ring: Xy[], steps: number): Xy[] =>
+  ring.flatMap(([x, y], i) => {
+    const [nextX, nextY] = ring[(i + 1) % ring.length]!;
+    return Array.from({ length: steps }, (_, k): Xy => [x + ((nextX - x) * k) / steps, y + ((nextY - y) * k) / steps]);
+  });

@@ -1,0 +1,83 @@
+import { PDF } from '@libpdf/core';
+import type { Frame } from './frame';
+import { isoFrames } from './isoFrames';
+import { ogcFrames } from './ogcFrames';
+import { surveyPage, type PageContent } from './pageContent';
+import { PdfValue } from './pdfValue';
+import { placeFrame, type Placement } from './placement';
+import { areaOf, boxOf, overlap, pairsOf, type Box } from './plane';
+import { PdfRefusal } from './refusals';
+
+export interface Sheet {
+  /** The first page that has a map, from 1. */
+  pageNumber: number;
+  placement: Placement;
+  content: PageContent;
+  /** The paper that one unit of the page covers. */
+  unitIn: number;
+}
+
+/** Readers look this far for the header, past whatever a server or a mailer put in front. */
+const HEADER_BYTES = 1024;
+const TAIL_BYTES = 65_536;
+
+const textOf = (bytes: Uint8Array) => new TextDecoder().decode(bytes);
+
+/** Needs only the file's first kilobyte. */
+export function checkIsPdf(bytes: Uint8Array): void {
+  if (!textOf(bytes.subarray(0, HEADER_BYTES)).includes('%PDF-')) throw new PdfRefusal('not_pdf');
+}
+
+/** The parsers would rebuild a file that was cut off, and show the part that arrived, or an older revision. */
+function checkIsWhole(bytes: Uint8Array): void {
+  const tail = textOf(bytes.subarray(-TAIL_BYTES));
+  const end = Math.max(tail.lastIndexOf('%%EOF'), tail.lastIndexOf('startxref'));
+  if (end < 0 || /\d\s+obj\b/.test(tail.slice(end))) throw new PdfRefusal('damaged');
+}
+
+function shownBox(page: PdfValue): Box {
+  const [media, crop] = ['MediaBox', 'CropBox'].map((key) => boxOf(pairsOf(page.inherited(key).numbers)));
+  return overlap(media!, crop!) ?? media!;
+}
+
+const frameArea = (frame: Frame) => areaOf(boxOf(frame.outline));
+const largest = (frames: Frame[]) => frames.sort((a, b) => frameArea(b) - frameArea(a)).slice(0, 1);
+
+/** The largest frame is the map. If both encodings describe it, ISO's is read, and OGC's where that one fails. */
+function placePage(page: PdfValue): Placement | undefined {
+  const frames = [...largest(isoFrames(page)), ...largest(ogcFrames(page))];
+  const [first, second] = frames.filter((frame) => frames.every((other) => frameArea(frame) >= 0.9 * frameArea(other)));
+  try {
+    return first && placeFrame(first, shownBox(page));
+  } catch (error) {
+    if (!second) throw error;
+    return placeFrame(second, shownBox(page));
+  }
+}
+
+async function findSheet(bytes: Uint8Array): Promise<Sheet> {
+  // It tries the empty password, which opens a file that has only an owner's.
+  const pdf = await PDF.load(bytes);
+  if (pdf.isEncrypted && !pdf.isAuthenticated) throw new PdfRefusal('password_protected');
+  const pages = pdf.getPages();
+  for (const { dict, index } of pages) {
+    const page = new PdfValue(pdf, dict);
+    const placement = placePage(page);
+    if (!placement) continue;
+    // Looking at an encrypted page's pictures would decrypt them, and so copy most of the file.
+    const content = pdf.isEncrypted ? { picturePixels: 0, drawn: true } : surveyPage(page);
+    return { pageNumber: index + 1, placement, content, unitIn: (page.at('UserUnit').number || 1) / 72 };
+  }
+  throw new PdfRefusal(pages.length > 0 ? 'no_georeference' : 'damaged');
+}
+
+/** Finds the map in a file. Every failure is a `PdfRefusal`. */
+export async function readSheet(bytes: Uint8Array): Promise<Sheet> {
+  checkIsPdf(bytes);
+  checkIsWhole(bytes);
+  try {
+    return await findSheet(bytes);
+  } catch (error) {
+    throw error instanceof PdfRefusal ? error : new PdfRefusal('damaged');
+  }
+}

@@ -1,0 +1,22 @@
+import { Refusal } from '@/utils/refusal';
+
+const MESSAGES = {
+  no_georeference: () => 'This PDF has no map coordinates',
+  password_protected: () => 'This PDF needs a password. Save a copy without one and import that.',
+  damaged: () => 'This PDF is damaged or incomplete. Get a new copy and try again.',
+  not_pdf: () => 'This file is not a PDF',
+  unknown_projection: (name) => `This map cannot be placed: its projection, ${name}, is not supported.`,
+  unknown_datum: (name) => `This map cannot be placed: its datum, ${name}, is not supported.`,
+  bad_coordinates: () => 'This map cannot be placed: its coordinates are incomplete or contradict each other.',
+  off_the_map: () => 'This map cannot be placed: its frame reaches a pole or the edge of the world.',
+} satisfies Record<string, (name: string) => string>;
+
+/** Why a file cannot be laid on the map. `subject` is the file's own name for what we do not know. */
+export class PdfRefusal extends Refusal {
+  readonly reason: keyof typeof MESSAGES;
+
+  constructor(reason: keyof typeof MESSAGES, subject = 'unnamed') {
+    super(MESSAGES[reason](`“${subject.slice(0, 80)}”`));
+    this.reason = reason;
+  }
+}
