@@ -1,5 +1,5 @@
 import { TILE_PX } from '@field-mapping/contract/mercator';
-import { MIN_ZOOM } from '@/domain/georeference/limits';
+import { MIN_ZOOM } from '@/domain/map/viewport';
 import type { Box } from '@/domain/georeference/plane';
 import { childCount, type TilePlan } from '@/domain/georeference/tilePlan';
 import type { Cell } from '@/domain/georeference/warp';

@@ -1,6 +1,7 @@
 import { latAt, lonAt, lonNear, TILE_PX, worldX, worldY } from '@field-mapping/contract/mercator';
+import { MAX_ZOOM, MIN_ZOOM } from '@/domain/map/viewport';
 import type { PlacedSheet } from '@/types/geoPdf';
-import { MAX_TILES, MAX_ZOOM, MIN_ZOOM } from './limits';
+import { MAX_TILES } from './limits';
 import { areaOf, centreOf, cornersOf, gap, sizeOf, type Box, type Xy } from './plane';
 import type { Sheet } from './readSheet';
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useAccount } from '@/contexts/AccountContext';
-import { MIN_ZOOM } from '@/domain/georeference/limits';
+import { MIN_ZOOM } from '@/domain/map/viewport';
 import { useLibraryQuery } from '@/hooks/library/useLibraryQuery';
 import { tileSource } from '@/services/geopdf/files';
 import { changeLayer, readLayers, type LayerChange } from '@/services/geopdf/records';

@@ -1,0 +1,25 @@
+import { expect } from '@playwright/test';
+import type { Phone } from './phone';
+
+/** Taps Import in the Library and picks `file`: a path, or a name and its bytes. */
+export async function startImport(phone: Phone, file: string | { name: string; buffer: Buffer }) {
+  await phone.openTab('Library');
+  const picker = phone.page.waitForEvent('filechooser');
+  await phone.press('Import a GeoPDF');
+  await (await picker).setFiles(typeof file === 'string' ? file : { ...file, mimeType: 'application/pdf' });
+}
+
+export const importSheet = (phone: Phone) => phone.page.getByRole('dialog', { name: 'Import GeoPDF' });
+
+/** Imports a sheet, which the Library then lists as `name`. */
+export async function importMap(phone: Phone, name: string, file: string | Buffer) {
+  await startImport(phone, typeof file === 'string' ? file : { name: `${name}.pdf`, buffer: file });
+  await expect(phone.button(`Actions for ${name}`)).toBeVisible({ timeout: 300_000 });
+  await expect(importSheet(phone)).toBeHidden();
+}
+
+/** For each map that has files in the browser, the names of its tiles. */
+export const storedMaps = (phone: Phone): Promise<string[][]> =>
+  phone.page.evaluate(`(async () => Promise.all((await caches.keys())
+    .filter((name) => name.startsWith('geopdfs/'))
+    .map(async (name) => (await (await caches.open(name)).keys()).flatMap(({ url }) => url.split('/tiles/')[1] ?? []))))()`);
