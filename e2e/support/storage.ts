@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import { removeFolder, tempFolder } from './backend';
 import type { Phone } from './phone';
 
-const LIBRARY = ['nodes', 'measurements', 'operations', 'undo', 'lists'].map((name) => `library/${name}`);
+const LIBRARY = ['nodes', 'measurements', 'operations', 'undo', 'lists', 'search'].map((name) => `library/${name}`);
 const MODULES = ['database', 'points', 'preferences', ...LIBRARY].map((name) => `@/services/storage/${name}`);
 
 /** The exports of the storage modules and of `moreModules`, working on the SQLite file at `path`. */

@@ -29,6 +29,8 @@ export interface LibraryRow extends NamedNode {
   level: number;
   /** Where a search found it. */
   path?: FolderPath;
+  /** Read by a search, where they may be why it was found. */
+  notes?: string | null;
 }
 
 /** A simplified copy of a measurement, for the map. `ground` is given only when the line crosses itself. */

@@ -3,7 +3,7 @@ import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { Icon } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
 import { TOP_LEVEL } from '@/domain/library/wording';
-import { controlState, touchTarget } from '@/theme';
+import { controlState, space, touchTarget } from '@/theme';
 import type { FolderPath } from '@/types/library';
 
 interface Props {
@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     minWidth: touchTarget,
     maxWidth: 240,
     minHeight: touchTarget,
+    paddingHorizontal: space.xs,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -3,10 +3,12 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Sheet } from '@/components/modals/Sheet';
 import { Button } from '@/components/shared/Button';
 import { ButtonRow } from '@/components/shared/ButtonRow';
+import { Field } from '@/components/shared/Field';
 import { IconButton } from '@/components/shared/IconButton';
 import { Notice } from '@/components/shared/Notice';
 import { Text } from '@/components/shared/Text';
 import { endOf } from '@/domain/library/folderTree';
+import { searchKey } from '@/domain/library/keys';
 import { formatPath } from '@/domain/library/wording';
 import { formatCount } from '@/domain/units';
 import { useFolderLevel } from '@/hooks/library/useFolders';
@@ -16,6 +18,9 @@ import type { FolderPath } from '@/types/library';
 import { Breadcrumbs } from './Breadcrumbs';
 import { NewFolderSheet } from './editSheets';
 import { MenuItem } from './MenuItem';
+
+/** Past this many at one level, typing is quicker than scrolling. */
+const MANY_FOLDERS = 12;
 
 interface Props {
   title: string;
@@ -33,6 +38,7 @@ interface Props {
 /** Walks the folders level by level. The one that is open is the one chosen. */
 export function FolderPicker({ title, startAt, barredIds, recent = [], confirmLabel, onChoose, onClose }: Props) {
   const [folderId, setFolderId] = useState(startAt);
+  const [filter, setFilter] = useState('');
   const [creating, setCreating] = useState(false);
   const { data: level, isError, isPlaceholderData, refetch } = useFolderLevel(folderId);
   const { attempt, failure, clearFailure } = useAttempt('Could not move. Nothing has changed');
@@ -40,10 +46,14 @@ export function FolderPicker({ title, startAt, barredIds, recent = [], confirmLa
   const barred = new Set(barredIds);
   const isBarred = (path: FolderPath) => path.some(({ id }) => barred.has(id));
   const unusable = !level || isBarred(level.path);
-  const shortcuts = folderId === startAt ? recent.filter((path) => !isBarred(path) && endOf(path) !== startAt) : [];
+  const folders = level?.folders ?? [];
+  const wanted = searchKey(filter);
+  const shortcuts =
+    folderId === startAt && !wanted ? recent.filter((path) => !isBarred(path) && endOf(path) !== startAt) : [];
 
   function go(id: string | null) {
     setFolderId(id);
+    setFilter('');
     clearFailure();
   }
 
@@ -70,9 +80,12 @@ export function FolderPicker({ title, startAt, barredIds, recent = [], confirmLa
         </View>
         <IconButton icon="create-new-folder" label="New folder" disabled={unusable} onPress={() => setCreating(true)} />
       </View>
+      {folders.length > MANY_FOLDERS && (
+        <Field label="Find a folder" value={filter} onChangeText={setFilter} autoCorrect={false} />
+      )}
       <FlatList
         key={here?.id}
-        data={level?.folders}
+        data={wanted ? folders.filter(({ name }) => searchKey(name).includes(wanted)) : folders}
         style={styles.list}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
@@ -83,7 +96,9 @@ export function FolderPicker({ title, startAt, barredIds, recent = [], confirmLa
           </>
         }
         ListHeaderComponentStyle={shortcuts.length > 0 && styles.shortcuts}
-        ListEmptyComponent={level && <Text color="inkMuted">No folders in here</Text>}
+        ListEmptyComponent={
+          level && <Text color="inkMuted">{wanted ? 'No folder here matches' : 'No folders in here'}</Text>
+        }
         renderItem={({ item }) => (
           <MenuItem
             icon="folder"

@@ -38,8 +38,11 @@ export const NodeRow = memo(function NodeRow({ row, ticked, onGesture }: Props) 
   return (
     <Card style={[styles.card, ticked && styles.ticked, { marginLeft: indentPx(row.level) }]}>
       <Pressable
-        role={selecting ? 'checkbox' : 'button'}
-        aria-checked={ticked}
+        testID="library-row"
+        // A change of role would replace the browser's element in the middle of a long press.
+        role="button"
+        aria-pressed={ticked}
+        accessibilityState={{ selected: ticked }}
         aria-expanded={expands && !selecting ? row.open : undefined}
         onPress={() => onGesture('tap', row)}
         onLongPress={() => onGesture('hold', row)}
@@ -47,12 +50,17 @@ export const NodeRow = memo(function NodeRow({ row, ticked, onGesture }: Props) 
       >
         <Icon name={selecting ? (ticked ? 'check-box' : 'check-box-outline-blank') : icon} color="onDark" />
         <View style={styles.words}>
-          <Text bold color="onDark" numberOfLines={2}>
+          <Text testID="name" bold color="onDark" numberOfLines={2}>
             {row.name}
           </Text>
           <Text size="detail" color="onDarkMuted">
             {describeRow(row, units)}
           </Text>
+          {!!row.notes && (
+            <Text size="caption" color="onDarkMuted" numberOfLines={1}>
+              {row.notes}
+            </Text>
+          )}
           {row.path && (
             <Text size="caption" color="onDark">
               in {formatPath(row.path)}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { ButtonRow } from '@/components/shared/ButtonRow';
+import { Text } from '@/components/shared/Text';
 import { BelowSnackbars } from '@/components/undo/BelowSnackbars';
 import { colors, space } from '@/theme';
 
@@ -14,6 +15,9 @@ export function SelectionBar({ onSelectAll, onMove, onDelete }: Props) {
   return (
     <BelowSnackbars>
       <View style={styles.bar}>
+        <Text size="caption" color="inkMuted" style={styles.hint}>
+          Hold another row to select up to it
+        </Text>
         <ButtonRow>
           <Button label="Delete" look="danger" onPress={onDelete} />
           <Button label="Select all" look="outline" onPress={onSelectAll} />
@@ -25,5 +29,6 @@ export function SelectionBar({ onSelectAll, onMove, onDelete }: Props) {
 }
 
 const styles = StyleSheet.create({
-  bar: { padding: space.s, backgroundColor: colors.surface },
+  hint: { textAlign: 'center' },
+  bar: { gap: space.xs, padding: space.s, paddingTop: space.xs, backgroundColor: colors.surface },
 });

@@ -18,9 +18,9 @@ interface Props {
 }
 
 export function OfferSnackbar({ offer, shown, seen }: Props) {
-  const { undo, expire } = useUndo();
+  const { undo, expire, settling } = useUndo();
   const { attempt, busy, failure } = useAttempt('Could not undo. Try again');
-  const { leftMs, restart } = useCountdown(UNDO_MS, shown && seen && !busy);
+  const { leftMs, restart } = useCountdown(UNDO_MS, shown && seen && !busy && !settling);
 
   // An offer that could not be ended still stands, so it gets its time again.
   const end = () => void expire(offer.id).catch(restart);
@@ -42,7 +42,7 @@ export function OfferSnackbar({ offer, shown, seen }: Props) {
       </Text>
       {/* Closing a deletion would purge it, one slip away from Undo. */}
       {offer.kind !== 'delete' && <IconButton icon="close" label="Dismiss" onPress={end} />}
-      <Button label="Undo" onPress={takeBack} />
+      <Button label="Undo" disabled={settling} onPress={takeBack} />
     </Snackbar>
   );
 }

@@ -35,7 +35,7 @@ function arrange(folders: Placed[], changes: Placed[]) {
   /** Each folder that nests too deep, followed by those that hold it. */
   const overlong = () => [...byId.values()].map((row) => [row, ...above(row)]).filter((c) => c.length > MAX_LEVELS);
 
-  return { get, overlong, insideItself: changes.find((row) => isFolder(row) && above(row).includes(row)) };
+  return { get, above, overlong, insideItself: changes.find((row) => isFolder(row) && above(row).includes(row)) };
 }
 
 /** Who holds which name in the folders that `arrivals` go to. */
@@ -111,7 +111,7 @@ export function planReturn(folders: Placed[], rows: Returning[]): { placed: Plac
   function displaced([first, ...others]: Placed[], reason: string): string[] {
     if (!first) return [];
     const together = others.every((row) => row.folderId === first.folderId);
-    const place = together ? placeName(tree.get(first.folderId)) : 'the nearest folders left';
+    const place = together ? placeName(tree.above(first).reverse()) : 'the nearest folders left';
     return [`${formatRows([first, ...others])} went to ${place}: ${reason}.`];
   }
 

@@ -1,5 +1,5 @@
 import { formatCount } from '@/domain/units';
-import type { NamedNode, NodeKind } from '@/types/library';
+import type { FolderPath, NodeKind } from '@/types/library';
 
 /** What the place outside every folder is called. */
 export const TOP_LEVEL = 'Library';
@@ -8,7 +8,9 @@ export const quoted = (name: string): string => `“${name}”`;
 
 export const formatPath = (path: { name: string }[]): string => path.map(({ name }) => name).join(' › ') || TOP_LEVEL;
 
-export const placeName = (folder: NamedNode | undefined): string => (folder ? quoted(folder.name) : `the ${TOP_LEVEL}`);
+/** A folder with the one that holds it, since every client has a "2027". */
+export const placeName = (path: FolderPath): string =>
+  path.length > 0 ? quoted(formatPath(path.slice(-2))) : `the ${TOP_LEVEL}`;
 
 export type Census = Partial<Record<NodeKind, number>>;
 

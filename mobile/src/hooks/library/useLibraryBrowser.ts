@@ -29,7 +29,6 @@ export function useLibraryBrowser() {
   const search = (text: string) => setListing({ ...listing, search: text });
   const clearSelection = () => select({ type: 'clear' });
   const toggleOpen = (row: LibraryRow) => run(list.setOpen(row.id, !row.open));
-  const tick = ({ id, folderId }: LibraryRow) => select({ type: 'toggle', id, folderId });
   const tickAll = (ids: Promise<string[]>, folderId: string | null) =>
     run(ids.then((found) => select({ type: 'add', ids: found, folderId })));
   const showOnMap = (row: LibraryRow) =>
@@ -69,14 +68,18 @@ export function useLibraryBrowser() {
         row.id,
       );
     },
+    /** Starts a selection, or extends one from the row that was last picked. */
     hold(row: LibraryRow) {
       Keyboard.dismiss();
       selectionAsync().catch(() => undefined);
-      tick(row);
+      const ids = list.shown?.rows.map(({ id }) => id) ?? [];
+      const [from, to] = [ids.indexOf(selection.lastId ?? ''), ids.indexOf(row.id)];
+      const range = selecting && from >= 0 ? ids.slice(Math.min(from, to), Math.max(from, to) + 1) : [row.id];
+      select({ type: 'add', ids: range, id: row.id, folderId: row.folderId });
     },
     tap(row: LibraryRow) {
       Keyboard.dismiss();
-      if (selecting) tick(row);
+      if (selecting) select({ type: 'toggle', id: row.id, folderId: row.folderId });
       else if (row.kind === 'geopdf') showOnMap(row);
       else if (row.kind !== 'folder') navigation.navigate('Measurement', { id: row.id });
       else if (row.path) goTo(row.id);

@@ -4,15 +4,9 @@ import { useAccount } from '@/contexts/AccountContext';
 import { endOf } from '@/domain/library/folderTree';
 import { searchKey } from '@/domain/library/keys';
 import { read } from '@/services/storage/database';
-import {
-  FIRST_ROWS,
-  readChildIds,
-  readSortOrder,
-  readTreeRows,
-  searchIds,
-  searchRows,
-} from '@/services/storage/library/lists';
+import { FIRST_ROWS, readChildIds, readSortOrder, readTreeRows } from '@/services/storage/library/lists';
 import { setFolderOpen } from '@/services/storage/library/nodes';
+import { searchIds, searchRows } from '@/services/storage/library/search';
 import { readPath } from '@/services/storage/library/tree';
 import { useLibraryQuery } from './useLibraryQuery';
 

@@ -2,7 +2,7 @@ import { addMeasurement, addTree, dumpTables, fillLibrary } from '@test/library'
 import { read } from '../database';
 import { countAccountRecords, eraseAccountRecords } from './accountRecords';
 import { readRecentDestinations } from './destinations';
-import { readChildIds, readSubfolders, readTreeRows, saveSortOrder, searchIds, searchRows } from './lists';
+import { readChildIds, readSubfolders, readTreeRows, saveSortOrder } from './lists';
 import {
   readFolderMeasurements,
   readMeasurement,
@@ -12,6 +12,7 @@ import {
 } from './measurements';
 import { createFolder, setFolderHidden, setFolderOpen } from './nodes';
 import { deleteNodes, moveNodes, renameNode } from './operations';
+import { searchIds, searchRows } from './search';
 import { showOnMap } from './showOnMap';
 import { expireOperation, readUndoOffers, undoOperation } from './undo';
 
@@ -85,6 +86,15 @@ test('search covers names, notes and folders, and takes every character as text'
   await deleteNodes(ANA, [ids['2026']]);
   expect([await search('dren'), await search('plot')]).toEqual([['Dreno', 'axb'], []]);
   expect(await read((sql) => searchIds(sql, ANA, 'dren'))).toHaveLength(2);
+});
+
+test('words that no row holds may name the folders above it', async () => {
+  const season = { '2026/': { 'Plot 1': {}, 'Plot 2': {} } };
+  await addTree(ANA, { 'Silva/': season, 'Almeida/': season });
+  const hits = await read((sql) => searchRows(sql, ANA, 'silv plot 2', 100));
+  expect(hits.map((hit) => names([...hit.path, hit]))).toEqual([['Silva', '2026', 'Plot 2']]);
+  expect(await search('almeida 2026')).toEqual(['2026']);
+  expect(await search('silva maize')).toEqual([]);
 });
 
 test('the map shows what is in view and in no hidden folder, across the antimeridian too', async () => {

@@ -1,9 +1,7 @@
 // What the Library and the folder picker list. Nothing here reads points, and a list reads only as many rows as it shows.
-import { searchKey } from '@/domain/library/keys';
 import type { LibraryRow, SortOrder } from '@/types/library';
 import { write, type Sql } from '../database';
 import { readPreference, writePreference } from '../preferences';
-import { parentsOf, readPaths } from './tree';
 
 /** How many rows a list starts with: more than two screens. */
 export const FIRST_ROWS = 32;
@@ -23,15 +21,15 @@ export function saveSortOrder(account: string, order: SortOrder): Promise<void> 
   return write(['library'], (sql) => writePreference(sql, account, 'sortOrder', order));
 }
 
-const readOrder = async (sql: Sql, account: string) => ORDERS[await readSortOrder(sql, account)];
+export const readOrder = async (sql: Sql, account: string) => ORDERS[await readSortOrder(sql, account)];
 
-const ROW = `n.id, n.parent_id AS folderId, n.name, n.kind, n.item_count AS itemCount, n.area_m2 AS areaM2,
+export const ROW = `n.id, n.parent_id AS folderId, n.name, n.kind, n.item_count AS itemCount, n.area_m2 AS areaM2,
   n.length_m AS lengthM, n.created_at AS createdAt, n.open, n.hidden,
   (SELECT method FROM measurements m WHERE m.id = n.id) AS method`;
 
-type StoredRow = Omit<LibraryRow, 'open' | 'hidden'> & { open: number; hidden: number };
+export type StoredRow = Omit<LibraryRow, 'open' | 'hidden'> & { open: number; hidden: number };
 
-const unpack = (row: StoredRow): LibraryRow => ({ ...row, open: row.open === 1, hidden: row.hidden === 1 });
+export const unpack = (row: StoredRow): LibraryRow => ({ ...row, open: row.open === 1, hidden: row.hidden === 1 });
 
 /** The first `limit` rows of the tree under `folderId`, each open folder followed by what it holds. */
 export async function readTreeRows(
@@ -76,31 +74,4 @@ export async function readChildIds(sql: Sql, account: string, folderId: string |
     [folderId, account],
   );
   return rows.map(({ id }) => id);
-}
-
-const MAX_SEARCH_WORDS = 12;
-
-/** The live rows of account ?1 whose name and notes hold every word of `text`. Their parameters start at ?2. */
-function matching(text: string) {
-  const words = [...new Set(searchKey(text).split(' '))].slice(0, MAX_SEARCH_WORDS);
-  const tests = words.map((_, index) => `(instr(search_key, ?${index + 2}) OR instr(notes_key, ?${index + 2}))`);
-  return { words, from: `FROM nodes NOT INDEXED WHERE ${tests.join(' AND ')} AND account = ?1 AND deleted_at IS NULL` };
-}
-
-/** The first `limit` hits with their paths. Names that hold the words as they were typed come first. */
-export async function searchRows(sql: Sql, account: string, text: string, limit: number): Promise<LibraryRow[]> {
-  const { words, from } = matching(text);
-  const rows = await sql.all<StoredRow>(
-    `SELECT 0 AS level, ${ROW} FROM (
-       SELECT rowid AS row ${from} ORDER BY instr(search_key, ?) = 0, ${await readOrder(sql, account)} LIMIT ?
-     ) CROSS JOIN nodes n ON n.rowid = row`,
-    [account, ...words, searchKey(text), limit],
-  );
-  const pathTo = await readPaths(sql, account, parentsOf(rows));
-  return rows.map((row) => ({ ...unpack(row), path: pathTo(row.folderId) }));
-}
-
-export async function searchIds(sql: Sql, account: string, text: string): Promise<string[]> {
-  const { words, from } = matching(text);
-  return (await sql.all<{ id: string }>(`SELECT id ${from}`, [account, ...words])).map(({ id }) => id);
 }

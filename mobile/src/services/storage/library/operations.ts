@@ -65,7 +65,7 @@ export function moveNodes(account: string, ids: string[], folderId: string | nul
     await refreshTotals(sql, [folderId, ...parentsOf(rows)]);
     await rememberDestination(sql, account, folderId);
     const steps = rows.map((row) => ({ id: row.id, folderId: row.folderId }));
-    await offerUndo(sql, account, 'move', `Moved ${formatRows(rows)} to ${placeName(path.at(-1))}`, steps);
+    await offerUndo(sql, account, 'move', `Moved ${formatRows(rows)} to ${placeName(path)}`, steps);
   });
 }
 

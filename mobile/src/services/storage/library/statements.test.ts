@@ -2,10 +2,11 @@ import { addMeasurement, dumpTables, fillLibrary } from '@test/library';
 import { watchStatements } from '@test/sqlite';
 import { read } from '../database';
 import { eraseAccountRecords } from './accountRecords';
-import { readSubfolders, readTreeRows, saveSortOrder, searchRows } from './lists';
+import { readSubfolders, readTreeRows, saveSortOrder } from './lists';
 import { readOutlinesInView, saveNotes } from './measurements';
 import { createFolder, setFolderHidden, setFolderOpen } from './nodes';
 import { deleteNodes, moveNodes, renameNode } from './operations';
+import { searchRows } from './search';
 import { showOnMap } from './showOnMap';
 import { expireOperation, readUndoOffers, undoOperation } from './undo';
 

@@ -119,7 +119,7 @@ test('a folder that no longer fits the depth returns as far down as it can', asy
   const ids = await addTree(ANA, { ...nested(18, 'a'), ...nested(4, 'b') });
   await deleteNodes(ANA, [ids.b3]);
   await moveNodes(ANA, [ids.b4], ids.a1);
-  expect(await undo(0)).toEqual(['“b3” went to “a2”: folders nest at most 20 levels deep.']);
+  expect(await undo(0)).toEqual(['“b3” went to “a3 › a2”: folders nest at most 20 levels deep.']);
   expect(await read((sql) => readPath(sql, ANA, ids.b1))).toHaveLength(20);
 });
 

@@ -1,0 +1,207 @@
+import { expectAccessible } from './support/axe';
+import { expect, test } from './support/fixtures';
+import { act, enterName, expand, expectListed, hold, openLibraryWith, row, snackbar, walkTo } from './support/library';
+import { expectPoints, goTo, mapView, square, tapPlaces } from './support/map';
+import { withStorage } from './support/storage';
+
+const nested = (levels, level = 1) => (level > levels ? {} : { [`L${level}/`]: nested(levels, level + 1) });
+
+test('acceptance check 1: an empty Library welcomes with both buttons', async ({ phone }) => {
+  await phone.openTab('Library');
+  await expect(phone.text('No maps or measurements yet')).toBeVisible();
+  await expectAccessible(phone.page);
+  const picker = phone.page.waitForEvent('filechooser');
+  await phone.press('Import');
+  await (await picker).element().dispatchEvent('cancel');
+  await phone.press('Measure');
+  await expect(phone.button('Undo vertex')).toBeVisible();
+});
+
+test('folders nest, keep their names apart, and stay open through a kill', async ({ phone }) => {
+  await phone.openTab('Library');
+  await phone.press('New folder');
+  await enterName(phone, '  ', 'Create');
+  await expect(phone.text('Enter a name')).toBeVisible();
+  await enterName(phone, ' São João ', 'Create');
+  await act(phone, 'São João', 'New subfolder');
+  await enterName(phone, '水田', 'Create');
+  await expectListed(phone, ['São João', '水田']);
+
+  await phone.press('New folder');
+  await enterName(phone, 'SA\u0303O JOA\u0303O', 'Create');
+  await expect(phone.text('There is already a folder named “São João” here')).toBeVisible();
+  await expectAccessible(phone.page);
+  await phone.page.keyboard.press('Escape');
+  await phone.press('Keep editing');
+  await expect(phone.field('Name')).toHaveValue('SA\u0303O JOA\u0303O');
+  await enterName(phone, 'Almeida', 'Create');
+
+  await act(phone, 'Almeida', 'Rename');
+  await enterName(phone, 'são joão', 'Save');
+  await expect(phone.text('There is already a folder named')).toBeVisible();
+  await phone.press('Cancel');
+  await phone.restart();
+  await phone.openTab('Library');
+  await expectListed(phone, ['Almeida', 'São João', '水田']);
+  await expect(row(phone, '水田')).toContainText('0 items');
+});
+
+test('the twenty-first level is refused, and a deep folder can be opened by itself', async ({ phone, email }) => {
+  await openLibraryWith(phone, email, nested(20));
+  await phone.field('Search').fill('L19');
+  await row(phone, 'L19').click();
+  await expectListed(phone, ['L20']);
+  await act(phone, 'L20', 'New subfolder');
+  await enterName(phone, 'L21', 'Create');
+  await expect(phone.text('Folders nest at most 20 levels deep')).toBeVisible();
+  await phone.press('Cancel');
+  await phone.press('Go to L18');
+  await expectListed(phone, ['L19']);
+});
+
+test('totals, search and the three orders', async ({ phone, email }) => {
+  await openLibraryWith(phone, email, {
+    'Almeida/': {},
+    'São João/': {
+      '2026/': { Fence: { lengthM: 1320, notes: '50% rebuilt' } },
+      'Plot 10': { areaM2: 517_100, createdAt: '2026-03-01T12:00:00.000Z' },
+      'Plot 2': { areaM2: 94_400, createdAt: '2026-01-01T12:00:00.000Z' },
+      Plot_3: { areaM2: 100_000, createdAt: '2026-06-01T12:00:00.000Z' },
+    },
+  });
+  await expect(row(phone, 'São João')).toContainText('4 items · 71.15 ha · 1.32 km');
+  await expand(phone, 'São João');
+  await expectListed(phone, ['Almeida', 'São João', '2026', 'Plot 2', 'Plot 10', 'Plot_3']);
+  await expect(row(phone, 'Plot 2')).toContainText('9.44 ha · Manual · 1 Jan 2026');
+  await expectAccessible(phone.page);
+
+  await phone.press('Sort');
+  await expectAccessible(phone.page);
+  await phone.page.getByRole('radio', { name: 'Date' }).click();
+  await expect(phone.page.getByTestId('name').filter({ hasText: 'Plot' })).toHaveText(['Plot_3', 'Plot 10', 'Plot 2']);
+  await phone.press('Sort');
+  await phone.page.getByRole('radio', { name: 'Size' }).click();
+  await expectListed(phone, ['São João', '2026', 'Plot 10', 'Plot_3', 'Plot 2', 'Almeida']);
+  await act(phone, 'Plot 2', 'Move');
+  await walkTo(phone);
+  await expect(phone.page.getByRole('dialog').getByText(/^(São João|Almeida)$/)).toHaveText(['São João', 'Almeida']);
+  await phone.press('Cancel');
+
+  for (const [text, name] of Object.entries({ 'sao joao': 'São João', _: 'Plot_3', '%': 'Fence' })) {
+    await phone.field('Search').fill(text);
+    await expectListed(phone, [name]);
+  }
+  await expect(row(phone, 'Fence')).toContainText('in São João › 2026');
+  await phone.field('Search').fill('maize');
+  await expect(phone.text('Nothing matches “maize”')).toBeVisible();
+});
+
+test('a selection is moved at once, never into itself', async ({ phone, email }) => {
+  await openLibraryWith(phone, email, { 'Old/': { 'Sub/': {}, a: {}, b: {} }, c: {}, d: {}, e: {}, f: {} });
+  await expand(phone, 'Old');
+  await hold(phone, 'c');
+  await hold(phone, 'e');
+  await row(phone, 'Old').click();
+  await row(phone, 'a').click();
+  await expect(phone.text('5 selected')).toBeVisible();
+  await expectAccessible(phone.page);
+
+  await phone.press('Move');
+  await expect(phone.button('Move here')).toBeDisabled();
+  await walkTo(phone);
+  await expect(phone.button('Old')).toBeDisabled();
+  await expectAccessible(phone.page);
+  await phone.page.getByRole('dialog').getByRole('button', { name: 'New folder' }).click();
+  await enterName(phone, 'Archive', 'Create');
+  await expect(phone.button('Go to Archive')).toBeVisible();
+  await phone.press('Move here');
+  await expect(snackbar(phone, 'Moved 4 items to “Archive”')).toBeVisible();
+  await expand(phone, 'Archive');
+  await expectListed(phone, ['Archive', 'Old', 'Sub', 'a', 'b', 'c', 'd', 'e', 'f']);
+
+  await act(phone, 'Old', 'Select all inside');
+  await expect(phone.text('3 selected')).toBeVisible();
+  await phone.press('Delete');
+  await expectListed(phone, ['Archive', 'Old', 'c', 'd', 'e', 'f']);
+});
+
+test('a long list scrolls to its end, and Select all takes rows that were never shown', async ({ phone, email }) => {
+  await withStorage(phone, (storage) => storage.fillLibrary(email, { measurements: 300 }));
+  await phone.openTab('Library');
+  await phone.field('Search').fill('limed');
+  await hold(phone, 'Plot 2');
+  await phone.press('Select all');
+  await expect(phone.text('100 selected')).toBeVisible();
+  await phone.press('Delete');
+  await expect(snackbar(phone, 'Deleted 100 measurements')).toBeVisible();
+  await phone.press('Clear search');
+  await row(phone, 'Plot 1').hover();
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 5000);
+    await expect(row(phone, 'Plot 300')).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [50] });
+});
+
+test('the Save sheet follows the last save, and falls back when its folder is gone', async ({ phone, email }) => {
+  await openLibraryWith(phone, email, { 'Silva/': { '2027/': { 'Plot 2': {} } } });
+  const openSaveSheet = async () => {
+    await phone.openTab('Map');
+    await phone.press('Finish');
+    await expect(phone.field('Name')).toHaveValue('Plot 3');
+  };
+  await phone.openTab('Map');
+  await goTo(phone);
+  await phone.press('Measure manual');
+  await tapPlaces(phone, square(200));
+  await expectPoints(phone, 4);
+  await openSaveSheet();
+  await expect(phone.button('Folder')).toContainText('Silva › 2027');
+  await phone.press('Cancel');
+
+  await phone.openTab('Library');
+  await expand(phone, 'Silva');
+  await act(phone, '2027', 'Delete');
+  await openSaveSheet();
+  await expect(phone.text('The last folder was deleted')).toBeVisible();
+  await phone.press('Folder');
+  await phone.press('New folder');
+  await enterName(phone, '2028', 'Create');
+  await phone.press('Choose');
+  await expect(phone.button('Folder')).toContainText('Silva › 2028');
+  await phone.press('Save');
+  await phone.openTab('Library');
+  await expect(row(phone, '2028')).toContainText('1 item · ');
+});
+
+test('a folder is hidden from the map, and Show on map brings it into view', async ({ phone, email }) => {
+  await openLibraryWith(phone, email, { 'Silva/': { '2027/': { 'Far field': { lat: 10, lon: 20 } } } });
+  const label = mapView(phone).locator('..').getByText('Far field');
+  await act(phone, 'Silva', 'Show on map');
+  await expect(label).toBeInViewport();
+
+  await phone.openTab('Library');
+  await act(phone, 'Silva', 'Hide from map');
+  await expect(row(phone, 'Silva')).toContainText('Hidden from the map');
+  await phone.openTab('Map');
+  await expect(label).toHaveCount(0);
+  await phone.openTab('Library');
+  await act(phone, 'Silva', 'Show on map');
+  await expect(label).toBeInViewport();
+});
+
+test('Measurement detail edits the notes, moves and deletes', async ({ phone, email }) => {
+  await openLibraryWith(phone, email, { 'Silva/': {}, 'Plot 1': {} });
+  await row(phone, 'Plot 1').click();
+  await phone.press('Edit notes');
+  await phone.field('Notes').fill('Drainage to check');
+  await phone.press('Save');
+  await phone.press('Move');
+  await walkTo(phone, 'Silva');
+  await phone.press('Move here');
+  await expect(phone.page.getByRole('group', { name: 'Folder Silva' })).toBeVisible();
+  await phone.press('Delete');
+  await expect(row(phone, 'Silva')).toContainText('0 items');
+  await snackbar(phone, 'Deleted “Plot 1”').getByRole('button', { name: 'Undo' }).click();
+  await phone.field('Search').fill('drainage');
+  await expect(row(phone, 'Plot 1')).toContainText('in Silva');
+});

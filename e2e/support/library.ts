@@ -1,0 +1,58 @@
+import { expect } from '@playwright/test';
+import type { Phone } from './phone';
+import { withStorage } from './storage';
+
+/** Files `tree`, as `addTree` takes it, and opens the Library. Returns the ids by name. */
+export async function openLibraryWith(phone: Phone, email: string, tree: object): Promise<Record<string, string>> {
+  const ids = await withStorage(phone, (storage) => storage.addTree(email, tree));
+  await phone.openTab('Library');
+  return ids as Record<string, string>;
+}
+
+const rows = (phone: Phone) => phone.page.getByTestId('library-row');
+
+export const row = (phone: Phone, name: string) =>
+  rows(phone).filter({ has: phone.page.getByTestId('name').getByText(name, { exact: true }) });
+
+export const expectListed = (phone: Phone, names: string[]) =>
+  expect(rows(phone).getByTestId('name')).toHaveText(names);
+
+export async function expand(phone: Phone, ...names: string[]) {
+  for (const name of names) {
+    await row(phone, name).click();
+    await expect(row(phone, name)).toHaveAttribute('aria-expanded', 'true');
+  }
+}
+
+/** A long press. */
+export async function hold(phone: Phone, name: string) {
+  await row(phone, name).hover();
+  const { x, y } = await row(phone, name).boundingBox();
+  const finger = await phone.context.newCDPSession(phone.page);
+  await finger.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: x + 60, y: y + 20 }] });
+  await expect(row(phone, name)).toHaveAttribute('aria-pressed', 'true');
+  await finger.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+export async function act(phone: Phone, name: string, action: string) {
+  await phone.press(`Actions for ${name}`);
+  await phone.press(action);
+}
+
+export async function enterName(phone: Phone, name: string, button: 'Create' | 'Save') {
+  await phone.field('Name').fill(name);
+  await phone.press(button);
+}
+
+/** Walks the open picker down from the top level. */
+export async function walkTo(phone: Phone, ...names: string[]) {
+  await phone.press('Go to Library');
+  for (const name of names) {
+    await phone.press(name);
+    await expect(phone.button(`Go to ${name}`)).toBeVisible();
+  }
+}
+
+export const snackbar = (phone: Phone, text: string) => phone.page.getByRole('group', { name: text });
+
+export const undo = (phone: Phone, text: string) => snackbar(phone, text).getByRole('button', { name: 'Undo' }).click();
