@@ -77,8 +77,8 @@ export const FRAME_PENDING = 202;
 /** The colour of each band and the value that it starts at: mm/h of rain, m/s of wind. */
 export const FRAME_BANDS: Record<WeatherLayer, { from: number; color: string }[]> = {
   rain: [
-    { from: 0.1, color: '#9FD4F0' },
-    { from: 0.5, color: '#56A9E0' },
+    { from: 0.1, color: '#7ADCF5' },
+    { from: 0.5, color: '#38ABEB' },
     { from: 1, color: '#2277C9' },
     { from: 2.5, color: '#2A45A8' },
     { from: 5, color: '#5B1E8C' },

@@ -51,7 +51,7 @@ test('acceptance check 10: Kp 7 with a wind of 3 m/s is High and No-go, because 
   await phone.openTab('Conditions');
   await expect(group(phone, 'GNSS risk High')).toBeVisible();
   await expect(group(phone, 'Wind 3.0 m/s')).toBeVisible();
-  await expect(summary(phone)).toHaveText(/No-goAdvisory onlyKp 7.00 is at or above your limit of 7$/);
+  await expect(summary(phone)).toHaveText(/No-goAdvisory onlyKp 7.00 has reached your limit of 7$/);
   await expectAccessible(phone.page);
 });
 
@@ -107,20 +107,20 @@ test('the position gives its own weather and S4, judged by limits that the user 
   await phone.openTab('Conditions');
   await phone.press('My position');
   await expect(phone.text('47.02° N, 99.15° W')).toBeVisible();
-  await expect(summary(phone)).toHaveText(/CautionAdvisory onlyS4 0.50 is at or above your limit of 0.4$/);
+  await expect(summary(phone)).toHaveText(/CautionAdvisory onlyS4 0.50 has reached your limit of 0.4$/);
   await expect(group(phone, 'Space weather')).toContainText('Carrington');
 
   await phone.openTab('Settings');
   await phone.field('Max wind (m/s)').fill('7.5');
   await phone.press(/^Save/);
   await phone.openTab('Conditions');
-  await expect(summary(phone)).toContainText(/No-go.*Wind 8.0 m\/s is above your limit of 7.5 m\/s/);
+  await expect(summary(phone)).toContainText(/No-go.*Wind 8.0 m\/s is over your 7.5 m\/s limit/);
 });
 
 test('offline, the saved conditions age, and serve only their own place', async ({ phone }) => {
   await goTo(phone);
   await phone.openTab('Conditions');
-  await expect(phone.text('Updated less than a minute ago')).toBeVisible({ timeout: 60_000 });
+  await expect(phone.text(/^Updated less than a minute ago$/)).toBeVisible({ timeout: 60_000 });
 
   await phone.setOffline(true);
   await phone.context.clock.install({ time: Date.now() + 10 * HOUR_MS });

@@ -35,10 +35,14 @@ function paint(grid: Grid, layer: WeatherLayer, { north, south, east, west }: Fr
   const palette = new Uint32Array(new Uint8Array(rgba).buffer);
 
   const pixels = new Uint32Array(WIDTH_PX * height);
+  // The grid is blended down to each row of pixels once, and then only along it.
+  const line = new Float64Array(grid.columns);
   for (let y = 0; y < height; y++) {
     const row = rowAt(grid, latAt(top + ((y + 0.5) / height) * span));
+    for (let column = 0; column < grid.columns; column++) line[column] = between(grid, row, column);
     for (let x = 0; x < WIDTH_PX; x++) {
-      const value = between(grid, row, columns[x]!);
+      const left = Math.floor(columns[x]!);
+      const value = line[left]! + (line[left + 1]! - line[left]!) * (columns[x]! - left);
       let band = 0;
       while (band < starts.length && value >= starts[band]!) band++;
       pixels[y * WIDTH_PX + x] = palette[band]!;

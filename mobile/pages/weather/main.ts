@@ -28,6 +28,7 @@ const beyond = L.polygon([WORLD], { stroke: false, fillColor: colors.inkMuted, f
 const arrowHalos = L.polyline([], { color: colors.field, weight: 4, opacity: 0.6, interactive: false });
 const arrows = L.polyline([], { color: colors.ink, weight: 1.5, interactive: false });
 const spot = L.circleMarker([0, 0], { radius: 7, color: colors.ink, fillColor: colors.field, fillOpacity: 1 });
+// Over the tiles, and under the arrows.
 map.createPane('weather').style.zIndex = '300';
 
 let picture: L.ImageOverlay | undefined;

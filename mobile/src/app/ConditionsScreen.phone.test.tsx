@@ -37,13 +37,7 @@ test("shows the summary and the figures in the user's units, and sends only a ro
   await show(<ConditionsScreen />);
 
   expect(calls).toEqual([{ lat: -15.83, lon: -47.91 }]);
-  for (const text of [
-    'No-go',
-    'Advisory only',
-    'Wind 24.6 mph is above your limit of 22.37 mph',
-    '70 °F',
-    /33 ft above/,
-  ]) {
+  for (const text of ['No-go', 'Advisory only', 'Wind 24.6 mph is over your 22.37 mph limit', '70 °F', /33 ft above/]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
   expect(screen.getByLabelText('GNSS risk Moderate')).toBeOnTheScreen();

@@ -34,9 +34,13 @@ export function Navigation() {
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabScreens} />
           <Stack.Screen name="Measurement" component={MeasurementScreen} />
-          {/* On iOS a swipe anywhere goes back, which would take the drag along the chart. */}
+          {/* On iOS a swipe anywhere goes back, which would take the drag along a chart or across a map. */}
           <Stack.Screen name="Profile" component={ProfileScreen} options={{ fullScreenGestureEnabled: false }} />
-          <Stack.Screen name="WeatherAnimation" component={WeatherAnimationScreen} />
+          <Stack.Screen
+            name="WeatherAnimation"
+            component={WeatherAnimationScreen}
+            options={{ fullScreenGestureEnabled: false }}
+          />
         </Stack.Navigator>
       </NavigationContainer>
       <UndoSnackbars />

@@ -10,4 +10,4 @@ export type ToWeatherPage =
 export type FromWeatherPage = Pick<Frame, 'time' | 'layer'>;
 
 /** How much of a frame shows over the base map. */
-export const FRAME_OPACITY = 0.7;
+export const FRAME_OPACITY = 0.65;

@@ -32,10 +32,13 @@ function apartM(a: Place, b: Place): number {
 
 async function readPeak(folder: string): Promise<S4Reading | undefined> {
   const nowMs = Date.now();
+  const names = (await readdir(folder, { recursive: true })).filter((name) => /\.ismr$/i.test(name));
+  const files = await Promise.all(names.map(async (name) => ({ name, stats: await stat(join(folder, name)) })));
   let peak: S4Reading | undefined;
-  for (const name of await readdir(folder, { recursive: true })) {
-    if (!/\.ismr$/i.test(name)) continue;
-    const { mtimeMs, size } = await stat(join(folder, name));
+  for (const {
+    name,
+    stats: { mtimeMs, size },
+  } of files) {
     if (mtimeMs < nowMs - WINDOW_MS) continue;
     const tail = await text(createReadStream(join(folder, name), { start: Math.max(0, size - TAIL_BYTES) }));
     for (const reading of parseIsmr(tail)) {

@@ -23,13 +23,13 @@ export function HourTable({ snapshot, nowMs }: { snapshot: Snapshot; nowMs: numb
   const speed = SPEED_UNITS[settings.units].name;
   const units = [speed, speed, '', '%', '%', settings.units === 'metric' ? '°C' : '°F'];
   return (
-    <Section title="Next 24 h" note="! marks a figure past your limit.">
+    <Section title="Next 24 h" note="A boxed figure is over your limit.">
       <ScrollView horizontal contentContainerStyle={styles.scrolled}>
         <View style={[styles.scrolled, { minWidth: MIN_WIDTH * fontScale }]}>
           <View aria-hidden style={styles.row}>
             <View style={styles.time} />
             {hourFigures(undefined, settings).map(({ short }, index) => (
-              <Text key={short} size="caption" color="onDarkMuted" style={styles.cell}>
+              <Text key={short} size="caption" color="onDarkMuted" style={styles.label}>
                 {`${short}\n${units[index]}`}
               </Text>
             ))}
@@ -44,15 +44,15 @@ export function HourTable({ snapshot, nowMs }: { snapshot: Snapshot; nowMs: numb
                   {time}
                 </Text>
                 {figures.map(({ short, reading }) => (
-                  <Text
-                    key={short}
-                    size="detail"
-                    bold={!!reading?.broken}
-                    color={reading?.broken ? 'warning' : 'onDark'}
-                    style={styles.cell}
-                  >
-                    {`${reading?.broken ? '!' : ''}${reading?.number ?? '–'}`}
-                  </Text>
+                  <View key={short} style={styles.cell}>
+                    <Text
+                      size="detail"
+                      color={reading?.broken ? 'ink' : 'onDark'}
+                      style={[styles.figure, reading?.broken && styles.boxed]}
+                    >
+                      {reading?.number ?? '–'}
+                    </Text>
+                  </View>
                 ))}
               </View>
             );
@@ -68,5 +68,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingVertical: space.xs },
   ruled: { borderTopWidth: 1, borderColor: colors.cardBorder },
   time: { flex: 1 },
-  cell: { flex: 1, textAlign: 'right' },
+  label: { flex: 1, textAlign: 'center' },
+  cell: { flex: 1, alignItems: 'center' },
+  figure: { paddingHorizontal: 2 },
+  boxed: { borderRadius: space.xs, backgroundColor: colors.warning },
 });

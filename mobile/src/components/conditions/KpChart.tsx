@@ -2,6 +2,7 @@ import { KP_INTERVAL_MS, type KpValue } from '@field-mapping/contract/conditions
 import { format } from 'date-fns/format';
 import { View } from 'react-native';
 import Svg, { G, Line, Rect, Text as SvgText } from 'react-native-svg';
+import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
 import { readingOf } from '@/domain/flight/readings';
 import { colors, fonts, fontSizes } from '@/theme';
@@ -33,6 +34,9 @@ export function KpChart({ kp, newest }: { kp: KpValue[]; newest: KpValue }) {
     <View accessible role="img" aria-label={label}>
       <Svg width="100%" height={HEIGHT}>
         <Line x1="0" x2="100%" y1={BASE} y2={BASE} stroke={colors.onDarkMuted} />
+        {[settings.kpCaution, settings.kpNoGo].map(yOf).map((y, index) => (
+          <Line key={index} x1="0" x2="100%" y1={y} y2={y} stroke={colors.warning} strokeDasharray="2 6" />
+        ))}
         {bars.map(({ slot, y, text, start, broken }) => (
           <G key={slot}>
             <Rect
@@ -43,7 +47,7 @@ export function KpChart({ kp, newest }: { kp: KpValue[]; newest: KpValue }) {
               fill={broken ? colors.warning : colors.selection}
             />
             <SvgText {...lettering} x={across(slot + 0.5)} y={y - 5} fill={colors.onDark}>
-              {`${broken ? '!' : ''}${text}`}
+              {text}
             </SvgText>
             <SvgText {...lettering} x={across(slot + 0.5)} y={HEIGHT - 4} fill={colors.onDarkMuted}>
               {start}
@@ -51,6 +55,10 @@ export function KpChart({ kp, newest }: { kp: KpValue[]; newest: KpValue }) {
           </G>
         ))}
       </Svg>
+      <Text
+        size="caption"
+        color="onDarkMuted"
+      >{`The dotted lines are your limits, ${settings.kpCaution} and ${settings.kpNoGo}.`}</Text>
     </View>
   );
 }

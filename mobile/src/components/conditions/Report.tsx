@@ -35,13 +35,11 @@ export function Report({ place, active }: { place: LatLon; active: boolean }) {
           </Text>
           {snapshot && (
             <Text size="detail" color="onDarkMuted">
-              {filling
-                ? 'The forecast is still filling in…'
-                : `Updated ${formatAgo(Date.parse(snapshot.fetchedAt), nowMs)}`}
+              {`Updated ${formatAgo(Date.parse(snapshot.fetchedAt), nowMs)}${filling ? ', still filling in' : ''}`}
             </Text>
           )}
         </View>
-        <IconButton icon="refresh" label="Refresh" look="onDark" onPress={refresh} disabled={refreshing} />
+        <IconButton icon="refresh" label="Refresh" look="onDark" onPress={refresh} disabled={refreshing && !filling} />
       </View>
       <FailureNotice failure={failure} noData="The server could not give the conditions." onRetry={refresh} />
       {unreadable && <Notice text="Your limits could not be read, so the usual ones are used." />}

@@ -24,10 +24,10 @@ test.each([
 test("names every reason, the gravest first, with the user's limits and units", () => {
   const settings = { units: 'imperial', maxWindMs: 20 * 0.44704, maxPrecipPct: 10, kpCaution: 2, kpNoGo: 3 };
   expect(judge({ windMs: 9.5, gustMs: null, precipPct: 11, kp: 3, s4: 0.5 }, settings).reasons).toEqual([
-    'Wind 21.3 mph is above your limit of 20 mph',
-    'Kp 3.00 is at or above your limit of 3',
-    'Rain chance 11 % is above your limit of 10 %',
-    'S4 0.50 is at or above your limit of 0.4',
+    'Wind 21.3 mph is over your 20 mph limit',
+    'Kp 3.00 has reached your limit of 3',
+    'Rain chance 11 % is over your 10 % limit',
+    'S4 0.50 has reached your limit of 0.4',
     'Gust is missing',
   ]);
 });
@@ -65,7 +65,7 @@ test('judges the hour that matches the clock, and has none past the forecast', (
 });
 
 test('a value takes more decimals where rounding would put it on its limit', () => {
-  expect(judge({ windMs: 10.04 }).reasons).toEqual(['Wind 10.04 m/s is above your limit of 10 m/s']);
+  expect(judge({ windMs: 10.04 }).reasons).toEqual(['Wind 10.04 m/s is over your 10 m/s limit']);
   expect(readingOf('s4', 0.396, DEFAULT_SETTINGS)).toEqual({ number: '0.396', text: '0.396', broken: null });
   expect(readingOf('windMs', 3.04, DEFAULT_SETTINGS).text).toBe('3.0 m/s');
 });

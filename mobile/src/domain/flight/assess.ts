@@ -20,12 +20,15 @@ interface Finding {
   reason: string;
 }
 
-const WORDS: Record<Gauge, { name: string; breaks: string }> = {
-  windMs: { name: 'Wind', breaks: 'is above' },
-  gustMs: { name: 'Gust', breaks: 'is above' },
-  precipPct: { name: 'Rain chance', breaks: 'is above' },
-  kp: { name: 'Kp', breaks: 'is at or above' },
-  s4: { name: 'S4', breaks: 'is at or above' },
+const over = (limit: string) => `is over your ${limit} limit`;
+const reached = (limit: string) => `has reached your limit of ${limit}`;
+
+const WORDS: Record<Gauge, { name: string; breaks(limit: string): string }> = {
+  windMs: { name: 'Wind', breaks: over },
+  gustMs: { name: 'Gust', breaks: over },
+  precipPct: { name: 'Rain chance', breaks: over },
+  kp: { name: 'Kp', breaks: reached },
+  s4: { name: 'S4', breaks: reached },
 };
 
 const missing = (reason: string): Finding[] => [{ verdict: 'missing', reason }];
@@ -36,9 +39,7 @@ export function assess(conditions: Conditions, settings: Settings, nowMs: number
     const { name, breaks } = WORDS[gauge];
     if (value === null || value === undefined) return missing(`${name} is missing`);
     const { text, broken } = readingOf(gauge, value, settings);
-    return broken
-      ? [{ verdict: broken.verdict, reason: `${name} ${text} ${breaks} your limit of ${broken.limit}` }]
-      : [];
+    return broken ? [{ verdict: broken.verdict, reason: `${name} ${text} ${breaks(broken.limit)}` }] : [];
   }
 
   const hour = weatherAt(conditions, nowMs);

@@ -1,4 +1,5 @@
 import { conditionsReply, hourAt, type Conditions, type WeatherHour } from '@field-mapping/contract/conditions';
+import { lonNear } from '@field-mapping/contract/mercator';
 import { z } from 'zod';
 import { distanceM } from '@/domain/geodesy/geodesic';
 import type { LatLon } from '@/types/geometry';
@@ -13,7 +14,7 @@ export const snapshotSchema = conditionsReply.extend({ lat: z.number(), lon: z.n
 export type Snapshot = z.infer<typeof snapshotSchema>;
 
 /** To about a kilometre, which is all that a forecast needs to know of where someone is. */
-export const roughly = ({ lat, lon }: LatLon): LatLon => ({ lat: +lat.toFixed(2), lon: +lon.toFixed(2) });
+export const roughly = ({ lat, lon }: LatLon): LatLon => ({ lat: +lat.toFixed(2), lon: +lonNear(lon).toFixed(2) });
 
 export const isSamePlace = (a: LatLon, b: LatLon): boolean => distanceM(a, b) <= SAME_PLACE_M;
 
