@@ -43,6 +43,16 @@ export const lap = (widthM: number, heightM = widthM): Route => [
   [0, 0],
 ];
 
+export const repeated = (route: Route, times: number): Route => Array.from({ length: times }, () => route).flat();
+
+/** An irregular field about the origin, a little over 9 radii round. */
+export const lobed = (radiusM: number, corners = 200): Route =>
+  Array.from({ length: corners + 1 }, (_, i) => {
+    const angle = (2 * Math.PI * (i % corners)) / corners;
+    const outM = radiusM * (1 + 0.3 * Math.sin(5 * angle) + 0.1 * Math.sin(17 * angle));
+    return [outM * Math.cos(angle), outM * Math.sin(angle)];
+  });
+
 function normalsFrom(seed: number): () => number {
   let state = (Math.imul(seed + 1, 0x9e3779b1) >>> 1) % 2147483646 || 1;
   const uniform = () => (state = (state * 48271) % 2147483647) / 2147483647;

@@ -1,8 +1,8 @@
 import { between, spanOf, turnOf, type XY } from './plane';
 
 const MAX_MARKS = 12;
-/** Lap upon lap crosses itself without end; the first few thousand crossings hold enough to mark. */
-const MAX_EXAMINED = 2000;
+/** Lap upon lap crosses itself without end; this many crossings hold enough to mark. */
+const MAX_EXAMINED = 20_000;
 
 /** The edges `from` to `to - 1` of a ring, and the box around them. */
 interface Stretch {
@@ -90,7 +90,7 @@ function loopGauge(closed: XY[]): (i: number, j: number, at: XY) => number {
 }
 
 /**
- * Where a ring of whole-number points meets itself. `count` stops at a few thousand. `marks` are a few of those
+ * Where a ring of whole-number points meets itself. `count` stops at 20,000. `marks` are a few of those
  * places, well apart, where both loops are wider than `blur`.
  */
 export function findCrossings(ring: XY[], blur: number): { count: number; marks: XY[] } {

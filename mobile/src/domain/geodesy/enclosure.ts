@@ -6,7 +6,9 @@ import { planeAt, type XY } from './plane';
 import { ringOf } from './ring';
 
 /** Whole numbers up to this size multiply without rounding, so no test of sides is ever in doubt. */
-const GRID_REACH = 2 ** 25;
+const GRID_REACH = 2 ** 24;
+/** The grid is turned, because clipping is slowest along its x axis and so many boundaries run east to west. */
+const [COS, SIN] = [0.8, 0.6];
 /** A geodesic up to this long is as good as straight in the plane. */
 const STRAIGHT_DEG = 0.25;
 const STRAIGHT_M = 50_000;
@@ -43,12 +45,16 @@ function onGrid(places: LatLon[]) {
   const metres = withLongEdgesSplit(places).map(plane.project);
   const unitM = metres.reduce((reach, { x, y }) => Math.max(reach, Math.abs(x), Math.abs(y)), 1) / GRID_REACH;
   const ring = metres
-    .map(({ x, y }) => ({ x: Math.round(x / unitM), y: Math.round(y / unitM) }))
+    .map(({ x, y }) => ({ x: Math.round((COS * x - SIN * y) / unitM), y: Math.round((SIN * x + COS * y) / unitM) }))
     .filter(({ x, y }, i, all) => {
       const next = all[i + 1] ?? all[0]!;
       return x !== next.x || y !== next.y;
     });
-  return { ring, unitM, placeOf: ({ x, y }: XY) => plane.unproject({ x: x * unitM, y: y * unitM }) };
+  return {
+    ring,
+    unitM,
+    placeOf: ({ x, y }: XY) => plane.unproject({ x: (COS * x + SIN * y) * unitM, y: (COS * y - SIN * x) * unitM }),
+  };
 }
 
 const childrenOf = (node: PolyPath64): PolyPath64[] => Array.from({ length: node.count }, (_, i) => node.child(i));

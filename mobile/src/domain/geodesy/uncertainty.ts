@@ -4,7 +4,7 @@ import { planeAt, type Plane, type XY } from './plane';
 /** A claimed accuracy is the radius that holds 68 % of fixes, which is this many standard deviations of one axis. */
 const ACCURACY_IN_SIGMAS = 1.51;
 /** A receiver's error drifts: two fixes Δt apart share exp(−Δt / this) of it. */
-const MEMORY_MS = 60_000;
+const MEMORY_MS = 100_000;
 
 interface Reading extends XY {
   sigmaM: number;

@@ -1,6 +1,6 @@
 import { distanceM } from '@/domain/geodesy/geodesic';
 import type { Fix, Point } from '@/types/measurement';
-import { isUsable, type GoodFix } from './goodFix';
+import { isUsable, storable, type GoodFix } from './goodFix';
 import { NO_FIXES, screenJump, settleJumps, type JumpState } from './jumps';
 import { median } from './median';
 import { endSmoothing, NO_SMOOTHING, smooth, type Estimate, type SmoothingState } from './smoothing';
@@ -16,6 +16,7 @@ const LOST_WEAK_FIXES = 10;
 /** A silence over which the user moved less than this hid nothing: some phones fall silent when standing. */
 const LEAST_GAP_M = 10;
 const REMEMBERED_INTERVALS = 7;
+const LAST_DATE_MS = Date.UTC(9999, 0);
 
 /** Small, and plain JSON, so that it can be stored with every batch. */
 export interface FilterState {
@@ -33,6 +34,7 @@ export interface FilterStep {
   points: Point[];
 }
 
+/** `sinceMs` is the moment of Start. */
 export const startFilter = (sinceMs: number): FilterState => ({
   seenMs: sinceMs - 1,
   intervalsMs: [],
@@ -86,7 +88,7 @@ function signalWasLost({ intervalsMs, weakFixes }: FilterState, before: GoodFix,
  * A fix may give no point, or several that were held back.
  */
 export function takeFix(state: FilterState, fix: Fix): FilterStep {
-  if (!(fix.t > state.seenMs && Number.isFinite(fix.t))) return { state, points: [] };
+  if (!(fix.t > state.seenMs && fix.t < LAST_DATE_MS)) return { state, points: [] };
   if (!isUsable(fix)) return { state: { ...state, seenMs: fix.t, weakFixes: state.weakFixes + 1 }, points: [] };
 
   let step: FilterStep = { state, points: [] };
@@ -100,7 +102,7 @@ export function takeFix(state: FilterState, fix: Fix): FilterStep {
     }
   }
   step.state = { ...step.state, seenMs: fix.t, intervalsMs, weakFixes: 0 };
-  return withFixes(step, screenJump(step.state.jumps, fix));
+  return withFixes(step, screenJump(step.state.jumps, storable(fix)));
 }
 
 /** The points of a whole recording: Start, these fixes, Finish. */

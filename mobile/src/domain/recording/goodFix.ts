@@ -6,10 +6,21 @@ export interface GoodFix extends Fix {
   accuracyM: number;
 }
 
+const within = (value: number | null, least: number, most: number): boolean =>
+  value !== null && value >= least && value <= most;
+
 /** Whether a fix is a real place, with an accuracy that is known and good enough to record. */
 export const isUsable = (fix: Fix): fix is GoodFix =>
-  fix.accuracyM !== null &&
-  fix.accuracyM >= 0 &&
-  fix.accuracyM <= WORST_ACCURACY_M &&
-  Math.abs(fix.lat) <= 90 &&
-  Math.abs(fix.lon) <= 180;
+  within(fix.accuracyM, 0, WORST_ACCURACY_M) && within(fix.lat, -90, 90) && within(fix.lon, -180, 180);
+
+const finiteOrNull = (value: number | null): number | null => (Number.isFinite(value) ? value : null);
+
+/** The fix in a form that comes back from JSON unchanged. */
+export const storable = ({ t, lat, lon, accuracyM, elevM, speedMs }: GoodFix): GoodFix => ({
+  t,
+  lat,
+  lon,
+  accuracyM,
+  elevM: finiteOrNull(elevM),
+  speedMs: finiteOrNull(speedMs),
+});

@@ -11,6 +11,7 @@ const REMEMBERED_STEPS = 5;
 const OUT_OF_SCALE = 10;
 /** Reflections can throw a position off for several seconds. A jump that lasts longer than this is believed. */
 const MOST_HELD = 8;
+/** So many held fixes at the end of a run are strays; more are a move. */
 const MOST_STRAYS = 2;
 
 interface Step {
@@ -86,9 +87,7 @@ export function screenJump(state: JumpState, fix: GoodFix): Verdict {
   if (lengthM <= reachM) return trust(state, [fix]);
 
   const held = [...state.held, fix];
-  return held.length > (known ? MOST_HELD : MOST_STRAYS)
-    ? trust(state, held)
-    : { state: { ...state, held }, fixes: [] };
+  return held.length > (known ? MOST_HELD : 1) ? trust(state, held) : { state: { ...state, held }, fixes: [] };
 }
 
 /** Decides on the held fixes when no more will come. */

@@ -5,20 +5,22 @@ import type { LatLon } from '@/types/geometry';
 
 /** Each new point pays for this many vertices of a fresh search, so a larger outline is searched less often. */
 const VERTICES_PER_POINT = 40;
-const CROSSING_IN_VERTICES = 4;
-/** The fan of a longer edge is too wide for one ray to stand for. */
+const ALWAYS_SEARCHED = 250;
+const CROSSING_IN_VERTICES = 2;
+/** The fan of a longer edge is too wide for two rays to stand for. */
 const LONGEST_SWEPT_EDGE_M = 50;
+/** Doubt about this share of the area calls for a search at once. */
 const NOTICED_SHARE = 0.0005;
 const START: XY = { x: 0, y: 0 };
 
 /**
  * The ground gained, or lost, when `path` goes on to `next` and its closing edge sweeps a thin triangle. How often the
- * path winds round each part of that triangle is read along one ray from the start, through the triangle's middle.
+ * path winds round each part of that triangle is read along one ray from the start, which meets the new edge `along` its length.
  */
-function sweptM2(path: XY[], next: XY): number {
+function sweptM2(path: XY[], next: XY, along: number): number {
   const last = path.at(-1)!;
-  const middle = between(last, next, 0.5);
-  const reach = middle.x * middle.x + middle.y * middle.y;
+  const aim = between(last, next, along);
+  const reach = aim.x * aim.x + aim.y * aim.y;
   const sweep = turnOf(START, last, next) / 2;
   if (sweep === 0) return 0;
 
@@ -27,10 +29,10 @@ function sweptM2(path: XY[], next: XY): number {
   let side = 0;
   for (let i = 1; i < path.length; i++) {
     const b = path[i]!;
-    const nextSide = middle.x * b.y - middle.y * b.x;
+    const nextSide = aim.x * b.y - aim.y * b.x;
     if (side > 0 !== nextSide > 0) {
       const { x, y } = between(path[i - 1]!, b, side / (side - nextSide));
-      const at = (x * middle.x + y * middle.y) / reach;
+      const at = (x * aim.x + y * aim.y) / reach;
       if (at > 0) passes.push({ at: Math.min(at, 1), winding: nextSide > 0 ? 1 : -1 });
     }
     side = nextSide;
@@ -48,18 +50,17 @@ function sweptM2(path: XY[], next: XY): number {
 
 /** Follows the ground that a growing outline encloses, at a cost per point that does not grow with it. */
 export function createLiveEnclosure() {
-  let searched: LatLon[] | undefined;
   let path: XY[] = [];
+  let added: LatLon[] = [];
   let dueAtLength = 0;
   let enclosure: Enclosure | null = null;
   let areaM2 = 0;
 
   function search(outline: LatLon[], signedAreaM2: number, accuracyM: number): void {
     enclosure = enclose(outline, accuracyM);
-    searched = outline;
     path = outline.map(planeAt(outline[0]!).project);
     const effort = outline.length + CROSSING_IN_VERTICES * (enclosure?.crossingCount ?? 0);
-    dueAtLength = outline.length + effort / VERTICES_PER_POINT;
+    dueAtLength = outline.length + (effort - ALWAYS_SEARCHED) / VERTICES_PER_POINT;
     areaM2 = enclosure?.areaM2 ?? Math.abs(signedAreaM2);
     if (!enclosure?.areaM2) return;
     // Give back what simplifying shaved off the outline, once however many laps were shaved.
@@ -68,22 +69,29 @@ export function createLiveEnclosure() {
     areaM2 += (signedAreaM2 - simplifiedM2) * (Math.abs(laps) > 1 ? 1 / laps : laps);
   }
 
-  /** Takes in the points added since the last call, and says whether a search can wait. */
-  function sweep(outline: LatLon[], signedAreaM2: number): boolean {
-    for (const next of outline.slice(path.length).map(planeAt(outline[0]!).project)) {
+  /** Takes in the added points without a search, and says whether that will do. */
+  function sweep(start: LatLon, signedAreaM2: number): boolean {
+    if (path.length + added.length >= dueAtLength) return false;
+    for (const next of added.map(planeAt(start).project)) {
       if (spanOf(path.at(-1)!, next) > LONGEST_SWEPT_EDGE_M) return false;
-      areaM2 += sweptM2(path, next);
+      const [earlyM2, lateM2] = [sweptM2(path, next, 0.05), sweptM2(path, next, 0.95)];
+      // The rays disagree where the track runs between them. A walk that is still a mere line is not worth searches.
+      if (Math.abs(earlyM2 - lateM2) > NOTICED_SHARE * Math.max(areaM2, spanOf(START, next) ** 2 / 4)) return false;
+      areaM2 += (earlyM2 + lateM2) / 2;
       path.push(next);
     }
     // An outline whose ground parts from its signed area has begun to cross itself.
     return enclosure !== null || Math.abs(areaM2 - Math.abs(signedAreaM2)) <= NOTICED_SHARE * areaM2;
   }
 
-  /** `outline` is the same array as last time for as long as points were only appended to it. */
-  return (outline: LatLon[], signedAreaM2: number, accuracyM: number): Enclosure | null => {
-    if (outline.length === 0) return null;
-    const current = outline === searched && outline.length < dueAtLength && sweep(outline, signedAreaM2);
-    if (!current) search(outline, signedAreaM2, accuracyM);
-    return enclosure && { ...enclosure, areaM2 };
+  return {
+    add: (place: LatLon): void => void added.push(place),
+
+    /** `outline` is a simplified copy of all the places added, and `signedAreaM2` is theirs exactly. */
+    read(outline: LatLon[], signedAreaM2: number, accuracyM: number): Enclosure | null {
+      if (added.length > 0 && !sweep(outline[0]!, signedAreaM2)) search(outline, signedAreaM2, accuracyM);
+      added = [];
+      return enclosure && { ...enclosure, areaM2 };
+    },
   };
 }

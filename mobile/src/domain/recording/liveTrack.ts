@@ -23,11 +23,12 @@ export interface LiveTrack {
  */
 export function createLiveTrack(kind: MeasurementKind, stored: Point[]): LiveTrack {
   const tally = createTally(kind);
-  const enclosureOf = createLiveEnclosure();
+  const ground = kind === 'area' ? createLiveEnclosure() : null;
   let line: Point[] = [];
 
   function add(point: Point): void {
     tally.add(point);
+    ground?.add(point);
     line.push(point);
   }
   stored.forEach(add);
@@ -36,7 +37,7 @@ export function createLiveTrack(kind: MeasurementKind, stored: Point[]): LiveTra
     add,
     snapshot() {
       if (line.length > MAX_LINE_POINTS) line = simplify(line, THINNED_POINTS);
-      const enclosure = kind === 'area' ? enclosureOf(line, tally.signedAreaM2(), tally.meanAccuracyM()) : null;
+      const enclosure = ground && ground.read(line, tally.signedAreaM2(), tally.meanAccuracyM());
       const drawn = line.slice();
       return { ...withGround(drawn, tally.figures(enclosure), enclosure), line: drawn };
     },

@@ -46,6 +46,7 @@ function accept(state: SpacingState, candidates: Point[]): Spaced {
 /** The end of the way from `last` through `lingering`, after its corner if it turned one. */
 function wayThrough(last: Point, lingering: Point[]): Point[] {
   const end = lingering.at(-1)!;
+  if (lingering.length === 1) return lingering;
   const { project } = planeAt(last);
   const offsetsM = lingering.map((place) => offEdge(project(place), project(last), project(end)));
   const widestM = Math.max(...offsetsM);
@@ -59,7 +60,8 @@ export function space(before: SpacingState, { lat, lon, elevM, accuracyM, t, pro
   const state = { ...before, usualAccuracyM: usualM + (accuracyM - usualM) / USUAL_ACCURACY_FIXES };
   const needed = state.lingering.length === MOST_LINGERING ? SETTING_OFF_PROGRESS : 1;
   const moving = progress > needed && accuracyM <= WEAKENED * usualM;
-  if (!state.last || state.broken || moving) return accept(state, [point]);
+  if (!state.last || state.broken) return accept(state, [point]);
+  if (moving) return accept(state, wayThrough(state.last, [...state.lingering.slice(-1), point]));
 
   const lingering = simplify([...state.lingering, point], MOST_LINGERING);
   const driftM = Math.max(LEAST_STEP_M, Math.min(DRIFT_PER_ACCURACY * accuracyM, MOST_DRIFT_M));

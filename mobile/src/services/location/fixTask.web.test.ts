@@ -1,0 +1,35 @@
+import { defineFixTask, isFixTaskRunning, startFixTask, stopFixTask } from './fixTask.web';
+import { watchFixes } from './watch';
+
+jest.mock('./device', () => jest.requireActual('./device.web'));
+
+test('in the browser, a recording starts where the user stands and gets every fix until it stops', async () => {
+  const geolocation = { watchPosition: jest.fn(() => 7), clearWatch: jest.fn() };
+  globalThis.navigator = { geolocation };
+  const report = (latitude, timestamp) =>
+    geolocation.watchPosition.mock.lastCall[0]({
+      timestamp,
+      coords: { latitude, longitude: 0, altitude: null, accuracy: 0, speed: null },
+    });
+  const fixes = [];
+  defineFixTask(async (batch) => void fixes.push(...batch));
+  jest.spyOn(Date, 'now').mockReturnValue(5000);
+
+  const stopDot = watchFixes(() => {});
+  await report(1, 1000);
+  await startFixTask();
+  await startFixTask();
+  expect(await isFixTaskRunning()).toBe(true);
+  void report(2, 6000);
+  await stopFixTask();
+  await report(3, 7000);
+  stopDot();
+
+  expect(await isFixTaskRunning()).toBe(false);
+  expect(fixes).toMatchObject([
+    { lat: 1, t: 5000, accuracyM: 0, elevM: null },
+    { lat: 2, t: 6000 },
+  ]);
+  expect(geolocation.watchPosition.mock.calls).toEqual([[expect.any(Function), null, { enableHighAccuracy: true }]]);
+  expect(geolocation.clearWatch).toHaveBeenCalledWith(7);
+});
