@@ -1,8 +1,5 @@
 import { DOMParser } from '@xmldom/xmldom';
 import geographiclib from 'geographiclib-geodesic';
-import { randomUUID } from 'node:crypto';
-import { measure } from '@/domain/geodesy/measure';
-import { writeKml } from '@/domain/kml/document';
 
 const all = (element, tag) => Array.from(element.getElementsByTagName(tag));
 const children = (element, tag) => Array.from(element.childNodes).filter((child) => child.nodeName === tag);
@@ -26,21 +23,6 @@ export function readPlacemarks(kml) {
       textContent.split(' ').map((tuple) => tuple.split(',').map(Number)),
     ),
   }));
-}
-
-/** A measurement of `points` as it would be saved, with the points beside it. */
-export function measurementOf(kind, points, fields = {}) {
-  const createdAt = '2027-01-06T12:00:00.000Z';
-  const plain = { id: randomUUID(), folderId: null, name: 'Plot A', notes: '', method: 'manual', path: [] };
-  return { ...plain, kind, points, figures: measure(kind, points).figures, createdAt, updatedAt: createdAt, ...fields };
-}
-
-export async function kmlOf(measurements, units = 'metric') {
-  const points = new Map(measurements.map((each) => [each.id, each.points]));
-  let kml = '';
-  const pointsOf = async (id) => points.get(id);
-  await writeKml({ name: measurements[0].name, measurements, units, pointsOf }, (text) => (kml += text));
-  return kml;
 }
 
 /** The area of closed [lon, lat] rings as other programs sum it: anticlockwise adds, and clockwise takes away. */

@@ -44,7 +44,8 @@ const PointRow = memo(function PointRow(props: { point: Point; index: number; un
 /** Each point with its elevation. Rows have one height, so that any of 100,000 is reached without measuring the rest. */
 export function PointList({ points, status, children }: Props) {
   const { units } = useSettings().settings;
-  const height = Math.ceil(ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale));
+  const screen = useWindowDimensions();
+  const height = Math.ceil(ROW_HEIGHT * Math.max(1, screen.fontScale));
   const [headerHeight, setHeaderHeight] = useState(0);
   return (
     <FlatList
@@ -52,6 +53,8 @@ export function PointList({ points, status, children }: Props) {
       renderItem={({ item, index }) => <PointRow point={item} index={index} units={units} height={height} />}
       getItemLayout={(_, index) => ({ length: height, offset: headerHeight + height * index, index })}
       windowSize={5}
+      // With less than a screenful, a fling to the end leaves the last rows blank.
+      maxToRenderPerBatch={Math.ceil(screen.height / height)}
       // The header holds a map, which Android must not detach.
       removeClippedSubviews={false}
       contentContainerStyle={{ paddingHorizontal: space.m, paddingBottom: useSnackbarsHeight() + space.m }}

@@ -19,6 +19,9 @@ function Profile({ kind, method, points }: Pick<Measurement, 'kind' | 'method'> 
   const { units } = useSettings().settings;
   const attribution = useTileInfo()?.terrain?.attribution;
   const preview = useMemo(() => previewOf({ kind, method }, points), [kind, method, points]);
+  // The panel grows when the terrain arrives, and the map that is left shows the whole line again.
+  const [mapHeight, setMapHeight] = useState(0);
+  const fit = useMemo(() => ({ ...preview.fit, mapHeight }), [preview, mapHeight]);
   const { data: profile, isFetching, refetch } = useProfile(kind, points);
   const [marked, setMarked] = useState<number | null>(null);
   const mark = marked === null ? undefined : profile?.samples[marked];
@@ -26,7 +29,13 @@ function Profile({ kind, method, points }: Pick<Measurement, 'kind' | 'method'> 
   return (
     <>
       <View style={styles.map}>
-        <MapSurface {...preview} movable marks={mark && [mark]} />
+        <MapSurface
+          {...preview}
+          movable
+          fit={fit}
+          marks={mark && [mark]}
+          onSettle={({ height }) => setMapHeight(height)}
+        />
       </View>
       <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
         {!profile && <ActivityIndicator aria-label="Reading terrain" color={colors.ink} style={styles.waiting} />}

@@ -1,4 +1,5 @@
-import { kmlOf, measurementOf, readPlacemarks, signedAreaM2 } from '@test/kml';
+import { readPlacemarks, signedAreaM2 } from '@test/kml';
+import { kmlOf, measurementOf } from '@test/measurements';
 import { byHand, lap, straight } from '@test/tracks';
 import fc from 'fast-check';
 import { kmlFileName } from './fileName';

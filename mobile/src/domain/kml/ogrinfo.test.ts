@@ -1,4 +1,5 @@
-import { kmlOf, measurementOf, signedAreaM2 } from '@test/kml';
+import { signedAreaM2 } from '@test/kml';
+import { kmlOf, measurementOf } from '@test/measurements';
 import { byHand, lap } from '@test/tracks';
 import { execFileSync, spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';

@@ -1,0 +1,123 @@
+import { expectAccessible } from './support/axe';
+import { downloadKml, openDetail, openStored, pointRow, signedAreaM2 } from './support/detail';
+import { expect, test } from './support/fixtures';
+import { drawAndSave, goTo, offset, pill, square } from './support/map';
+import { withStorage } from './support/storage';
+
+test('acceptance check 11: Share KML gives a valid .kml with a Polygon of the right point count', async ({ phone }) => {
+  await goTo(phone);
+  await drawAndSave(phone, { name: 'Plot A', notes: 'Wet <corner>' });
+  await openDetail(phone, 'Plot A');
+  await phone.setOffline(true);
+  const { fileName, placemarks } = await downloadKml(phone);
+
+  expect(fileName).toBe('Plot-A.kml');
+  expect(placemarks).toMatchObject([{ name: 'Plot A', geometry: 'Polygon' }]);
+  const [{ paths, description }] = placemarks;
+  expect(paths.map((ring) => ring.length)).toEqual([5]);
+  expect(paths[0][4]).toEqual(paths[0][0]);
+  const hectares = `${(signedAreaM2(paths) / 10_000).toFixed(2)} ha`;
+  await expect(phone.text(hectares)).toBeVisible();
+  expect(description).toMatch(new RegExp(`^Area: ${hectares} .*Method: Manual.*Wet &lt;corner&gt;$`));
+});
+
+test('a folder shares as one KML with nested Folders', async ({ phone, email }) => {
+  const tree = { 'Silva/': { Fence: { kind: 'distance' }, 'São João/': { 'Plot 1': {} } }, 'Empty/': {} };
+  await withStorage(phone, (storage) => storage.addTree(email, tree));
+  await phone.openTab('Library');
+  await phone.press('Actions for Silva');
+  const { fileName, placemarks } = await downloadKml(phone);
+
+  expect(fileName).toBe('Silva.kml');
+  expect(placemarks).toMatchObject([
+    { folders: ['Silva', 'São João'], name: 'Plot 1', geometry: 'Polygon' },
+    { folders: ['Silva'], name: 'Fence', geometry: 'LineString' },
+  ]);
+});
+
+test("the detail states a walk's figures and heights, in either units", async ({ phone, email }) => {
+  const walk = square(400).map((place, index) => ({
+    ...place,
+    ...{ elevM: index === 3 ? null : 304.8 + index, accuracyM: 3, afterGap: index === 2 },
+    t: new Date(index * 300_000).toISOString(),
+  }));
+  await openStored(phone, email, 'area', walk, { method: 'gps', notes: 'Limed in March' });
+
+  await expect(phone.text(/^16\.00 ha ± 0\.\d\d ha$/)).toBeVisible();
+  for (const text of ['160,000 m²', 'Limed in March']) await expect(phone.text(text)).toBeVisible();
+  const facts = [
+    'Perimeter 1.60 km',
+    'Points 4',
+    'Bridged gaps 400.0 m',
+    'Method GPS',
+    'Created 6 Jan 2027',
+    'Folder Library',
+  ];
+  for (const name of facts) await expect(phone.page.getByRole('group', { name })).toBeVisible();
+  await expect(pointRow(phone, 1)).toHaveAccessibleName('Point 1, elevation 304.8 m');
+  await expect(pointRow(phone, 4)).toHaveAccessibleName('Point 4, elevation Unknown');
+  await expect(phone.text('crosses itself')).toBeHidden();
+  await expectAccessible(phone.page);
+
+  await phone.press('Back');
+  await phone.openTab('Settings');
+  await phone.press('Imperial');
+  await openDetail(phone, 'Plot A');
+  await expect(phone.text(/^39\.54 ac ± 0\.\d\d ac$/)).toBeVisible();
+  await expect(phone.text('1,722,226 ft²')).toBeVisible();
+  await expect(pill(phone, 'Perimeter')).toHaveAccessibleName('Perimeter 5,249.3 ft');
+  await expect(pointRow(phone, 1)).toHaveAccessibleName('Point 1, elevation 1,000.0 ft');
+  expect((await downloadKml(phone)).placemarks[0].description).toMatch(/^Area: 39\.54 ac/);
+});
+
+test('an outline that crosses itself says so, and is shared as the ground that it encloses', async ({
+  phone,
+  email,
+}) => {
+  const [a, b, c, d] = square(200);
+  await openStored(phone, email, 'area', [a, c, b, d]);
+  await expect(phone.text('The outline crosses itself')).toBeVisible();
+  await expect(phone.text('2.00 ha')).toBeVisible();
+  expect(signedAreaM2((await downloadKml(phone)).placemarks[0].paths)).toBeCloseTo(20_000, 0);
+});
+
+test('the detail renames, annotates, moves and deletes, and Undo brings the measurement back', async ({
+  phone,
+  email,
+}) => {
+  await withStorage(phone, (storage) => storage.addTree(email, { 'Silva/': {}, 'Plot A': {} }));
+  await openDetail(phone, 'Plot A');
+
+  await phone.press('Edit name');
+  await phone.field('Name').fill('Plot B');
+  await phone.press('Save');
+  await expect(phone.page.getByRole('heading', { name: 'Plot B' })).toBeVisible();
+
+  await phone.press('Edit notes');
+  await phone.field('Notes').fill('Sown late');
+  await phone.press('Save');
+  await expect(phone.field('Notes')).toBeHidden();
+  await expect(phone.text('Sown late')).toBeVisible();
+
+  await phone.press('Move');
+  await phone.page.getByRole('dialog').getByRole('button', { name: 'Silva' }).click();
+  await phone.press('Move here');
+  await expect(pill(phone, 'Folder')).toHaveAccessibleName('Folder Silva');
+
+  await phone.press('Delete');
+  await expect(phone.button('Share KML')).toBeHidden();
+  await expect(phone.text('Deleted “Plot B”')).toBeVisible();
+  await phone.button('Undo').last().click();
+  await expect(phone.text(/^1 item/)).toBeVisible();
+});
+
+test('a long walk lists only the points in view, down to its last', async ({ phone, email }) => {
+  const walk = Array.from({ length: 20_000 }, (_, index) => ({ ...offset(index * 2, 0), elevM: index / 10 }));
+  await openStored(phone, email, 'distance', walk, { method: 'gps' });
+  await pointRow(phone, 1).hover();
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 1e6);
+    await expect(pointRow(phone, 20_000)).toHaveAccessibleName('Point 20,000, elevation 1,999.9 m', { timeout: 500 });
+  }).toPass();
+  expect(await phone.page.getByRole('group', { name: /^Point \d/ }).count()).toBeLessThan(200);
+});

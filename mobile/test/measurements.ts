@@ -1,0 +1,35 @@
+import { randomUUID } from 'node:crypto';
+import { boundsOf } from '@/domain/geodesy/bounds';
+import { measure } from '@/domain/geodesy/measure';
+import { writeKml } from '@/domain/kml/document';
+import { outlineOf } from '@/domain/map/outline';
+import { write } from '@/services/storage/database';
+import { insertMeasurement } from '@/services/storage/library/measurements';
+import { writePoints } from '@/services/storage/points';
+
+/** A measurement of `points` as it would be saved, with the points beside it. */
+export function measurementOf(kind, points, fields = {}) {
+  const createdAt = '2027-01-06T12:00:00.000Z';
+  const plain = { id: randomUUID(), folderId: null, name: 'Plot A', notes: '', method: 'manual', path: [] };
+  return { ...plain, kind, points, figures: measure(kind, points).figures, createdAt, updatedAt: createdAt, ...fields };
+}
+
+export async function kmlOf(measurements, units = 'metric') {
+  const points = new Map(measurements.map((each) => [each.id, each.points]));
+  let kml = '';
+  const pointsOf = async (id) => points.get(id);
+  await writeKml({ name: measurements[0].name, measurements, units, pointsOf }, (text) => (kml += text));
+  return kml;
+}
+
+/** Saves a measurement of exactly these places, which may carry any of a point's other fields. Returns its id. */
+export function storeMeasurement(account, kind, places, fields = {}) {
+  const points = places.map((place) => ({ elevM: null, accuracyM: null, t: null, afterGap: false, ...place }));
+  const measurement = measurementOf(kind, points, fields);
+  const outline = outlineOf(points, measure(kind, points));
+  return write(['library'], async (sql) => {
+    await writePoints(sql, measurement.id, 0, points);
+    await insertMeasurement(sql, account, { ...measurement, bounds: boundsOf(points), outline });
+    return measurement.id;
+  });
+}
