@@ -6,7 +6,6 @@ import projectedList from '@esri/proj-codes/pe_list_projcs.json';
 interface Entry {
   wkid: number;
   latestWkid: number;
-  /** EPSG's name, such as "SAD69 / UTM zone 22S". */
   description: string;
   wkt: string;
 }
@@ -20,9 +19,6 @@ export function wktOfCode(code: number): string | undefined {
   const hasCode = (entry: Entry) => entry.wkid === code || entry.latestWkid === code;
   return (projected.find(hasCode) ?? geographic.find(hasCode))?.wkt;
 }
-
-export const wktOfProjectedName = (name: string): string | undefined =>
-  projected.find((entry) => entry.description === name)?.wkt;
 
 export function wktOfStatePlane(year: 1927 | 1983, fipsZone: number): string | undefined {
   const name = new RegExp(`^PROJCS\\["NAD_${year}_StatePlane_\\w+_FIPS_0*${Math.round(fipsZone)}"`);
@@ -48,14 +44,22 @@ const initials = (name: string) =>
     .map((word) => (/\d/.test(word) ? word : word[0]))
     .join('');
 
-/** The codes of the geographic systems that have this name, or whose datum has, and that are on this ellipsoid. */
-export function geographicCodesOfName(name: string, semiMajorM: number): number[] {
-  const wanted = [spelling(name), ...(wordsOf(name).length > 3 ? [initials(name)] : [])];
-  return geographic
-    .filter(({ description, wkt }) => {
-      const [, system = '', , datum = '', , , ellipsoid = ''] = wkt.split('"');
-      const sameEllipsoid = Math.abs(Number(ellipsoid.split(',')[1]) - semiMajorM) < 1;
-      return sameEllipsoid && [description, system, datum].some((known) => wanted.includes(spelling(known)));
-    })
-    .map((entry) => entry.latestWkid);
+function codesOfSpelling(wanted: string, semiMajorM: number): number[] {
+  const named = geographic.filter(({ description, wkt }) => {
+    const [, system = '', , datum = '', , , ellipsoid = ''] = wkt.split('"');
+    const sameEllipsoid = Math.abs(Number(ellipsoid.split(',')[1]) - semiMajorM) < 1;
+    return sameEllipsoid && [description, system, datum].some((known) => spelling(known) === wanted);
+  });
+  return named.map((entry) => entry.latestWkid);
+}
+
+/** The codes of the geographic systems on this ellipsoid that have one of these names, or whose datum has. */
+export function geographicCodesOf(names: string[], semiMajorM: number): number[] {
+  const shortened = names.filter((name) => wordsOf(name).length > 3).map(initials);
+  // EPSG has added years to names, such as Bogota and Israel, that Esri keeps as they were.
+  const undated = names.map((name) => spelling(name).replace(/19\d\d(\d\d)?$/, ''));
+  const found = [names.map(spelling), shortened, undated].map((spellings) =>
+    spellings.flatMap((wanted) => codesOfSpelling(wanted, semiMajorM)),
+  );
+  return found.find((codes) => codes.length > 0) ?? [];
 }

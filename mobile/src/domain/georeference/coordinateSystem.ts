@@ -4,6 +4,9 @@ import type { Xy } from './plane';
 
 export const DEGREE_RAD = Math.PI / 180;
 
+/** Web Mercator lays WGS84's latitudes on a sphere, which most definitions tell only by their name. */
+export const WEB_MERCATOR = /Auxiliary.Sphere|(Pseudo|Web).Mercator|\+b=6378137\b/i;
+
 /** A map's grid, and the datum that it stands on. */
 export interface CoordinateSystem {
   datum: Datum;

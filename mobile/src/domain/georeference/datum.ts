@@ -1,6 +1,6 @@
 import { lonNear } from '@field-mapping/contract/mercator';
 import proj4 from 'proj4';
-import { geographicCodesOfName } from './catalogue';
+import { geographicCodesOf } from './catalogue';
 import type { Xy } from './plane';
 import { PdfRefusal } from './refusals';
 import { regionalShift } from './regionalShifts';
@@ -43,7 +43,7 @@ function listedShift(code: number, [lon, lat]: Xy): string | undefined {
 function shiftTerms(datum: Datum, near: Xy): string | undefined {
   // Some programs write zeros where they know no shift.
   if (datum.toWgs84?.some((term) => term !== 0)) return `+towgs84=${datum.toWgs84.join(',')}`;
-  const codes = [datum.code ?? [], ...datum.names.map((name) => geographicCodesOfName(name, datum.semiMajorM))].flat();
+  const codes = [datum.code ?? [], geographicCodesOf(datum.names, datum.semiMajorM)].flat();
   return codes.map((code) => listedShift(code, near)).find(Boolean);
 }
 

@@ -29,6 +29,9 @@ const ELLIPSOID_CODES: Record<string, [number, number]> = {
   RF: [6378137, 298.257222101], SA: [6378160, 298.25], WD: [6378135, 298.26], WE: [6378137, 298.257223563],
 };
 
+/** The dictionary has no place for a prime meridian, which shows only in a name such as "NTF (Paris)". */
+const OTHER_MERIDIAN = /\((Athens|Bern|Bogota|Brussels|Ferro|Jakarta|Lisbon|Madrid|Oslo|Paris|Rome|Stockholm)\)/;
+
 function datumOfCode(name: string | undefined): Datum {
   const code = DATUM_CODES[name?.toUpperCase().split('-')[0] ?? ''];
   const wkt = code && wktOfCode(code);
@@ -48,7 +51,7 @@ export function ogcDatum(datum: PdfValue, systemName: string): Datum {
   if (!datum.isDictionary) return datumOfCode(datum.text);
   const names = [datum.at('Description').text, systemName.split('/')[0]?.trim()].flatMap((name) => name || []);
   const [semiMajorM, inverseFlattening] = ellipsoidOf(datum.at('Ellipsoid'));
-  if (!semiMajorM || inverseFlattening === undefined) throw new PdfRefusal('unknown_datum', names[0]);
+  if (!semiMajorM || inverseFlattening === undefined || OTHER_MERIDIAN.test(systemName)) throw new PdfRefusal('unknown_datum', names[0]);
   const toWgs84 = ['dx', 'dy', 'dz', 'rx', 'ry', 'rz', 'sf'].map((key) => datum.at('ToWGS84').at(key).number ?? 0);
   return { names, semiMajorM, inverseFlattening, toWgs84 };
 }

@@ -1,5 +1,5 @@
-import { wktOfProjectedName, wktOfStatePlane } from './catalogue';
-import { geographicSystem, polarTerms, projectedSystem, type CoordinateSystem, type Terms } from './coordinateSystem';
+import { wktOfStatePlane } from './catalogue';
+import { geographicSystem, polarTerms, projectedSystem, type CoordinateSystem, type Terms, WEB_MERCATOR } from './coordinateSystem';
 import { ogcDatum } from './ogcDatum';
 import type { PdfValue } from './pdfValue';
 import { PdfRefusal } from './refusals';
@@ -46,7 +46,7 @@ const PROJECTIONS: Record<string, (read: Read) => Terms> = {
     lon_2: read('LongitudeTwo'),
   }),
   OD: (read) => ({ proj: 'ortho', ...origin(read) }),
-  PG: (read) => polarTerms(read('LatitudeTrueScale'), { lon_0: read('LongitudeDownFromPole') }),
+  PG: (read) => polarTerms(read('LatitudeTrueScale'), { ...scale(read), lon_0: read('LongitudeDownFromPole') }),
   PH: (read) => ({ proj: 'poly', ...origin(read) }),
   SA: (read) => ({ proj: 'sinu', ...meridian(read) }),
   SD: (read) => ({ proj: 'stere', ...origin(read), ...scale(read) }),
@@ -67,22 +67,19 @@ const readerOf =
   };
 
 /**
- * TerraGo keeps the grid in metres and states the false origin in /Units. GDAL does the opposite, and where it leaves
- * out its WKT, only the system's name tells so. Returns that system if it is in feet and the false origin bears it out.
+ * TerraGo keeps the grid in metres and states the false origin in /Units. GDAL keeps the false origin in metres, and
+ * where it leaves out its WKT, only EPSG's name for the system, in the description, tells that the grid is in feet.
  */
-function gdalSystemInFeet(projection: PdfValue, systemName: string): CoordinateSystem | undefined {
-  const wkt = wktOfProjectedName(systemName);
-  const falseEasting = Number(wkt?.match(/"False_Easting",([-\d.]+)/)?.[1]);
-  if (!wkt || !falseEasting || /UNIT\["Meter"/.test(wkt)) return undefined;
-  const system = systemOfWkt(wkt);
-  return Math.abs(falseEasting * system.unit - (projection.at('FalseEasting').number ?? 0)) < 0.01 ? system : undefined;
+function gdalGridUnitM(systemName: string, units: string | undefined): number | undefined {
+  if (systemName.endsWith('(ft)')) return UNITS_M.FT;
+  const inSurveyFeet = systemName.endsWith('(ftUS)') || (systemName.startsWith('NAD27 / ') && !units);
+  return inSurveyFeet ? UNITS_M.USSF : undefined;
 }
 
 /** Reads a /Projection dictionary. `systemName` is its frame's description. */
 export function ogcSystem(projection: PdfValue, systemName: string): CoordinateSystem {
   const wkt = projection.at('WKT').text;
-  const stated = wkt ? systemOfWkt(wkt) : gdalSystemInFeet(projection, systemName);
-  if (stated) return stated;
+  if (wkt) return systemOfWkt(wkt);
 
   const name = projection.at('ProjectionType').text?.toUpperCase();
   if (!name) throw new PdfRefusal('bad_coordinates');
@@ -97,9 +94,11 @@ export function ogcSystem(projection: PdfValue, systemName: string): CoordinateS
     return { ...systemOfWkt(definition, 1), datum };
   }
 
-  const units = projection.at('Units').text?.toUpperCase() ?? 'M';
-  const [termsOf, unitM] = [PROJECTIONS[name], UNITS_M[units]];
-  if (!termsOf || !unitM) throw new PdfRefusal('unknown_projection', termsOf ? `${name} in ${units}` : name);
-  const falseOrigin = { x_0: read('FalseEasting', 0) * unitM, y_0: read('FalseNorthing', 0) * unitM };
-  return projectedSystem({ ...falseOrigin, ...termsOf(read) }, datum, { unitM: 1 });
+  const units = projection.at('Units').text?.toUpperCase();
+  const gridUnitM = gdalGridUnitM(systemName, units);
+  const [termsOf, originUnitM] = [PROJECTIONS[name], gridUnitM ? 1 : UNITS_M[units ?? 'M']];
+  if (!termsOf || !originUnitM) throw new PdfRefusal('unknown_projection', termsOf ? `${name} in ${units}` : name);
+  const falseOrigin = { x_0: read('FalseEasting', 0) * originUnitM, y_0: read('FalseNorthing', 0) * originUnitM };
+  const terms = { sphere: WEB_MERCATOR.test(systemName), ...falseOrigin, ...termsOf(read) };
+  return projectedSystem(terms, datum, { unitM: gridUnitM ?? 1 });
 }

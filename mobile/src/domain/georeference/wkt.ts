@@ -1,4 +1,4 @@
-import { DEGREE_RAD, geographicSystem, projectedSystem, type CoordinateSystem } from './coordinateSystem';
+import { DEGREE_RAD, geographicSystem, projectedSystem, WEB_MERCATOR, type CoordinateSystem } from './coordinateSystem';
 import type { Datum } from './datum';
 import { PdfRefusal } from './refusals';
 import { termsOfMethod, type WktParameter } from './wktMethods';
@@ -81,7 +81,6 @@ export function systemOfWkt(wkt: string, gridUnitM?: number): CoordinateSystem {
     };
   });
   const terms = termsOfMethod(first(own, 'PROJECTION|METHOD')?.name, parameters);
-  // Web Mercator goes by many names, and lays WGS84's latitudes on a sphere.
-  const sphere = terms.proj === 'merc' && /Auxiliary_Sphere|(Pseudo|Web).Mercator|\+b=6378137\b/i.test(wkt);
+  const sphere = terms.proj === 'merc' && WEB_MERCATOR.test(wkt);
   return projectedSystem({ sphere, ...terms }, datum, { unitM: gridUnitM ?? unitM, angles });
 }
