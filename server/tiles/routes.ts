@@ -1,9 +1,10 @@
 import { MAX_BASE_ZOOM, type TileInfo } from '@field-mapping/contract/tiles';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, RouteShorthandOptions } from 'fastify';
 import { usingSetting, type Config, type LayerConfig } from '../config';
 import { HttpError, spend } from '../http';
 import { baseTile } from './base';
 import { cacheTiles, TILE_LIFE_S } from './cache';
+import { breakOffFailures } from './breakOffFailures';
 import type { TileId } from './grid';
 import type { Picture } from './picture';
 import { openSource, revisionOf } from './sources/open';
@@ -16,6 +17,7 @@ interface Layer {
   setting: string;
   usualMaxZoom: number;
   servedMaxZoom: number;
+  hooks?: RouteShorthandOptions;
   check?(source: TileSource): Promise<void>;
   make(source: TileSource | undefined, tile: TileId): Promise<Picture | null>;
 }
@@ -25,6 +27,7 @@ const BASE: Layer = {
   setting: 'BASEMAP',
   usualMaxZoom: 19,
   servedMaxZoom: MAX_BASE_ZOOM,
+  hooks: { onSend: breakOffFailures },
   make: baseTile,
 };
 const TERRAIN: Layer = {
@@ -58,8 +61,8 @@ async function serveLayer(app: FastifyInstance, layer: Layer, config?: LayerConf
 
   const tiles = cacheTiles((tile) => layer.make(source, tile));
   const limit = app.createRateLimit({ max: NEW_TILES[source?.remote ? 'remote' : 'local'], timeWindow: '1 minute' });
-  app.get<{ Params: Record<keyof TileId, string> }>(`/tiles/${layer.path}/:z/:x/:y`, async (request, reply) => {
-    const tile = parseTile(request.params, layer.servedMaxZoom);
+  app.get(`/tiles/${layer.path}/:z/:x/:y`, layer.hooks ?? {}, async (request, reply) => {
+    const tile = parseTile(request.params as Record<keyof TileId, string>, layer.servedMaxZoom);
     if (!tiles.has(tile)) await spend(limit, request, reply);
     // A failure is never papered over with the drawn world, which devices would keep in place of the imagery.
     const picture = await tiles.read(tile).catch((error: Error) => {
