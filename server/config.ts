@@ -1,4 +1,4 @@
-import { statSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { z } from 'zod';
@@ -51,7 +51,7 @@ const environmentSchema = z.object({
   SWPC_URL: webAddress.default('https://services.swpc.noaa.gov'),
   NOMADS_URL: webAddress.default('https://nomads.ncep.noaa.gov'),
   ISMR_DIR: path
-    .refine((folder) => statSync(folder, { throwIfNoEntry: false })?.isDirectory(), 'must be an existing folder')
+    .refine((folder) => existsSync(folder) && statSync(folder).isDirectory(), 'must be an existing folder')
     .optional(),
   STAND_INS: z.stringbool('must be 1 or 0').default(false),
 });

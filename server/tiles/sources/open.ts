@@ -1,3 +1,4 @@
+import { decodeHTML } from 'entities';
 import { createHash } from 'node:crypto';
 import type { LayerConfig } from '../../config';
 import { openMbtiles } from './mbtiles';
@@ -5,9 +6,7 @@ import type { TileSource } from './source';
 import { openXyz } from './xyz';
 
 const plainText = (html: string): string =>
-  html
-    .replace(/<br\s*\/?>/gi, ' ')
-    .replace(/<\/?[a-z][^>]*>/gi, '')
+  decodeHTML(html.replace(/<br\s*\/?>/gi, ' ').replace(/<\/?[a-z][^>]*>/gi, ''))
     .replace(/\s+/g, ' ')
     .trim();
 

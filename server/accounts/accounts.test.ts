@@ -1,0 +1,148 @@
+import { createClient } from '@libsql/client';
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { ANA, scratchFolder, testApp } from '../test/backend';
+import { databaseFile } from './database';
+
+const BEN = { email: 'ben@farm.test', password: 'another secret' };
+const WRONG = { ...ANA, password: 'not her password' };
+
+const post = (app, url, payload, { token, ...rest } = {}) =>
+  app.inject({ method: 'POST', url, payload, headers: token ? { authorization: `Bearer ${token}` } : {}, ...rest });
+const statusOf = async (...call) => (await post(...call)).statusCode;
+const signUp = async (app, who = ANA) => (await post(app, '/auth/signup', who)).json().token;
+const everythingIn = (folder) =>
+  readdirSync(folder)
+    .map((name) => readFileSync(join(folder, name), 'latin1'))
+    .join();
+
+test('signs up, refuses the same e-mail again, and logs in with the right password only', async (t) => {
+  const app = await testApp(t);
+  assert.equal(await statusOf(app, '/auth/login', ANA), 401);
+  assert.equal(await statusOf(app, '/auth/signup', ANA), 201);
+  assert.equal(await statusOf(app, '/auth/signup', WRONG), 409);
+  assert.equal(await statusOf(app, '/auth/login', WRONG), 401);
+  assert.match((await post(app, '/auth/login', ANA)).json().token, /^[\w-]{43}$/);
+});
+
+test('an e-mail and a password are the same however a keyboard spells them', async (t) => {
+  const app = await testApp(t);
+  await signUp(app, { email: ' João@Farm.com ', password: 'maçã verde' });
+  for (const email of [
+    'joão@farm.com',
+    'JOÃO@FARM.COM\n',
+    'joão@farm.com'.normalize('NFD'),
+    '\u202ajoão@farm.com\u202c',
+  ]) {
+    assert.equal(await statusOf(app, '/auth/login', { email, password: 'maçã verde'.normalize('NFD') }), 200);
+  }
+});
+
+test('two sign-ups at once make one account', async (t) => {
+  const app = await testApp(t);
+  const statuses = await Promise.all([ANA, WRONG].map((who) => statusOf(app, '/auth/signup', who)));
+  assert.deepEqual(statuses.toSorted(), [201, 409]);
+});
+
+test('a bad body is refused in plain words', async (t) => {
+  const app = await testApp(t);
+  for (const email of ['ana', 'ana@farm', 'ana@farm,com', 'a na@farm.com', 'a@b@farm.com', 'ana@farm..com', 7]) {
+    const reply = await post(app, '/auth/signup', { ...ANA, email });
+    assert.deepEqual([reply.statusCode, reply.json().message.slice(0, 23)], [400, 'Enter an e-mail address']);
+  }
+  assert.match((await post(app, '/auth/signup', { ...ANA, password: '1234567' })).json().message, /at least 8/);
+  assert.equal(await statusOf(app, '/auth/login', undefined), 400);
+  assert.equal(await statusOf(app, '/auth/login', '{', { headers: { 'content-type': 'application/json' } }), 400);
+  assert.equal(await statusOf(app, '/auth/login', { ...ANA, password: 'x'.repeat(5000) }), 413);
+});
+
+test('keeps neither password nor token, in a file that only its owner reads', async (t) => {
+  const DATA_DIR = scratchFolder(t);
+  const token = await signUp(await testApp(t, { DATA_DIR }));
+  const stored = everythingIn(DATA_DIR);
+  assert.ok(stored.includes('$argon2id$') && !stored.includes(ANA.password) && !stored.includes(token));
+  for (const name of readdirSync(DATA_DIR)) assert.equal(statSync(join(DATA_DIR, name)).mode & 0o077, 0);
+});
+
+test('logging out ends that session and no other', async (t) => {
+  const app = await testApp(t);
+  const first = await signUp(app);
+  const second = (await post(app, '/auth/login', ANA)).json().token;
+  assert.equal(await statusOf(app, '/auth/logout', {}, { token: first }), 204);
+  assert.equal(await statusOf(app, '/account/deletion', {}, { token: first }), 401);
+  assert.equal(await statusOf(app, '/account/deletion', undefined, { token: second }), 200);
+});
+
+test('ten wrong passwords stop that address, but not a colleague or the owner elsewhere', async (t) => {
+  const app = await testApp(t);
+  await Promise.all([signUp(app), signUp(app, BEN)]);
+  for (let time = 0; time < 12; time++) assert.equal(await statusOf(app, '/auth/login', ANA), 200);
+  const statuses = await Promise.all(Array.from({ length: 14 }, () => statusOf(app, '/auth/login', WRONG)));
+  assert.equal(statuses.filter((status) => status === 401).length, 10);
+
+  const refused = await post(app, '/auth/login', { ...ANA, email: ' ANA@farm.test' });
+  assert.equal(refused.statusCode, 429);
+  assert.ok(refused.headers['retry-after'] > 0);
+  assert.equal(await statusOf(app, '/auth/login', BEN), 200);
+  assert.equal(await statusOf(app, '/auth/login', ANA, { remoteAddress: '192.0.2.9' }), 200);
+});
+
+test('wrong passwords from many addresses are limited too', async (t) => {
+  const app = await testApp(t);
+  const from = (host) => statusOf(app, '/auth/login', WRONG, { remoteAddress: `192.0.2.${host}` });
+  for (let host = 1; host <= 50; host++) assert.equal(await from(host), 401);
+  assert.equal(await from(51), 429);
+});
+
+test('only a trusted proxy may name the client', async (t) => {
+  const app = await testApp(t);
+  const via = (remoteAddress, client) =>
+    statusOf(app, '/auth/login', WRONG, { remoteAddress, headers: { 'x-forwarded-for': `192.0.2.${client}` } });
+  for (let client = 1; client <= 11; client++) assert.equal(await via('127.0.0.1', client), 401);
+  for (let client = 1; client <= 11; client++) assert.equal(await via('198.51.100.1', client), client > 10 ? 429 : 401);
+});
+
+test('one address gets 300 account calls a minute', async (t) => {
+  const app = await testApp(t);
+  for (let call = 0; call < 300; call++) assert.equal(await statusOf(app, '/auth/logout', {}), 204);
+  assert.equal(await statusOf(app, '/auth/signup', ANA), 429);
+  assert.equal((await app.inject('/health')).statusCode, 200);
+});
+
+test('deletion leaves only the id, the user id and the time, and spares other accounts', async (t) => {
+  const DATA_DIR = scratchFolder(t);
+  const app = await testApp(t, { DATA_DIR });
+  const [token, id] = [await signUp(app), randomUUID()];
+  await signUp(app, BEN);
+  assert.deepEqual((await post(app, '/account/deletion', { id }, { token })).json(), { id, status: 'sent' });
+
+  assert.equal(await statusOf(app, '/auth/login', ANA), 401);
+  assert.ok(!everythingIn(DATA_DIR).includes(ANA.email));
+  const db = createClient({ url: `file:${databaseFile(DATA_DIR)}` });
+  const [requests, sessions] = await db.batch(['SELECT * FROM deletion_requests', 'SELECT * FROM sessions']);
+  db.close();
+  assert.deepEqual([requests.columns, requests.rows[0].id], [['id', 'user_id', 'requested_at'], id]);
+  assert.equal(sessions.rows.length, 1);
+  assert.equal(await statusOf(app, '/auth/login', BEN), 200);
+});
+
+test('a deletion sent again is acknowledged, and spares a newer account with that e-mail', async (t) => {
+  const app = await testApp(t);
+  const [token, id] = [await signUp(app), randomUUID()];
+  await post(app, '/account/deletion', { id }, { token });
+  await signUp(app);
+  assert.equal(await statusOf(app, '/account/deletion', { id }, { token }), 200);
+  assert.equal(await statusOf(app, '/account/deletion', { id: randomUUID() }, { token }), 401);
+  assert.equal(await statusOf(app, '/auth/login', ANA), 200);
+});
+
+test('a database from a newer version is left alone', async (t) => {
+  const DATA_DIR = scratchFolder(t);
+  const db = createClient({ url: `file:${databaseFile(DATA_DIR)}` });
+  await db.execute('PRAGMA user_version = 99');
+  db.close();
+  await assert.rejects(testApp(t, { DATA_DIR }), { message: /^DATA_DIR: .*newer version/ });
+});
