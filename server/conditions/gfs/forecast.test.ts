@@ -20,6 +20,14 @@ test('200 first requests at once cause one set of downloads, which name no place
 
   const urls = asked('gfs').map(({ url }) => url);
   assert.deepEqual([urls.length, new Set(urls).size, asked('primary').length], [50, 50, 1]);
+  assert.ok(
+    urls.includes(
+      '/cgi-bin/filter_gfs_0p25.pl?dir=%2Fgfs.20300314%2F06%2Fatmos&file=gfs.t06z.pgrb2.0p25.f006' +
+        '&var_TMP=on&var_UGRD=on&var_VGRD=on&var_GUST=on&var_PRATE=on&var_TCDC=on' +
+        '&lev_2_m_above_ground=on&lev_10_m_above_ground=on&lev_surface=on&lev_entire_atmosphere=on' +
+        '&subregion=&leftlon=-60&rightlon=-40&toplat=-10&bottomlat=-30',
+    ),
+  );
   assert.ok(urls.every((url) => url.endsWith('&leftlon=-60&rightlon=-40&toplat=-10&bottomlat=-30')));
 });
 

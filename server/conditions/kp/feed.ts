@@ -11,7 +11,8 @@ const PATIENCE_MS = 12_000;
 /** The last day of Kp: from the primary, else from the fallback, else the newest series seen. */
 export function createKpFeed(sources: Sources['kp'], warn: Warn): () => Promise<{ kp: KpValue[]; filling: boolean }> {
   let kp: KpValue[] = [];
-  let refreshing = Promise.resolve();
+  let filling = false;
+  let patience = Promise.resolve(true);
   let reuseUntilMs = 0;
 
   async function refresh() {
@@ -36,9 +37,13 @@ export function createKpFeed(sources: Sources['kp'], warn: Warn): () => Promise<
   return async () => {
     if (Date.now() >= reuseUntilMs) {
       reuseUntilMs = Date.now() + REUSE_MS;
-      refreshing = refresh();
+      filling = true;
+      patience = within(
+        PATIENCE_MS,
+        refresh().then(() => (filling = false)),
+      );
     }
-    const filling = !(await within(PATIENCE_MS, refreshing));
+    await patience;
     return { kp, filling };
   };
 }

@@ -64,6 +64,14 @@ test('gives no Kp, and the weather all the same, when neither source has ever an
   assert.deepEqual([kp, weather[0].tempC], [[], 21]);
 });
 
+test('gives the weather without waiting for both sources to time out', async (t) => {
+  const { noaa, conditions } = await setUp(t);
+  noaa.faults = { primary: 'hang', fallback: 'hang' };
+  await conditions();
+  const { kp, weather, filling } = await conditions();
+  assert.deepEqual([kp, weather[0].tempC, filling], [[], 21, true]);
+});
+
 test('leaves out values dated in the future', async (t) => {
   const { noaa, conditions } = await setUp(t);
   noaa.newestKpMs.primary = Date.parse('2030-03-14T18:00:00Z');

@@ -25,7 +25,9 @@ export function Timeline({ playback, children }: { playback: Playback; children:
           onPress={() => setPlaying(!playing)}
         />
         <Slider
-          aria-label="Time"
+          // The native slider is no View, so nothing turns aria-* into these for it.
+          accessibilityLabel="Time"
+          accessibilityValue={{ text: time }}
           aria-valuemin={0}
           aria-valuemax={FORECAST_HOURS - 1}
           aria-valuenow={hour}
