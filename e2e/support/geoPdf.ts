@@ -1,5 +1,8 @@
 import { expect } from '@playwright/test';
+import { createRequire } from 'node:module';
 import type { Phone } from './phone';
+
+export const { buildPdf, FRAME, lgiDict, utmSheet } = createRequire(import.meta.url)('../../mobile/test/geoPdfs');
 
 /** Taps Import in the Library and picks `file`: a path, or a name and its bytes. */
 export async function startImport(phone: Phone, file: string | { name: string; buffer: Buffer }) {

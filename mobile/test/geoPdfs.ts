@@ -62,6 +62,11 @@ export const lgiDict = ({ projection, placing, neatline = FRAME, description = '
 
 const utm14 = proj4('EPSG:32614', 'WGS84');
 
+export function placeInUtm14(east, north) {
+  const [lon, lat] = utm14.forward([east, north]);
+  return { lat, lon };
+}
+
 /** A sheet in UTM zone 14N, whose frame is `widthM` across, centred on `centre` and turned anticlockwise. */
 export function utmSheet({ centre = { lat: 47.0204, lon: -99.1548 }, widthM = 3000, turnDeg = 0, box = FRAME } = {}) {
   const [left, bottom, right, top] = box;
@@ -72,10 +77,7 @@ export function utmSheet({ centre = { lat: 47.0204, lon: -99.1548 }, widthM = 30
     const [dx, dy] = [x - (left + right) / 2, y - (bottom + top) / 2];
     return [east + cos * dx - sin * dy, north + sin * dx + cos * dy];
   };
-  const placeOf = (x, y) => {
-    const [lon, lat] = utm14.forward(gridOf(x, y));
-    return { lat, lon };
-  };
+  const placeOf = (x, y) => placeInUtm14(...gridOf(x, y));
   const gpts = [placeOf(left, bottom), placeOf(left, top), placeOf(right, top), placeOf(right, bottom)].map(
     ({ lat, lon }) => [lat, lon],
   );

@@ -4,6 +4,10 @@ import type { Xy } from './plane';
 
 export const DEGREE_RAD = Math.PI / 180;
 
+/** The two spheres in use: as wide as the equator, and as large as the Earth's surface. */
+export const EQUATORIAL = 1;
+export const EQUAL_AREA = 6371007.181 / 6378137;
+
 /** Web Mercator lays WGS84's latitudes on a sphere, which most definitions tell only by their name. */
 export const WEB_MERCATOR = /Auxiliary.Sphere|(Pseudo|Web).Mercator|\+b=6378137\b/i;
 
@@ -43,8 +47,8 @@ export function geographicSystem(datum: Datum, { unitDeg, primeMeridianDeg } = G
 /** A projection in proj's terms, such as `{ proj: 'tmerc', lon_0: -51 }`. Angles are degrees and lengths metres. */
 export interface Terms {
   proj: string;
-  /** Its formulas take the Earth for a sphere as wide as the equator. */
-  sphere?: boolean;
+  /** Where its formulas take the Earth for a sphere: that sphere's radius, as a share of the equator's. */
+  sphere?: number;
   [term: string]: string | number | boolean | undefined;
 }
 
@@ -73,7 +77,9 @@ export function projectedSystem(
   { unitM, angles = GREENWICH_DEGREES }: Grid,
 ): CoordinateSystem {
   const { a, b } = axesOf(datum);
-  const given = Object.entries({ ...terms, a, b: sphere ? a : b }).filter(([, value]) => value !== undefined);
+  const given = Object.entries({ ...terms, ...(sphere ? { a: a * sphere, b: a * sphere } : { a, b }) }).filter(
+    ([, value]) => value !== undefined,
+  );
   // Only its forward and inverse are used, which know of no unit, prime meridian or datum shift.
   const projection = new proj4.Proj(given.map(([key, value]) => `+${key}=${value}`).join(' '));
   return {

@@ -51,7 +51,8 @@ export function ogcDatum(datum: PdfValue, systemName: string): Datum {
   if (!datum.isDictionary) return datumOfCode(datum.text);
   const names = [datum.at('Description').text, systemName.split('/')[0]?.trim()].flatMap((name) => name || []);
   const [semiMajorM, inverseFlattening] = ellipsoidOf(datum.at('Ellipsoid'));
-  if (!semiMajorM || inverseFlattening === undefined || OTHER_MERIDIAN.test(systemName)) throw new PdfRefusal('unknown_datum', names[0]);
+  if (!semiMajorM || inverseFlattening === undefined || OTHER_MERIDIAN.test(systemName))
+    throw new PdfRefusal('unknown_datum', names[0]);
   const toWgs84 = ['dx', 'dy', 'dz', 'rx', 'ry', 'rz', 'sf'].map((key) => datum.at('ToWGS84').at(key).number ?? 0);
   return { names, semiMajorM, inverseFlattening, toWgs84 };
 }

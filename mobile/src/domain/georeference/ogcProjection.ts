@@ -1,5 +1,14 @@
 import { wktOfStatePlane } from './catalogue';
-import { geographicSystem, polarTerms, projectedSystem, type CoordinateSystem, type Terms, WEB_MERCATOR } from './coordinateSystem';
+import {
+  EQUAL_AREA,
+  EQUATORIAL,
+  geographicSystem,
+  polarTerms,
+  projectedSystem,
+  type CoordinateSystem,
+  type Terms,
+  WEB_MERCATOR,
+} from './coordinateSystem';
 import { ogcDatum } from './ogcDatum';
 import type { PdfValue } from './pdfValue';
 import { PdfRefusal } from './refusals';
@@ -26,15 +35,15 @@ const PROJECTIONS: Record<string, (read: Read) => Terms> = {
   AC: (read) => ({ proj: 'aea', ...cone(read) }),
   AL: (read) => ({ proj: 'aeqd', ...origin(read) }),
   BF: (read) => ({ proj: 'bonne', ...meridian(read), lat_1: read('OriginLatitude') }),
-  CP: (read) => ({ proj: 'eqc', sphere: true, ...meridian(read), lat_ts: read('StandardParallel') }),
+  CP: (read) => ({ proj: 'eqc', sphere: EQUATORIAL, ...meridian(read), lat_ts: read('StandardParallel') }),
   CS: (read) => ({ proj: 'cass', ...origin(read) }),
-  ED: (read) => ({ proj: 'eck6', sphere: true, ...meridian(read) }),
-  GN: (read) => ({ proj: 'gnom', sphere: true, ...origin(read) }),
+  ED: (read) => ({ proj: 'eck6', sphere: EQUATORIAL, ...meridian(read) }),
+  GN: (read) => ({ proj: 'gnom', sphere: EQUATORIAL, ...origin(read) }),
   LE: (read) => ({ proj: 'lcc', ...cone(read) }),
   LI: (read) => ({ proj: 'cea', ...meridian(read), lat_ts: read('OriginLatitude') }),
   MC: (read) => ({ proj: 'merc', ...meridian(read), ...scale(read), lat_ts: read('OriginLatitude', 0) }),
-  MH: (read) => ({ proj: 'mill', sphere: true, ...meridian(read) }),
-  MP: (read) => ({ proj: 'moll', sphere: true, ...meridian(read) }),
+  MH: (read) => ({ proj: 'mill', sphere: EQUAL_AREA, ...meridian(read) }),
+  MP: (read) => ({ proj: 'moll', sphere: EQUATORIAL, ...meridian(read) }),
   NT: () => ({ proj: 'nzmg', lat_0: -41, lon_0: 173, x_0: 2_510_000, y_0: 6_023_150 }),
   OC: (read) => ({
     proj: 'omerc',
@@ -53,7 +62,7 @@ const PROJECTIONS: Record<string, (read: Read) => Terms> = {
   TC: (read) => ({ proj: 'tmerc', ...origin(read), ...scale(read) }),
   UP: (read) => polarTerms(90 * read('Hemisphere'), { k_0: 0.994, x_0: 2_000_000, y_0: 2_000_000 }),
   UT: (read) => ({ proj: 'utm', zone: read('Zone'), south: read('Hemisphere') < 0 || undefined }),
-  VA: (read) => ({ proj: 'vandg', sphere: true, ...meridian(read) }),
+  VA: (read) => ({ proj: 'vandg', sphere: EQUAL_AREA, ...meridian(read) }),
 };
 
 /** A hemisphere reads as its sign. */
@@ -99,6 +108,6 @@ export function ogcSystem(projection: PdfValue, systemName: string): CoordinateS
   const [termsOf, originUnitM] = [PROJECTIONS[name], gridUnitM ? 1 : UNITS_M[units ?? 'M']];
   if (!termsOf || !originUnitM) throw new PdfRefusal('unknown_projection', termsOf ? `${name} in ${units}` : name);
   const falseOrigin = { x_0: read('FalseEasting', 0) * originUnitM, y_0: read('FalseNorthing', 0) * originUnitM };
-  const terms = { sphere: WEB_MERCATOR.test(systemName), ...falseOrigin, ...termsOf(read) };
+  const terms = { sphere: WEB_MERCATOR.test(systemName) ? EQUATORIAL : undefined, ...falseOrigin, ...termsOf(read) };
   return projectedSystem(terms, datum, { unitM: gridUnitM ?? 1 });
 }

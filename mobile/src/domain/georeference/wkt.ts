@@ -1,4 +1,11 @@
-import { DEGREE_RAD, geographicSystem, projectedSystem, WEB_MERCATOR, type CoordinateSystem } from './coordinateSystem';
+import {
+  DEGREE_RAD,
+  EQUATORIAL,
+  geographicSystem,
+  projectedSystem,
+  WEB_MERCATOR,
+  type CoordinateSystem,
+} from './coordinateSystem';
 import type { Datum } from './datum';
 import { PdfRefusal } from './refusals';
 import { termsOfMethod, type WktParameter } from './wktMethods';
@@ -81,6 +88,6 @@ export function systemOfWkt(wkt: string, gridUnitM?: number): CoordinateSystem {
     };
   });
   const terms = termsOfMethod(first(own, 'PROJECTION|METHOD')?.name, parameters);
-  const sphere = terms.proj === 'merc' && WEB_MERCATOR.test(wkt);
+  const sphere = terms.proj === 'merc' && WEB_MERCATOR.test(wkt) ? EQUATORIAL : undefined;
   return projectedSystem({ sphere, ...terms }, datum, { unitM: gridUnitM ?? unitM, angles });
 }

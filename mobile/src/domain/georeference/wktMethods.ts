@@ -1,5 +1,5 @@
 // proj4 reads WKT itself, but passes over spellings that it does not know, and then places the map wrongly.
-import { polarTerms, type Terms } from './coordinateSystem';
+import { EQUAL_AREA, EQUATORIAL, polarTerms, type Terms } from './coordinateSystem';
 import { PdfRefusal } from './refusals';
 
 export interface WktParameter {
@@ -30,7 +30,9 @@ const PARAMETERS: [name: RegExp, term: string, reading: Exclude<keyof WktParamet
 ];
 
 const plain = (proj: string) => (given: Given) => ({ ...given, proj });
-const spherical = (proj: string) => (given: Given) => ({ ...given, proj, sphere: true });
+const spherical =
+  (proj: string, sphere = EQUATORIAL) =>
+  (given: Given) => ({ ...given, proj, sphere });
 const cylinder = (proj: string) => (given: Given) => ({ ...given, proj, lat_ts: given.lat_1 });
 const oblique = (given: Given) => ({ ...given, proj: 'omerc', lonc: given.lon_0 });
 
@@ -47,7 +49,10 @@ const METHODS: [name: RegExp, termsOf: (given: Given) => Terms][] = [
   [/^equidistantconic$/, cone('eqdc')],
   [/^(popularvisualisationpseudo)?mercator([12]sp|variant[ab]|auxiliarysphere)?$/, cylinder('merc')],
   [/^equidistantcylindricalellipsoidal$/, cylinder('eqc')],
-  [/^(equidistantcylindrical|equirectangular|platecarree)/, (given) => ({ ...cylinder('eqc')(given), sphere: true })],
+  [
+    /^(equidistantcylindrical|equirectangular|platecarree)/,
+    (given) => ({ ...cylinder('eqc')(given), sphere: EQUATORIAL }),
+  ],
   [/^(lambert)?cylindricalequalarea/, cylinder('cea')],
   [/^behrmann$/, (given) => ({ ...given, proj: 'cea', lat_ts: 30 })],
   [
@@ -75,11 +80,11 @@ const METHODS: [name: RegExp, termsOf: (given: Given) => Terms][] = [
   [/^sinusoidal$/, plain('sinu')],
   [/^equalearth$/, plain('eqearth')],
   [/^gnomonic$/, spherical('gnom')],
-  [/^millercylindrical$/, spherical('mill')],
+  [/^millercylindrical$/, spherical('mill', EQUAL_AREA)],
   [/^mollweide$/, spherical('moll')],
   [/^robinson$/, spherical('robin')],
   [/^eckertvi$/, spherical('eck6')],
-  [/^vandergrinteni?$/, spherical('vandg')],
+  [/^vandergrinteni?$/, spherical('vandg', EQUAL_AREA)],
 ];
 
 export function termsOfMethod(name: string | undefined, parameters: WktParameter[]): Terms {

@@ -36,7 +36,10 @@ export function useImport(folderId: string | null, onEnd: () => void): ImportSta
     async function openRenderer(): Promise<Renderer> {
       const onFailure = () => stop(new Refusal(RENDERER_STOPPED));
       update({ page: { onConnect: connections.put, onMessage: mailbox.put, onFailure } });
-      return { send: await connections.take(), mailbox };
+      const send = await connections.take();
+      // A page that connects again has been reloaded, and has lost its work.
+      connections.take().then(onFailure, () => undefined);
+      return { send, mailbox };
     }
 
     async function run() {
