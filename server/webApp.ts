@@ -10,6 +10,9 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
     root,
     preCompressed: true,
     cacheControl: false,
+    // Both rest on a file's time and size, which the page of two packed releases can share.
+    etag: false,
+    lastModified: false,
     setHeaders(response, file) {
       const forEver = CONTENT_HASH.test(basename(file));
       response.setHeader('cache-control', forEver ? 'public, max-age=31536000, immutable' : 'no-cache');

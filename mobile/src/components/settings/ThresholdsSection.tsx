@@ -45,6 +45,11 @@ export function ThresholdsSection() {
     void attempt(() => update(thresholds).then(() => setEdit(null)));
   }
 
+  function status() {
+    if (!edit) return submitted ? 'Thresholds saved.' : 'The flight summary is judged by these.';
+    return submitted && !thresholds ? 'Not saved: correct the marked fields above.' : 'Not saved yet.';
+  }
+
   return (
     <Section title="Flight thresholds">
       {ROWS.map((names) => (
@@ -65,7 +70,7 @@ export function ThresholdsSection() {
       ))}
       {failure && <Notice text={failure} />}
       <Text role="status" size="detail" color="inkMuted">
-        {edit ? 'Not saved yet.' : submitted ? 'Thresholds saved.' : 'The flight summary is judged by these.'}
+        {status()}
       </Text>
       <Button label="Save thresholds" disabled={!edit} onPress={save} />
     </Section>
