@@ -58,6 +58,9 @@ export async function drawPiece(page: PDFPageProxy, placement: Placement, toPixe
   const [originX, originY] = viewport.convertToViewportPoint(0, 0);
   const transform = [1, 0, 0, 1, -originX - source.minX, -originY - source.minY];
   await page.render({ canvas: null, canvasContext: context, viewport, transform }).promise;
+  // pdf.js leaves out a picture that it cannot decode, and carries on.
+  if ([...page.objs, ...page.commonObjs].some(([, object]) => object === null))
+    throw new PdfRefusal('unreadable_picture');
 
   context.setTransform(1, 0, 0, 1, -source.minX, -source.minY);
   context.transform(...toPixels);

@@ -8,6 +8,7 @@ import { boxOf, pairsOf, sizeOf, type Xy } from './plane';
 import { PdfRefusal } from './refusals';
 import { datumOfWkt, systemOfWkt } from './wkt';
 
+const GRADS_IN_A_CIRCLE = 400;
 const UNIT_SQUARE = [0, 0, 0, 1, 1, 1, 1, 0];
 
 function systemOf(gcs: PdfValue): CoordinateSystem {
@@ -27,7 +28,7 @@ const turn = ([a, b, c]: Xy[]) => (a && b && c ? (b[0] - a[0]) * (c[1] - a[1]) -
 /** /GPTS are latitude first, on the map's own datum. */
 function gridPoints(system: CoordinateSystem, gpts: number[], onPage: Xy[]): Xy[] {
   const points = pairsOf(gpts).map(([lat, lon]): Xy => [lon, lat]);
-  const areAngles = points.map(system.toDegrees).every(([lon, lat]) => Math.abs(lon) <= 360 && Math.abs(lat) <= 90.001);
+  const areAngles = gpts.every((value) => Math.abs(value) <= GRADS_IN_A_CIRCLE);
   if (!system.geographic) {
     // Some programs write northings and eastings here instead.
     return areAngles ? points.map((point) => system.project(system.toDegrees(point))) : points;

@@ -2,6 +2,7 @@ import { PDF } from '@libpdf/core';
 import fc from 'fast-check';
 import { buildPdf, FRAME, lgiDict, placeInUtm14, utmSheet, viewport } from '@test/geoPdfs';
 import { distanceM } from '@/domain/geodesy/geodesic';
+import { wktOfCode } from './catalogue';
 import { readSheet } from './readSheet';
 import { PdfRefusal } from './refusals';
 import { planTiles } from './tilePlan';
@@ -149,6 +150,8 @@ describe('refusals', () => {
     ['bad_coordinates', 'corners out of order', iso({ gpts: [first, third, second, fourth] })],
     ['bad_coordinates', 'too few corners', iso({ gpts: [first, second] })],
     ['bad_coordinates', 'corners all in one place', iso({ gpts: [first, first, first, first] })],
+    ['bad_coordinates', 'a latitude past the pole', iso({ gpts: sheet.gpts.map(([lat, lon]) => [lon, lat]) })],
+    ['bad_coordinates', 'a garbled unit', iso({ gcs: `/WKT (${wktOfCode(32614).replace('0.01745', '0.01-45')})` })],
     ['off_the_map', 'a sheet around a pole', buildPdf({ entries: `/LGIDict ${overPole}` })],
   ])('%s for %s', async (reason, _, file) => expect(await refusalOf(file)).toBe(reason));
 

@@ -4,6 +4,7 @@ const MESSAGES = {
   no_georeference: () => 'This PDF has no map coordinates',
   password_protected: () => 'This PDF needs a password. Save a copy without one and import that.',
   damaged: () => 'This PDF is damaged or incomplete. Get a new copy and try again.',
+  unreadable_picture: () => 'A picture in this PDF is damaged, or too large for this device.',
   not_pdf: () => 'This file is not a PDF',
   unknown_projection: (name) => `This map cannot be placed: its projection, ${name}, is not supported.`,
   unknown_datum: (name) => `This map cannot be placed: its datum, ${name}, is not supported.`,

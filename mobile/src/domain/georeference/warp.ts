@@ -15,6 +15,7 @@ import {
   type Box,
   type Xy,
 } from './plane';
+import { PdfRefusal } from './refusals';
 import type { TilePlan } from './tilePlan';
 
 /** A piece is 38 MB, and well inside the 16.7 million pixels that a canvas may have on iOS. */
@@ -110,5 +111,6 @@ export function planPieces(plan: TilePlan, frameBox: Box): Piece[] {
     if (!source || areaOf(source) <= MAX_PIECE_PX || tiles.length === 1) return [{ source, tiles }];
     return halves(range).flatMap((half) => split(half, tiles));
   }
+  if (all.every((tile) => tile.cells.length === 0)) throw new PdfRefusal('off_the_map');
   return split(plan.tiles, all);
 }

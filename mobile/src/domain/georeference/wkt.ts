@@ -23,12 +23,14 @@ function elements(wkt: string, keywords: string): Element[] {
   const heads = wkt.matchAll(
     new RegExp(`\\b(?:${keywords})\\s*\\[\\s*(?:"([^"]*)")?((?:[\\s,]*[-+.\\d][-+.\\de]*)*)`, 'gi'),
   );
-  return [...heads].map(({ 1: name = '', 2: numbers = '', index: start }) => {
+  return [...heads].map(({ 1: name = '', 2: figures = '', index: start }) => {
+    const numbers = (figures.match(/[^\s,]+/g) ?? []).map(Number);
+    if (!numbers.every(Number.isFinite)) throw new PdfRefusal('bad_coordinates');
     let end = wkt.indexOf('[', start) + 1;
     for (let depth = 1; depth > 0 && end < wkt.length; end++) depth += { '[': 1, ']': -1 }[wkt[end]!] ?? 0;
     return {
       name,
-      numbers: (numbers.match(/[^\s,]+/g) ?? []).map(Number),
+      numbers,
       text: wkt.slice(start, end),
       after: wkt.slice(end),
     };

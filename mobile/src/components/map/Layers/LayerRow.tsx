@@ -36,7 +36,8 @@ export function LayerRow({ layer, onChange }: Props) {
       <View style={styles.row}>
         <Text size="detail">Opacity</Text>
         <Slider
-          aria-label={`Opacity of ${layer.name}`}
+          // The slider hands its props to a native view, which knows no aria-label.
+          accessibilityLabel={`Opacity of ${layer.name}`}
           aria-valuemin={0}
           aria-valuemax={100}
           aria-valuenow={percent}
