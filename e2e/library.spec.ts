@@ -109,7 +109,7 @@ test('a selection is moved at once, never into itself', async ({ phone, email })
   await phone.press('Move');
   await expect(phone.button('Move here')).toBeDisabled();
   await walkTo(phone);
-  await expect(phone.button('Old')).toBeDisabled();
+  await expect(phone.button('Old, Being moved')).toBeDisabled();
   await expectAccessible(phone.page);
   await phone.page.getByRole('dialog').getByRole('button', { name: 'New folder' }).click();
   await enterName(phone, 'Archive', 'Create');

@@ -48,7 +48,10 @@ export async function enterName(phone: Phone, name: string, button: 'Create' | '
 export async function walkTo(phone: Phone, ...names: string[]) {
   await phone.press('Go to Library');
   for (const name of names) {
-    await phone.press(name);
+    await phone.page
+      .getByRole('dialog')
+      .getByRole('button', { name: `${name}, ` })
+      .click();
     await expect(phone.button(`Go to ${name}`)).toBeVisible();
   }
 }

@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
 import { controlState, space, touchTarget } from '@/theme';
@@ -12,19 +12,30 @@ interface Props {
   disabled?: boolean;
   /** Makes it one of a set of choices. */
   checked?: boolean;
+  style?: StyleProp<ViewStyle>;
   onPress(): void;
 }
 
 /** One line of a list on a sheet. */
-export function MenuItem({ icon, label, detail, trailingIcon, color = 'ink', disabled, checked, onPress }: Props) {
+export function MenuItem({
+  icon,
+  label,
+  detail,
+  trailingIcon,
+  color = 'ink',
+  disabled,
+  checked,
+  style,
+  onPress,
+}: Props) {
   return (
     <Pressable
       role={checked === undefined ? 'button' : 'radio'}
-      aria-label={label}
+      aria-label={detail ? `${label}, ${detail}` : label}
       aria-checked={checked}
       disabled={disabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.item, controlState(pressed, disabled)]}
+      style={({ pressed }) => [styles.item, controlState(pressed, disabled), style]}
     >
       <Icon name={icon} color={color} />
       <View style={styles.words}>

@@ -6,6 +6,8 @@ import { space } from '@/theme';
 import type { LibraryRow } from '@/types/library';
 import { NodeRow, type RowGesture } from './NodeRow';
 
+const SCREENFUL = 14;
+
 interface Props {
   browser: LibraryBrowser;
   empty: ReactElement;
@@ -31,7 +33,9 @@ export function NodeList({ browser, empty, onMenu }: Props) {
         <NodeRow row={item} ticked={selecting ? selection.ids.has(item.id) : undefined} onGesture={onGesture} />
       )}
       ListEmptyComponent={empty}
-      initialNumToRender={14}
+      initialNumToRender={SCREENFUL}
+      // Less than a screenful can leave the last rows blank after a fling.
+      maxToRenderPerBatch={SCREENFUL}
       windowSize={7}
       onEndReached={list.readMore}
       onEndReachedThreshold={1}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/shared/Button';
 import { Text } from '@/components/shared/Text';
@@ -10,7 +10,8 @@ import { colors, radius, space } from '@/theme';
 import { OfferSnackbar } from './OfferSnackbar';
 import { Snackbar } from './Snackbar';
 
-const MAX_SHOWN = 3;
+/** About a quarter of the screen is given to offers: two on a small phone, three on a large one. */
+const shownAtOnce = (windowHeight: number) => (windowHeight < 700 ? 2 : 3);
 
 /** The open offers to undo, over whatever screen is showing. The newest is lowest, nearest the thumb. */
 export function UndoSnackbars() {
@@ -19,7 +20,7 @@ export function UndoSnackbars() {
   const bottom = Math.max(useBottomBarsHeight(), useSafeAreaInsets().bottom) + space.s;
   const [height, setHeight] = useState(0);
   useClaimSnackbarSpace(height);
-  const waiting = offers.length - MAX_SHOWN;
+  const waiting = offers.length - shownAtOnce(useWindowDimensions().height);
 
   return (
     <View style={[styles.stack, { bottom }]} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
