@@ -75,7 +75,8 @@ async function bundle(entry: string): Promise<{ js: string; css: string }> {
 /** A page may show pictures, such as the backend's tiles, and can reach the network in no other way. */
 const POLICY = [
   "default-src 'none'",
-  "script-src 'unsafe-inline' 'wasm-unsafe-eval' blob:",
+  "script-src 'unsafe-inline' 'wasm-unsafe-eval'",
+  'worker-src blob:',
   "style-src 'unsafe-inline'",
   'img-src http: https: data: blob:',
   'font-src data:',

@@ -27,9 +27,14 @@ const receive = async <Type extends ToRenderer['type']>(_: Type) =>
 
 async function readFile(sizeBytes: number): Promise<Uint8Array> {
   const bytes = new Uint8Array(sizeBytes);
-  for (let start = 0; start < sizeBytes; start += RANGE_BYTES) {
+  function ask(start: number) {
     const length = Math.min(RANGE_BYTES, sizeBytes - start);
-    send({ type: 'read', start, length, progress: (READING_SHARE * start) / sizeBytes });
+    if (length > 0) send({ type: 'read', start, length, progress: (READING_SHARE * start) / sizeBytes });
+  }
+  ask(0);
+  for (let start = 0; start < sizeBytes; start += RANGE_BYTES) {
+    // The app reads the next range while this one is decoded.
+    ask(start + RANGE_BYTES);
     bytes.set(decodeBase64((await receive('bytes')).base64), start);
     if (start === 0) checkIsPdf(bytes);
   }

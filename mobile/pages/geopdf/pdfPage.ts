@@ -58,6 +58,8 @@ export async function drawPiece(page: PDFPageProxy, placement: Placement, toPixe
   const [originX, originY] = viewport.convertToViewportPoint(0, 0);
   const transform = [1, 0, 0, 1, -originX - source.minX, -originY - source.minY];
   await page.render({ canvas: null, canvasContext: context, viewport, transform }).promise;
+  // The first drawing has brought over all that the page needs, so the worker and its copy of the file can go.
+  worker.terminate();
   // pdf.js leaves out a picture that it cannot decode, and carries on.
   if ([...page.objs, ...page.commonObjs].some(([, object]) => object === null))
     throw new PdfRefusal('unreadable_picture');

@@ -24,7 +24,7 @@ export function PageFrame({ page, title, onText, onFailure, style }: PageFramePr
       {uri && (
         <WebView
           ref={webView}
-          aria-label={title}
+          accessibilityLabel={title}
           source={{ uri }}
           allowFileAccess
           // The library hands any address outside this list to the system's browser; ours are refused instead.

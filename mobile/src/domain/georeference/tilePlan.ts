@@ -5,7 +5,7 @@ import { MAX_TILES } from './limits';
 import { areaOf, centreOf, cornersOf, gap, sizeOf, type Box, type Xy } from './plane';
 import type { Sheet } from './readSheet';
 
-/** Text and lines are drawn at this resolution or up to twice it, which makes 4 pt print legible. */
+/** Text and lines are drawn at about this resolution or up to twice it, which makes 4 pt print legible. */
 const DRAWING_DPI = 200;
 /** A coarse picture is still drawn this wide, so that its edges and its place are finer than its own pixels. */
 const LEAST_SIDE_PX = 2048;

@@ -19,7 +19,7 @@ import { PdfRefusal } from './refusals';
 import type { TilePlan } from './tilePlan';
 
 /** A piece is 38 MB, and well inside the 16.7 million pixels that a canvas may have on iOS. */
-export const MAX_PIECE_PX = 3072 ** 2;
+const MAX_PIECE_PX = 3072 ** 2;
 const MAX_CELL_ERROR_PX = 0.1;
 const LEAST_CELL_PX = 8;
 /** Room for the pixels that smoothing reads beyond a cell. */

@@ -5,7 +5,10 @@ import type { TileOverlay } from '@/types/map';
 import { decodeBase64 } from '@/utils/base64';
 import { mapFolder, sourcePath, tileName, tilesFolder } from './paths';
 
-const readFile = async (path: string) => (await caches.match(`/${path}`))?.blob();
+async function readFile(path: string): Promise<Blob | undefined> {
+  const cacheName = path.split('/', 2).join('/');
+  return (await caches.match(`/${path}`, { cacheName }))?.blob();
+}
 
 export async function keepSource(id: string, { file }: DocumentPickerAsset): Promise<number> {
   await (await caches.open(mapFolder(id))).put(`/${sourcePath(id)}`, new Response(file));
