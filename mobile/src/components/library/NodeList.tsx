@@ -24,7 +24,8 @@ export function NodeList({ browser, empty, onMenu }: Props) {
   useLayoutEffect(() => void (latest.current = handlers));
   const onGesture = useCallback((gesture: RowGesture, row: LibraryRow) => latest.current[gesture](row), []);
 
-  if (!list.shown) return null;
+  // An outdated list, or an empty one, would pass for the truth.
+  if (!list.shown || list.unreadable) return null;
   return (
     <FlatList
       key={list.shown.key}

@@ -29,7 +29,7 @@ const ICONS: Record<NodeKind, IconName> = {
 /** The steps shrink after the fourth, so that the twentieth level still has room for a name. */
 const indentPx = (level: number) => Math.min(level, 4) * space.m + Math.min(level, 12) * space.xs;
 
-export const NodeRow = memo(function NodeRow({ row, ticked, onGesture }: Props) {
+function Row({ row, ticked, onGesture }: Props) {
   const { units } = useSettings().settings;
   const selecting = ticked !== undefined;
   const expands = row.kind === 'folder' && !row.path;
@@ -94,7 +94,13 @@ export const NodeRow = memo(function NodeRow({ row, ticked, onGesture }: Props) 
       )}
     </Card>
   );
-});
+}
+
+/** Each read of the list brings new objects, and only the rows that differ need drawing again. */
+export const NodeRow = memo(
+  Row,
+  (a, b) => a.ticked === b.ticked && a.onGesture === b.onGesture && JSON.stringify(a.row) === JSON.stringify(b.row),
+);
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0, marginBottom: space.s },

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useAccount } from '@/contexts/AccountContext';
 import { read } from '@/services/storage/database';
@@ -22,11 +23,12 @@ export function useMeasurementPoints(id: string, enabled = true) {
   });
 }
 
+/** Waits while its screen is not showing, so that work in the Library does not queue behind the map's. */
 export const useOutlinesInView = (view: Bounds | null, limit: number) =>
   useLibraryQuery(
     ['outlines', view, limit],
     async (sql, account) => (view ? readOutlinesInView(sql, account, view, limit) : []),
-    { steady: true },
+    { steady: true, enabled: useIsFocused() },
   );
 
 export const useSaveDefaults = () => useLibraryQuery(['saveDefaults'], readSaveDefaults);
