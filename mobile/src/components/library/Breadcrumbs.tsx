@@ -1,7 +1,8 @@
 import { Fragment, useRef } from 'react';
-import { Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
+import { endOf } from '@/domain/library/folderTree';
 import { TOP_LEVEL } from '@/domain/library/wording';
 import { controlState, space, touchTarget } from '@/theme';
 import type { FolderPath } from '@/types/library';
@@ -12,44 +13,54 @@ interface Props {
   onGo(folderId: string | null): void;
 }
 
-/** A path whose every step can be tapped. A long one scrolls, and starts at its end. */
+/** A path whose every step can be tapped. A long one scrolls and starts at its end, while the top level stays in view. */
 export function Breadcrumbs({ path, color = 'ink', onGo }: Props) {
   const strip = useRef<ScrollView>(null);
+
+  function step(id: string | null, name: string) {
+    const last = id === endOf(path);
+    return (
+      <Pressable
+        role="button"
+        aria-label={`Go to ${name}`}
+        onPress={() => onGo(id)}
+        style={({ pressed }) => [styles.step, controlState(pressed)]}
+      >
+        <Text color={color} bold={last} numberOfLines={1} style={!last && styles.up}>
+          {name}
+        </Text>
+      </Pressable>
+    );
+  }
+
   return (
-    <ScrollView
-      ref={strip}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      onContentSizeChange={() => strip.current?.scrollToEnd({ animated: false })}
-      style={styles.strip}
-      contentContainerStyle={styles.steps}
-    >
-      {[{ id: null, name: TOP_LEVEL }, ...path].map(({ id, name }, level) => (
-        <Fragment key={id ?? ''}>
-          {level > 0 && <Icon name="chevron-right" color={color} size={20} />}
-          <Pressable
-            role="button"
-            aria-label={`Go to ${name}`}
-            onPress={() => onGo(id)}
-            style={({ pressed }) => [styles.step, controlState(pressed)]}
-          >
-            <Text color={color} bold={level === path.length} numberOfLines={1} style={level < path.length && styles.up}>
-              {name}
-            </Text>
-          </Pressable>
-        </Fragment>
-      ))}
-    </ScrollView>
+    <View style={styles.path}>
+      {step(null, TOP_LEVEL)}
+      <ScrollView
+        ref={strip}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={() => strip.current?.scrollToEnd({ animated: false })}
+        contentContainerStyle={styles.steps}
+      >
+        {path.map(({ id, name }) => (
+          <Fragment key={id}>
+            <Icon name="chevron-right" color={color} size={20} />
+            {step(id, name)}
+          </Fragment>
+        ))}
+      </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
+  path: { flexDirection: 'row', gap: space.xs },
   steps: { alignItems: 'center' },
   step: {
     minWidth: touchTarget,
-    maxWidth: 240,
+    maxWidth: 176,
     minHeight: touchTarget,
     paddingHorizontal: space.xs,
     alignItems: 'center',

@@ -55,5 +55,5 @@ export function MenuItem({
 
 const styles = StyleSheet.create({
   item: { minHeight: touchTarget, flexDirection: 'row', alignItems: 'center', gap: space.m },
-  words: { flex: 1 },
+  words: { flex: 1, paddingVertical: space.xs },
 });

@@ -27,7 +27,7 @@ const ICONS: Record<NodeKind, IconName> = {
 };
 
 /** The steps shrink after the fourth, so that the twentieth level still has room for a name. */
-const indentPx = (level: number) => Math.min(level, 4) * space.m + Math.min(level, 12) * space.xs;
+const indentPx = (level: number) => Math.min(level, 4) * space.l + Math.max(level - 4, 0) * 2;
 
 function Row({ row, ticked, onGesture }: Props) {
   const { units } = useSettings().settings;

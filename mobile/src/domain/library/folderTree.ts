@@ -68,7 +68,7 @@ export function checkMove(folders: Placed[], rows: Placed[], folderId: string | 
 }
 
 /** A row on its way back. `folderId` is the nearest folder left, and `homeGone` says that this is not its own. */
-export interface Returning extends Placed {
+interface Returning extends Placed {
   homeGone: boolean;
 }
 

@@ -14,7 +14,7 @@ export const cleanName = (typed: string): string =>
     .trim()
     .normalize('NFC');
 
-export const cleanNotes = (typed: string): string =>
+const cleanNotes = (typed: string): string =>
   typed
     .replace(/\r\n?/g, '\n')
     .replace(/(?![\n\t])\p{Cc}/gu, '')

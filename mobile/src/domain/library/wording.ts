@@ -4,7 +4,11 @@ import type { FolderPath, NodeKind } from '@/types/library';
 /** What the place outside every folder is called. */
 export const TOP_LEVEL = 'Library';
 
-export const quoted = (name: string): string => `“${name}”`;
+/** A long name loses its middle, so that no message pushes another off the screen. */
+export function quoted(name: string): string {
+  const letters = [...name];
+  return `“${letters.length > 48 ? [...letters.slice(0, 28), '…', ...letters.slice(-16)].join('') : name}”`;
+}
 
 export const formatPath = (path: { name: string }[]): string => path.map(({ name }) => name).join(' › ') || TOP_LEVEL;
 
@@ -12,10 +16,10 @@ export const formatPath = (path: { name: string }[]): string => path.map(({ name
 export const placeName = (path: FolderPath): string =>
   path.length > 0 ? quoted(formatPath(path.slice(-2))) : `the ${TOP_LEVEL}`;
 
-export type Census = Partial<Record<NodeKind, number>>;
+type Census = Partial<Record<NodeKind, number>>;
 
 /** "2 folders, 62 measurements", or nothing for none. */
-export function formatCensus({ folder = 0, area = 0, distance = 0, geopdf = 0 }: Census): string {
+function formatCensus({ folder = 0, area = 0, distance = 0, geopdf = 0 }: Census): string {
   return Object.entries({ folder, measurement: area + distance, GeoPDF: geopdf })
     .filter(([, count]) => count > 0)
     .map(([noun, count]) => formatCount(count, noun))

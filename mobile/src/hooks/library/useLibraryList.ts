@@ -54,5 +54,3 @@ export function useLibraryList(listing: Listing) {
     readHitIds: () => read((sql) => searchIds(sql, account, search)),
   };
 }
-
-export type LibraryList = ReturnType<typeof useLibraryList>;

@@ -10,7 +10,7 @@ import { readPreference, writePreference } from '../preferences';
 import { insertNode } from './nodes';
 import { readPath, readPaths, SUBTREE } from './tree';
 
-export interface NewMeasurement extends Omit<Measurement, 'updatedAt'> {
+interface NewMeasurement extends Omit<Measurement, 'updatedAt'> {
   bounds: Bounds;
   outline: Outline;
 }
@@ -37,7 +37,7 @@ export async function insertMeasurement(sql: Sql, account: string, measurement: 
   return path;
 }
 
-export interface SaveDefaults {
+interface SaveDefaults {
   folderId: string | null;
   path: FolderPath;
   /** The next name in the series, or '' when the last one had no number. */
