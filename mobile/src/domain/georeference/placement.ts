@@ -19,6 +19,35 @@ export interface Placement {
 
 /** How far a point may land from itself after the trip to WGS84 and back, as a share of the frame's diagonal. */
 const ROUND_TRIP_SHARE = 1e-4;
+const EDGE_POINTS = 128;
+
+/** Points along the shown frame, a hair inside it, since a map of the world has the antimeridian on both sides. */
+function edgeOf(outline: Xy[], box: Box): Xy[] {
+  const [middleX, middleY] = centreOf(box);
+  const inside = (value: number, least: number, most: number, middle: number) =>
+    middle + (Math.min(most, Math.max(least, value)) - middle) * (1 - 1e-9);
+  return alongRing(outline, Math.ceil(EDGE_POINTS / outline.length)).map(([x, y]) => [
+    inside(x, box.minX, box.maxX, middleX),
+    inside(y, box.minY, box.maxY, middleY),
+  ]);
+}
+
+/** Only a ring around a pole comes back a whole turn from where it began. */
+function circlesPole(ring: LatLon[]): boolean {
+  const startLon = ring.at(-1)!.lon;
+  return Math.abs(ring.reduce((lon, place) => lonNear(place.lon, lon), startLon) - startLon) > 180;
+}
+
+/** Refuses a frame that reaches where its projection, or the map, does not. */
+function boundsOnEarth({ outline, box, toWgs84, toPage }: Omit<Placement, 'bounds'>): Bounds {
+  const edge = edgeOf(outline, box);
+  const places = edge.map(toWgs84);
+  const slack = ROUND_TRIP_SHARE * Math.hypot(...sizeOf(box));
+  const returns = edge.every((point, i) => gap(toPage(places[i]!), point) <= slack);
+  const hasCorners = cornersOf(box).every((corner) => Number.isFinite(toWgs84(corner).lat));
+  if (!returns || !hasCorners || circlesPole(places)) throw new PdfRefusal('off_the_map');
+  return boundsOf(places);
+}
 
 export function placeFrame({ outline, georeference }: Frame, pageBox: Box): Placement {
   const { system, fit } = georeference();
@@ -43,23 +72,6 @@ export function placeFrame({ outline, georeference }: Frame, pageBox: Box): Plac
     return fit.toPage(system.project([lonNear(lon, centre[0]), lat]));
   }
 
-  // A hair inside the edge, which on a map of the world is the antimeridian on both sides.
-  const [middleX, middleY] = centreOf(box);
-  const inside = (value: number, least: number, most: number, middle: number) =>
-    middle + (Math.min(most, Math.max(least, value)) - middle) * (1 - 1e-9);
-  const edge = alongRing(outline, Math.ceil(128 / outline.length)).map(([x, y]): Xy => [
-    inside(x, box.minX, box.maxX, middleX),
-    inside(y, box.minY, box.maxY, middleY),
-  ]);
-  const slack = ROUND_TRIP_SHARE * Math.hypot(...sizeOf(box));
-  if (![...edge, ...cornersOf(box)].every((point) => Number.isFinite(toWgs84(point).lat)))
-    throw new PdfRefusal('off_the_map');
-  if (!edge.every((point) => gap(toPage(toWgs84(point)), point) <= slack)) throw new PdfRefusal('off_the_map');
-
-  const places = edge.map(toWgs84);
-  // Only a ring around a pole comes back a whole turn from where it began.
-  const turnedDeg =
-    [...places, places[0]!].reduce((lon, place) => lonNear(place.lon, lon), places[0]!.lon) - places[0]!.lon;
-  if (Math.abs(turnedDeg) > 180) throw new PdfRefusal('off_the_map');
-  return { outline, box, bounds: boundsOf(places), toWgs84, toPage };
+  const transform = { outline, box, toWgs84, toPage };
+  return { ...transform, bounds: boundsOnEarth(transform) };
 }

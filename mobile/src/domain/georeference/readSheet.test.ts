@@ -162,7 +162,11 @@ describe('refusals', () => {
       return pdf.save();
     };
     await expectPlaced(await locked({ ownerPassword: 'owner' }));
-    expect(await refusalOf(await locked({ ownerPassword: 'owner', userPassword: 'user' }))).toBe('password_protected');
+    const file = Buffer.from(await locked({ ownerPassword: 'owner', userPassword: 'user' }));
+    expect(await refusalOf(file)).toBe('password_protected');
+    // As when the catalogue lies in an encrypted object stream.
+    const noCatalogue = Buffer.from(file.toString('latin1').replace(/\/Root \d/, '/Root 0'), 'latin1');
+    expect(await refusalOf(noCatalogue)).toBe('password_protected');
   });
 });
 

@@ -19,7 +19,7 @@ export interface Sheet {
 
 /** Readers look this far for the header, past whatever a server or a mailer put in front. */
 const HEADER_BYTES = 1024;
-const TAIL_BYTES = 65_536;
+const END_BYTES = 65_536;
 
 const textOf = (bytes: Uint8Array) => new TextDecoder().decode(bytes);
 
@@ -30,7 +30,7 @@ export function checkIsPdf(bytes: Uint8Array): void {
 
 /** The parsers would rebuild a file that was cut off, and show the part that arrived, or an older revision. */
 function checkIsWhole(bytes: Uint8Array): void {
-  const tail = textOf(bytes.subarray(-TAIL_BYTES));
+  const tail = textOf(bytes.subarray(-END_BYTES));
   const end = Math.max(tail.lastIndexOf('%%EOF'), tail.lastIndexOf('startxref'));
   if (end < 0 || /\d\s+obj\b/.test(tail.slice(end))) throw new PdfRefusal('damaged');
 }
@@ -55,10 +55,18 @@ function placePage(page: PdfValue): Placement | undefined {
   }
 }
 
-async function findSheet(bytes: Uint8Array): Promise<Sheet> {
-  // It tries the empty password, which opens a file that has only an owner's.
-  const pdf = await PDF.load(bytes);
+/** The parser tries the empty password, which opens a file that has only an owner's. */
+async function open(bytes: Uint8Array): Promise<PDF> {
+  const pdf = await PDF.load(bytes).catch(() => {
+    // Where the catalogue itself is encrypted the parser finds none. The trailer is at one end of the file or the other.
+    const ends = textOf(bytes.subarray(0, END_BYTES)) + textOf(bytes.subarray(-END_BYTES));
+    throw new PdfRefusal(/\/Encrypt\b/.test(ends) ? 'password_protected' : 'damaged');
+  });
   if (pdf.isEncrypted && !pdf.isAuthenticated) throw new PdfRefusal('password_protected');
+  return pdf;
+}
+
+function findSheet(pdf: PDF): Sheet {
   const pages = pdf.getPages();
   for (const { dict, index } of pages) {
     const page = new PdfValue(pdf, dict);
@@ -76,7 +84,7 @@ export async function readSheet(bytes: Uint8Array): Promise<Sheet> {
   checkIsPdf(bytes);
   checkIsWhole(bytes);
   try {
-    return await findSheet(bytes);
+    return findSheet(await open(bytes));
   } catch (error) {
     throw error instanceof PdfRefusal ? error : new PdfRefusal('damaged');
   }

@@ -23,7 +23,8 @@ const MGI: Region[] = [
 
 /**
  * EPSG's shifts for the datums whose shift depends on the place, by the code of their geographic system. The first
- * region that holds the map applies. proj4 has a single shift for each datum, which for these can be 100 m out.
+ * region that holds the map applies. proj4 has a single shift for each datum, which for these can be 100 m out,
+ * or none.
  */
 const REGIONAL_SHIFTS: Record<number, Region[]> = {
   // NAD27
@@ -96,6 +97,8 @@ const REGIONAL_SHIFTS: Record<number, Region[]> = {
   ],
   // Korean 1985
   4162: [[...ANYWHERE, '-115.8,474.99,674.11,1.16,-2.31,-1.63,6.43']],
+  // Israel's IG05/12
+  6990: [[...ANYWHERE, '-24.0024,-17.1032,-17.8444,0.33009,1.85269,-1.66969,5.4248']],
   // Arc 1950
   4209: [
     [25.2, -22.5, 33.1, -15.6, '-142,-96,-293'], // Zimbabwe

@@ -33,14 +33,14 @@ export interface Cell {
   toTile: Affine;
 }
 
-export interface TileWarp {
+interface TileWarp {
   x: number;
   y: number;
   /** None for a tile that lies off the frame. */
   cells: Cell[];
 }
 
-export interface Piece {
+interface Piece {
   /** In whole pixels of the drawn page; `null` if all its tiles lie off the frame. */
   source: Box | null;
   tiles: TileWarp[];
