@@ -29,11 +29,12 @@ const turn = ([a, b, c]: Xy[]) => (a && b && c ? (b[0] - a[0]) * (c[1] - a[1]) -
 function gridPoints(system: CoordinateSystem, gpts: number[], onPage: Xy[]): Xy[] {
   const points = pairsOf(gpts).map(([lat, lon]): Xy => [lon, lat]);
   const areAngles = gpts.every((value) => Math.abs(value) <= GRADS_IN_A_CIRCLE);
-  if (!system.geographic) {
-    // Some programs write northings and eastings here instead.
-    return areAngles ? points.map((point) => system.project(system.toDegrees(point))) : points;
-  }
-  if (!areAngles) throw new PdfRefusal('bad_coordinates');
+  // Some programs write northings and eastings here instead.
+  if (!system.geographic && !areAngles) return points;
+  const places = points.map(system.toDegrees);
+  if (!areAngles || places.some(([, lat]) => Math.abs(lat) > 90.001)) throw new PdfRefusal('bad_coordinates');
+  if (!system.geographic) return places.map(system.project);
+
   // From 179° to −179° looks like most of the world, mirrored.
   const circle = 360 / system.unit;
   const crossesAntimeridian = sizeOf(boxOf(points))[0] > circle / 2 && turn(points) * turn(onPage) < 0;
