@@ -37,3 +37,10 @@ test('it covers the outward creep of several laps', () => {
     expect(Math.abs(areaM2 - 160_000)).toBeLessThan(areaUncertaintyM2);
   }
 });
+
+test('it covers a corner that was cut off while the sky was blocked', () => {
+  const covered = Array.from({ length: 40 }, (_, seed) => figuresOf(lap(100), { seed, blockedS: [125, 185] })).filter(
+    ({ areaM2, areaUncertaintyM2 }) => Math.abs(areaM2 - 10_000) <= areaUncertaintyM2,
+  );
+  expect(covered.length).toBeGreaterThanOrEqual(36);
+});

@@ -1,5 +1,5 @@
 import type { Point } from '@/types/measurement';
-import { planeAt, type Plane, type XY } from './plane';
+import { planeAt, spanOf, type Plane, type XY } from './plane';
 
 /** A claimed accuracy is the radius that holds 68 % of fixes, which is this many standard deviations of one axis. */
 const ACCURACY_IN_SIGMAS = 1.51;
@@ -31,6 +31,7 @@ export function createAreaError() {
   let accuracySumM = 0;
   let walked = true;
   let innerVariance = 0;
+  let bridgeVariance = 0;
   // The inner points' levers, each faded by its time from the first point and from the last.
   const fromFirst = { x: 0, y: 0 };
   const fromLast = { x: 0, y: 0 };
@@ -56,6 +57,8 @@ export function createAreaError() {
         fromLast.x = late * (fromLast.x + lever.x);
         fromLast.y = late * (fromLast.y + lever.y);
       }
+      // A bridge stands for a way that was not seen, and may lie off it by as much as its weaker end is in doubt.
+      if (point.afterGap && count > 0) bridgeVariance += (spanOf(last, next) * Math.max(last.sigmaM, next.sigmaM)) ** 2;
       previous = last;
       last = next;
       accuracySumM += point.accuracyM;
@@ -71,7 +74,7 @@ export function createAreaError() {
       const head = leverOf(last, first, second);
       const tail = leverOf(previous, last, first);
       const withEnds = dot(head, fromFirst) + dot(tail, fromLast) + shared(first, last) * dot(head, tail);
-      return Math.sqrt(Math.max(0, innerVariance + dot(head, head) + dot(tail, tail) + 2 * withEnds));
+      return Math.sqrt(Math.max(0, innerVariance + bridgeVariance + dot(head, head) + dot(tail, tail) + 2 * withEnds));
     },
   };
 }

@@ -1,16 +1,13 @@
 import fc from 'fast-check';
 import { lap, noisyTrack, placeAt, START_MS, straight } from '@test/tracks';
+import { moved, NOISY_500_M, spedUp, WITH_MIDDLE } from '@test/walks';
 import { distanceM } from '@/domain/geodesy/geodesic';
 import { measure } from '@/domain/geodesy/measure';
 import { pauseFilter, replay, resumeFilter, startFilter, takeFix } from './fixFilter';
 
-const WITH_MIDDLE = [0, 250, 500].map((y) => [0, y]);
 const figuresOf = (fixes, kind = 'distance') => measure(kind, replay(fixes)).figures;
 const errorPct = (fixes) => Math.abs(figuresOf(fixes).lengthM / 5 - 100);
 const clean = (route = straight(500), options = {}) => noisyTrack(route, { receiver: 'perfect', ...options });
-const withSpeed = (fixes, speedMs) => fixes.map((fix) => ({ ...fix, speedMs }));
-const moved = (fixes, indexes, place) => fixes.map((fix, i) => (indexes.includes(i) ? { ...fix, ...place } : fix));
-const spedUp = (fixes) => withSpeed(fixes, null).map((fix, i) => ({ ...fix, t: START_MS + 40 * i + ((i * 17) % 37) }));
 const at = (route, everyMs) =>
   route.map(([x, y], i) => ({ ...placeAt(x, y), t: START_MS + i * everyMs, elevM: null, accuracyM: 5, speedMs: null }));
 
@@ -23,24 +20,9 @@ function feed(state, fixes) {
   return { state, points };
 }
 
-describe('500 m with modelled noise', () => {
-  test.each([
-    ['walked', 1, (seed) => noisyTrack(straight(500), { seed })],
-    ['walked with a poor receiver', 2, (seed) => noisyTrack(straight(500), { seed, receiver: 'poor' })],
-    ['crept', 2, (seed) => noisyTrack(straight(500), { seed, speedMs: 0.3 })],
-    ['driven', 1, (seed) => noisyTrack(straight(500), { seed, speedMs: 14 })],
-    ['with ten minutes of standing', 2.5, (seed) => noisyTrack(WITH_MIDDLE, { seed, stands: { 1: 600 } })],
-    ['standing, with no speed', 2.5, (seed) => withSpeed(noisyTrack(WITH_MIDDLE, { seed, stands: { 1: 600 } }), null)],
-    ['with speed always 0', 1, (seed) => withSpeed(noisyTrack(straight(500), { seed }), 0)],
-    ['with a fix every 6 s', 1, (seed) => noisyTrack(straight(500), { seed }).filter((_, i) => i % 6 === 0)],
-    ['with a minute of blocked sky', 5, (seed) => noisyTrack(straight(500), { seed, blockedS: [150, 210] })],
-    ['with a jump of 80 m', 1, (seed) => moved(noisyTrack(straight(500), { seed }), [200], placeAt(80, 260))],
-    ['sped up', 1, (seed) => spedUp(noisyTrack(straight(500), { seed }))],
-    ['round four corners', 1.5, (seed) => noisyTrack(lap(125), { seed })],
-  ])('%s, the mean error is under %d %%', (_, mostPct, track) => {
-    const errors = Array.from({ length: 6 }, (__, seed) => errorPct(track(seed)));
-    expect(errors.reduce((sum, error) => sum + error) / errors.length).toBeLessThan(mostPct);
-  });
+test.each(NOISY_500_M)('500 m $name has a mean error under $mostErrorPct %', ({ mostErrorPct, track }) => {
+  const errors = Array.from({ length: 6 }, (_, seed) => errorPct(track(seed)));
+  expect(errors.reduce((sum, error) => sum + error) / errors.length).toBeLessThan(mostErrorPct);
 });
 
 describe('500 m without noise', () => {

@@ -8,6 +8,7 @@ const LEAST_STEP_M = 2;
 /** A standing receiver drifts within this many times its accuracy. */
 const DRIFT_PER_ACCURACY = 3;
 const MOST_DRIFT_M = 20;
+const ENDING_PER_ACCURACY = 1.5;
 const MOST_LINGERING = 8;
 /** Someone who has stood a while is probably still standing, so setting off takes more progress than going on. */
 const SETTING_OFF_PROGRESS = 1.5;
@@ -69,9 +70,10 @@ export function space(before: SpacingState, { lat, lon, elevM, accuracyM, t, pro
   return { state: { ...state, lingering }, points: [] };
 }
 
-/** Ends a run where the user is, unless that is within the receiver's accuracy of the last point. */
+/** Ends a run where the user is, unless drift could account for the way there from the last point. */
 export function endSpacing(state: SpacingState): Spaced {
   const { last, lingering } = state;
   const end = lingering.at(-1);
-  return accept(state, last && end && distanceM(last, end) > end.accuracyM! ? wayThrough(last, lingering) : []);
+  const left = last && end && distanceM(last, end) > ENDING_PER_ACCURACY * end.accuracyM!;
+  return accept(state, left ? wayThrough(last, lingering) : []);
 }
