@@ -212,7 +212,7 @@ test('tapping a map in the Library centres on it, and measuring works on top of 
   await goTo(phone, FARM);
   await drawAndSave(phone, { name: 'Plot A' });
   await phone.openTab('Library');
-  await expect(phone.text('Plot A')).toBeVisible();
+  await expect(phone.button('Actions for Plot A')).toBeVisible();
 });
 
 test('a deleted map comes back with Undo, and its files go when the offer ends', async ({ phone }) => {
