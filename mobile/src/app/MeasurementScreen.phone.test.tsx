@@ -147,7 +147,7 @@ test("a tap, a drag and a screen reader's swipe on the profile each mark a place
   await new Promise(setImmediate);
   const marks = () => screen.UNSAFE_getAllByType('MapSurface').at(-1).props.marks;
 
-  act(() => fireGestureHandler(getByGestureTestId('chart-tap'), [{ x: 164 }]));
+  act(() => fireGestureHandler(getByGestureTestId('chart-tap'), [{ x: 164 }, { x: 164 }, { x: 164 }]));
   await see('At 50.0 m: elevation 510.0 m');
   expect(marks()).toMatchObject([{ lat: expect.closeTo((line[0].lat + line[1].lat) / 2, 7) }]);
 
