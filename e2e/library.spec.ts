@@ -155,7 +155,7 @@ test('the Save sheet follows the last save, and falls back when its folder is go
   await tapPlaces(phone, square(200));
   await expectPoints(phone, 4);
   await openSaveSheet();
-  await expect(phone.button('Folder')).toContainText('Silva › 2027');
+  await expect(phone.page.getByTestId('folder-path')).toContainText('Silva › 2027');
   await phone.press('Cancel');
 
   await phone.openTab('Library');
@@ -167,7 +167,7 @@ test('the Save sheet follows the last save, and falls back when its folder is go
   await phone.press('New folder');
   await enterName(phone, '2028', 'Create');
   await phone.press('Choose');
-  await expect(phone.button('Folder')).toContainText('Silva › 2028');
+  await expect(phone.page.getByTestId('folder-path')).toContainText('Silva › 2028');
   await phone.press('Save');
   await phone.openTab('Library');
   await expect(row(phone, '2028')).toContainText('1 item · ');

@@ -8,7 +8,7 @@ const mapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY?.trim();
 
 function requireBackendUrl(): void {
   if (/^https?:\/\/[^/\s]+/.test(process.env.EXPO_PUBLIC_BACKEND_URL?.trim() ?? '')) return;
-  throw new Error("Set EXPO_PUBLIC_BACKEND_URL to your backend's address, such as https://maps.example.com.");
+  throw new Error("Set EXPO_PUBLIC_BACKEND_URL to your backend's address, such as https://maps.example.com");
 }
 
 function requireMapsKey(): void {

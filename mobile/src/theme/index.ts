@@ -36,3 +36,14 @@ export const raised = { boxShadow: '0 2px 4px rgba(0, 0, 0, 0.25)' } as const;
 
 /** How a control looks while pressed or disabled. */
 export const controlState = (pressed: boolean, disabled = false) => ({ opacity: disabled ? 0.4 : pressed ? 0.7 : 1 });
+
+/** The frame of a form's field. */
+export const fieldBox = {
+  minHeight: touchTarget,
+  paddingHorizontal: space.m,
+  paddingVertical: space.s,
+  borderWidth: 1,
+  borderColor: colors.fieldBorder,
+  borderRadius: radius,
+  backgroundColor: colors.field,
+} as const;

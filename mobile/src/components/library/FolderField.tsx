@@ -5,7 +5,7 @@ import { Text } from '@/components/shared/Text';
 import { endOf } from '@/domain/library/folderTree';
 import { formatPath } from '@/domain/library/wording';
 import { useFolderPath } from '@/hooks/library/useFolders';
-import { colors, controlState, radius, space, touchTarget } from '@/theme';
+import { colors, fieldBox, space } from '@/theme';
 import { FolderPicker } from './FolderPicker';
 
 interface Props {
@@ -30,17 +30,21 @@ export function FolderField({ value, fellBack, onChange }: Props) {
   return (
     <View style={styles.field}>
       <Text size="detail">Folder</Text>
-      <Pressable
-        role="button"
-        aria-label="Folder"
-        accessibilityValue={{ text: shown }}
-        onPress={pick}
-        style={({ pressed }) => [styles.box, controlState(pressed)]}
-      >
+      <View style={[fieldBox, styles.box]}>
         <Icon name="folder" />
-        <Text style={styles.path}>{shown}</Text>
+        <Text testID="folder-path" style={styles.path}>
+          {shown}
+        </Text>
         <Icon name="chevron-right" />
-      </Pressable>
+        {/* Over the path, not around it: the button's name is "Folder", and the path is read as text. */}
+        <Pressable
+          role="button"
+          aria-label="Folder"
+          accessibilityValue={{ text: shown }}
+          onPress={pick}
+          style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
+        />
+      </View>
       {gone && (
         <Text size="detail" color="inkMuted">
           The last folder was deleted. This is the nearest one left.
@@ -61,17 +65,7 @@ export function FolderField({ value, fellBack, onChange }: Props) {
 
 const styles = StyleSheet.create({
   field: { gap: space.xs },
-  box: {
-    minHeight: touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.s,
-    paddingHorizontal: space.m,
-    paddingVertical: space.s,
-    borderWidth: 1,
-    borderColor: colors.fieldBorder,
-    borderRadius: radius,
-    backgroundColor: colors.field,
-  },
+  box: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  pressed: { backgroundColor: colors.halo },
   path: { flex: 1 },
 });

@@ -40,7 +40,8 @@ function RestoredMap({ start }: { start: Camera }) {
   const { tool, kind, sketch, shape, selected, actions } = useMapTool();
   const { outlines, shapes: savedShapes, retry, showAround } = useSavedShapes();
   const rememberCamera = useRememberCamera();
-  const position = usePosition(useIsFocused());
+  const focused = useIsFocused();
+  const position = usePosition(focused);
   const recording = draft?.method === 'gps' && draft.walk.state === 'recording';
   const { recentre, waiting } = useFollowPosition(map, position, recording);
 
@@ -79,9 +80,7 @@ function RestoredMap({ start }: { start: Camera }) {
       onTap={tap}
       onSettle={settle}
     >
-      <Anchored>
-        <SavedLabels outlines={outlines} />
-      </Anchored>
+      <Anchored>{focused && <SavedLabels outlines={outlines} />}</Anchored>
       {position && <Dot place={position} label="Your position" />}
       <Anchored>
         <Handles />

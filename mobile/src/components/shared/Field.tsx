@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { colors, fonts, fontSizes, radius, space, touchTarget } from '@/theme';
+import { colors, fieldBox, fonts, fontSizes, space } from '@/theme';
 import { Text } from './Text';
 
 interface Props extends TextInputProps {
@@ -33,13 +33,7 @@ export function Field({ label, error, multiline, style, ...input }: Props) {
 const styles = StyleSheet.create({
   field: { gap: space.xs },
   input: {
-    minHeight: touchTarget,
-    paddingHorizontal: space.m,
-    paddingVertical: space.s,
-    borderWidth: 1,
-    borderColor: colors.fieldBorder,
-    borderRadius: radius,
-    backgroundColor: colors.field,
+    ...fieldBox,
     color: colors.ink,
     fontFamily: fonts.regular,
     fontSize: fontSizes.body,

@@ -16,7 +16,7 @@ export interface Sketch {
 
 export const EMPTY_SKETCH: Sketch = { points: [], undoSteps: [] };
 
-const vertexAt = ({ lat, lon }: LatLon): Point => ({
+export const vertexAt = ({ lat, lon }: LatLon): Point => ({
   lat,
   lon,
   elevM: null,

@@ -1,6 +1,7 @@
 import * as L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
-import { memo, useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import './tiles.css';
+import { useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { lonNear } from '@field-mapping/contract/mercator';
 import { MAX_ZOOM, MIN_ZOOM } from '@/domain/map/viewport';
 import type { LatLon } from '@/types/geometry';
@@ -17,7 +18,8 @@ interface Scene {
 
 const placeOf = ({ lat, lng }: L.LatLng): LatLon => ({ lat, lon: lonNear(lng) });
 
-export const MapCanvas = memo(function MapCanvas(props: MapCanvasProps) {
+// Not memoised: React 19.2 leaves the effect events of a memo component at their first values.
+export function MapCanvas(props: MapCanvasProps) {
   const { ref, size, base, overlays, shapes, movable } = props;
   const element = useRef<HTMLDivElement>(null);
   const scene = useRef<Scene>(null);
@@ -101,6 +103,6 @@ export const MapCanvas = memo(function MapCanvas(props: MapCanvasProps) {
   }, [shapes, nearLon, movable]);
 
   return <div ref={element} role="application" aria-label="Map view" style={FILL} />;
-});
+}
 
 const FILL = { position: 'absolute', inset: 0, zIndex: 0, background: 'transparent' } as const;
