@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { MapSurface } from '@/components/map/MapSurface';
+import { vertexAt } from '@/domain/draft/sketch';
 import { ReadStatus } from '@/components/measurement/ReadStatus';
 import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
@@ -64,10 +65,7 @@ function Profile({ kind, method, points }: Pick<Measurement, 'kind' | 'method'> 
 }
 
 export function DrawnProfile({ line }: { line: LatLon[] }) {
-  const points = useMemo(
-    () => line.map((place) => ({ ...place, elevM: null, accuracyM: null, t: null, afterGap: false })),
-    [line],
-  );
+  const points = useMemo(() => line.map(vertexAt), [line]);
   return <Profile kind="distance" method="manual" points={points} />;
 }
 

@@ -1,0 +1,113 @@
+// The location task and the recorder, with no screen mounted.
+import { watchStatements } from '@test/sqlite';
+import { noisyTrack, straight } from '@test/tracks';
+
+const mockSystem = { task: undefined, running: false };
+jest.mock('expo-task-manager', () => ({ defineTask: (_, task) => (mockSystem.task = task) }));
+jest.mock('expo-location', () => ({
+  Accuracy: {},
+  ActivityType: {},
+  startLocationUpdatesAsync: async () => void (mockSystem.running = true),
+  stopLocationUpdatesAsync: async () => void (mockSystem.running = false),
+  hasStartedLocationUpdatesAsync: async () => mockSystem.running,
+}));
+
+const START_MS = Date.UTC(2027, 0, 6, 10);
+const FIXES = noisyTrack(straight(500), { seed: 3, receiver: 'good', startMs: START_MS });
+let account;
+let app;
+
+/** A new process over the same database, set up as the entry module does it. */
+function launch() {
+  jest.resetModules();
+  app = { ...require('./recorder'), ...require('./drafts'), ...require('../storage/database') };
+  require('../location/fixTask').defineFixTask(app.recordFixes);
+  app.walkChanges.subscribe((draft) => (app.draft = draft));
+}
+
+const setClock = (nowMs) => jest.spyOn(Date, 'now').mockReturnValue(nowMs);
+
+function deliver(fixes) {
+  setClock(fixes.at(-1).t);
+  const locations = fixes.map(({ t, lat, lon, accuracyM, speedMs }) => ({
+    timestamp: t,
+    coords: { latitude: lat, longitude: lon, accuracy: accuracyM, speed: speedMs, altitude: 0, altitudeAccuracy: 0 },
+  }));
+  return mockSystem.task({ data: { locations } });
+}
+
+async function begin() {
+  account = `${Math.random()}@farm.test`;
+  setClock(START_MS);
+  launch();
+  await app.startRecording(account, app.newDraftHead('distance', 'gps'));
+}
+
+const finish = () => app.finishRecording(account, app.draft, 'distance');
+
+async function undisturbed() {
+  await deliver(FIXES);
+  const { points } = await finish();
+  await begin();
+  return points;
+}
+
+beforeEach(begin);
+afterEach(async () => {
+  watchStatements(undefined);
+  await app.pauseRecording(account);
+});
+
+test('batch size, repeats and a restart of the process change nothing', async () => {
+  const expected = await undisturbed();
+  for (let at = 0; at < FIXES.length; at += 7) {
+    if (at === 140) launch();
+    await deliver(FIXES.slice(Math.max(0, at - 2), at + 7));
+  }
+  await app.reopenDraft(account);
+  expect(app.draft.walk.state).toBe('recording');
+  const { points, figures } = await finish();
+  expect(points).toEqual(expected);
+  expect(Math.abs(figures.lengthM - 500)).toBeLessThan(10);
+  expect(mockSystem.running).toBe(false);
+});
+
+test('a batch that cannot be stored is reported, and stored with the next', async () => {
+  const expected = await undisturbed();
+  const reports = [];
+  app.fixesStored.subscribe((ok) => reports.push(ok));
+  watchStatements((sql) => {
+    if (sql.startsWith('UPDATE drafts')) throw new Error('disk full');
+  });
+  await deliver(FIXES.slice(0, 100));
+  watchStatements(undefined);
+  await deliver(FIXES.slice(100));
+  expect(reports).toEqual([false, true]);
+  expect((await finish()).points).toEqual(expected);
+});
+
+test('fixes that come hours after a dead battery are not added, and the walk waits', async () => {
+  await deliver(FIXES.slice(0, 100));
+  const { pointCount } = app.draft.walk;
+  launch();
+  await deliver(FIXES.slice(100).map((fix) => ({ ...fix, t: fix.t + 3 * 3_600_000 })));
+  expect(mockSystem.running).toBe(false);
+  await app.reopenDraft(account);
+  expect(app.draft.walk).toMatchObject({ state: 'interrupted', pointCount });
+});
+
+test('a failed save keeps the draft, and saving twice files it once', async () => {
+  await deliver(FIXES);
+  const result = await finish();
+  const save = () => app.saveDraft(account, result, { name: 'Track', notes: '', folderId: null });
+  const count = async (table) =>
+    (await app.read((sql) => sql.all(`SELECT 1 FROM ${table} WHERE account = ?`, [account]))).length;
+  watchStatements((sql) => {
+    if (sql.startsWith('DELETE FROM drafts')) throw new Error('disk full');
+  });
+  await expect(save()).rejects.toThrow('disk full');
+  watchStatements(undefined);
+  expect([await count('drafts'), await count('nodes')]).toEqual([1, 0]);
+  await Promise.all([save(), save()]);
+  expect([await count('drafts'), await count('nodes')]).toEqual([0, 1]);
+});
