@@ -1,8 +1,11 @@
-import { noisyTrack, straight } from '../mobile/test/tracks';
+import { createRequire } from 'node:module';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { drawAndSave, expectPoints, FARM, finishAndSave, goTo, liveSize, offset, pill } from './support/map';
 import type { Phone, Place } from './support/phone';
+
+// The app's folder is CommonJS.
+const { noisyTrack, straight } = createRequire(import.meta.url)('../mobile/test/tracks.ts');
 
 /** Places every `stepM` along corners given in metres east and north of the farm. */
 function route(corners: number[][], stepM: number): Place[] {
