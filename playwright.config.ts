@@ -7,5 +7,9 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
+  projects: [
+    { name: 'app', testIgnore: 'release/**' },
+    { name: 'release', testMatch: 'release/*.spec.ts', timeout: 20 * 60_000 },
+  ],
   use: { viewport: { width: 390, height: 844 }, actionTimeout: 20_000 },
 });

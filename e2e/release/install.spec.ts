@@ -1,0 +1,40 @@
+import { expect, test } from '@playwright/test';
+import { execFileSync } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { removeFolder, startBackend, tempFolder } from '../support/backend';
+import { drawAndSave, goTo } from '../support/map';
+import { Phone } from '../support/phone';
+
+const npm = (cwd: string, ...args: string[]) => execFileSync('npm', args, { cwd, encoding: 'utf8', stdio: 'pipe' });
+
+const SOURCES = {
+  'the package from npm pack': (folder: string) =>
+    join(folder, npm('.', 'pack', '--silent', '--pack-destination', folder).trim()),
+  'the repository by its git URL': () =>
+    `git+${pathToFileURL('.').href}#${execFileSync('git', ['rev-parse', 'HEAD'])}`.trim(),
+};
+
+for (const [name, source] of Object.entries(SOURCES)) {
+  test(`${name} installs a command with which a field is measured and saved`, async () => {
+    const folder = tempFolder();
+    writeFileSync(join(folder, 'package.json'), '{}');
+    npm(folder, 'install', '--prefer-offline', source(folder));
+
+    const backend = await startBackend({}, join(folder, 'node_modules/.bin/field-mapping'));
+    const phone = await new Phone(backend.url).launch();
+    try {
+      expect((await fetch(`${backend.url}/tiles/base/2/1/1`)).status).toBe(200);
+      await phone.signUp();
+      await goTo(phone);
+      await drawAndSave(phone, { name: 'Installed' });
+      await phone.openTab('Library');
+      await expect(phone.text('Installed')).toBeVisible();
+    } finally {
+      await phone.close();
+      await backend.stop();
+      removeFolder(folder);
+    }
+  });
+}
