@@ -1,5 +1,6 @@
 import type { LocationObject } from 'expo-location';
 import type { Fix } from '@/types/measurement';
+import { createSerial } from '@/utils/serial';
 import { loadGeoid } from './geoid';
 
 export type HeightDatum = 'seaLevel' | 'ellipsoid';
@@ -17,16 +18,14 @@ async function fixOf(location: LocationObject, datum: HeightDatum): Promise<Fix>
   return { t: Math.round(location.timestamp), lat, lon, elevM, accuracyM, speedMs };
 }
 
-let queue: Promise<unknown> = Promise.resolve();
+const inTurn = createSerial();
 
 /** Calls resolve in the order they were made, so a fix that waits for the geoid is not overtaken. */
 export function toFixes(locations: LocationObject[], datum: HeightDatum): Promise<Fix[]> {
-  const fixes = queue.then(() => Promise.all(locations.map((location) => fixOf(location, datum))));
-  queue = fixes.catch(() => undefined);
-  return fixes;
+  return inTurn(() => Promise.all(locations.map((location) => fixOf(location, datum))));
 }
 
 /** Resolves once every fix received so far has been handed on. */
 export async function fixesDelivered(): Promise<void> {
-  await queue;
+  await inTurn(async () => undefined);
 }
