@@ -24,9 +24,10 @@ export interface WalkStep {
 
 export const unchanged = (walk: Walk): WalkStep => ({ walk, points: [] });
 
-export const startWalk = (nowMs: number): Walk => ({
+/** `sinceMs` is the same moment as `nowMs`, on the clock that stamps the fixes. */
+export const startWalk = (nowMs: number, sinceMs = nowMs): Walk => ({
   state: 'recording',
-  filter: startFilter(nowMs),
+  filter: startFilter(sinceMs),
   pointCount: 0,
   recordedMs: 0,
   heardAtMs: nowMs,
@@ -59,10 +60,10 @@ export function paused(walk: Walk, nowMs: number): WalkStep {
   return advanced(walk, { state: 'paused', filter }, points, nowMs);
 }
 
-export function resumed(walk: Walk, nowMs: number): WalkStep {
+export function resumed(walk: Walk, nowMs: number, sinceMs = nowMs): WalkStep {
   if (walk.state === 'recording') return unchanged(walk);
   const { state, points } = pauseFilter(walk.filter);
-  return advanced(walk, { state: 'recording', filter: resumeFilter(state, nowMs) }, points, nowMs);
+  return advanced(walk, { state: 'recording', filter: resumeFilter(state, sinceMs) }, points, nowMs);
 }
 
 export const interrupted = (walk: Walk): Walk =>

@@ -2,10 +2,12 @@ import type { Fix } from '@/types/measurement';
 import { createSignal } from '@/utils/signal';
 import { WATCH_DATUM, watchDevice } from './device';
 import { toFixes } from './fixes';
+import { noteFixTime } from './receiverClock';
 
 function startWatch() {
   const watch = { signal: createSignal<Fix>(), listeners: 0, latest: null as Fix | null };
   const subscription = watchDevice(async (location) => {
+    noteFixTime(location.timestamp);
     for (const fix of await toFixes([location], WATCH_DATUM)) {
       watch.latest = fix;
       watch.signal.emit(fix);

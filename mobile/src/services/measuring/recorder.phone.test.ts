@@ -111,3 +111,15 @@ test('a failed save keeps the draft, and saving twice files it once', async () =
   await Promise.all([save(), save()]);
   expect([await count('drafts'), await count('nodes')]).toEqual([0, 1]);
 });
+
+test('a phone clock five minutes ahead of the receiver loses none of the walk', async () => {
+  const expected = await undisturbed();
+  await app.discardDraft(app.draft);
+  for (const t of [START_MS - 1000, START_MS]) {
+    setClock(t + 300_000);
+    require('../location/receiverClock').noteFixTime(t);
+  }
+  await app.startRecording(account, app.newDraftHead('distance', 'gps'));
+  await deliver(FIXES);
+  expect((await finish()).points).toEqual(expected);
+});

@@ -15,6 +15,7 @@ import type { Fix, MeasurementKind, Point } from '@/types/measurement';
 import { createSignal } from '@/utils/signal';
 import { fixesDelivered } from '../location/fixes';
 import { isFixTaskRunning, startFixTask, stopFixTask } from '../location/fixTask';
+import { receiverNowMs } from '../location/receiverClock';
 import { read, write, type Sql } from '../storage/database';
 import { readDraft, readRecordingDraft, writeDraft, writeWalk, type StoredDraft } from '../storage/drafts';
 import { readPoints, writePoints } from '../storage/points';
@@ -103,7 +104,7 @@ export function reopenWalk(account: string, head: DraftHead): Promise<void> {
 
 export function startRecording(account: string, head: DraftHead): Promise<void> {
   return inTurn(async () => {
-    const walk = startWalk(Date.now());
+    const walk = startWalk(Date.now(), receiverNowMs());
     await write([], (sql) => writeDraft(sql, account, { ...head, walk }));
     watchedId = head.id;
     open(head, walk, []);
@@ -118,7 +119,7 @@ export async function pauseRecording(account: string): Promise<void> {
 
 export function resumeRecording(account: string): Promise<void> {
   return inTurn(async () => {
-    const walk = await advance(ownedBy(account), resumed);
+    const walk = await advance(ownedBy(account), (before, nowMs) => resumed(before, nowMs, receiverNowMs()));
     if (walk?.state === 'recording') await runTask(account);
   });
 }
