@@ -58,4 +58,8 @@ export async function walkTo(phone: Phone, ...names: string[]) {
 
 export const snackbar = (phone: Phone, text: string) => phone.page.getByRole('group', { name: text });
 
-export const undo = (phone: Phone, text: string) => snackbar(phone, text).getByRole('button', { name: 'Undo' }).click();
+/** Waits until the offer has gone or has added its refusal. A tap before that would count as a double tap. */
+export async function undo(phone: Phone, text: string) {
+  await snackbar(phone, text).getByRole('button', { name: 'Undo' }).click();
+  await expect(snackbar(phone, text).getByRole('alert')).not.toHaveCount(1);
+}
