@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
-import { drawAndSave, expectPoints, FARM, finishAndSave, goTo, liveSize, offset, pill } from './support/map';
+import { drawAndSave, expectPoints, finishAndSave, goTo, liveSize, offset, pill } from './support/map';
 import type { Phone } from './support/phone';
 import { route, start, walk } from './support/walk';
 
