@@ -15,14 +15,17 @@ import { QueryProvider } from '@/contexts/QueryProvider';
 import { SettingsProvider } from '@/contexts/SettingsContext';
 import { UndoProvider } from '@/contexts/UndoContext';
 import { useGeoPdfSweep } from '@/hooks/geopdf/useSweep';
+import { fonts } from '@/theme';
 import { Navigation } from './Navigation';
 import { SignInScreen } from './SignInScreen';
+
+const FONT_FILES = { [fonts.regular]: RobotoSlab_400Regular, [fonts.bold]: RobotoSlab_700Bold, ...MaterialIcons.font };
 
 void preventAutoHideAsync();
 
 function Content() {
   const session = useSession();
-  const [fontsLoaded, fontError] = useFonts({ RobotoSlab_400Regular, RobotoSlab_700Bold, ...MaterialIcons.font });
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const ready = session.status !== 'loading' && (fontsLoaded || fontError !== null);
   useGeoPdfSweep();
   useEffect(() => {

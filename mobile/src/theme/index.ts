@@ -21,7 +21,8 @@ export const colors = {
   halo: 'rgba(255, 255, 255, 0.35)',
 } as const;
 
-export const fonts = { regular: 'RobotoSlab_400Regular', bold: 'RobotoSlab_700Bold' } as const;
+/** The fonts' PostScript names, which are the only ones that iOS's own controls look up. */
+export const fonts = { regular: 'RobotoSlab-Regular', bold: 'RobotoSlab-Bold' } as const;
 
 export const fontSizes = { title: 24, heading: 18, body: 16, detail: 14, caption: 12 } as const;
 
@@ -34,8 +35,8 @@ export const touchTarget = 48;
 
 export const raised = { boxShadow: '0 2px 4px rgba(0, 0, 0, 0.25)' } as const;
 
-/** How a control looks while pressed or disabled. */
-export const controlState = (pressed: boolean, disabled = false) => ({ opacity: disabled ? 0.4 : pressed ? 0.7 : 1 });
+/** Fills a phone's width, and stays readable on a tablet or a desk. */
+export const column = { alignSelf: 'center', width: '100%', maxWidth: 560 } as const;
 
 /** The frame of a form's field. */
 export const fieldBox = {

@@ -1,13 +1,14 @@
 import { credentialsSchema, MIN_PASSWORD_LENGTH } from '@field-mapping/contract/auth';
 import { useRef, useState } from 'react';
-import { Pressable, StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { Button } from '@/components/shared/Button';
+import { Control } from '@/components/shared/Control';
 import { Field } from '@/components/shared/Field';
 import { Notice } from '@/components/shared/Notice';
 import { Text } from '@/components/shared/Text';
 import { useAccountActions, type Entry } from '@/contexts/AccountContext';
 import { useAttempt } from '@/hooks/useAttempt';
-import { controlState, space, touchTarget } from '@/theme';
+import { space, touchTarget } from '@/theme';
 import { SecretField } from './SecretField';
 
 const ENTRIES = {
@@ -82,14 +83,9 @@ export function SignInForm({ account, onSignedIn }: Props) {
       />
       {failure && <Notice text={failure} />}
       <Button label={label} disabled={busy} onPress={submit} />
-      <Pressable
-        role="link"
-        disabled={busy}
-        onPress={switchEntry}
-        style={({ pressed }) => [styles.link, controlState(pressed, busy)]}
-      >
+      <Control role="link" disabled={busy} onPress={switchEntry} style={styles.link}>
         <Text style={styles.underlined}>{ENTRIES[other].label}</Text>
-      </Pressable>
+      </Control>
     </View>
   );
 }

@@ -1,10 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import Svg, { Circle, Polygon, Rect } from 'react-native-svg';
+import { FormScroll } from '@/components/shared/FormScroll';
 import { Text } from '@/components/shared/Text';
-import { colors, space } from '@/theme';
+import { colors, column, space } from '@/theme';
 
 const CORNERS = [
   [20, 24],
@@ -31,7 +32,7 @@ export function SignInPage({ children }: { children: ReactNode }) {
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <StatusBar style="dark" />
       <SafeAreaView style={styles.page}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <FormScroll style={styles.content}>
           <View style={styles.brand}>
             <Emblem />
             <Text role="heading" size="title">
@@ -42,7 +43,7 @@ export function SignInPage({ children }: { children: ReactNode }) {
             </Text>
           </View>
           {children}
-        </ScrollView>
+        </FormScroll>
       </SafeAreaView>
     </KeyboardAvoidingView>
   );
@@ -53,9 +54,7 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     justifyContent: 'center',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 440,
+    ...column,
     gap: space.xl,
     padding: space.l,
   },

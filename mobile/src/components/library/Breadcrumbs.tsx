@@ -1,10 +1,11 @@
 import { Fragment, useRef } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Control } from '@/components/shared/Control';
 import { Icon } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
 import { endOf } from '@/domain/library/folderTree';
 import { TOP_LEVEL } from '@/domain/library/wording';
-import { controlState, space, touchTarget } from '@/theme';
+import { space, touchTarget } from '@/theme';
 import type { FolderPath } from '@/types/library';
 
 interface Props {
@@ -20,16 +21,11 @@ export function Breadcrumbs({ path, color = 'ink', onGo }: Props) {
   function step(id: string | null, name: string) {
     const last = id === endOf(path);
     return (
-      <Pressable
-        role="button"
-        aria-label={`Go to ${name}`}
-        onPress={() => onGo(id)}
-        style={({ pressed }) => [styles.step, controlState(pressed)]}
-      >
+      <Control aria-label={`Go to ${name}`} onPress={() => onGo(id)} style={styles.step}>
         <Text color={color} bold={last} numberOfLines={1} style={!last && styles.up}>
           {name}
         </Text>
-      </Pressable>
+      </Control>
     );
   }
 

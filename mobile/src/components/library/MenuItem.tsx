@@ -1,7 +1,8 @@
-import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Control } from '@/components/shared/Control';
 import { Icon, type IconName } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
-import { controlState, space, touchTarget } from '@/theme';
+import { space, touchTarget } from '@/theme';
 
 interface Props {
   icon: IconName;
@@ -29,13 +30,13 @@ export function MenuItem({
   onPress,
 }: Props) {
   return (
-    <Pressable
+    <Control
       role={checked === undefined ? 'button' : 'radio'}
       aria-label={detail ? `${label}, ${detail}` : label}
       aria-checked={checked}
       disabled={disabled}
-      onPress={() => onPress()}
-      style={({ pressed }) => [styles.item, controlState(pressed, disabled), style]}
+      onPress={onPress}
+      style={[styles.item, style]}
     >
       <Icon name={icon} color={color} />
       <View style={styles.words}>
@@ -49,7 +50,7 @@ export function MenuItem({
         )}
       </View>
       {trailingIcon && <Icon name={trailingIcon} />}
-    </Pressable>
+    </Control>
   );
 }
 

@@ -1,12 +1,13 @@
 import { memo } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/shared/Card';
+import { Control } from '@/components/shared/Control';
 import { Icon, type IconName } from '@/components/shared/Icon';
 import { IconButton } from '@/components/shared/IconButton';
 import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
 import { formatPath } from '@/domain/library/wording';
-import { colors, controlState, space } from '@/theme';
+import { colors, space } from '@/theme';
 import type { LibraryRow, NodeKind } from '@/types/library';
 import { describeRow } from './describeRow';
 
@@ -37,16 +38,15 @@ function Row({ row, ticked, onGesture }: Props) {
 
   return (
     <Card style={[styles.card, ticked && styles.ticked, { marginLeft: indentPx(row.level) }]}>
-      <Pressable
+      <Control
         testID="library-row"
-        // A change of role would replace the browser's element in the middle of a long press.
-        role="button"
+        // It stays a button: a change of role would replace the browser's element in the middle of a long press.
         aria-pressed={ticked}
         accessibilityState={{ selected: ticked }}
         aria-expanded={expands && !selecting ? row.open : undefined}
         onPress={() => onGesture('tap', row)}
         onLongPress={() => onGesture('hold', row)}
-        style={({ pressed }) => [styles.main, controlState(pressed)]}
+        style={styles.main}
       >
         <Icon name={selecting ? (ticked ? 'check-box' : 'check-box-outline-blank') : icon} color="onDark" />
         <View style={styles.words}>
@@ -75,7 +75,7 @@ function Row({ row, ticked, onGesture }: Props) {
             </View>
           )}
         </View>
-      </Pressable>
+      </Control>
       {selecting && expands ? (
         <IconButton
           icon={row.open ? 'expand-less' : 'expand-more'}

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScroll } from '@/components/shared/FormScroll';
 import { Text } from '@/components/shared/Text';
-import { colors, radius, space } from '@/theme';
+import { colors, column, radius, space } from '@/theme';
 import { SheetLayer } from './SheetStack';
 
 interface Props {
@@ -28,9 +29,7 @@ export function Sheet({ title, onClose, footer, scrolls = true, children }: Prop
             {title}
           </Text>
           {scrolls ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <FormScroll style={styles.content}>{children}</FormScroll>
           ) : (
             <View style={[styles.content, styles.shrinks]}>{children}</View>
           )}
@@ -42,11 +41,10 @@ export function Sheet({ title, onClose, footer, scrolls = true, children }: Prop
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
   sheet: {
     flexShrink: 1,
-    width: '100%',
-    maxWidth: 560,
+    ...column,
     gap: space.m,
     paddingTop: space.l,
     borderTopLeftRadius: radius,

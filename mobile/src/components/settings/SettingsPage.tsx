@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { FormScroll } from '@/components/shared/FormScroll';
 import { Page } from '@/components/shared/Page';
 import { useSnackbarsHeight } from '@/hooks/useScreenSpace';
-import { space } from '@/theme';
+import { column, space } from '@/theme';
 
 /** Scrolls its sections clear of the keyboard and of any snackbar. */
 export function SettingsPage({ children }: { children: ReactNode }) {
@@ -10,9 +11,7 @@ export function SettingsPage({ children }: { children: ReactNode }) {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <Page title="Settings">
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, { paddingBottom }]}>
-          {children}
-        </ScrollView>
+        <FormScroll style={[styles.content, { paddingBottom }]}>{children}</FormScroll>
       </Page>
     </KeyboardAvoidingView>
   );
@@ -20,5 +19,5 @@ export function SettingsPage({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { alignSelf: 'center', width: '100%', maxWidth: 560, gap: space.m, paddingHorizontal: space.m },
+  content: { ...column, gap: space.m, paddingHorizontal: space.m },
 });

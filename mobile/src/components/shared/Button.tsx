@@ -1,5 +1,6 @@
-import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, controlState, radius, space, touchTarget } from '@/theme';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { colors, radius, space, touchTarget } from '@/theme';
+import { Control } from './Control';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -21,26 +22,19 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, look = 'primary', icon, disabled, style }: Props) {
+export function Button({ label, look = 'primary', icon, style, ...control }: Props) {
   const { fill, border, text } = LOOKS[look];
   return (
-    <Pressable
-      role="button"
+    <Control
       aria-label={label}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={({ pressed }) => [
-        styles.button,
-        { backgroundColor: fill, borderColor: border },
-        controlState(pressed, disabled),
-        style,
-      ]}
+      style={[styles.button, { backgroundColor: fill, borderColor: border }, style]}
+      {...control}
     >
       {icon && <Icon name={icon} color={text} size={20} />}
       <Text bold color={text} style={styles.label}>
         {label}
       </Text>
-    </Pressable>
+    </Control>
   );
 }
 

@@ -1,24 +1,31 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
 import { colors, fonts, fontSizes, touchTarget } from '@/theme';
 
+declare module '@react-native-segmented-control/segmented-control' {
+  interface SegmentedControlProps {
+    /** Missing from the library's types. On Android it is what a screen reader speaks, in place of "0" and "1". */
+    testIDS?: string[];
+  }
+}
+
 interface Props<Value extends string> {
   /** Each value with its label, in the order shown. */
   options: Record<Value, string>;
   value: Value;
   onChange(value: Value): void;
-  disabled?: boolean;
 }
 
 const label = { color: colors.ink, fontSize: fontSizes.detail, fontWeight: 'normal' } as const;
 
-export function Choice<Value extends string>({ options, value, onChange, disabled }: Props<Value>) {
+export function Choice<Value extends string>({ options, value, onChange }: Props<Value>) {
   const values = Object.keys(options) as Value[];
+  const labels = values.map((each) => options[each]);
   return (
     <SegmentedControl
-      values={values.map((each) => options[each])}
+      values={labels}
+      testIDS={labels}
       selectedIndex={values.indexOf(value)}
       onChange={({ nativeEvent }) => onChange(values[nativeEvent.selectedSegmentIndex] ?? value)}
-      enabled={!disabled}
       appearance="light"
       backgroundColor={colors.rule}
       tintColor={colors.field}

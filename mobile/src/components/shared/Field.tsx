@@ -1,6 +1,7 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, fieldBox, fonts, fontSizes, space } from '@/theme';
+import { AlertText } from './AlertText';
 import { Text } from './Text';
 
 interface Props extends TextInputProps {
@@ -21,11 +22,7 @@ export function Field({ label, error, multiline, style, ...input }: Props) {
         style={[styles.input, multiline && styles.multiline, !!error && styles.wrong, style]}
         {...input}
       />
-      {!!error && (
-        <Text role="alert" size="detail" color="danger">
-          {error}
-        </Text>
-      )}
+      {!!error && <AlertText text={error} color="danger" />}
     </View>
   );
 }

@@ -1,5 +1,6 @@
-import { Pressable, StyleSheet, View } from 'react-native';
-import { colors, controlState, radius, raised, touchTarget } from '@/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, raised, touchTarget } from '@/theme';
+import { Control } from './Control';
 import { Icon, type IconName } from './Icon';
 
 interface Props {
@@ -11,19 +12,13 @@ interface Props {
   disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, look = 'plain', disabled }: Props) {
+export function IconButton({ icon, label, look = 'plain', ...control }: Props) {
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={({ pressed }) => [styles.button, look === 'raised' && styles.raised, controlState(pressed)]}
-    >
-      <View style={controlState(false, disabled)}>
+    <View style={look === 'raised' && styles.raised}>
+      <Control aria-label={label} style={styles.button} {...control}>
         <Icon name={icon} color={look === 'onDark' ? 'onDark' : 'ink'} />
-      </View>
-    </Pressable>
+      </Control>
+    </View>
   );
 }
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '@/theme';
+import { AlertText } from './AlertText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
 
 interface Props {
   text: string;
@@ -18,9 +18,7 @@ export function Notice({ text, icon = 'warning-amber', action, stacked }: Props)
     <View style={[styles.notice, !stacked && styles.row]}>
       <View style={[styles.row, styles.words]}>
         <Icon name={icon} />
-        <Text role="alert" size="detail" bold style={styles.words}>
-          {text}
-        </Text>
+        <AlertText text={text} bold style={styles.words} />
       </View>
       {action && <Button {...action} />}
     </View>

@@ -1,8 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BelowSnackbars } from '@/components/undo/BelowSnackbars';
-import { colors, controlState, space, touchTarget } from '@/theme';
+import { colors, space, touchTarget } from '@/theme';
 import type { TabRoutes } from '@/types/navigation';
+import { Control } from './Control';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -21,19 +22,19 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           const selected = index === state.index;
           const color = selected ? 'ink' : 'inkMuted';
           return (
-            <Pressable
+            <Control
               key={key}
               role="tab"
               aria-label={name}
               aria-selected={selected}
               onPress={() => navigation.navigate(name, params)}
-              style={({ pressed }) => [styles.tab, selected && styles.selected, controlState(pressed)]}
+              style={[styles.tab, selected && styles.selected]}
             >
               <Icon name={ICONS[name as keyof TabRoutes]} color={color} />
               <Text size="caption" color={color} bold={selected} numberOfLines={1} maxFontSizeMultiplier={1.2}>
                 {name}
               </Text>
-            </Pressable>
+            </Control>
           );
         })}
       </View>

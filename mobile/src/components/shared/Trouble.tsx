@@ -1,17 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
+import { AlertText } from './AlertText';
 import { Button } from './Button';
 import { Page } from './Page';
-import { Text } from './Text';
 
 /** A whole screen for a failure that leaves nothing else to show. */
 export function Trouble({ text, onRetry }: { text: string; onRetry(): void }) {
   return (
     <Page title="Field Mapping">
       <View style={styles.body}>
-        <Text role="alert" color="onDark">
-          {text}
-        </Text>
+        <AlertText text={text} size="body" color="onDark" />
         <Button label="Try again" look="light" onPress={onRetry} />
       </View>
     </Page>

@@ -1,6 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { Text } from '@/components/shared/Text';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AlertText } from '@/components/shared/AlertText';
 import { colors, radius, raised, space } from '@/theme';
 
 interface Props {
@@ -13,23 +13,11 @@ interface Props {
 }
 
 export function Snackbar({ text, failure, shareLeft = 0, children }: Props) {
-  // Phones speak what is announced; browsers speak an alert.
-  const spoken = failure ?? text;
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(spoken);
-  }, [spoken]);
-
   return (
     <View role="group" aria-label={text} style={styles.snackbar}>
       <View style={styles.words}>
-        <Text role="alert" size="detail">
-          {text}
-        </Text>
-        {!!failure && (
-          <Text role="alert" size="detail" color="danger" bold>
-            {failure}
-          </Text>
-        )}
+        <AlertText text={text} />
+        {!!failure && <AlertText text={failure} color="danger" bold />}
       </View>
       {children}
       <View style={[styles.timeLeft, { transform: [{ scaleX: shareLeft }] }]} />

@@ -6,7 +6,7 @@ import { Text } from '@/components/shared/Text';
 import { useUndo } from '@/contexts/UndoContext';
 import { useBottomBarsHeight, useClaimSnackbarSpace } from '@/hooks/useScreenSpace';
 import { useSnackbarsSeen } from '@/hooks/useSnackbarsSeen';
-import { colors, radius, space } from '@/theme';
+import { colors, column, radius, space } from '@/theme';
 import { OfferSnackbar } from './OfferSnackbar';
 import { Snackbar } from './Snackbar';
 
@@ -44,9 +44,7 @@ export function UndoSnackbars() {
 const styles = StyleSheet.create({
   stack: {
     position: 'absolute',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 560,
+    ...column,
     gap: space.xs,
     paddingHorizontal: space.m,
     pointerEvents: 'box-none',

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { selectionAsync } from 'expo-haptics';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import type { LibraryRow } from '@/types/library';
 import { explain } from '@/utils/refusal';
+import { tick } from '@/utils/tick';
 import { useLibraryActions } from './useLibraryActions';
 import { useLibraryList, type Listing } from './useLibraryList';
 import { useSelection } from './useSelection';
@@ -71,7 +71,7 @@ export function useLibraryBrowser() {
     /** Starts a selection, or extends one from the row that was last picked. */
     hold(row: LibraryRow) {
       Keyboard.dismiss();
-      selectionAsync().catch(() => undefined);
+      tick();
       const ids = list.shown?.rows.map(({ id }) => id) ?? [];
       const [from, to] = [ids.indexOf(selection.lastId ?? ''), ids.indexOf(row.id)];
       const range = selecting && from >= 0 ? ids.slice(Math.min(from, to), Math.max(from, to) + 1) : [row.id];

@@ -1,7 +1,8 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Control } from '@/components/shared/Control';
 import { Icon, type IconName } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
-import { colors, controlState, space, touchTarget } from '@/theme';
+import { colors, space, touchTarget } from '@/theme';
 
 interface Props {
   icon: IconName;
@@ -13,19 +14,18 @@ interface Props {
 
 export function ToolButton({ icon, label, active, disabled, onPress }: Props) {
   return (
-    <Pressable
-      role="button"
+    <Control
       aria-label={label}
       aria-expanded={active}
       disabled={disabled}
-      onPress={() => onPress()}
-      style={({ pressed }) => [styles.button, active && styles.active, controlState(pressed, disabled)]}
+      onPress={onPress}
+      style={[styles.button, active && styles.active]}
     >
       <Icon name={icon} />
       <Text size="caption" bold={active} numberOfLines={1} maxFontSizeMultiplier={1.15}>
         {label}
       </Text>
-    </Pressable>
+    </Control>
   );
 }
 

@@ -1,9 +1,10 @@
 import Slider from '@react-native-community/slider';
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Control } from '@/components/shared/Control';
 import { Icon } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
-import { colors, controlState, space, touchTarget } from '@/theme';
+import { colors, space, touchTarget } from '@/theme';
 import type { GeoPdfLayer } from '@/types/geoPdf';
 
 interface Props {
@@ -18,12 +19,12 @@ export function LayerRow({ layer, onChange }: Props) {
 
   return (
     <View style={styles.layer}>
-      <Pressable
+      <Control
         role="switch"
         aria-label={layer.name}
         aria-checked={layer.visible}
         onPress={() => onChange({ visible: !layer.visible })}
-        style={({ pressed }) => [styles.row, controlState(pressed)]}
+        style={styles.row}
       >
         <Icon name={layer.visible ? 'check-box' : 'check-box-outline-blank'} />
         <View style={styles.grows}>
@@ -32,7 +33,7 @@ export function LayerRow({ layer, onChange }: Props) {
           </Text>
           {layer.inHiddenFolder && <Text size="detail">Not shown while its folder is hidden</Text>}
         </View>
-      </Pressable>
+      </Control>
       <View style={styles.row}>
         <Text size="detail">Opacity</Text>
         <Slider
