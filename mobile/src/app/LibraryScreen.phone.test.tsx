@@ -115,13 +115,13 @@ test('a failed undo or purge keeps the offer, and a failed read is not an empty 
   await press('Actions for a', 'Delete');
   failOn('COMMIT');
   await press('Undo');
-  expect(screen.getByText('Could not undo. Try again')).toBeOnTheScreen();
+  expect(screen.getByText('Could not undo. Try again.')).toBeOnTheScreen();
   await pass(10_100);
   await pass();
 
   failOn('WITH RECURSIVE shown');
   await press('Undo');
-  expect(screen.getByText('Could not read the library')).toBeOnTheScreen();
+  expect(screen.getByText('Could not read the library.')).toBeOnTheScreen();
   expect(screen.queryByText('No maps or measurements yet')).toBeNull();
   watchStatements(undefined);
   await press('Try again');

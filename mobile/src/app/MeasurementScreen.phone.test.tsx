@@ -120,7 +120,7 @@ test.each([
   const id = await storeMeasurement(ANA, 'area', SQUARE);
   failOn(statement);
   open(id);
-  await see(`Could not read ${subject}`);
+  await see(`Could not read ${subject}.`);
   expect(screen.queryAllByText('1.00 ha')).toHaveLength(figuresShown);
   watchStatements(undefined);
   await press('Try again');
@@ -132,7 +132,7 @@ test('a failed delete says so and leaves the measurement', async () => {
   await see('1.00 ha');
   failOn('INSERT INTO operations');
   await press('Delete');
-  await see('Could not delete. Try again');
+  await see('Could not delete. Try again.');
   expect(screen.getByText('1.00 ha')).toBeOnTheScreen();
 });
 

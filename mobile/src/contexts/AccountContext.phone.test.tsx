@@ -166,7 +166,7 @@ test('sign-out waits for its tasks, stays signed in when one fails, and revokes 
   const task = jest.fn().mockRejectedValueOnce(new Error('disk full'));
   const remove = beforeSignOut(task);
   await press('Sign out');
-  await screen.findByText('Could not sign out – try again');
+  await screen.findByText('Could not sign out. Try again.');
   await press('Sign out');
   await screen.findByLabelText('E-mail');
   remove();

@@ -4,14 +4,14 @@ export type Units = 'metric' | 'imperial';
 
 const FOOT_M = 0.3048;
 const MILE_M = 1609.344;
-const ACRE_M2 = 4046.8564224;
-const HECTARE_M2 = 10_000;
 
 /** The short and the long unit of length, in metres. */
 export const LENGTH_UNITS = {
   metric: { short: { name: 'm', sizeM: 1 }, long: { name: 'km', sizeM: 1000 } },
   imperial: { short: { name: 'ft', sizeM: FOOT_M }, long: { name: 'mi', sizeM: MILE_M } },
 } as const;
+
+const AREA_UNITS = { metric: { name: 'ha', sizeM2: 10_000 }, imperial: { name: 'ac', sizeM2: 4046.8564224 } } as const;
 
 /** The unit of speed, and its size in m/s. */
 export const SPEED_UNITS = { metric: { name: 'm/s', size: 1 }, imperial: { name: 'mph', size: 0.44704 } } as const;
@@ -40,11 +40,22 @@ export function formatShortLength(lengthM: number, units: Units, decimals = 0): 
   return `${formatNumber(lengthM / short.sizeM, decimals)} ${short.name}`;
 }
 
-/** "12.40 ha" or "30.64 ac", with four decimals for a plot that two would blur. */
+/** Four for a plot that two would blur. */
+const areaDecimals = (value: number) => (value > 0 && value < 0.095 ? 4 : 2);
+
+/** "12.40 ha" or "30.64 ac". */
 export function formatArea(areaM2: number, units: Units): string {
-  const value = areaM2 / (units === 'metric' ? HECTARE_M2 : ACRE_M2);
-  const decimals = value > 0 && value < 0.095 ? 4 : 2;
-  return `${formatNumber(value, decimals)} ${units === 'metric' ? 'ha' : 'ac'}`;
+  const { name, sizeM2 } = AREA_UNITS[units];
+  return `${formatNumber(areaM2 / sizeM2, areaDecimals(areaM2 / sizeM2))} ${name}`;
+}
+
+/** "± 0.18 ha", with the decimals of its area, or more where those would read as 0. Nothing if it is not known. */
+function formatUncertainty({ areaM2, areaUncertaintyM2 }: Figures, units: Units): string {
+  if (areaM2 === null || !areaUncertaintyM2) return '';
+  const { name, sizeM2 } = AREA_UNITS[units];
+  const value = Math.max(areaUncertaintyM2 / sizeM2, 0.0001);
+  const firstDigit = Math.ceil(-Math.log10(value / 0.95));
+  return `± ${formatNumber(value, Math.max(areaDecimals(areaM2 / sizeM2), firstDigit))} ${name}`;
 }
 
 /** "124,000 m²" or "1,334,725 ft²". */
@@ -55,6 +66,16 @@ export const formatSmallArea = (areaM2: number, units: Units): string =>
 export const formatSize = ({ areaM2, lengthM }: Pick<Figures, 'areaM2' | 'lengthM'>, units: Units): string =>
   areaM2 === null ? formatLength(lengthM, units) : formatArea(areaM2, units);
 
+/** The size with a walked area's uncertainty: "12.40 ha ± 0.18 ha". */
+export const formatHeadline = (figures: Figures, units: Units): string =>
+  `${formatSize(figures, units)} ${formatUncertainty(figures, units)}`.trimEnd();
+
+/** What goes beside an area's size: "± 0.18 ha · 124,000 m²". Nothing for a distance. */
+export const formatAreaDetail = (figures: Figures, units: Units): string =>
+  figures.areaM2 === null
+    ? ''
+    : [formatUncertainty(figures, units), formatSmallArea(figures.areaM2, units)].filter(Boolean).join(' · ');
+
 export const formatTemperature = (tempC: number, units: Units): string =>
   units === 'metric' ? `${formatNumber(tempC)} °C` : `${formatNumber(tempC * 1.8 + 32)} °F`;
 
@@ -63,11 +84,4 @@ export function formatDuration(durationMs: number): string {
   const clock = new Date(durationMs).toISOString().slice(14, 19);
   const hours = Math.floor(durationMs / 3_600_000);
   return hours > 0 ? `${hours}:${clock}` : clock;
-}
-
-/** What goes beside an area's size: "± 0.18 ha · 124,000 m²". Nothing for a distance. */
-export function formatAreaDetail({ areaM2, areaUncertaintyM2 }: Figures, units: Units): string {
-  if (areaM2 === null) return '';
-  const small = formatSmallArea(areaM2, units);
-  return areaUncertaintyM2 ? `± ${formatArea(areaUncertaintyM2, units)} · ${small}` : small;
 }

@@ -29,7 +29,7 @@ interface Props {
 
 export function SignInForm({ account, onSignedIn }: Props) {
   const { signIn } = useAccountActions();
-  const { attempt, busy, failure, clearFailure } = useAttempt('Could not sign in on this device – try again');
+  const { attempt, busy, failure, clearFailure } = useAttempt('Could not sign in on this device. Try again.');
   const [entry, setEntry] = useState<Entry>('login');
   const [email, setEmail] = useState(account ?? '');
   const [password, setPassword] = useState('');

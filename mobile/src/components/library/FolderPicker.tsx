@@ -41,7 +41,7 @@ export function FolderPicker({ title, startAt, barredIds, recent = [], confirmLa
   const [filter, setFilter] = useState('');
   const [creating, setCreating] = useState(false);
   const { data: level, isError, isPlaceholderData, refetch } = useFolderLevel(folderId);
-  const { attempt, failure, clearFailure } = useAttempt('Could not move. Nothing has changed');
+  const { attempt, failure, clearFailure } = useAttempt('Could not move. Nothing has changed.');
   const here = level?.path.at(-1);
   const barred = new Set(barredIds);
   const isBarred = (path: FolderPath) => path.some(({ id }) => barred.has(id));
@@ -110,7 +110,7 @@ export function FolderPicker({ title, startAt, barredIds, recent = [], confirmLa
           />
         )}
       />
-      {isError && <Notice text="Could not read the folders" action={{ label: 'Try again', onPress: refetch }} />}
+      {isError && <Notice text="Could not read the folders." action={{ label: 'Try again', onPress: refetch }} />}
       {failure && <Notice text={failure} />}
       {creating && <NewFolderSheet parent={here} onCreated={go} onClose={() => setCreating(false)} />}
     </Sheet>

@@ -13,7 +13,7 @@ export function ListTop({ browser }: { browser: LibraryBrowser }) {
       <SearchBar text={browser.listing.search} onChange={browser.search} />
       {browser.here && <Breadcrumbs path={list.shown?.path ?? []} color="onDark" onGo={browser.goTo} />}
       {list.unreadable && (
-        <Notice text="Could not read the library" action={{ label: 'Try again', onPress: list.retry }} />
+        <Notice text="Could not read the library." action={{ label: 'Try again', onPress: list.retry }} />
       )}
       {failure && <Notice text={failure} action={{ label: 'OK', onPress: browser.clearFailure }} />}
     </View>

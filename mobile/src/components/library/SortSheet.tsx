@@ -15,7 +15,7 @@ const ORDERS = [
 export function SortSheet({ onClose }: { onClose(): void }) {
   const { data: current } = useSortOrder();
   const { sortBy } = useLibraryActions();
-  const { attempt, failure } = useAttempt('Could not change the order. Try again');
+  const { attempt, failure } = useAttempt('Could not change the order. Try again.');
   return (
     <Sheet title="Sort by" onClose={onClose}>
       <View role="radiogroup" aria-label="Sort by">

@@ -21,7 +21,7 @@ interface Props {
 export function TextSheet({ title, label, initial = '', multiline, confirmLabel, onConfirm, onClose }: Props) {
   const [text, setText] = useState(initial);
   const [leaving, setLeaving] = useState(false);
-  const { attempt, failure, clearFailure } = useAttempt('Could not save. Try again');
+  const { attempt, failure, clearFailure } = useAttempt('Could not save. Try again.');
   const confirm = () => attempt(() => onConfirm(text).then(onClose));
 
   return (

@@ -1,8 +1,7 @@
+import { METHOD_NAMES } from '@/domain/measurementFacts';
 import { formatArea, formatCount, formatLength, type Units } from '@/domain/units';
 import type { LibraryRow } from '@/types/library';
 import { formatDate } from '@/utils/formatDate';
-
-const METHODS = { gps: 'GPS', manual: 'Manual' };
 
 function facts(row: LibraryRow, units: Units) {
   const area = formatArea(row.areaM2, units);
@@ -11,7 +10,7 @@ function facts(row: LibraryRow, units: Units) {
     return [formatCount(row.itemCount, 'item'), row.areaM2 > 0 && area, row.lengthM > 0 && length];
   }
   const what = { area, distance: length, geopdf: 'GeoPDF' }[row.kind];
-  return [what, row.method && METHODS[row.method], formatDate(row.createdAt)];
+  return [what, row.method && METHOD_NAMES[row.method], formatDate(row.createdAt)];
 }
 
 /** The line under a row's name. */

@@ -23,7 +23,7 @@ export function EditSheet({ edit, measurement, onClose }: { edit: Edit; measurem
 export function EditActions({ id, onEdit }: { id: string; onEdit(edit: Edit): void }) {
   const navigation = useNavigation();
   const { remove } = useLibraryActions();
-  const { attempt, failure } = useAttempt('Could not delete. Try again');
+  const { attempt, failure } = useAttempt('Could not delete. Try again.');
 
   async function deleteAndLeave() {
     await remove([id]);

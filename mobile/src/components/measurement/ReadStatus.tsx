@@ -15,7 +15,7 @@ export function ReadStatus({ subject, query: { data, isError, refetch } }: Props
   return (
     <View style={styles.status}>
       {isError ? (
-        <Notice text={`Could not read ${subject}`} action={{ label: 'Try again', onPress: refetch }} />
+        <Notice text={`Could not read ${subject}.`} action={{ label: 'Try again', onPress: refetch }} />
       ) : data === null ? (
         <Text color="onDark">This measurement has been deleted.</Text>
       ) : (

@@ -10,6 +10,8 @@ interface Props {
   title: string;
   /** Called by a tap outside the sheet, Android's back button and the Escape key. */
   onClose(): void;
+  /** Ignores a tap outside, which a slip of the thumb can make. */
+  keepsOpen?: boolean;
   /** Stays in view below the content. */
   footer?: ReactNode;
   /** False for content that scrolls by itself, such as a long list. */
@@ -18,12 +20,12 @@ interface Props {
 }
 
 /** A bottom sheet, open while it is mounted. A sheet that opens over another must be its child. */
-export function Sheet({ title, onClose, footer, scrolls = true, children }: Props) {
+export function Sheet({ title, onClose, keepsOpen, footer, scrolls = true, children }: Props) {
   const insets = useSafeAreaInsets();
   return (
     <SheetLayer title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        {!keepsOpen && <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />}
         <View style={[styles.sheet, { paddingBottom: insets.bottom + space.l }]}>
           <Text role="heading" size="heading" numberOfLines={3} style={styles.title}>
             {title}

@@ -12,7 +12,7 @@ import { Section } from './Section';
 export function AccountSection() {
   const account = useAccount();
   const { isBackendReachable, signOut } = useAccountActions();
-  const { attempt, busy, failure } = useAttempt('Could not sign out – try again');
+  const { attempt, busy, failure } = useAttempt('Could not sign out. Try again.');
   const [asking, setAsking] = useState<'offline' | 'deletion' | null>(null);
   const close = () => setAsking(null);
 

@@ -18,7 +18,7 @@ const listed = ({ measurements, geoPdfs, folders, drafts }: RecordCounts): strin
 export function DeletionSheet({ onClose }: { onClose(): void }) {
   const account = useAccount();
   const { requestDeletion } = useAccountActions();
-  const { attempt, busy, failure } = useAttempt('The request could not be stored, so nothing was deleted – try again');
+  const { attempt, busy, failure } = useAttempt('The request could not be stored, so nothing was deleted. Try again.');
   const { data: counts, isError, refetch } = useRecordCounts();
   const request = (eraseRecords: boolean) => () => void attempt(() => requestDeletion(account, eraseRecords));
 

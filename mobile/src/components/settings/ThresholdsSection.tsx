@@ -26,7 +26,7 @@ const ROWS: ThresholdName[][] = [
 
 export function ThresholdsSection() {
   const { settings, update } = useSettings();
-  const { attempt, failure } = useAttempt('The thresholds could not be saved – try again');
+  const { attempt, failure } = useAttempt('The thresholds could not be saved. Try again.');
   // Unsaved text keeps the units it was typed in, so that 15 m/s never turns into 15 mph.
   const [edit, setEdit] = useState<{ typed: TypedThresholds; units: Units } | null>(null);
   const [submitted, setSubmitted] = useState(false);

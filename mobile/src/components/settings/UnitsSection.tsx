@@ -6,7 +6,7 @@ import { Section } from './Section';
 
 export function UnitsSection() {
   const { settings, unreadable, update } = useSettings();
-  const { attempt, failure } = useAttempt('The units could not be saved – try again');
+  const { attempt, failure } = useAttempt('The units could not be saved. Try again.');
   return (
     <Section title="Units">
       {unreadable && (

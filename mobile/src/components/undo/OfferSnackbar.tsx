@@ -19,7 +19,7 @@ interface Props {
 
 export function OfferSnackbar({ offer, shown, seen }: Props) {
   const { undo, expire, settling } = useUndo();
-  const { attempt, busy, failure } = useAttempt('Could not undo. Try again');
+  const { attempt, busy, failure } = useAttempt('Could not undo. Try again.');
   const { leftMs, restart } = useCountdown(UNDO_MS, shown && seen && !busy && !settling);
 
   // An offer that could not be ended still stands, so it gets its time again.

@@ -1,6 +1,6 @@
 import { sortKey } from '@/domain/library/keys';
-import { factsOf, formatHeadline } from '@/domain/measurementFacts';
-import { formatSmallArea, type Units } from '@/domain/units';
+import { factsOf } from '@/domain/measurementFacts';
+import { formatHeadline, formatSmallArea, type Units } from '@/domain/units';
 import type { FolderPath } from '@/types/library';
 import type { Measurement, Point } from '@/types/measurement';
 import { kmlGeometry } from './geometry';

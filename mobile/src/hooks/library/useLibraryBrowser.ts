@@ -22,7 +22,7 @@ export function useLibraryBrowser() {
 
   function run(work: Promise<unknown>): void {
     setFailure(null);
-    work.catch((error) => setFailure(explain(error, 'That did not work, and nothing has changed. Try again')));
+    work.catch((error) => setFailure(explain(error, 'That did not work, and nothing has changed. Try again.')));
   }
 
   const goTo = (folderId: string | null) => setListing({ search: '', folderId });

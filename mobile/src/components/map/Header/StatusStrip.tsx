@@ -25,17 +25,14 @@ export function StatusStrip() {
   const { draft } = useDraft();
   const path = useSaveDefaults().data?.path;
   const online = useOnline();
+  const walk = draft?.method === 'gps' && draft.walk;
+  const folder = !walk && !!path?.length && formatPath(path);
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.strip}>
       <View style={styles.row}>
+        {folder && <Icon name="folder" color="onDarkMuted" size={20} />}
         <Text size="detail" color="onDark" numberOfLines={1} ellipsizeMode="head" style={styles.text}>
-          {draft?.method === 'gps' ? (
-            <WalkClock walk={draft.walk} />
-          ) : path?.length ? (
-            formatPath(path)
-          ) : (
-            'Field Mapping'
-          )}
+          {walk ? <WalkClock walk={walk} /> : folder || 'Field Mapping'}
         </Text>
         <View accessible role="img" aria-label={online ? 'Online' : 'Offline'}>
           <Icon name={online ? 'wifi' : 'wifi-off'} color={online ? 'onDark' : 'warning'} size={20} />
