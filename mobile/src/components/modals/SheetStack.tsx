@@ -10,6 +10,11 @@ interface Layer {
 
 const StackContext = createContext<((id: string, layer: Layer | null) => void) | null>(null);
 
+const ShownContext = createContext(true);
+
+/** False until the stack around the caller is on screen. Only then can iOS present a picker from it. */
+export const useStackShown = (): boolean => use(ShownContext);
+
 /**
  * One native modal for sheets that open over each other or take each other's place. iOS drops a presentation or a
  * dismissal that comes while another is under way, which would leave an unseen modal over the app.
@@ -17,6 +22,7 @@ const StackContext = createContext<((id: string, layer: Layer | null) => void) |
  */
 export function SheetStack({ base, children }: { base?: Layer; children?: ReactNode }) {
   const [added, setAdded] = useState<ReadonlyMap<string, Layer>>(new Map());
+  const [shown, setShown] = useState(false);
   const put = useCallback((id: string, layer: Layer | null) => {
     setAdded((before) => {
       const after = new Map(before);
@@ -35,15 +41,18 @@ export function SheetStack({ base, children }: { base?: Layer; children?: ReactN
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={top?.title}
+      onShow={() => setShown(true)}
       onRequestClose={() => top?.onClose()}
     >
       <StackContext value={put}>
-        {children}
-        {layers.map(([id, layer]) => (
-          <View key={id} style={layer === top ? styles.shown : styles.covered}>
-            {layer.children}
-          </View>
-        ))}
+        <ShownContext value={shown}>
+          {children}
+          {layers.map(([id, layer]) => (
+            <View key={id} style={layer === top ? styles.shown : styles.covered}>
+              {layer.children}
+            </View>
+          ))}
+        </ShownContext>
       </StackContext>
     </Modal>
   );
