@@ -51,7 +51,7 @@ export function formatArea(areaM2: number, units: Units): string {
 
 /** "± 0.18 ha", with the decimals of its area, or more where those would read as 0. Nothing if it is not known. */
 function formatUncertainty({ areaM2, areaUncertaintyM2 }: Figures, units: Units): string {
-  if (areaM2 === null || !areaUncertaintyM2) return '';
+  if (!areaM2 || !areaUncertaintyM2) return '';
   const { name, sizeM2 } = AREA_UNITS[units];
   const value = Math.max(areaUncertaintyM2 / sizeM2, 0.0001);
   const firstDigit = Math.ceil(-Math.log10(value / 0.95));
