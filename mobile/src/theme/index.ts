@@ -26,6 +26,9 @@ export const fonts = { regular: 'RobotoSlab-Regular', bold: 'RobotoSlab-Bold' } 
 
 export const fontSizes = { title: 24, heading: 18, body: 16, detail: 14, caption: 12 } as const;
 
+/** How far the phone's large-text setting enlarges text: `bar` is for what shares a row or lies over the map. */
+export const maxTextScale = { page: 1.6, bar: 1.2 } as const;
+
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 
 export const radius = 8;

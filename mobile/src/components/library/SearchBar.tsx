@@ -2,7 +2,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { Card } from '@/components/shared/Card';
 import { Icon } from '@/components/shared/Icon';
 import { IconButton } from '@/components/shared/IconButton';
-import { colors, fonts, fontSizes, space, touchTarget } from '@/theme';
+import { colors, fonts, fontSizes, maxTextScale, space, touchTarget } from '@/theme';
 
 export function SearchBar({ text, onChange }: { text: string; onChange(text: string): void }) {
   return (
@@ -14,6 +14,7 @@ export function SearchBar({ text, onChange }: { text: string; onChange(text: str
         placeholderTextColor={colors.onDarkMuted}
         value={text}
         onChangeText={onChange}
+        maxFontSizeMultiplier={maxTextScale.page}
         maxLength={500}
         autoCapitalize="none"
         autoCorrect={false}

@@ -31,7 +31,7 @@ export function Button({ label, look = 'primary', icon, style, ...control }: Pro
       {...control}
     >
       {icon && <Icon name={icon} color={text} size={20} />}
-      <Text bold color={text} style={styles.label}>
+      <Text bold tight color={text} style={styles.label}>
         {label}
       </Text>
     </Control>

@@ -18,7 +18,7 @@ export function Notice({ text, icon = 'warning-amber', action, stacked }: Props)
     <View style={[styles.notice, !stacked && styles.row]}>
       <View style={[styles.row, styles.words]}>
         <Icon name={icon} />
-        <AlertText text={text} bold style={styles.words} />
+        <AlertText text={text} bold tight style={styles.words} />
       </View>
       {action && <Button {...action} />}
     </View>

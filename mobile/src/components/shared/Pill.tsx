@@ -12,11 +12,11 @@ interface Props {
 export function Pill({ label, value, warn }: Props) {
   return (
     <View accessible role="group" aria-label={`${label} ${value}`} style={styles.pill}>
-      <Text size="caption" color="inkMuted" numberOfLines={1} style={styles.centred}>
+      <Text size="caption" color="inkMuted" numberOfLines={1} tight style={styles.centred}>
         {label}
       </Text>
       <View style={styles.box}>
-        <Text size="detail" color={warn ? 'warning' : 'onDark'} bold={warn} style={styles.centred}>
+        <Text size="detail" color={warn ? 'warning' : 'onDark'} bold={warn} tight style={styles.centred}>
           {value}
         </Text>
       </View>

@@ -31,7 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               style={[styles.tab, selected && styles.selected]}
             >
               <Icon name={ICONS[name as keyof TabRoutes]} color={color} />
-              <Text size="caption" color={color} bold={selected} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              <Text size="caption" color={color} bold={selected} numberOfLines={1} tight>
                 {name}
               </Text>
             </Control>

@@ -1,19 +1,24 @@
 import { Text as NativeText, type TextProps } from 'react-native';
-import { colors, fonts, fontSizes } from '@/theme';
+import { colors, fonts, fontSizes, maxTextScale } from '@/theme';
 
 interface Props extends TextProps {
   size?: keyof typeof fontSizes;
   color?: keyof typeof colors;
   bold?: boolean;
+  /** Grows less with large text, for where there is no room to wrap. */
+  tight?: boolean;
 }
 
 export function Text({
   size = 'body',
   color = 'ink',
   bold = size === 'title' || size === 'heading',
+  tight,
   style,
   ...rest
 }: Props) {
   const look = { fontFamily: bold ? fonts.bold : fonts.regular, fontSize: fontSizes[size], color: colors[color] };
-  return <NativeText maxFontSizeMultiplier={1.6} style={[look, style]} {...rest} />;
+  return (
+    <NativeText maxFontSizeMultiplier={tight ? maxTextScale.bar : maxTextScale.page} style={[look, style]} {...rest} />
+  );
 }

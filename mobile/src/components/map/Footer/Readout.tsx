@@ -14,10 +14,10 @@ export function Readout({ hint, children }: { hint: string; children?: ReactNode
   return (
     <>
       <View style={styles.headline}>
-        <Text size="title" testID="live-size" maxFontSizeMultiplier={1.2}>
+        <Text size="title" testID="live-size" tight>
           {formatSize(figures, units)}
         </Text>
-        <Text size="detail" numberOfLines={2} maxFontSizeMultiplier={1.2} style={styles.detail}>
+        <Text size="detail" numberOfLines={2} tight style={styles.detail}>
           {figures.pointCount === 0 ? hint : formatAreaDetail(figures, units)}
         </Text>
       </View>
