@@ -3,6 +3,8 @@
 const RADIANS = Math.PI / 180;
 
 export const TILE_PX = 256;
+/** The map zooms in this far, and base tiles are served up to it however early their source ends. */
+export const MAX_ZOOM = 20;
 export const MAX_LAT = 85.0511287798066;
 
 export const worldX = (lon: number): number => (lon + 180) / 360;

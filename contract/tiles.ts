@@ -1,8 +1,5 @@
 import { z } from 'zod';
 
-/** Base tiles are served up to this zoom, however early their source ends. */
-export const MAX_BASE_ZOOM = 20;
-
 const layer = {
   /** Plain text, possibly empty. */
   attribution: z.string(),

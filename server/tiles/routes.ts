@@ -1,4 +1,5 @@
-import { MAX_BASE_ZOOM, type TileInfo } from '@field-mapping/contract/tiles';
+import { MAX_ZOOM } from '@field-mapping/contract/mercator';
+import type { TileInfo } from '@field-mapping/contract/tiles';
 import type { FastifyInstance, RouteShorthandOptions } from 'fastify';
 import { usingSetting, type Config, type LayerConfig } from '../config';
 import { HttpError, spend } from '../http';
@@ -26,7 +27,7 @@ const BASE: Layer = {
   path: 'base',
   setting: 'BASEMAP',
   usualMaxZoom: 19,
-  servedMaxZoom: MAX_BASE_ZOOM,
+  servedMaxZoom: MAX_ZOOM,
   hooks: { onSend: breakOffFailures },
   make: baseTile,
 };

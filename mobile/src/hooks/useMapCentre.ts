@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useAccount } from '@/contexts/AccountContext';
 import { WHOLE_WORLD } from '@/domain/map/viewport';
 import { readCamera, writeCamera } from '@/services/storage/camera';
@@ -7,12 +7,21 @@ import type { Camera } from '@/types/map';
 /** Where the Map tab's camera last came to rest; `null` while that is being read. */
 export function useMapCentre(): Camera | null {
   const account = useAccount();
-  const { data, isPending } = useQuery({ queryKey: ['camera', account], queryFn: () => readCamera(account) });
+  const { data, isPending } = useQuery({
+    queryKey: ['camera', account],
+    queryFn: () => readCamera(account),
+    staleTime: Infinity,
+  });
   return isPending ? null : (data ?? WHOLE_WORLD);
 }
 
 export function useRememberCamera(): (camera: Camera) => void {
   const account = useAccount();
-  // A camera that fails to be stored costs the user one pan.
-  return (camera) => void writeCamera(account, camera).catch(() => undefined);
+  const queries = useQueryClient();
+  return ({ lat, lon, zoom }) => {
+    const camera = { lat, lon, zoom };
+    queries.setQueryData(['camera', account], camera);
+    // A camera that fails to be stored costs the user one pan.
+    writeCamera(account, camera).catch(() => undefined);
+  };
 }

@@ -35,7 +35,6 @@ export interface MapShape {
 export interface TileOverlay {
   id: string;
   bounds: Bounds;
-  minZoom: number;
   maxZoom: number;
   opacity: number;
   /** A `file://…/{z}/{x}/{y}.png` template on a phone; a reader in the browser, which has no file addresses. */
@@ -47,6 +46,8 @@ export interface BaseTiles {
   url: string;
   /** Changes with the backend's source. */
   revision: string;
+  /** Where a phone's map keeps the tiles that it has shown. */
+  cacheFolder?: string;
 }
 
 export interface MapHandle {
@@ -55,8 +56,8 @@ export interface MapHandle {
 
 export interface MapCanvasProps {
   ref?: Ref<MapHandle>;
-  /** Asked once, when the map mounts. */
-  firstCamera(): Camera;
+  /** Where the map was last seen or sent, which is where it opens. */
+  latestCamera(): Camera;
   size: Size;
   base: BaseTiles;
   overlays: TileOverlay[];

@@ -17,13 +17,14 @@ interface Props {
 }
 
 export function WeatherMap({ place, frame, onDrawn }: Props) {
-  const baseTilesUrl = useBaseTiles().url;
+  const baseTilesUrl = useBaseTiles()?.url;
   const [link, setLink] = useState<{ send(message: ToWeatherPage): void } | 'failed' | null>(null);
 
   useEffect(() => {
     if (link && link !== 'failed' && frame !== undefined) link.send({ type: 'show', frame });
   }, [link, frame]);
 
+  if (!baseTilesUrl) return null;
   if (link === 'failed') {
     return (
       <View style={styles.failed}>

@@ -5,7 +5,7 @@ import { useBaseTiles } from '@/hooks/map/useBaseTiles';
 import { useMapCamera, type CameraOptions, type MapControl } from '@/hooks/map/useMapCamera';
 import { colors } from '@/theme';
 import type { LatLon } from '@/types/geometry';
-import type { MapShape, Size, TileOverlay } from '@/types/map';
+import type { BaseTiles, MapShape, Size, TileOverlay } from '@/types/map';
 import { MapCanvas } from './Canvas/MapCanvas';
 import { Crossings } from './Surface/Crossings';
 import { Dot } from './Surface/Dot';
@@ -31,13 +31,14 @@ const ignore = () => undefined;
 /** A map that fills its parent, with its scale bar and attribution. */
 export function MapSurface(props: Props) {
   const [size, setSize] = useState<Size | null>(null);
+  const base = useBaseTiles();
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // A screen that is out of sight has no size in the browser.
     if (layout.width > 0 && layout.height > 0) setSize({ width: layout.width, height: layout.height });
   }
   return (
     <View style={styles.surface} onLayout={measure}>
-      {size && <SizedMap {...props} size={size} />}
+      {size && base && <SizedMap {...props} size={size} base={base} />}
     </View>
   );
 }
@@ -45,14 +46,14 @@ export function MapSurface(props: Props) {
 function SizedMap({
   ref,
   size,
+  base,
   shapes,
   overlays = NONE,
   movable = false,
   onTap = ignore,
   ...props
-}: Props & { size: Size }) {
+}: Props & { size: Size; base: BaseTiles }) {
   const { live, settled, control, canvas } = useMapCamera(size, props);
-  const base = useBaseTiles();
   // Android's map restores stale children when it returns to the window, so it is mounted only while it shows.
   const focused = useIsFocused();
   useImperativeHandle(ref, () => control, [control]);

@@ -1,5 +1,5 @@
-import { latAt, lonAt, lonNear, TILE_PX, worldX, worldY } from '@field-mapping/contract/mercator';
-import { MAX_ZOOM, MIN_ZOOM } from '@/domain/map/viewport';
+import { latAt, lonAt, lonNear, MAX_ZOOM, TILE_PX, worldX, worldY } from '@field-mapping/contract/mercator';
+import { MIN_ZOOM } from '@/domain/map/viewport';
 import type { PlacedSheet } from '@/types/geoPdf';
 import { MAX_TILES } from './limits';
 import { areaOf, centreOf, cornersOf, gap, sizeOf, type Box, type Xy } from './plane';

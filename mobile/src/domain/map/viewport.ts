@@ -4,15 +4,13 @@ import type { Camera, ScreenPoint, Size, Viewport } from '@/types/map';
 import { formatNumber, LENGTH_UNITS, type Units } from '../units';
 
 export const MIN_ZOOM = 2;
-export const MAX_ZOOM = 20;
 const CLOSEST_FIT_ZOOM = 19;
 const FIT_SHARE = 0.8;
 
 export const WHOLE_WORLD: Camera = { lat: 15, lon: 0, zoom: 2 };
 
-/** Whether a map still shows the view that it starts with when it has no camera to restore. */
-export const isWholeWorld = (camera: Camera): boolean =>
-  camera.zoom < WHOLE_WORLD.zoom + 0.5 && Math.hypot(camera.lat - WHOLE_WORLD.lat, camera.lon - WHOLE_WORLD.lon) < 1;
+/** Whether a map shows no place in particular. A phone's map may not zoom out as far as `WHOLE_WORLD` asks. */
+export const isWholeWorld = ({ zoom }: Camera): boolean => zoom < 4;
 
 const worldPx = (zoom: number): number => TILE_PX * 2 ** zoom;
 

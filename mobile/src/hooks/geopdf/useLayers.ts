@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { useAccount } from '@/contexts/AccountContext';
-import { MIN_ZOOM } from '@/domain/map/viewport';
 import { useLibraryQuery } from '@/hooks/library/useLibraryQuery';
 import { tileSource } from '@/services/geopdf/files';
 import { changeLayer, readLayers, type LayerChange } from '@/services/geopdf/records';
@@ -25,7 +24,6 @@ export function useOverlays(): TileOverlay[] {
         .map(({ id, bounds, maxZoom, opacity, rasterUri }) => ({
           id,
           bounds,
-          minZoom: MIN_ZOOM,
           maxZoom,
           opacity,
           source: tileSource(rasterUri),

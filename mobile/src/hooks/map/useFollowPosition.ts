@@ -9,13 +9,14 @@ const EDGE_PX = 48;
 /** After this, a late fix no longer takes the map away from wherever the user has put it. */
 const PATIENCE_MS = 10_000;
 
-/** Brings the user into view at Recentre and at Start, and keeps a walker there unless they have panned away. */
+/** Brings the user into view at Recentre, at Start and from the world map, and keeps a walker there unless they have panned away. */
 export function useFollowPosition(map: RefObject<MapControl | null>, position: LatLon | null, recording: boolean) {
   const { access, request } = useLocationAccess();
   /** Recentre was pressed before there was a position. */
   const [waiting, setWaiting] = useState(false);
   /** The last position during this recording. */
   const previous = useRef<LatLon | null>(null);
+  const located = useRef(false);
 
   function centreOn(place: LatLon, leastZoom: number) {
     map.current?.moveTo({ ...place, zoom: Math.max(leastZoom, map.current.viewport().zoom) });
@@ -27,8 +28,9 @@ export function useFollowPosition(map: RefObject<MapControl | null>, position: L
     if (!view) return;
     const shows = (at: LatLon) => isInView(view, toScreen(view, at), -EDGE_PX);
     const last = previous.current;
-    if (waiting || isWholeWorld(view) || (recording && !last)) centreOn(place, FIELD_ZOOM);
+    if (waiting || (!located.current && isWholeWorld(view)) || (recording && !last)) centreOn(place, FIELD_ZOOM);
     else if (recording && last && shows(last) && !shows(place)) centreOn(place, 0);
+    located.current = true;
     previous.current = recording ? place : null;
   });
   useEffect(() => {

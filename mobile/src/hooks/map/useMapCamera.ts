@@ -49,6 +49,6 @@ export function useMapCamera(size: Size, { start = WHOLE_WORLD, fit, onSettle }:
   const announce = useEffectEvent((view: Viewport) => onSettle?.(view));
   useEffect(() => announce({ ...settled, ...size }), [settled, size]);
 
-  const firstCamera = useCallback(() => latest.current, []);
-  return { live, settled, control, canvas: { ref: handle, firstCamera, onCamera } };
+  const latestCamera = useCallback(() => latest.current, []);
+  return { live, settled, control, canvas: { ref: handle, latestCamera, onCamera } };
 }

@@ -1,5 +1,10 @@
 import { backendUrl } from '@/api/client';
+import type { BaseTiles } from '@/types/map';
+import { baseTileFolder } from './baseTileCache';
 
 /** `revision` names the backend's source, so that a new one is not hidden by tiles kept from the last. */
-export const baseTilesUrl = (revision = ''): string =>
-  `${backendUrl}/tiles/base/{z}/{x}/{y}?v=${encodeURIComponent(revision)}`;
+export const baseTilesOf = (revision: string): BaseTiles => ({
+  url: `${backendUrl}/tiles/base/{z}/{x}/{y}?v=${encodeURIComponent(revision)}`,
+  revision,
+  cacheFolder: baseTileFolder(revision),
+});

@@ -1,44 +1,38 @@
-import { Paths } from 'expo-file-system';
-import { memo, useImperativeHandle, useRef, useState } from 'react';
+import { memo } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import MapView, { UrlTile } from 'react-native-maps';
-import { TILE_PX } from '@field-mapping/contract/mercator';
-import { MAX_ZOOM } from '@/domain/map/viewport';
-import type { BaseTiles, MapCanvasProps, TileOverlay } from '@/types/map';
+import MapView, { UrlTile, type MapPressEvent } from 'react-native-maps';
+import { MAX_ZOOM, TILE_PX } from '@field-mapping/contract/mercator';
+import type { MapCanvasProps } from '@/types/map';
 import { NativeShape } from './NativeShape';
-import { cameraOf, regionOf } from './region';
+import { useNativeCamera } from './useNativeCamera';
 
 const TILE_MAX_AGE_S = 7 * 24 * 3600;
-/** Android orders by z-index, and shapes stand at 0. */
+/** Android orders by z-index, and shapes stand at 0 and above. */
 const BASE_Z_INDEX = -1000;
+// iOS zooms one level past the limit, and asks for deeper tiles still on a dense screen.
+// No `minimumZ`: below it, Android's tile reader throws.
+const TILES = { tileSize: TILE_PX, maximumZ: MAX_ZOOM + 4 };
 
-/** iOS lifts a layer that mounts or changes above the rest, so what belongs over it is mounted again. */
-const keyAbove = (base: BaseTiles, below: TileOverlay[]): string =>
-  Platform.OS === 'ios' ? [base.revision, ...below.map(({ id, opacity }) => `${id}@${opacity}`)].join() : '';
+/** iOS lifts a tile layer that mounts or changes above the rest, so what belongs over it is mounted again. */
+const keyAbove = (below: string[]): string => (Platform.OS === 'ios' ? below.join() : '');
 
 export const MapCanvas = memo(function MapCanvas(props: MapCanvasProps) {
-  const { ref, firstCamera, size, base, overlays, shapes, movable, onTap, onCamera } = props;
-  const map = useRef<MapView>(null);
-  const [initialRegion] = useState(() => regionOf({ ...firstCamera(), ...size }));
-  // The native map ignores commands until it is ready.
-  const waiting = useRef<(() => void) | 'ready'>(undefined);
+  const { base, overlays, shapes, movable, onTap } = props;
+  const layerStates = [base.revision, ...overlays.map(({ id, opacity }) => `${id}@${opacity}`)];
+  const overlayKeys = overlays.map(({ id }, index) => `${id}/${keyAbove(layerStates.slice(0, index + 1))}`);
+  // When a layer only changes, iOS lifts the shapes again by itself.
+  const shapesKey = keyAbove([base.revision, ...overlayKeys]);
 
-  useImperativeHandle(ref, () => ({
-    moveTo(camera) {
-      // Without animation: iOS reports no camera during one, which would leave the handles behind.
-      const move = () => map.current?.animateToRegion(regionOf({ ...camera, ...size }), 0);
-      if (waiting.current === 'ready') move();
-      else waiting.current = move;
-    },
-  }));
+  function press({ nativeEvent: { action, coordinate } }: MapPressEvent) {
+    // On iOS each polygon under the finger sends a press of its own, which bubbles up to here.
+    if (action === 'press') onTap({ lat: coordinate.latitude, lon: coordinate.longitude });
+  }
 
-  const shapesKey = keyAbove(base, overlays);
   return (
     <MapView
-      ref={map}
+      {...useNativeCamera(props)}
       style={StyleSheet.absoluteFill}
       mapType={Platform.OS === 'android' ? 'none' : 'standard'}
-      initialRegion={initialRegion}
       maxZoomLevel={MAX_ZOOM}
       scrollEnabled={movable}
       zoomEnabled={movable}
@@ -46,32 +40,25 @@ export const MapCanvas = memo(function MapCanvas(props: MapCanvasProps) {
       pitchEnabled={false}
       showsCompass={false}
       toolbarEnabled={false}
-      onMapReady={() => {
-        if (waiting.current !== 'ready') waiting.current?.();
-        waiting.current = 'ready';
-      }}
-      onPress={({ nativeEvent: { coordinate } }) => onTap({ lat: coordinate.latitude, lon: coordinate.longitude })}
-      onRegionChange={(region) => onCamera(cameraOf(region, size.width), false)}
-      onRegionChangeComplete={(region) => onCamera(cameraOf(region, size.width), true)}
+      onPress={press}
     >
       <UrlTile
+        {...TILES}
         key={base.revision}
         urlTemplate={base.url}
-        tileSize={TILE_PX}
         maximumNativeZ={MAX_ZOOM}
-        tileCachePath={Paths.join(Paths.cache, 'base-tiles', base.revision)}
+        tileCachePath={base.cacheFolder}
         tileCacheMaxAge={TILE_MAX_AGE_S}
         shouldReplaceMapContent
         zIndex={BASE_Z_INDEX}
       />
       {overlays.map(
-        ({ id, source, minZoom, maxZoom, opacity }, index) =>
+        ({ id, source, maxZoom, opacity }, index) =>
           typeof source === 'string' && (
             <UrlTile
-              key={`${id}/${keyAbove(base, overlays.slice(0, index))}`}
+              {...TILES}
+              key={overlayKeys[index]}
               urlTemplate={source}
-              tileSize={TILE_PX}
-              minimumZ={minZoom}
               maximumNativeZ={maxZoom}
               opacity={opacity}
               zIndex={BASE_Z_INDEX + 1 + index}

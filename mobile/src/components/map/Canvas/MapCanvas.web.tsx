@@ -2,8 +2,8 @@ import * as L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import './tiles.css';
 import { useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
-import { lonNear } from '@field-mapping/contract/mercator';
-import { MAX_ZOOM, MIN_ZOOM } from '@/domain/map/viewport';
+import { lonNear, MAX_ZOOM } from '@field-mapping/contract/mercator';
+import { MIN_ZOOM } from '@/domain/map/viewport';
 import type { LatLon } from '@/types/geometry';
 import type { MapCanvasProps, MapShape } from '@/types/map';
 import { overlayLayer, reconcile, shapeLayer } from './leafletLayers';
@@ -25,7 +25,7 @@ export function MapCanvas(props: MapCanvasProps) {
   const scene = useRef<Scene>(null);
   const [nearLon, setNearLon] = useState(0);
 
-  const firstCamera = useEffectEvent(props.firstCamera);
+  const latestCamera = useEffectEvent(props.latestCamera);
   const tapped = useEffectEvent(({ latlng }: L.LeafletMouseEvent) => props.onTap(placeOf(latlng)));
   const moved = useEffectEvent((map: L.Map, settled: boolean) => {
     // Not getCenter(): Leaflet rounds its origin to a pixel, and the handles must sit on what it draws.
@@ -54,7 +54,7 @@ export function MapCanvas(props: MapCanvasProps) {
       keyboard: movable,
     });
     map.on({ click: (event) => tapped(event), move: () => moved(map, false), moveend: () => moved(map, true) });
-    const { lat, lon, zoom } = firstCamera();
+    const { lat, lon, zoom } = latestCamera();
     map.setView([lat, lon], zoom);
     const renderers = { saved: L.canvas().addTo(map), other: L.svg().addTo(map) };
     scene.current = { map, renderers, shapes: new Map(), overlays: new Map() };

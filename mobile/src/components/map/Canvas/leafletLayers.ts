@@ -42,10 +42,9 @@ class StoredTiles extends L.GridLayer {
   }
 }
 
-export function overlayLayer({ source, bounds, minZoom, maxZoom }: TileOverlay): L.GridLayer {
+export function overlayLayer({ source, bounds, maxZoom }: TileOverlay): L.GridLayer {
   const { north, south, east, west } = bounds;
   const options: L.GridLayerOptions = {
-    minZoom,
     maxNativeZoom: maxZoom,
     // Leaflet knows bounds in only one copy of the world.
     bounds: east > 180 ? undefined : L.latLngBounds([south, west], [north, east]),

@@ -1,5 +1,5 @@
 import { memo, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { Handle } from '@/domain/map/handles';
 import { colors, touchTarget } from '@/theme';
@@ -8,6 +8,7 @@ import type { ScreenPoint } from '@/types/map';
 /** Less movement than this is a tap. */
 const SLOP_PX = 6;
 const HALF = touchTarget / 2;
+const ACTIVATE = Platform.select({ android: [{ name: 'activate' }] });
 
 export interface HandleEvents {
   /** `at` is `null` when the drag is called off. */
@@ -16,10 +17,14 @@ export interface HandleEvents {
   onTap(handle: Handle, at: ScreenPoint): void;
 }
 
-function gestureFor(handle: Handle, events: HandleEvents, show: (at: ScreenPoint | null) => void) {
+interface Touch {
+  absoluteX: number;
+  absoluteY: number;
+}
+
+function gestureFor(handle: Handle, events: HandleEvents, down: Touch, show: (at: ScreenPoint | null) => void) {
   // Measured from where the finger came down: the gesture's own translation leaves out the slop on some platforms.
-  let down = { absoluteX: 0, absoluteY: 0 };
-  const carried = ({ absoluteX, absoluteY }: typeof down) => ({
+  const carried = ({ absoluteX, absoluteY }: Touch) => ({
     x: handle.x + absoluteX - down.absoluteX,
     y: handle.y + absoluteY - down.absoluteY,
   });
@@ -28,7 +33,7 @@ function gestureFor(handle: Handle, events: HandleEvents, show: (at: ScreenPoint
     .withTestId(`${handle.action}-${handle.index}`)
     .minDistance(SLOP_PX)
     .maxPointers(1)
-    .onBegin((touch) => (down = touch))
+    .onBegin(({ absoluteX, absoluteY }) => Object.assign(down, { absoluteX, absoluteY }))
     .onUpdate((touch) => {
       show(carried(touch));
       events.onDrag(handle, carried(touch));
@@ -55,7 +60,10 @@ interface Props {
 
 export const HandleView = memo(function HandleView({ handle, events, selected, faded }: Props) {
   const [carriedTo, setCarriedTo] = useState<ScreenPoint | null>(null);
-  const gesture = useMemo(() => gestureFor(handle, events, setCarriedTo), [handle, events]);
+  // It outlives the gesture, which is made anew in the middle of a drag when a vertex's height arrives.
+  const [down] = useState<Touch>({ absoluteX: 0, absoluteY: 0 });
+  const gesture = useMemo(() => gestureFor(handle, events, down, setCarriedTo), [handle, events, down]);
+  const activate = () => events.onTap(handle, handle);
   const { x, y } = carriedTo ?? handle;
   const isVertex = handle.action === 'move';
   return (
@@ -64,7 +72,10 @@ export const HandleView = memo(function HandleView({ handle, events, selected, f
         accessible
         role="button"
         aria-label={isVertex ? `Vertex ${handle.index + 1}` : `Midpoint after vertex ${handle.index}`}
-        onAccessibilityTap={() => events.onTap(handle, handle)}
+        // VoiceOver calls the first, and TalkBack the second.
+        onAccessibilityTap={activate}
+        accessibilityActions={ACTIVATE}
+        onAccessibilityAction={activate}
         style={[styles.target, { left: x - HALF, top: y - HALF }]}
       >
         {(carriedTo || !faded) && (

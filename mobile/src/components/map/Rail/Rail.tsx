@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/shared/IconButton';
 import { useDraft } from '@/contexts/DraftContext';
 import { useMapTool } from '@/contexts/MapToolContext';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { space } from '@/theme';
 import { DiscardDraft } from '../DiscardDraft';
 
@@ -16,6 +17,8 @@ export function Rail({ onRecentre }: { onRecentre(): void }) {
     setDiscarding(false);
     actions.open(null);
   }
+  const holdsDraft = tool === draft?.method;
+  useAndroidBack(tool && !holdsDraft ? close : null);
 
   return (
     <View style={styles.rail}>
@@ -38,7 +41,7 @@ export function Rail({ onRecentre }: { onRecentre(): void }) {
           />
         </>
       )}
-      {tool === draft?.method ? (
+      {holdsDraft ? (
         <IconButton look="raised" icon="close" label="Discard" onPress={() => setDiscarding(true)} />
       ) : (
         tool && <IconButton look="raised" icon="close" label="Close" onPress={close} />

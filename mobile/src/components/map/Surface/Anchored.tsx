@@ -12,7 +12,12 @@ export function Anchored({ children }: { children: ReactNode }) {
     opacity: Math.abs(live.zoom - settled.zoom) < 0.01 ? 1 : 0,
     transform: [{ translateX: x - live.width / 2 }, { translateY: y - live.height / 2 }],
   };
-  return <View style={[StyleSheet.absoluteFill, styles.layer, moved]}>{children}</View>;
+  // A phone would otherwise drop this view at rest, and take its children out and put them back at every pan.
+  return (
+    <View collapsable={false} style={[StyleSheet.absoluteFill, styles.layer, moved]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({ layer: { pointerEvents: 'box-none' } });

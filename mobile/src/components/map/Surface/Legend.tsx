@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
 import { scaleBar } from '@/domain/map/viewport';
@@ -12,10 +12,11 @@ export function Legend() {
   const attribution = useTileInfo()?.base.attribution;
   return (
     <View style={styles.legend}>
-      <View accessible role="img" aria-label={`Scale ${label}`} style={[styles.scale, { width: widthPx }]}>
-        <Text size="caption" numberOfLines={1} maxFontSizeMultiplier={1}>
+      <View accessible role="img" aria-label={`Scale ${label}`} style={styles.scale}>
+        <Text size="caption" maxFontSizeMultiplier={1}>
           {label}
         </Text>
+        <View style={[styles.bar, { width: widthPx }]} />
       </View>
       {!!attribution && (
         <Text size="caption" numberOfLines={2} maxFontSizeMultiplier={1} style={styles.attribution}>
@@ -31,19 +32,15 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: space.s,
     right: space.s,
-    bottom: space.s,
+    // A phone's map puts its maker's logo and legal link in the corner, and they must stay in sight.
+    bottom: Platform.OS === 'web' ? space.s : 36,
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
     gap: space.s,
     pointerEvents: 'none',
   },
-  scale: {
-    paddingLeft: space.xs,
-    borderWidth: 2,
-    borderTopWidth: 0,
-    borderColor: colors.ink,
-    backgroundColor: colors.surface,
-  },
+  scale: { paddingHorizontal: space.xs, paddingBottom: space.xs, backgroundColor: colors.surface },
+  bar: { height: 6, borderWidth: 2, borderTopWidth: 0, borderColor: colors.ink },
   attribution: { flexShrink: 1, paddingHorizontal: space.xs, backgroundColor: colors.surface },
 });
