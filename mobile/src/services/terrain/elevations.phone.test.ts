@@ -22,7 +22,12 @@ function start() {
       backend.body ?? encode(terrainTile(config.url.replace('/tiles/terrain/', ''), () => backend.heightM, 16));
     return { data: png.slice().buffer };
   };
-  return { ...require('./elevations'), ...require('./tileStore'), ...require('@/services/tiles/tileInfo') };
+  return {
+    ...require('./elevations'),
+    ...require('./tiles'),
+    ...require('./tileStore'),
+    ...require('@/services/tiles/tileInfo'),
+  };
 }
 
 beforeEach(async () => {
@@ -41,6 +46,14 @@ test('terrain that was read once is there offline after a restart, and the rest 
   expect(await start().elevationsAt([FIELD])).toEqual([572.25]);
   backend.offline = true;
   expect(await start().readTerrain([FIELD, ELSEWHERE])).toEqual({ heightsM: [572.25, null], gapCause: 'unreachable' });
+});
+
+test('erased tiles are gone from memory and from the device', async () => {
+  const app = start();
+  await app.elevationsAt([FIELD]);
+  await app.eraseTerrainTiles();
+  backend.offline = true;
+  expect(await app.elevationsAt([FIELD])).toEqual([null]);
 });
 
 test('a tile is downloaded once, however many readers want it', async () => {
@@ -99,9 +112,9 @@ test('a full disk or a damaged stored tile costs only a download', async () => {
   expect(heightsM).toEqual([572.25]);
 });
 
-test('the store stays within its cap by dropping the tile unused for longest', async () => {
-  const { storeTile, readStoredTile, STORE_CAP_BYTES } = start();
-  const third = new Uint8Array(Math.floor(STORE_CAP_BYTES / 3));
+test('the store stays within 64 MB by dropping the tile unused for longest', async () => {
+  const { storeTile, readStoredTile } = start();
+  const third = new Uint8Array(21 * 2 ** 20);
   for (const key of ['a', 'b', 'c']) await storeTile(key, third);
   await readStoredTile('a');
   await storeTile('d', third);

@@ -1,6 +1,6 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
-export const STORE_CAP_BYTES = 64 * 1024 * 1024;
+const STORE_CAP_BYTES = 64 * 1024 * 1024;
 
 const NEXT_USE = '(SELECT coalesce(max(last_use), 0) + 1 FROM terrain_tiles)';
 
@@ -43,4 +43,9 @@ export async function storeTile(key: string, png: Uint8Array): Promise<void> {
        WHERE kept_bytes > ?)`,
     [STORE_CAP_BYTES],
   );
+}
+
+/** Leaves nothing in the database's free pages or its log. */
+export async function emptyTileStore(): Promise<void> {
+  await (await database()).execAsync('DELETE FROM terrain_tiles; VACUUM; PRAGMA wal_checkpoint(TRUNCATE)');
 }

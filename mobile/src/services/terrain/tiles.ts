@@ -1,7 +1,7 @@
 import { decode } from 'fast-png';
 import { fetchTerrainTile } from '@/api/terrain';
 import type { TerrainTile } from '@/domain/terrain/terrarium';
-import { readStoredTile, storeTile } from './tileStore';
+import { emptyTileStore, readStoredTile, storeTile } from './tileStore';
 
 const TILES_IN_MEMORY = 24;
 
@@ -43,4 +43,11 @@ export function loadTile(key: string, revision: string, mayDownload: () => boole
   recent.set(id, tile);
   if (recent.size > TILES_IN_MEMORY) recent.delete(recent.keys().next().value!);
   return tile;
+}
+
+/** Which tiles are kept tells where their reader has worked. A download under way ends first, so that it is erased too. */
+export async function eraseTerrainTiles(): Promise<void> {
+  await Promise.allSettled(recent.values());
+  recent.clear();
+  await emptyTileStore();
 }
