@@ -22,7 +22,7 @@ async function expectFigures(phone: Phone, unit: string, figures: Record<string,
   }
 }
 
-test('a profile gives its figures, and a tap or a drag on the chart marks the place on the map', async ({
+test('a profile gives its figures, and a tap, a drag or a key on the chart marks the place on the map', async ({
   phone,
   email,
 }) => {
@@ -48,6 +48,9 @@ test('a profile gives its figures, and a tap or a drag on the chart marks the pl
   const end = await highlight(phone).boundingBox();
   expect(end.x).toBeGreaterThan(middle.x + 50);
   expect(end.y).toBeCloseTo(middle.y, -0.5);
+
+  for (const key of ['Home', 'ArrowRight', 'ArrowRight', 'ArrowLeft']) await chart(phone).press(key);
+  await expect(phone.text('At 25.0 m: elevation 562.5 m')).toBeVisible();
   await expectAccessible(phone.page);
 });
 

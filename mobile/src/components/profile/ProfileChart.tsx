@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Line } from 'react-native-svg';
+import { Adjustable } from '@/components/shared/Adjustable';
 import { Text } from '@/components/shared/Text';
 import { layOutChart } from '@/domain/profile/chart';
 import type { ProfileSample, ProfileSummary } from '@/domain/profile/summary';
@@ -21,7 +22,7 @@ interface Props {
 const HEIGHT = 160;
 /** Room for the labels, up to "-12,000 ft" on the left. */
 const MARGIN = { left: 64, right: 28, top: space.s, bottom: space.xl };
-const SCREEN_READER_STEPS = 20;
+const STEPS_BY_KEY = 20;
 
 const describe = ({ distM, elevM }: ProfileSample, units: Units) =>
   `At ${formatLength(distM, units)}: ${elevM === null ? 'no terrain' : `elevation ${formatShortLength(elevM, units, 1)}`}`;
@@ -43,11 +44,6 @@ export function ProfileChart({ samples, summary, units, marked, onMark }: Props)
   }, [layout, onMark]);
 
   const last = samples.length - 1;
-  function step(direction: number) {
-    const next = (marked ?? 0) + direction * Math.ceil(last / SCREEN_READER_STEPS);
-    onMark(Math.max(0, Math.min(last, next)));
-  }
-
   const sample = marked === null ? undefined : samples[marked];
   const reading = sample ? describe(sample, units) : 'Touch the chart to find a place';
   const x = layout.xAt(sample?.distM ?? 0);
@@ -57,17 +53,13 @@ export function ProfileChart({ samples, summary, units, marked, onMark }: Props)
         {reading}
       </Text>
       <GestureDetector gesture={touch} touchAction="pan-y">
-        <View
-          accessible
-          collapsable={false}
-          accessibilityRole="adjustable"
-          aria-label="Elevation chart"
-          aria-valuemin={0}
-          aria-valuemax={last}
-          aria-valuenow={marked ?? 0}
-          aria-valuetext={reading}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === 'increment' ? 1 : -1)}
+        <Adjustable
+          label="Elevation chart"
+          value={marked ?? 0}
+          valueText={reading}
+          max={last}
+          step={Math.ceil(last / STEPS_BY_KEY)}
+          onChange={onMark}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           style={styles.chart}
         >
@@ -87,7 +79,7 @@ export function ProfileChart({ samples, summary, units, marked, onMark }: Props)
               )}
             </Svg>
           )}
-        </View>
+        </Adjustable>
       </GestureDetector>
     </View>
   );

@@ -1,8 +1,8 @@
-import Slider from '@react-native-community/slider';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Control } from '@/components/shared/Control';
 import { Icon } from '@/components/shared/Icon';
+import { Slider } from '@/components/shared/Slider';
 import { Text } from '@/components/shared/Text';
 import { colors, space, touchTarget } from '@/theme';
 import type { GeoPdfLayer } from '@/types/geoPdf';
@@ -13,9 +13,13 @@ interface Props {
 }
 
 export function LayerRow({ layer, onChange }: Props) {
-  const percent = Math.round(layer.opacity * 100);
   // The stored value trails the finger, and would pull the thumb back if the slider followed it.
-  const [firstPercent] = useState(percent);
+  const [percent, setPercent] = useState(Math.round(layer.opacity * 100));
+
+  function fade(value: number) {
+    setPercent(value);
+    onChange({ opacity: value / 100 });
+  }
 
   return (
     <View style={styles.layer}>
@@ -37,21 +41,12 @@ export function LayerRow({ layer, onChange }: Props) {
       <View style={styles.row}>
         <Text size="detail">Opacity</Text>
         <Slider
-          // The slider hands its props to a native view, which knows no aria-label.
-          accessibilityLabel={`Opacity of ${layer.name}`}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          minimumValue={0}
-          maximumValue={100}
+          label={`Opacity of ${layer.name}`}
+          value={percent}
+          valueText={`${percent} %`}
+          max={100}
           step={5}
-          tapToSeek
-          value={firstPercent}
-          onValueChange={(value) => onChange({ opacity: value / 100 })}
-          minimumTrackTintColor={colors.ink}
-          maximumTrackTintColor={colors.fieldBorder}
-          thumbTintColor={colors.ink}
-          style={styles.slider}
+          onChange={fade}
         />
         <Text size="detail" style={styles.percent}>
           {percent} %
@@ -65,6 +60,5 @@ const styles = StyleSheet.create({
   layer: { borderBottomWidth: 1, borderColor: colors.rule },
   row: { minHeight: touchTarget, flexDirection: 'row', alignItems: 'center', gap: space.s },
   grows: { flex: 1 },
-  slider: { flex: 1, height: touchTarget },
   percent: { minWidth: touchTarget, textAlign: 'right' },
 });
