@@ -5,6 +5,7 @@ import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build, type Plugin } from 'esbuild';
+import { PAGE_BROKEN } from '@/types/embeddedPage';
 
 const SCRIPT = fileURLToPath(import.meta.url);
 const MOBILE = join(dirname(SCRIPT), '..', 'mobile');
@@ -82,6 +83,9 @@ const POLICY = [
   'font-src data:',
 ].join('; ');
 
+/** A script of its own, since an outdated WebView may not even parse the page's. The app would wait for ever. */
+const ALARM = `onerror = function () { (window.ReactNativeWebView || parent).postMessage('${PAGE_BROKEN}') }`;
+
 // esbuild escapes "</script" but not "<!--", which also changes where a browser ends the element.
 const html = (name: string, { js, css }: { js: string; css: string }) => `<!doctype html>
 <html lang="en">
@@ -90,7 +94,7 @@ const html = (name: string, { js, css }: { js: string; css: string }) => `<!doct
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${name}</title>
 <style>html,body{height:100%;margin:0}${css}</style>
-<body><script>${js.replaceAll('<!--', '\\x3C!--')}</script></body>
+<body><script>${ALARM}</script><script>${js.replaceAll('<!--', '\\x3C!--')}</script></body>
 </html>`;
 
 export async function buildPages(): Promise<void> {

@@ -21,6 +21,8 @@ export function connectToApp<ToPage, FromPage>(onMessage: (message: ToPage) => v
     },
     { capture: true },
   );
+  // Until now an error meant that the page could not start: see scripts/buildPages.ts.
+  window.onerror = null;
   post(PAGE_READY);
   return (message) => post(JSON.stringify(message));
 }

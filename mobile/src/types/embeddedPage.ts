@@ -1,7 +1,6 @@
-import type { StyleProp, ViewStyle } from 'react-native';
-
-/** What a page sends once it listens. Every other message is JSON. */
+/** What a page sends once it listens, and what it sends if it cannot start. Every other message is JSON. */
 export const PAGE_READY = 'ready';
+export const PAGE_BROKEN = 'broken';
 
 export interface PageFrameProps {
   /** `import page from '…/generated/NAME.html'`. It is an asset, read only when the frame mounts. */
@@ -12,5 +11,4 @@ export interface PageFrameProps {
   onText(text: string, reply: (text: string) => void): void;
   /** The page could not be loaded, or the system killed its process. Mount it again, under a new key, to retry. */
   onFailure(): void;
-  style?: StyleProp<ViewStyle>;
 }

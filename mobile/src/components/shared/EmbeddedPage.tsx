@@ -1,4 +1,4 @@
-import { PAGE_READY, type PageFrameProps } from '@/types/embeddedPage';
+import { PAGE_BROKEN, PAGE_READY, type PageFrameProps } from '@/types/embeddedPage';
 import { PageFrame } from './PageFrame';
 
 interface Props<ToPage, FromPage> extends Omit<PageFrameProps, 'onText'> {
@@ -14,6 +14,7 @@ export function EmbeddedPage<ToPage, FromPage>({ onConnect, onMessage, ...frame 
       {...frame}
       onText={(text, reply) => {
         if (text === PAGE_READY) onConnect((message) => reply(JSON.stringify(message)));
+        else if (text === PAGE_BROKEN) frame.onFailure();
         else onMessage?.(JSON.parse(text));
       }}
     />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { PageFrameProps } from '@/types/embeddedPage';
 
-export function PageFrame({ page, title, onText, onFailure, style }: PageFrameProps) {
+export function PageFrame({ page, title, onText, onFailure }: PageFrameProps) {
   const webView = useRef<WebView>(null);
   const [uri, setUri] = useState<string | null>(null);
   const fail = useEffectEvent(onFailure);
@@ -20,7 +20,7 @@ export function PageFrame({ page, title, onText, onFailure, style }: PageFramePr
   }, [page]);
 
   return (
-    <View style={[styles.frame, style]}>
+    <View style={styles.frame}>
       {uri && (
         <WebView
           ref={webView}

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PageFrameProps } from '@/types/embeddedPage';
 
-export function PageFrame({ page, title, onText, onFailure, style }: PageFrameProps) {
+export function PageFrame({ page, title, onText, onFailure }: PageFrameProps) {
   const frame = useRef<HTMLIFrameElement>(null);
 
   const hear = useEffectEvent(({ source, data }: MessageEvent<string>) => {
@@ -18,7 +18,7 @@ export function PageFrame({ page, title, onText, onFailure, style }: PageFramePr
   }, []);
 
   return (
-    <View style={[styles.frame, style]}>
+    <View style={styles.frame}>
       <iframe
         ref={frame}
         title={title}

@@ -1,7 +1,7 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 // Only these calls read a range as base64, and delete a folder, off the JavaScript thread.
-import { deleteAsync, readAsStringAsync, writeAsStringAsync } from 'expo-file-system/legacy';
+import { copyAsync, deleteAsync, readAsStringAsync, writeAsStringAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import type { EncodedTile } from '@/types/geoPdf';
 import type { TileOverlay } from '@/types/map';
@@ -15,8 +15,9 @@ const pickIsOurs = () => Platform.OS === 'ios';
 /** Takes the picked file into the map's folder, and returns its size in bytes. */
 export async function keepSource(id: string, picked: DocumentPickerAsset): Promise<number> {
   new Directory(uriOf(tilesFolder(id))).create({ intermediates: true });
-  const [original, kept] = [new File(picked.uri), new File(uriOf(sourcePath(id)))];
-  await (pickIsOurs() ? original.move(kept) : original.copy(kept));
+  const kept = new File(uriOf(sourcePath(id)));
+  // `File.copy` takes a provider's stream, as from a network share or an archive, for an empty file.
+  await (pickIsOurs() ? new File(picked.uri).move(kept) : copyAsync({ from: picked.uri, to: kept.uri }));
   return kept.size;
 }
 

@@ -15,7 +15,7 @@ export interface Renderer {
   mailbox: Mailbox<FromRenderer>;
 }
 
-export const RENDERER_STOPPED = 'The map could not be drawn. It may need more memory than this device has free.';
+export const RENDERER_STOPPED = 'The map could not be drawn. This device may be short of memory, or need an update.';
 
 /** `null` if the user closes the picker. */
 export async function pickPdf(): Promise<DocumentPickerAsset | null> {

@@ -1,12 +1,14 @@
 // The phone's side of an import, over expo-file-system's own in-memory disk. The tests play the renderer's part.
+import CommunitySlider from '@react-native-community/slider';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, configure, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { writeAsStringAsync } from 'expo-file-system/legacy';
-import { Platform } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import { watchStatements } from '@test/sqlite';
+import { SheetStack } from '@/components/modals/SheetStack';
 import { useOverlays } from '@/hooks/geopdf/useLayers';
 import { keepSwept } from '@/services/geopdf/sweep';
 import { read, storedChanges } from '@/services/storage/database';
@@ -37,6 +39,7 @@ jest.mock('react-native-webview', () => ({
 jest.mock('expo-file-system/legacy', () => {
   const disk = require('expo-file-system');
   return {
+    copyAsync: async ({ from, to }) => new disk.File(from.replace('content://', 'file://')).copy(new disk.File(to)),
     readAsStringAsync: async (uri, { position, length, encoding }) =>
       Buffer.from(await new disk.File(uri).bytes()).toString(encoding, position, position + length),
     writeAsStringAsync: jest.fn(async (uri, text, options) => new disk.File(uri).write(text, options)),
@@ -60,7 +63,9 @@ const storedIds = () => (maps.exists ? maps.list().map((entry) => entry.name) : 
 const records = () => read((sql) => sql.all('SELECT * FROM geopdfs JOIN nodes USING (id)'));
 const say = (message) =>
   act(async () =>
-    mockPage.props.onMessage({ nativeEvent: { data: message === 'ready' ? message : JSON.stringify(message) } }),
+    mockPage.props.onMessage({
+      nativeEvent: { data: typeof message === 'string' ? message : JSON.stringify(message) },
+    }),
   );
 const hear = async () => {
   await waitFor(() => expect(mockPage.received).not.toEqual([]));
@@ -70,7 +75,9 @@ const hear = async () => {
 function pick({ folderId = null, ...asset } = {}) {
   const file = new File(Paths.cache, `${randomUUID()}.pdf`);
   file.write(SOURCE);
-  getDocumentAsync.mockResolvedValue({ assets: [{ uri: file.uri, name: 'Soil.PDF', size: SOURCE.length, ...asset }] });
+  // The in-memory disk knows no such address, so only the call that streams it can copy it.
+  const uri = Platform.OS === 'android' ? file.uri.replace('file://', 'content://') : file.uri;
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri, name: 'Soil.PDF', size: SOURCE.length, ...asset }] });
   Object.assign(mockPage, { props: undefined, received: [] });
   const onClose = jest.fn(() => view.unmount());
   const view = render(<ImportSheet folderId={folderId} onClose={onClose} />, { wrapper });
@@ -127,10 +134,17 @@ test('an import serves byte ranges, stores tiles, and gives the map their file t
   expect(await new File(tile).text()).toBe('a tile');
 });
 
-test('closing the picker closes the sheet', async () => {
-  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+test('the picker waits until the modal under it shows, and closing it closes the sheet', async () => {
+  getDocumentAsync.mockClear().mockResolvedValue({ canceled: true, assets: null });
   const onClose = jest.fn();
-  render(<ImportSheet folderId={null} onClose={onClose} />, { wrapper });
+  render(
+    <SheetStack>
+      <ImportSheet folderId={null} onClose={onClose} />
+    </SheetStack>,
+    { wrapper },
+  );
+  expect(getDocumentAsync).not.toHaveBeenCalled();
+  fireEvent(screen.UNSAFE_getByType(Modal), 'show');
   await waitFor(() => expect(onClose).toHaveBeenCalled());
 });
 
@@ -149,6 +163,7 @@ test.each([
     /could not be drawn/,
   ],
   ['the page starting again', () => say('ready'), /could not be drawn/],
+  ['a page that cannot start', () => say('broken'), /could not be drawn/],
   [
     'a full disk',
     () => {
@@ -174,9 +189,12 @@ test.each([
   await expectNothingKept();
 });
 
-test('Cancel leaves no record and no files, even if the page then finishes', async () => {
+test.each([
+  ['Cancel', () => fireEvent.press(screen.getByRole('button', { name: 'Cancel' }))],
+  ["Android's back button", () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose')],
+])('%s leaves no record and no files, even if the page then finishes', async (_, cancel) => {
   await begin();
-  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+  cancel();
   await say({ type: 'done', sheet: SHEET });
   await expectNothingKept();
 });
@@ -214,7 +232,10 @@ test("Layers sets what the map draws, which leaves out hidden folders and other 
     waitFor(() => expect(result.current.map(({ opacity }) => opacity)).toEqual(wanted));
   render(<LayersSheet onClose={jest.fn()} />, { wrapper });
 
-  fireEvent(await screen.findByLabelText('Opacity of Soil'), 'valueChange', 35);
+  const slider = await screen.findByRole('adjustable', { name: 'Opacity of Soil' });
+  fireEvent(screen.UNSAFE_getByType(CommunitySlider), 'valueChange', 40);
+  fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+  expect(slider).toHaveAccessibilityValue({ text: '35 %' });
   await expectOpacities([0.35]);
   expect(screen.queryByText('Not mine')).toBeNull();
   fireEvent.press(screen.getByRole('switch', { name: 'Soil', checked: true }));

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { Sheet } from '@/components/modals/Sheet';
+import { useStackShown } from '@/components/modals/SheetStack';
 import { Button } from '@/components/shared/Button';
 import { EmbeddedPage } from '@/components/shared/EmbeddedPage';
 import { Notice } from '@/components/shared/Notice';
 import { Text } from '@/components/shared/Text';
 import { useImport } from '@/hooks/geopdf/useImport';
-import { useCoverScreen } from '@/hooks/useScreenSpace';
 import { colors, radius, space } from '@/theme';
 import renderer from '../../../../generated/geopdf.html';
 
@@ -16,10 +16,14 @@ interface Props {
 
 const TITLE = 'Import GeoPDF';
 
-/** Opens the file picker as it mounts, then shows the import's progress or why it failed. */
-export function ImportSheet({ folderId, onClose }: Props) {
+/**
+ * Opens the file picker, then shows the import's progress or why it failed. It waits for its <SheetStack> to show,
+ * since iOS drops one of two presentations that start together.
+ */
+export const ImportSheet = (props: Props) => useStackShown() && <Import {...props} />;
+
+function Import({ folderId, onClose }: Props) {
   const state = useImport(folderId, onClose);
-  useCoverScreen(state.step === 'picking');
 
   if (state.step === 'picking') return null;
   if (state.step === 'failed') {
@@ -30,8 +34,13 @@ export function ImportSheet({ folderId, onClose }: Props) {
     );
   }
   return (
-    // A long import is not lost to a stray tap beside the sheet: only Cancel ends it.
-    <Sheet title={TITLE} onClose={() => undefined} footer={<Button label="Cancel" look="outline" onPress={onClose} />}>
+    // A long import is not lost to a stray tap beside the sheet: only Cancel or the back button ends it.
+    <Sheet
+      title={TITLE}
+      keepsOpen
+      onClose={onClose}
+      footer={<Button label="Cancel" look="outline" onPress={onClose} />}
+    >
       <Text bold>{state.name}</Text>
       <View
         accessible
