@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { noisyTrack, straight } from '@test/tracks';
-import { MAX_POINTS } from '../recording/fixFilter';
+import { lap, noisyTrack, START_MS, straight } from '@test/tracks';
+import { measure } from '../geodesy/measure';
 import { edited, EMPTY_SKETCH } from './sketch';
-import { resumed, startWalk, withFixes } from './walk';
+import { MAX_POINTS, paused, resumed, startWalk, withFixes } from './walk';
 
 test('Undo steps back through any series of edits', () => {
   const edit = fc.record({
@@ -31,4 +31,24 @@ test('a walk pauses at the most points that it can hold, and does not resume', (
   expect(points).toHaveLength(5);
   expect(walk).toMatchObject({ state: 'full', pointCount: 100_000 });
   expect(resumed(walk, 3000)).toMatchObject({ walk: { state: 'full' }, points: [] });
+});
+
+describe.each([10_000, 3_600_000])('a clock set back by %d ms in mid-walk', (backMs) => {
+  const clockAt = (t, from) => (t < START_MS + from * 1000 ? t : t - backMs);
+
+  test.each([
+    ['stamps the fixes', (t) => clockAt(t, 70)],
+    ['stamps the fixes, one of them on its way just then', (t) => clockAt(t, 71)],
+    ['does not stamp the fixes', (t) => t],
+  ])('that %s costs no corner', (_, stamp) => {
+    let walk = startWalk(START_MS);
+    const points = noisyTrack(lap(100), { receiver: 'perfect' }).flatMap((fix) => {
+      const step = withFixes(walk, [{ ...fix, t: stamp(fix.t) }], clockAt(fix.t, 70));
+      walk = step.walk;
+      return step.points;
+    });
+    const { areaM2, bridgedM } = measure('area', points.concat(paused(walk, 0).points)).figures;
+    expect(Math.abs(areaM2 - 10_000)).toBeLessThan(5);
+    expect(bridgedM).toBeLessThan(6);
+  });
 });

@@ -1,8 +1,12 @@
 import type { Fix, Point } from '@/types/measurement';
-import { MAX_POINTS, pauseFilter, resumeFilter, startFilter, takeFix, type FilterState } from '../recording/fixFilter';
+import { breakFilter, pauseFilter, startFilter, takeFixes, type FilterState } from '../recording/fixFilter';
+
+export const MAX_POINTS = 100_000;
 
 /** Fixes that arrive after this long a silence from a process that has died belong to some other journey. */
 const LONGEST_DOWNTIME_MS = 2 * 60_000;
+/** A clock that is set back by less than this costs only a fix or two. */
+const CLOCK_STEP_MS = 2000;
 
 /** Where a GPS recording stands. It is stored with every batch of fixes. */
 export interface Walk {
@@ -45,13 +49,12 @@ function advanced(walk: Walk, change: Pick<Walk, 'state' | 'filter'>, offered: P
 
 export function withFixes(walk: Walk, fixes: Fix[], nowMs: number): WalkStep {
   if (walk.state !== 'recording' || fixes.length === 0) return unchanged(walk);
-  let { filter } = walk;
-  const points = fixes.flatMap((fix) => {
-    const step = takeFix(filter, fix);
-    filter = step.state;
-    return step.points;
-  });
-  return advanced(walk, { state: 'recording', filter }, points, nowMs);
+  const { state: filter, points } = takeFixes(walk.filter, fixes);
+  if (nowMs > walk.heardAtMs - CLOCK_STEP_MS) return advanced(walk, { state: 'recording', filter }, points, nowMs);
+
+  // The clock was set back. Many phones stamp fixes by it, and those would all pass for repeats until it caught up.
+  const broken = breakFilter(filter, Math.min(filter.seenMs + 1, nowMs));
+  return advanced(walk, { state: 'recording', filter: broken.state }, points.concat(broken.points), nowMs);
 }
 
 /** Ends on the last fix, which the filter may still have been holding. */
@@ -62,8 +65,8 @@ export function paused(walk: Walk, nowMs: number): WalkStep {
 
 export function resumed(walk: Walk, nowMs: number, sinceMs = nowMs): WalkStep {
   if (walk.state === 'recording') return unchanged(walk);
-  const { state, points } = pauseFilter(walk.filter);
-  return advanced(walk, { state: 'recording', filter: resumeFilter(state, sinceMs) }, points, nowMs);
+  const { state: filter, points } = breakFilter(walk.filter, sinceMs);
+  return advanced(walk, { state: 'recording', filter }, points, nowMs);
 }
 
 export const interrupted = (walk: Walk): Walk =>

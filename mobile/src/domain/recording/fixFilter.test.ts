@@ -3,22 +3,13 @@ import { lap, noisyTrack, placeAt, START_MS, straight } from '@test/tracks';
 import { moved, NOISY_500_M, spedUp, WITH_MIDDLE } from '@test/walks';
 import { distanceM } from '@/domain/geodesy/geodesic';
 import { measure } from '@/domain/geodesy/measure';
-import { pauseFilter, replay, resumeFilter, startFilter, takeFix } from './fixFilter';
+import { breakFilter, pauseFilter, replay, startFilter, takeFix, takeFixes } from './fixFilter';
 
 const figuresOf = (fixes, kind = 'distance') => measure(kind, replay(fixes)).figures;
 const errorPct = (fixes) => Math.abs(figuresOf(fixes).lengthM / 5 - 100);
 const clean = (route = straight(500), options = {}) => noisyTrack(route, { receiver: 'perfect', ...options });
 const at = (route, everyMs) =>
   route.map(([x, y], i) => ({ ...placeAt(x, y), t: START_MS + i * everyMs, elevM: null, accuracyM: 5, speedMs: null }));
-
-function feed(state, fixes) {
-  const points = fixes.flatMap((fix) => {
-    const step = takeFix(state, fix);
-    state = step.state;
-    return step.points;
-  });
-  return { state, points };
-}
 
 test.each(NOISY_500_M)('500 m $name has a mean error under $mostErrorPct %', ({ mostErrorPct, track }) => {
   const errors = Array.from({ length: 6 }, (_, seed) => errorPct(track(seed)));
@@ -64,7 +55,7 @@ describe('500 m without noise', () => {
       t: new Date(t).toISOString(),
       afterGap: false,
     }));
-    expect(feed(startFilter(0), fixes).points).toEqual(expected);
+    expect(takeFixes(startFilter(0), fixes).points).toEqual(expected);
   });
 
   test('a jump that lasts is believed', () => {
@@ -110,9 +101,9 @@ describe('bridged edges', () => {
 
   test('a pause ends on the last fix, and what was walked before Resume is ignored', () => {
     const fixes = clean(straight(500), { speedMs: 5 });
-    const before = feed(startFilter(fixes[10].t), fixes.slice(0, 41));
+    const before = takeFixes(startFilter(fixes[10].t), fixes.slice(0, 41));
     const paused = pauseFilter(before.state);
-    const after = feed(resumeFilter(paused.state, fixes[60].t), fixes);
+    const after = takeFixes(breakFilter(paused.state, fixes[60].t).state, fixes);
     expect(pauseFilter(paused.state).points).toEqual([]);
     expect(measure('distance', [...before.points, ...paused.points, ...after.points]).figures).toMatchObject({
       lengthM: expect.closeTo(450, 3),
@@ -121,7 +112,7 @@ describe('bridged edges', () => {
   });
 
   test('the first point is no bridge, even after a pause', () => {
-    const { points } = feed(resumeFilter(pauseFilter(startFilter(0)).state, 0), clean());
+    const { points } = takeFixes(breakFilter(startFilter(0), 0).state, clean());
     expect(points[0].afterGap).toBe(false);
   });
 });

@@ -6,9 +6,6 @@ import { median } from './median';
 import { endSmoothing, NO_SMOOTHING, smooth, type Estimate, type SmoothingState } from './smoothing';
 import { endSpacing, NO_POINTS, space, type SpacingState } from './spacing';
 
-export { isUsable, WORST_ACCURACY_M } from './goodFix';
-export const MAX_POINTS = 100_000;
-
 /** The signal was lost when good fixes stop for this long, and for several of the receiver's usual intervals. */
 const LOST_MS = 10_000;
 const LOST_INTERVALS = 5;
@@ -71,12 +68,11 @@ export function pauseFilter(state: FilterState): FilterStep {
   };
 }
 
-/** Carries on after `pauseFilter`. The edge to the next point is a bridge. */
-export const resumeFilter = (state: FilterState, sinceMs: number): FilterState => ({
-  ...state,
-  seenMs: sinceMs - 1,
-  spacing: { ...state.spacing, broken: true },
-});
+/** Ends the run, if a pause has not, and starts another at `sinceMs`. The edge between the two is a bridge. */
+export function breakFilter(before: FilterState, sinceMs: number): FilterStep {
+  const { state, points } = pauseFilter(before);
+  return { state: { ...state, seenMs: sinceMs - 1, spacing: { ...state.spacing, broken: true } }, points };
+}
 
 function signalWasLost({ intervalsMs, weakFixes }: FilterState, before: GoodFix, fix: GoodFix): boolean {
   const silent = fix.t - before.t > Math.max(LOST_MS, LOST_INTERVALS * (median(intervalsMs) ?? Infinity));
@@ -96,22 +92,23 @@ export function takeFix(state: FilterState, fix: Fix): FilterStep {
   const before = state.jumps.held.at(-1) ?? state.jumps.trusted;
   if (before) {
     intervalsMs = [...intervalsMs, fix.t - before.t].slice(-REMEMBERED_INTERVALS);
-    if (signalWasLost(state, before, fix)) {
-      const paused = pauseFilter(state);
-      step = { ...paused, state: resumeFilter(paused.state, fix.t) };
-    }
+    if (signalWasLost(state, before, fix)) step = breakFilter(state, fix.t);
   }
   step.state = { ...step.state, seenMs: fix.t, intervalsMs, weakFixes: 0 };
   return withFixes(step, screenJump(step.state.jumps, storable(fix)));
 }
 
-/** The points of a whole recording: Start, these fixes, Finish. */
-export function replay(fixes: Fix[]): Point[] {
-  let state = startFilter(0);
+export function takeFixes(state: FilterState, fixes: Fix[]): FilterStep {
   const points = fixes.flatMap((fix) => {
     const step = takeFix(state, fix);
     state = step.state;
     return step.points;
   });
+  return { state, points };
+}
+
+/** The points of a whole recording: Start, these fixes, Finish. */
+export function replay(fixes: Fix[]): Point[] {
+  const { state, points } = takeFixes(startFilter(0), fixes);
   return points.concat(pauseFilter(state).points);
 }

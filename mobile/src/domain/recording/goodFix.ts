@@ -1,6 +1,6 @@
 import type { Fix } from '@/types/measurement';
 
-export const WORST_ACCURACY_M = 20;
+const WORST_ACCURACY_M = 20;
 
 export interface GoodFix extends Fix {
   accuracyM: number;

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { isUsable } from '@/domain/recording/fixFilter';
+import { isUsable } from '@/domain/recording/goodFix';
 import type { Fix } from '@/types/measurement';
 import { usePosition } from '../usePosition';
 

@@ -15,8 +15,8 @@ export function defineFixTask(handler: (fixes: Fix[]) => Promise<void>): void {
 }
 
 /**
- * Call with the app open. Permission for "while using the app" is enough on both platforms. Calling it again is
- * harmless, and brings back a task that is still registered but whose service the system has killed.
+ * Call with the app open and location on: Android otherwise refuses, or accepts and never delivers. Permission for
+ * "while using the app" is enough. Calling it again brings back the service and the notification of a registered task.
  */
 export const startFixTask = (): Promise<void> =>
   Location.startLocationUpdatesAsync(TASK, {
@@ -25,6 +25,8 @@ export const startFixTask = (): Promise<void> =>
     pausesUpdatesAutomatically: false,
     activityType: Location.ActivityType.OtherNavigation,
     showsBackgroundLocationIndicator: true,
+    // In the background a fix is held until it is this much newer than the last: with 0, until a clock that was set back catches up.
+    deferredUpdatesInterval: -Number.MAX_SAFE_INTEGER,
     foregroundService: {
       notificationTitle: 'Measuring by GPS',
       notificationBody: 'Field Mapping is recording your track.',

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 import { Notice } from '@/components/shared/Notice';
 import { useDraft } from '@/contexts/DraftContext';
-import { MAX_POINTS } from '@/domain/recording/fixFilter';
+import { MAX_POINTS } from '@/domain/draft/walk';
 import { formatNumber } from '@/domain/units';
 import { useSignal } from '@/hooks/map/useSignal';
 import { useLocationAccess } from '@/hooks/useLocationAccess';
@@ -20,7 +20,7 @@ function BackgroundNotice() {
     <Notice text="Recording pauses while this page is hidden." action={{ label: 'OK', onPress: () => setRead(true) }} />
   ) : (
     <Notice
-      text="Without background location, recording pauses when the screen locks."
+      text="Without background location, recording pauses if the phone closes the app."
       action={{ label: 'Allow', onPress: requestBackground }}
     />
   );
