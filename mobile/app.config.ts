@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withAndroidManifest, withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
+import { AndroidConfig, withAndroidManifest, withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
 import { version } from '../package.json';
 
 const NAVY = '#023047';
@@ -33,6 +33,13 @@ const withRequiredSettings: ConfigPlugin = (base) => {
   });
 };
 
+/** Under a right-to-left language Android would swap `left` and `right`, and put the handles off their vertices. */
+const withoutMirroring: ConfigPlugin = (base) =>
+  withAndroidManifest(base, (config) => {
+    AndroidConfig.Manifest.getMainApplicationOrThrow(config.modResults).$['android:supportsRtl'] = 'false';
+    return config;
+  });
+
 const WHILE_IN_USE = 'Field Mapping shows where you are on the map and records the fields that you walk.';
 const ALWAYS = 'Field Mapping keeps recording your walk while the screen is locked, until you pause or finish it.';
 
@@ -46,8 +53,17 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: NAVY },
-    // The task manager persists its jobs, and Android crashes an app that does so without this permission.
-    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    permissions: [
+      // The task manager persists its jobs, and Android crashes an app that does so without this permission.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.POST_NOTIFICATIONS',
+    ],
+    // Expo's template asks for these. Files come through the system's picker, which needs none.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   web: { favicon: './assets/icon.png', themeColor: NAVY, output: 'single' },
   plugins: [
@@ -57,6 +73,10 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: WHILE_IN_USE,
         locationAlwaysAndWhenInUsePermission: ALWAYS,
         locationAlwaysPermission: ALWAYS,
+        // expo-location links the motion framework, so iOS wants a text for it.
+        motionUsagePermission: 'Field Mapping does not use motion activity.',
+        // Android draws only the icon's outline, which for the launcher's is a blank square.
+        androidForegroundServiceIcon: './assets/mark.png',
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
@@ -68,4 +88,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withRequiredSettings(config);
+export default withRequiredSettings(withoutMirroring(config));

@@ -49,16 +49,23 @@ test('the native projects ask for what background recording needs', () => {
     'ACCESS_BACKGROUND_LOCATION',
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_LOCATION',
+    'POST_NOTIFICATIONS',
     'RECEIVE_BOOT_COMPLETED',
   ]) {
     expect(manifest).toContain(`<uses-permission android:name="android.permission.${permission}"/>`);
   }
+  for (const unused of ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW']) {
+    expect(manifest).toMatch(new RegExp(`${unused}"[^>]* tools:node="remove"`));
+  }
+  expect(manifest).toContain('android:supportsRtl="false"');
+  expect(manifest).toContain('@drawable/location_foreground_service_icon');
   expect(manifest).toContain(SETTINGS.GOOGLE_MAPS_ANDROID_KEY);
 
   const plist = readFileSync(join(folder, 'mobile/ios/FieldMapping/Info.plist'), 'utf8');
   expect(plist).toMatch(/UIBackgroundModes<\/key>\s*<array>(\s*<string>\w+<\/string>)*?\s*<string>location</);
   expect(plist).toMatch(/NSLocationWhenInUseUsageDescription<\/key>\s*<string>Field Mapping shows/);
   expect(plist).toMatch(/NSLocationAlwaysAndWhenInUseUsageDescription<\/key>\s*<string>Field Mapping keeps/);
+  expect(plist).not.toContain('Allow $(PRODUCT_NAME)');
 });
 
 for (const setting of Object.keys(SETTINGS)) {
