@@ -24,7 +24,7 @@ export function useLocationAccess(watching = false) {
     access: data?.access,
     background: data?.background,
     request: ask(requestAccess),
-    requestBackground: ask(async () => (await requestBackgroundAccess()) || openSettings()),
+    requestBackground: ask(requestBackgroundAccess),
     /** Resolves to false where there are no settings to open. */
     openSettings: () => openSettings(data?.access),
   };

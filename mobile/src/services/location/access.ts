@@ -12,7 +12,4 @@ export async function checkAccess(): Promise<Access> {
 }
 
 /** Shows the system's question, where the system still allows one. */
-export async function requestAccess(): Promise<Access> {
-  await Location.requestForegroundPermissionsAsync();
-  return checkAccess();
-}
+export const requestAccess = (): Promise<unknown> => Location.requestForegroundPermissionsAsync();

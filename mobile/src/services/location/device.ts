@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { Linking, Platform } from 'react-native';
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import type { Access } from './access';
 import type { HeightDatum } from './fixes';
 
@@ -33,9 +33,18 @@ export const watchDevice = (listener: (location: Location.LocationObject) => voi
 export const checkBackgroundAccess = async (): Promise<boolean> =>
   (await Location.getBackgroundPermissionsAsync()).granted;
 
-/** Android 11 and later answer by opening the app's location page in the settings. */
-export const requestBackgroundAccess = async (): Promise<boolean> =>
-  (await Location.requestBackgroundPermissionsAsync()).granted;
+/** Shows the system's question while it allows one, and then the app's settings. */
+export async function requestBackgroundAccess(): Promise<void> {
+  const { canAskAgain } = await Location.getBackgroundPermissionsAsync();
+  await (canAskAgain ? Location.requestBackgroundPermissionsAsync() : Linking.openSettings());
+}
+
+/** Android 13 and later hide a recording's notification without this. Resolves to whether it was allowed just now. */
+export async function requestNotifications(): Promise<boolean> {
+  if (Platform.OS !== 'android' || Platform.Version < 33) return false;
+  const permission = PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS;
+  return !(await PermissionsAndroid.check(permission)) && (await PermissionsAndroid.request(permission)) === 'granted';
+}
 
 /** Opens the page that can put `access` right, and says whether there is one. */
 export async function openSettings(access?: Access): Promise<boolean> {

@@ -9,7 +9,11 @@ export async function watchDevice(listener: (location: LocationObject) => void):
   return { remove: () => navigator.geolocation.clearWatch(id) };
 }
 
-// A page gets no fixes while it is hidden, and cannot open the browser's settings.
-export const checkBackgroundAccess = async (): Promise<boolean> => false;
-export const requestBackgroundAccess = checkBackgroundAccess;
-export const openSettings = async (): Promise<boolean> => false;
+// A page gets no fixes while it is hidden, shows no notification, and cannot open the browser's settings.
+const never = async (): Promise<boolean> => false;
+export {
+  never as checkBackgroundAccess,
+  never as openSettings,
+  never as requestBackgroundAccess,
+  never as requestNotifications,
+};

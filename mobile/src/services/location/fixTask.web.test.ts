@@ -20,6 +20,7 @@ test('in the browser, a recording starts where the user stands and gets every fi
   await startFixTask();
   await startFixTask();
   expect(await isFixTaskRunning()).toBe(true);
+  void report(1.5, 4990);
   void report(2, 6000);
   await stopFixTask();
   await report(3, 7000);
@@ -28,6 +29,7 @@ test('in the browser, a recording starts where the user stands and gets every fi
   expect(await isFixTaskRunning()).toBe(false);
   expect(fixes).toMatchObject([
     { lat: 1, t: 5000, accuracyM: 0, elevM: null },
+    { lat: 1.5, t: 5001 },
     { lat: 2, t: 6000 },
   ]);
   expect(geolocation.watchPosition.mock.calls).toEqual([[expect.any(Function), null, { enableHighAccuracy: true }]]);

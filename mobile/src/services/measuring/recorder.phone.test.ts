@@ -2,12 +2,19 @@
 import { watchStatements } from '@test/sqlite';
 import { noisyTrack, straight } from '@test/tracks';
 
-const mockSystem = { task: undefined, running: false };
+const mockSystem = { task: undefined, running: false, starts: 0, inBackground: false, switchedOn: true };
 jest.mock('expo-task-manager', () => ({ defineTask: (_, task) => (mockSystem.task = task) }));
 jest.mock('expo-location', () => ({
   Accuracy: {},
   ActivityType: {},
-  startLocationUpdatesAsync: async () => void (mockSystem.running = true),
+  PermissionStatus: { GRANTED: 'granted' },
+  hasServicesEnabledAsync: async () => mockSystem.switchedOn,
+  getForegroundPermissionsAsync: async () => ({ status: 'granted' }),
+  async startLocationUpdatesAsync() {
+    if (mockSystem.inBackground) throw new Error('Foreground service cannot be started from the background');
+    mockSystem.running = true;
+    mockSystem.starts++;
+  },
   stopLocationUpdatesAsync: async () => void (mockSystem.running = false),
   hasStartedLocationUpdatesAsync: async () => mockSystem.running,
 }));
@@ -55,6 +62,7 @@ async function undisturbed() {
 beforeEach(begin);
 afterEach(async () => {
   watchStatements(undefined);
+  Object.assign(mockSystem, { inBackground: false, switchedOn: true });
   await app.pauseRecording(account);
 });
 
@@ -122,4 +130,41 @@ test('a phone clock five minutes ahead of the receiver loses none of the walk', 
   await app.startRecording(account, app.newDraftHead('distance', 'gps'));
   await deliver(FIXES);
   expect((await finish()).points).toEqual(expected);
+});
+
+test('an app that reopens under a locked screen goes on recording', async () => {
+  const expected = await undisturbed();
+  await deliver(FIXES.slice(0, 100));
+  launch();
+  mockSystem.inBackground = true;
+  await app.reopenDraft(account);
+  await deliver(FIXES.slice(100));
+  expect((await finish()).points).toEqual(expected);
+});
+
+test('an app that reopens with location switched off pauses, since that task would never deliver', async () => {
+  await deliver(FIXES.slice(0, 100));
+  launch();
+  mockSystem.switchedOn = false;
+  await app.reopenDraft(account);
+  expect([app.draft.walk.state, mockSystem.running]).toEqual(['interrupted', false]);
+});
+
+test('Android 13 is asked to show the notification once the walk is under way, and then shows it', async () => {
+  await app.discardDraft(app.draft);
+  const { PermissionsAndroid, Platform } = require('react-native');
+  const android = Platform.OS === 'android';
+  let answer;
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(33);
+  jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
+  const ask = jest.spyOn(PermissionsAndroid, 'request').mockReturnValue(new Promise((resolve) => (answer = resolve)));
+  mockSystem.starts = 0;
+
+  await app.startRecording(account, app.newDraftHead('distance', 'gps'));
+  await deliver(FIXES.slice(0, 50));
+  expect(app.draft.walk.pointCount).toBeGreaterThan(10);
+  expect(ask.mock.calls).toEqual(android ? [['android.permission.POST_NOTIFICATIONS']] : []);
+  answer('granted');
+  await deliver(FIXES.slice(50, 100));
+  expect(mockSystem.starts).toBe(android ? 2 : 1);
 });

@@ -13,6 +13,8 @@ import {
 import { createLiveTrack, type LiveTrack } from '@/domain/recording/liveTrack';
 import type { Fix, MeasurementKind, Point } from '@/types/measurement';
 import { createSignal } from '@/utils/signal';
+import { checkAccess } from '../location/access';
+import { requestNotifications } from '../location/device';
 import { fixesDelivered } from '../location/fixes';
 import { isFixTaskRunning, startFixTask, stopFixTask } from '../location/fixTask';
 import { receiverNowMs } from '../location/receiverClock';
@@ -89,16 +91,25 @@ async function runTask(account: string): Promise<void> {
   }
 }
 
+/** Android refuses while the app is in the background. The task stays as it was, and is renewed when the app returns. */
+async function renewTask(): Promise<void> {
+  if (watchedId) await startFixTask().catch(() => undefined);
+}
+
+async function showNotification(): Promise<void> {
+  if (await requestNotifications()) await inTurn(renewTask);
+}
+
 /** Shows the account's stored walk: still recording if the task kept it going, otherwise interrupted. */
 export function reopenWalk(account: string, head: DraftHead): Promise<void> {
   return inTurn(async () => {
     shown = null;
-    const running = await isFixTaskRunning();
+    const running = (await isFixTaskRunning()) && (await checkAccess()) === 'granted';
     const walk = await advance(ownedBy(account), (stored) => unchanged(running ? stored : interrupted(stored)));
     if (!walk) return;
     open(head, walk, await read((sql) => readPoints(sql, head.id)));
-    // Android remembers the task through a kill, but delivers nothing until it is started again.
-    if (walk.state === 'recording') await runTask(account).catch(() => undefined);
+    // Android remembers the task through a kill, but not the service that keeps it going under a locked screen.
+    await renewTask();
   });
 }
 
@@ -109,6 +120,8 @@ export function startRecording(account: string, head: DraftHead): Promise<void> 
     watchedId = head.id;
     open(head, walk, []);
     await runTask(account);
+    // Asked only now, so that a question left unanswered in a pocket holds up no walk.
+    showNotification().catch(() => undefined);
   });
 }
 

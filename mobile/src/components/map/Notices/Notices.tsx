@@ -15,7 +15,7 @@ function StorageNotice() {
     return (
       <Notice
         text="The measurement in progress could not be read."
-        action={{ label: 'Retry', onPress: actions.reopen }}
+        action={{ label: 'Try again', onPress: actions.reopen }}
       />
     );
   }
@@ -24,7 +24,7 @@ function StorageNotice() {
     <Notice
       stacked
       text="The latest points could not be stored. Keep the app open and free some space."
-      action={draft.method === 'manual' ? { label: 'Retry', onPress: () => actions.store(draft) } : undefined}
+      action={draft.method === 'manual' ? { label: 'Try again', onPress: () => actions.store(draft) } : undefined}
     />
   );
 }
