@@ -18,6 +18,26 @@ const MAY_NOT_IMPORT = {
 
 const NOT_PURE = { regex: '^(@?react|@?expo|node:|axios)', message: 'domain/ imports no React, Expo or I/O.' };
 
+const message = 'Hermes lacks it, so it would fail only on a phone.';
+const HERMES = {
+  'no-restricted-globals': [
+    'error',
+    ...['crypto', 'FinalizationRegistry', 'Iterator', 'WebAssembly'].map((name) => ({ name, message })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...['toSorted', 'groupBy', 'fromAsync'].map((property) => ({ property, message })),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector:
+        'MemberExpression[property.name!=next] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]',
+      message,
+    },
+  ],
+};
+
 const layers = Object.entries(MAY_NOT_IMPORT).map(([layer, others]) => ({
   files: [`mobile/src/${layer}/**`],
   ignores: TESTS,
@@ -50,7 +70,7 @@ export default defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
-  { files: ['mobile/src/**'], ignores: TESTS, rules: { 'no-console': 'error' } },
+  { files: ['mobile/src/**'], ignores: TESTS, rules: { 'no-console': 'error', ...HERMES } },
   // A test that restarts the app loads its modules again.
   { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
   // Playwright's fixtures call `use`, which is no React hook.
