@@ -1,11 +1,12 @@
 import { createClient } from '@libsql/client';
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { copyFileSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { ANA, scratchFolder, testApp } from '../test/backend';
-import { databaseFile } from './database';
+import { databaseFile, openDatabase } from './database';
+import { Accounts } from './store';
 
 const BEN = { email: 'ben@farm.test', password: 'another secret' };
 const WRONG = { ...ANA, password: 'not her password' };
@@ -145,4 +146,26 @@ test('a database from a newer version is left alone', async (t) => {
   await db.execute('PRAGMA user_version = 99');
   db.close();
   await assert.rejects(testApp(t, { DATA_DIR }), { message: /^DATA_DIR: .*newer version/ });
+});
+
+test('a copy of the one file, made while the backend runs, holds every account', async (t) => {
+  const [DATA_DIR, backup] = [scratchFolder(t), scratchFolder(t)];
+  await signUp(await testApp(t, { DATA_DIR }));
+  copyFileSync(databaseFile(DATA_DIR), databaseFile(backup));
+  assert.equal(await statusOf(await testApp(t, { DATA_DIR: backup }), '/auth/login', ANA), 200);
+});
+
+test('accounts that an earlier release left in a write-ahead log are taken into the file', async (t) => {
+  const [earlier, DATA_DIR] = [scratchFolder(t), scratchFolder(t)];
+  const db = await openDatabase(earlier);
+  await db.execute('PRAGMA journal_mode = WAL');
+  const token = await new Accounts(db).signUp(ANA);
+  for (const name of readdirSync(earlier)) copyFileSync(join(earlier, name), join(DATA_DIR, name));
+  db.close();
+  assert.ok(!readFileSync(databaseFile(DATA_DIR)).includes(ANA.email));
+
+  const app = await testApp(t, { DATA_DIR });
+  assert.equal(await statusOf(app, '/auth/login', ANA), 200);
+  assert.deepEqual(readdirSync(DATA_DIR), ['accounts.db']);
+  assert.equal(await statusOf(app, '/account/deletion', {}, { token }), 200);
 });

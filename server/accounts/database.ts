@@ -30,13 +30,14 @@ export const databaseFile = (dataDir: string): string => join(dataDir, 'accounts
 
 export async function openDatabase(dataDir: string): Promise<Client> {
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
-  // Created here so that only its owner can read it; SQLite gives its side files the same mode.
+  // Created here so that only its owner can read it; SQLite gives its journal the same mode.
   await appendFile(databaseFile(dataDir), '', { mode: 0o600 });
 
   // One connection, because these settings hold for the connection that sets them.
   const db = createClient({ url: pathToFileURL(databaseFile(dataDir)).href, concurrency: 1, timeout: 5000 });
+  // No write-ahead log: libsql leaves one behind even on closing, and a copy of the file alone would hold no account.
   await db.executeMultiple(
-    'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',
+    'PRAGMA journal_mode = DELETE; PRAGMA synchronous = EXTRA; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',
   );
 
   const version = Number((await db.execute('PRAGMA user_version')).rows[0]?.user_version);

@@ -17,7 +17,7 @@ async function readPassword(): Promise<string> {
 }
 
 /** The operator's answer to a forgotten password. Works while the backend runs. */
-export async function setPassword(dataDir: string, email: string | undefined): Promise<void> {
+export async function setPassword(dataDir: string, email: string): Promise<void> {
   if (!existsSync(databaseFile(dataDir))) throw wrongSetting('DATA_DIR', `${dataDir} holds no accounts`);
   const { data: credentials, error } = credentialsSchema.safeParse({ email, password: await readPassword() });
   if (error) throw new OperatorError(error.issues[0]?.message);

@@ -71,8 +71,6 @@ export class Accounts {
       ],
       'write',
     );
-    // The write-ahead log still holds the pages as they were, with the e-mail in them.
-    await this.db.execute('PRAGMA wal_checkpoint(TRUNCATE)');
   }
 
   async wasErased(requestId: string): Promise<boolean> {
