@@ -2,6 +2,7 @@ import { setMaxListeners } from 'node:events';
 import { join } from 'node:path';
 import { FRAME_PENDING, frameQuery, placeQuery, type Conditions, type Frame } from '@field-mapping/contract/conditions';
 import type { FastifyInstance, onRequestAsyncHookHandler } from 'fastify';
+import { usingSetting } from '../config';
 import { frameAt } from '../frames/frames';
 import { GfsForecast } from './gfs/forecast';
 import { HourStore } from './gfs/store';
@@ -33,7 +34,7 @@ export async function conditionsPlugin(app: FastifyInstance, options: Options): 
   const warn: Warn = (source, error) => {
     if (!closing.signal.aborted) app.log.warn(`${source}: ${describe(error)}`);
   };
-  const sources = options.standIns ? standInSources() : realSources(app, options, closing.signal, warn);
+  const sources = options.standIns ? standInSources() : await realSources(app, options, closing.signal, warn);
   const readKp = createKpFeed(sources.kp, warn);
   const sample = options.standIns;
 
@@ -70,8 +71,8 @@ export async function conditionsPlugin(app: FastifyInstance, options: Options): 
   });
 }
 
-function realSources(app: FastifyInstance, options: Options, closing: AbortSignal, warn: Warn): Sources {
-  const store = new HourStore(join(options.dataDir, 'gfs'), warn);
+async function realSources(app: FastifyInstance, options: Options, closing: AbortSignal, warn: Warn): Promise<Sources> {
+  const store = await usingSetting('DATA_DIR', async () => new HourStore(join(options.dataDir, 'gfs'), warn));
   const forecast = new GfsForecast(options.nomadsUrl, store, closing, warn);
   app.addHook('onClose', () => forecast.settled());
   return {
@@ -81,8 +82,8 @@ function realSources(app: FastifyInstance, options: Options, closing: AbortSigna
   };
 }
 
-/** One line. `fetch` keeps the reason for a failure in its cause. */
-const describe = (error: unknown): string =>
-  String((error instanceof Error && error.cause) || error)
-    .replace(/\s+/g, ' ')
-    .slice(0, 200);
+/** One line. The system's own errors quote a path, which in the cache names a region, so only their code is told. */
+function describe(error: unknown): string {
+  const { syscall, code, message } = error as NodeJS.ErrnoException;
+  return (syscall ? `${syscall} failed (${code})` : message).replace(/\s+/g, ' ').slice(0, 200);
+}

@@ -11,7 +11,7 @@ export const ANA = { email: 'ana@farm.test', password: 'correct horse' };
 /** A folder that is removed after the test. */
 export function scratchFolder(t) {
   const folder = mkdtempSync(join(tmpdir(), 'field-mapping-'));
-  t.after(() => rmSync(folder, { recursive: true, force: true }));
+  t.after(() => rmSync(folder, { recursive: true, force: true, maxRetries: 3 }));
   return folder;
 }
 

@@ -1,3 +1,4 @@
+import { createClient } from '@libsql/client';
 import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { test } from 'node:test';
@@ -75,9 +76,16 @@ test('the grid at zoom 16 is 100 m on the ground, also from one tile to the next
 
 test('serves a ready tile untouched, and lets devices keep it', async (t) => {
   const bytes = await quarters(256).jpeg().toBuffer();
-  const reply = await (await appWith(t, [[FARM, bytes]])).inject(`/tiles/base/${keyOf(FARM)}?v=1`);
+  const app = await appWith(t, [[FARM, bytes]]);
+  const load = (tile, headers) => app.inject({ url: `/tiles/base/${keyOf(tile)}?v=1`, headers });
+  const reply = await load(FARM);
   assert.deepEqual(reply.rawPayload, bytes);
   assert.equal(reply.headers['cache-control'], 'public, max-age=86400');
+
+  const held = { 'if-none-match': `W/${reply.headers.etag}` };
+  const again = await load(FARM, held);
+  assert.deepEqual([again.statusCode, again.body, again.headers['cache-control']], [304, '', 'public, max-age=86400']);
+  assert.equal((await load(below(FARM, 1, 0, 0), held)).statusCode, 200);
 });
 
 for (const [format, side] of [
@@ -150,6 +158,28 @@ test('bounds may cross the antimeridian', async (t) => {
   const app = await appWith(t, tiles, { bounds: '179.5, -17, -179.5, -16.5' });
   for (const tile of [west, east]) assert.ok(near((await pixelsOf(app, tile)).at(60, 60), RED));
 });
+
+const AS_OTHERS_WRITE_IT = {
+  'no metadata table': 'DROP TABLE metadata',
+  'pictures stored as text': 'UPDATE tiles SET tile_data = CAST(tile_data AS TEXT)',
+  'an attribution in Latin-1': "INSERT INTO metadata VALUES ('attribution', CAST(x'53e36f' AS TEXT))",
+  'rows counted from the north': 'UPDATE tiles SET tile_row = (1 << zoom_level) - 1 - tile_row',
+  'a scheme that is not true': "INSERT INTO metadata VALUES ('scheme', 'xyz')",
+  'the bounds of another place': "UPDATE metadata SET value = '10,10,11,11'",
+  'a view in place of the table': 'ALTER TABLE tiles RENAME TO map; CREATE VIEW tiles AS SELECT * FROM map',
+};
+
+for (const [name, change] of Object.entries(AS_OTHERS_WRITE_IT)) {
+  test(`reads an MBTiles file with ${name}`, async (t) => {
+    const bytes = await quarters(256).png().toBuffer();
+    const file = await writeMbtiles(join(scratchFolder(t), 'a.mbtiles'), [[FARM, bytes]], { bounds: boundsText(FARM) });
+    const db = createClient({ url: `file:${file}` });
+    await db.executeMultiple(change);
+    db.close();
+    const app = await testApp(t, { BASEMAP: file });
+    assert.deepEqual((await app.inject(`/tiles/base/${keyOf(FARM)}`)).rawPayload, bytes);
+  });
+}
 
 test('the attribution reaches the app as plain text', async (t) => {
   const attribution = '<a href="https://maps.example">&copy; S&atilde;o Jo&#227;o</a><br>\n Survey &amp; Co';

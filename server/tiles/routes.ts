@@ -1,17 +1,18 @@
 import { MAX_ZOOM } from '@field-mapping/contract/mercator';
 import type { TileInfo } from '@field-mapping/contract/tiles';
-import type { FastifyInstance, RouteShorthandOptions } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
+import { crc32 } from 'node:zlib';
 import { usingSetting, type Config, type LayerConfig } from '../config';
 import { HttpError, spend } from '../http';
 import { baseTile } from './base';
 import { cacheTiles, TILE_LIFE_S } from './cache';
 import { breakOffFailures } from './breakOffFailures';
 import type { TileId } from './grid';
-import type { Picture } from './picture';
+import type { Picture, SourceTile } from './picture';
 import { openSource, revisionOf } from './sources/open';
 import type { TileSource } from './sources/source';
 import { checkTerrain, terrainTile } from './terrain';
-import { WORLD_CREDIT } from './world/draw';
+import { prepareWorld, WORLD_CREDIT } from './world/draw';
 
 interface Layer {
   path: string;
@@ -19,7 +20,7 @@ interface Layer {
   usualMaxZoom: number;
   servedMaxZoom: number;
   hooks?: RouteShorthandOptions;
-  check?(source: TileSource): Promise<void>;
+  check?(sample: SourceTile): Promise<void>;
   make(source: TileSource | undefined, tile: TileId): Promise<Picture | null>;
 }
 
@@ -52,10 +53,18 @@ function parseTile(params: Record<keyof TileId, string>, maxZoom: number): TileI
   return { z, x, y };
 }
 
+/** After a day a device asks again, and an unchanged tile then costs it no download. */
+function sendTile({ bytes, format }: Picture, request: FastifyRequest, reply: FastifyReply) {
+  const etag = `"${bytes.length}-${crc32(bytes)}"`;
+  reply.headers({ etag, 'cache-control': `public, max-age=${TILE_LIFE_S}` });
+  if (request.headers['if-none-match']?.includes(etag)) return reply.code(304).send();
+  return reply.type(`image/${format}`).send(bytes);
+}
+
 async function serveLayer(app: FastifyInstance, layer: Layer, config?: LayerConfig): Promise<TileSource | undefined> {
   const source = await usingSetting(layer.setting, async () => {
     const opened = config && (await openSource(config, layer.usualMaxZoom));
-    if (opened) await layer.check?.(opened);
+    if (opened?.sample) await layer.check?.(opened.sample);
     return opened;
   });
   app.addHook('onClose', async () => source?.close?.());
@@ -70,10 +79,7 @@ async function serveLayer(app: FastifyInstance, layer: Layer, config?: LayerConf
       throw new HttpError(502, `${layer.setting}: ${error.message}`);
     });
     if (!picture) throw noSuchTile();
-    return reply
-      .type(`image/${picture.format}`)
-      .header('cache-control', `public, max-age=${TILE_LIFE_S}`)
-      .send(picture.bytes);
+    return sendTile(picture, request, reply);
   });
   return source;
 }
@@ -82,6 +88,7 @@ async function serveLayer(app: FastifyInstance, layer: Layer, config?: LayerConf
 export async function tileRoutes(app: FastifyInstance, config: Pick<Config, 'basemap' | 'terrain'>): Promise<void> {
   const base = await serveLayer(app, BASE, config.basemap);
   const terrain = await serveLayer(app, TERRAIN, config.terrain);
+  app.addHook('onListen', async () => void setImmediate(prepareWorld));
   const info: TileInfo = {
     base: { attribution: [base?.attribution, WORLD_CREDIT].filter(Boolean).join(' · '), revision: revisionOf(base) },
     terrain: terrain

@@ -60,3 +60,16 @@ test('comes from an XYZ server as well, under another revision', async (t) => {
   assert.equal((await infoOf(app)).maxZoom, 13);
   assert.notEqual((await infoOf(app)).revision, (await infoOf(await appWith(t, hills().png()))).revision);
 });
+
+test('an XYZ server of Terrain-RGB is refused, tile by tile', async (t) => {
+  t.mock.method(process.stderr, 'write', () => true);
+  const bytes = await paint(() => [1, 150, 20])
+    .png()
+    .toBuffer();
+  const address = await mockServer(t, (_, response) => response.end(bytes));
+  const reply = await (await testApp(t, { TERRAIN: `${address}/{z}/{x}/{y}` })).inject(PATH);
+  assert.deepEqual(
+    [reply.statusCode, reply.json().message],
+    [502, 'TERRAIN: its tiles are not in the Terrarium encoding'],
+  );
+});

@@ -21,11 +21,10 @@ function refuseLossy({ bytes, format }: SourceTile): void {
   }
 }
 
-/** Refuses a source whose sample cannot be Terrarium, such as Terrain-RGB, which would read as 32 km below the sea. */
-export async function checkTerrain({ sample }: TileSource): Promise<void> {
-  if (!sample) return;
-  refuseLossy(sample);
-  const pixels = await decode(sample.bytes).ensureAlpha().raw().toBuffer();
+/** Refuses a tile that cannot be Terrarium, such as Terrain-RGB, which would read as 32 km below the sea. */
+export async function checkTerrain(tile: SourceTile): Promise<void> {
+  refuseLossy(tile);
+  const pixels = await decode(tile.bytes).ensureAlpha().raw().toBuffer();
   let unearthly = 0;
   for (let index = 0; index < pixels.length; index += 4) {
     const red = pixels[index]!;
@@ -40,7 +39,9 @@ export async function checkTerrain({ sample }: TileSource): Promise<void> {
 export async function terrainTile(source: TileSource | undefined, tile: TileId): Promise<Picture | null> {
   const found = source && tile.z <= source.maxZoom && (await source.read(tile));
   if (!found) return null;
-  refuseLossy(found);
+  // A file was checked by its sample at the start.
+  if (source.sample) refuseLossy(found);
+  else await checkTerrain(found);
   if (isPlainPng(found)) return found;
   return { format: 'png', bytes: await decode(found.bytes).png({ adaptiveFiltering: true }).toBuffer() };
 }

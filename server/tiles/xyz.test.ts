@@ -38,6 +38,7 @@ const FAILURES = {
   'an error': (response) => response.writeHead(500).end('key SECRET is over its quota'),
   'a page of text': (response) => response.end('<html>key SECRET is wrong</html>'),
   'a dropped connection': (response) => response.destroy(),
+  'half a tile': (response) => response.end(RED.subarray(0, -40)),
   'an endless tile': (response) => response.end(Buffer.concat([RED, Buffer.alloc(9 * 2 ** 20)])),
 };
 

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readdirSync, writeFileSync } from 'node:fs';
+import { readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -141,4 +141,23 @@ test('rides out an outage on the cache, but neither serves nor keeps a day-old c
   assert.deepEqual((await filled()).weather, []);
   await restart();
   await until(() => readdirSync(join(dataDir, 'gfs')).length === 0);
+});
+
+test('the cache may be deleted while the backend runs', async (t) => {
+  const { filled, dataDir, logged } = await setUp(t);
+  rmSync(join(dataDir, 'gfs'), { recursive: true });
+  await filled();
+  assert.deepEqual([readdirSync(join(dataDir, 'gfs')).length, logged], [50, []]);
+});
+
+test('the log tells why a download or the cache failed, and not for which region', async (t) => {
+  const { noaa, filled, dataDir, logged } = await setUp(t);
+  rmSync(join(dataDir, 'gfs'), { recursive: true });
+  writeFileSync(join(dataDir, 'gfs'), '');
+  noaa.faults.gfs = ({ hour, runAtMs }) => hour === NOW_HOUR && runAtMs === CYCLE_06_MS && 'dropped';
+  await filled(FARM, 47);
+  assert.deepEqual([...new Set(logged)].sort(), [
+    'GFS cache: mkdir failed (EEXIST)',
+    'GFS: its server gave no whole reply (UND_ERR_SOCKET)',
+  ]);
 });

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
-import { download, HttpFailure } from '../download';
+import { HttpFailure } from '../../download';
+import { downloadFromNoaa } from '../noaa';
 import type { Forecast, Warn } from '../sources';
 import { within } from '../within';
 import { Limiter } from './limiter';
@@ -113,7 +114,7 @@ export class GfsForecast implements Forecast {
 
   private async fetchHour(plan: RegionPlan, job: Job): Promise<void> {
     try {
-      const file = await download(filterUrl(this.nomadsUrl, plan.region, job.cycle, job.hour), this.closing);
+      const file = await downloadFromNoaa(filterUrl(this.nomadsUrl, plan.region, job.cycle, job.hour), this.closing);
       await this.store.write(plan.region.id, job.hour, job.cycle, file);
       plan.succeeded();
     } catch (error) {

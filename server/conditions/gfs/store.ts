@@ -1,5 +1,5 @@
 import { mkdirSync, readdirSync, statSync } from 'node:fs';
-import { readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { hourAt } from '@field-mapping/contract/conditions';
 import { LRUCache } from 'lru-cache';
@@ -71,7 +71,10 @@ export class HourStore {
   async write(regionId: string, hour: number, cycle: number, file: Buffer): Promise<void> {
     const grids = readHour(file, hour);
     const name = `${regionId}_${hour}_${cycle}.grib2`;
-    await writeFile(join(this.folder, name), file).catch((error) => this.warn('GFS cache', error));
+    // The operator may delete the cache at any time.
+    await mkdir(this.folder, { recursive: true })
+      .then(() => writeFile(join(this.folder, name), file))
+      .catch((error) => this.warn('GFS cache', error));
     this.index(regionId, { name, hour, cycle }, file.length);
     this.decoded.set(name, grids);
   }

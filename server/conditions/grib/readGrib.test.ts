@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { encodeGrib } from '../test/encodeGrib';
-import { scratchFolder } from '../test/setup';
+import { scratchFolder } from '../../test/backend';
 import { valueAt } from './grid';
 import { readGrib } from './readGrib';
 

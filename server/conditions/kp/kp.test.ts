@@ -72,6 +72,15 @@ test('gives the weather without waiting for both sources to time out', async (t)
   assert.deepEqual([kp, weather[0].tempC, filling], [[], 21, true]);
 });
 
+test('does not wait out a stalled primary while the values held are current', async (t) => {
+  const { noaa, conditions, advance, asked } = await setUp(t);
+  await conditions();
+  noaa.faults.primary = 'hang';
+  advance(60_000);
+  const { kp, filling } = await conditions();
+  assert.deepEqual([kp.at(-1), filling, asked('fallback').length], [PRIMARY, true, 0]);
+});
+
 test('leaves out values dated in the future', async (t) => {
   const { noaa, conditions } = await setUp(t);
   noaa.newestKpMs.primary = Date.parse('2030-03-14T18:00:00Z');

@@ -1,6 +1,6 @@
 import { KP_INTERVAL_MS } from '@field-mapping/contract/conditions';
 import { z } from 'zod';
-import { download } from '../download';
+import { downloadFromNoaa } from '../noaa';
 import type { KpSource, Sources } from '../sources';
 
 type Series = Awaited<ReturnType<KpSource>>;
@@ -9,12 +9,13 @@ const kp = z.number().min(0).max(9);
 const planetaryIndex = z.array(z.object({ time_tag: z.iso.datetime({ local: true }), Kp: kp.nullable() }));
 
 /** Its times are UTC, though they do not say so. */
-export const parsePlanetaryIndex = (text: string): Series =>
-  planetaryIndex
-    .parse(JSON.parse(text))
-    .flatMap(({ time_tag, Kp }) =>
-      Kp === null ? [] : { time: new Date(time_tag.replace(/Z?$/, 'Z')).toISOString(), value: Kp },
-    );
+export function parsePlanetaryIndex(text: string): Series {
+  const { data: rows } = planetaryIndex.safeParse(JSON.parse(text));
+  if (!rows) throw new Error('The reply is not a list of time_tag and Kp');
+  return rows.flatMap(({ time_tag, Kp }) =>
+    Kp === null ? [] : { time: new Date(time_tag.replace(/Z?$/, 'Z')).toISOString(), value: Kp },
+  );
+}
 
 /** A row is a UTC day, and ends in its eight Kp values. -1.00 is one not yet known. */
 export const parseDailyIndices = (text: string): Series =>
@@ -28,7 +29,7 @@ export const parseDailyIndices = (text: string): Series =>
   });
 
 export function swpcSources(swpcUrl: string, closing: AbortSignal): Sources['kp'] {
-  const text = async (path: string) => new TextDecoder().decode(await download(swpcUrl + path, closing));
+  const text = async (path: string) => new TextDecoder().decode(await downloadFromNoaa(swpcUrl + path, closing));
   return {
     primary: async () => parsePlanetaryIndex(await text('/products/noaa-planetary-k-index.json')),
     fallback: async () => parseDailyIndices(await text('/text/daily-geomagnetic-indices.txt')),

@@ -1,17 +1,19 @@
 import assert from 'node:assert/strict';
+import { symlinkSync, utimesSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { ismrRow, writeStation } from '../test/ismr';
-import { FARM, scratchFolder, setUp } from '../test/setup';
+import { scratchFolder } from '../../test/backend';
+import { FARM, setUp } from '../test/setup';
 import { parseIsmr } from './ismr';
 
 const northOfFarm = (km) => ({ lat: FARM.lat + km / 111.195, lon: FARM.lon });
 
 async function withStations(t) {
   const ismrDir = scratchFolder(t);
-  const { conditions } = await setUp(t, { ismrDir });
+  const { conditions, logged } = await setUp(t, { ismrDir });
   const add = (name, place, ...rows) => writeStation(ismrDir, name, place, `${rows.map(ismrRow).join('\r\n')}\r\n`);
-  return { conditions, add };
+  return { conditions, add, ismrDir, logged };
 }
 
 test('corrects the total, and dates it in UTC', () => {
@@ -63,4 +65,27 @@ test('a missing folder costs only S4', async (t) => {
   const { conditions } = await setUp(t, { ismrDir: join(scratchFolder(t), 'absent') });
   const { s4, kp, weather } = await conditions();
   assert.deepEqual([s4, kp.length, weather[0].windMs], [null, 8, 3]);
+});
+
+test('takes a position in quotes, with decimal commas too', async (t) => {
+  const { conditions, add } = await withStations(t);
+  add('Typed', { lat: '-15,83', lon: ' -47.91' }, { total: 0.3 });
+  assert.equal((await conditions()).s4, 0.3);
+});
+
+test('names what it cannot read, passes over stray files, and still hears the rest of a station', async (t) => {
+  const { conditions, add, ismrDir, logged } = await withStations(t);
+  add('Blank', { lat: '', lon: '' }, { total: 0.9 });
+  add('Sound', FARM, { total: 0.6 });
+  symlinkSync('moved away', join(ismrDir, 'Sound', 'gone.ismr'));
+  writeFileSync(join(ismrDir, 'Sound', 'tabs.ismr'), `${ismrRow({ total: 0.9 }).replaceAll(',', '\t')}\n`.repeat(200));
+  utimesSync(join(ismrDir, 'Sound', 'tabs.ismr'), new Date(), new Date());
+  writeFileSync(join(ismrDir, '.DS_Store'), '');
+
+  assert.equal((await conditions()).s4, 0.6);
+  assert.deepEqual(logged.sort(), [
+    'S4 station Blank: It needs a station.json in UTF-8, such as {"lat": -22.12, "lon": -51.41}',
+    'S4 station Sound: stat failed (ENOENT)',
+    'S4 station Sound: tabs.ismr has no usable ISMR row',
+  ]);
 });

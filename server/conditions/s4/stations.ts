@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { json, text } from 'node:stream/consumers';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
@@ -13,9 +13,17 @@ const CLOCK_SLACK_MS = 2 * 60_000;
 const REUSE_MS = 30_000;
 /** Holds 15 minutes of 150 signals, with room to spare. */
 const TAIL_BYTES = 2 * 2 ** 20;
+const MANY_ROWS_BYTES = 20_000;
+const ISMR_NAME = /\.ismr$/i;
 const EARTH_RADIUS_M = 6_371_009;
 
-const position = z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(360) });
+/** A number, or one in quotes, where a decimal comma may stand. */
+const degrees = (least: number, most: number) =>
+  z.preprocess(
+    (value) => (typeof value === 'string' && value.trim() ? Number(value.replace(',', '.')) : value),
+    z.number().min(least).max(most),
+  );
+const position = z.object({ lat: degrees(-90, 90), lon: degrees(-180, 360) });
 
 interface Station extends Place {
   name: string;
@@ -25,28 +33,35 @@ interface Station extends Place {
 
 /** On a sphere, to 0.5 %. */
 function apartM(a: Place, b: Place): number {
-  const [latA, latB, lonGap] = [a.lat, b.lat, b.lon - a.lon].map((degrees) => (degrees * Math.PI) / 180);
+  const [latA, latB, lonGap] = [a.lat, b.lat, b.lon - a.lon].map((angle) => (angle * Math.PI) / 180);
   const cosine = Math.sin(latA!) * Math.sin(latB!) + Math.cos(latA!) * Math.cos(latB!) * Math.cos(lonGap!);
   return EARTH_RADIUS_M * Math.acos(Math.min(1, cosine));
 }
 
-async function readPeak(folder: string): Promise<S4Reading | undefined> {
-  const nowMs = Date.now();
-  const names = (await readdir(folder, { recursive: true })).filter((name) => /\.ismr$/i.test(name));
-  const files = await Promise.all(names.map(async (name) => ({ name, stats: await stat(join(folder, name)) })));
-  let peak: S4Reading | undefined;
-  for (const {
-    name,
-    stats: { mtimeMs, size },
-  } of files) {
-    if (mtimeMs < nowMs - WINDOW_MS) continue;
-    const tail = await text(createReadStream(join(folder, name), { start: Math.max(0, size - TAIL_BYTES) }));
-    for (const reading of parseIsmr(tail)) {
-      const recent = reading.timeMs >= nowMs - WINDOW_MS && reading.timeMs <= nowMs + CLOCK_SLACK_MS;
-      if (recent && (!peak || reading.value > peak.value)) peak = reading;
-    }
-  }
-  return peak;
+/** The readings at the end of a file, if it was written to lately. */
+async function readRecent(file: string, sinceMs: number): Promise<S4Reading[]> {
+  const { mtimeMs, size } = await stat(file);
+  if (mtimeMs < sinceMs) return [];
+  const readings = parseIsmr(await text(createReadStream(file, { start: Math.max(0, size - TAIL_BYTES) })));
+  if (readings.length === 0 && size > MANY_ROWS_BYTES) throw new Error(`${basename(file)} has no usable ISMR row`);
+  return readings;
+}
+
+/** A file that cannot be read, such as one that is being moved away, does not silence the station's others. */
+async function readPeak(folder: string, onUnreadable: (error: unknown) => void): Promise<S4Reading | undefined> {
+  const [fromMs, toMs] = [Date.now() - WINDOW_MS, Date.now() + CLOCK_SLACK_MS];
+  const names = (await readdir(folder, { recursive: true })).filter((name) => ISMR_NAME.test(name));
+  const files = await Promise.all(names.map((name) => readRecent(join(folder, name), fromMs).catch(onUnreadable)));
+  return files
+    .flatMap((readings) => readings ?? [])
+    .filter(({ timeMs }) => timeMs >= fromMs && timeMs <= toMs)
+    .sort((a, b) => b.value - a.value)[0];
+}
+
+async function readPosition(folder: string): Promise<Place> {
+  const { data } = position.safeParse(await json(createReadStream(join(folder, 'station.json'))).catch(() => null));
+  if (!data) throw new Error('It needs a station.json in UTF-8, such as {"lat": -22.12, "lon": -51.41}');
+  return data;
 }
 
 /** Each folder is a station: its ISMR files, and its position in `station.json`. Silent ones are left out. */
@@ -54,13 +69,17 @@ async function readStations(ismrDir: string, warn: Warn): Promise<Station[]> {
   const stations: Station[] = [];
   for (const name of await readdir(ismrDir)) {
     const folder = join(ismrDir, name);
+    const complain = (error: unknown) => warn(`S4 station ${name}`, error);
     try {
-      if (!(await stat(folder)).isDirectory()) throw new Error('Not a folder: each station needs one of its own');
-      const place = position.parse(await json(createReadStream(join(folder, 'station.json'))));
-      const peak = await readPeak(folder);
-      if (peak) stations.push({ ...place, name, peak });
+      if ((await stat(folder)).isDirectory()) {
+        const place = await readPosition(folder);
+        const peak = await readPeak(folder, complain);
+        if (peak) stations.push({ ...place, name, peak });
+      } else if (ISMR_NAME.test(name)) {
+        throw new Error('Not a folder: each station needs one of its own');
+      }
     } catch (error) {
-      warn(`S4 station ${name}`, error);
+      complain(error);
     }
   }
   return stations;

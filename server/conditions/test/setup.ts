@@ -1,23 +1,15 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { conditionsReply } from '@field-mapping/contract/conditions';
+import { conditionsReply, HOUR_MS } from '@field-mapping/contract/conditions';
 import Fastify from 'fastify';
+import { scratchFolder } from '../../test/backend';
 import { conditionsPlugin } from '../plugin';
 import { startNoaaMock } from './noaaMock';
 
-export const HOUR_MS = 3_600_000;
+export { HOUR_MS };
 /** The newest cycle is that of 06:00. */
 export const NOW_MS = Date.parse('2030-03-14T12:20:00Z');
 export const NOW_HOUR = Math.floor(NOW_MS / HOUR_MS);
 export const FARM = { lat: -15.83, lon: -47.91 };
-
-export function scratchFolder(t) {
-  const folder = mkdtempSync(join(tmpdir(), 'conditions-'));
-  t.after(() => rmSync(folder, { recursive: true, force: true, maxRetries: 3 }));
-  return folder;
-}
 
 export async function until(holds) {
   for (let tries = 0; !(await holds()); tries++) {
@@ -32,8 +24,10 @@ export async function setUp(t, options = {}) {
   const noaa = await startNoaaMock();
   t.after(() => app.close().then(noaa.close));
   const dataDir = scratchFolder(t);
+  const logged = [];
+  const stream = { write: (line) => logged.push(JSON.parse(line).msg) };
   const open = () =>
-    Fastify().register(conditionsPlugin, {
+    Fastify({ logger: { level: 'warn', stream } }).register(conditionsPlugin, {
       dataDir,
       swpcUrl: noaa.url,
       nomadsUrl: noaa.url,
@@ -49,6 +43,7 @@ export async function setUp(t, options = {}) {
   return {
     noaa,
     dataDir,
+    logged,
     get,
     conditions,
     asked,

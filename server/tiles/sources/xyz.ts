@@ -1,9 +1,9 @@
+import { download, HttpFailure } from '../../download';
 import { cacheTiles } from '../cache';
 import type { TileId } from '../grid';
 import { inspectTile, type SourceTile } from '../picture';
 import { WHOLE_WORLD, type TileSource } from './source';
 
-const TIMEOUT_MS = 10_000;
 const MAX_TILE_BYTES = 8 * 2 ** 20;
 const NO_TILE = [204, 404];
 
@@ -22,29 +22,13 @@ function checkTemplate(template: string): void {
   if (username || password) throw new Error('an XYZ template takes its key in the path or the query, not before an @');
 }
 
-/** Null when there are too many. */
-async function bytesOf({ body }: Response): Promise<Buffer | null> {
-  const chunks: Uint8Array[] = [];
-  let size = 0;
-  for await (const chunk of body ?? []) {
-    size += chunk.length;
-    if (size > MAX_TILE_BYTES) return null;
-    chunks.push(chunk);
+async function readTile(address: string): Promise<SourceTile | null> {
+  try {
+    return await inspectTile(await download(address, { maxBytes: MAX_TILE_BYTES, redirect: 'follow' }));
+  } catch (error) {
+    if (error instanceof HttpFailure && NO_TILE.includes(error.status)) return null;
+    throw error;
   }
-  return Buffer.concat(chunks);
-}
-
-/** Stands in for fetch's own errors, which can quote the address and the secret in it. */
-const unreachable = () => Promise.reject(new Error('its server did not answer'));
-
-async function download(address: string): Promise<SourceTile | null> {
-  const options = { headers: { 'user-agent': 'field-mapping' }, signal: AbortSignal.timeout(TIMEOUT_MS) };
-  const response = await fetch(address, options).catch(unreachable);
-  const bytes = await bytesOf(response).catch(unreachable);
-  if (NO_TILE.includes(response.status)) return null;
-  if (!response.ok) throw new Error(`its server answered ${response.status}`);
-  if (!bytes) throw new Error('its server sent a tile that is too large');
-  return inspectTile(bytes);
 }
 
 export function openXyz(template: string, maxZoom: number): TileSource {
@@ -56,6 +40,6 @@ export function openXyz(template: string, maxZoom: number): TileSource {
     bounds: WHOLE_WORLD,
     attribution: '',
     identity: template,
-    read: cacheTiles((tile) => download(fillIn(template, tile))).read,
+    read: cacheTiles((tile) => readTile(fillIn(template, tile))).read,
   };
 }

@@ -15,7 +15,7 @@ const FIELD_ZOOM = 11;
 const GRID_BAND_ZOOM = 9;
 const LEAST_CELL_PX = 12;
 
-/** SVG path data, without the points that fall on the pixel before them. */
+/** SVG path data in tenths of a pixel, without the points that fall on the pixel before them. */
 function trace(path: Path, { z, x, y }: TileId, close: '' | 'Z'): string {
   const points: string[] = [];
   let [lastX, lastY] = [Infinity, Infinity];
@@ -23,8 +23,9 @@ function trace(path: Path, { z, x, y }: TileId, close: '' | 'Z'): string {
     const px = pixelIn(x, z, path[index]!);
     const py = pixelIn(y, z, path[index + 1]!);
     if (Math.abs(px - lastX) + Math.abs(py - lastY) < 1) continue;
-    points.push(`${px.toFixed(1)} ${py.toFixed(1)}`);
-    [lastX, lastY] = [px, py];
+    points.push(`${Math.round(px * 10)}e-1 ${Math.round(py * 10)}e-1`);
+    lastX = px;
+    lastY = py;
   }
   return points.length > 1 ? `M${points.join(' ')}${close}` : '';
 }
@@ -50,6 +51,9 @@ function groundGrid(tile: TileId): string {
   };
   return lines(cellPx, 0.1) + lines(10 * cellPx, 0.2);
 }
+
+/** Reads the atlas, which takes long enough to be felt in the first tile. */
+export const prepareWorld = (): void => void outlinesIn({ z: 0, x: 0, y: 0 });
 
 /** The base map that needs no source: land, water, and borders or a ground grid. */
 export function drawWorld(tile: TileId): Sharp {

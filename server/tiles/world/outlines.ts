@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { ancestorAt, boxOf, keyOf, type Box, type TileId } from '../grid';
-import { readAtlas, type Outlines, type Path } from './atlas';
+import { extentOf, readAtlas, type Outlines, type Path } from './atlas';
 
 /** Keeps the strokes along a cut outside the tile. */
 const MARGIN_PX = 4;
@@ -24,8 +24,16 @@ function cutRing(ring: Path, axis: 0 | 1, edge: number, side: 1 | -1): Path {
   return kept;
 }
 
-const ringWithin = (ring: Path, { left, top, right, bottom }: Box): Path =>
-  cutRing(cutRing(cutRing(cutRing(ring, 0, left, 1), 0, right, -1), 1, top, 1), 1, bottom, -1);
+/** Most rings are islands, wholly in the box or out of it, and need no cut. */
+function ringWithin(ring: Path, { left, top, right, bottom }: Box): Path {
+  const extent = extentOf(ring);
+  if (extent.right < left || extent.left > right || extent.bottom < top || extent.top > bottom) return [];
+  let kept = ring;
+  if (extent.left < left) kept = cutRing(kept, 0, left, 1);
+  if (extent.right > right) kept = cutRing(kept, 0, right, -1);
+  if (extent.top < top) kept = cutRing(kept, 1, top, 1);
+  return extent.bottom > bottom ? cutRing(kept, 1, bottom, -1) : kept;
+}
 
 /** The runs of a line's segments that may touch the box. */
 function runsWithin(line: Path, { left, top, right, bottom }: Box): Path[] {
