@@ -14,14 +14,14 @@ const LETTER = '\\w\\u00c0-\\u1fff\\u3040-\\ud7ff';
 const EMAIL = new RegExp(`^[${LETTER}.!#$%&'*+/=?^{|}~-]+@[${LETTER}-]+(\\.[${LETTER}-]+)+$`);
 
 /** Gives the one spelling under which the backend and the phone both keep an account. */
-export const emailSchema = z
+const emailSchema = z
   .string(NOT_AN_EMAIL)
   .overwrite((text) => text.replace(INVISIBLE, '').trim().toLowerCase().normalize('NFC'))
   .max(MAX_EMAIL_LENGTH, { error: NOT_AN_EMAIL, abort: true })
   .regex(EMAIL, NOT_AN_EMAIL);
 
 /** Keyboards differ in how they encode an accented letter, hence the normal form. */
-export const passwordSchema = z
+const passwordSchema = z
   .string(TOO_SHORT)
   .normalize('NFC')
   .min(MIN_PASSWORD_LENGTH, TOO_SHORT)

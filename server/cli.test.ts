@@ -6,6 +6,7 @@ import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { ANA, mockServer, scratchFolder } from './test/backend';
+import { paint } from './test/tiles';
 
 const CLI = fileURLToPath(new URL('cli.ts', import.meta.url));
 
@@ -36,6 +37,19 @@ test('answers on its health route, and shuts down cleanly even with a silent con
   const silent = connect(new URL(url).port, '127.0.0.1').on('error', () => undefined);
   await once(silent, 'connect');
   child.kill('SIGTERM');
+  assert.equal((await ended).code, 0);
+});
+
+test('a request under way at shutdown is answered', async (t) => {
+  const tile = await paint(() => [200, 0, 0])
+    .png()
+    .toBuffer();
+  const source = await mockServer(t, (_, response) => {
+    child.kill('SIGTERM');
+    setTimeout(() => response.end(tile), 200);
+  });
+  const { child, ended, url } = await start(t, { BASEMAP: `${source}/{z}/{x}/{y}` });
+  assert.deepEqual(Buffer.from(await (await fetch(`${url}/tiles/base/3/1/1`)).arrayBuffer()), tile);
   assert.equal((await ended).code, 0);
 });
 

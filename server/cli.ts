@@ -12,19 +12,21 @@ const USAGE = `Usage:
 
 Settings, from the environment:
   PORT, HOST             Where to listen (8080 on 127.0.0.1)
-  DATA_DIR               The folder for accounts (./data)
+  DATA_DIR               The folder for accounts and the weather cache (./data)
   TRUST_PROXY            The addresses of reverse proxies (this machine)
   BASEMAP, TERRAIN       An MBTiles file or an XYZ template; each takes _ATTRIBUTION and _MAX_ZOOM too
   SWPC_URL, NOMADS_URL   Where Kp and the weather come from (NOAA)
   ISMR_DIR               The folder of ISMR files, for S4
   STAND_INS=1            Sample conditions in place of NOAA's`;
 
-async function run([command, ...rest]: string[]): Promise<void> {
+async function run(words: string[]): Promise<void> {
+  const [command, email] = words;
+  if (words.some((word) => ['--help', '-h', 'help'].includes(word))) return console.log(USAGE);
   if (command === undefined) return serve(readConfig(process.env), fileURLToPath(new URL('web', import.meta.url)));
-  if (command === 'set-password' && rest.length === 1) return setPassword(readConfig(process.env).dataDir, rest[0]);
-  if (command === '--version') return console.log(version);
-  if (command === '--help' || command === '-h') return console.log(USAGE);
-  throw new OperatorError(USAGE);
+  if (command === 'set-password' && email && words.length === 2)
+    return setPassword(readConfig(process.env).dataDir, email);
+  if (command === '--version' || command === '-v') return console.log(version);
+  throw new OperatorError(`That is not one of the commands, and settings are not options.\n\n${USAGE}`);
 }
 
 try {

@@ -16,7 +16,7 @@ export type Snapshot = z.infer<typeof snapshotSchema>;
 /** To about a kilometre, which is all that a forecast needs to know of where someone is. */
 export const roughly = ({ lat, lon }: LatLon): LatLon => ({ lat: +lat.toFixed(2), lon: +lonNear(lon).toFixed(2) });
 
-export const isSamePlace = (a: LatLon, b: LatLon): boolean => distanceM(a, b) <= SAME_PLACE_M;
+const isSamePlace = (a: LatLon, b: LatLon): boolean => distanceM(a, b) <= SAME_PLACE_M;
 
 /** `snapshots` are newest first. */
 export const snapshotOf = (snapshots: Snapshot[], place: LatLon): Snapshot | undefined =>
