@@ -40,7 +40,8 @@ async function show(frame: Frame | null): Promise<void> {
   const image = new Image();
   if (frame) {
     image.src = frame.image;
-    await image.decode();
+    // A browser short of memory refuses to decode ahead, and still paints the picture.
+    await image.decode().catch(() => undefined);
     if (wanted !== frame) return;
   }
 

@@ -67,7 +67,7 @@ test('offline after a restart, shows the saved hour that matches the clock, unti
   jest.setSystemTime(NOW_MS + 120 * MINUTE_MS);
   mockPhone.online = false;
   await show(<ConditionsScreen />);
-  for (const text of ['Updated 2 hours ago', 'No connection', '30 °C', 'Go'])
+  for (const text of ['Updated 2 hours ago', 'No connection.', '30 °C', 'Go'])
     expect(screen.getByText(text)).toBeOnTheScreen();
 
   jest.setSystemTime(NOW_MS + 360 * MINUTE_MS);
@@ -92,7 +92,7 @@ test("never shows one place's conditions for another, and refreshes when the con
 });
 
 test.each([
-  ['no answer', undefined, 'No connection'],
+  ['no answer', undefined, 'No connection.'],
   ['a failure', 500, 'The server could not give the conditions.'],
   ["a hotspot's page", '<html>', 'The server could not give the conditions.'],
 ])('explains %s, and tries again by itself', async (_, answer, words) => {

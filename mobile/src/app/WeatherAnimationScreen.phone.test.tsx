@@ -1,3 +1,4 @@
+import Slider from '@react-native-community/slider';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { NOW_MS } from '@test/conditions';
@@ -48,7 +49,7 @@ const lastSent = () => mockPage.heard.at(-1).frame;
 const pageDraws = () => pageSays(JSON.stringify({ time: lastSent().time, layer: lastSent().layer }));
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 async function slideTo(hour) {
-  fireEvent(screen.getByLabelText('Time'), 'valueChange', hour);
+  fireEvent(screen.UNSAFE_getByType(Slider), 'valueChange', hour);
   await pass();
 }
 
@@ -98,6 +99,14 @@ test('plays an hour at a time, each once the last is drawn, pauses, and starts o
   press('Pause');
   await pass(3000);
   expect(lastSent().time).toBe(timeOf(1));
+});
+
+test("a screen reader's swipe moves the time by an hour", async () => {
+  await open();
+  fireEvent(screen.getByLabelText('Time'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  await pass();
+  expect(lastSent().time).toBe(timeOf(1));
+  expect(screen.getByLabelText('Time')).toHaveAccessibilityValue({ text: format(timeOf(1), 'EEE d MMM, HH:mm') });
 });
 
 test('keeps the last picture while an hour downloads, and clears it for one that cannot be had', async () => {

@@ -11,6 +11,6 @@ interface Props {
 
 export function FailureNotice({ failure, noData, onRetry }: Props) {
   const action = { label: 'Try again', onPress: onRetry };
-  if (failure === 'noConnection') return <Notice icon="cloud-off" text="No connection" action={action} />;
+  if (failure === 'noConnection') return <Notice icon="cloud-off" text="No connection." action={action} />;
   return failure === 'noData' ? <Notice text={noData} action={action} /> : <SignInAgain />;
 }

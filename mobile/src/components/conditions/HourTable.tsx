@@ -1,5 +1,6 @@
-import { HOUR_MS, hourAt } from '@field-mapping/contract/conditions';
+import { HOUR_MS } from '@field-mapping/contract/conditions';
 import { format } from 'date-fns/format';
+import { memo } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
@@ -14,10 +15,17 @@ const HOURS = 24;
 /** At the usual text size. With larger text the table scrolls sideways. */
 const MIN_WIDTH = 290;
 
-export function HourTable({ snapshot, nowMs }: { snapshot: Snapshot; nowMs: number }) {
+/** Its 144 figures are not drawn again at each tick of the clock or move of the map, which go on behind other tabs. */
+export const HourTable = memo(function HourTable({
+  snapshot,
+  currentHour,
+}: {
+  snapshot: Snapshot;
+  currentHour: number;
+}) {
   const { settings } = useSettings();
   const { fontScale } = useWindowDimensions();
-  const timesMs = Array.from({ length: HOURS }, (_, index) => (hourAt(nowMs) + index + 1) * HOUR_MS);
+  const timesMs = Array.from({ length: HOURS }, (_, index) => (currentHour + index + 1) * HOUR_MS);
   if (!timesMs.some((timeMs) => weatherAt(snapshot, timeMs))) return null;
 
   const speed = SPEED_UNITS[settings.units].name;
@@ -61,7 +69,7 @@ export function HourTable({ snapshot, nowMs }: { snapshot: Snapshot; nowMs: numb
       </ScrollView>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scrolled: { flexGrow: 1 },

@@ -1,3 +1,4 @@
+import { hourAt } from '@field-mapping/contract/conditions';
 import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/shared/Button';
@@ -56,10 +57,10 @@ export function Report({ place, active }: { place: LatLon; active: boolean }) {
             onPress={() => navigation.navigate('WeatherAnimation', place)}
           />
           <SpaceWeather snapshot={snapshot} nowMs={nowMs} />
-          <HourTable snapshot={snapshot} nowMs={nowMs} />
+          <HourTable snapshot={snapshot} currentHour={hourAt(nowMs)} />
         </>
       ) : loading ? (
-        <ActivityIndicator aria-label="Loading the conditions" size="large" color={colors.onDark} />
+        <ActivityIndicator accessible accessibilityLabel="Loading the conditions" size="large" color={colors.onDark} />
       ) : (
         <Section title="Unavailable">
           <Text color="onDark">

@@ -45,7 +45,7 @@ export function WeatherPlayer({ place, fullScreen, onFullScreen }: Props) {
       </View>
       <View style={[styles.controls, fullScreen && { paddingBottom: insets.bottom }]}>
         {!fullScreen && <Choice<WeatherLayer> options={LAYERS} value={layer} onChange={setLayer} />}
-        <Legend layer={drawn?.layer ?? layer} />
+        <Legend layer={drawn && !failure ? drawn.layer : layer} />
         <Timeline playback={playback}>
           <IconButton
             icon={fullScreen ? 'fullscreen-exit' : 'fullscreen'}

@@ -13,7 +13,7 @@ const RETRY_MS = 15_000;
 export type { Failure };
 
 /** A place's last snapshot, which is kept fresh while `active`. */
-export function useConditions(place: LatLon | null, active: boolean) {
+export function useConditions(place: LatLon, active: boolean) {
   const account = useAccount();
   const session = useSession();
   const queries = useQueryClient();
@@ -22,7 +22,7 @@ export function useConditions(place: LatLon | null, active: boolean) {
 
   const heldKey = ['conditions', account];
   const held = useQuery({ queryKey: heldKey, queryFn: () => readSnapshots(account), staleTime: Infinity });
-  const snapshot = place && held.data ? snapshotOf(held.data, place) : undefined;
+  const snapshot = held.data && snapshotOf(held.data, place);
 
   // Run by the timer below. As a query, it has its own state for each place and ends with the account.
   const { refetch, isFetching, error, errorUpdatedAt, dataUpdatedAt } = useQuery({
@@ -30,7 +30,7 @@ export function useConditions(place: LatLon | null, active: boolean) {
     enabled: false,
     async queryFn({ signal }) {
       const before = queries.getQueryData<Snapshot[]>(heldKey) ?? [];
-      queries.setQueryData(heldKey, await refreshSnapshots(account, before, place!, signal));
+      queries.setQueryData(heldKey, await refreshSnapshots(account, before, place, signal));
       return null;
     },
   });
@@ -38,7 +38,7 @@ export function useConditions(place: LatLon | null, active: boolean) {
   const cutOff = !online ? 'noConnection' : session.status === 'signedIn' && session.tokenRejected ? 'signedOut' : null;
   const failed = errorUpdatedAt > Math.max(dataUpdatedAt, snapshot ? Date.parse(snapshot.fetchedAt) : 0);
   const wasCutOff = useRef(false);
-  const ready = active && !!place && held.isFetched && !isFetching;
+  const ready = active && held.isFetched && !isFetching;
 
   // Timers stand still while a phone sleeps, so each tick of the clock sets this one anew.
   useEffect(() => {
@@ -63,6 +63,6 @@ export function useConditions(place: LatLon | null, active: boolean) {
     nowMs: Math.max(nowMs, dataUpdatedAt),
     loading: !snapshot && (!failure || !held.isFetched),
     refreshing: isFetching,
-    refresh: () => void (place && refetch()),
+    refresh: () => void refetch(),
   };
 }
