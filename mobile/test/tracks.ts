@@ -45,6 +45,10 @@ export const lap = (widthM: number, heightM = widthM): Route => [
 
 export const repeated = (route: Route, times: number): Route => Array.from({ length: times }, () => route).flat();
 
+/** East and back again, as a tractor works a field, each pass `spacingM` north of the last. */
+export const passes = (count: number, lengthM: number, spacingM: number): Route =>
+  Array.from({ length: 2 * count }, (_, i) => [lengthM * (Math.ceil(i / 2) % 2), spacingM * Math.floor(i / 2)]);
+
 /** An irregular field about the origin, a little over 9 radii round. */
 export const lobed = (radiusM: number, corners = 200): Route =>
   Array.from({ length: corners + 1 }, (_, i) => {

@@ -1,109 +1,80 @@
 import { between, spanOf, turnOf, type XY } from './plane';
 
-const MAX_MARKS = 12;
-/** Lap upon lap crosses itself without end; this many crossings hold enough to mark. */
-const MAX_EXAMINED = 20_000;
+// A ring here is closed, its last point being its first, and nudged, so that no three of its points are in a line.
 
-/** The edges `from` to `to - 1` of a ring, and the box around them. */
-interface Stretch {
-  from: number;
-  to: number;
-  left: number;
-  right: number;
-  bottom: number;
-  top: number;
-  halves: [Stretch, Stretch] | null;
+/** Where edge `j` of a ring passes from the right of edge `i` to its left. */
+export interface Crossing extends XY {
+  i: number;
+  j: number;
+  /** How often the ring winds round the corner to the right of both edges. The others have 1, 1 and 2 more. */
+  winding: number;
 }
 
-function stretchOf(closed: XY[], from: number, to: number): Stretch {
-  if (to - from === 1) {
-    const a = closed[from]!;
-    const b = closed[to]!;
-    const eastward = a.x < b.x;
-    const northward = a.y < b.y;
-    return {
-      from,
-      to,
-      left: eastward ? a.x : b.x,
-      right: eastward ? b.x : a.x,
-      bottom: northward ? a.y : b.y,
-      top: northward ? b.y : a.y,
-      halves: null,
-    };
+/** An edge of a ring, or a part of it. */
+export interface Piece {
+  edge: number;
+  a: XY;
+  b: XY;
+}
+
+/** A point off the ring, and how often the ring winds round it. */
+export interface Probe extends XY {
+  winding: number;
+}
+
+/** A crossing as one of its two edges meets it. */
+export interface Stop {
+  crossing: Crossing;
+  edge: number;
+  /** The edge's index plus the share of it that lies behind. */
+  position: number;
+  /** The winding to the right of the way ahead, less the crossing's: 0 on its edge `i`, and 1 on `j`. */
+  rise: number;
+}
+
+export const pieceOf = (ring: XY[], edge: number): Piece => ({ edge, a: ring[edge]!, b: ring[edge + 1]! });
+
+export const piecesOf = (ring: XY[]): Piece[] => ring.slice(1).map((_, edge) => pieceOf(ring, edge));
+
+export const isLeftOf = (ring: XY[], edge: number, p: XY): boolean => turnOf(ring[edge]!, ring[edge + 1]!, p) > 0;
+
+/** Whether one of its four corners is open ground. */
+export const isOnBorder = ({ winding }: Crossing): boolean => winding <= 0 && winding >= -2;
+
+/** The crossing of two pieces, with its winding still unknown. */
+export function crossingOf(ring: XY[], p: Piece, q: Piece): Crossing | null {
+  const apart = Math.abs(p.edge - q.edge);
+  if (apart === 1 || apart === ring.length - 2) return null;
+  const before = turnOf(p.a, p.b, q.a);
+  const after = turnOf(p.a, p.b, q.b);
+  if (before > 0 === after > 0 || turnOf(q.a, q.b, p.a) > 0 === turnOf(q.a, q.b, p.b) > 0) return null;
+  const { x, y } = between(q.a, q.b, before / (before - after));
+  return after > 0 ? { x, y, i: p.edge, j: q.edge, winding: 0 } : { x, y, i: q.edge, j: p.edge, winding: 0 };
+}
+
+/** The winding at `to`, from the pieces passed on the straight way there. A crossing brings its `i` and `j`. */
+export function windingAt(ring: XY[], pieces: Piece[], from: Probe, to: XY, i = -1, j = -1): number {
+  let { winding } = from;
+  const x = to.x - from.x;
+  const y = to.y - from.y;
+  for (let k = 0; k < pieces.length; k++) {
+    const { edge, a, b } = pieces[k]!;
+    if (edge === i || edge === j) {
+      if (isLeftOf(ring, edge, from)) winding--;
+    } else if (x * (a.y - from.y) > y * (a.x - from.x) !== x * (b.y - from.y) > y * (b.x - from.x)) {
+      winding += Number(isLeftOf(ring, edge, to)) - Number(isLeftOf(ring, edge, from));
+    }
   }
-  const a = stretchOf(closed, from, (from + to) >> 1);
-  const b = stretchOf(closed, a.to, to);
-  return {
-    from,
-    to,
-    left: Math.min(a.left, b.left),
-    right: Math.max(a.right, b.right),
-    bottom: Math.min(a.bottom, b.bottom),
-    top: Math.max(a.top, b.top),
-    halves: [a, b],
+  return winding;
+}
+
+/** Both stops of every crossing, in the order of the ring. */
+export function stopsAlong(ring: XY[], crossings: Crossing[]): Stop[] {
+  const stopAt = (crossing: Crossing, edge: number, rise: number): Stop => {
+    const share = spanOf(ring[edge]!, crossing) / spanOf(ring[edge]!, ring[edge + 1]!);
+    return { crossing, edge, position: edge + share, rise };
   };
-}
-
-/** Calls `meet` for the pairs of edges that cross or touch, neighbours aside, until it returns true. */
-function searchEdges(closed: XY[], meet: (i: number, j: number, at: XY) => boolean): void {
-  const count = closed.length - 1;
-
-  function edges(i: number, j: number): boolean {
-    if (j - i === 1 || j - i === count - 1) return false;
-    const a = closed[i]!;
-    const b = closed[i + 1]!;
-    const c = closed[j]!;
-    const d = closed[j + 1]!;
-    const sideA = turnOf(c, d, a);
-    const sideB = turnOf(c, d, b);
-    if (sideA * sideB > 0 || turnOf(a, b, c) * turnOf(a, b, d) > 0) return false;
-    return meet(i, j, sideA === sideB ? c : between(a, b, sideA / (sideA - sideB)));
-  }
-
-  function across(a: Stretch, b: Stretch): boolean {
-    if (a.left > b.right || b.left > a.right || a.bottom > b.top || b.bottom > a.top) return false;
-    if (a.halves && a.to - a.from >= b.to - b.from) return across(a.halves[0], b) || across(a.halves[1], b);
-    return b.halves ? across(a, b.halves[0]) || across(a, b.halves[1]) : edges(a.from, b.from);
-  }
-
-  const within = ({ halves }: Stretch): boolean =>
-    halves !== null && (across(halves[0], halves[1]) || within(halves[0]) || within(halves[1]));
-
-  within(stretchOf(closed, 0, count));
-}
-
-/** For a crossing of edges `i` and `j`, the mean width of the narrower of the two loops that it ties off. */
-function loopGauge(closed: XY[]): (i: number, j: number, at: XY) => number {
-  const origin = closed[0]!;
-  const lengths = [0];
-  const turns = [0];
-  for (let k = 1; k < closed.length; k++) {
-    lengths.push(lengths[k - 1]! + spanOf(closed[k - 1]!, closed[k]!));
-    turns.push(turns[k - 1]! + turnOf(origin, closed[k - 1]!, closed[k]!));
-  }
-  return (i, j, at) => {
-    const [enter, leave] = [closed[i + 1]!, closed[j]!];
-    const length = spanOf(at, enter) + lengths[j]! - lengths[i + 1]! + spanOf(leave, at);
-    const turn = turnOf(origin, at, enter) + turns[j]! - turns[i + 1]! + turnOf(origin, leave, at);
-    return Math.min(Math.abs(turn) / length, Math.abs(turns.at(-1)! - turn) / (lengths.at(-1)! - length));
-  };
-}
-
-/**
- * Where a ring of whole-number points meets itself. `count` stops at 20,000. `marks` are a few of those
- * places, well apart, where both loops are wider than `blur`.
- */
-export function findCrossings(ring: XY[], blur: number): { count: number; marks: XY[] } {
-  const closed = ring.concat(ring[0]!);
-  const marks: XY[] = [];
-  let count = 0;
-  let loopWidth: ReturnType<typeof loopGauge> | undefined;
-
-  searchEdges(closed, (i, j, at) => {
-    loopWidth ??= loopGauge(closed);
-    const wanted = marks.length < MAX_MARKS && loopWidth(i, j, at) > blur;
-    if (wanted && marks.every((mark) => spanOf(mark, at) > 4 * blur)) marks.push(at);
-    return ++count === MAX_EXAMINED;
-  });
-  return { count, marks };
+  return crossings
+    .flatMap((crossing) => [stopAt(crossing, crossing.i, 0), stopAt(crossing, crossing.j, 1)])
+    .sort((a, b) => a.position - b.position);
 }

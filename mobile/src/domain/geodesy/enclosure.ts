@@ -1,17 +1,13 @@
-import { booleanOpWithPolyTree, ClipType, FillRule, PolyTree64, type PolyPath64 } from 'clipper2-ts';
 import type { LatLon, Patch } from '@/types/geometry';
-import { findCrossings } from './crossings';
-import { distanceM, pointAlong } from './geodesic';
-import { planeAt, type XY } from './plane';
+import { borderCrossings } from './borderCrossings';
+import { nested, traceBorders } from './borders';
+import { meetsItself, nudged, onGrid, OUTSIDE } from './grid';
+import { marksOf } from './marks';
+import type { XY } from './plane';
 import { ringOf } from './ring';
 
-/** Whole numbers up to this size multiply without rounding, so no test of sides is ever in doubt. */
-const GRID_REACH = 2 ** 24;
-/** The grid is turned, because clipping is slowest along its x axis and so many boundaries run east to west. */
-const [COS, SIN] = [0.8, 0.6];
-/** A geodesic up to this long is as good as straight in the plane. */
-const STRAIGHT_DEG = 0.25;
-const STRAIGHT_M = 50_000;
+/** In grid units. Only an outline that repeats the very same edges many times needs more than the first. */
+const NUDGES = [1, 8, 64, 512, 4096, 32_768];
 /** A walk's noise draws loops and slivers up to about this many times its accuracy wide. */
 const BLUR_PER_ACCURACY = 2;
 
@@ -26,42 +22,17 @@ export interface Enclosure {
   marks: LatLon[];
 }
 
-function withLongEdgesSplit(places: LatLon[]): LatLon[] {
-  const split: LatLon[] = [];
-  places.forEach((a, i) => {
-    const b = places[i + 1] ?? places[0]!;
-    split.push(a);
-    if (Math.abs(b.lat - a.lat) + Math.abs(b.lon - a.lon) < STRAIGHT_DEG) return;
-    const lengthM = distanceM(a, b);
-    const pieces = Math.min(Math.ceil(lengthM / STRAIGHT_M), 32);
-    for (let k = 1; k < pieces; k++) split.push(pointAlong(a, b, (lengthM * k) / pieces));
-  });
-  return split;
+/** Round-off can misplace a crossing where edges all but coincide. The borders then fail to join: nudge harder. */
+function bordersOf(closed: XY[]) {
+  for (const nudge of NUDGES) {
+    const ring = nudged(closed, nudge);
+    const crossings = borderCrossings(ring, OUTSIDE);
+    const loops = traceBorders(ring, crossings);
+    // A narrower loop than this was made by rounding and nudging.
+    if (loops) return { ring, crossings, loops, leastWidth: 2 * nudge };
+  }
+  throw new Error('The borders of an outline did not join up');
 }
-
-/** The outline in whole units of a fine grid, with no point repeating the one before it. */
-function onGrid(places: LatLon[]) {
-  const plane = planeAt(places[0]!);
-  const metres = withLongEdgesSplit(places).map(plane.project);
-  const unitM = metres.reduce((reach, { x, y }) => Math.max(reach, Math.abs(x), Math.abs(y)), 1) / GRID_REACH;
-  const ring = metres
-    .map(({ x, y }) => ({ x: Math.round((COS * x - SIN * y) / unitM), y: Math.round((SIN * x + COS * y) / unitM) }))
-    .filter(({ x, y }, i, all) => {
-      const next = all[i + 1] ?? all[0]!;
-      return x !== next.x || y !== next.y;
-    });
-  return {
-    ring,
-    unitM,
-    placeOf: ({ x, y }: XY) => plane.unproject({ x: (COS * x + SIN * y) * unitM, y: (COS * y - SIN * x) * unitM }),
-  };
-}
-
-const childrenOf = (node: PolyPath64): PolyPath64[] => Array.from({ length: node.count }, (_, i) => node.child(i));
-
-/** Every outer ring, islands inside holes included. */
-const outersOf = (parent: PolyPath64): PolyPath64[] =>
-  childrenOf(parent).flatMap((outer) => [outer, ...childrenOf(outer).flatMap(outersOf)]);
 
 function sizeOf({ outer, holes }: Patch): { areaM2: number; widthM: number } {
   const rings = [outer, ...holes].map(ringOf);
@@ -76,22 +47,21 @@ function sizeOf({ outer, holes }: Patch): { areaM2: number; widthM: number } {
  */
 export function enclose(places: LatLon[], accuracyM: number): Enclosure | null {
   if (places.length < 4) return null;
-  const blurM = BLUR_PER_ACCURACY * accuracyM;
-  const { ring, unitM, placeOf } = onGrid(places);
-  if (ring.length < 4) return null;
-  const { count, marks } = findCrossings(ring, blurM / unitM);
-  if (count === 0) return null;
+  const { closed, unitM, placeOf } = onGrid(places);
+  if (!meetsItself(closed)) return null;
 
-  const tree = new PolyTree64();
-  booleanOpWithPolyTree(ClipType.Union, [ring], null, tree, FillRule.NonZero);
-  const placesOf = (node: PolyPath64) => node.polygon!.map(placeOf);
-  const ground = outersOf(tree).map((outer) => ({ outer: placesOf(outer), holes: childrenOf(outer).map(placesOf) }));
+  const blurM = BLUR_PER_ACCURACY * accuracyM;
+  const { ring, crossings, loops, leastWidth } = bordersOf(closed);
+  const ground = nested(loops, leastWidth).map(({ outer, holes }) => ({
+    outer: outer.map(placeOf),
+    holes: holes.map((hole) => hole.map(placeOf)),
+  }));
   const sizes = ground.map(sizeOf);
   return {
     areaM2: sizes.reduce((sum, { areaM2 }) => sum + areaM2, 0),
     sliverM2: sizes.reduce((sum, { areaM2, widthM }) => (widthM < blurM ? sum + areaM2 : sum), 0),
     ground,
-    crossingCount: count,
-    marks: marks.map(placeOf),
+    crossingCount: crossings.length,
+    marks: marksOf(ring, crossings, Math.max(blurM / unitM, leastWidth)).map(placeOf),
   };
 }
