@@ -11,6 +11,8 @@ import { beforeSignOut } from '@/services/auth/signOutTasks';
 import { write } from '@/services/storage/database';
 import { countAccountRecords } from '@/services/storage/library/accountRecords';
 import { insertNode } from '@/services/storage/library/nodes';
+import { readStoredTile, storeTile } from '@/services/terrain/tileStore';
+import { eraseBaseTiles } from '@/services/tiles/baseTileCache';
 import { AccountProvider, useSession } from './AccountContext';
 import { SettingsProvider } from './SettingsContext';
 
@@ -30,6 +32,7 @@ jest.mock('expo-secure-store/build/ExpoSecureStore', () => ({
   },
 }));
 jest.mock('@/services/share/shareFile', () => ({ emptyOutbox: jest.fn() }));
+jest.mock('@/services/tiles/baseTileCache', () => ({ eraseBaseTiles: jest.fn() }));
 jest.mock('@/components/shared/Icon', () => ({ Icon: () => null }));
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -191,6 +194,22 @@ test('a pending deletion survives a restart and goes with its own token while so
   await screen.findByText(BEN);
   await waitFor(() => expect([...mockKeychain.items.keys()]).toEqual(['token']));
   expect(deletionCalls()).toEqual([['/account/deletion', `Bearer token-of-${ANA}`]]);
+});
+
+test('erasing the records takes the tiles of where the user has been, and the log of the database', async () => {
+  await storeTile('r/14/1/2', new Uint8Array([1]));
+  await signIn(ANA);
+  const statements = [];
+  watchStatements((sql) => statements.push(sql));
+  eraseBaseTiles.mockClear().mockRejectedValueOnce(new Error('busy'));
+  await deleteAccount('Delete account and records');
+  await waitFor(() => expect(eraseBaseTiles).toHaveBeenCalled());
+
+  await signIn(ANA);
+  expect(eraseBaseTiles).toHaveBeenCalledTimes(2);
+  expect(await readStoredTile('r/14/1/2')).toBeNull();
+  const nextAfterErasure = statements.slice(statements.indexOf('DELETE FROM preferences WHERE account = ?'));
+  expect(nextAfterErasure.find((sql) => /wal_checkpoint|terrain_tiles/.test(sql))).toMatch(/wal_checkpoint\(TRUNCATE/);
 });
 
 test('the same person signs in only after their pending deletion has gone', async () => {

@@ -6,6 +6,8 @@ import { statusOf } from '@/api/client';
 import { emptyOutbox } from '@/services/share/shareFile';
 import { eraseAccountValues } from '@/services/storage/accountValues';
 import { eraseAccountRecords } from '@/services/storage/library/accountRecords';
+import { eraseTerrainTiles } from '@/services/terrain/tiles';
+import { eraseBaseTiles } from '@/services/tiles/baseTileCache';
 import { createSerial } from '@/utils/serial';
 import { editDeletions, isUnfinished, readDeletions, type DeletionRequest } from './deletionRequests';
 import { readSecret, writeSecret } from './vault';
@@ -31,6 +33,7 @@ async function erase({ id, account }: DeletionRequest): Promise<void> {
   await eraseAccountRecords(account);
   await eraseAccountValues(account);
   emptyOutbox();
+  await Promise.all([eraseBaseTiles(), eraseTerrainTiles()]);
   await record(id, { erasing: false });
 }
 

@@ -13,8 +13,8 @@ export interface Sql {
   first<Row>(statement: string, params?: Params): Promise<Row | null>;
 }
 
-/** What a write can outdate. Each is also the first part of the query keys that show it. */
-export type Topic = 'library' | 'preferences' | 'camera';
+/** What a write can outdate, and the first part of the query keys that show it. */
+export type Topic = 'library';
 
 export const storedChanges = createSignal<Topic>();
 
@@ -22,8 +22,8 @@ let connection: SQLiteDatabase | undefined;
 const inTurn = createSerial();
 
 async function inTransaction<T>(db: SQLiteDatabase, work: () => Promise<T>): Promise<T> {
-  await db.execAsync('BEGIN IMMEDIATE');
   try {
+    await db.execAsync('BEGIN IMMEDIATE');
     const result = await work();
     await db.execAsync('COMMIT');
     return result;

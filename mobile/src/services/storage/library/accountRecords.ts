@@ -25,7 +25,7 @@ export async function countAccountRecords(account: string): Promise<RecordCounts
 
 /** Removes all of the account's rows for good, with no Undo. */
 export async function eraseAccountRecords(account: string): Promise<void> {
-  await write(['library', 'preferences'], async (sql) => {
+  await write(['library'], async (sql) => {
     await sql.run(
       `DELETE FROM points WHERE shape_id IN
        (SELECT id FROM nodes WHERE account = ?1 UNION ALL SELECT id FROM drafts WHERE account = ?1)`,
@@ -36,4 +36,6 @@ export async function eraseAccountRecords(account: string): Promise<void> {
     }
   });
   purged.emit();
+  // The rows are overwritten in the database, but their earlier versions are still in its log.
+  await read((sql) => sql.all('PRAGMA wal_checkpoint(TRUNCATE)'));
 }
