@@ -40,7 +40,9 @@ export function undoOperation(account: string, operationId: number): Promise<str
       const folderId = endOf(pathTo(row.folderId));
       return { ...row, folderId, homeGone: folderId !== row.folderId };
     });
-    const { placed, remarks } = planReturn(await readFolders(sql, account, operationId), returning);
+    // Items that go straight home can meet no cycle, no depth and no rival name.
+    const plain = returning.every((row) => row.kind !== 'folder' && !row.homeGone);
+    const { placed, remarks } = planReturn(plain ? [] : await readFolders(sql, account, operationId), returning);
 
     const changed = placed.flatMap(({ id, folderId, name }, index) =>
       folderId === rows[index]?.folderId && name === rows[index]?.name
