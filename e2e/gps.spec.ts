@@ -1,12 +1,15 @@
 import { createRequire } from 'node:module';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
-import { drawAndSave, expectPoints, finishAndSave, goTo, liveSize, offset, pill } from './support/map';
+import { drawAndSave, expectPoints, FARM, finishAndSave, goTo, liveSize, offset, pill } from './support/map';
 import type { Phone } from './support/phone';
+import { withStorage } from './support/storage';
 import { route, start, walk } from './support/walk';
 
 // The app's folder is CommonJS.
 const { noisyTrack, straight } = createRequire(import.meta.url)('../mobile/test/tracks.ts');
+
+const through = (...corners: number[][]) => route(corners, 10);
 
 async function sizeOnSaveSheet(phone: Phone) {
   await phone.press('Finish');
@@ -15,16 +18,7 @@ async function sizeOnSaveSheet(phone: Phone) {
 
 test('acceptance check 4: a 500 m track measures 500 m, with an elevation for each point', async ({ phone }) => {
   await start(phone, 'Distance');
-  await walk(
-    phone,
-    route(
-      [
-        [0, 0],
-        [500, 0],
-      ],
-      10,
-    ),
-  );
+  await walk(phone, through([0, 0], [500, 0]));
   await expect(pill(phone, 'Elevation')).toHaveAccessibleName(/^Elevation 5\d\d m$/);
   await expectAccessible(phone.page);
   expect(Math.abs((await sizeOnSaveSheet(phone)) - 500)).toBeLessThan(2);
@@ -73,13 +67,7 @@ test('acceptance check 5: with location denied, GPS is explained and measuring b
 test('400 accepted points outlive a kill, and the walk comes back paused', async ({ phone }) => {
   test.slow();
   await start(phone, 'Distance');
-  const places = route(
-    [
-      [0, 0],
-      [6000, 0],
-    ],
-    10,
-  );
+  const places = through([0, 0], [6000, 0]);
   const count = async () => Number((await pill(phone, 'Points').getAttribute('aria-label')).split(' ')[1]);
   await walk(phone, places.splice(0, 380));
   while ((await count()) < 400) {
@@ -97,45 +85,61 @@ test('400 accepted points outlive a kill, and the walk comes back paused', async
   await finishAndSave(phone, 'Long walk');
 });
 
-test('a pause is bridged and stated, and so is a long closing edge', async ({ phone }) => {
-  await start(phone, 'Area');
-  await walk(
-    phone,
-    route(
-      [
-        [0, 0],
-        [200, 0],
-        [200, 50],
-      ],
-      10,
-    ),
-  );
-  await phone.press('Pause');
-  await expect(phone.text(/^Paused/)).toBeVisible();
-  await walk(
-    phone,
-    route(
-      [
-        [200, 50],
-        [400, 100],
-        [200, 150],
-      ],
-      50,
-    ),
-  );
+test('a walk pauses at 100,000 points, says why, and is saved whole', async ({ phone, email }) => {
+  test.slow();
+  const count = 99_997;
+  const points = Array.from({ length: count }, (_, index) => ({
+    ...offset(0, 3 * (index - count)),
+    ...{ elevM: 500, accuracyM: 3, t: new Date(index * 2000).toISOString(), afterGap: false },
+  }));
+  const storeWalk = (storage) =>
+    storage.write([], async (sql) => {
+      const head = { id: 'long', kind: 'distance', method: 'gps', createdAt: points[0].t };
+      await storage.writeDraft(sql, email, { ...head, walk: { ...storage.startWalk(0), pointCount: count } });
+      await storage.writePoints(sql, head.id, 0, points);
+    });
+  await withStorage(phone, storeWalk, ['@/services/storage/drafts', '@/domain/draft/walk']);
+  await expect(phone.text('Recording was interrupted')).toBeVisible({ timeout: 60_000 });
+  await phone.standAt(FARM);
   await phone.press('Resume');
   await expect(phone.button('Pause')).toBeVisible();
-  await walk(
-    phone,
-    route(
-      [
-        [200, 150],
-        [200, 200],
-        [0, 200],
-      ],
-      10,
-    ),
-  );
+  await walk(phone, through([0, 0], [0, 100]));
+
+  await expect(phone.text('Recording paused at 100,000 points')).toBeVisible();
+  await expect(phone.button('Resume')).toBeDisabled();
+  const size = await liveSize(phone).innerText();
+  expect(size).toMatch(/^300\.0\d* km$/);
+  await finishAndSave(phone, 'All day');
+  await phone.openTab('Library');
+  await phone.text('All day').click();
+  await expect(phone.text(size).first()).toBeVisible();
+  await expect(phone.text('100,000').first()).toBeVisible();
+});
+
+test('after a kill, Resume goes on from the very place where the user stands', async ({ phone }) => {
+  await start(phone, 'Distance');
+  await walk(phone, through([0, 0], [100, 0]));
+  await expect(liveSize(phone)).toHaveText('100.0 m');
+  await phone.restart();
+  await expect(phone.text('Recording was interrupted')).toBeVisible();
+  await phone.standAt(offset(100, 30));
+  await expect(pill(phone, 'Accuracy')).toHaveAccessibleName('Accuracy 3 m');
+  await phone.press('Resume');
+  await expect(phone.button('Pause')).toBeVisible();
+  await walk(phone, through([100, 30], [200, 30]));
+  await expect(phone.text('30.0 m bridged')).toBeVisible();
+  await expect(liveSize(phone)).toHaveText('230.0 m');
+});
+
+test('a pause is bridged and stated, and so is a long closing edge', async ({ phone }) => {
+  await start(phone, 'Area');
+  await walk(phone, through([0, 0], [200, 0], [200, 50]));
+  await phone.press('Pause');
+  await expect(phone.text(/^Paused/)).toBeVisible();
+  await walk(phone, [offset(300, 75), offset(400, 100), offset(200, 150)]);
+  await phone.press('Resume');
+  await expect(phone.button('Pause')).toBeVisible();
+  await walk(phone, through([200, 150], [200, 200], [0, 200]));
   await expect(phone.text(/^100\.\d m bridged$/)).toBeVisible();
   await expect(phone.text(/^± 0\.\d+ ha/)).toBeVisible();
   expect(await sizeOnSaveSheet(phone)).toBeCloseTo(4, 1);
@@ -148,13 +152,7 @@ test('poor or missing fixes show Weak GPS and add nothing, and too few points ke
   await start(phone, 'Area');
   await walk(
     phone,
-    route(
-      [
-        [0, 0],
-        [50, 0],
-      ],
-      10,
-    ).map((place) => ({ ...place, accuracyM: 24 })),
+    through([0, 0], [50, 0]).map((place) => ({ ...place, accuracyM: 24 })),
   );
   await expect(phone.text('Weak GPS')).toBeVisible();
   await expect(pill(phone, 'Accuracy')).toHaveAccessibleName('Accuracy 24 m');
@@ -186,27 +184,9 @@ test('a lap and a lap in reverse can be kept as a distance', async ({ phone }) =
 
 test('signing out pauses a walk, which waits for its owner', async ({ phone, email }) => {
   await start(phone, 'Distance');
-  await walk(
-    phone,
-    route(
-      [
-        [0, 0],
-        [100, 0],
-      ],
-      10,
-    ),
-  );
+  await walk(phone, through([0, 0], [100, 0]));
   await phone.signOut();
-  await walk(
-    phone,
-    route(
-      [
-        [100, 0],
-        [300, 0],
-      ],
-      10,
-    ),
-  );
+  await walk(phone, through([100, 0], [300, 0]));
   await phone.signIn(email);
   await expect(phone.button('Resume')).toBeEnabled();
   await expect(liveSize(phone)).toHaveText('100.0 m');
