@@ -80,6 +80,20 @@ test('batch size, repeats and a restart of the process change nothing', async ()
   expect(mockSystem.running).toBe(false);
 });
 
+test('fixes that arrive during a write are all in the next one', async () => {
+  const expected = await undisturbed();
+  let writes = 0;
+  let burst;
+  watchStatements((sql) => {
+    if (!sql.startsWith('UPDATE drafts') || writes++ > 0) return;
+    burst = FIXES.slice(1).map((fix) => app.recordFixes([{ ...fix, elevM: null }]));
+  });
+  await deliver(FIXES.slice(0, 1));
+  await Promise.all(burst);
+  expect(writes).toBe(2);
+  expect((await finish()).points).toEqual(expected);
+});
+
 test('a batch that cannot be stored is reported, and stored with the next', async () => {
   const expected = await undisturbed();
   const reports = [];

@@ -32,7 +32,7 @@ export const fixesStored = createSignal<boolean>();
 let shown: { head: DraftHead; track: LiveTrack } | null = null;
 /** The walk that this process has itself seen recording. */
 let watchedId: string | null = null;
-/** Fixes that wait for a write to succeed. */
+/** Fixes that wait for their turn, or for a write to succeed. */
 let unstored: Fix[] = [];
 
 function show(walk: Walk): void {
@@ -49,18 +49,19 @@ async function advance(
   find: (sql: Sql) => Promise<StoredDraft | null>,
   event: (walk: Walk, nowMs: number) => WalkStep,
 ) {
+  const fixes = unstored;
   const step = await write([], async (sql) => {
     const draft = await find(sql);
     if (!draft?.walk) return null;
     const nowMs = Date.now();
-    const before = withFixes(draft.id === watchedId ? draft.walk : afterRestart(draft.walk, nowMs), unstored, nowMs);
+    const before = withFixes(draft.id === watchedId ? draft.walk : afterRestart(draft.walk, nowMs), fixes, nowMs);
     const after = event(before.walk, nowMs);
     const points = before.points.concat(after.points);
     if (points.length > 0) await writePoints(sql, draft.id, draft.walk.pointCount, points);
     await writeWalk(sql, draft.id, after.walk);
     return { id: draft.id, walk: after.walk, points };
   });
-  unstored = [];
+  unstored = unstored.slice(fixes.length);
   fixesStored.emit(true);
   watchedId = step?.walk.state === 'recording' ? step.id : null;
   if (step && step.id === shown?.head.id) {
@@ -73,11 +74,14 @@ async function advance(
 
 const ownedBy = (account: string) => (sql: Sql) => readDraft(sql, account);
 
-/** The location task's handler. It needs no screen, and a batch that cannot be stored is tried again with the next. */
+/**
+ * The location task's handler, which needs no screen. All that waits is stored together, so that a burst leaves no
+ * backlog for a kill to take, and what cannot be stored is tried again with the next batch.
+ */
 export function recordFixes(fixes: Fix[]): Promise<void> {
+  unstored = unstored.concat(fixes);
   return inTurn(async () => {
-    unstored = unstored.concat(fixes);
-    await advance(readRecordingDraft, unchanged).catch(() => fixesStored.emit(false));
+    if (unstored.length > 0) await advance(readRecordingDraft, unchanged).catch(() => fixesStored.emit(false));
   });
 }
 
