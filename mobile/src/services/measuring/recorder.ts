@@ -48,8 +48,8 @@ function open(head: DraftHead, walk: Walk, points: Point[]): void {
 async function advance(
   find: (sql: Sql) => Promise<StoredDraft | null>,
   event: (walk: Walk, nowMs: number) => WalkStep,
+  fixes = unstored,
 ) {
-  const fixes = unstored;
   const step = await write([], async (sql) => {
     const draft = await find(sql);
     if (!draft?.walk) return null;
@@ -148,7 +148,8 @@ export async function finishRecording(account: string, head: DraftHead, kind: Me
     const walk = await advance(ownedBy(account), unchanged);
     const stored = await read((sql) => readPoints(sql, head.id));
     const result = finished(head, kind, stored.concat(walk ? paused(walk, Date.now()).points : []));
-    if (!result.problem) await advance(ownedBy(account), paused);
+    // Fixes that have come since are left out, or the stored points would not be the measured ones.
+    if (!result.problem) await advance(ownedBy(account), paused, []);
     return result;
   });
 }
