@@ -15,9 +15,8 @@ export function measurementOf(kind, points, fields = {}) {
 }
 
 export async function kmlOf(measurements, units = 'metric') {
-  const points = new Map(measurements.map((each) => [each.id, each.points]));
   let kml = '';
-  const pointsOf = async (id) => points.get(id);
+  const pointsOf = async ({ points }) => points;
   await writeKml({ name: measurements[0].name, measurements, units, pointsOf }, (text) => (kml += text));
   return kml;
 }

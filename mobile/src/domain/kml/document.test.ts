@@ -118,6 +118,7 @@ describe('text', () => {
     const { description } = await exported('area', byHand(SQUARE), { notes: 'Soy\r\nwet corner' });
     expect(description.split('<br>')).toEqual([
       ...['Area: 1.00 ha (10,000 m²)', 'Perimeter: 400.0 m', 'Points: 4', 'Method: Manual', 'Created: 6 Jan 2027'],
+      ...['', 'No heights are known: 0 stands in for them.'],
       ...['', 'Soy', 'wet corner'],
     ]);
   });
@@ -129,6 +130,12 @@ describe('text', () => {
     expect(description).toMatch(
       /^Area: 1.00 ha ± 0.18 ha .*Bridged gaps: 100.0 m<br>Closing edge: 100.0 m<br>Method: GPS/,
     );
+  });
+
+  test('the description tells a height of 0 from an unknown one', async () => {
+    const withHeights = (...heightsM) => byHand(SQUARE).map((point, index) => ({ ...point, elevM: heightsM[index] }));
+    expect((await exported('area', withHeights(0, 0, 0, 0))).description).not.toContain('height');
+    expect((await exported('area', withHeights(0, null, 3, null))).description).toContain('height of 2 of the points');
   });
 
   test('figures follow the chosen units', async () => {

@@ -1,6 +1,6 @@
 import { sortKey } from '@/domain/library/keys';
 import { factsOf } from '@/domain/measurementFacts';
-import { formatHeadline, formatSmallArea, type Units } from '@/domain/units';
+import { formatHeadline, formatNumber, formatSmallArea, type Units } from '@/domain/units';
 import type { FolderPath } from '@/types/library';
 import type { Measurement, Point } from '@/types/measurement';
 import { kmlGeometry } from './geometry';
@@ -15,6 +15,17 @@ const STYLE =
 
 const nameTag = (name: string) => `<name>${escapeMarkup(name)}</name>`;
 
+const REPLACED =
+  'The outline crosses itself, so this shape is the ground that it encloses. It has no heights: 0 stands in for them.';
+
+/** KML has no way to write that a height is unknown. */
+function unknownHeights(points: Point[]): string {
+  const count = points.filter(({ elevM }) => elevM === null).length;
+  if (count === 0) return '';
+  if (count === points.length) return 'No heights are known: 0 stands in for them.';
+  return `The height of ${formatNumber(count)} of the points is not known: 0 stands in for it.`;
+}
+
 function placemark(measurement: Measurement, points: Point[], units: Units): string {
   const { name, notes, figures } = measurement;
   const geometry = kmlGeometry(figures, points);
@@ -23,7 +34,7 @@ function placemark(measurement: Measurement, points: Point[], units: Units): str
     figures.areaM2 === null ? `Length: ${headline}` : `Area: ${headline} (${formatSmallArea(figures.areaM2, units)})`;
   const paragraphs = [
     [size, ...factsOf(measurement, units).map(({ label, value }) => `${label}: ${value}`)].join('\n'),
-    !geometry.asRecorded && 'The outline crosses itself, so this shape is the ground that it encloses.',
+    geometry.asRecorded ? unknownHeights(points) : REPLACED,
     notes,
   ];
   const description = `<description>${escapeDescription(paragraphs.filter(Boolean).join('\n\n'))}</description>`;
@@ -38,7 +49,7 @@ interface Export {
   measurements: Filed[];
   units: Units;
   /** Called for one measurement at a time, so that only its points are in memory. */
-  pointsOf(id: string): Promise<Point[]>;
+  pointsOf(measurement: Measurement): Promise<Point[]>;
 }
 
 /** Keeps the order given within a folder, and puts subfolders first, by name. */
@@ -58,7 +69,7 @@ export async function writeKml({ name, measurements, units, pointsOf }: Export, 
       append('</Folder>\n');
     }
     for (const measurement of contents.filter(({ path }) => path.length === level)) {
-      append(placemark(measurement, await pointsOf(measurement.id), units));
+      append(placemark(measurement, await pointsOf(measurement), units));
     }
   }
 

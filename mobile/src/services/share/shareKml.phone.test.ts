@@ -1,15 +1,19 @@
 import { readPlacemarks } from '@test/kml';
 import { addMeasurement, addTree } from '@test/library';
+import { storeMeasurement } from '@test/measurements';
 import { watchStatements } from '@test/sqlite';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { read } from '@/services/storage/database';
+import { eraseAccountRecords } from '@/services/storage/library/accountRecords';
 import { readMeasurement } from '@/services/storage/library/measurements';
 import { deleteNodes } from '@/services/storage/library/operations';
+import { elevationsAt } from '@/services/terrain/elevations';
 import { emptyOutbox } from './shareFile';
 import { shareFolder, shareMeasurement } from './shareKml';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('@/services/terrain/elevations', () => ({ elevationsAt: jest.fn() }));
 
 const ANA = 'ana@farm.test';
 
@@ -21,7 +25,9 @@ async function saved(fields) {
   return read((sql) => readMeasurement(sql, ANA, id));
 }
 
+beforeEach(() => elevationsAt.mockReset().mockImplementation(async (places) => places.map(() => null)));
 afterEach(() => {
+  jest.useRealTimers();
   shareAsync.mockReset();
   watchStatements(undefined);
 });
@@ -84,6 +90,41 @@ test("a folder with no measurements, or another account's, is refused", async ()
     'no measurements',
   );
   expect(shareAsync).not.toHaveBeenCalled();
+});
+
+describe('a vertex that was saved with no height', () => {
+  const LINE = [
+    { lat: 1, lon: 1, elevM: 12 },
+    { lat: 1.001, lon: 1 },
+  ];
+  const sharedHeights = () => sharedPlacemarks().map(({ paths }) => paths[0].map(([, , heightM]) => heightM));
+
+  async function folderOf(...methods) {
+    const { Lines: id } = await addTree(ANA, { 'Lines/': {} });
+    for (const [name, method] of methods.entries())
+      await storeMeasurement(ANA, 'distance', LINE, { name: `${name}`, method, folderId: id });
+    return { id, name: 'Lines' };
+  }
+
+  afterEach(() => eraseAccountRecords(ANA));
+
+  test("is shared with the terrain's, which a walk's point is not", async () => {
+    elevationsAt.mockResolvedValue([571.5]);
+    await shareFolder(ANA, await folderOf('manual', 'gps'), 'metric');
+    expect(sharedHeights()).toEqual([
+      [12, 571.5],
+      [12, 0],
+    ]);
+  });
+
+  test('holds up a share once, for 4 s, when the connection stalls', async () => {
+    const folder = await folderOf('manual', 'manual');
+    jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+    elevationsAt.mockImplementation(() => new Promise(() => jest.advanceTimersByTime(4000)));
+    await shareFolder(ANA, folder, 'metric');
+    expect(elevationsAt).toHaveBeenCalledTimes(1);
+    expect(sharedPlacemarks()[1].description).toContain('is not known');
+  });
 });
 
 test('a failed read never sends half a file', async () => {

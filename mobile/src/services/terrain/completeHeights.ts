@@ -2,7 +2,7 @@ import { write } from '@/services/storage/database';
 import type { Point } from '@/types/measurement';
 import { elevationsAt } from './elevations';
 
-/** Gives a saved drawing's vertices the heights that had not arrived when it was saved, and stores them. */
+/** Gives a saved drawing's vertices the heights that had not arrived when it was saved, and stores them. Never rejects. */
 export async function completeHeights(shapeId: string, points: Point[]): Promise<Point[]> {
   const lacking = points.flatMap(({ elevM }, seq) => (elevM === null ? [seq] : []));
   if (lacking.length === 0) return points;
