@@ -46,6 +46,7 @@ const trimmedCatalogue: Plugin = {
       'wkid',
       'latestWkid',
       'description',
+      'deprecated',
       'wkt',
     ];
     bundler.onLoad({ filter: /pe_list_\w+\.json$/ }, async ({ path }) => ({

@@ -7,6 +7,7 @@ interface Entry {
   wkid: number;
   latestWkid: number;
   description: string;
+  deprecated: string;
   wkt: string;
 }
 
@@ -32,16 +33,20 @@ const wordsOf = (name: string) =>
     .split(/[^a-z0-9+]+/)
     .filter((word) => !['', 'of', 'ensemble'].includes(word));
 
-/** Makes "D_South_American_1969" and "South American Datum 1969" alike. */
+/** Words that only one of Esri and EPSG has in some names. */
+const OPTIONAL_WORDS = ['datum', 'geodetic', 'zone', 'adj', 'teale', 'environment'];
+
+/** Makes "D_South_American_1969" and "South American Datum 69" alike. */
 const spelling = (name: string) =>
   wordsOf(name)
-    .filter((word) => word !== 'datum' && word !== 'geodetic')
+    .filter((word) => !OPTIONAL_WORDS.includes(word))
+    .map((word) => word.replace(/(^|\D)19(\d\d)$/, '$1$2'))
     .join('');
 
 /** Esri shortens "Ordnance Survey of Great Britain 1936" to "OSGB_1936". */
 const initials = (name: string) =>
   wordsOf(name)
-    .map((word) => (/\d/.test(word) ? word : word[0]))
+    .map((word) => (/\d/.test(word) ? spelling(word) : word[0]))
     .join('');
 
 function codesOfSpelling(wanted: string, semiMajorM: number): number[] {
@@ -57,9 +62,26 @@ function codesOfSpelling(wanted: string, semiMajorM: number): number[] {
 export function geographicCodesOf(names: string[], semiMajorM: number): number[] {
   const shortened = names.filter((name) => wordsOf(name).length > 3).map(initials);
   // EPSG has added years to names, such as Bogota and Israel, that Esri keeps as they were.
-  const undated = names.map((name) => spelling(name).replace(/19\d\d(\d\d)?$/, ''));
+  const undated = names.map((name) => spelling(name.replace(/19\d\d(.?\d\d)?$/, '')));
   const found = [names.map(spelling), shortened, undated].map((spellings) =>
     spellings.flatMap((wanted) => codesOfSpelling(wanted, semiMajorM)),
   );
   return found.find((codes) => codes.length > 0) ?? [];
+}
+
+/** Esri and EPSG each have their own way to add the unit to a name. */
+const UNIT_SUFFIX = /\((m|ft|ftUS|Meters|(US |Intl )?Feet)\)$/i;
+const FIRST_CODE_PAST_EPSG = 32768;
+
+/** EPSG's projected systems of this name, in whatever unit. Esri words about half of them too differently to be found. */
+export function wktsOfName(name: string): string[] {
+  const wanted = spelling(name.replace(UNIT_SUFFIX, '').replace('Conus', 'Contiguous USA'));
+  function isNamed({ description, wkt }: Entry) {
+    const [, system = '', , base = ''] = wkt.split('"', 4);
+    const plain = description.replace(UNIT_SUFFIX, '');
+    return [plain, system, `${base} ${plain}`].some((known) => spelling(known) === wanted);
+  }
+  return projected
+    .filter((entry) => entry.latestWkid < FIRST_CODE_PAST_EPSG && entry.deprecated === 'no' && isNamed(entry))
+    .map((entry) => entry.wkt);
 }

@@ -84,6 +84,51 @@ describe("OGC's projection codes", () => {
   });
 });
 
+describe("GDAL's frames with no WKT are completed from EPSG's name for the system", () => {
+  const datum = (name, axes = '/SemiMajorAxis 6378137 /InvFlattening 298.257222101') =>
+    `/Datum << /Description (${name}) /Ellipsoid << ${axes} >> >>`;
+  const BESSEL = '/SemiMajorAxis 6377397.155 /InvFlattening 299.1528128';
+  const KANSAS = `/ProjectionType (TC) ${datum('NAD83_2011')} /CentralMeridian -101.416666667 /OriginLatitude 36.75
+    /ScaleFactor 1.00014 /FalseEasting 3810007.62`;
+  const CAYMAN = `/ProjectionType (LE) ${datum('CIGD11')} /Units (FT) /CentralMeridian -80.566666667 /FalseEasting 899160
+    /FalseNorthing 579120 /OriginLatitude 19.333333333 /StandardParallelOne 19.333333333 /StandardParallelTwo 19.7`;
+  const UNWRITTEN = `/ProjectionType (GEOGRAPHIC) ${datum('x')} /Units (M)`;
+
+  test.each([
+    ['NAD83(2011) / KS RCS zone 12', KANSAS, [12460000, 394000], [37.8318366, -101.5551416]],
+    ['Cayman Islands National Grid 2011', CAYMAN, [2745000, 1820000], [19.1120765, -81.1604902]],
+    [
+      'WGS 84 / TM Zone 20N (ftUS)',
+      '/ProjectionType (UT) /Zone 20 /Hemisphere (N) /Datum (WGE)',
+      [2e6, 4e6],
+      [11.0274886, -61.9966834],
+    ],
+    [
+      'NAD27 / UTM zone 11N',
+      '/ProjectionType (UT) /Zone 11 /Hemisphere (N) /Datum (NAS)',
+      [4e5, 4e6],
+      [36.1413419, -118.1123931],
+    ],
+    ['NAD83 / Conus Albers', UNWRITTEN, [1e6, 2e6], [40.4481801, -84.0773326]],
+    ['Amersfoort / RD New', UNWRITTEN, [1.4e5, 4.6e5], [52.1280053, 5.1681478]],
+    [
+      'MGI (Ferro) / Austria GK Central Zone',
+      `/ProjectionType (TC) ${datum('MGI_Ferro', BESSEL)} /Units (M) /CentralMeridian 31 /FalseNorthing -5000000`,
+      [200, 270000],
+      [47.5687494, 13.3352474],
+    ],
+  ])('%s', async (description, projection, grid, place) =>
+    expectNear(await placeInOgc(projection, grid, { description }), place, 3),
+  );
+
+  test.each([
+    ['unknown', KANSAS, 'metres or feet'],
+    ['NAD83 / Unlisted Albers', UNWRITTEN, 'its projection, “NAD83 / Unlisted Albers”'],
+  ])('%s is refused, not guessed', (description, projection, words) =>
+    expect(placeInOgc(projection, [5e5, 4e5], { description })).rejects.toThrow(words),
+  );
+});
+
 describe('datum shifts', () => {
   describe.each([
     ['EPSG code', (code) => `/EPSG ${code}`],

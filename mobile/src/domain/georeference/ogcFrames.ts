@@ -23,13 +23,19 @@ function fitOf(dictionary: PdfValue, system: CoordinateSystem): PageFit {
   return fitControlPoints(points, roundingOf(system));
 }
 
+/** Whether the grid at the page's origin, or at the first control point, is small enough. */
+function couldBeDegrees(dictionary: PdfValue): boolean {
+  const placing = [dictionary.at('CTM'), ...dictionary.at('Registration').list].find(({ list }) => list.length > 0);
+  return (placing?.numbers.slice(-2) ?? []).every((value) => Math.abs(value) <= 720);
+}
+
 function frameOf(dictionary: PdfValue, page: PdfValue): Frame {
   const neatline = pairsOf(dictionary.at('Neatline').numbers);
   const points = neatline.length >= 2 ? neatline : pairsOf(page.inherited('MediaBox').numbers);
   return {
     outline: points.length === 2 ? cornersOf(boxOf(points)) : points,
     georeference() {
-      const system = ogcSystem(dictionary.at('Projection'), dictionary.at('Description').text ?? '');
+      const system = ogcSystem(dictionary.at('Projection'), dictionary.at('Description').text ?? '', couldBeDegrees(dictionary));
       return { system, fit: fitOf(dictionary, system) };
     },
   };

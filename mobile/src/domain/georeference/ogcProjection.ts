@@ -9,14 +9,13 @@ import {
   type Terms,
   WEB_MERCATOR,
 } from './coordinateSystem';
+import { gdalGrid, UNITS_M } from './gdalGrid';
 import { ogcDatum } from './ogcDatum';
 import type { PdfValue } from './pdfValue';
 import { PdfRefusal } from './refusals';
-import { systemOfWkt } from './wkt';
+import { datumOfWkt, systemOfWkt } from './wkt';
 
 const NAD27 = 4267;
-
-const UNITS_M: Record<string, number> = { M: 1, FT: 0.3048, USSF: 1200 / 3937 };
 
 /** Reads one of the dictionary's numbers. A number that is missing, and has no `otherwise`, is refused. */
 type Read = (key: string, otherwise?: number) => number;
@@ -75,39 +74,37 @@ const readerOf =
     return value;
   };
 
-/**
- * TerraGo keeps the grid in metres and states the false origin in /Units. GDAL keeps the false origin in metres, and
- * where it leaves out its WKT, only EPSG's name for the system, in the description, tells that the grid is in feet.
- */
-function gdalGridUnitM(systemName: string, units: string | undefined): number | undefined {
-  if (systemName.endsWith('(ft)')) return UNITS_M.FT;
-  const inSurveyFeet = systemName.endsWith('(ftUS)') || (systemName.startsWith('NAD27 / ') && !units);
-  return inSurveyFeet ? UNITS_M.USSF : undefined;
-}
-
-/** Reads a /Projection dictionary. `systemName` is its frame's description. */
-export function ogcSystem(projection: PdfValue, systemName: string): CoordinateSystem {
+/** Reads a /Projection dictionary. `systemName` is its frame's description; `inDegrees`, whether its grid could be. */
+export function ogcSystem(projection: PdfValue, systemName: string, inDegrees: boolean): CoordinateSystem {
   const wkt = projection.at('WKT').text;
   if (wkt) return systemOfWkt(wkt);
 
   const name = projection.at('ProjectionType').text?.toUpperCase();
   if (!name) throw new PdfRefusal('bad_coordinates');
-  const datum = ogcDatum(projection.at('Datum'), systemName);
-  if (name === 'GEOGRAPHIC' || name === 'GEODETIC') return geographicSystem(datum);
-
   const read = readerOf(projection);
   if (name === 'SPCS') {
-    const zone = read('Zone');
+    const [datum, zone] = [ogcDatum(projection.at('Datum'), systemName), read('Zone')];
     const definition = wktOfStatePlane(datum.code === NAD27 ? 1927 : 1983, zone);
     if (!definition) throw new PdfRefusal('unknown_projection', `SPCS zone ${zone}`);
     return { ...systemOfWkt(definition, 1), datum };
   }
 
   const units = projection.at('Units').text?.toUpperCase();
-  const gridUnitM = gdalGridUnitM(systemName, units);
-  const [termsOf, originUnitM] = [PROJECTIONS[name], gridUnitM ? 1 : UNITS_M[units ?? 'M']];
-  if (!termsOf || !originUnitM) throw new PdfRefusal('unknown_projection', termsOf ? `${name} in ${units}` : name);
+  const statedM = UNITS_M[units ?? ''];
+  const geographic = name === 'GEOGRAPHIC' || name === 'GEODETIC';
+  const gdal = geographic && inDegrees ? undefined : gdalGrid(systemName, statedM);
+  if (gdal?.wkt && (geographic || !gdal.wkt.includes('PRIMEM["Greenwich"'))) return systemOfWkt(gdal.wkt);
+  if (gdal && geographic) throw new PdfRefusal('unknown_projection', systemName);
+
+  const datum = ogcDatum(projection.at('Datum'), systemName);
+  if (gdal?.wkt) datum.names.push(...datumOfWkt(gdal.wkt).names);
+  if (geographic) return geographicSystem(datum);
+
+  const termsOf = PROJECTIONS[name];
+  if (!termsOf || (units && !statedM)) throw new PdfRefusal('unknown_projection', termsOf ? `${name} in ${units}` : name);
+  // TerraGo keeps the grid in metres and states the false origin in /Units. GDAL does the opposite.
+  const originUnitM = gdal ? 1 : (statedM ?? 1);
   const falseOrigin = { x_0: read('FalseEasting', 0) * originUnitM, y_0: read('FalseNorthing', 0) * originUnitM };
   const terms = { sphere: WEB_MERCATOR.test(systemName) ? EQUATORIAL : undefined, ...falseOrigin, ...termsOf(read) };
-  return projectedSystem(terms, datum, { unitM: gridUnitM ?? 1 });
+  return projectedSystem(terms, datum, { unitM: gdal?.unitM ?? 1 });
 }

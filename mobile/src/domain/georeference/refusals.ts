@@ -8,6 +8,7 @@ const MESSAGES = {
   not_pdf: () => 'This file is not a PDF',
   unknown_projection: (name) => `This map cannot be placed: its projection, ${name}, is not supported.`,
   unknown_datum: (name) => `This map cannot be placed: its datum, ${name}, is not supported.`,
+  unknown_unit: () => 'This map cannot be placed: it does not say whether its grid is in metres or feet.',
   bad_coordinates: () => 'This map cannot be placed: its coordinates are incomplete or contradict each other.',
   off_the_map: () => 'This map cannot be placed: its frame reaches a pole or the edge of the world.',
 } satisfies Record<string, (name: string) => string>;
