@@ -7,6 +7,8 @@ interface Picture {
   /** Raw RGB, or as `filter` says. */
   data: Buffer;
   filter?: string;
+  /** Its transparency: a byte for each pixel, under the same filter. */
+  alpha?: Buffer;
 }
 
 export interface PageSpec {
@@ -24,9 +26,10 @@ export function buildPdf(...pages: PageSpec[]): Buffer {
   const addStream = (entries, data) => add(`<< ${entries} /Length ${data.length} >>\nstream\n`, data, '\nendstream');
 
   const kids = pages.map(({ entries = '', mediaBox = [0, 0, 690, 540], content = '0 0 9 9 re f', pictures = [] }) => {
-    const named = pictures.map(({ width, height, data, filter }, i) => {
-      const kind = `/Subtype /Image /ColorSpace /DeviceRGB /BitsPerComponent 8 ${filter ? `/Filter /${filter}` : ''}`;
-      return `/Im${i} ${addStream(`${kind} /Width ${width} /Height ${height}`, data)}`;
+    const named = pictures.map(({ width, height, data, filter, alpha }, i) => {
+      const kind = `/Subtype /Image /Width ${width} /Height ${height} /BitsPerComponent 8 ${filter ? `/Filter /${filter}` : ''}`;
+      const mask = alpha ? `/SMask ${addStream(`${kind} /ColorSpace /DeviceGray`, alpha)}` : '';
+      return `/Im${i} ${addStream(`${kind} /ColorSpace /DeviceRGB ${mask}`, data)}`;
     });
     const font = '/Font << /F << /Type /Font /Subtype /Type1 /BaseFont /Helvetica >> >>';
     return add(

@@ -3,13 +3,13 @@ import { areaOf } from '@/domain/georeference/plane';
 import { checkIsPdf, readSheet } from '@/domain/georeference/readSheet';
 import { PdfRefusal } from '@/domain/georeference/refusals';
 import { planTiles } from '@/domain/georeference/tilePlan';
-import { pageToPixels, planPieces } from '@/domain/georeference/warp';
+import { planPieces } from '@/domain/georeference/warp';
 import type { EncodedTile, FromRenderer, PlacedSheet, ToRenderer } from '@/types/geoPdf';
 import { decodeBase64 } from '@/utils/base64';
 import { createMailbox } from '@/utils/mailbox';
 import { connectToApp } from '../bridge';
 import { freeCanvas } from './canvas';
-import { drawPiece, openPage, worker } from './pdfPage';
+import { createPainter } from './painter';
 import { createPyramid, cutTile } from './pyramid';
 
 const RANGE_BYTES = 2 ** 20;
@@ -55,16 +55,21 @@ async function convert(): Promise<PlacedSheet> {
   const bytes = await readFile((await receive('start')).sizeBytes);
   const sheet = await readSheet(bytes);
   const plan = planTiles(sheet);
-  const page = await openPage(bytes, sheet.pageNumber);
+  const paint = await createPainter(bytes, sheet, plan);
   const addTile = createPyramid(plan, sheet.content.picturePixels >= PHOTOGRAPH_PIXELS);
   const deliver = createOutbox();
 
   const batch: EncodedTile[] = [];
   let tilesDone = 0;
-  for (const { source, tiles } of planPieces(plan, sheet.placement.box)) {
-    const piece = source && (await drawPiece(page, sheet.placement, pageToPixels(plan), source));
+  const pieces = planPieces(plan, sheet.placement.box);
+  const start = (index: number) => pieces[index]?.source && paint(pieces[index].source);
+  let next = start(0);
+  for (const [index, { source, tiles }] of pieces.entries()) {
+    const piece = await next;
+    // The worker decodes the next piece while this one is cut.
+    next = start(index + 1);
     for (const { x, y, cells } of tiles) {
-      batch.push(...addTile(x, y, piece && cells.length > 0 ? cutTile(piece.canvas, source, cells) : null));
+      batch.push(...addTile(x, y, source && piece && cells.length > 0 ? cutTile(piece.canvas, source, cells) : null));
       tilesDone++;
       if (batch.length >= TILES_PER_MESSAGE) await deliver(batch.splice(0), tilesDone / areaOf(plan.tiles));
     }
@@ -74,7 +79,8 @@ async function convert(): Promise<PlacedSheet> {
   return { bounds: plan.bounds, cornerCoords: plan.cornerCoords, maxZoom: plan.maxZoom };
 }
 
-worker.onerror = () => send({ type: 'failed' });
+// A worker's errors arrive here too.
+window.onerror = () => send({ type: 'failed' });
 convert().then(
   (sheet) => send({ type: 'done', sheet }),
   (error) => send(error instanceof PdfRefusal ? { type: 'refused', message: error.message } : { type: 'failed' }),

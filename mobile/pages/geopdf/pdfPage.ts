@@ -2,7 +2,7 @@
 import cMaps from 'files:pdfjs-dist/cmaps';
 import fonts from 'files:pdfjs-dist/standard_fonts';
 import decoders from 'files:pdfjs-dist/wasm';
-import { getDocument, GlobalWorkerOptions, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { getDocument, PDFWorker, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import workerSource from 'script:./worker.ts';
 import type { Placement } from '@/domain/georeference/placement';
 import { cornersOf, sizeOf, type Affine, type Box, type Xy } from '@/domain/georeference/plane';
@@ -29,18 +29,40 @@ window.requestAnimationFrame = (draw) => {
   return 0;
 };
 
-/** Starts at once, while the file is still being read. */
-export const worker = new Worker(URL.createObjectURL(new Blob([workerSource], { type: 'text/javascript' })));
-GlobalWorkerOptions.workerPort = worker;
+const WORKER_URL = URL.createObjectURL(new Blob([workerSource], { type: 'text/javascript' }));
+
+const OPTIONS = {
+  BinaryDataFactory: BundledFiles,
+  useSystemFonts: false,
+  isEvalSupported: false,
+  // As in Android's WebView, where it is the default. Far quicker than pdf.js's own JPEG decoder.
+  isImageDecoderSupported: true,
+  verbosity: 0,
+};
+
+export interface OpenPage {
+  page: PDFPageProxy;
+  /** Its own, since only ending a worker frees its memory at once. */
+  worker: Worker;
+}
 
 /** Moves `bytes` to the worker: they are not copied, and are empty here afterwards. */
-export async function openPage(bytes: Uint8Array, pageNumber: number): Promise<PDFPageProxy> {
-  const options = { BinaryDataFactory: BundledFiles, useSystemFonts: false, isEvalSupported: false, verbosity: 0 };
+export async function openPage(bytes: Uint8Array, pageNumber: number): Promise<OpenPage> {
+  const worker = new Worker(WORKER_URL);
+  worker.onerror = (event) => reportError(event);
+  const { promise } = getDocument({ ...OPTIONS, data: bytes, worker: PDFWorker.create({ port: worker }) });
   try {
-    return await (await getDocument({ data: bytes, ...options }).promise).getPage(pageNumber);
+    return { page: await (await promise).getPage(pageNumber), worker };
   } catch {
     throw new PdfRefusal('damaged');
   }
+}
+
+/** Frees the page's pictures and fonts. No other page may be open. */
+export function closePage({ page, worker }: OpenPage): void {
+  worker.terminate();
+  page.cleanup();
+  document.fonts.clear();
 }
 
 function keepInside(context: CanvasRenderingContext2D, ring: Xy[]): void {
@@ -51,7 +73,7 @@ function keepInside(context: CanvasRenderingContext2D, ring: Xy[]): void {
 }
 
 /** Draws the `source` pixels of the page, transparent outside the map frame. */
-export async function drawPiece(page: PDFPageProxy, placement: Placement, toPixels: Affine, source: Box) {
+export async function drawPiece({ page, worker }: OpenPage, placement: Placement, toPixels: Affine, source: Box) {
   const context = createCanvas(...sizeOf(source));
   // /Rotate and /UserUnit only say how to show the paper: the georeference is in the space before them.
   const viewport = page.getViewport({ scale: toPixels[0] / page.userUnit, rotation: 0 });

@@ -4,14 +4,23 @@ import type { Box } from '@/domain/georeference/plane';
 import { childCount, type TilePlan } from '@/domain/georeference/tilePlan';
 import type { Cell } from '@/domain/georeference/warp';
 import type { EncodedTile } from '@/types/geoPdf';
-import { createCanvas, freeCanvas } from './canvas';
+import { createCanvas } from './canvas';
 
 const HALF_PX = TILE_PX / 2;
 const JPEG_QUALITY = 0.92;
 
+/** Tiles that are done with, to draw on again: a browser is slow to free thousands of canvases. */
+const spares: CanvasRenderingContext2D[] = [];
+
+function blankTile(): CanvasRenderingContext2D {
+  const tile = spares.pop() ?? createCanvas(TILE_PX, TILE_PX);
+  tile.clearRect(0, 0, TILE_PX, TILE_PX);
+  return tile;
+}
+
 /** Cuts one tile out of the piece that holds the `source` pixels of the page. */
 export function cutTile(piece: HTMLCanvasElement, source: Box, cells: Cell[]): CanvasRenderingContext2D {
-  const tile = createCanvas(TILE_PX, TILE_PX);
+  const tile = blankTile();
   for (const { x, y, sizePx, toTile } of cells) {
     tile.save();
     tile.beginPath();
@@ -51,7 +60,7 @@ export function createPyramid(plan: TilePlan, photographic: boolean) {
       const above = [z - 1, x >> 1, y >> 1] as const;
       const key = above.join();
       const parent = unfinished.get(key) ?? {
-        tile: createCanvas(TILE_PX, TILE_PX),
+        tile: blankTile(),
         missing: childCount(plan, ...above),
       };
       unfinished.set(key, parent);
@@ -61,7 +70,7 @@ export function createPyramid(plan: TilePlan, photographic: boolean) {
         finished.push(...add(...above, parent.tile));
       }
     }
-    if (tile) freeCanvas(tile);
+    if (tile) spares.push(tile);
     return finished;
   }
   return (x: number, y: number, tile: CanvasRenderingContext2D | null) => add(plan.maxZoom, x, y, tile);

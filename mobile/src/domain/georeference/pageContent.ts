@@ -1,10 +1,12 @@
 import type { PdfStream } from '@libpdf/core';
 import type { PdfValue } from './pdfValue';
+import { pixelCount } from './picture';
 import { PdfRefusal } from './refusals';
 
 /** What a page is made of, which decides how finely it is drawn. */
 export interface PageContent {
-  /** The pixels of all its pictures. */
+  pictures: PdfValue[];
+  /** The pixels of them all. */
   picturePixels: number;
   /** Whether it has text or line work too. */
   drawn: boolean;
@@ -20,7 +22,7 @@ const draws = (stream: PdfStream) =>
 
 /** Refuses a page whose content is missing from the file, which pdf.js would draw as blank paper. */
 export function surveyPage(page: PdfValue): PageContent {
-  const content = { picturePixels: 0, drawn: false };
+  const content: PageContent = { pictures: [], picturePixels: 0, drawn: false };
   const seen = new Set<PdfStream>();
 
   function visit(parts: PdfValue[]): void {
@@ -30,7 +32,8 @@ export function surveyPage(page: PdfValue): PageContent {
       if (!stream || seen.has(stream)) continue;
       seen.add(stream);
       if (part.at('Subtype').text === 'Image') {
-        content.picturePixels += (part.at('Width').number ?? 0) * (part.at('Height').number ?? 0);
+        content.pictures.push(part);
+        content.picturePixels += pixelCount(part);
       } else {
         content.drawn ||= draws(stream);
         visit(part.at('Resources').at('XObject').values);

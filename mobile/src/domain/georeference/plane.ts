@@ -42,6 +42,14 @@ export function overlap(p: Box, q: Box): Box | null {
   return minX < maxX && minY < maxY ? { minX, minY, maxX, maxY } : null;
 }
 
+/** Out to whole numbers, and by `margin` more. */
+export const grown = ({ minX, minY, maxX, maxY }: Box, margin: number): Box => ({
+  minX: Math.floor(minX) - margin,
+  minY: Math.floor(minY) - margin,
+  maxX: Math.ceil(maxX) + margin,
+  maxY: Math.ceil(maxY) + margin,
+});
+
 export const sizeOf = (box: Box): Xy => [box.maxX - box.minX, box.maxY - box.minY];
 
 export const areaOf = (box: Box): number => (box.maxX - box.minX) * (box.maxY - box.minY);

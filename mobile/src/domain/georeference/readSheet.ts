@@ -9,6 +9,7 @@ import { areaOf, boxOf, overlap, pairsOf, type Box } from './plane';
 import { PdfRefusal } from './refusals';
 
 export interface Sheet {
+  pdf: PDF;
   /** The first page that has a map, from 1. */
   pageNumber: number;
   placement: Placement;
@@ -73,8 +74,8 @@ function findSheet(pdf: PDF): Sheet {
     const placement = placePage(page);
     if (!placement) continue;
     // Looking at an encrypted page's pictures would decrypt them, and so copy most of the file.
-    const content = pdf.isEncrypted ? { picturePixels: 0, drawn: true } : surveyPage(page);
-    return { pageNumber: index + 1, placement, content, unitIn: (page.at('UserUnit').number || 1) / 72 };
+    const content = pdf.isEncrypted ? { pictures: [], picturePixels: 0, drawn: true } : surveyPage(page);
+    return { pdf, pageNumber: index + 1, placement, content, unitIn: (page.at('UserUnit').number || 1) / 72 };
   }
   throw new PdfRefusal(pages.length > 0 ? 'no_georeference' : 'damaged');
 }

@@ -7,6 +7,7 @@ import {
   centreOf,
   cornersOf,
   gap,
+  grown,
   invertAffine,
   isFinitePoint,
   overlap,
@@ -49,13 +50,6 @@ interface Piece {
 /** From the page's user space to the drawn page's pixels, whose y runs downwards. */
 export const pageToPixels = ({ pagePxPerUnit }: TilePlan): Affine => [pagePxPerUnit, 0, 0, -pagePxPerUnit, 0, 0];
 
-const grown = ({ minX, minY, maxX, maxY }: Box): Box => ({
-  minX: Math.floor(minX) - MARGIN_PX,
-  minY: Math.floor(minY) - MARGIN_PX,
-  maxX: Math.ceil(maxX) + MARGIN_PX,
-  maxY: Math.ceil(maxY) + MARGIN_PX,
-});
-
 type SourcedCell = Cell & { source: Box };
 
 function cellsOf(toSource: (tilePx: Xy) => Xy, frame: Box, x = 0, y = 0, sizePx = TILE_PX): SourcedCell[] {
@@ -73,7 +67,7 @@ function cellsOf(toSource: (tilePx: Xy) => Xy, frame: Box, x = 0, y = 0, sizePx 
     return [0, 1, 2, 3].flatMap((i) => cellsOf(toSource, frame, x + (i % 2) * half, y + (i >> 1) * half, half));
   }
   // What is still torn at the least size lies on the projection's edge.
-  const source = errorPx <= LEAST_CELL_PX ? overlap(grown(boxOf(sources)), frame) : null;
+  const source = errorPx <= LEAST_CELL_PX ? overlap(grown(boxOf(sources), MARGIN_PX), frame) : null;
   return source ? [{ x, y, sizePx, toTile, source }] : [];
 }
 
@@ -94,7 +88,7 @@ function halves(range: Box): Box[] {
 /** Every tile of the plan, once, in pieces that each need one canvas. `frameBox` is in the page's user space. */
 export function planPieces(plan: TilePlan, frameBox: Box): Piece[] {
   const toPixels = pageToPixels(plan);
-  const frame = grown(boxOf(cornersOf(frameBox).map((corner) => applyAffine(toPixels, corner))));
+  const frame = grown(boxOf(cornersOf(frameBox).map((corner) => applyAffine(toPixels, corner))), MARGIN_PX);
 
   const all = [];
   for (let y = plan.tiles.minY; y < plan.tiles.maxY; y++) {
@@ -112,5 +106,6 @@ export function planPieces(plan: TilePlan, frameBox: Box): Piece[] {
     return halves(range).flatMap((half) => split(half, tiles));
   }
   if (all.every((tile) => tile.cells.length === 0)) throw new PdfRefusal('off_the_map');
-  return split(plan.tiles, all);
+  // From the top down, as pictures are stored.
+  return split(plan.tiles, all).sort((a, b) => (a.source?.minY ?? 0) - (b.source?.minY ?? 0));
 }

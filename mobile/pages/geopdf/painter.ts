@@ -1,0 +1,48 @@
+import { AnnotationMode, OPS, Util, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { createExcerpter, markedCopy, needsExcerpts, pictureOfMark } from '@/domain/georeference/excerpts';
+import { applyAffine, boxOf, cornersOf, invertAffine, type Affine, type Box } from '@/domain/georeference/plane';
+import type { Sheet } from '@/domain/georeference/readSheet';
+import type { TilePlan } from '@/domain/georeference/tilePlan';
+import { pageToPixels } from '@/domain/georeference/warp';
+import { closePage, drawPiece, openPage } from './pdfPage';
+
+/** Where the page of a marked copy puts each picture. */
+async function readPlacings(page: PDFPageProxy): Promise<Affine[][]> {
+  const { fnArray, argsArray } = await page.getOperatorList({ annotationMode: AnnotationMode.DISABLE });
+  const placings: Affine[][] = [];
+  const saved: Affine[] = [];
+  let matrix: Affine = [1, 0, 0, 1, 0, 0];
+  fnArray.forEach((operator, index) => {
+    const operands = argsArray[index];
+    if (operator === OPS.save || operator === OPS.paintFormXObjectBegin) saved.push(matrix);
+    if (operator === OPS.restore || operator === OPS.paintFormXObjectEnd) matrix = saved.pop() ?? matrix;
+    if (operator === OPS.transform) matrix = Util.transform(matrix, operands) as Affine;
+    if (operator !== OPS.paintFormXObjectBegin) return;
+    const [formMatrix, box] = operands;
+    if (formMatrix) matrix = Util.transform(matrix, formMatrix) as Affine;
+    const picture = box ? pictureOfMark(box[3]) : -1;
+    if (picture >= 0) (placings[picture] ??= []).push(matrix);
+  });
+  return placings;
+}
+
+/** Returns the call that draws the `source` pixels of the sheet's page, for one piece at a time. */
+export async function createPainter(bytes: Uint8Array, sheet: Sheet, plan: TilePlan) {
+  const { pageNumber, placement } = sheet;
+  const toPixels = pageToPixels(plan);
+  if (!needsExcerpts(sheet)) {
+    const whole = await openPage(bytes, pageNumber);
+    return (source: Box) => drawPiece(whole, placement, toPixels, source);
+  }
+
+  let open = await openPage(await markedCopy(sheet), pageNumber);
+  const excerptFor = createExcerpter(sheet, await readPlacings(open.page));
+  return async (source: Box) => {
+    const excerpt = await excerptFor(boxOf(cornersOf(source).map((at) => applyAffine(invertAffine(toPixels), at))));
+    if (excerpt) {
+      closePage(open);
+      open = await openPage(excerpt, pageNumber);
+    }
+    return drawPiece(open, placement, toPixels, source);
+  };
+}

@@ -1,0 +1,128 @@
+// pdf.js decodes all of a page's pictures before it draws any part of it, which for an orthophoto takes gigabytes.
+// So each piece of such a page is drawn from an excerpt: a copy of the file with only the pictures that the piece shows.
+import { PdfArray, PdfDict, PdfName, PdfNumber, PdfStream, type PdfRef } from '@libpdf/core';
+import type { PdfValue } from './pdfValue';
+import { canCrop, createCropper, pictureSize, pixelCount } from './picture';
+import {
+  applyAffine,
+  boxOf,
+  cornersOf,
+  grown,
+  invertAffine,
+  overlap,
+  sizeOf,
+  type Affine,
+  type Box,
+  type Xy,
+} from './plane';
+import type { Sheet } from './readSheet';
+
+/** 64 MB once decoded, and the most that a canvas may hold on iOS. */
+const MANY_PIXELS = 2 ** 24;
+/** Room for the pixels that smoothing reads beyond a piece. */
+const MARGIN_PX = 8;
+
+// The library writes five decimals, which would move whatever a small matrix places.
+PdfNumber.prototype.toBytes = function (writer) {
+  writer.writeAscii(Number.isInteger(this.value) ? `${this.value}` : this.value.toFixed(15));
+};
+
+const isLarge = (picture: PdfValue) => pixelCount(picture) > MANY_PIXELS;
+
+/** A large picture that cannot be cropped would be decoded again for each piece, so its page is drawn whole. */
+export const needsExcerpts = ({ content }: Sheet): boolean =>
+  content.picturePixels > MANY_PIXELS && content.pictures.filter(isLarge).every(canCrop);
+
+function form(height: number, content = '', picture?: PdfRef): PdfStream {
+  const entries = {
+    Subtype: PdfName.of('Form'),
+    BBox: new PdfArray([0, 0, 1, height].map(PdfNumber.of)),
+    Resources: PdfDict.of({ XObject: PdfDict.of(picture ? { Part: picture } : {}) }),
+  };
+  return PdfStream.fromDict(entries, new TextEncoder().encode(content));
+}
+
+function overwrite(stream: PdfStream, other: PdfStream): void {
+  for (const [key] of [...stream]) stream.delete(key);
+  stream.setData(other.data);
+  for (const [key, value] of other) stream.set(key, value);
+}
+
+/** The file, with each picture that has a stand-in replaced by it. */
+async function copyWith({ pdf, content }: Sheet, standIns: (PdfStream | undefined)[]): Promise<Uint8Array> {
+  const streams = content.pictures.map(({ stream }) => stream!);
+  const originals = streams.map((stream) => new PdfStream(stream, stream.data));
+  streams.forEach((stream, index) => overwrite(stream, standIns[index] ?? originals[index]!));
+  const bytes = await pdf.save({ compressStreams: false });
+  streams.forEach((stream, index) => overwrite(stream, originals[index]!));
+  return bytes;
+}
+
+/** No real form is this tall. */
+const FIRST_MARK = 2 ** 23;
+
+/** A copy in which each picture is an empty form, whose height `pictureOfMark` turns into the picture's index. */
+export const markedCopy = (sheet: Sheet): Promise<Uint8Array> =>
+  copyWith(
+    sheet,
+    sheet.content.pictures.map((_, index) => form(FIRST_MARK + index)),
+  );
+
+export const pictureOfMark = (height: number): number => height - FIRST_MARK;
+
+/** The pixels of a picture that lie in `region` of the page. `placings` take its unit square to the page. */
+function pixelsIn(region: Box, [width, height]: Xy, placings: Affine[]): Box | null {
+  const shown = placings.flatMap((placing) => {
+    const inSquare = cornersOf(region).map((corner) => applyAffine(invertAffine(placing), corner));
+    const pixels = boxOf(inSquare.map(([u, v]) => [u * width, (1 - v) * height]));
+    const box = overlap({ minX: 0, minY: 0, maxX: width, maxY: height }, grown(pixels, MARGIN_PX));
+    return box ? cornersOf(box) : [];
+  });
+  return shown.length > 0 ? boxOf(shown) : null;
+}
+
+/**
+ * Returns the call that gives the excerpt for a region of the page, or `null` if the last one serves for it too.
+ * `placings` are each picture's places on the page. One that has none, as in a pattern, is always kept.
+ */
+export function createExcerpter(sheet: Sheet, placings: Affine[][]): (region: Box) => Promise<Uint8Array | null> {
+  const { pictures } = sheet.content;
+  const reusable = (picture: PdfValue) => {
+    const [crop, stream] = [createCropper(picture), new PdfStream()];
+    const ref = sheet.pdf.register(stream);
+    return async (box: Box, alpha?: PdfRef) => {
+      overwrite(stream, await crop(box));
+      if (alpha) stream.set('SMask', alpha);
+      return ref;
+    };
+  };
+  const croppers = pictures.map((picture) => {
+    if (!isLarge(picture)) return undefined;
+    const [colour, alpha] = [reusable(picture), picture.at('SMask').stream && reusable(picture.at('SMask'))];
+    const [fullWidth, fullHeight] = pictureSize(picture);
+    return async (box: Box) => {
+      const [width, height] = sizeOf(box);
+      const placing = [width / fullWidth, 0, 0, height / fullHeight, box.minX / fullWidth, 1 - box.maxY / fullHeight];
+      return form(
+        1,
+        `${placing.map((value) => value.toFixed(12)).join(' ')} cm /Part Do`,
+        await colour(box, await alpha?.(box)),
+      );
+    };
+  });
+
+  let lastContents: string;
+  return async (region) => {
+    const parts = pictures.map((picture, index) => {
+      const box = placings[index] ? pixelsIn(region, pictureSize(picture), placings[index]) : 'whole';
+      return box && !croppers[index] ? 'whole' : box;
+    });
+    if (JSON.stringify(parts) === lastContents) return null;
+    lastContents = JSON.stringify(parts);
+    // pdf.js is the more forgiving of a flawed stream.
+    const standIns = parts.map((part, index) =>
+      part === 'whole' ? undefined : part ? croppers[index]!(part).catch(() => undefined) : form(1),
+    );
+    return copyWith(sheet, await Promise.all(standIns));
+  };
+}
