@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useMemo, useReducer, type ReactNode } from 'react';
+import { createContext, use, useEffect, useMemo, useReducer, type Context, type ReactNode } from 'react';
 import { edited, EMPTY_SKETCH, type Edit, type Sketch } from '@/domain/draft/sketch';
 import { measure } from '@/domain/geodesy/measure';
 import type { LiveSnapshot } from '@/domain/recording/liveTrack';
@@ -83,21 +83,37 @@ function useToolValue() {
   }, [message]);
 
   const shape = tool === 'gps' && draft?.method === 'gps' ? draft.live : drawn;
-  return useMemo(
-    () => ({ tool, kind, sketch, shape, dragging, selected, message, actions }),
-    [tool, kind, sketch, shape, dragging, selected, message, actions],
-  );
+  return {
+    open: useMemo(
+      () => ({ tool, kind, sketch, selected, message, actions }),
+      [tool, kind, sketch, selected, message, actions],
+    ),
+    shown: useMemo(() => ({ shape, dragging }), [shape, dragging]),
+  };
 }
 
-const MapToolContext = createContext<ReturnType<typeof useToolValue> | null>(null);
+type ToolValue = ReturnType<typeof useToolValue>;
+
+const MapToolContext = createContext<ToolValue['open'] | null>(null);
+const ToolShapeContext = createContext<ToolValue['shown'] | null>(null);
 
 /** The Map tab's open tool, and the shape that it shows. */
 export function MapToolProvider({ children }: { children: ReactNode }) {
-  return <MapToolContext value={useToolValue()}>{children}</MapToolContext>;
+  const { open, shown } = useToolValue();
+  return (
+    <MapToolContext value={open}>
+      <ToolShapeContext value={shown}>{children}</ToolShapeContext>
+    </MapToolContext>
+  );
 }
 
-export function useMapTool() {
-  const value = use(MapToolContext);
+function useProvided<T>(context: Context<T | null>): T {
+  const value = use(context);
   if (!value) throw new Error('The map tool is only known inside MapToolProvider');
   return value;
 }
+
+export const useMapTool = () => useProvided(MapToolContext);
+
+/** Apart from the tool, since it changes with every move of a finger. */
+export const useToolShape = () => useProvided(ToolShapeContext);

@@ -1,11 +1,10 @@
 import { useIsFocused, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
-import { useMemo, useRef } from 'react';
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { Notice } from '@/components/shared/Notice';
 import { useDraft } from '@/contexts/DraftContext';
 import { useMapTool } from '@/contexts/MapToolContext';
 import { outlineAt } from '@/domain/map/hitTest';
-import { shapesOf } from '@/domain/map/shapesOf';
 import { toScreen } from '@/domain/map/viewport';
 import { useOverlays } from '@/hooks/geopdf/useLayers';
 import { useFollowPosition } from '@/hooks/map/useFollowPosition';
@@ -17,14 +16,15 @@ import type { LatLon } from '@/types/geometry';
 import type { Camera, Viewport } from '@/types/map';
 import type { TabRoutes } from '@/types/navigation';
 import { tick } from '@/utils/tick';
+import { CarriedVertex } from './Editor/CarriedVertex';
 import { Handles } from './Editor/Handles';
-import { MapSurface } from './MapSurface';
 import { AccessNotice } from './Notices/AccessNotice';
 import { Notices } from './Notices/Notices';
 import { Rail } from './Rail/Rail';
 import { SavedLabels } from './SavedLabels';
 import { Anchored } from './Surface/Anchored';
 import { Dot } from './Surface/Dot';
+import { ToolSurface } from './ToolSurface';
 
 /** The Map tab's map, with everything that lies on it. */
 export function HomeMap() {
@@ -37,19 +37,13 @@ function RestoredMap({ start }: { start: Camera }) {
   const fit = useRoute<RouteProp<TabRoutes, 'Map'>>().params?.fit;
   const map = useRef<MapControl>(null);
   const { draft } = useDraft();
-  const { tool, kind, sketch, shape, selected, actions } = useMapTool();
-  const { outlines, shapes: savedShapes, retry, showAround } = useSavedShapes();
+  const { tool, sketch, selected, actions } = useMapTool();
+  const { outlines, shapes, retry, showAround } = useSavedShapes();
   const rememberCamera = useRememberCamera();
   const focused = useIsFocused();
   const position = usePosition(focused);
   const recording = draft?.method === 'gps' && draft.walk.state === 'recording';
   const { recentre, waiting } = useFollowPosition(map, position, recording);
-
-  const shapes = useMemo(() => {
-    const { line, figures, ground } = shape;
-    const drawing = { kind, line, ground: figures.selfCrossing ? ground : null, walked: tool === 'gps' };
-    return [...savedShapes, ...shapesOf({ id: 'draft', role: 'draft', ...drawing })];
-  }, [savedShapes, shape, kind, tool]);
 
   function tap(place: LatLon) {
     const view = map.current?.viewport();
@@ -69,14 +63,13 @@ function RestoredMap({ start }: { start: Camera }) {
   }
 
   return (
-    <MapSurface
+    <ToolSurface
       ref={map}
       movable
       start={start}
       fit={fit}
       overlays={useOverlays()}
       shapes={shapes}
-      crossings={shape.crossings}
       onTap={tap}
       onSettle={settle}
     >
@@ -84,12 +77,15 @@ function RestoredMap({ start }: { start: Camera }) {
       {position && <Dot place={position} label="Your position" />}
       <Anchored>
         <Handles />
+        <CarriedVertex />
       </Anchored>
       <Notices>
-        {retry && <Notice text="Saved measurements could not be read." action={{ label: 'Retry', onPress: retry }} />}
+        {retry && (
+          <Notice text="Saved measurements could not be read." action={{ label: 'Try again', onPress: retry }} />
+        )}
         {(tool === 'gps' || waiting) && <AccessNotice locating={waiting} />}
       </Notices>
       <Rail onRecentre={recentre} />
-    </MapSurface>
+    </ToolSurface>
   );
 }

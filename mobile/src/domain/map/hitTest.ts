@@ -1,7 +1,7 @@
 import type { SavedOutline } from '@/types/library';
 import type { ScreenPoint, Viewport } from '@/types/map';
 import { offEdge, turnOf } from '../geodesy/plane';
-import { toScreen } from './viewport';
+import { toPlace, toScreen } from './viewport';
 
 const REACH_PX = 20;
 
@@ -19,7 +19,10 @@ const extent = ({ bounds: { north, south, east, west } }: SavedOutline): number 
 
 /** What a tap means: a line under the finger, else the smallest area around it, else an area's edge within reach. */
 export function outlineAt(view: Viewport, at: ScreenPoint, outlines: SavedOutline[]): SavedOutline | undefined {
-  const hits = outlines.flatMap((saved) => {
+  const latitudeAt = (y: number) => toPlace(view, { x: at.x, y }).lat;
+  const [above, below] = [latitudeAt(at.y - REACH_PX), latitudeAt(at.y + REACH_PX)];
+  const level = outlines.filter(({ bounds }) => bounds.south <= above && bounds.north >= below);
+  const hits = level.flatMap((saved) => {
     const line = saved.outline.line.map((place) => toScreen(view, place));
     if (saved.kind === 'area' && windsAround(line, at)) return { saved, rank: 1 };
     const near = line.some((from, index) => offEdge(at, from, line[index + 1] ?? from) <= REACH_PX);

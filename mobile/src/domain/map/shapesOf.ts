@@ -1,6 +1,7 @@
 import type { LatLon, Patch } from '@/types/geometry';
 import type { MapShape } from '@/types/map';
 import type { MeasurementKind } from '@/types/measurement';
+import type { Measured } from '../geodesy/measure';
 
 interface Drawing {
   id: string;
@@ -12,6 +13,12 @@ interface Drawing {
   /** A walked area's closing edge was not walked, and is dashed like a gap. */
   walked?: boolean;
 }
+
+/** Only an outline that crosses itself is shaded otherwise than by its line. */
+export const drawnAs = (line: Drawing['line'], { figures, ground }: Measured): Pick<Drawing, 'line' | 'ground'> => ({
+  line,
+  ground: figures.selfCrossing ? ground : null,
+});
 
 /** A measurement as the map draws it: the ground that counts shaded, walked edges solid and bridged edges dashed. */
 export function shapesOf({ id, role, kind, line, ground, walked }: Drawing): MapShape[] {

@@ -6,7 +6,7 @@ import { read, type Sql } from '@/services/storage/database';
 export function useLibraryQuery<T>(
   key: unknown[],
   reader: (sql: Sql, account: string) => Promise<T>,
-  { steady = false, enabled = true } = {},
+  { steady = false, enabled = true, structuralSharing = true } = {},
 ) {
   const account = useAccount();
   return useQuery({
@@ -16,5 +16,6 @@ export function useLibraryQuery<T>(
     // An answer that nobody shows is outdated by the next change, and must not flash up later.
     gcTime: 0,
     enabled,
+    structuralSharing,
   });
 }

@@ -1,36 +1,46 @@
-import { useMemo, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useRef, useState } from 'react';
 import { shapesOf } from '@/domain/map/shapesOf';
 import { boundsInView } from '@/domain/map/viewport';
+import { readOutlinesInView } from '@/services/storage/library/measurements';
 import type { Bounds } from '@/types/geometry';
-import type { SavedOutline } from '@/types/library';
+import type { Outline, SavedOutline } from '@/types/library';
 import type { MapShape, Viewport } from '@/types/map';
-import { useOutlinesInView } from '../library/useMeasurements';
+import { useLibraryQuery } from '../library/useLibraryQuery';
 
 /** Where more lie in view, the widest are drawn and zooming in brings out the rest. */
 const MOST_IN_VIEW = 500;
 const MARGIN_PX = 100;
 const NONE: SavedOutline[] = [];
 
-/** A saved shape never changes. Handing the map the same objects again spares it drawing them anew after each pan. */
-function createShapeMemory() {
-  let known = new Map<string, MapShape[]>();
-  return (outlines: SavedOutline[]): MapShape[] => {
-    known = new Map(
-      outlines.map(({ id, kind, outline }) => [id, known.get(id) ?? shapesOf({ id, kind, role: 'saved', ...outline })]),
-    );
-    return [...known.values()].flat();
-  };
+const drawings = new WeakMap<Outline, MapShape[]>();
+
+/** Handing the map the same objects again spares it drawing them anew after each pan. */
+function drawingOf({ id, kind, outline }: SavedOutline): MapShape[] {
+  const shapes = drawings.get(outline) ?? shapesOf({ id, kind, role: 'saved', ...outline });
+  drawings.set(outline, shapes);
+  return shapes;
 }
 
 /** The saved measurements around the view that `showAround` was last given. */
 export function useSavedShapes() {
   const [bounds, setBounds] = useState<Bounds | null>(null);
-  const { data: outlines = NONE, isError, refetch } = useOutlinesInView(bounds, MOST_IN_VIEW);
-  const [shapesFor] = useState(createShapeMemory);
+  const known = useRef<Map<string, Outline>>(undefined);
+  const query = useLibraryQuery(
+    ['outlines', bounds],
+    async (sql, account) => {
+      const found = bounds ? await readOutlinesInView(sql, account, bounds, MOST_IN_VIEW, known.current) : NONE;
+      known.current = new Map(found.map(({ id, outline }) => [id, outline]));
+      return found;
+    },
+    // It waits while the map is not showing, so that work in the Library does not queue behind it.
+    { enabled: useIsFocused(), steady: true, structuralSharing: false },
+  );
+  const outlines = query.data ?? NONE;
   return {
     outlines,
-    shapes: useMemo(() => shapesFor(outlines), [shapesFor, outlines]),
-    retry: isError ? () => void refetch() : undefined,
+    shapes: useMemo(() => outlines.flatMap(drawingOf), [outlines]),
+    retry: query.isError ? () => void query.refetch() : undefined,
     showAround: (view: Viewport) => setBounds(boundsInView(view, MARGIN_PX)),
   };
 }

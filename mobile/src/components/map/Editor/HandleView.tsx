@@ -2,8 +2,9 @@ import { memo, useMemo, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { Handle } from '@/domain/map/handles';
-import { colors, touchTarget } from '@/theme';
+import { touchTarget } from '@/theme';
 import type { ScreenPoint } from '@/types/map';
+import { discs } from './discs';
 
 /** Less movement than this is a tap. */
 const SLOP_PX = 6;
@@ -22,7 +23,7 @@ interface Touch {
   absoluteY: number;
 }
 
-function gestureFor(handle: Handle, events: HandleEvents, down: Touch, show: (at: ScreenPoint | null) => void) {
+function gestureFor(handle: Handle, events: HandleEvents, down: Touch) {
   // Measured from where the finger came down: the gesture's own translation leaves out the slop on some platforms.
   const carried = ({ absoluteX, absoluteY }: Touch) => ({
     x: handle.x + absoluteX - down.absoluteX,
@@ -34,15 +35,8 @@ function gestureFor(handle: Handle, events: HandleEvents, down: Touch, show: (at
     .minDistance(SLOP_PX)
     .maxPointers(1)
     .onBegin(({ absoluteX, absoluteY }) => Object.assign(down, { absoluteX, absoluteY }))
-    .onUpdate((touch) => {
-      show(carried(touch));
-      events.onDrag(handle, carried(touch));
-    })
-    .onEnd((touch, dropped) => {
-      show(null);
-      if (dropped) events.onDrop(handle, carried(touch));
-      else events.onDrag(handle, null);
-    });
+    .onUpdate((touch) => events.onDrag(handle, carried(touch)))
+    .onEnd((touch, dropped) => (dropped ? events.onDrop(handle, carried(touch)) : events.onDrag(handle, null)));
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDuration(5000)
@@ -54,17 +48,14 @@ interface Props {
   handle: Handle;
   events: HandleEvents;
   selected: boolean;
-  /** Unseen unless it is the one being dragged. */
-  faded: boolean;
+  unseen: boolean;
 }
 
-export const HandleView = memo(function HandleView({ handle, events, selected, faded }: Props) {
-  const [carriedTo, setCarriedTo] = useState<ScreenPoint | null>(null);
+export const HandleView = memo(function HandleView({ handle, events, selected, unseen }: Props) {
   // It outlives the gesture, which is made anew in the middle of a drag when a vertex's height arrives.
   const [down] = useState<Touch>({ absoluteX: 0, absoluteY: 0 });
-  const gesture = useMemo(() => gestureFor(handle, events, down, setCarriedTo), [handle, events, down]);
+  const gesture = useMemo(() => gestureFor(handle, events, down), [handle, events, down]);
   const activate = () => events.onTap(handle, handle);
-  const { x, y } = carriedTo ?? handle;
   const isVertex = handle.action === 'move';
   return (
     <GestureDetector gesture={gesture}>
@@ -76,23 +67,12 @@ export const HandleView = memo(function HandleView({ handle, events, selected, f
         onAccessibilityTap={activate}
         accessibilityActions={ACTIVATE}
         onAccessibilityAction={activate}
-        style={[styles.target, { left: x - HALF, top: y - HALF }]}
+        style={[styles.target, { left: handle.x - HALF, top: handle.y - HALF }]}
       >
-        {(carriedTo || !faded) && (
-          <View style={[isVertex || carriedTo ? styles.vertex : styles.midpoint, selected && styles.selected]} />
-        )}
+        {!unseen && <View style={selected ? discs.selected : isVertex ? discs.vertex : discs.midpoint} />}
       </View>
     </GestureDetector>
   );
-});
-
-const disc = (sizePx: number, borderWidth: number) => ({
-  width: sizePx,
-  height: sizePx,
-  borderRadius: sizePx / 2,
-  borderWidth,
-  borderColor: colors.ink,
-  backgroundColor: colors.field,
 });
 
 const styles = StyleSheet.create({
@@ -104,7 +84,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  vertex: disc(22, 3),
-  midpoint: disc(12, 1),
-  selected: { ...disc(32, 4), backgroundColor: colors.active },
 });

@@ -6,7 +6,7 @@ import { SettledViewport } from '../Surface/ViewportContext';
 import { Handles } from './Handles';
 
 const mockTool = { kind: 'distance', sketch: null, dragging: null, selected: null, actions: null };
-jest.mock('@/contexts/MapToolContext', () => ({ useMapTool: () => mockTool }));
+jest.mock('@/contexts/MapToolContext', () => ({ useMapTool: () => mockTool, useToolShape: () => mockTool }));
 
 const view = { lat: 47, lon: 8, zoom: 16, width: 390, height: 600 };
 const at = (x, y) => toPlace(view, { x, y });

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useMapTool } from '@/contexts/MapToolContext';
+import { useMapTool, useToolShape } from '@/contexts/MapToolContext';
 import { handlesOf, type Handle } from '@/domain/map/handles';
 import { pixelsBetween, toPlace } from '@/domain/map/viewport';
 import type { ScreenPoint } from '@/types/map';
@@ -13,7 +13,8 @@ const ON_DOT_PX = 12;
 /** The vertex editor: ordinary views above the map, so that it is the same on every platform. */
 export function Handles() {
   const view = useSettledViewport();
-  const { kind, sketch, dragging, selected, actions } = useMapTool();
+  const { kind, sketch, selected, actions } = useMapTool();
+  const { dragging } = useToolShape();
   const points = sketch?.points;
   const handles = useMemo(() => (points ? handlesOf(view, points, kind === 'area') : []), [view, points, kind]);
 
@@ -37,7 +38,9 @@ export function Handles() {
       handle={handle}
       events={events}
       selected={handle.action === 'move' && handle.index === selected}
-      faded={handle.action === 'insert' && dragging !== null}
+      unseen={
+        !!dragging && (handle.action === 'insert' || (dragging.type === 'move' && dragging.index === handle.index))
+      }
     />
   ));
 }

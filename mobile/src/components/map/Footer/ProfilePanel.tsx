@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/shared/Button';
-import { useMapTool } from '@/contexts/MapToolContext';
+import { useMapTool, useToolShape } from '@/contexts/MapToolContext';
 import { finishProblem } from '@/domain/recording/finishProblem';
 import { Readout } from './Readout';
 
 export function ProfilePanel() {
   const navigation = useNavigation();
-  const { shape, actions } = useMapTool();
+  const { actions } = useMapTool();
+  const { shape } = useToolShape();
 
   function show() {
     const problem = finishProblem('distance', shape.figures);

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Pill } from '@/components/shared/Pill';
 import { Text } from '@/components/shared/Text';
-import { useMapTool } from '@/contexts/MapToolContext';
+import { useToolShape } from '@/contexts/MapToolContext';
 import { useSettings } from '@/contexts/SettingsContext';
 import { formatAreaDetail, formatLength, formatNumber, formatSize } from '@/domain/units';
 import { space } from '@/theme';
 
 /** The live figures of the shape in progress. `children` are further pills. */
 export function Readout({ hint, children }: { hint: string; children?: ReactNode }) {
-  const { figures } = useMapTool().shape;
+  const { figures } = useToolShape().shape;
   const { units } = useSettings().settings;
   return (
     <>

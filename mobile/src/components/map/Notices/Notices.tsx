@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { Notice } from '@/components/shared/Notice';
 import { useDraft } from '@/contexts/DraftContext';
-import { useMapTool } from '@/contexts/MapToolContext';
+import { useMapTool, useToolShape } from '@/contexts/MapToolContext';
 import { useSettings } from '@/contexts/SettingsContext';
 import { formatLength } from '@/domain/units';
 import { space, touchTarget } from '@/theme';
@@ -31,7 +31,8 @@ function StorageNotice() {
 
 /** What floats over the map's top left corner. Only its buttons take taps from the map. */
 export function Notices({ children }: { children: ReactNode }) {
-  const { tool, shape, selected, message, actions } = useMapTool();
+  const { tool, selected, message, actions } = useMapTool();
+  const { shape } = useToolShape();
   const { units } = useSettings().settings;
   const { bridgedM } = shape.figures;
   return (

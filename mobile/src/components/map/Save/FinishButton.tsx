@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Question } from '@/components/modals/Question';
 import { Button } from '@/components/shared/Button';
 import { useDraft, type SaveDetails } from '@/contexts/DraftContext';
-import { useMapTool } from '@/contexts/MapToolContext';
+import { useMapTool, useToolShape } from '@/contexts/MapToolContext';
 import type { Finished } from '@/domain/draft/draft';
 import { finishProblem } from '@/domain/recording/finishProblem';
 import { useToolAttempt } from '@/hooks/map/useToolAttempt';
@@ -12,7 +12,8 @@ import { SaveSheet } from './SaveSheet';
 /** Finish, and the Save sheet or the objection that follows it. */
 export function FinishButton() {
   const { draft, actions: draftActions } = useDraft();
-  const { kind, shape, actions } = useMapTool();
+  const { kind, actions } = useMapTool();
+  const { shape } = useToolShape();
   const attempt = useToolAttempt();
   const [result, setResult] = useState<Finished | null>(null);
   // Kept here, so that Cancel loses nothing that was typed.

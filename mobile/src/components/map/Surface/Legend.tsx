@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
@@ -6,18 +7,24 @@ import { useTileInfo } from '@/hooks/useTileInfo';
 import { colors, space } from '@/theme';
 import { useLiveViewport } from './ViewportContext';
 
-/** The scale bar and the base map's attribution. */
-export function Legend() {
+function ScaleBar() {
   const { label, widthPx } = scaleBar(useLiveViewport(), useSettings().settings.units, 130);
+  return (
+    <View accessible role="img" aria-label={`Scale ${label}`} style={styles.scale}>
+      <Text size="caption" maxFontSizeMultiplier={1}>
+        {label}
+      </Text>
+      <View style={[styles.bar, { width: widthPx }]} />
+    </View>
+  );
+}
+
+/** The scale bar and the base map's attribution. */
+export const Legend = memo(function Legend() {
   const attribution = useTileInfo()?.base.attribution;
   return (
     <View style={styles.legend}>
-      <View accessible role="img" aria-label={`Scale ${label}`} style={styles.scale}>
-        <Text size="caption" maxFontSizeMultiplier={1}>
-          {label}
-        </Text>
-        <View style={[styles.bar, { width: widthPx }]} />
-      </View>
+      <ScaleBar />
       {!!attribution && (
         <Text size="caption" numberOfLines={2} maxFontSizeMultiplier={1} style={styles.attribution}>
           {attribution}
@@ -25,7 +32,7 @@ export function Legend() {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   legend: {

@@ -115,6 +115,16 @@ test('the map shows what is in view and in no hidden folder, across the antimeri
   expect(await onMap()).toEqual(['deep', 'west']);
 });
 
+test('an outline that the map already has is kept, under the latest name', async () => {
+  const ids = await addTree(ANA, { old: {}, fresh: { radiusDeg: 0.0005 } });
+  const outline = { line: [], ground: null };
+  await renameNode(ANA, ids.old, 'renamed');
+  const [old, fresh] = await read((sql) => readOutlinesInView(sql, ANA, WORLD, 9, new Map([[ids.old, outline]])));
+  expect(old.name).toBe('renamed');
+  expect(old.outline).toBe(outline);
+  expect(fresh.outline.line).toHaveLength(4);
+});
+
 test('the next save is offered the last folder, or the nearest one left, and the next free name', async () => {
   const defaults = () => read((sql) => readSaveDefaults(sql, ANA));
   expect(await defaults()).toEqual({ folderId: null, path: [], name: '', fellBack: false });

@@ -93,29 +93,35 @@ export async function readFolderMeasurements(
   return rows.map((row) => ({ ...unpack(row), path: pathTo(row.folderId).slice(levels) }));
 }
 
-/** The measurements that the map shows within `view`: the `limit` widest, where there are more. */
+/**
+ * The measurements that the map shows within `view`: the `limit` widest, where there are more.
+ * An outline never changes, so those in `known`, by id, are not read again.
+ */
 export async function readOutlinesInView(
   sql: Sql,
   account: string,
   view: Bounds,
   limit: number,
+  known = new Map<string, Outline>(),
 ): Promise<SavedOutline[]> {
   const rows = await sql.all<Omit<SavedOutline, 'bounds' | 'outline'> & Bounds & { outline: string }>(
-    `SELECT name, kind, m.id, north, south, east, west, outline FROM (
+    `SELECT name, kind, m.id, north, south, east, west,
+       iif(m.id IN (SELECT value FROM json_each(?7)), '', outline) AS outline
+     FROM (
        SELECT m.rowid AS row, n.name, n.kind
        FROM measurements m INDEXED BY measurements_by_place CROSS JOIN nodes_on_map n USING (id)
        WHERE n.account = ?1 AND south <= ?2 AND north >= ?3 AND (
          west <= ?4 AND east >= ?5 OR west + 360 <= ?4 AND east + 360 >= ?5 OR west - 360 <= ?4 AND east - 360 >= ?5)
        ORDER BY north - south + east - west DESC LIMIT ?6
      ) CROSS JOIN measurements m ON m.rowid = row`,
-    [account, view.north, view.south, view.east, view.west, limit],
+    [account, view.north, view.south, view.east, view.west, limit, JSON.stringify([...known.keys()])],
   );
   return rows.map(({ id, name, kind, outline, ...bounds }) => ({
     id,
     name,
     kind,
     bounds,
-    outline: JSON.parse(outline),
+    outline: known.get(id) ?? JSON.parse(outline),
   }));
 }
 
