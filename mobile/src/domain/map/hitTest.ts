@@ -25,7 +25,8 @@ export function outlineAt(view: Viewport, at: ScreenPoint, outlines: SavedOutlin
   const hits = level.flatMap((saved) => {
     const line = saved.outline.line.map((place) => toScreen(view, place));
     if (saved.kind === 'area' && windsAround(line, at)) return { saved, rank: 1 };
-    const near = line.some((from, index) => offEdge(at, from, line[index + 1] ?? from) <= REACH_PX);
+    const closing = saved.kind === 'area' ? line[0] : undefined;
+    const near = line.some((from, index) => offEdge(at, from, line[index + 1] ?? closing ?? from) <= REACH_PX);
     return near ? { saved, rank: saved.kind === 'area' ? 2 : 0 } : [];
   });
   return hits.sort((a, b) => a.rank - b.rank || extent(a.saved) - extent(b.saved))[0]?.saved;
