@@ -4,10 +4,13 @@ import type { Fix } from '@/types/measurement';
 import { useLocationAccess } from './useLocationAccess';
 
 /** The latest fix. The receiver runs only while `active`, and the last fix is kept after that. */
-export function usePosition(active: boolean): Fix | null {
+export function usePosition(active: boolean, { heights = false } = {}): Fix | null {
   const { access } = useLocationAccess();
   const allowed = access === 'granted' || access === 'approximate';
   const [fix, setFix] = useState<Fix | null>(null);
-  useEffect(() => (active && allowed ? watchFixes(setFix) : undefined), [active, allowed, access]);
+  useEffect(
+    () => (active && allowed ? watchFixes(setFix, { heights }) : undefined),
+    [active, allowed, access, heights],
+  );
   return allowed ? fix : null;
 }

@@ -8,7 +8,7 @@ const SILENCE_MS = 10_000;
 
 /** The latest fix, and whether the signal is too poor or has been silent too long to measure with. */
 export function useSignal(): { fix: Fix | null; weak: boolean } {
-  const fix = usePosition(useIsFocused());
+  const fix = usePosition(useIsFocused(), { heights: true });
   const [silentAfter, setSilentAfter] = useState<Fix | null>();
   useEffect(() => {
     const timer = setTimeout(() => setSilentAfter(fix), SILENCE_MS);

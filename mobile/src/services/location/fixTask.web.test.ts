@@ -1,4 +1,5 @@
 import { defineFixTask, isFixTaskRunning, startFixTask, stopFixTask } from './fixTask.web';
+import { fixesDelivered } from './fixes';
 import { watchFixes } from './watch';
 
 jest.mock('./device', () => jest.requireActual('./device.web'));
@@ -24,6 +25,7 @@ test('in the browser, a recording starts where the user stands and gets every fi
   void report(2, 6000);
   await stopFixTask();
   await report(3, 7000);
+  await fixesDelivered();
   stopDot();
 
   expect(await isFixTaskRunning()).toBe(false);

@@ -13,7 +13,7 @@ export async function startFixTask(): Promise<void> {
   // A browser reports a position only when it changes, so the latest one is where the user stands now, and so is one
   // that was on its way. Each gets a time of its own, or the second would pass for a repeat.
   let earliestMs = Date.now();
-  stop ??= watchFixes((fix) => void handle([{ ...fix, t: Math.max(fix.t, earliestMs++) }]));
+  stop ??= watchFixes((fix) => void handle([{ ...fix, t: Math.max(fix.t, earliestMs++) }]), { heights: true });
 }
 
 export const isFixTaskRunning = async (): Promise<boolean> => stop !== undefined;

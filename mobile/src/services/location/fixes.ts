@@ -11,17 +11,20 @@ async function heightOf({ coords }: LocationObject, datum: HeightDatum): Promise
   return (await loadGeoid()).ellipsoidToEgm96(latitude, longitude, altitude);
 }
 
-async function fixOf(location: LocationObject, datum: HeightDatum): Promise<Fix> {
+async function fixOf(location: LocationObject, datum: HeightDatum | null): Promise<Fix> {
   const { latitude: lat, longitude: lon, accuracy: accuracyM, speed: speedMs } = location.coords;
   // A height that cannot be converted is unknown; the position is still good.
-  const elevM = await heightOf(location, datum).catch(() => null);
+  const elevM = datum && (await heightOf(location, datum).catch(() => null));
   return { t: Math.round(location.timestamp), lat, lon, elevM, accuracyM, speedMs };
 }
 
 const inTurn = createSerial();
 
-/** Calls resolve in the order they were made, so a fix that waits for the geoid is not overtaken. */
-export function toFixes(locations: LocationObject[], datum: HeightDatum): Promise<Fix[]> {
+/**
+ * With no `datum`, heights are left unknown.
+ * Calls resolve in the order they were made, so a fix that waits for the geoid is not overtaken.
+ */
+export function toFixes(locations: LocationObject[], datum: HeightDatum | null): Promise<Fix[]> {
   return inTurn(() => Promise.all(locations.map((location) => fixOf(location, datum))));
 }
 

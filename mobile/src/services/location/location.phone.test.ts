@@ -66,16 +66,21 @@ describe('access', () => {
 
 describe('the watch', () => {
   const remove = jest.fn();
-  const report = (...args) => Location.watchPositionAsync.mock.lastCall[1](location(...args));
+  function report() {
+    Location.watchPositionAsync.mock.lastCall[1](location());
+    return settled();
+  }
   beforeEach(() => Location.watchPositionAsync.mockResolvedValue({ remove }));
 
-  test('is shared, gives heights above sea level, and ends with its last listener', async () => {
+  test('is shared, gives heights above sea level to those who ask, and ends with its last listener', async () => {
     const [dot, late] = [jest.fn(), jest.fn()];
     const stopDot = watchFixes(dot);
     await report();
-    const stopLate = watchFixes(late);
+    expect(loadGeoid).not.toHaveBeenCalled();
+    const stopLate = watchFixes(late, { heights: true });
+    await settled();
     const fix = { t: 1000, lat: 0, lon: 0, elevM: ios ? 100 : ABOVE_SEA_M, accuracyM: 4, speedMs: 1.5 };
-    expect([dot.mock.calls, late.mock.calls]).toEqual([[[fix]], [[fix]]]);
+    expect([dot.mock.calls, late.mock.calls]).toEqual([[[{ ...fix, elevM: null }]], [[fix]]]);
     expect(Location.watchPositionAsync).toHaveBeenCalledTimes(1);
 
     stopDot();

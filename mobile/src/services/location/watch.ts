@@ -1,3 +1,4 @@
+import type { LocationObject } from 'expo-location';
 import type { Fix } from '@/types/measurement';
 import { createSignal } from '@/utils/signal';
 import { WATCH_DATUM, watchDevice } from './device';
@@ -5,13 +6,11 @@ import { toFixes } from './fixes';
 import { noteFixTime } from './receiverClock';
 
 function startWatch() {
-  const watch = { signal: createSignal<Fix>(), listeners: 0, latest: null as Fix | null };
-  const subscription = watchDevice(async (location) => {
+  const watch = { signal: createSignal<LocationObject>(), listeners: 0, latest: null as LocationObject | null };
+  const subscription = watchDevice((location) => {
     noteFixTime(location.timestamp);
-    for (const fix of await toFixes([location], WATCH_DATUM)) {
-      watch.latest = fix;
-      watch.signal.emit(fix);
-    }
+    watch.latest = location;
+    watch.signal.emit(location);
   }).catch(() => {
     // Without access there are no fixes, and `checkAccess` says why. The next listener tries again.
     if (shared === watch) shared = undefined;
@@ -24,12 +23,16 @@ let shared: ReturnType<typeof startWatch> | undefined;
 /**
  * Fixes while the app is open, starting with the latest if there is one. All listeners share one watch of the receiver.
  * Subscribe once access is granted, and again after it changes. Returns the call that ends the subscription.
+ * Heights are given only on request, since the first one holds up the app while the geoid loads.
  */
-export function watchFixes(listener: (fix: Fix) => void): () => void {
+export function watchFixes(listener: (fix: Fix) => void, { heights = false } = {}): () => void {
+  const deliver = async (location: LocationObject) => {
+    for (const fix of await toFixes([location], heights ? WATCH_DATUM : null)) listener(fix);
+  };
   const watch = (shared ??= startWatch());
-  const unsubscribe = watch.signal.subscribe(listener);
+  const unsubscribe = watch.signal.subscribe(deliver);
   watch.listeners++;
-  if (watch.latest) listener(watch.latest);
+  if (watch.latest) void deliver(watch.latest);
 
   return () => {
     unsubscribe();
