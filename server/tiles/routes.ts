@@ -88,7 +88,8 @@ async function serveLayer(app: FastifyInstance, layer: Layer, config?: LayerConf
 export async function tileRoutes(app: FastifyInstance, config: Pick<Config, 'basemap' | 'terrain'>): Promise<void> {
   const base = await serveLayer(app, BASE, config.basemap);
   const terrain = await serveLayer(app, TERRAIN, config.terrain);
-  app.addHook('onListen', async () => void setImmediate(prepareWorld));
+  // A tile server covers the world, so the atlas may never be needed.
+  if (!base?.remote) app.addHook('onListen', async () => void setImmediate(prepareWorld));
   const info: TileInfo = {
     base: { attribution: [base?.attribution, WORLD_CREDIT].filter(Boolean).join(' · '), revision: revisionOf(base) },
     terrain: terrain

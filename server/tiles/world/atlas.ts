@@ -18,7 +18,7 @@ type Collection = Extract<Parameters<typeof meshArcs>[1], { type: 'GeometryColle
 
 /**
  * Joins arcs, which hold steps on a grid, into one path. The library's own decoding makes an array of each of the half
- * a million points, which takes several times as long. On the flat map, a line over the antimeridian carries on past the edge.
+ * a million points, which is slow. On the flat map, a line over the antimeridian carries on past the edge.
  */
 function joinArcs({ arcs, transform }: Topology, indices: number[]): Path {
   const { scale, translate } = transform!;
