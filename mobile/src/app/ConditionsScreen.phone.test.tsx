@@ -137,3 +137,10 @@ test('gives conditions for the position once there is one, and says when that is
   await pass(12 * MINUTE_MS);
   expect(screen.getByText('Your position is from 12 minutes ago.')).toBeOnTheScreen();
 });
+
+test('names the wait for a screen reader, in the props that the native spinner knows', async () => {
+  backendAnswers(() => new Promise(() => undefined));
+  await show(<ConditionsScreen />);
+  const name = 'Loading the conditions';
+  expect(screen.getByLabelText(name).props).toMatchObject({ accessible: true, accessibilityLabel: name });
+});
