@@ -121,6 +121,25 @@ test('a drag that starts 15 px off a handle moves it and adds nothing', async ({
   }
 });
 
+test('a pinch that falls on a vertex leaves it in place, and one finger then drags it', async ({ phone }) => {
+  await draw(phone);
+  const size = await liveSize(phone).innerText();
+  const cdp = await phone.context.newCDPSession(phone.page);
+  async function spread(fingers: { x: number; y: number }[]) {
+    const at = (px: number) => fingers.map(({ x, y }, id) => ({ id, x, y: y + (id ? -px : px) }));
+    await cdp.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: at(0) });
+    for (const px of [10, 20, 30])
+      await cdp.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: at(px) });
+    await cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+
+  await spread([await centreOf(phone, 'Vertex 4'), await centreOf(phone, 'Vertex 2')]);
+  await spread([await centreOf(phone, 'Vertex 4')]);
+  await expect(liveSize(phone)).not.toHaveText(size);
+  await phone.press('Undo vertex');
+  await expect(liveSize(phone)).toHaveText(size);
+});
+
 test('a bow tie counts both of its halves and marks the crossing', async ({ phone }) => {
   const [a, b, c, d] = square(300);
   await draw(phone, [a, b, d, c]);

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Notice } from '@/components/shared/Notice';
 import { useDraft } from '@/contexts/DraftContext';
@@ -18,6 +18,7 @@ import type { TabRoutes } from '@/types/navigation';
 import { tick } from '@/utils/tick';
 import { CarriedVertex } from './Editor/CarriedVertex';
 import { Handles } from './Editor/Handles';
+import { createPinchWatch, type PinchWatch } from './Editor/pinchWatch';
 import { AccessNotice } from './Notices/AccessNotice';
 import { Notices } from './Notices/Notices';
 import { Rail } from './Rail/Rail';
@@ -29,10 +30,15 @@ import { ToolSurface } from './ToolSurface';
 /** The Map tab's map, with everything that lies on it. */
 export function HomeMap() {
   const start = useMapCentre();
-  return start ? <RestoredMap start={start} /> : <View style={{ flex: 1 }} />;
+  const [pinch] = useState(createPinchWatch);
+  return (
+    <View style={{ flex: 1 }} {...pinch.touchProps}>
+      {start && <RestoredMap start={start} pinch={pinch} />}
+    </View>
+  );
 }
 
-function RestoredMap({ start }: { start: Camera }) {
+function RestoredMap({ start, pinch }: { start: Camera; pinch: PinchWatch }) {
   const navigation = useNavigation();
   const fit = useRoute<RouteProp<TabRoutes, 'Map'>>().params?.fit;
   const map = useRef<MapControl>(null);
@@ -76,7 +82,7 @@ function RestoredMap({ start }: { start: Camera }) {
       <Anchored>{focused && <SavedLabels outlines={outlines} />}</Anchored>
       {position && <Dot place={position} label="Your position" />}
       <Anchored>
-        <Handles />
+        <Handles pinch={pinch} />
         <CarriedVertex />
       </Anchored>
       <Notices>

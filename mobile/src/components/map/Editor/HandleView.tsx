@@ -12,6 +12,7 @@ const HALF = touchTarget / 2;
 const ACTIVATE = Platform.select({ android: [{ name: 'activate' }] });
 
 export interface HandleEvents {
+  onTouch(): void;
   /** `at` is `null` when the drag is called off. */
   onDrag(handle: Handle, at: ScreenPoint | null): void;
   onDrop(handle: Handle, at: ScreenPoint): void;
@@ -34,7 +35,10 @@ function gestureFor(handle: Handle, events: HandleEvents, down: Touch) {
     .withTestId(`${handle.action}-${handle.index}`)
     .minDistance(SLOP_PX)
     .maxPointers(1)
-    .onBegin(({ absoluteX, absoluteY }) => Object.assign(down, { absoluteX, absoluteY }))
+    .onBegin(({ absoluteX, absoluteY }) => {
+      Object.assign(down, { absoluteX, absoluteY });
+      events.onTouch();
+    })
     .onUpdate((touch) => events.onDrag(handle, carried(touch)))
     .onEnd((touch, dropped) => (dropped ? events.onDrop(handle, carried(touch)) : events.onDrag(handle, null)));
   const tap = Gesture.Tap()
@@ -55,7 +59,10 @@ export const HandleView = memo(function HandleView({ handle, events, selected, u
   // It outlives the gesture, which is made anew in the middle of a drag when a vertex's height arrives.
   const [down] = useState<Touch>({ absoluteX: 0, absoluteY: 0 });
   const gesture = useMemo(() => gestureFor(handle, events, down), [handle, events, down]);
-  const activate = () => events.onTap(handle, handle);
+  function activate() {
+    events.onTouch();
+    events.onTap(handle, handle);
+  }
   const isVertex = handle.action === 'move';
   return (
     <GestureDetector gesture={gesture}>

@@ -4,6 +4,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { toPlace } from '@/domain/map/viewport';
 import { SettledViewport } from '../Surface/ViewportContext';
 import { Handles } from './Handles';
+import { createPinchWatch } from './pinchWatch';
 
 const mockTool = { kind: 'distance', sketch: null, dragging: null, selected: null, actions: null };
 jest.mock('@/contexts/MapToolContext', () => ({ useMapTool: () => mockTool, useToolShape: () => mockTool }));
@@ -11,11 +12,16 @@ jest.mock('@/contexts/MapToolContext', () => ({ useMapTool: () => mockTool, useT
 const view = { lat: 47, lon: 8, zoom: 16, width: 390, height: 600 };
 const at = (x, y) => toPlace(view, { x, y });
 
+const pinch = createPinchWatch();
+const fingersDown = (count) => pinch.touchProps.onTouchStart({ nativeEvent: { touches: Array(count) } });
+const touch = (callback, absoluteX, absoluteY) =>
+  act(async () => void getByGestureTestId('move-1').handlers[callback]({ absoluteX, absoluteY }, true));
+
 function show(points) {
   mockTool.sketch = { points };
   return (
     <SettledViewport value={view}>
-      <Handles />
+      <Handles pinch={pinch} />
     </SettledViewport>
   );
 }
@@ -26,8 +32,6 @@ beforeEach(() => {
 });
 
 test('a vertex lands under the finger though its height arrives during the drag', async () => {
-  const touch = (callback, absoluteX, absoluteY) =>
-    act(async () => void getByGestureTestId('move-1').handlers[callback]({ absoluteX, absoluteY }, true));
   await touch('onBegin', 310, 250);
   await touch('onUpdate', 300, 270);
   await act(async () => screen.rerender(show([at(100, 100), { ...at(300, 100), elevM: 420 }])));
@@ -36,6 +40,24 @@ test('a vertex lands under the finger though its height arrives during the drag'
   const place = { lat: expect.closeTo(lat, 8), lon: expect.closeTo(lon, 8) };
   expect(mockTool.actions.edit.mock.calls).toEqual([[{ type: 'move', index: 1, place }]]);
 });
+
+test.each(['before', 'after'])(
+  'a pinch whose other finger lands %s the one on a vertex moves nothing',
+  async (when) => {
+    fingersDown(when === 'before' ? 2 : 1);
+    await touch('onBegin', 310, 250);
+    if (when === 'after') fingersDown(2);
+    await touch('onUpdate', 300, 270);
+    fingersDown(0);
+    await touch('onEnd', 290, 290);
+    expect(mockTool.actions.drag.mock.calls).toEqual([[null], [null]]);
+    expect(mockTool.actions.edit).not.toHaveBeenCalled();
+
+    await touch('onBegin', 310, 250);
+    await touch('onEnd', 290, 290);
+    expect(mockTool.actions.edit).toHaveBeenCalledTimes(1);
+  },
+);
 
 test('a screen reader selects a vertex', () => {
   const vertex = screen.getByLabelText('Vertex 2');

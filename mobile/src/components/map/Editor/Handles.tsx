@@ -6,12 +6,13 @@ import type { ScreenPoint } from '@/types/map';
 import { tick } from '@/utils/tick';
 import { useSettledViewport } from '../Surface/ViewportContext';
 import { HandleView, type HandleEvents } from './HandleView';
+import type { PinchWatch } from './pinchWatch';
 
 /** A tap farther than this from a midpoint's dot was meant for the map. */
 const ON_DOT_PX = 12;
 
 /** The vertex editor: ordinary views above the map, so that it is the same on every platform. */
-export function Handles() {
+export function Handles({ pinch }: { pinch: PinchWatch }) {
   const view = useSettledViewport();
   const { kind, sketch, selected, actions } = useMapTool();
   const { dragging } = useToolShape();
@@ -21,16 +22,18 @@ export function Handles() {
   const events = useMemo<HandleEvents>(() => {
     const editBy = ({ action, index }: Handle, at: ScreenPoint) => ({ type: action, index, place: toPlace(view, at) });
     return {
-      onDrag: (handle, at) => actions.drag(at && editBy(handle, at)),
-      onDrop: (handle, at) => actions.edit(editBy(handle, at)),
+      onTouch: pinch.begin,
+      onDrag: (handle, at) => actions.drag(at && !pinch.pinched() ? editBy(handle, at) : null),
+      onDrop: (handle, at) => (pinch.pinched() ? actions.drag(null) : actions.edit(editBy(handle, at))),
       onTap(handle, at) {
+        if (pinch.pinched()) return;
         tick();
         if (handle.action === 'move') actions.select(handle.index);
         else if (pixelsBetween(handle, at) <= ON_DOT_PX) actions.edit(editBy(handle, handle));
         else actions.edit({ type: 'add', place: toPlace(view, at) });
       },
     };
-  }, [view, actions]);
+  }, [view, actions, pinch]);
 
   return handles.map((handle) => (
     <HandleView
