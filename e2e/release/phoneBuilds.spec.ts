@@ -28,9 +28,11 @@ function prebuild(settings = SETTINGS) {
   return expo(join(folder, 'mobile'), ['prebuild', '--no-install'], settings);
 }
 
-test('the iOS and Android bundles export', () => {
+test('the iOS and Android bundles export, and Hermes compiles them', () => {
+  // React Native ships its compiler for no Linux but x64.
+  const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
   const platforms = ['--platform', 'ios', '--platform', 'android'];
-  const { status, output } = expo('mobile', ['export', ...platforms, '--no-bytecode', '--output-dir', folder]);
+  const { status, output } = expo('mobile', ['export', ...platforms, ...bytecode, '--output-dir', folder]);
   expect(status, output).toBe(0);
   for (const platform of ['ios', 'android']) {
     const bundles = join(folder, '_expo/static/js', platform);
