@@ -14,14 +14,14 @@ export const tokenRejections = createSignal();
 const REFUSALS: Record<number, string> = {
   401: 'Wrong e-mail or password',
   409: 'Account already exists',
-  429: 'Too many attempts – wait a few minutes and try again',
+  429: 'Too many attempts. Wait a few minutes and try again.',
 };
 
 function refuse(error: unknown): never {
   if (isUnanswered(error)) throw new Refusal('No connection – try again');
   const status = statusOf(error);
   if (status === undefined) throw error;
-  throw new Refusal(REFUSALS[status] ?? 'The server has a problem – try again later');
+  throw new Refusal(REFUSALS[status] ?? 'The server has a problem. Try again later.');
 }
 
 function callAs(account: string | null): void {

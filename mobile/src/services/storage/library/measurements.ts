@@ -132,7 +132,7 @@ export function saveNotes(account: string, id: string, typed: string): Promise<v
       'UPDATE nodes SET notes_key = ?, updated_at = ? WHERE id = ? AND account = ? AND deleted_at IS NULL',
       [searchKey(notes), new Date().toISOString(), id, account],
     );
-    if (changes === 0) throw new Refusal('This measurement has been deleted');
+    if (changes === 0) throw new Refusal('This measurement has been deleted.');
     await sql.run('UPDATE measurements SET notes = ? WHERE id = ?', [notes, id]);
   });
 }

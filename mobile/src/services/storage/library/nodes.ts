@@ -7,7 +7,7 @@ import { Refusal } from '@/utils/refusal';
 import { write, type Sql } from '../database';
 import { readPath, refreshTotals } from './tree';
 
-export const FOLDER_GONE = 'That folder has been deleted';
+export const FOLDER_GONE = 'That folder has been deleted.';
 
 interface NewNode {
   id: string;

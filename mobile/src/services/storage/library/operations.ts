@@ -77,7 +77,7 @@ export function renameNode(account: string, id: string, typed: string): Promise<
        WHERE id = ? AND account = ? AND deleted_at IS NULL`,
       [id, account],
     );
-    if (!row) throw new Refusal('This item has been deleted');
+    if (!row) throw new Refusal('This item has been deleted.');
     if (name === row.name) return;
     if (row.kind === 'folder') await checkFolderName(sql, account, id, row.folderId, name);
     await sql.run(

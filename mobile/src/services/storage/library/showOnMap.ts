@@ -20,7 +20,7 @@ export function showOnMap(account: string, { id, folderId }: { id: string; folde
        ORDER BY west`,
       [account, JSON.stringify([id])],
     );
-    if (boxes.length === 0) throw new Refusal('All that this folder holds is in hidden folders');
+    if (boxes.length === 0) throw new Refusal('All that this folder holds is in hidden folders.');
     return boundsOf(
       boxes.flatMap(({ north, south, east, west }) => [
         { lat: south, lon: west },

@@ -32,7 +32,7 @@ export function undoOperation(account: string, operationId: number): Promise<str
        CROSS JOIN nodes n ON n.id = step.value AND ifnull(n.deleted_by, ?2) = ?2`,
       [JSON.stringify([...steps.keys()]), operationId],
     );
-    if (rows.length === 0) throw new Refusal(`Cannot undo: ${steps.size > 1 ? 'they were' : 'it was'} deleted since`);
+    if (rows.length === 0) throw new Refusal(`Cannot undo: ${steps.size > 1 ? 'they were' : 'it was'} deleted since.`);
 
     const wanted = rows.map((row) => ({ ...row, ...steps.get(row.id) }));
     const pathTo = await readPaths(sql, account, parentsOf(wanted));
