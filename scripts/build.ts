@@ -16,7 +16,14 @@ const filesUnder = (path: string): string[] =>
 
 function sourcesHash(): string {
   const mobile = readdirSync('mobile').filter((name) => !/^(\.|node_modules|generated|ios|android|test)/.test(name));
-  const sources = ['package.json', 'contract', 'server', 'scripts', ...mobile.map((name) => join('mobile', name))];
+  const sources = [
+    'package.json',
+    'package-lock.json',
+    'contract',
+    'server',
+    'scripts',
+    ...mobile.map((name) => join('mobile', name)),
+  ];
   const hash = createHash('sha256');
   for (const file of sources.flatMap(filesUnder)) {
     if (!file.includes('.test.')) hash.update(file).update(readFileSync(file));
