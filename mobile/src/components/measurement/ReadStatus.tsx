@@ -19,7 +19,7 @@ export function ReadStatus({ subject, query: { data, isError, refetch } }: Props
       ) : data === null ? (
         <Text color="onDark">This measurement has been deleted.</Text>
       ) : (
-        <ActivityIndicator aria-label={`Reading ${subject}`} color={colors.onDark} />
+        <ActivityIndicator accessible accessibilityLabel={`Reading ${subject}`} color={colors.onDark} />
       )}
     </View>
   );
