@@ -1,5 +1,5 @@
 import type { Credentials } from '@field-mapping/contract/auth';
-import { createContext, use, useEffect, useMemo, useReducer, type ReactNode } from 'react';
+import { createContext, useEffect, useMemo, useReducer, type ReactNode } from 'react';
 import { useDeletionRetries } from '@/hooks/useDeletions';
 import {
   closeAccount,
@@ -10,6 +10,7 @@ import {
   tokenRejections,
   type Entry,
 } from '@/services/auth/session';
+import { useProvided } from './useProvided';
 
 export type { Entry };
 
@@ -72,11 +73,7 @@ export function AccountProvider({ children }: { children: ReactNode }) {
   return <AccountContext value={value}>{children}</AccountContext>;
 }
 
-function useAccountContext() {
-  const value = use(AccountContext);
-  if (!value) throw new Error('The account is only known inside AccountProvider');
-  return value;
-}
+const useAccountContext = () => useProvided(AccountContext);
 
 export const useSession = (): Session => useAccountContext().session;
 

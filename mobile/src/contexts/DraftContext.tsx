@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useMemo, useReducer, type Dispatch, type ReactNode } from 'react';
+import { createContext, useEffect, useMemo, useReducer, type Dispatch, type ReactNode } from 'react';
 import { finished, type Draft, type Finished, type ManualDraft } from '@/domain/draft/draft';
 import type { Edit } from '@/domain/draft/sketch';
 import { useVertexElevations } from '@/hooks/map/useVertexElevations';
@@ -15,6 +15,7 @@ import * as recorder from '@/services/measuring/recorder';
 import type { MeasurementKind, Point } from '@/types/measurement';
 import { useAccount } from './AccountContext';
 import { LOADING, nextDraftState, type DraftChange, type DraftState } from './draftState';
+import { useProvided } from './useProvided';
 
 export type { SaveDetails };
 
@@ -77,8 +78,4 @@ export function DraftProvider({ children }: { children: ReactNode }) {
   return <DraftContext value={value}>{children}</DraftContext>;
 }
 
-export function useDraft() {
-  const value = use(DraftContext);
-  if (!value) throw new Error('The draft is only known inside DraftProvider');
-  return value;
-}
+export const useDraft = () => useProvided(DraftContext);

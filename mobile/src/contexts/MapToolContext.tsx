@@ -1,9 +1,10 @@
-import { createContext, use, useEffect, useMemo, useReducer, type Context, type ReactNode } from 'react';
+import { createContext, useEffect, useMemo, useReducer, type ReactNode } from 'react';
 import { edited, EMPTY_SKETCH, type Edit, type Sketch } from '@/domain/draft/sketch';
 import { measure } from '@/domain/geodesy/measure';
 import type { LiveSnapshot } from '@/domain/recording/liveTrack';
 import type { MeasurementKind } from '@/types/measurement';
 import { useDraft } from './DraftContext';
+import { useProvided } from './useProvided';
 
 export type Tool = 'gps' | 'manual' | 'profile';
 
@@ -105,12 +106,6 @@ export function MapToolProvider({ children }: { children: ReactNode }) {
       <ToolShapeContext value={shown}>{children}</ToolShapeContext>
     </MapToolContext>
   );
-}
-
-function useProvided<T>(context: Context<T | null>): T {
-  const value = use(context);
-  if (!value) throw new Error('The map tool is only known inside MapToolProvider');
-  return value;
 }
 
 export const useMapTool = () => useProvided(MapToolContext);

@@ -1,8 +1,9 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { createContext, use, useMemo, type ReactNode } from 'react';
+import { createContext, useMemo, type ReactNode } from 'react';
 import { readSettings, writeSettings } from '@/services/storage/settings';
 import { DEFAULT_SETTINGS, type Settings } from '@/types/settings';
 import { useAccount } from './AccountContext';
+import { useProvided } from './useProvided';
 
 interface SettingsAccess {
   settings: Settings;
@@ -35,8 +36,4 @@ export function SettingsProvider({ children }: { children: ReactNode }) {
   return isFetched && <SettingsContext value={value}>{children}</SettingsContext>;
 }
 
-export function useSettings(): SettingsAccess {
-  const value = use(SettingsContext);
-  if (!value) throw new Error('Settings are only known inside SettingsProvider');
-  return value;
-}
+export const useSettings = () => useProvided(SettingsContext);

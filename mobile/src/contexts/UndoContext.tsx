@@ -1,8 +1,9 @@
-import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useLibraryQuery } from '@/hooks/library/useLibraryQuery';
 import { expireOperation, readUndoOffers, undoOperation } from '@/services/storage/library/undo';
 import type { UndoOffer } from '@/types/library';
 import { useAccount } from './AccountContext';
+import { useProvided } from './useProvided';
 
 const DOUBLE_TAP_MS = 400;
 
@@ -53,8 +54,4 @@ export function UndoProvider({ children }: { children: ReactNode }) {
   return <UndoContext value={value}>{children}</UndoContext>;
 }
 
-export function useUndo(): UndoAccess {
-  const value = use(UndoContext);
-  if (!value) throw new Error('Undo is only offered inside UndoProvider');
-  return value;
-}
+export const useUndo = () => useProvided(UndoContext);

@@ -5,7 +5,8 @@ import { freeName } from './names';
 import { formatRows, placeName, quoted } from './wording';
 
 export const MAX_LEVELS = 20;
-export const TOO_DEEP = `Folders nest at most ${MAX_LEVELS} levels deep`;
+const DEPTH_RULE = `nest at most ${MAX_LEVELS} levels deep`;
+export const TOO_DEEP = `Folders ${DEPTH_RULE}.`;
 
 export interface Placed extends NamedNode {
   kind: NodeKind;
@@ -15,7 +16,7 @@ export interface Placed extends NamedNode {
 /** The folder that a path leads to. */
 export const endOf = (path: FolderPath): string | null => path.at(-1)?.id ?? null;
 
-export const nameTaken = (name: string): string => `There is already a folder named ${quoted(name)} here`;
+export const nameTaken = (name: string): string => `There is already a folder named ${quoted(name)} here.`;
 
 const slotOf = ({ folderId, name }: Placed) => `${folderId}/${identityKey(name)}`;
 const isFolder = (row: Placed) => row.kind === 'folder';
@@ -53,14 +54,14 @@ export function checkMove(folders: Placed[], rows: Placed[], folderId: string | 
   const moved = rows.filter(isFolder).map((row) => ({ ...row, folderId }));
   if (moved.length === 0) return;
   const tree = arrange(folders, moved);
-  if (tree.insideItself) throw new Refusal(`${quoted(tree.insideItself.name)} cannot be moved into itself`);
+  if (tree.insideItself) throw new Refusal(`${quoted(tree.insideItself.name)} cannot be moved into itself.`);
   if (tree.overlong().length > 0) throw new Refusal(TOO_DEEP);
 
   const names = nameRegister(folders, moved);
   for (const row of moved) {
     const rivalId = names.rivalOf(row);
     if (rivalId && moved.some(({ id }) => id === rivalId)) {
-      throw new Refusal(`Two of these folders are named ${quoted(row.name)}. Rename one first`);
+      throw new Refusal(`Two of these folders are named ${quoted(row.name)}. Rename one first.`);
     }
     if (rivalId) throw new Refusal(nameTaken(row.name));
     names.claim(row);
@@ -96,7 +97,7 @@ export function planReturn(folders: Placed[], rows: Returning[]): { placed: Plac
   const tree = arrange(folders, placed);
   if (tree.insideItself) {
     const name = quoted(tree.insideItself.name);
-    throw new Refusal(`Cannot undo: the folder that ${name} came from is now inside it`);
+    throw new Refusal(`Cannot undo: the folder that ${name} came from is now inside it.`);
   }
 
   const returning = new Set<Placed>(placed.filter(isFolder));
@@ -118,7 +119,7 @@ export function planReturn(folders: Placed[], rows: Returning[]): { placed: Plac
   const homeless = placed.filter((row) => row.homeGone);
   const remarks = [
     ...displaced(homeless, homeless.length > 1 ? 'the folders they were in are gone' : 'its folder is gone'),
-    ...displaced([...lifted], TOO_DEEP.toLowerCase()),
+    ...displaced([...lifted], `folders ${DEPTH_RULE}`),
     ...giveFreeNames(folders, [...returning]),
   ];
   return { placed, remarks };
