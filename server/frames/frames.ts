@@ -4,7 +4,7 @@ import type { Forecast, HourGrids, Place } from '../conditions/sources';
 import { render, type Picture } from './render';
 
 /** A picture is drawn once, and forgotten with the grids that it was drawn from. */
-const drawn = new WeakMap<HourGrids, Partial<Record<WeatherLayer, Picture>>>();
+const drawn = new WeakMap<HourGrids, Partial<Record<WeatherLayer, Promise<Picture | undefined>>>>();
 
 export async function frameAt(
   forecast: Forecast,
@@ -20,6 +20,6 @@ export async function frameAt(
 
   const pictures = drawn.get(grids) ?? {};
   drawn.set(grids, pictures);
-  const picture = (pictures[layer] ??= render(grids, layer, region));
+  const picture = await (pictures[layer] ??= render(grids, layer, region));
   return picture ? { time: new Date(hour * HOUR_MS).toISOString(), layer, ...picture } : 'unavailable';
 }

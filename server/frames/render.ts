@@ -1,10 +1,10 @@
 import { FRAME_BANDS, type Frame, type WeatherLayer } from '@field-mapping/contract/conditions';
 import { latAt, MAX_LAT, worldX, worldY } from '@field-mapping/contract/mercator';
+import sharp from 'sharp';
 import type { Region } from '../conditions/gfs/region';
 import { between, columnAt, rowAt, type Grid } from '../conditions/grib/grid';
 import type { HourGrids } from '../conditions/sources';
 import { windAt } from '../conditions/weather';
-import { indexedPng } from './indexedPng';
 
 const WIDTH_PX = 640;
 /** Towards the poles the pixels grow taller instead of more. */
@@ -20,14 +20,21 @@ function gridOf(layer: WeatherLayer, { rainMmS, eastwardMs, northwardMs }: HourG
   return { ...eastwardMs, values: eastwardMs.values.map((east, i) => Math.hypot(east, northwardMs.values[i]!)) };
 }
 
-function paint(grid: Grid, layer: WeatherLayer, { north, south, east, west }: Frame['bounds']): Buffer {
+function paint(grid: Grid, layer: WeatherLayer, { north, south, east, west }: Frame['bounds']): Promise<Buffer> {
   const [top, span] = [worldY(north), worldY(south) - worldY(north)];
   const height = Math.min(MAX_HEIGHT_PX, Math.round((WIDTH_PX * span) / (worldX(east) - worldX(west))));
-  const columns = Float64Array.from({ length: WIDTH_PX }, (_, x) =>
+  const columns = Array.from({ length: WIDTH_PX }, (_, x) =>
     columnAt(grid, west + ((x + 0.5) / WIDTH_PX) * (east - west)),
   );
-  const starts = Float64Array.from(FRAME_BANDS[layer], ({ from }) => from);
-  const pixels = new Uint8Array(WIDTH_PX * height);
+  const starts = FRAME_BANDS[layer].map(({ from }) => from);
+  // Clear below the first band, and where there is no value.
+  const rgba = Buffer.from(
+    ['00000000', ...FRAME_BANDS[layer].map(({ color }) => `${color.slice(1)}FF`)].join(''),
+    'hex',
+  );
+  const palette = new Uint32Array(new Uint8Array(rgba).buffer);
+
+  const pixels = new Uint32Array(WIDTH_PX * height);
   // The grid is blended down to each row of pixels once, and then only along it.
   const line = new Float64Array(grid.columns);
   for (let y = 0; y < height; y++) {
@@ -38,15 +45,12 @@ function paint(grid: Grid, layer: WeatherLayer, { north, south, east, west }: Fr
       const value = line[left]! + (line[left + 1]! - line[left]!) * (columns[x]! - left);
       let band = 0;
       while (band < starts.length && value >= starts[band]!) band++;
-      pixels[y * WIDTH_PX + x] = band;
+      pixels[y * WIDTH_PX + x] = palette[band]!;
     }
   }
-  // Clear below the first band, and where there is no value.
-  return indexedPng(
-    pixels,
-    WIDTH_PX,
-    FRAME_BANDS[layer].map(({ color }) => color),
-  );
+  return sharp(new Uint8Array(pixels.buffer), { raw: { width: WIDTH_PX, height, channels: 4 } })
+    .png()
+    .toBuffer();
 }
 
 /** One for each whole degree of longitude, in rows as far apart on the map. */
@@ -64,14 +68,14 @@ function arrowsOver(grids: HourGrids, { north, south, east, west }: Frame['bound
 }
 
 /** Undefined if the hour lacks that layer: a clear picture would say "no rain". */
-export function render(grids: HourGrids, layer: WeatherLayer, region: Region): Picture | undefined {
+export async function render(grids: HourGrids, layer: WeatherLayer, region: Region): Promise<Picture | undefined> {
   const grid = gridOf(layer, grids);
   if (!grid) return undefined;
   const { north, south, east, west } = region;
   const bounds = { north: Math.min(MAX_LAT, north), south: Math.max(-MAX_LAT, south), east, west };
   return {
     bounds,
-    image: `data:image/png;base64,${paint(grid, layer, bounds).toString('base64')}`,
+    image: `data:image/png;base64,${(await paint(grid, layer, bounds)).toString('base64')}`,
     arrows: layer === 'wind' ? arrowsOver(grids, bounds) : [],
   };
 }

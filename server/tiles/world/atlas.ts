@@ -1,7 +1,7 @@
-import { worldX, worldY } from '@field-mapping/contract/mercator';
+import { lonNear, worldX, worldY } from '@field-mapping/contract/mercator';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { meshArcs } from 'topojson-client';
+import { feature, mesh } from 'topojson-client';
 import type { Box } from '../grid';
 
 /** World coordinates, flat: x, y, x, y… */
@@ -13,29 +13,16 @@ export interface Outlines {
   borders: Path[];
 }
 
-type Topology = Parameters<typeof meshArcs>[0];
-type Collection = Extract<Parameters<typeof meshArcs>[1], { type: 'GeometryCollection' }>;
+type Topology = Parameters<typeof mesh>[0];
+type Collection = Extract<Parameters<typeof mesh>[1], { type: 'GeometryCollection' }>;
 
-/**
- * Joins arcs, which hold steps on a grid, into one path. The library's own decoding makes an array of each of the half
- * a million points, which is slow. On the flat map, a line over the antimeridian carries on past the edge.
- */
-function joinArcs({ arcs, transform }: Topology, indices: number[]): Path {
-  const { scale, translate } = transform!;
+/** The atlas is spherical. On the flat map, a line over the antimeridian carries on past the edge. */
+function flatten(positions: number[][]): Path {
   const path: Path = [];
-  let lastX = 0.5;
-  for (const index of indices) {
-    const steps = arcs[index < 0 ? ~index : index]!;
-    const points = new Float64Array(2 * steps.length);
-    for (let step = 0, column = 0, row = 0; step < steps.length; step++) {
-      const at = 2 * (index < 0 ? steps.length - 1 - step : step);
-      points[at] = worldX((column += steps[step]![0]!) * scale[0] + translate[0]);
-      points[at + 1] = worldY((row += steps[step]![1]!) * scale[1] + translate[1]);
-    }
-    for (let at = 0; at < points.length; at += 2) {
-      lastX = points[at]! + Math.round(lastX - points[at]!);
-      path.push(lastX, points[at + 1]!);
-    }
+  let lon = 0;
+  for (const position of positions) {
+    lon = lonNear(position[0]!, lon);
+    path.push(worldX(lon), worldY(position[1]!));
   }
   return path;
 }
@@ -69,11 +56,12 @@ export function readAtlas(): Outlines {
   const file = createRequire(import.meta.url).resolve('world-atlas/countries-10m.json');
   const topology = JSON.parse(readFileSync(file, 'utf8')) as Topology;
   const { land, countries } = topology.objects as Record<'land' | 'countries', Collection>;
-  const rings = land.geometries.flatMap((geometry) => (geometry.type === 'MultiPolygon' ? geometry.arcs.flat() : []));
-  const lines = meshArcs(topology, countries, (one, other) => one !== other).arcs;
-  const pathOf = (indices: number[]) => joinArcs(topology, indices);
+  const rings = feature(topology, land).features.flatMap(({ geometry }) =>
+    geometry.type === 'MultiPolygon' ? geometry.coordinates.flat() : [],
+  );
+  const lines = mesh(topology, countries, (one, other) => one !== other).coordinates;
   return {
-    coasts: rings.map(pathOf).map(closeRoundPole).flatMap(withWrappedCopies),
-    borders: lines.map(pathOf).flatMap(withWrappedCopies),
+    coasts: rings.map(flatten).map(closeRoundPole).flatMap(withWrappedCopies),
+    borders: lines.map(flatten).flatMap(withWrappedCopies),
   };
 }
