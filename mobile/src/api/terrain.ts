@@ -5,6 +5,8 @@ export async function fetchTerrainTile(key: string, revision: string): Promise<U
   try {
     const reply = await publicApi.get<ArrayBuffer>(`/tiles/terrain/${key}`, {
       params: { v: revision },
+      // The system's HTTP cache would keep a second copy, which no erasure reaches.
+      headers: { 'Cache-Control': 'no-store' },
       responseType: 'arraybuffer',
     });
     return new Uint8Array(reply.data);

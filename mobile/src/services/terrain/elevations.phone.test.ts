@@ -17,6 +17,7 @@ function start() {
     if (backend.offline) throw new AxiosError('Network Error');
     if (config.url === '/tiles/info')
       return { data: { base: { attribution: '', revision: '' }, terrain: backend.terrain } };
+    expect(config.headers['Cache-Control']).toBe('no-store');
     if (backend.status) throw new AxiosError('Refused', undefined, config, undefined, { status: backend.status });
     const png =
       backend.body ?? encode(terrainTile(config.url.replace('/tiles/terrain/', ''), () => backend.heightM, 16));
