@@ -103,9 +103,11 @@ test.describe('a photograph too large to decode at once lies where the page puts
       ...{ width: SQUARE_PX, height: SQUARE_PX, filter: 'FlateDecode' },
       data: deflateSync(Buffer.alloc(3 * SQUARE_PX ** 2, Buffer.from(colourOf(square)))),
     }));
+    // Off the page, these take the file past 50 million pixels. Decoding one would refuse the file.
+    const unseen = Array(3).fill({ width: 4000, height: 4000, data: Buffer.from('undecodable'), filter: 'DCTDecode' });
     const placed = squares.map(({ column, row }, i) => `q 1 0 0 1 ${column} ${-1 - row} cm /Im${i} Do Q`);
-    const content = `80 0 0 65 50 505 cm ${placed.join(' ')}`;
-    const result = await render(page, buildPdf({ entries: sheet.iso, content, pictures }));
+    const content = `80 0 0 65 50 505 cm ${placed.join(' ')} 1 0 0 1 99 0 cm /Im36 Do /Im37 Do /Im38 Do`;
+    const result = await render(page, buildPdf({ entries: sheet.iso, content, pictures: [...pictures, ...unseen] }));
     await expectSquares(result, (across, down) => [50 + 80 * across, 505 - 65 * down]);
   });
 

@@ -10,8 +10,8 @@ const sheetOf = (pictures, entries = '') => readSheet(buildPdf({ entries: `${utm
 const picture = (side, filter, text = 'pixels') => ({ width: side, height: side, filter, data: Buffer.from(text) });
 
 test.each([
-  [false, 'few pixels', [picture(3000, 'DCTDecode')]],
-  [true, 'many pictures', [picture(3000, 'DCTDecode'), picture(3000, 'DCTDecode')]],
+  [false, 'few pixels', Array(3).fill(picture(4000, 'DCTDecode'))],
+  [true, 'many pictures', Array(4).fill(picture(4000, 'DCTDecode'))],
   [true, 'one large deflated picture', [picture(5000, 'FlateDecode')]],
   [false, 'one large JPEG, which every piece would decode again', [picture(5000, 'DCTDecode')]],
 ])('excerpts are made (%s) for %s', async (wanted, _, pictures) =>

@@ -17,8 +17,10 @@ import {
 } from './plane';
 import type { Sheet } from './readSheet';
 
-/** 64 MB once decoded, and the most that a canvas may hold on iOS. */
-const MANY_PIXELS = 2 ** 24;
+/** The most that a canvas may hold on iOS. */
+const LARGE_PICTURE_PIXELS = 2 ** 24;
+/** 200 MB once decoded. A page with fewer takes no more memory whole, and less time. */
+const MANY_PIXELS = 50_000_000;
 /** Room for the pixels that smoothing reads beyond a piece. */
 const MARGIN_PX = 8;
 
@@ -27,11 +29,13 @@ PdfNumber.prototype.toBytes = function (writer) {
   writer.writeAscii(Number.isInteger(this.value) ? `${this.value}` : this.value.toFixed(15));
 };
 
-const isLarge = (picture: PdfValue) => pixelCount(picture) > MANY_PIXELS;
+const isLarge = (picture: PdfValue) => pixelCount(picture) > LARGE_PICTURE_PIXELS;
 
 /** A large picture that cannot be cropped would be decoded again for each piece, so its page is drawn whole. */
-export const needsExcerpts = ({ content }: Sheet): boolean =>
-  content.picturePixels > MANY_PIXELS && content.pictures.filter(isLarge).every(canCrop);
+export function needsExcerpts({ content }: Sheet): boolean {
+  const large = content.pictures.filter(isLarge);
+  return large.length > 0 ? large.every(canCrop) : content.picturePixels > MANY_PIXELS;
+}
 
 function form(height: number, content = '', picture?: PdfRef): PdfStream {
   const entries = {
@@ -81,47 +85,42 @@ function pixelsIn(region: Box, [width, height]: Xy, placings: Affine[]): Box | n
   return shown.length > 0 ? boxOf(shown) : null;
 }
 
+/** Returns the call that makes a large picture's stand-in: a form that draws one box of it in its place. */
+function createPartMaker({ pdf }: Sheet, picture: PdfValue): (box: Box) => Promise<PdfStream> {
+  // The library never forgets an object, so the same two hold each part in turn.
+  const [colour, alpha] = [picture, picture.at('SMask')].map((plane) => {
+    if (!plane.stream) return undefined;
+    const stream = new PdfStream();
+    return { crop: createCropper(plane), stream, ref: pdf.register(stream) };
+  });
+  const [fullWidth, fullHeight] = pictureSize(picture);
+  return async (box) => {
+    for (const plane of [colour, alpha]) if (plane) overwrite(plane.stream, await plane.crop(box));
+    if (alpha) colour!.stream.set('SMask', alpha.ref);
+    const [width, height] = sizeOf(box);
+    const placing = [width / fullWidth, 0, 0, height / fullHeight, box.minX / fullWidth, 1 - box.maxY / fullHeight];
+    return form(1, `${placing.map((value) => value.toFixed(12)).join(' ')} cm /Part Do`, colour!.ref);
+  };
+}
+
 /**
  * Returns the call that gives the excerpt for a region of the page, or `null` if the last one serves for it too.
  * `placings` are each picture's places on the page. One that has none, as in a pattern, is always kept.
  */
 export function createExcerpter(sheet: Sheet, placings: Affine[][]): (region: Box) => Promise<Uint8Array | null> {
   const { pictures } = sheet.content;
-  const reusable = (picture: PdfValue) => {
-    const [crop, stream] = [createCropper(picture), new PdfStream()];
-    const ref = sheet.pdf.register(stream);
-    return async (box: Box, alpha?: PdfRef) => {
-      overwrite(stream, await crop(box));
-      if (alpha) stream.set('SMask', alpha);
-      return ref;
-    };
-  };
-  const croppers = pictures.map((picture) => {
-    if (!isLarge(picture)) return undefined;
-    const [colour, alpha] = [reusable(picture), picture.at('SMask').stream && reusable(picture.at('SMask'))];
-    const [fullWidth, fullHeight] = pictureSize(picture);
-    return async (box: Box) => {
-      const [width, height] = sizeOf(box);
-      const placing = [width / fullWidth, 0, 0, height / fullHeight, box.minX / fullWidth, 1 - box.maxY / fullHeight];
-      return form(
-        1,
-        `${placing.map((value) => value.toFixed(12)).join(' ')} cm /Part Do`,
-        await colour(box, await alpha?.(box)),
-      );
-    };
-  });
-
+  const partMakers = pictures.map((picture) => (isLarge(picture) ? createPartMaker(sheet, picture) : undefined));
   let lastContents: string;
   return async (region) => {
     const parts = pictures.map((picture, index) => {
       const box = placings[index] ? pixelsIn(region, pictureSize(picture), placings[index]) : 'whole';
-      return box && !croppers[index] ? 'whole' : box;
+      return box && !partMakers[index] ? 'whole' : box;
     });
     if (JSON.stringify(parts) === lastContents) return null;
     lastContents = JSON.stringify(parts);
-    // pdf.js is the more forgiving of a flawed stream.
+    // A stream that will not inflate is left whole to pdf.js, which forgives more.
     const standIns = parts.map((part, index) =>
-      part === 'whole' ? undefined : part ? croppers[index]!(part).catch(() => undefined) : form(1),
+      part === 'whole' ? undefined : part ? partMakers[index]!(part).catch(() => undefined) : form(1),
     );
     return copyWith(sheet, await Promise.all(standIns));
   };
