@@ -1,6 +1,6 @@
 // Web Mercator, which every tile and overlay that the app and the backend exchange is laid out in.
 // World coordinates run from 0 to 1, eastwards and southwards; multiply by 2^zoom for tiles.
-const RADIANS = Math.PI / 180;
+export const RADIANS = Math.PI / 180;
 
 export const TILE_PX = 256;
 /** The map zooms in this far, and base tiles are served up to it however early their source ends. */

@@ -1,26 +1,26 @@
 import { useAccount } from '@/contexts/AccountContext';
 import { useSettings } from '@/contexts/SettingsContext';
+import type { Units } from '@/domain/units';
 import { shareFolder, shareMeasurement } from '@/services/share/shareKml';
 import type { NamedNode } from '@/types/library';
 import type { Measurement } from '@/types/measurement';
 import { useAttempt } from './useAttempt';
 import { useCoverScreen } from './useScreenSpace';
 
-export function useShareMeasurement(measurement: Measurement) {
+function useShare(send: (units: Units) => Promise<void>) {
   const { units } = useSettings().settings;
   const { attempt, busy, failure } = useAttempt(
     'Could not share the file. Check that there is free space, and try again.',
   );
   useCoverScreen(busy);
-  return { share: () => attempt(() => shareMeasurement(measurement, units)), busy, failure };
+  return { share: () => attempt(() => send(units)), busy, failure };
 }
 
-/**
- * The call settles when the share sheet closes. A sheet that it is made from must stay open until then,
- * since iOS presents the share sheet from that one.
- */
-export function useShareFolder(): (folder: NamedNode) => Promise<void> {
+export const useShareMeasurement = (measurement: Measurement) =>
+  useShare((units) => shareMeasurement(measurement, units));
+
+/** A sheet that shares must stay open until `onClosed`, since iOS presents the share sheet from that one. */
+export function useShareFolder(folder: NamedNode, onClosed: () => void) {
   const account = useAccount();
-  const { units } = useSettings().settings;
-  return (folder) => shareFolder(account, folder, units);
+  return useShare((units) => shareFolder(account, folder, units).then(onClosed));
 }

@@ -4,7 +4,6 @@ import { Sheet } from '@/components/modals/Sheet';
 import { Notice } from '@/components/shared/Notice';
 import { quoted } from '@/domain/library/wording';
 import type { LibraryBrowser } from '@/hooks/library/useLibraryBrowser';
-import { useAttempt } from '@/hooks/useAttempt';
 import { useShareFolder } from '@/hooks/useShareKml';
 import { space } from '@/theme';
 import type { LibraryRow } from '@/types/library';
@@ -22,8 +21,6 @@ type Item = ComponentProps<typeof MenuItem>;
 
 /** In two columns, so that all of a folder's actions are within the thumb's reach on a small phone. */
 export function RowMenu({ row, browser, onSheet }: Props) {
-  const shareFolder = useShareFolder();
-  const { attempt, busy, failure } = useAttempt('Could not share the file. Check that there is free space');
   const { id, name, folderId } = row;
   const empty = row.itemCount === 0;
   const close = () => onSheet(null);
@@ -32,8 +29,7 @@ export function RowMenu({ row, browser, onSheet }: Props) {
     action(row);
   };
   const move = () => onSheet({ type: 'move', ids: [id], subject: quoted(name), startAt: folderId });
-  // The menu stays until the share sheet has closed, since iOS presents that from this one.
-  const share = () => attempt(() => shareFolder(row).then(close));
+  const { share, busy, failure } = useShareFolder(row, close);
 
   function importHere() {
     if (!row.open) browser.toggleOpen(row);

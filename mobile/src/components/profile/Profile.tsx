@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { MapSurface } from '@/components/map/MapSurface';
-import { vertexAt } from '@/domain/draft/sketch';
 import { ReadStatus } from '@/components/measurement/ReadStatus';
 import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
+import { vertexAt } from '@/domain/draft/sketch';
 import { previewOf } from '@/domain/map/previewOf';
 import { useMeasurement, useMeasurementPoints } from '@/hooks/library/useMeasurements';
 import { useProfile } from '@/hooks/useTerrain';
@@ -39,7 +39,14 @@ function Profile({ kind, method, points }: Pick<Measurement, 'kind' | 'method'> 
         />
       </View>
       <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
-        {!profile && <ActivityIndicator aria-label="Reading terrain" color={colors.ink} style={styles.waiting} />}
+        {!profile && (
+          <ActivityIndicator
+            accessible
+            accessibilityLabel="Reading terrain"
+            color={colors.ink}
+            style={styles.waiting}
+          />
+        )}
         {profile?.gapCause && (
           <GapNotice cause={profile.gapCause} whole={!profile.summary} busy={isFetching} onRetry={refetch} />
         )}

@@ -1,8 +1,7 @@
+import { RADIANS } from '@field-mapping/contract/mercator';
 import proj4 from 'proj4';
 import { axesOf, type Datum } from './datum';
 import type { Xy } from './plane';
-
-export const DEGREE_RAD = Math.PI / 180;
 
 /** The two spheres in use: as wide as the equator, and as large as the Earth's surface. */
 export const EQUATORIAL = 1;
@@ -88,9 +87,9 @@ export function projectedSystem(
     unit: unitM,
     toDegrees: geographicSystem(datum, angles).toDegrees,
     project: ([lon, lat]) =>
-      scaled(projection.forward({ x: (lon - angles.primeMeridianDeg) * DEGREE_RAD, y: lat * DEGREE_RAD }), 1 / unitM),
+      scaled(projection.forward({ x: (lon - angles.primeMeridianDeg) * RADIANS, y: lat * RADIANS }), 1 / unitM),
     unproject([x, y]) {
-      const [lon, lat] = scaled(projection.inverse({ x: x * unitM, y: y * unitM }), 1 / DEGREE_RAD);
+      const [lon, lat] = scaled(projection.inverse({ x: x * unitM, y: y * unitM }), 1 / RADIANS);
       return [lon + angles.primeMeridianDeg, lat];
     },
   };

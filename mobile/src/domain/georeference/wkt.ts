@@ -1,11 +1,5 @@
-import {
-  DEGREE_RAD,
-  EQUATORIAL,
-  geographicSystem,
-  projectedSystem,
-  WEB_MERCATOR,
-  type CoordinateSystem,
-} from './coordinateSystem';
+import { RADIANS } from '@field-mapping/contract/mercator';
+import { EQUATORIAL, geographicSystem, projectedSystem, WEB_MERCATOR, type CoordinateSystem } from './coordinateSystem';
 import type { Datum } from './datum';
 import { PdfRefusal } from './refusals';
 import { termsOfMethod, type WktParameter } from './wktMethods';
@@ -45,7 +39,7 @@ const UNIT = 'UNIT|LENGTHUNIT|ANGLEUNIT|SCALEUNIT';
 const unitIn = (wkt: string) => first(wkt, UNIT)?.numbers[0];
 
 /** The degree is written with anything from 6 to 17 digits. */
-const degreesOf = (unitRad: number) => Number((unitRad / DEGREE_RAD).toPrecision(4));
+const degreesOf = (unitRad: number) => Number((unitRad / RADIANS).toPrecision(4));
 
 function baseOf(wkt: string): Element {
   const base = first(wkt, 'GEOGCS|(?:BASE)?GEO[GD]CRS');
@@ -71,7 +65,7 @@ export function systemOfWkt(wkt: string, gridUnitM?: number): CoordinateSystem {
   const [base, datum] = [baseOf(wkt), datumOfWkt(wkt)];
   const meridian = first(base.text, 'PRIMEM');
   const angles = {
-    unitDeg: degreesOf(unitIn(meridian?.after ?? '') ?? unitIn(meridian?.text ?? '') ?? DEGREE_RAD),
+    unitDeg: degreesOf(unitIn(meridian?.after ?? '') ?? unitIn(meridian?.text ?? '') ?? RADIANS),
     // Paris is given in degrees by some programs and in grads by others.
     primeMeridianDeg: meridian?.name === 'Paris' ? 2.33722917 : (meridian?.numbers[0] ?? 0),
   };

@@ -13,7 +13,7 @@ export function LayersSheet({ onClose }: { onClose(): void }) {
 
   return (
     <Sheet title="Layers" onClose={onClose} footer={<Button label="Close" onPress={onClose} />}>
-      {isError && <Notice text="The layers could not be read" action={{ label: 'Try again', onPress: refetch }} />}
+      {isError && <Notice text="The layers could not be read." action={{ label: 'Try again', onPress: refetch }} />}
       {unsaved && <Notice text="That change could not be saved. Try again." />}
       {layers?.length === 0 && <Text>No GeoPDFs yet. Import one in the Library to lay it on the map.</Text>}
       {layers?.map((layer) => (
