@@ -4,7 +4,7 @@ import { explain } from '@/utils/refusal';
 import { Trouble } from './Trouble';
 
 const IN_BROWSER =
-  'Field Mapping is open in another tab or window, or this browser gives it no storage. Close the other one and try again.';
+  'Field Mapping is open in another tab or window, was still closing, or has no storage in this browser. Close any other one and try again.';
 const ON_PHONE = 'Your records could not be opened. Nothing was changed: free some space and try again.';
 
 export function UnopenedRecords({ error }: { error: unknown }) {
