@@ -23,8 +23,24 @@ test('taps along a parallel are no area, though a long thin strip is', () => {
   expect(problemOf('area', byHand(lap(1, 5000)))).toBeNull();
 });
 
-test.each([100, 600])('a lap of %d m sides and then a lap in reverse is less than its uncertainty', (sideM) => {
-  const walk = (route) => replay(noisyTrack(route, { seed: sideM }));
-  expect(problemOf('area', walk([...lap(sideM), ...lap(sideM).reverse()])).reason).toBe('uncertain');
-  expect(problemOf('area', walk(lap(sideM)))).toBeNull();
+const andBack = (route) => [...route, ...[...route].reverse()];
+const reasonsOf = (route, options) =>
+  Array.from({ length: 40 }, (_, seed) => problemOf('area', replay(noisyTrack(route, { seed, ...options })))?.reason);
+
+test.each([
+  ['a lap and a lap in reverse', andBack(lap(100)), {}],
+  ['the same with a poor receiver', andBack(lap(50)), { receiver: 'poor' }],
+  ['the same with a 2 cm receiver', andBack(lap(20)), { receiver: 'rtk' }],
+  ['out and back', andBack(straight(100)), {}],
+  ['a walk that never turns', straight(300), {}],
+])('%s is never taken for an area', (_, route, options) => {
+  expect(reasonsOf(route, options)).not.toContain(undefined);
+});
+
+test.each([
+  ['a plot of 10 m by 10 m', lap(10)],
+  ['a strip of 15 m by 200 m', lap(200, 15)],
+  ['a field at the end of a lane', [[-150, 0], ...lap(60), [-150, 0]]],
+])('%s is always an area', (_, route) => {
+  expect(reasonsOf(route, {}).filter(Boolean)).toEqual([]);
 });
