@@ -20,9 +20,16 @@ const LEAF_PIECES = 10;
 const DEEPEST_CELL = 80;
 /** Where in a cell's list its sample is taken. Uneven steps do not fall on the same spot of every lap. */
 const SAMPLED_AT = [0.618, 0.236, 0.854, 0.472, 0.09];
+const CELL_IN_STEPS = 20;
+
+interface Found {
+  crossings: Crossing[];
+  /** The work done, counted in pairs of edges tried. */
+  steps: number;
+}
 
 /** Tries every pair of near edges, and counts the windings along the ring. `null` if the pairs are too many. */
-function searchPairs(ring: XY[], outside: Probe): Crossing[] | null {
+function searchPairs(ring: XY[], outside: Probe): Found | null {
   const crossings: Crossing[] = [];
   let pairs = 0;
   const tooMany = visitNearEdges(ring, (i, j) => {
@@ -40,7 +47,7 @@ function searchPairs(ring: XY[], outside: Probe): Crossing[] | null {
         : onRight + rise - 1;
     onRight = crossing.winding + rise;
   }
-  return crossings.filter(isOnBorder);
+  return { crossings: crossings.filter(isOnBorder), steps: pairs };
 }
 
 /** Whether too few pieces face the probe to bring its winding to zero anywhere in the cell. */
@@ -86,8 +93,8 @@ function bestCut(pieces: Piece[]): { middle: XY; heading: XY } {
 }
 
 /** Halves the plane again and again. A cell that is enclosed throughout is dropped with all its crossings unseen. */
-function searchCells(ring: XY[], outside: Probe): Crossing[] {
-  const found: Crossing[] = [];
+function searchCells(ring: XY[], outside: Probe): Found {
+  const found: Found = { crossings: [], steps: 0 };
 
   function tryPairs(pieces: Piece[], probe: Probe): void {
     for (let p = 1; p < pieces.length; p++) {
@@ -95,12 +102,13 @@ function searchCells(ring: XY[], outside: Probe): Crossing[] {
         const crossing = crossingOf(ring, pieces[p]!, pieces[q]!);
         if (!crossing) continue;
         crossing.winding = windingAt(ring, pieces, probe, crossing, crossing.i, crossing.j);
-        if (isOnBorder(crossing)) found.push(crossing);
+        if (isOnBorder(crossing)) found.crossings.push(crossing);
       }
     }
   }
 
   function search(pieces: Piece[], known: Probe, depth: number): void {
+    found.steps += CELL_IN_STEPS + pieces.length;
     if (pieces.length <= LEAF_PIECES || depth === DEEPEST_CELL) {
       if (!isBuried(ring, pieces, known)) tryPairs(pieces, known);
       return;
@@ -116,5 +124,5 @@ function searchCells(ring: XY[], outside: Probe): Crossing[] {
 }
 
 /** The crossings on the border between enclosed and open ground. Lap upon lap has millions of others. */
-export const borderCrossings = (ring: XY[], outside: Probe): Crossing[] =>
+export const borderCrossings = (ring: XY[], outside: Probe): Found =>
   searchPairs(ring, outside) ?? searchCells(ring, outside);

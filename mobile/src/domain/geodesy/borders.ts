@@ -1,4 +1,5 @@
 import { between, spanOf, turnOf, type XY } from './plane';
+import { countBelow } from './sorted';
 import { stopsAlong, type Crossing } from './crossings';
 
 /** Outer rings run anticlockwise, and holes clockwise. */
@@ -54,25 +55,14 @@ function sized(loop: XY[]) {
   return { loop, area: turn / 2, width: Math.abs(turn) / length };
 }
 
-/** The index of the first of `points`, sorted by y, that is not below `y`. */
-function firstFrom(points: XY[], y: number): number {
-  let low = 0;
-  for (let high = points.length; low < high;) {
-    const middle = (low + high) >> 1;
-    if (points[middle]!.y < y) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
-/** Those of `points`, sorted by y, that lie inside `loop`. */
-function inside<T extends XY>(loop: XY[], points: T[]): Set<T> {
+/** Those of `points`, sorted by their `ys`, that lie inside `loop`. */
+function inside<T extends XY>(loop: XY[], points: T[], ys: number[]): Set<T> {
   const found = new Set<T>();
   let a = loop.at(-1)!;
-  let from = firstFrom(points, a.y);
+  let from = countBelow(ys, a.y);
   const west = loop.reduce((least, { x }) => Math.min(least, x), Infinity);
   for (const b of loop) {
-    const to = firstFrom(points, b.y);
+    const to = countBelow(ys, b.y);
     for (let k = Math.min(from, to); k < Math.max(from, to); k++) {
       const point = points[k]!;
       if (point.x > west && turnOf(a, b, point) > 0 === to > from && !found.delete(point)) found.add(point);
@@ -94,8 +84,9 @@ export function nested(loops: XY[][], leastWidth: number): Plot[] {
     .filter(({ area }) => area < 0)
     .map(({ loop }) => ({ ...between(loop[0]!, loop[1]!, 0.5), loop, owner: plots[0] }))
     .sort((a, b) => a.y - b.y);
+  const ys = holes.map(({ y }) => y);
   // A hole that no smaller ring holds lies in the largest.
-  for (const plot of plots.slice(1)) inside(plot.outer, holes).forEach((hole) => (hole.owner = plot));
+  for (const plot of plots.slice(1)) inside(plot.outer, holes, ys).forEach((hole) => (hole.owner = plot));
   for (const { loop, owner } of holes) owner?.holes.push(loop);
   return plots;
 }

@@ -10,6 +10,8 @@ import { ringOf } from './ring';
 const NUDGES = [1, 8, 64, 512, 4096, 32_768];
 /** A walk's noise draws loops and slivers up to about this many times its accuracy wide. */
 const BLUR_PER_ACCURACY = 2;
+const EFFORT_PER_STEP = 0.2;
+const EFFORT_PER_CROSSING = 3;
 
 /** What an outline that crosses itself encloses. */
 export interface Enclosure {
@@ -17,7 +19,8 @@ export interface Enclosure {
   /** The part of the area that lies in pieces no wider than the noise. */
   sliverM2: number;
   ground: Patch[];
-  crossingCount: number;
+  /** What tracing it cost, where each vertex of a plain outline costs 1. */
+  effort: number;
   /** The crossings worth showing. */
   marks: LatLon[];
 }
@@ -26,10 +29,10 @@ export interface Enclosure {
 function bordersOf(closed: XY[]) {
   for (const nudge of NUDGES) {
     const ring = nudged(closed, nudge);
-    const crossings = borderCrossings(ring, OUTSIDE);
+    const { crossings, steps } = borderCrossings(ring, OUTSIDE);
     const loops = traceBorders(ring, crossings);
     // A narrower loop than this was made by rounding and nudging.
-    if (loops) return { ring, crossings, loops, leastWidth: 2 * nudge };
+    if (loops) return { ring, crossings, loops, steps, leastWidth: 2 * nudge };
   }
   throw new Error('The borders of an outline did not join up');
 }
@@ -51,7 +54,7 @@ export function enclose(places: LatLon[], accuracyM: number): Enclosure | null {
   if (!meetsItself(closed)) return null;
 
   const blurM = BLUR_PER_ACCURACY * accuracyM;
-  const { ring, crossings, loops, leastWidth } = bordersOf(closed);
+  const { ring, crossings, loops, steps, leastWidth } = bordersOf(closed);
   const ground = nested(loops, leastWidth).map(({ outer, holes }) => ({
     outer: outer.map(placeOf),
     holes: holes.map((hole) => hole.map(placeOf)),
@@ -61,7 +64,7 @@ export function enclose(places: LatLon[], accuracyM: number): Enclosure | null {
     areaM2: sizes.reduce((sum, { areaM2 }) => sum + areaM2, 0),
     sliverM2: sizes.reduce((sum, { areaM2, widthM }) => (widthM < blurM ? sum + areaM2 : sum), 0),
     ground,
-    crossingCount: crossings.length,
+    effort: ring.length + EFFORT_PER_STEP * steps + EFFORT_PER_CROSSING * crossings.length,
     marks: marksOf(ring, crossings, Math.max(blurM / unitM, leastWidth)).map(placeOf),
   };
 }

@@ -1,10 +1,9 @@
-import { lonNear } from '@field-mapping/contract/mercator';
+import { lonNear, RADIANS } from '@field-mapping/contract/mercator';
 import geographiclib from 'geographiclib-geodesic';
 import type { LatLon } from '@/types/geometry';
 
 const { WGS84, DISTANCE, AREA, LONGITUDE, LONG_UNROLL } = geographiclib.Geodesic;
 
-export const RADIANS = Math.PI / 180;
 const RADIUS_M = WGS84.a;
 const E2 = WGS84.f * (2 - WGS84.f);
 const E = Math.sqrt(E2);

@@ -1,6 +1,6 @@
-import { lonNear } from '@field-mapping/contract/mercator';
+import { lonNear, RADIANS } from '@field-mapping/contract/mercator';
 import type { LatLon } from '@/types/geometry';
-import { RADIANS, radiiAt } from './geodesic';
+import { radiiAt } from './geodesic';
 
 /** East and north of a plane's origin. */
 export interface XY {
