@@ -10,6 +10,8 @@ import { ringOf } from './ring';
 const NUDGES = [1, 8, 64, 512, 4096, 32_768];
 /** A walk's noise draws loops and slivers up to about this many times its accuracy wide. */
 const BLUR_PER_ACCURACY = 2;
+/** The corners that its points cut draw them this wide, however good the receiver. */
+const LEAST_BLUR_M = 1;
 const EFFORT_PER_STEP = 0.2;
 const EFFORT_PER_CROSSING = 3;
 
@@ -53,7 +55,7 @@ export function enclose(places: LatLon[], accuracyM: number): Enclosure | null {
   const { closed, unitM, placeOf } = onGrid(places);
   if (!meetsItself(closed)) return null;
 
-  const blurM = BLUR_PER_ACCURACY * accuracyM;
+  const blurM = accuracyM === 0 ? 0 : Math.max(BLUR_PER_ACCURACY * accuracyM, LEAST_BLUR_M);
   const { ring, crossings, loops, steps, leastWidth } = bordersOf(closed);
   const ground = nested(loops, leastWidth).map(({ outer, holes }) => ({
     outer: outer.map(placeOf),

@@ -38,9 +38,9 @@ test.each([
 });
 
 test.each([
-  ['a plot of 10 m by 10 m', lap(10)],
-  ['a strip of 15 m by 200 m', lap(200, 15)],
-  ['a field at the end of a lane', [[-150, 0], ...lap(60), [-150, 0]]],
-])('%s is always an area', (_, route) => {
-  expect(reasonsOf(route, {}).filter(Boolean)).toEqual([]);
+  ['a plot of 10 m by 10 m', lap(10), {}],
+  ['a strip of 15 m by 200 m', lap(200, 15), {}],
+  ['a field at the end of a lane', [[-150, 0], ...lap(60), [-150, 0]], { receiver: 'poor' }],
+])('%s is always an area', (_, route, options) => {
+  expect(reasonsOf(route, options).filter(Boolean)).toEqual([]);
 });

@@ -3,10 +3,6 @@ import type { Figures, MeasurementKind } from '@/types/measurement';
 const LEAST_POINTS = { area: 3, distance: 2 };
 /** Area over perimeter squared. A strip 1 m by 5 km has 5e-5; taps along a straight line on the map have less. */
 const LEAST_PLUMPNESS = 2e-5;
-/** A strip five times as long as it is wide has this much. A walk that doubles back has less. */
-const STRIP_PLUMPNESS = 0.035;
-/** Drift alone takes one doubled-back walk in twenty past its 95 % uncertainty, and under one in a thousand past this multiple. */
-const BEYOND_DRIFT = 1.75;
 
 export interface FinishProblem {
   /** After `noArea` and `uncertain`, the points would still make a distance. */
@@ -25,12 +21,8 @@ export function finishProblem(kind: MeasurementKind, figures: Figures): FinishPr
   if (areaM2 < LEAST_PLUMPNESS * perimeterM ** 2) {
     return { reason: 'noArea', message: 'The points lie in a line and enclose no area' };
   }
-  if (areaUncertaintyM2 === null) return null;
-  if (areaM2 < areaUncertaintyM2) {
+  if (areaUncertaintyM2 !== null && areaM2 < areaUncertaintyM2) {
     return { reason: 'uncertain', message: 'The area is smaller than its own uncertainty' };
-  }
-  if (areaM2 < STRIP_PLUMPNESS * perimeterM ** 2 && areaM2 < BEYOND_DRIFT * areaUncertaintyM2) {
-    return { reason: 'uncertain', message: 'The area is too thin to tell from GPS drift' };
   }
   return null;
 }
