@@ -20,6 +20,7 @@ const LEAF_PIECES = 10;
 const DEEPEST_CELL = 80;
 /** Where in a cell's list its sample is taken. Uneven steps do not fall on the same spot of every lap. */
 const SAMPLED_AT = [0.618, 0.236, 0.854, 0.472, 0.09];
+/** What choosing a cut costs, in the steps of `Found`. */
 const CELL_IN_STEPS = 20;
 
 interface Found {

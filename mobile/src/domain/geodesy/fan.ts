@@ -62,15 +62,21 @@ function withAdded(ascending: number[], added: number[]): number[] {
 /** Ground is enclosed where the two kinds of pass behind it differ in number: between the nth farthest of each. */
 function groundOf(leftward: number[], rightward: number[]): number {
   let groundM2 = 0;
-  for (let n = 1, counted = Infinity; counted > 0; n++) {
-    const left = leftward[leftward.length - n] ?? 0;
-    const right = rightward[rightward.length - n] ?? 0;
-    const far = left > right ? left : right;
-    const near = left > right ? right : left;
-    groundM2 += (far < counted ? far : counted) - near;
-    counted = near;
+  let counted = Infinity;
+  let l = leftward.length - 1;
+  let r = rightward.length - 1;
+  for (; l >= 0 && r >= 0; l--, r--) {
+    const left = leftward[l]!;
+    const right = rightward[r]!;
+    if (left > right) {
+      groundM2 += (left < counted ? left : counted) - right;
+      counted = right;
+    } else {
+      groundM2 += (right < counted ? right : counted) - left;
+      counted = left;
+    }
   }
-  return groundM2;
+  return groundM2 + Math.min(leftward[l] ?? rightward[r] ?? 0, counted);
 }
 
 function readAlongRay(wedge: Wedge, edges: Edge[]): void {
@@ -87,6 +93,7 @@ function readAlongRay(wedge: Wedge, edges: Edge[]): void {
     (edge.turn > 0 ? leftward : rightward).push(areaM2);
     wedge.signedM2 += edge.turn > 0 ? areaM2 : -areaM2;
   }
+  if (leftward.length + rightward.length === 0) return;
   wedge.leftward = withAdded(wedge.leftward, leftward);
   wedge.rightward = withAdded(wedge.rightward, rightward);
   wedge.groundM2 = groundOf(wedge.leftward, wedge.rightward);
@@ -172,9 +179,9 @@ export function createFan() {
       const groundM2 = whole.groundM2 + slice.groundM2;
       const signedM2 = whole.signedM2 + slice.signedM2;
       if (Math.abs(groundM2 - Math.abs(signedM2)) <= ROUND_OFF * sweptM2) return null;
-      // What the rays miss of the signed area is given back, once however many laps missed it.
-      const laps = signedM2 / groundM2;
-      return groundM2 + (exactSignedM2 - signedM2) * (Math.abs(laps) > 1 ? 1 / laps : laps);
+      // What the rays miss of the signed area is given back, once however often the ground was swept.
+      const share = Math.sign(signedM2) * Math.min(Math.abs(signedM2) / groundM2, groundM2 / sweptM2);
+      return groundM2 + share * (exactSignedM2 - signedM2);
     },
   };
 }

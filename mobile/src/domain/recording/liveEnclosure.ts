@@ -7,6 +7,8 @@ import type { LatLon } from '@/types/geometry';
 const ALWAYS_TRACED = 250;
 /** Beyond that, each new point pays for this many vertices of a fresh trace, so a larger outline is traced less often. */
 const VERTICES_PER_POINT = 40;
+/** The copy of a very long track has long edges, which cost more: it waits until the track has grown by this share. */
+const LEAST_GROWTH = 0.005;
 
 /**
  * Follows the ground that a growing outline encloses, at a cost per point that does not grow with it. The area takes
@@ -30,7 +32,7 @@ export function createLiveEnclosure() {
     read(outline: LatLon[], signedAreaM2: number, accuracyM: number): Enclosure | null {
       if (count >= dueAtCount || count <= ALWAYS_TRACED) {
         traced = enclose(outline, accuracyM);
-        dueAtCount = count + (traced?.effort ?? outline.length) / VERTICES_PER_POINT;
+        dueAtCount = count + Math.max((traced?.effort ?? outline.length) / VERTICES_PER_POINT, count * LEAST_GROWTH);
       }
       if (count <= ALWAYS_TRACED) return traced;
 

@@ -19,7 +19,7 @@ export interface LiveTrack {
 
 /**
  * The figures and the line of a recording in progress, at a cost per point that stays flat. Every figure is exact
- * except the area of an outline that crosses itself, which comes from the simplified line.
+ * except the area of an outline that crosses itself, which is within about 0.1 %.
  */
 export function createLiveTrack(kind: MeasurementKind, stored: Point[]): LiveTrack {
   const tally = createTally(kind);
