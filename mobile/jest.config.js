@@ -5,7 +5,6 @@ const shipsAsModules = [
   'standard-navigation',
   'expo',
   '@expo',
-  'clipper2-ts',
   '@libpdf',
   '@noble',
   '@scure',
