@@ -7,9 +7,30 @@ import { withStorage } from './support/storage';
 import { route, start, walk } from './support/walk';
 
 // The app's folder is CommonJS.
-const { noisyTrack, straight } = createRequire(import.meta.url)('../mobile/test/tracks.ts');
+const { lap, noisyTrack, straight } = createRequire(import.meta.url)('../mobile/test/tracks.ts');
 
 const through = (...corners: number[][]) => route(corners, 10);
+
+/** The browser stamps each position with the present, so minutes of walking are handed over with their own times. */
+async function recordNoisily(phone: Phone, kind: string, corners: number[][]) {
+  await phone.context.addInitScript(() => {
+    navigator.geolocation.watchPosition = (listener) => Object.assign(window, { deliver: listener }) && 1;
+  });
+  await phone.page.reload();
+  await phone.press('Measure GPS');
+  await phone.press(kind);
+  await phone.press('Start');
+  await expect(phone.button('Pause')).toBeVisible();
+  await phone.page.evaluate(
+    (fixes) => {
+      for (const { t, lat, lon, elevM, accuracyM, speedMs } of fixes) {
+        const coords = { latitude: lat, longitude: lon, altitude: elevM, accuracy: accuracyM, speed: speedMs };
+        window['deliver']({ timestamp: t, coords });
+      }
+    },
+    noisyTrack(corners, { seed: 4, receiver: 'good', startMs: Date.now() }),
+  );
+}
 
 async function sizeOnSaveSheet(phone: Phone) {
   await phone.press('Finish');
@@ -30,24 +51,7 @@ test('acceptance check 4: a 500 m track measures 500 m, with an elevation for ea
 });
 
 test('acceptance check 4 on a noisy track', async ({ phone }) => {
-  // The browser stamps each position with the present, so six minutes of walking are handed over with their own times.
-  await phone.context.addInitScript(() => {
-    navigator.geolocation.watchPosition = (listener) => Object.assign(window, { deliver: listener }) && 1;
-  });
-  await phone.page.reload();
-  await phone.press('Measure GPS');
-  await phone.press('Distance');
-  await phone.press('Start');
-  await expect(phone.button('Pause')).toBeVisible();
-  await phone.page.evaluate(
-    (fixes) => {
-      for (const { t, lat, lon, elevM, accuracyM, speedMs } of fixes) {
-        const coords = { latitude: lat, longitude: lon, altitude: elevM, accuracy: accuracyM, speed: speedMs };
-        window['deliver']({ timestamp: t, coords });
-      }
-    },
-    noisyTrack(straight(500), { seed: 4, receiver: 'good', startMs: Date.now() }),
-  );
+  await recordNoisily(phone, 'Distance', straight(500));
   expect(Math.abs((await sizeOnSaveSheet(phone)) - 500)).toBeLessThan(10);
 });
 
@@ -165,7 +169,7 @@ test('poor or missing fixes show Weak GPS and add nothing, and too few points ke
 });
 
 test('a lap and a lap in reverse can be kept as a distance', async ({ phone }) => {
-  const lap = [
+  const corners = [
     [0, 0],
     [100, 0],
     [100, 100],
@@ -173,13 +177,25 @@ test('a lap and a lap in reverse can be kept as a distance', async ({ phone }) =
     [0, 0],
   ];
   await start(phone, 'Area');
-  await walk(phone, route([...lap, ...lap.toReversed().slice(1)], 20));
+  await walk(phone, route([...corners, ...corners.toReversed().slice(1)], 20));
   await phone.press('Finish');
   await phone.press('Go on recording');
   await expect(phone.button('Pause')).toBeVisible();
   await phone.press('Finish');
   await phone.press('Keep as a distance');
   await expect(phone.page.getByRole('heading', { name: /^Save (79|80)\d\.\d m$/ })).toBeVisible();
+});
+
+test('a strip too narrow for the receiver is questioned, and can be kept as an area', async ({ phone }) => {
+  await recordNoisily(phone, 'Area', lap(200, 3));
+  await phone.press('Finish');
+  await expect(phone.text('smaller than its own uncertainty')).toBeVisible();
+  await phone.press('Keep as an area');
+  await phone.field('Name').fill('Strip');
+  await phone.press('Save');
+  await phone.openTab('Library');
+  await phone.text('Strip').click();
+  await expect(phone.text(/^0\.0\d+ ha ± 0\.\d+ ha$/)).toBeVisible();
 });
 
 test('signing out pauses a walk, which waits for its owner', async ({ phone, email }) => {

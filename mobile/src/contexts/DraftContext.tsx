@@ -1,5 +1,5 @@
 import { createContext, useEffect, useMemo, useReducer, type Dispatch, type ReactNode } from 'react';
-import { finished, type Draft, type Finished, type ManualDraft } from '@/domain/draft/draft';
+import { finished, type Draft, type FinishAs, type Finished, type ManualDraft } from '@/domain/draft/draft';
 import type { Edit } from '@/domain/draft/sketch';
 import { useVertexElevations } from '@/hooks/map/useVertexElevations';
 import { beforeSignOut } from '@/services/auth/signOutTasks';
@@ -38,10 +38,8 @@ function actionsFor(account: string, dispatch: Dispatch<DraftChange>) {
     start: (kind: MeasurementKind) => recorder.startRecording(account, newDraftHead(kind, 'gps')),
     pause: () => recorder.pauseRecording(account),
     resume: () => recorder.resumeRecording(account),
-    finish: async (draft: Draft, kind: MeasurementKind) =>
-      draft.method === 'gps'
-        ? recorder.finishRecording(account, draft, kind)
-        : finished(draft, kind, draft.sketch.points),
+    finish: async (draft: Draft, as: FinishAs) =>
+      draft.method === 'gps' ? recorder.finishRecording(account, draft, as) : finished(draft, as, draft.sketch.points),
     save: (result: Finished, details: SaveDetails) => saveDraft(account, result, details).then(ended),
     discard: (draft: Draft) => discardDraft(draft).then(ended),
   };

@@ -32,9 +32,15 @@ export interface Finished extends DraftHead, Measured {
   problem: FinishProblem | null;
 }
 
-export function finished({ id, method, createdAt }: DraftHead, kind: MeasurementKind, points: Point[]): Finished {
+/** An `uncertainArea` is one that the user wants although it is smaller than its own uncertainty. */
+export type FinishAs = MeasurementKind | 'uncertainArea';
+
+export function finished({ id, method, createdAt }: DraftHead, as: FinishAs, points: Point[]): Finished {
+  const kind = as === 'uncertainArea' ? 'area' : as;
   const measured = measure(kind, points);
-  return { id, kind, method, createdAt, points, ...measured, problem: finishProblem(kind, measured.figures) };
+  const problem = finishProblem(kind, measured.figures);
+  const accepted = as === 'uncertainArea' && problem?.reason === 'uncertain';
+  return { id, kind, method, createdAt, points, ...measured, problem: accepted ? null : problem };
 }
 
 /** Whether dropping the draft would cost the user anything. */

@@ -1,4 +1,4 @@
-import { finished, type DraftHead, type Finished, type GpsDraft } from '@/domain/draft/draft';
+import { finished, type DraftHead, type FinishAs, type Finished, type GpsDraft } from '@/domain/draft/draft';
 import {
   afterRestart,
   interrupted,
@@ -11,7 +11,7 @@ import {
   type WalkStep,
 } from '@/domain/draft/walk';
 import { createLiveTrack, type LiveTrack } from '@/domain/recording/liveTrack';
-import type { Fix, MeasurementKind, Point } from '@/types/measurement';
+import type { Fix, Point } from '@/types/measurement';
 import { createSignal } from '@/utils/signal';
 import { checkAccess } from '../location/access';
 import { requestNotifications } from '../location/device';
@@ -141,13 +141,13 @@ export function resumeRecording(account: string): Promise<void> {
   });
 }
 
-/** Measures the walk as `kind`, and pauses it. A walk that cannot be saved yet goes on as it was, with no gap. */
-export async function finishRecording(account: string, head: DraftHead, kind: MeasurementKind): Promise<Finished> {
+/** Measures the walk and pauses it. A walk that cannot be saved yet goes on as it was, with no gap. */
+export async function finishRecording(account: string, head: DraftHead, as: FinishAs): Promise<Finished> {
   await fixesDelivered();
   return inTurn(async () => {
     const walk = await advance(ownedBy(account), unchanged);
     const stored = await read((sql) => readPoints(sql, head.id));
-    const result = finished(head, kind, stored.concat(walk ? paused(walk, Date.now()).points : []));
+    const result = finished(head, as, stored.concat(walk ? paused(walk, Date.now()).points : []));
     // Fixes that have come since are left out, or the stored points would not be the measured ones.
     if (!result.problem) await advance(ownedBy(account), paused, []);
     return result;

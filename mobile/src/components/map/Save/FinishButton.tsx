@@ -3,10 +3,9 @@ import { Question } from '@/components/modals/Question';
 import { Button } from '@/components/shared/Button';
 import { useDraft, type SaveDetails } from '@/contexts/DraftContext';
 import { useMapTool, useToolShape } from '@/contexts/MapToolContext';
-import type { Finished } from '@/domain/draft/draft';
+import type { FinishAs, Finished } from '@/domain/draft/draft';
 import { finishProblem } from '@/domain/recording/finishProblem';
 import { useToolAttempt } from '@/hooks/map/useToolAttempt';
-import type { MeasurementKind } from '@/types/measurement';
 import { SaveSheet } from './SaveSheet';
 
 /** Finish, and the Save sheet or the objection that follows it. */
@@ -19,10 +18,10 @@ export function FinishButton() {
   // Kept here, so that Cancel loses nothing that was typed.
   const [typed, setTyped] = useState<Partial<SaveDetails>>({});
 
-  const finish = (as: MeasurementKind) =>
+  const finish = (as: FinishAs) =>
     attempt(async () => {
       const next = draft && (await draftActions.finish(draft, as));
-      const problem = next ? next.problem : finishProblem(as, shape.figures);
+      const problem = next ? next.problem : finishProblem(kind, shape.figures);
       const offersDistance =
         next?.method === 'gps' && (problem?.reason === 'noArea' || problem?.reason === 'uncertain');
       if (problem && !offersDistance) actions.say(problem.message);
@@ -40,10 +39,13 @@ export function FinishButton() {
       {result?.problem && (
         <Question
           title={result.problem.message}
-          text="A walk that doubles back on itself encloses almost nothing, so this area cannot be trusted."
+          text="A walk that doubles back on itself, or goes round a very narrow strip, encloses too little to be trusted."
           answers={[
             { label: 'Keep as a distance', onPress: () => finish('distance') },
             { label: 'Go on recording', onPress: goOn },
+            ...(result.problem.reason === 'uncertain'
+              ? [{ label: 'Keep as an area', look: 'outline' as const, onPress: () => finish('uncertainArea') }]
+              : []),
           ]}
           onCancel={() => setResult(null)}
         />
