@@ -15,7 +15,20 @@ const ON_GROUND = '<tessellate>1</tessellate><altitudeMode>clampToGround</altitu
 /** Eight decimals of a degree are about a millimetre. */
 const tuple = ({ lat, lon, elevM }: Vertex) => `${lonNear(lon).toFixed(8)},${lat.toFixed(8)},${elevM?.toFixed(2) ?? 0}`;
 
-const coordinates = (vertices: Vertex[]) => `<coordinates>${vertices.map(tuple).join(' ')}</coordinates>`;
+/** Joined a run at a time, so that a long walk's many small texts are freed young. */
+const RUN = 1000;
+
+function coordinates(vertices: Vertex[]): string {
+  const runs: string[] = [];
+  for (let from = 0; from < vertices.length; from += RUN)
+    runs.push(
+      vertices
+        .slice(from, from + RUN)
+        .map(tuple)
+        .join(' '),
+    );
+  return `<coordinates>${runs.join(' ')}</coordinates>`;
+}
 
 /** Closed on its first point, whichever way it runs. */
 function linearRing(vertices: Vertex[], reversed: boolean): string {
