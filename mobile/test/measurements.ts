@@ -14,10 +14,12 @@ export function measurementOf(kind, points, fields = {}) {
   return { ...plain, kind, points, figures: measure(kind, points).figures, createdAt, updatedAt: createdAt, ...fields };
 }
 
-export async function kmlOf(measurements, units = 'metric') {
+export const streamKml = (measurements, take, units = 'metric') =>
+  writeKml({ name: measurements[0].name, measurements, units, pointsOf: async ({ points }) => points }, take);
+
+export async function kmlOf(measurements, units?) {
   let kml = '';
-  const pointsOf = async ({ points }) => points;
-  await writeKml({ name: measurements[0].name, measurements, units, pointsOf }, (text) => (kml += text));
+  await streamKml(measurements, (text) => (kml += text), units);
   return kml;
 }
 
