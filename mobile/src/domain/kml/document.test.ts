@@ -34,6 +34,11 @@ describe('geometry', () => {
     expect(await kmlOf([measurementOf('distance', points)])).toContain('<altitudeMode>clampToGround</altitudeMode>');
   });
 
+  test.each([1000, 1001, 2500])('a line of %i points keeps each one, in order', async (count) => {
+    const points = byHand(Array.from({ length: count }, (_, index) => [3 * index, index % 7]));
+    expect((await exported('distance', points)).paths).toEqual([points.map(tupleOf)]);
+  });
+
   test('coordinates next to zero are plain decimals, and longitudes stay within 180°', async () => {
     const [point] = byHand(SQUARE);
     const points = [
