@@ -1,0 +1,19 @@
+import type { Point } from './measurement';
+
+/** An outline, and the rings cut out of it. A ring does not repeat its first point. A distance uses only the outline. */
+export interface Part {
+  outline: Point[];
+  cutouts: Point[][];
+}
+
+/** The points of a draft or a measurement. A saved shape's places never change: an edit makes another shape. */
+export interface Shape {
+  id: string;
+  parts: Part[];
+}
+
+/** One ring of a shape. Ring 0 is the part's outline, and ring 1 its first cut-out. */
+export interface RingRef {
+  part: number;
+  ring: number;
+}
