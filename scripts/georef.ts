@@ -1,6 +1,6 @@
 // Places points of GeoPDFs on WGS84, through the transform that the overlay uses: npm run -s georef -- FILE
 import { readFile } from 'node:fs/promises';
-import type { Xy } from '@/domain/georeference/plane';
+import type { Xy } from '@/domain/plane';
 import { readSheet } from '@/domain/georeference/readSheet';
 import type { PdfRefusal } from '@/domain/georeference/refusals';
 

@@ -1,5 +1,5 @@
 // Reads a GeoPDF from the app by byte ranges, and hands back its map as Web Mercator tiles.
-import { areaOf } from '@/domain/georeference/plane';
+import { areaOf } from '@/domain/plane';
 import { checkIsPdf, readSheet } from '@/domain/georeference/readSheet';
 import { PdfRefusal } from '@/domain/georeference/refusals';
 import { planTiles } from '@/domain/georeference/tilePlan';

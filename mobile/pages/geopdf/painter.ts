@@ -1,6 +1,6 @@
 import { AnnotationMode, OPS, Util, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { createExcerpter, markedCopy, needsExcerpts, pictureOfMark } from '@/domain/georeference/excerpts';
-import { applyAffine, boxOf, cornersOf, invertAffine, type Affine, type Box } from '@/domain/georeference/plane';
+import { applyAffine, boxOf, cornersOf, invertAffine, type Affine, type Box } from '@/domain/plane';
 import type { Sheet } from '@/domain/georeference/readSheet';
 import type { TilePlan } from '@/domain/georeference/tilePlan';
 import { pageToPixels } from '@/domain/georeference/warp';

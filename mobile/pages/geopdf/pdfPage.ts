@@ -5,7 +5,7 @@ import decoders from 'files:pdfjs-dist/wasm';
 import { getDocument, PDFWorker, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import workerSource from 'script:./worker.ts';
 import type { Placement } from '@/domain/georeference/placement';
-import { cornersOf, sizeOf, type Affine, type Box, type Xy } from '@/domain/georeference/plane';
+import { cornersOf, sizeOf, type Affine, type Box, type Xy } from '@/domain/plane';
 import { PdfRefusal } from '@/domain/georeference/refusals';
 import { decodeBase64 } from '@/utils/base64';
 import { createCanvas } from './canvas';

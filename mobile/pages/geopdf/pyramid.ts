@@ -1,6 +1,6 @@
 import { TILE_PX } from '@field-mapping/contract/mercator';
 import { MIN_ZOOM } from '@/domain/map/viewport';
-import type { Box } from '@/domain/georeference/plane';
+import type { Box } from '@/domain/plane';
 import { childCount, type TilePlan } from '@/domain/georeference/tilePlan';
 import type { Cell } from '@/domain/georeference/warp';
 import type { EncodedTile } from '@/types/geoPdf';

@@ -11,7 +11,7 @@ import {
   type Probe,
 } from './crossings';
 import { visitNearEdges } from './nearEdges';
-import { between, type XY } from './plane';
+import { lerp, type XY } from '@/domain/plane';
 
 /** With more near pairs than this for each edge passed, searching by cells is quicker than trying them all. */
 const PAIRS_PER_EDGE = 2;
@@ -70,7 +70,7 @@ function split(pieces: Piece[], through: XY, { x, y }: XY): [Piece[], Piece[]] {
     const sideB = x * (b.y - through.y) - y * (b.x - through.x);
     if (sideA > 0 === sideB > 0) (sideA > 0 ? left : right).push(piece);
     else {
-      const cut = between(a, b, sideA / (sideA - sideB));
+      const cut = lerp(a, b, sideA / (sideA - sideB));
       (sideA > 0 ? left : right).push({ edge, a, b: cut });
       (sideB > 0 ? left : right).push({ edge, a: cut, b });
     }

@@ -1,4 +1,4 @@
-import { between, spanOf, turnOf, type XY } from './plane';
+import { lerp, distance, cross, type XY } from '@/domain/plane';
 import { countBelow } from './sorted';
 import { stopsAlong, type Crossing } from './crossings';
 
@@ -49,8 +49,8 @@ function sized(loop: XY[]) {
   let length = 0;
   loop.forEach((b, k) => {
     const a = loop[k - 1] ?? loop[loop.length - 1]!;
-    turn += turnOf(loop[0]!, a, b);
-    length += spanOf(a, b);
+    turn += cross(loop[0]!, a, b);
+    length += distance(a, b);
   });
   return { loop, area: turn / 2, width: Math.abs(turn) / length };
 }
@@ -65,7 +65,7 @@ function inside<T extends XY>(loop: XY[], points: T[], ys: number[]): Set<T> {
     const to = countBelow(ys, b.y);
     for (let k = Math.min(from, to); k < Math.max(from, to); k++) {
       const point = points[k]!;
-      if (point.x > west && turnOf(a, b, point) > 0 === to > from && !found.delete(point)) found.add(point);
+      if (point.x > west && cross(a, b, point) > 0 === to > from && !found.delete(point)) found.add(point);
     }
     a = b;
     from = to;
@@ -82,7 +82,7 @@ export function nested(loops: XY[][], leastWidth: number): Plot[] {
     .map(({ loop }): Plot => ({ outer: loop, holes: [] }));
   const holes = kept
     .filter(({ area }) => area < 0)
-    .map(({ loop }) => ({ ...between(loop[0]!, loop[1]!, 0.5), loop, owner: plots[0] }))
+    .map(({ loop }) => ({ ...lerp(loop[0]!, loop[1]!, 0.5), loop, owner: plots[0] }))
     .sort((a, b) => a.y - b.y);
   const ys = holes.map(({ y }) => y);
   // A hole that no smaller ring holds lies in the largest.

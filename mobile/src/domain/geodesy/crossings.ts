@@ -1,4 +1,4 @@
-import { between, spanOf, turnOf, type XY } from './plane';
+import { lerp, distance, cross, type XY } from '@/domain/plane';
 
 // A ring here is closed, its last point being its first, and nudged, so that no three of its points are in a line.
 
@@ -36,7 +36,7 @@ export const pieceOf = (ring: XY[], edge: number): Piece => ({ edge, a: ring[edg
 
 export const piecesOf = (ring: XY[]): Piece[] => ring.slice(1).map((_, edge) => pieceOf(ring, edge));
 
-export const isLeftOf = (ring: XY[], edge: number, p: XY): boolean => turnOf(ring[edge]!, ring[edge + 1]!, p) > 0;
+export const isLeftOf = (ring: XY[], edge: number, p: XY): boolean => cross(ring[edge]!, ring[edge + 1]!, p) > 0;
 
 /** Whether one of its four corners is open ground. */
 export const isOnBorder = ({ winding }: Crossing): boolean => winding <= 0 && winding >= -2;
@@ -45,10 +45,10 @@ export const isOnBorder = ({ winding }: Crossing): boolean => winding <= 0 && wi
 export function crossingOf(ring: XY[], p: Piece, q: Piece): Crossing | null {
   const apart = Math.abs(p.edge - q.edge);
   if (apart === 1 || apart === ring.length - 2) return null;
-  const before = turnOf(p.a, p.b, q.a);
-  const after = turnOf(p.a, p.b, q.b);
-  if (before > 0 === after > 0 || turnOf(q.a, q.b, p.a) > 0 === turnOf(q.a, q.b, p.b) > 0) return null;
-  const { x, y } = between(q.a, q.b, before / (before - after));
+  const before = cross(p.a, p.b, q.a);
+  const after = cross(p.a, p.b, q.b);
+  if (before > 0 === after > 0 || cross(q.a, q.b, p.a) > 0 === cross(q.a, q.b, p.b) > 0) return null;
+  const { x, y } = lerp(q.a, q.b, before / (before - after));
   return after > 0 ? { x, y, i: p.edge, j: q.edge, winding: 0 } : { x, y, i: q.edge, j: p.edge, winding: 0 };
 }
 
@@ -71,7 +71,7 @@ export function windingAt(ring: XY[], pieces: Piece[], from: Probe, to: XY, i = 
 /** Both stops of every crossing, in the order of the ring. */
 export function stopsAlong(ring: XY[], crossings: Crossing[]): Stop[] {
   const stopAt = (crossing: Crossing, edge: number, rise: number): Stop => {
-    const share = spanOf(ring[edge]!, crossing) / spanOf(ring[edge]!, ring[edge + 1]!);
+    const share = distance(ring[edge]!, crossing) / distance(ring[edge]!, ring[edge + 1]!);
     return { crossing, edge, position: edge + share, rise };
   };
   return crossings

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { byHand, lap, lobed, noisyTrack, ORIGIN, passes, repeated } from '@test/tracks';
 import { enclose } from './enclosure';
-import { planeAt } from './plane';
+import { planeAt } from './stereographic';
 import { ringOf } from './ring';
 
 /** The enclosed area, slowly: between two neighbouring corners or crossings in x, the edges keep their order. */

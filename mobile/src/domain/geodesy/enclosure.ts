@@ -3,7 +3,7 @@ import { borderCrossings } from './borderCrossings';
 import { nested, traceBorders } from './borders';
 import { meetsItself, nudged, onGrid, OUTSIDE } from './grid';
 import { marksOf } from './marks';
-import type { XY } from './plane';
+import type { XY } from '@/domain/plane';
 import { ringOf } from './ring';
 
 /** In grid units. Only an outline that repeats the very same edges many times needs more than the first. */

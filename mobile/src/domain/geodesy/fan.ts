@@ -1,4 +1,4 @@
-import { turnOf, type XY } from './plane';
+import { cross, type XY } from '@/domain/plane';
 import { countBelow } from './sorted';
 
 // An outline closed at its start winds round a place as often as it passes behind it, seen from the start. A new edge
@@ -153,7 +153,7 @@ export function createFan() {
   return {
     add(next: XY): void {
       const angle = Math.atan2(next.y, next.x);
-      const turn = turnOf({ x: 0, y: 0 }, last, next);
+      const turn = cross({ x: 0, y: 0 }, last, next);
       const step = { x: next.x - last.x, y: next.y - last.y };
       const reach2 = Math.max(last.x * last.x + last.y * last.y, next.x * next.x + next.y * next.y);
       const span = (from: number, to: number) => waiting.push({ from, to, reach2, turn, step });

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import geographiclib from 'geographiclib-geodesic';
 import { boundsOf } from './bounds';
 import { distanceM, edgeBetween, pointAlong } from './geodesic';
-import { planeAt } from './plane';
+import { planeAt } from './stereographic';
 
 const { WGS84, DISTANCE, AREA } = geographiclib.Geodesic;
 const upTo = (limit) => fc.integer({ min: -1e9, max: 1e9 }).map((n) => (n * limit) / 1e9);

@@ -2,7 +2,8 @@ import type { LatLon } from '@/types/geometry';
 import type { Probe } from './crossings';
 import { distanceM, pointAlong } from './geodesic';
 import { visitNearEdges } from './nearEdges';
-import { planeAt, turnOf, type XY } from './plane';
+import { cross, type XY } from '@/domain/plane';
+import { planeAt } from './stereographic';
 
 /** Whole numbers up to this size multiply without rounding, so whether two edges touch is never in doubt. */
 const GRID_REACH = 2 ** 24;
@@ -41,7 +42,7 @@ export function onGrid(places: LatLon[]) {
 /** Whether two edges, neighbours aside, cross or touch. */
 export function meetsItself(closed: XY[]): boolean {
   const reaches = (i: number, j: number) =>
-    turnOf(closed[i]!, closed[i + 1]!, closed[j]!) * turnOf(closed[i]!, closed[i + 1]!, closed[j + 1]!) <= 0;
+    cross(closed[i]!, closed[i + 1]!, closed[j]!) * cross(closed[i]!, closed[i + 1]!, closed[j + 1]!) <= 0;
   return closed.length > 4 && visitNearEdges(closed, (i, j) => reaches(i, j) && reaches(j, i));
 }
 
@@ -58,7 +59,7 @@ export function nudged(closed: XY[], size: number): XY[] {
     const { x, y } = closed[k]!;
     const after = closed[k + 1]!;
     const ahead = (x - before.x) * (after.x - x) + (y - before.y) * (after.y - y);
-    if (Math.abs(turnOf(before, closed[k]!, after)) < -SHARP_RADIANS * ahead)
+    if (Math.abs(cross(before, closed[k]!, after)) < -SHARP_RADIANS * ahead)
       ring.push({ x: x + nudge(), y: y + nudge() });
     ring.push({ x: x + nudge(), y: y + nudge() });
   }

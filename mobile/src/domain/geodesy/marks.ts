@@ -1,4 +1,4 @@
-import { spanOf, turnOf, type XY } from './plane';
+import { distance, cross, type XY } from '@/domain/plane';
 import type { Crossing } from './crossings';
 
 const MAX_MARKS = 12;
@@ -9,13 +9,13 @@ function loopGauge(closed: XY[]): (i: number, j: number, at: XY) => number {
   const lengths = [0];
   const turns = [0];
   for (let k = 1; k < closed.length; k++) {
-    lengths.push(lengths[k - 1]! + spanOf(closed[k - 1]!, closed[k]!));
-    turns.push(turns[k - 1]! + turnOf(origin, closed[k - 1]!, closed[k]!));
+    lengths.push(lengths[k - 1]! + distance(closed[k - 1]!, closed[k]!));
+    turns.push(turns[k - 1]! + cross(origin, closed[k - 1]!, closed[k]!));
   }
   return (i, j, at) => {
     const [enter, leave] = [closed[i + 1]!, closed[j]!];
-    const length = spanOf(at, enter) + lengths[j]! - lengths[i + 1]! + spanOf(leave, at);
-    const turn = turnOf(origin, at, enter) + turns[j]! - turns[i + 1]! + turnOf(origin, leave, at);
+    const length = distance(at, enter) + lengths[j]! - lengths[i + 1]! + distance(leave, at);
+    const turn = cross(origin, at, enter) + turns[j]! - turns[i + 1]! + cross(origin, leave, at);
     return Math.min(Math.abs(turn) / length, Math.abs(turns.at(-1)! - turn) / (lengths.at(-1)! - length));
   };
 }
@@ -27,7 +27,7 @@ export function marksOf(closed: XY[], crossings: Crossing[], blur: number): XY[]
   for (const crossing of crossings) {
     const { i, j } = crossing;
     const wide = loopWidth(Math.min(i, j), Math.max(i, j), crossing) > blur;
-    if (wide && marks.every((mark) => spanOf(mark, crossing) > 4 * blur)) marks.push(crossing);
+    if (wide && marks.every((mark) => distance(mark, crossing) > 4 * blur)) marks.push(crossing);
     if (marks.length === MAX_MARKS) break;
   }
   return marks;

@@ -1,4 +1,4 @@
-import type { XY } from './plane';
+import type { XY } from '@/domain/plane';
 
 /** The edges `from` to `to - 1` of a ring, and the box around them. */
 interface Stretch {

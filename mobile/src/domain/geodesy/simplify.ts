@@ -1,5 +1,6 @@
 import type { LatLon } from '@/types/geometry';
-import { offEdge, planeAt, spanOf, type XY } from './plane';
+import { distanceToSegment, distance, type XY } from '@/domain/plane';
+import { planeAt } from './stereographic';
 
 const SAMPLE_SIZE = 1024;
 const GAP_END_WEIGHT = 1e15;
@@ -8,7 +9,7 @@ type Vertex = LatLon & { afterGap?: boolean };
 
 /** The ground that dropping `p` would shift. Unlike a triangle's area, it stays large at the tip of an out-and-back. */
 const weightOf = (before: XY, p: XY, after: XY): number =>
-  offEdge(p, before, after) * (spanOf(before, p) + spanOf(p, after));
+  distanceToSegment(p, before, after) * (distance(before, p) + distance(p, after));
 
 /** A weight that about `share` of the weights do not exceed. */
 function quantile(weights: number[], share: number): number {

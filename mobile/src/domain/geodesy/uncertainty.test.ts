@@ -1,7 +1,7 @@
 import { lap, noisyTrack, repeated } from '@test/tracks';
 import { replay } from '@/domain/recording/fixFilter';
 import { measure } from './measure';
-import { planeAt } from './plane';
+import { planeAt } from './stereographic';
 
 const figuresOf = (route, options) => measure('area', replay(noisyTrack(route, options))).figures;
 

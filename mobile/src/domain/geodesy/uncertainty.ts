@@ -1,5 +1,6 @@
 import type { Point } from '@/types/measurement';
-import { planeAt, spanOf, turnOf, type Plane, type XY } from './plane';
+import { distance, cross, type XY } from '@/domain/plane';
+import { planeAt, type Plane } from './stereographic';
 
 /** A claimed accuracy is the radius that holds 68 % of fixes, which is this many standard deviations of one axis. */
 const ACCURACY_IN_SIGMAS = 1.51;
@@ -22,7 +23,7 @@ const leverOf = (before: XY, { sigmaM }: Reading, after: XY): XY => ({
 });
 
 const cutM2 = (before: XY, corner: XY, after: XY): number =>
-  Math.min((CUT_SHARE * Math.abs(turnOf(before, corner, after))) / 2, MOST_CUT_M2);
+  Math.min((CUT_SHARE * Math.abs(cross(before, corner, after))) / 2, MOST_CUT_M2);
 
 const shared = (earlier: Reading, later: Reading): number => Math.exp(-Math.abs(later.t - earlier.t) / MEMORY_MS);
 const dot = (a: XY, b: XY): number => a.x * b.x + a.y * b.y;
@@ -72,7 +73,8 @@ export function createAreaError() {
         fromLast.y = late * (fromLast.y + lever.y);
       }
       // A bridge stands for a way that was not seen, and may lie off it by as much as its weaker end is in doubt.
-      if (point.afterGap && count > 0) unseenVariance += (spanOf(last, next) * Math.max(last.sigmaM, next.sigmaM)) ** 2;
+      if (point.afterGap && count > 0)
+        unseenVariance += (distance(last, next) * Math.max(last.sigmaM, next.sigmaM)) ** 2;
       previous = last;
       last = next;
       accuracySumM += point.accuracyM;

@@ -1,7 +1,7 @@
 import { RADIANS } from '@field-mapping/contract/mercator';
 import proj4 from 'proj4';
 import { axesOf, type Datum } from './datum';
-import type { Xy } from './plane';
+import type { Xy } from '@/domain/plane';
 
 /** The two spheres in use: as wide as the equator, and as large as the Earth's surface. */
 export const EQUATORIAL = 1;

@@ -1,7 +1,7 @@
 import { lonNear } from '@field-mapping/contract/mercator';
 import proj4 from 'proj4';
 import { geographicCodesOf } from './catalogue';
-import type { Xy } from './plane';
+import type { Xy } from '@/domain/plane';
 import { PdfRefusal } from './refusals';
 import { regionalShift } from './regionalShifts';
 

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { deflateSync } from 'node:zlib';
 import { createExcerpter, needsExcerpts } from './excerpts';
 import { createCropper } from './picture';
-import { boxOf } from './plane';
+import { boxOf } from '@/domain/plane';
 import { readSheet } from './readSheet';
 
 const sheetOf = (pictures, entries = '') => readSheet(buildPdf({ entries: `${utmSheet().iso} ${entries}`, pictures }));

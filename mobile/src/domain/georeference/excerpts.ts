@@ -14,7 +14,7 @@ import {
   type Affine,
   type Box,
   type Xy,
-} from './plane';
+} from '@/domain/plane';
 import type { Sheet } from './readSheet';
 
 /** The most that a canvas may hold on iOS. */

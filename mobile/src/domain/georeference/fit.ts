@@ -1,4 +1,4 @@
-import { applyAffine, boxOf, centreOf, gap, invertAffine, sizeOf, type Affine, type Xy } from './plane';
+import { applyAffine, boxOf, centreOf, gap, invertAffine, sizeOf, type Affine, type Xy } from '@/domain/plane';
 import { PdfRefusal } from './refusals';
 
 /** A place on the page, and the same place on the map's grid. */

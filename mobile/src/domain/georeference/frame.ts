@@ -1,6 +1,6 @@
 import type { CoordinateSystem } from './coordinateSystem';
 import type { PageFit } from './fit';
-import type { Xy } from './plane';
+import type { Xy } from '@/domain/plane';
 
 export interface Georeference {
   system: CoordinateSystem;

@@ -4,7 +4,7 @@ import type { CoordinateSystem } from './coordinateSystem';
 import { fitControlPoints } from './fit';
 import { roundingOf, type Frame, type Georeference } from './frame';
 import type { PdfValue } from './pdfValue';
-import { boxOf, pairsOf, sizeOf, type Xy } from './plane';
+import { boxOf, pairsOf, sizeOf, type Xy } from '@/domain/plane';
 import { PdfRefusal } from './refusals';
 import { datumOfWkt, systemOfWkt } from './wkt';
 

@@ -4,7 +4,7 @@ import { affineFit, fitControlPoints, type ControlPoint, type PageFit } from './
 import { roundingOf, type Frame } from './frame';
 import { ogcSystem } from './ogcProjection';
 import type { PdfValue } from './pdfValue';
-import { boxOf, cornersOf, pairsOf, type Affine, type Xy } from './plane';
+import { boxOf, cornersOf, pairsOf, type Affine, type Xy } from '@/domain/plane';
 
 /** Two points fix a sheet that is to scale, or one in degrees that has north at the top. */
 function thirdPoint({ geographic }: CoordinateSystem, first: ControlPoint, second: ControlPoint): ControlPoint {
@@ -35,7 +35,11 @@ function frameOf(dictionary: PdfValue, page: PdfValue): Frame {
   return {
     outline: points.length === 2 ? cornersOf(boxOf(points)) : points,
     georeference() {
-      const system = ogcSystem(dictionary.at('Projection'), dictionary.at('Description').text ?? '', couldBeDegrees(dictionary));
+      const system = ogcSystem(
+        dictionary.at('Projection'),
+        dictionary.at('Description').text ?? '',
+        couldBeDegrees(dictionary),
+      );
       return { system, fit: fitOf(dictionary, system) };
     },
   };

@@ -1,6 +1,6 @@
 import { PdfNumber, PdfStream } from '@libpdf/core';
 import type { PdfValue } from './pdfValue';
-import { sizeOf, type Box, type Xy } from './plane';
+import { sizeOf, type Box, type Xy } from '@/domain/plane';
 
 /** The compressed bytes that are inflated in one go. */
 const CHUNK_BYTES = 16_384;

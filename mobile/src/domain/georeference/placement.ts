@@ -3,7 +3,18 @@ import { boundsOf } from '@/domain/geodesy/bounds';
 import type { Bounds, LatLon } from '@/types/geometry';
 import { shiftToWgs84 } from './datum';
 import type { Frame } from './frame';
-import { alongRing, boxOf, centreOf, cornersOf, gap, isFinitePoint, overlap, sizeOf, type Box, type Xy } from './plane';
+import {
+  alongRing,
+  boxOf,
+  centreOf,
+  cornersOf,
+  gap,
+  isFinitePoint,
+  overlap,
+  sizeOf,
+  type Box,
+  type Xy,
+} from '@/domain/plane';
 import { PdfRefusal } from './refusals';
 
 /** Ties a page's default user space to WGS84, through the map's own projection and datum. */

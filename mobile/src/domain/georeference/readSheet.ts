@@ -5,7 +5,7 @@ import { ogcFrames } from './ogcFrames';
 import { surveyPage, type PageContent } from './pageContent';
 import { PdfValue } from './pdfValue';
 import { placeFrame, type Placement } from './placement';
-import { areaOf, boxOf, overlap, pairsOf, type Box } from './plane';
+import { areaOf, boxOf, overlap, pairsOf, type Box } from '@/domain/plane';
 import { PdfRefusal } from './refusals';
 
 export interface Sheet {

@@ -2,7 +2,7 @@ import { latAt, lonAt, lonNear, MAX_ZOOM, TILE_PX, worldX, worldY } from '@field
 import { MIN_ZOOM } from '@/domain/map/viewport';
 import type { PlacedSheet } from '@/types/geoPdf';
 import { MAX_TILES } from './limits';
-import { areaOf, centreOf, cornersOf, gap, sizeOf, type Box, type Xy } from './plane';
+import { areaOf, centreOf, cornersOf, gap, sizeOf, type Box, type Xy } from '@/domain/plane';
 import type { Sheet } from './readSheet';
 
 /** Text and lines are drawn at about this resolution or up to twice it, which makes 4 pt print legible. */

@@ -2,7 +2,7 @@ import { TILE_PX, worldX, worldY } from '@field-mapping/contract/mercator';
 import fc from 'fast-check';
 import { buildPdf, utmSheet, viewport } from '@test/geoPdfs';
 import { MAX_TILES } from './limits';
-import { applyAffine, areaOf, gap } from './plane';
+import { applyAffine, areaOf, gap } from '@/domain/plane';
 import { readSheet } from './readSheet';
 import { childCount, planTiles } from './tilePlan';
 import { pageToPixels, planPieces } from './warp';

@@ -15,7 +15,7 @@ import {
   type Affine,
   type Box,
   type Xy,
-} from './plane';
+} from '@/domain/plane';
 import { PdfRefusal } from './refusals';
 import type { TilePlan } from './tilePlan';
 

@@ -1,6 +1,6 @@
 import type { LatLon } from '@/types/geometry';
 import type { ScreenPoint, Viewport } from '@/types/map';
-import { between } from '../geodesy/plane';
+import { lerp } from '@/domain/plane';
 import { isInView, pixelsBetween, toScreen } from './viewport';
 
 /** Handles closer than this would hide each other; zooming in brings out the rest. */
@@ -28,7 +28,7 @@ export function handlesOf(view: Viewport, points: LatLon[], closed: boolean): Ha
   const midpoints = onScreen.flatMap((from, index): Handle[] => {
     const to = onScreen[index + 1] ?? (closed && points.length >= 3 ? onScreen[0] : undefined);
     if (!to || pixelsBetween(from, to) < 2 * MIDPOINT_CLEARANCE_PX) return [];
-    const at = between(from, to, 0.5);
+    const at = lerp(from, to, 0.5);
     return isClear(at, MIDPOINT_CLEARANCE_PX) ? [{ ...at, action: 'insert', index: index + 1 }] : [];
   });
   return [...midpoints, ...vertices.reverse()];

@@ -1,6 +1,6 @@
 import type { SavedOutline } from '@/types/library';
 import type { ScreenPoint, Viewport } from '@/types/map';
-import { offEdge, turnOf } from '../geodesy/plane';
+import { distanceToSegment, cross } from '@/domain/plane';
 import { toPlace, toScreen } from './viewport';
 
 const REACH_PX = 20;
@@ -9,8 +9,8 @@ function windsAround(ring: ScreenPoint[], at: ScreenPoint): boolean {
   let winding = 0;
   ring.forEach((from, index) => {
     const to = ring[(index + 1) % ring.length] ?? from;
-    if (from.y <= at.y && to.y > at.y && turnOf(from, to, at) > 0) winding++;
-    if (from.y > at.y && to.y <= at.y && turnOf(from, to, at) < 0) winding--;
+    if (from.y <= at.y && to.y > at.y && cross(from, to, at) > 0) winding++;
+    if (from.y > at.y && to.y <= at.y && cross(from, to, at) < 0) winding--;
   });
   return winding !== 0;
 }
@@ -26,7 +26,9 @@ export function outlineAt(view: Viewport, at: ScreenPoint, outlines: SavedOutlin
     const line = saved.outline.line.map((place) => toScreen(view, place));
     if (saved.kind === 'area' && windsAround(line, at)) return { saved, rank: 1 };
     const closing = saved.kind === 'area' ? line[0] : undefined;
-    const near = line.some((from, index) => offEdge(at, from, line[index + 1] ?? closing ?? from) <= REACH_PX);
+    const near = line.some(
+      (from, index) => distanceToSegment(at, from, line[index + 1] ?? closing ?? from) <= REACH_PX,
+    );
     return near ? { saved, rank: saved.kind === 'area' ? 2 : 0 } : [];
   });
   return hits.sort((a, b) => a.rank - b.rank || extent(a.saved) - extent(b.saved))[0]?.saved;

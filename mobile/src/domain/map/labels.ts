@@ -1,6 +1,6 @@
 import type { NamedNode, SavedOutline } from '@/types/library';
 import type { ScreenPoint, Viewport } from '@/types/map';
-import { between } from '../geodesy/plane';
+import { lerp } from '@/domain/plane';
 import { centreOf, isInView, pixelsBetween, toScreen } from './viewport';
 
 const LEAST_DIAGONAL_PX = 80;
@@ -14,7 +14,7 @@ interface Label extends NamedNode, ScreenPoint {
 function anchorOf(view: Viewport, { kind, bounds, outline: { line } }: SavedOutline): ScreenPoint {
   const [before, after] = [line[Math.floor((line.length - 1) / 2)], line[Math.floor(line.length / 2)]];
   return kind === 'distance' && before && after
-    ? between(toScreen(view, before), toScreen(view, after), 0.5)
+    ? lerp(toScreen(view, before), toScreen(view, after), 0.5)
     : toScreen(view, centreOf(bounds));
 }
 

@@ -1,6 +1,6 @@
 import { enclose, type Enclosure } from '@/domain/geodesy/enclosure';
 import { createFan } from '@/domain/geodesy/fan';
-import { planeAt, type Plane } from '@/domain/geodesy/plane';
+import { planeAt, type Plane } from '@/domain/geodesy/stereographic';
 import type { LatLon } from '@/types/geometry';
 
 /** Up to this many points, every point gets the exact figure. */

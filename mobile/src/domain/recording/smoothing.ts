@@ -1,5 +1,6 @@
 import { distanceM } from '@/domain/geodesy/geodesic';
-import { offEdge, planeAt, spanOf, turnOf, type XY } from '@/domain/geodesy/plane';
+import { distanceToSegment, distance, cross, type XY } from '@/domain/plane';
+import { planeAt } from '@/domain/geodesy/stereographic';
 import type { GoodFix } from './goodFix';
 import { median } from './median';
 
@@ -44,9 +45,9 @@ function withFix({ window, waiting, wobblesM, bendM }: SmoothingState, fix: Good
   const grown = { window: [...window, fix], waiting: waiting + 1, wobblesM, bendM };
   if (window.length < 2) return grown;
   const [a, b, c] = grown.window.slice(-3).map(planeAt(fix).project) as [XY, XY, XY];
-  const chordM = spanOf(a, c);
+  const chordM = distance(a, c);
   if (chordM === 0) return grown;
-  const nextBendM = turnOf(a, b, c) / chordM;
+  const nextBendM = cross(a, b, c) / chordM;
   if (bendM === null) return { ...grown, bendM: nextBendM };
   return { ...grown, bendM: nextBendM, wobblesM: [...wobblesM, Math.abs(nextBendM - bendM)].slice(-JITTER_SAMPLES) };
 }
@@ -60,7 +61,7 @@ function averaged(fix: GoodFix, around: GoodFix[], jitterM: number): GoodFix {
   const total = weights.reduce((sum, weight) => sum + weight);
   const x = places.reduce((sum, place, i) => sum + weights[i]! * place.x, 0) / total;
   const y = places.reduce((sum, place, i) => sum + weights[i]! * place.y, 0) / total;
-  if (offEdge({ x, y }, places[0]!, places.at(-1)!) > CORNER_PER_JITTER * jitterM) return fix;
+  if (distanceToSegment({ x, y }, places[0]!, places.at(-1)!) > CORNER_PER_JITTER * jitterM) return fix;
   const share = Math.min(1, fix.accuracyM / Math.hypot(x, y));
   return { ...fix, ...plane.unproject({ x: x * share, y: y * share }) };
 }

@@ -1,5 +1,6 @@
 import { distanceM } from '@/domain/geodesy/geodesic';
-import { offEdge, planeAt } from '@/domain/geodesy/plane';
+import { distanceToSegment } from '@/domain/plane';
+import { planeAt } from '@/domain/geodesy/stereographic';
 import { simplify } from '@/domain/geodesy/simplify';
 import type { Point } from '@/types/measurement';
 import type { Estimate } from './smoothing';
@@ -49,7 +50,7 @@ function wayThrough(last: Point, lingering: Point[]): Point[] {
   const end = lingering.at(-1)!;
   if (lingering.length === 1) return lingering;
   const { project } = planeAt(last);
-  const offsetsM = lingering.map((place) => offEdge(project(place), project(last), project(end)));
+  const offsetsM = lingering.map((place) => distanceToSegment(project(place), project(last), project(end)));
   const widestM = Math.max(...offsetsM);
   return widestM > end.accuracyM! ? [lingering[offsetsM.indexOf(widestM)]!, end] : [end];
 }

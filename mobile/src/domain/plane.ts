@@ -1,3 +1,35 @@
+// Geometry on a flat surface: a map projection, a page or a screen.
+
+export interface XY {
+  x: number;
+  y: number;
+}
+
+/** The cross product, which is twice the signed area of the triangle: positive when `c` lies left of the way from `a` to `b`. */
+export const cross = (a: XY, b: XY, c: XY): number => (b.x - a.x) * (c.y - a.y) - (b.y - a.y) * (c.x - a.x);
+
+export function distance(a: XY, b: XY): number {
+  const x = b.x - a.x;
+  const y = b.y - a.y;
+  return Math.sqrt(x * x + y * y);
+}
+
+/** Linear interpolation from `a`, at 0, to `b`, at 1. */
+export const lerp = (a: XY, b: XY, share: number): XY => ({
+  x: a.x + (b.x - a.x) * share,
+  y: a.y + (b.y - a.y) * share,
+});
+
+/** How far `p` lies from the nearest point of the edge from `a` to `b`. */
+export function distanceToSegment(p: XY, a: XY, b: XY): number {
+  const x = b.x - a.x;
+  const y = b.y - a.y;
+  const along = (p.x - a.x) * x + (p.y - a.y) * y;
+  const squared = x * x + y * y;
+  if (along <= 0) return distance(p, a);
+  return along >= squared ? distance(p, b) : Math.abs(cross(a, b, p)) / Math.sqrt(squared);
+}
+
 export type Xy = [x: number, y: number];
 
 export interface Box {

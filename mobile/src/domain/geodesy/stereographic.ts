@@ -1,12 +1,7 @@
 import { lonNear, RADIANS } from '@field-mapping/contract/mercator';
+import type { XY } from '@/domain/plane';
 import type { LatLon } from '@/types/geometry';
 import { radiiAt } from './geodesic';
-
-/** East and north of a plane's origin. */
-export interface XY {
-  x: number;
-  y: number;
-}
 
 export interface Plane {
   project(place: LatLon): XY;
@@ -44,28 +39,4 @@ export function planeAt(origin: LatLon): Plane {
       };
     },
   };
-}
-
-/** Twice the signed area of a triangle: positive when `c` lies left of the way from `a` to `b`. */
-export const turnOf = (a: XY, b: XY, c: XY): number => (b.x - a.x) * (c.y - a.y) - (b.y - a.y) * (c.x - a.x);
-
-export function spanOf(a: XY, b: XY): number {
-  const x = b.x - a.x;
-  const y = b.y - a.y;
-  return Math.sqrt(x * x + y * y);
-}
-
-export const between = (a: XY, b: XY, share: number): XY => ({
-  x: a.x + (b.x - a.x) * share,
-  y: a.y + (b.y - a.y) * share,
-});
-
-/** How far `p` lies from the nearest point of the edge from `a` to `b`. */
-export function offEdge(p: XY, a: XY, b: XY): number {
-  const x = b.x - a.x;
-  const y = b.y - a.y;
-  const along = (p.x - a.x) * x + (p.y - a.y) * y;
-  const squared = x * x + y * y;
-  if (along <= 0) return spanOf(p, a);
-  return along >= squared ? spanOf(p, b) : Math.abs(turnOf(a, b, p)) / Math.sqrt(squared);
 }
