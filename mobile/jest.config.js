@@ -9,6 +9,11 @@ const shipsAsModules = [
   '@noble',
   '@scure',
   'pako',
+  '@exodus',
+  'encoding-sniffer',
+  'htmlparser2',
+  'dom(elementtype|handler|utils|-serializer)',
+  'entities',
 ];
 
 const common = {
@@ -16,6 +21,8 @@ const common = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',
+    // The same code as CommonJS, since Jest has no `import.meta`.
+    '^@zip.js/zip.js/lib/zip-core-native.js$': '@zip.js/zip.js/index-native.cjs',
     '^expo-sqlite$': '<rootDir>/test/sqlite.ts',
     '^expo-crypto$': '<rootDir>/test/crypto.ts',
   },

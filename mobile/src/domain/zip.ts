@@ -1,0 +1,51 @@
+// This build needs only web streams, which Expo gives Hermes: no WebAssembly, workers or Blob.
+import { Reader, ZipReader, type FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
+import type { ByteSource } from '@/types/files';
+
+/** The archive is cut off, fails a checksum, or is packed in a way that cannot be read. */
+export class DamagedZip extends Error {}
+
+export interface ZipEntry {
+  name: string;
+  /** Unzipped. An entry that holds more than it says is damaged. */
+  sizeBytes: number;
+  /** Waits for `onChunk` before it unzips more. The checksum is known to be right only once this resolves. */
+  read(onChunk: (bytes: Uint8Array) => void | Promise<void>): Promise<void>;
+}
+
+export const bytesSource = (bytes: Uint8Array): ByteSource => ({
+  sizeBytes: bytes.length,
+  read: async (start, length) => bytes.subarray(start, start + length),
+});
+
+export const readerOf = (source: ByteSource): Reader<ByteSource> =>
+  Object.assign(new Reader(source), { size: source.sizeBytes, readUint8Array: source.read });
+
+export const startsAsZip = async (source: ByteSource): Promise<boolean> =>
+  String.fromCharCode(...(await source.read(0, 2))) === 'PK';
+
+async function readEntry(entry: FileEntry, onChunk: Parameters<ZipEntry['read']>[0]): Promise<void> {
+  let failure: unknown = new DamagedZip();
+  async function write(bytes: Uint8Array) {
+    try {
+      await onChunk(bytes);
+    } catch (error) {
+      failure = error;
+      throw error;
+    }
+  }
+  await entry.getData(new WritableStream({ write })).catch(() => Promise.reject(failure));
+}
+
+/** The archive's files, from its central directory. */
+export async function openZip(source: ByteSource): Promise<ZipEntry[]> {
+  const zip = new ZipReader(readerOf(source), { useWebWorkers: false, checkCrc32: true });
+  const entries = await zip.getEntries().catch(() => Promise.reject(new DamagedZip()));
+  return entries
+    .filter((entry) => !entry.directory)
+    .map((entry) => ({
+      name: entry.filename,
+      sizeBytes: entry.uncompressedSize,
+      read: (onChunk) => readEntry(entry, onChunk),
+    }));
+}

@@ -1,0 +1,41 @@
+import { randomUUID } from 'expo-crypto';
+import type { DocumentPickerAsset } from 'expo-document-picker';
+import { File, FileMode, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
+import { Platform } from 'react-native';
+import type { ByteSource } from '@/types/files';
+
+export function releaseCopy(uri: string): void {
+  const copy = new File(uri);
+  if (copy.exists) copy.delete();
+}
+
+/** iOS hands over a temporary copy. Android hands over the user's own file, which may be a stream with no ranges. */
+export async function takeCopy({ uri }: DocumentPickerAsset): Promise<string> {
+  if (Platform.OS === 'ios') return uri;
+  const to = new File(Paths.cache, `picked-${randomUUID()}`).uri;
+  try {
+    // `File.copy` takes a provider's stream, as from a network share or an archive, for an empty file.
+    await copyAsync({ from: uri, to });
+    return to;
+  } catch (error) {
+    releaseCopy(to);
+    throw error;
+  }
+}
+
+export async function fileSource(uri: string): Promise<ByteSource> {
+  const file = new File(uri);
+  const sizeBytes = file.size;
+  async function read(start: number, length: number) {
+    if (start >= sizeBytes) return new Uint8Array();
+    const handle = file.open(FileMode.ReadOnly);
+    try {
+      handle.offset = start;
+      return handle.readBytes(Math.min(length, sizeBytes - start));
+    } finally {
+      handle.close();
+    }
+  }
+  return { sizeBytes, read };
+}
