@@ -1,15 +1,16 @@
 import { randomUUID } from 'expo-crypto';
 import { endOf, MAX_LEVELS, nameTaken, TOO_DEEP } from '@/domain/library/folderTree';
 import { identityKey, searchKey, sortKey } from '@/domain/library/keys';
-import { validName } from '@/domain/library/names';
+import { freeName, validName } from '@/domain/library/names';
 import type { FolderPath, NodeKind } from '@/types/library';
 import { Refusal } from '@/utils/refusal';
 import { write, type Sql } from '../database';
-import { readPath, refreshTotals } from './tree';
+import { countIn } from './totals';
+import { idsOf, readPath } from './tree';
 
 export const FOLDER_GONE = 'That folder has been deleted.';
 
-interface NewNode {
+export interface NewNode {
   id: string;
   kind: NodeKind;
   name: string;
@@ -18,24 +19,50 @@ interface NewNode {
   areaM2?: number;
   lengthM?: number;
   createdAt?: string;
+  updatedAt?: string;
+  open?: boolean;
+  hidden?: boolean;
 }
 
 /** The values of `name, name_key, sort_key, search_key`. */
 export const nameColumns = (name: string): string[] => [name, identityKey(name), sortKey(name), searchKey(name)];
 
+/**
+ * Adds rows in two statements, at a cost that follows their number alone. Each goes into a live folder or into one
+ * of `nodes`. The caller keeps to the depth limit, and gives folders side by side different names.
+ */
+export async function insertNodes(sql: Sql, account: string, nodes: NewNode[]): Promise<void> {
+  const now = new Date().toISOString();
+  const rows = nodes.map((node) => {
+    const { id, folderId, kind, notes = '', areaM2 = 0, lengthM = 0, createdAt = now, updatedAt = createdAt } = node;
+    const texts = [...nameColumns(validName(node.name)), searchKey(notes)];
+    return [id, folderId, kind, ...texts, areaM2, lengthM, !!node.open, !!node.hidden, createdAt, updatedAt];
+  });
+  await sql.run(
+    `INSERT INTO nodes (account, item_count, id, parent_id, kind, name, name_key, sort_key, search_key, notes_key,
+       area_m2, length_m, open, hidden, created_at, updated_at)
+     SELECT ?, value ->> 2 <> 'folder', ${Array.from({ length: 14 }, (_, index) => `value ->> ${index}`).join(', ')}
+     FROM json_each(?)`,
+    [account, JSON.stringify(rows)],
+  );
+  await countIn(sql, idsOf(nodes));
+}
+
 /** Adds a row to its folder or, if that is gone, to the nearest one left. Returns the path to where it went. */
 export async function insertNode(sql: Sql, account: string, node: NewNode): Promise<FolderPath> {
-  const { id, kind, notes = '', areaM2 = 0, lengthM = 0, createdAt = new Date().toISOString() } = node;
   const path = await readPath(sql, account, node.folderId);
-  const figures = [Number(kind !== 'folder'), areaM2, lengthM];
-  await sql.run(
-    `INSERT INTO nodes (id, account, parent_id, kind, name, name_key, sort_key, search_key, notes_key,
-       item_count, area_m2, length_m, created_at, updated_at)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?13, ?13)`,
-    [id, account, endOf(path), kind, ...nameColumns(validName(node.name)), searchKey(notes), ...figures, createdAt],
-  );
-  await refreshTotals(sql, [endOf(path)]);
+  await insertNodes(sql, account, [{ ...node, folderId: endOf(path) }]);
   return path;
+}
+
+/** `name`, with a number after it if a folder in `folderId` has it already. */
+export async function freeFolderName(sql: Sql, account: string, folderId: string | null, name: string) {
+  const folders = await sql.all<{ key: string }>(
+    'SELECT name_key AS key FROM nodes WHERE parent_id IS ? AND account = ? AND is_item = 0 AND deleted_at IS NULL',
+    [folderId, account],
+  );
+  const taken = new Set(folders.map(({ key }) => key));
+  return freeName(name, (candidate) => taken.has(identityKey(candidate)));
 }
 
 /** Refuses `name` for the folder `id` if another folder in `folderId` has it. */

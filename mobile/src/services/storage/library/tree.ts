@@ -62,6 +62,7 @@ export async function readOutermost(sql: Sql, account: string, ids: string[]): P
   return rows.filter((row) => !pathTo(row.folderId).some((folder) => chosen.has(folder.id)));
 }
 
+export const idsOf = (rows: { id: string }[]): string[] => rows.map((row) => row.id);
 export const parentsOf = (rows: { folderId: string | null }[]): (string | null)[] => rows.map((row) => row.folderId);
 
 /** The live folders, and those that the operation `deletedBy` deleted. */
