@@ -1,13 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ConditionsPage } from '@/components/conditions/ConditionsPage';
 import { PositionNotice } from '@/components/conditions/PositionNotice';
 import { Report } from '@/components/conditions/Report';
 import { Choice } from '@/components/shared/Choice';
 import { Notice } from '@/components/shared/Notice';
-import { Page } from '@/components/shared/Page';
 import { usePlace, type PlaceSource } from '@/hooks/conditions/usePlace';
-import { space } from '@/theme';
 
 const SOURCES = { centre: 'Map centre', position: 'My position' };
 
@@ -16,17 +14,13 @@ export function ConditionsScreen() {
   const [source, setSource] = useState<PlaceSource>('centre');
   const { place, fixedAtMs, zoomedOut } = usePlace(source, active);
   return (
-    <Page title="Conditions">
-      <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-        <Choice<PlaceSource> options={SOURCES} value={source} onChange={setSource} />
-        {source === 'position' && <PositionNotice fixedAtMs={fixedAtMs} active={active} />}
-        {source === 'centre' && zoomedOut && (
-          <Notice icon="public" text="The map is zoomed far out. Move it to your site." />
-        )}
-        {place && <Report place={place} active={active} />}
-      </ScrollView>
-    </Page>
+    <ConditionsPage title="Conditions">
+      <Choice<PlaceSource> options={SOURCES} value={source} onChange={setSource} />
+      {source === 'position' && <PositionNotice fixedAtMs={fixedAtMs} active={active} />}
+      {source === 'centre' && zoomedOut && (
+        <Notice icon="public" text="The map is zoomed far out. Move it to your site." />
+      )}
+      {place && <Report place={place} active={active} />}
+    </ConditionsPage>
   );
 }
-
-const styles = StyleSheet.create({ content: { gap: space.s, paddingHorizontal: space.m, paddingBottom: space.m } });

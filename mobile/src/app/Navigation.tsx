@@ -6,6 +6,7 @@ import { TabBar } from '@/components/shared/TabBar';
 import { UndoSnackbars } from '@/components/undo/UndoSnackbars';
 import type { StackRoutes, TabRoutes } from '@/types/navigation';
 import { ConditionsScreen } from './ConditionsScreen';
+import { FieldConditionsScreen } from './FieldConditionsScreen';
 import { LibraryScreen } from './LibraryScreen';
 import { MapScreen } from './MapScreen';
 import { MeasurementScreen } from './MeasurementScreen';
@@ -34,6 +35,7 @@ export function Navigation() {
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabScreens} />
           <Stack.Screen name="Measurement" component={MeasurementScreen} />
+          <Stack.Screen name="FieldConditions" component={FieldConditionsScreen} />
           {/* On iOS a swipe anywhere goes back, which would take the drag along a chart or across a map. */}
           <Stack.Screen name="Profile" component={ProfileScreen} options={{ fullScreenGestureEnabled: false }} />
           <Stack.Screen

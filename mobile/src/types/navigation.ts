@@ -13,6 +13,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes>;
   Measurement: { id: string };
   Profile: { measurementId: string } | { line: LatLon[] };
+  FieldConditions: { name: string; place: LatLon };
   WeatherAnimation: LatLon;
 };
 

@@ -1,11 +1,11 @@
 import { KP_INTERVAL_MS, type KpValue } from '@field-mapping/contract/conditions';
-import { format } from 'date-fns/format';
 import { View } from 'react-native';
 import Svg, { G, Line, Rect, Text as SvgText } from 'react-native-svg';
 import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
 import { readingOf } from '@/domain/flight/readings';
 import { colors, fonts, fontSizes } from '@/theme';
+import { formatClock } from '@/utils/formatDate';
 
 const SLOTS = 8;
 const MAX_KP = 9;
@@ -23,7 +23,7 @@ export function KpChart({ kp, newest }: { kp: KpValue[]; newest: KpValue }) {
   const bars = kp
     .map(({ time, value }) => ({
       ...readingOf('kp', value, settings),
-      start: format(time, 'HH:mm'),
+      start: formatClock(time),
       slot: SLOTS - 1 - (Date.parse(newest.time) - Date.parse(time)) / KP_INTERVAL_MS,
       y: Math.min(yOf(value), BASE - 1),
     }))

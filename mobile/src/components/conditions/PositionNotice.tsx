@@ -1,7 +1,7 @@
 import { Notice } from '@/components/shared/Notice';
 import { useClock } from '@/hooks/conditions/useClock';
 import { useLocationAccess } from '@/hooks/useLocationAccess';
-import { formatAgo } from '@/utils/formatAgo';
+import { formatAgo } from '@/utils/formatDate';
 
 const OLD_FIX_MS = 10 * 60_000;
 

@@ -10,7 +10,7 @@ import { assess } from '@/domain/flight/assess';
 import { useConditions } from '@/hooks/conditions/useConditions';
 import { colors } from '@/theme';
 import type { LatLon } from '@/types/geometry';
-import { formatAgo } from '@/utils/formatAgo';
+import { formatAgo } from '@/utils/formatDate';
 import { FailureNotice } from './FailureNotice';
 import { HourTable } from './HourTable';
 import { Section } from './Section';

@@ -5,7 +5,7 @@ import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
 import { readingOf } from '@/domain/flight/readings';
 import type { Snapshot } from '@/domain/flight/snapshot';
-import { formatAgo } from '@/utils/formatAgo';
+import { formatAgo } from '@/utils/formatDate';
 import { Figure } from './Figure';
 import { KpChart } from './KpChart';
 import { Section } from './Section';

@@ -1,5 +1,4 @@
 import { FORECAST_HOURS } from '@field-mapping/contract/conditions';
-import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/shared/IconButton';
@@ -7,11 +6,12 @@ import { Slider } from '@/components/shared/Slider';
 import { Text } from '@/components/shared/Text';
 import type { Playback } from '@/hooks/conditions/usePlayback';
 import { space } from '@/theme';
+import { formatDayAndClock } from '@/utils/formatDate';
 
 /** The local time on show, over play, the slider and one more control. */
 export function Timeline({ playback, children }: { playback: Playback; children: ReactNode }) {
   const { hour, setHour, timeMs, playing, setPlaying, frame, failure } = playback;
-  const time = format(timeMs, 'EEE d MMM, HH:mm');
+  const time = formatDayAndClock(timeMs);
   return (
     <View>
       <View style={[styles.row, styles.labels]}>
