@@ -19,8 +19,8 @@ export interface ScreenPoint {
   y: number;
 }
 
-/** A bridge's white dashes lie on a dark casing, so that they show on any ground. */
-export type ShapeRole = 'saved' | 'draft' | 'bridge' | 'bridgeCasing';
+/** `shown` is the saved shape that was asked for, a `bridge` was not walked, and a `stretch` is selected. */
+export type ShapeRole = 'saved' | 'shown' | 'draft' | 'bridge' | 'stretch';
 
 export interface MapShape {
   id: string;

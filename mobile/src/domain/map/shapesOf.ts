@@ -52,7 +52,6 @@ export function shapesOf({ id, role, kind, line, ground, walked }: Drawing): Map
       holes,
     })),
     ...lines(role, runs).filter(({ points }) => points.length > 1),
-    ...lines('bridgeCasing', bridges),
     ...lines('bridge', bridges),
   ];
 }

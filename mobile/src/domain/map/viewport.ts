@@ -12,7 +12,8 @@ export const WHOLE_WORLD: Camera = { lat: 15, lon: 0, zoom: 2 };
 /** Whether a map shows no place in particular. A phone's map may not zoom out as far as `WHOLE_WORLD` asks. */
 export const isWholeWorld = ({ zoom }: Camera): boolean => zoom < 4;
 
-const worldPx = (zoom: number): number => TILE_PX * 2 ** zoom;
+/** The width of the whole world. */
+export const worldPx = (zoom: number): number => TILE_PX * 2 ** zoom;
 
 export function toScreen(view: Viewport, place: LatLon): ScreenPoint {
   const size = worldPx(view.zoom);
@@ -35,6 +36,10 @@ export const isInView = (view: Viewport, { x, y }: ScreenPoint, marginPx = 0): b
   x >= -marginPx && x <= view.width + marginPx && y >= -marginPx && y <= view.height + marginPx;
 
 export const pixelsBetween = (a: ScreenPoint, b: ScreenPoint): number => Math.hypot(a.x - b.x, a.y - b.y);
+
+export const showsAll = (view: Viewport, { north, south, east, west }: Bounds): boolean =>
+  isInView(view, toScreen(view, { lat: north, lon: west })) &&
+  isInView(view, toScreen(view, { lat: south, lon: east }));
 
 export function boundsInView(view: Viewport, marginPx = 0): Bounds {
   const { lat: north, lon: west } = toPlace(view, { x: -marginPx, y: -marginPx });

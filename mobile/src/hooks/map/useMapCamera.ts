@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { cameraFor, WHOLE_WORLD } from '@/domain/map/viewport';
+import { cameraFor, showsAll, WHOLE_WORLD } from '@/domain/map/viewport';
 import type { Bounds } from '@/types/geometry';
 import type { Camera, MapHandle, Size, Viewport } from '@/types/map';
 
@@ -8,6 +8,8 @@ export interface CameraOptions {
   start?: Camera;
   /** Shown in full, and again whenever it is another object. */
   fit?: Bounds;
+  /** Like `fit`, but a map that already shows all of it stays where it is. */
+  reveal?: Bounds;
   onSettle?(view: Viewport): void;
 }
 
@@ -16,7 +18,7 @@ export interface MapControl extends MapHandle {
 }
 
 /** Follows a map's camera, and keeps it while the map itself is not mounted. */
-export function useMapCamera(size: Size, { start = WHOLE_WORLD, fit, onSettle }: CameraOptions) {
+export function useMapCamera(size: Size, { start = WHOLE_WORLD, fit, reveal, onSettle }: CameraOptions) {
   const [live, setLive] = useState(() => (fit ? cameraFor(fit, size) : start));
   const [settled, setSettled] = useState(live);
   const latest = useRef(live);
@@ -45,6 +47,13 @@ export function useMapCamera(size: Size, { start = WHOLE_WORLD, fit, onSettle }:
     if (fit && fit !== fitted.current) show(fit);
     fitted.current = fit;
   }, [fit]);
+
+  const bringIntoView = useEffectEvent((bounds: Bounds) => {
+    if (!showsAll(control.viewport(), bounds)) control.moveTo(cameraFor(bounds, size));
+  });
+  useEffect(() => {
+    if (reveal) bringIntoView(reveal);
+  }, [reveal]);
 
   const announce = useEffectEvent((view: Viewport) => onSettle?.(view));
   useEffect(() => announce({ ...settled, ...size }), [settled, size]);

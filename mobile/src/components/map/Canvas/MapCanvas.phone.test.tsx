@@ -1,9 +1,11 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import { shapesOf } from '@/domain/map/shapesOf';
 import { boundsInView, toPlace } from '@/domain/map/viewport';
 import { colors } from '@/theme';
+import { Anchored } from '../Surface/Anchored';
+import { LiveViewport, SettledViewport } from '../Surface/ViewportContext';
 import { MapCanvas } from './MapCanvas';
 
 const mockMap = { animateToRegion: jest.fn(), setCamera: jest.fn(), coordinateForPoint: jest.fn() };
@@ -31,13 +33,13 @@ const near = ({ lat, lon, zoom }) => ({
 });
 
 /** Puts the native map at `camera`, and returns the region as each platform reports it. */
-function showNatively(camera, shown = size) {
+function showNatively(camera, shown = size, marginPx = 8) {
   const view = { ...camera, ...shown };
   mockMap.coordinateForPoint.mockImplementation(async (point) => {
     const { lat, lon } = toPlace(view, point);
     return { latitude: lat, longitude: lon };
   });
-  const { north, south, east, west } = boundsInView(view, android ? 0 : -8);
+  const { north, south, east, west } = boundsInView(view, android ? 0 : -marginPx);
   return {
     latitude: android ? (north + south) / 2 : camera.lat,
     longitude: camera.lon,
@@ -108,7 +110,38 @@ test('the map is followed while it moves, but not before it is ready', async () 
   await emit('onMapReady');
   expect(onCamera.mock.calls).toEqual([[near(start), true]]);
   await emit('onRegionChange', showNatively({ ...start, lon: 9 }));
-  expect(onCamera).toHaveBeenLastCalledWith(expect.objectContaining({ lon: 9 }), false);
+  expect(onCamera).toHaveBeenLastCalledWith(near({ ...start, lon: 9 }), false);
+});
+
+test.each([0, 8])('a pan keeps its zoom when the region leaves out margins of %d px', async (marginPx) => {
+  const { onCamera } = mount();
+  await emit('onMapReady');
+  const panned = { ...start, lat: 47.003, lon: 8.004 };
+  await emit('onRegionChange', showNatively(panned, size, marginPx));
+  expect(onCamera).toHaveBeenLastCalledWith(near(panned), false);
+
+  const [settled, live] = onCamera.mock.calls.map(([camera]) => ({ ...camera, ...size }));
+  render(
+    <SettledViewport value={settled}>
+      <LiveViewport value={live}>
+        <Anchored>
+          <View testID="handle" />
+        </Anchored>
+      </LiveViewport>
+    </SettledViewport>,
+  );
+  expect(screen.getByTestId('handle')).toBeVisible();
+});
+
+test('a move at the same zoom sends no region, which iOS would shrink', async () => {
+  const { ref, onCamera } = mount();
+  await emit('onMapReady');
+  ref.current.moveTo({ ...onCamera.mock.lastCall[0], lat: 47.001, lon: 8 });
+  const center = { latitude: 47.001, longitude: 8 };
+  // Android takes a missing zoom for 0.
+  const sent = android ? { center, zoom: 15, heading: 0, pitch: 0 } : { center };
+  expect(mockMap.setCamera.mock.calls).toEqual([[sent]]);
+  expect(mockMap.animateToRegion).not.toHaveBeenCalled();
 });
 
 test('a move waits until the map is ready, and where the map opened does not undo it', async () => {

@@ -2,24 +2,29 @@ import * as L from 'leaflet';
 import { lonNear } from '@field-mapping/contract/mercator';
 import type { LatLon } from '@/types/geometry';
 import type { MapShape, TileOverlay } from '@/types/map';
-import { styleOf } from './shapeStyle';
+import { STYLES, type Stroke } from './shapeStyle';
 
 /** Leaflet draws each longitude where it says, so a shape is written in the copy of the world around `nearLon`. */
 export function shapeLayer(shape: MapShape, nearLon: number, renderer: L.Renderer): L.Layer {
-  const { stroke, width, fill, dash } = styleOf(shape);
+  const { stroke, casing, fill, dash } = STYLES[shape.role];
   const anchorLon = lonNear(shape.points[0]?.lon ?? 0, nearLon);
   const path = (points: LatLon[]) => points.map(({ lat, lon }) => L.latLng(lat, lonNear(lon, anchorLon)));
-  const options = {
-    color: stroke,
-    weight: width,
+  const rings = [shape.points, ...(shape.holes ?? [])].map(path);
+  const common = {
     dashArray: dash,
     lineCap: 'butt',
+    fillColor: fill,
+    fillOpacity: 1,
     interactive: false,
     renderer,
   } as const;
-  return shape.type === 'line'
-    ? L.polyline(path(shape.points), options)
-    : L.polygon([shape.points, ...(shape.holes ?? [])].map(path), { ...options, fillColor: fill, fillOpacity: 1 });
+  if (shape.type === 'fill') return L.polygon(rings, { ...common, stroke: false });
+
+  const draw = ({ color, width }: Stroke, lowest: boolean) =>
+    shape.type === 'line'
+      ? L.polyline(rings, { ...common, color, weight: width })
+      : L.polygon(rings, { ...common, color, weight: width, fill: lowest });
+  return casing ? L.layerGroup([draw(casing, true), draw(stroke, false)]) : draw(stroke, true);
 }
 
 class StoredTiles extends L.GridLayer {

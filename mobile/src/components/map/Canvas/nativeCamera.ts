@@ -9,10 +9,10 @@ import type { Camera, Size, Viewport } from '@/types/map';
 interface NativeCamera {
   opening(view: Viewport): Pick<MapViewProps, 'initialCamera' | 'initialRegion'>;
   /** Without animation: iOS reports no camera during one, which would leave the handles behind. */
-  move(map: MapView, view: Viewport): void;
+  move(map: MapView, view: Viewport, zooms: boolean): void;
   fromRegion(region: Region, size: Size): Camera;
-  /** The exact camera of a map at rest that seems to be at `reported`. */
-  atRest(map: MapView, reported: Camera, size: Size): Promise<Camera>;
+  /** The exact camera of a map that seems to be at `reported`. */
+  exact(map: MapView, reported: Camera, size: Size): Promise<Camera>;
 }
 
 /** `spanDeg` is east minus west, which is negative across the antimeridian. */
@@ -39,7 +39,7 @@ const android: NativeCamera = {
     }),
     zoom: zoomAcross(longitudeDelta, size),
   }),
-  atRest: async (_, reported) => reported,
+  exact: async (_, reported) => reported,
 };
 
 function appleRegion(view: Viewport): Region {
@@ -49,14 +49,18 @@ function appleRegion(view: Viewport): Region {
 
 const ios: NativeCamera = {
   opening: (view) => ({ initialRegion: appleRegion(view) }),
-  move: (map, view) => map.animateToRegion(appleRegion(view), 0),
+  // A region may be fitted inside the margins, so following the position by regions would zoom out at every fix.
+  move: (map, view, zooms) =>
+    zooms
+      ? map.animateToRegion(appleRegion(view), 0)
+      : map.setCamera({ center: { latitude: view.lat, longitude: view.lon } }),
   fromRegion: ({ latitude, longitude, longitudeDelta }, size) => ({
     lat: latitude,
     lon: lonNear(longitude),
     zoom: zoomAcross(longitudeDelta, size),
   }),
   // A region can leave out the margins and safe areas, so the map is asked what lies under its two sides.
-  async atRest(map, _, size) {
+  async exact(map, _, size) {
     const side = (x: number) => map.coordinateForPoint({ x, y: size.height / 2 });
     const [west, east] = await Promise.all([side(0), side(size.width)]);
     const spanDeg = lonNear(east.longitude - west.longitude, 180);

@@ -11,27 +11,34 @@ export function useNativeCamera({ ref, latestCamera, size, onCamera }: MapCanvas
   /** Until then the map ignores commands, and iOS reports the country that it would have opened on. */
   const ready = useRef(false);
   const awaitedMove = useRef<Camera>(null);
-  /** Counts the moves and rests, so that an answer about an earlier one is dropped. */
-  const changes = useRef(0);
+  /** Readings and moves are numbered, so that a late answer never replaces a newer one. */
+  const turns = useRef({ given: 0, applied: 0 });
+  const readZoom = useRef<number>(null);
 
-  const settle = useCallback(
-    async (reported: Camera) => {
+  // A moving map is read in the same way as one at rest, or a pan would seem to change the zoom.
+  const read = useCallback(
+    async (reported: Camera, settled: boolean) => {
       if (!map.current) return;
-      const change = ++changes.current;
-      const camera = await nativeCamera.atRest(map.current, reported, size).catch(() => reported);
-      if (change === changes.current) onCamera(camera, true);
+      const turn = ++turns.current.given;
+      const camera = await nativeCamera.exact(map.current, reported, size).catch(() => reported);
+      if (turn < turns.current.applied) return;
+      turns.current.applied = turn;
+      readZoom.current = camera.zoom;
+      onCamera(camera, settled);
     },
     [onCamera, size],
   );
 
   // A map that is resized may shift without a word.
   useEffect(() => {
-    if (ready.current) void settle(latestCamera());
-  }, [settle, latestCamera]);
+    if (ready.current) void read(latestCamera(), true);
+  }, [read, latestCamera]);
 
   function moveTo(camera: Camera) {
-    changes.current++;
-    if (ready.current && map.current) nativeCamera.move(map.current, { ...camera, ...size });
+    turns.current.applied = ++turns.current.given;
+    const zooms = camera.zoom !== readZoom.current;
+    if (zooms) readZoom.current = null;
+    if (ready.current && map.current) nativeCamera.move(map.current, { ...camera, ...size }, zooms);
     else awaitedMove.current = camera;
   }
   useImperativeHandle(ref, () => ({ moveTo }));
@@ -42,14 +49,14 @@ export function useNativeCamera({ ref, latestCamera, size, onCamera }: MapCanvas
     onMapReady() {
       ready.current = true;
       if (awaitedMove.current) moveTo(awaitedMove.current);
-      else void settle(latestCamera());
+      else void read(latestCamera(), true);
       awaitedMove.current = null;
     },
     onRegionChange(region: Region) {
-      if (ready.current) onCamera(nativeCamera.fromRegion(region, size), false);
+      if (ready.current) void read(nativeCamera.fromRegion(region, size), false);
     },
     onRegionChangeComplete(region: Region) {
-      if (!awaitedMove.current) void settle(nativeCamera.fromRegion(region, size));
+      if (!awaitedMove.current) void read(nativeCamera.fromRegion(region, size), true);
     },
   };
 }
