@@ -1,5 +1,5 @@
 import type { Thresholds } from '@/types/settings';
-import { SPEED_UNITS, type Units } from './units';
+import { formatTrimmed, SPEED_UNITS, type Units } from './units';
 
 export type ThresholdName = keyof Thresholds;
 
@@ -44,7 +44,7 @@ export function thresholdLabel(name: ThresholdName, units: Units): string {
 }
 
 export const thresholdText = (name: ThresholdName, value: number, units: Units): string =>
-  String(Number((value / THRESHOLDS[name].scales[units].factor).toFixed(2)));
+  formatTrimmed(value / THRESHOLDS[name].scales[units].factor, 2);
 
 /** The value in stored units. No threshold reaches a thousand, so a comma can only be the decimal mark. */
 function parse(text: string, { unit, factor, most }: Scale): number | null {
@@ -66,7 +66,7 @@ export function applyTyped(
     const [text, scale] = [typed[name], THRESHOLDS[name].scales[units]];
     const untouched = text === undefined || text === thresholdText(name, stored[name], units);
     const value = untouched ? stored[name] : parse(text, scale);
-    if (value === null) problems[name] = `Enter a number from 0 to ${scale.most}`;
+    if (value === null) problems[name] = `Enter a number from 0 to ${formatTrimmed(scale.most, 2)}`;
     thresholds[name] = value ?? NaN;
   }
   for (const [caution, noGo] of LEVELS) {

@@ -1,8 +1,7 @@
 import fc from 'fast-check';
-import { formatArea, formatAreaDetail, formatDuration, formatHeadline, formatLength, formatNumber } from './units';
+import { formatArea, formatDuration, formatHeadline, formatLength, formatNumber } from './units';
 
 const walked = (areaM2, areaUncertaintyM2) => ({ areaM2, areaUncertaintyM2, lengthM: 0 });
-const numberIn = (text) => Number(/[\d,.]+/.exec(text)[0].replaceAll(',', ''));
 
 test.each([
   [formatArea(124_000, 'metric'), '12.40 ha'],
@@ -22,22 +21,45 @@ test.each([
   [124_000, 1800, '12.40 ha ± 0.18 ha'],
   [19_300, 376, '1.93 ha ± 0.04 ha'],
   [19_300, 96, '1.93 ha ± 0.01 ha'],
-  [19_300, 29, '1.93 ha ± 0.003 ha'],
-  [19_300, 0.01, '1.93 ha ± 0.0001 ha'],
+  [19_300, 29, '1.93 ha ± 0.01 ha'],
+  [19_300, 0.01, '1.93 ha ± 0.01 ha'],
+  [11_000, 90, '1.10 ha ± 0.01 ha'],
   [312, 45, '0.0312 ha ± 0.0045 ha'],
   [19_300, null, '1.93 ha'],
 ])('%d m² ± %d m² reads %s', (areaM2, uncertaintyM2, expected) => {
   expect(formatHeadline(walked(areaM2, uncertaintyM2), 'metric')).toBe(expected);
 });
 
-test('an uncertainty never reads as 0, and stays near its value', () => {
-  const size = fc.double({ min: 0, max: 7, noNaN: true }).map((power) => 10 ** power);
+test('an uncertainty has its area’s decimals, never reads as 0, and is right to its last digit', () => {
+  const size = fc.double({ min: 0, max: 6.9, noNaN: true }).map((power) => 10 ** power);
   fc.assert(
     fc.property(size, size, (areaM2, uncertaintyM2) => {
-      const ratio = (numberIn(formatAreaDetail(walked(areaM2, uncertaintyM2), 'metric')) * 10_000) / uncertaintyM2;
-      expect(ratio).toBeGreaterThan(0.66);
-      expect(ratio).toBeLessThan(1.34);
+      const [area, uncertainty] = formatHeadline(walked(areaM2, uncertaintyM2), 'metric').match(/[\d.]+/g);
+      const decimals = area.split('.')[1].length;
+      expect(uncertainty.split('.')[1]).toHaveLength(decimals);
+      expect(Number(uncertainty)).toBeGreaterThan(0);
+      expect(Math.abs(uncertainty - uncertaintyM2 / 10_000)).toBeLessThan(10 ** -decimals);
     }),
     { seed: 1 },
   );
+});
+
+test.each([
+  ['pt-BR', '202.600 m²', '20,26 ha', '0,4', ','],
+  ['fr-FR', '202\u202f600 m²', '20,26 ha', '0,4', ','],
+  ['en-IN', '2,02,600 m²', '20.26 ha', '0.4', '.'],
+  ['ar-EG', '202,600 m²', '20.26 ha', '0.4', '.'],
+])('a device set to %s reads %s', (locale, ...expected) => {
+  const { NumberFormat } = Intl;
+  const device = jest.spyOn(Intl, 'NumberFormat').mockImplementation((_, options) => new NumberFormat(locale, options));
+  jest.isolateModules(() => {
+    const units = require('./units');
+    expect([
+      units.formatSmallArea(202_600, 'metric'),
+      units.formatArea(202_600, 'metric'),
+      units.formatTrimmed(0.4, 2),
+      units.decimalMark(),
+    ]).toEqual(expected);
+  });
+  device.mockRestore();
 });

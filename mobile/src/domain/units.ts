@@ -16,11 +16,27 @@ const AREA_UNITS = { metric: { name: 'ha', sizeM2: 10_000 }, imperial: { name: '
 /** The unit of speed, and its size in m/s. */
 export const SPEED_UNITS = { metric: { name: 'm/s', size: 1 }, imperial: { name: 'mph', size: 0.44704 } } as const;
 
-/** A dot for decimals and commas for thousands, in every locale, like the rest of the app's English. */
+/** By the number of decimals. Making a format costs far more than using one. */
+const numberFormats: Intl.NumberFormat[] = [];
+
+/** As the device's locale writes numbers: 202,600.5 in English and 202.600,5 in Brazil. For people, not for files. */
 export function formatNumber(value: number, decimals = 0): string {
-  const [whole = '', fraction] = Math.abs(value).toFixed(decimals).split('.');
-  const digits = whole.replace(/\B(?=(\d{3})+$)/g, ',') + (fraction ? `.${fraction}` : '');
-  return value < 0 && /[1-9]/.test(digits) ? `-${digits}` : digits;
+  const format = (numberFormats[decimals] ??= new Intl.NumberFormat(undefined, {
+    numberingSystem: 'latn',
+    minimumFractionDigits: decimals,
+    maximumFractionDigits: decimals,
+  }));
+  // Rounded here, since platforms round halves differently. Adding 0 turns -0 into 0.
+  return format.format(Number(value.toFixed(decimals)) + 0);
+}
+
+/** The locale's: a point or a comma. */
+export const decimalMark = (): string => formatNumber(0.5, 1).replace(/\d/g, '');
+
+/** With only the decimals that it needs, up to `mostDecimals`: "10", "0.4" or "22.37". */
+export function formatTrimmed(value: number, mostDecimals: number): string {
+  const [, fraction = ''] = value.toFixed(mostDecimals).split('.');
+  return formatNumber(value, fraction.replace(/0+$/, '').length);
 }
 
 export const formatCount = (count: number, noun: string): string =>
@@ -49,13 +65,12 @@ export function formatArea(areaM2: number, units: Units): string {
   return `${formatNumber(areaM2 / sizeM2, areaDecimals(areaM2 / sizeM2))} ${name}`;
 }
 
-/** "± 0.18 ha", with the decimals of its area, or more where those would read as 0. Nothing if it is not known. */
+/** "± 0.18 ha", with the decimals of its area, and never 0. Nothing if it is not known. */
 function formatUncertainty({ areaM2, areaUncertaintyM2 }: Figures, units: Units): string {
   if (!areaM2 || !areaUncertaintyM2) return '';
   const { name, sizeM2 } = AREA_UNITS[units];
-  const value = Math.max(areaUncertaintyM2 / sizeM2, 0.0001);
-  const firstDigit = Math.ceil(-Math.log10(value / 0.95));
-  return `± ${formatNumber(value, Math.max(areaDecimals(areaM2 / sizeM2), firstDigit))} ${name}`;
+  const decimals = areaDecimals(areaM2 / sizeM2);
+  return `± ${formatNumber(Math.max(areaUncertaintyM2 / sizeM2, 10 ** -decimals), decimals)} ${name}`;
 }
 
 /** "124,000 m²" or "1,334,725 ft²". */
