@@ -8,7 +8,11 @@ const layer = {
 };
 
 export const tileInfoSchema = z.object({
-  base: z.object(layer),
+  base: z.object({
+    ...layer,
+    /** False when the base map is only the built-in outline and grid. */
+    imagery: z.boolean().optional(),
+  }),
   /** Terrarium tiles: 8-bit PNG, in the source's own size. Null when the backend has no terrain. */
   terrain: z
     .object({

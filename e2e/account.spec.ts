@@ -3,6 +3,7 @@ import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { drawAndSave, goTo } from './support/map';
 import { PASSWORD, type Phone } from './support/phone';
+import { tapOn } from './support/tap';
 
 const passwordField = (phone: Phone) => phone.page.getByLabel('Password', { exact: true });
 
@@ -44,11 +45,11 @@ test('sign-in says what is wrong, and keeps what was typed', async ({ freshPhone
   await expect(phone.page.getByRole('alert')).toHaveText('Wrong e-mail or password');
   await expectAccessible(phone.page);
 
-  await phone.page.getByRole('link', { name: 'Create account' }).click();
+  await tapOn(phone.page.getByRole('link', { name: 'Create account' }));
   await submit(phone, 'Create account', ' Ana@Farm.test ');
   await expect(phone.page.getByRole('alert')).toHaveText('Account already exists');
 
-  await phone.page.getByRole('link', { name: 'Sign in' }).click();
+  await tapOn(phone.page.getByRole('link', { name: 'Sign in' }));
   await phone.setOffline(true);
   await phone.press('Sign in');
   await expect(phone.page.getByRole('alert')).toHaveText('No connection – try again');

@@ -6,6 +6,7 @@ import { expect, test } from './support/fixtures';
 import { buildPdf, FRAME, lgiDict, utmSheet, importMap, importSheet, startImport, storedMaps } from './support/geoPdf';
 import { drawAndSave, FARM, goTo, mapView, offset } from './support/map';
 import type { Phone, Place } from './support/phone';
+import { tapOn } from './support/tap';
 
 const [LEFT, BOTTOM, RIGHT, TOP] = FRAME;
 const MARKS = [
@@ -92,7 +93,7 @@ const layerSwitch = (phone: Phone, name: string) => phone.page.getByRole('switch
 
 async function toggle(phone: Phone, name: string, on: boolean) {
   await phone.press('Layers');
-  await layerSwitch(phone, name).click();
+  await tapOn(layerSwitch(phone, name));
   await expect(layerSwitch(phone, name)).toBeChecked({ checked: on });
   await phone.press('Close');
 }
@@ -184,7 +185,7 @@ test('Layers switches a map and sets its opacity, and both outlive a restart', a
 
   await phone.press('Layers');
   const slider = phone.page.getByRole('slider', { name: 'Opacity of Soil' });
-  await slider.click();
+  await tapOn(slider);
   await expect(slider).toHaveAttribute('aria-valuenow', '50');
   await expectAccessible(phone.page);
   await phone.press('Close');
@@ -201,7 +202,7 @@ test('Layers switches a map and sets its opacity, and both outlive a restart', a
 test('tapping a map in the Library centres on it, and measuring works on top of it', async ({ phone }) => {
   await goTo(phone, offset(90_000, 0));
   await importMap(phone, 'Soil', BLUE_MAP);
-  await phone.text('Soil').click();
+  await tapOn(phone.text('Soil'));
   await expect(async () => {
     const sheet = (await pixels(phone)).filter(({ red, green, blue }) => red + green < 10 && blue > 245);
     const { x, y, width, height } = await mapView(phone).boundingBox();

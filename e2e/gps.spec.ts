@@ -5,6 +5,7 @@ import { drawAndSave, expectPoints, FARM, finishAndSave, goTo, liveSize, offset,
 import type { Phone } from './support/phone';
 import { withStorage } from './support/storage';
 import { route, start, walk } from './support/walk';
+import { tapOn } from './support/tap';
 
 // The app's folder is CommonJS.
 const { lap, noisyTrack, straight } = createRequire(import.meta.url)('../mobile/test/tracks.ts');
@@ -46,7 +47,7 @@ test('acceptance check 4: a 500 m track measures 500 m, with an elevation for ea
   await phone.field('Name').fill('Track');
   await phone.press('Save');
   await phone.openTab('Library');
-  await phone.text('Track').click();
+  await tapOn(phone.text('Track'));
   await expect.poll(() => phone.text(/^5\d\d\.\d m$/).count()).toBeGreaterThan(5);
 });
 
@@ -115,7 +116,7 @@ test('a walk pauses at 100,000 points, says why, and is saved whole', async ({ p
   expect(size).toMatch(/^300\.0\d* km$/);
   await finishAndSave(phone, 'All day');
   await phone.openTab('Library');
-  await phone.text('All day').click();
+  await tapOn(phone.text('All day'));
   await expect(phone.text(size).first()).toBeVisible();
   await expect(phone.text('100,000').first()).toBeVisible();
 });
@@ -194,7 +195,7 @@ test('a strip too narrow for the receiver is questioned, and can be kept as an a
   await phone.field('Name').fill('Strip');
   await phone.press('Save');
   await phone.openTab('Library');
-  await phone.text('Strip').click();
+  await tapOn(phone.text('Strip'));
   await expect(phone.text(/^0\.0\d+ ha ± 0\.\d+ ha$/)).toBeVisible();
 });
 

@@ -7,6 +7,7 @@ import { act, enterName, expand, expectListed, hold, row, snackbar, undo, walkTo
 import { expectPoints, finishAndSave, goTo, offset, pill, square, tapPlaces } from './support/map';
 import { withTerrain, writeRidge } from './support/terrain';
 import { route, start, walk } from './support/walk';
+import { tapOn } from './support/tap';
 
 const test = withTerrain(writeRidge);
 
@@ -115,7 +116,7 @@ for (const viewport of [
         await phone.press('Move here');
         await expectListed(phone, ['Silva', '2027', 'Boundary']);
         await look('moved');
-        await snackbar(phone, 'Moved').getByRole('button', { name: 'Dismiss' }).click();
+        await tapOn(snackbar(phone, 'Moved').getByRole('button', { name: 'Dismiss' }));
       });
 
       await test.step('delete the wrong folder, and undo that', async () => {
@@ -129,7 +130,7 @@ for (const viewport of [
 
       await test.step('import a sheet', async () => {
         await importMap(phone, 'Soils', buildPdf({ entries: utmSheet().iso, content: '.8 .7 .5 rg 0 0 690 540 re f' }));
-        await row(phone, 'Soils').click();
+        await tapOn(row(phone, 'Soils'));
         await phone.press('Layers');
         await expect(phone.page.getByRole('switch', { name: 'Soils' })).toBeChecked();
         await look('layers');

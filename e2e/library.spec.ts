@@ -3,6 +3,7 @@ import { expect, test } from './support/fixtures';
 import { act, enterName, expand, expectListed, hold, openLibraryWith, row, snackbar, walkTo } from './support/library';
 import { expectPoints, goTo, mapView, square, tapPlaces } from './support/map';
 import { withStorage } from './support/storage';
+import { tapOn } from './support/tap';
 
 const nested = (levels, level = 1) => (level > levels ? {} : { [`L${level}/`]: nested(levels, level + 1) });
 
@@ -49,7 +50,7 @@ test('folders nest, keep their names apart, and stay open through a kill', async
 test('the twenty-first level is refused, and a deep folder can be opened by itself', async ({ phone, email }) => {
   await openLibraryWith(phone, email, nested(20));
   await phone.field('Search').fill('L19');
-  await row(phone, 'L19').click();
+  await tapOn(row(phone, 'L19'));
   await expectListed(phone, ['L20']);
   await act(phone, 'L20', 'New subfolder');
   await enterName(phone, 'L21', 'Create');
@@ -77,10 +78,10 @@ test('totals, search and the three orders', async ({ phone, email }) => {
 
   await phone.press('Sort');
   await expectAccessible(phone.page);
-  await phone.page.getByRole('radio', { name: 'Date' }).click();
+  await tapOn(phone.page.getByRole('radio', { name: 'Date' }));
   await expect(phone.page.getByTestId('name').filter({ hasText: 'Plot' })).toHaveText(['Plot_3', 'Plot 10', 'Plot 2']);
   await phone.press('Sort');
-  await phone.page.getByRole('radio', { name: 'Size' }).click();
+  await tapOn(phone.page.getByRole('radio', { name: 'Size' }));
   await expectListed(phone, ['São João', '2026', 'Plot 10', 'Plot_3', 'Plot 2', 'Almeida']);
   await act(phone, 'Plot 2', 'Move');
   await walkTo(phone);
@@ -101,8 +102,8 @@ test('a selection is moved at once, never into itself', async ({ phone, email })
   await expand(phone, 'Old');
   await hold(phone, 'c');
   await hold(phone, 'e');
-  await row(phone, 'Old').click();
-  await row(phone, 'a').click();
+  await tapOn(row(phone, 'Old'));
+  await tapOn(row(phone, 'a'));
   await expect(phone.text('5 selected')).toBeVisible();
   await expectAccessible(phone.page);
 
@@ -111,7 +112,7 @@ test('a selection is moved at once, never into itself', async ({ phone, email })
   await walkTo(phone);
   await expect(phone.button('Old, Being moved')).toBeDisabled();
   await expectAccessible(phone.page);
-  await phone.page.getByRole('dialog').getByRole('button', { name: 'New folder' }).click();
+  await tapOn(phone.page.getByRole('dialog').getByRole('button', { name: 'New folder' }));
   await enterName(phone, 'Archive', 'Create');
   await expect(phone.button('Go to Archive')).toBeVisible();
   await phone.press('Move here');
@@ -191,7 +192,7 @@ test('a folder is hidden from the map, and Show on map brings it into view', asy
 
 test('Measurement detail edits the notes, moves and deletes', async ({ phone, email }) => {
   await openLibraryWith(phone, email, { 'Silva/': {}, 'Plot 1': {} });
-  await row(phone, 'Plot 1').click();
+  await tapOn(row(phone, 'Plot 1'));
   await phone.press('Edit notes');
   await phone.field('Notes').fill('Drainage to check');
   await phone.press('Save');
@@ -201,7 +202,7 @@ test('Measurement detail edits the notes, moves and deletes', async ({ phone, em
   await expect(phone.page.getByRole('group', { name: 'Folder Silva' })).toBeVisible();
   await phone.press('Delete');
   await expect(row(phone, 'Silva')).toContainText('0 items');
-  await snackbar(phone, 'Deleted “Plot 1”').getByRole('button', { name: 'Undo' }).click();
+  await tapOn(snackbar(phone, 'Deleted “Plot 1”').getByRole('button', { name: 'Undo' }));
   await phone.field('Search').fill('drainage');
   await expect(row(phone, 'Plot 1')).toContainText('in Silva');
 });

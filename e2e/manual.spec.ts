@@ -13,6 +13,7 @@ import {
   square,
   tapPlaces,
 } from './support/map';
+import { tapOn } from './support/tap';
 
 async function draw(phone: Phone, places = square(300)) {
   await goTo(phone);

@@ -3,6 +3,7 @@ import { downloadKml, openDetail, openStored, pointRow, signedAreaM2 } from './s
 import { expect, test } from './support/fixtures';
 import { drawAndSave, goTo, offset, pill, square } from './support/map';
 import { withStorage } from './support/storage';
+import { tapOn } from './support/tap';
 
 test('acceptance check 11: Share KML gives a valid .kml with a Polygon of the right point count', async ({ phone }) => {
   await goTo(phone);
@@ -100,14 +101,14 @@ test('the detail renames, annotates, moves and deletes, and Undo brings the meas
   await expect(phone.text('Sown late')).toBeVisible();
 
   await phone.press('Move');
-  await phone.page.getByRole('dialog').getByRole('button', { name: 'Silva' }).click();
+  await tapOn(phone.page.getByRole('dialog').getByRole('button', { name: 'Silva' }));
   await phone.press('Move here');
   await expect(pill(phone, 'Folder')).toHaveAccessibleName('Folder Silva');
 
   await phone.press('Delete');
   await expect(phone.button('Share KML')).toBeHidden();
   await expect(phone.text('Deleted “Plot B”')).toBeVisible();
-  await phone.button('Undo').last().click();
+  await tapOn(phone.button('Undo').last());
   await expect(phone.text(/^1 item/)).toBeVisible();
 });
 

@@ -4,6 +4,7 @@ import { expect, test as withoutTerrain } from './support/fixtures';
 import { drawAndSave, goTo, mapView, offset, pill, square, tapPlaces } from './support/map';
 import type { Phone } from './support/phone';
 import { withTerrain, writeRidge } from './support/terrain';
+import { tapOn } from './support/tap';
 
 const test = withTerrain(writeRidge);
 
@@ -70,7 +71,7 @@ test("the map's Profile tool leads to the profile of the drawn line, in imperial
     2,
   );
   await expect(chart(phone)).toContainText('1,900 ft');
-  await chart(phone).click();
+  await tapOn(chart(phone));
   await expect(phone.text(/^At [\d.]+ ft: elevation 1,9[\d.]+ ft$/)).toBeVisible();
 });
 

@@ -13,6 +13,7 @@ import {
   walkTo,
 } from './support/library';
 import { withStorage } from './support/storage';
+import { tapOn } from './support/tap';
 
 const dump = (phone) => withStorage(phone, (storage) => storage.dumpTables());
 
@@ -124,7 +125,7 @@ test('moves and renames are undone, and an undo that would make a cycle is refus
   await expand(phone, 'A', 'B');
   await setVisibility(phone, 'hidden');
   await hold(phone, 'a');
-  await row(phone, 'b').click();
+  await tapOn(row(phone, 'b'));
   await phone.press('Move');
   await walkTo(phone);
   await phone.press('Move here');

@@ -3,12 +3,13 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import type { Phone } from './phone';
 import { withStorage } from './storage';
+import { tapOn } from './tap';
 
 export const { readPlacemarks, signedAreaM2 } = createRequire(import.meta.url)('../../mobile/test/kml');
 
 export async function openDetail(phone: Phone, name: string) {
   await phone.openTab('Library');
-  await phone.page.getByRole('button', { name: new RegExp(`^${name}\\b`) }).click();
+  await tapOn(phone.page.getByRole('button', { name: new RegExp(`^${name}\\b`) }));
   await expect(phone.page.getByRole('heading', { name, exact: true })).toBeVisible();
 }
 

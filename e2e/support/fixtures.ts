@@ -24,8 +24,8 @@ export const test = base.extend<Fixtures, { backend: Backend }>({
     },
     { scope: 'worker' },
   ],
-  freshPhone: async ({ backend, viewport }, use) => {
-    const phone = await new Phone(backend.url, viewport).launch();
+  freshPhone: async ({ backend, viewport, locale }, use) => {
+    const phone = await new Phone(backend.url, viewport, locale).launch();
     await use(phone);
     await phone.close();
     expect(phone.errors).toEqual([]);

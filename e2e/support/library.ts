@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import type { Phone } from './phone';
 import { withStorage } from './storage';
+import { tapOn } from './tap';
 
 /** Files `tree`, as `addTree` takes it, and opens the Library. Returns the ids by name. */
 export async function openLibraryWith(phone: Phone, email: string, tree: object): Promise<Record<string, string>> {
@@ -19,7 +20,7 @@ export const expectListed = (phone: Phone, names: string[]) =>
 
 export async function expand(phone: Phone, ...names: string[]) {
   for (const name of names) {
-    await row(phone, name).click();
+    await tapOn(row(phone, name));
     await expect(row(phone, name)).toHaveAttribute('aria-expanded', 'true');
   }
 }
@@ -48,10 +49,7 @@ export async function enterName(phone: Phone, name: string, button: 'Create' | '
 export async function walkTo(phone: Phone, ...names: string[]) {
   await phone.press('Go to Library');
   for (const name of names) {
-    await phone.page
-      .getByRole('dialog')
-      .getByRole('button', { name: `${name}, ` })
-      .click();
+    await tapOn(phone.page.getByRole('dialog').getByRole('button', { name: `${name}, ` }));
     await expect(phone.button(`Go to ${name}`)).toBeVisible();
   }
 }
@@ -60,6 +58,6 @@ export const snackbar = (phone: Phone, text: string) => phone.page.getByRole('gr
 
 /** Waits until the offer has gone or has added its refusal. A tap before that would count as a double tap. */
 export async function undo(phone: Phone, text: string) {
-  await snackbar(phone, text).getByRole('button', { name: 'Undo' }).click();
+  await tapOn(snackbar(phone, text).getByRole('button', { name: 'Undo' }));
   await expect(snackbar(phone, text).getByRole('alert')).not.toHaveCount(1);
 }

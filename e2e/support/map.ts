@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import geodesic from 'geographiclib-geodesic';
 import { TILE_PX, worldX, worldY } from '@field-mapping/contract/mercator';
 import type { Phone, Place } from './phone';
+import { pauseBeforeTap } from './tap';
 
 export const FARM = { lat: 47.0204, lon: -99.1548 };
 
@@ -47,6 +48,7 @@ export async function pixelOf(phone: Phone, place: Place, centre: Place = FARM, 
 export async function tapPlaces(phone: Phone, places: Place[], centre: Place = FARM) {
   for (const place of places) {
     const { x, y } = await pixelOf(phone, place, centre);
+    if (place === places[0]) await pauseBeforeTap(phone.page, { x, y });
     await phone.page.mouse.click(Math.round(x), Math.round(y));
   }
 }

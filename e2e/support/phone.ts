@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { removeFolder, tempFolder } from './backend';
+import { noteTouches, tapOn } from './tap';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -32,12 +33,14 @@ export class Phone {
   constructor(
     readonly url: string,
     private readonly viewport = { width: 390, height: 844 },
+    private readonly locale = 'en-US',
   ) {}
 
   async launch() {
     this.context = await chromium.launchPersistentContext(this.profile, {
       executablePath: executablePath(),
       viewport: this.viewport,
+      locale: this.locale,
       hasTouch: true,
       baseURL: this.url,
       args: ['--disable-quic', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
@@ -45,6 +48,7 @@ export class Phone {
     this.page = this.context.pages()[0];
     this.page.on('pageerror', (error) => this.errors.push(error.stack ?? error.message));
     this.cdp = await this.context.newCDPSession(this.page);
+    await noteTouches(this.page);
     await this.allowLocation(this.locationAllowed);
     await this.setOffline(this.offline);
     await this.page.goto('/');
@@ -95,7 +99,7 @@ export class Phone {
   }
 
   press(name: string | RegExp) {
-    return this.button(name).click();
+    return tapOn(this.button(name));
   }
 
   field(name: string) {
@@ -107,12 +111,12 @@ export class Phone {
   }
 
   openTab(name: 'Map' | 'Library' | 'Conditions' | 'Settings') {
-    return this.page.getByRole('tab', { name, exact: true }).click();
+    return tapOn(this.page.getByRole('tab', { name, exact: true }));
   }
 
   /** Creates an account and returns its e-mail. */
   async signUp(email = `${randomUUID()}@farm.test`) {
-    await this.page.getByRole('link', { name: 'Create account' }).click();
+    await tapOn(this.page.getByRole('link', { name: 'Create account' }));
     await this.enter(email, 'Create account');
     return email;
   }

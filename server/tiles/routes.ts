@@ -91,7 +91,11 @@ export async function tileRoutes(app: FastifyInstance, config: Pick<Config, 'bas
   // A tile server covers the world, so the atlas may never be needed.
   if (!base?.remote) app.addHook('onListen', async () => void setImmediate(prepareWorld));
   const info: TileInfo = {
-    base: { attribution: [base?.attribution, WORLD_CREDIT].filter(Boolean).join(' · '), revision: revisionOf(base) },
+    base: {
+      attribution: [base?.attribution, WORLD_CREDIT].filter(Boolean).join(' · '),
+      revision: revisionOf(base),
+      imagery: !!base,
+    },
     terrain: terrain
       ? {
           attribution: terrain.attribution,

@@ -16,6 +16,7 @@ import { SettingsProvider } from '@/contexts/SettingsContext';
 import { UndoProvider } from '@/contexts/UndoContext';
 import { useGeoPdfSweep } from '@/hooks/geopdf/useSweep';
 import { fonts } from '@/theme';
+import { watchTouches } from '@/utils/doubleTap';
 import { Navigation } from './Navigation';
 import { SignInScreen } from './SignInScreen';
 
@@ -51,7 +52,7 @@ function Content() {
 
 export function App() {
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView {...watchTouches}>
       <SafeAreaProvider>
         <ErrorBoundary>
           <AccountProvider>

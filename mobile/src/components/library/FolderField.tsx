@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Control } from '@/components/shared/Control';
 import { Icon } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
 import { endOf } from '@/domain/library/folderTree';
@@ -37,12 +38,12 @@ export function FolderField({ value, fellBack, onChange }: Props) {
         </Text>
         <Icon name="chevron-right" />
         {/* Over the path, not around it: the button's name is "Folder", and the path is read as text. */}
-        <Pressable
-          role="button"
+        <Control
           aria-label="Folder"
           accessibilityValue={{ text: shown }}
           onPress={pick}
-          style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
+          style={StyleSheet.absoluteFill}
+          pressedStyle={styles.pressed}
         />
       </View>
       {gone && (

@@ -10,6 +10,7 @@ interface Props {
   title: string;
   label: string;
   initial?: string;
+  placeholder?: string;
   multiline?: boolean;
   confirmLabel: string;
   /** The sheet closes when this resolves, and shows the reason when it rejects. */
@@ -18,7 +19,16 @@ interface Props {
 }
 
 /** Asks for one text. */
-export function TextSheet({ title, label, initial = '', multiline, confirmLabel, onConfirm, onClose }: Props) {
+export function TextSheet({
+  title,
+  label,
+  initial = '',
+  placeholder,
+  multiline,
+  confirmLabel,
+  onConfirm,
+  onClose,
+}: Props) {
   const [text, setText] = useState(initial);
   const [leaving, setLeaving] = useState(false);
   const { attempt, failure, clearFailure } = useAttempt('Could not save. Try again.');
@@ -38,6 +48,7 @@ export function TextSheet({ title, label, initial = '', multiline, confirmLabel,
       <Field
         label={label}
         value={text}
+        placeholder={placeholder}
         error={failure}
         multiline={multiline}
         numberOfLines={multiline ? 5 : 1}

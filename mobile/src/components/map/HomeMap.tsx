@@ -1,7 +1,6 @@
 import { useIsFocused, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
-import { Notice } from '@/components/shared/Notice';
 import { useDraft } from '@/contexts/DraftContext';
 import { useMapTool } from '@/contexts/MapToolContext';
 import { outlineAt } from '@/domain/map/hitTest';
@@ -15,12 +14,15 @@ import { usePosition } from '@/hooks/usePosition';
 import type { LatLon } from '@/types/geometry';
 import type { Camera, Viewport } from '@/types/map';
 import type { TabRoutes } from '@/types/navigation';
+import { acceptTap } from '@/utils/doubleTap';
 import { tick } from '@/utils/tick';
 import { CarriedVertex } from './Editor/CarriedVertex';
 import { Handles } from './Editor/Handles';
 import { createPinchWatch, type PinchWatch } from './Editor/pinchWatch';
 import { AccessNotice } from './Notices/AccessNotice';
+import { MapNotice } from './Notices/MapNotice';
 import { Notices } from './Notices/Notices';
+import { GoToButton } from './Rail/GoToButton';
 import { Rail } from './Rail/Rail';
 import { SavedLabels } from './SavedLabels';
 import { Anchored } from './Surface/Anchored';
@@ -49,9 +51,10 @@ function RestoredMap({ start, pinch }: { start: Camera; pinch: PinchWatch }) {
   const focused = useIsFocused();
   const position = usePosition(focused);
   const recording = draft?.method === 'gps' && draft.walk.state === 'recording';
-  const { recentre, waiting } = useFollowPosition(map, position, recording);
+  const { recentre, goTo, waiting } = useFollowPosition(map, position, recording);
 
   function tap(place: LatLon) {
+    if (!acceptTap('map')) return;
     const view = map.current?.viewport();
     if (selected !== null) actions.select(null);
     else if (sketch) {
@@ -87,11 +90,16 @@ function RestoredMap({ start, pinch }: { start: Camera; pinch: PinchWatch }) {
       </Anchored>
       <Notices>
         {retry && (
-          <Notice text="Saved measurements could not be read." action={{ label: 'Try again', onPress: retry }} />
+          <MapNotice
+            topic="savedShapes"
+            text="Saved measurements could not be read."
+            action={{ label: 'Try again', onPress: retry }}
+          />
         )}
         {(tool === 'gps' || waiting) && <AccessNotice locating={waiting} />}
       </Notices>
       <Rail onRecentre={recentre} />
+      <GoToButton onGo={goTo} />
     </ToolSurface>
   );
 }

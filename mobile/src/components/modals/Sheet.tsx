@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Control } from '@/components/shared/Control';
 import { FormScroll } from '@/components/shared/FormScroll';
 import { Text } from '@/components/shared/Text';
 import { colors, column, radius, space } from '@/theme';
@@ -25,7 +26,7 @@ export function Sheet({ title, onClose, keepsOpen, footer, scrolls = true, child
   return (
     <SheetLayer title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
-        {!keepsOpen && <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />}
+        {!keepsOpen && <Control aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />}
         <View style={[styles.sheet, { paddingBottom: insets.bottom + space.l }]}>
           <Text role="heading" size="heading" numberOfLines={3} style={styles.title}>
             {title}

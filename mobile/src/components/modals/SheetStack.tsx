@@ -1,6 +1,7 @@
 import { createContext, use, useCallback, useId, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useCoverScreen } from '@/hooks/useScreenSpace';
+import { watchTouches } from '@/utils/doubleTap';
 
 interface Layer {
   title: string;
@@ -48,7 +49,7 @@ export function SheetStack({ base, children }: { base?: Layer; children?: ReactN
         <ShownContext value={shown}>
           {children}
           {layers.map(([id, layer]) => (
-            <View key={id} style={layer === top ? styles.shown : styles.covered}>
+            <View key={id} style={layer === top ? styles.shown : styles.covered} {...watchTouches}>
               {layer.children}
             </View>
           ))}

@@ -1,5 +1,7 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
+import { useId, useState } from 'react';
 import { colors, fonts, fontSizes, touchTarget } from '@/theme';
+import { acceptTap } from '@/utils/doubleTap';
 
 declare module '@react-native-segmented-control/segmented-control' {
   interface SegmentedControlProps {
@@ -20,12 +22,18 @@ const label = { color: colors.ink, fontSize: fontSizes.detail, fontWeight: 'norm
 export function Choice<Value extends string>({ options, value, onChange }: Props<Value>) {
   const values = Object.keys(options) as Value[];
   const labels = values.map((each) => options[each]);
+  const id = useId();
+  // iOS moves its highlight before it tells us, so after an ignored tap the control is mounted again.
+  const [ignoredTaps, setIgnoredTaps] = useState(0);
+  const choose = (index: number) =>
+    acceptTap(id) ? onChange(values[index] ?? value) : setIgnoredTaps(ignoredTaps + 1);
   return (
     <SegmentedControl
+      key={ignoredTaps}
       values={labels}
       testIDS={labels}
       selectedIndex={values.indexOf(value)}
-      onChange={({ nativeEvent }) => onChange(values[nativeEvent.selectedSegmentIndex] ?? value)}
+      onChange={({ nativeEvent }) => choose(nativeEvent.selectedSegmentIndex)}
       appearance="light"
       backgroundColor={colors.rule}
       tintColor={colors.field}

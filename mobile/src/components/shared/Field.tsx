@@ -1,6 +1,7 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, fieldBox, fonts, fontSizes, maxTextScale, space } from '@/theme';
+import { forgetTap } from '@/utils/doubleTap';
 import { AlertText } from './AlertText';
 import { Text } from './Text';
 
@@ -18,6 +19,7 @@ export function Field({ label, error, multiline, style, ...input }: Props) {
       <TextInput
         aria-label={label}
         multiline={multiline}
+        onChange={forgetTap}
         maxFontSizeMultiplier={maxTextScale.page}
         placeholderTextColor={colors.inkMuted}
         style={[styles.input, multiline && styles.multiline, !!error && styles.wrong, style]}

@@ -3,6 +3,7 @@ import { colors, radius, space } from '@/theme';
 import { AlertText } from './AlertText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 
 interface Props {
   text: string;
@@ -10,30 +11,31 @@ interface Props {
   action?: { label: string; onPress(): void };
   /** Puts the action under a long text instead of beside it. */
   stacked?: boolean;
+  onDismiss?(): void;
 }
 
-/** A warning or a failure, with what can be done about it. Taps pass through all but its button. */
-export function Notice({ text, icon = 'warning-amber', action, stacked }: Props) {
+/** A warning or a failure, with what can be done about it. No tap passes through it. */
+export function Notice({ text, icon = 'warning-amber', action, stacked, onDismiss }: Props) {
   return (
-    <View style={[styles.notice, !stacked && styles.row]}>
-      <View style={[styles.row, styles.words]}>
+    <View style={styles.notice}>
+      <View style={styles.row}>
         <Icon name={icon} />
         <AlertText text={text} bold tight style={styles.words} />
+        {action && !stacked && <Button {...action} />}
+        {onDismiss && (
+          <View style={styles.toEdge}>
+            <IconButton icon="close" label="Dismiss notice" onPress={onDismiss} />
+          </View>
+        )}
       </View>
-      {action && <Button {...action} />}
+      {action && stacked && <Button {...action} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: {
-    maxWidth: '100%',
-    gap: space.s,
-    padding: space.s,
-    borderRadius: radius,
-    backgroundColor: colors.warning,
-    pointerEvents: 'box-none',
-  },
+  notice: { maxWidth: '100%', gap: space.s, padding: space.s, borderRadius: radius, backgroundColor: colors.warning },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
-  words: { flexGrow: 1, flexShrink: 1, pointerEvents: 'none' },
+  words: { flexGrow: 1, flexShrink: 1 },
+  toEdge: { margin: -space.s },
 });

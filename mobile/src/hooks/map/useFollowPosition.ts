@@ -54,5 +54,5 @@ export function useFollowPosition(map: RefObject<MapControl | null>, position: L
     if (access !== 'granted') void request();
   }
 
-  return { recentre, waiting };
+  return { recentre, goTo: (place: LatLon) => centreOn(place, FIELD_ZOOM), waiting };
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { Notice } from '@/components/shared/Notice';
 import { useLocationAccess, type Access } from '@/hooks/useLocationAccess';
+import { MapNotice } from './MapNotice';
 
 const DENIED = 'Location is not allowed. The app needs it to show where you are and to measure by GPS.';
 
@@ -19,10 +19,12 @@ const IN_BROWSER = 'Allow location in this site’s settings, beside the address
 export function AccessNotice({ locating }: { locating: boolean }) {
   const { access, openSettings } = useLocationAccess(true);
   const [noSettings, setNoSettings] = useState(false);
-  if (!access || access === 'granted') return locating && <Notice icon="gps-not-fixed" text="Finding your position…" />;
+  if (!access || access === 'granted')
+    return locating && <MapNotice topic="locating" icon="gps-not-fixed" text="Finding your position…" />;
   const open = () => void openSettings().then((opened) => setNoSettings(!opened));
   return (
-    <Notice
+    <MapNotice
+      topic="access"
       stacked
       icon="location-off"
       text={`${REASONS[access]} ${noSettings ? IN_BROWSER : BY_HAND}`}

@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { Platform } from 'react-native';
-import { Notice } from '@/components/shared/Notice';
 import { useDraft } from '@/contexts/DraftContext';
 import { MAX_POINTS } from '@/domain/draft/walk';
 import { formatNumber } from '@/domain/units';
 import { useSignal } from '@/hooks/map/useSignal';
 import { useLocationAccess } from '@/hooks/useLocationAccess';
+import { MapNotice } from './MapNotice';
 
 const UNASKED_PAUSES = {
   interrupted: 'Recording was interrupted. Your points are safe: Resume, Finish or Discard.',
@@ -14,12 +13,14 @@ const UNASKED_PAUSES = {
 
 function BackgroundNotice() {
   const { background, requestBackground } = useLocationAccess();
-  const [read, setRead] = useState(false);
-  if (background !== false || read) return null;
+  if (background !== false) return null;
   return Platform.OS === 'web' ? (
-    <Notice text="Recording pauses while this page is hidden." action={{ label: 'OK', onPress: () => setRead(true) }} />
+    <MapNotice topic="background" dismissAs="background" text="Recording pauses while this page is hidden." />
   ) : (
-    <Notice
+    <MapNotice
+      topic="background"
+      dismissAs="background"
+      stacked
       text="Without background location, recording pauses if the phone closes the app."
       action={{ label: 'Allow', onPress: requestBackground }}
     />
@@ -34,8 +35,10 @@ export function GpsNotices() {
   const live = access === 'granted' && (state === null || state === 'recording');
   return (
     <>
-      {(state === 'interrupted' || state === 'full') && <Notice icon="pause" text={UNASKED_PAUSES[state]} />}
-      {live && weak && <Notice icon="gps-not-fixed" text="Weak GPS" />}
+      {(state === 'interrupted' || state === 'full') && (
+        <MapNotice topic="paused" icon="pause" text={UNASKED_PAUSES[state]} />
+      )}
+      {live && weak && <MapNotice topic="weakGps" icon="gps-not-fixed" text="Weak GPS" />}
       {live && <BackgroundNotice />}
     </>
   );

@@ -8,6 +8,7 @@ import { SettingsProvider } from '@/contexts/SettingsContext';
 import { GpsPanel } from '../Footer/GpsPanel';
 import { AccessNotice } from './AccessNotice';
 import { GpsNotices } from './GpsNotices';
+import { NoticeSlot } from './MapNotice';
 
 jest.mock('expo-task-manager', () => ({}));
 jest.mock('expo-location', () => ({
@@ -46,8 +47,10 @@ function openGpsTool(phone) {
       <SettingsProvider>
         <DraftProvider>
           <MapToolProvider>
-            <AccessNotice locating={false} />
-            <GpsNotices />
+            <NoticeSlot>
+              <AccessNotice locating={false} />
+              <GpsNotices />
+            </NoticeSlot>
             <GpsPanel />
           </MapToolProvider>
         </DraftProvider>

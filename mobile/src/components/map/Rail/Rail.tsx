@@ -35,6 +35,7 @@ export function Rail({ onRecentre }: { onRecentre(): void }) {
           <IconButton
             look="raised"
             icon="delete-sweep"
+            captioned
             label="Clear"
             disabled={sketch.points.length === 0}
             onPress={() => actions.edit({ type: 'clear' })}
@@ -42,9 +43,9 @@ export function Rail({ onRecentre }: { onRecentre(): void }) {
         </>
       )}
       {holdsDraft ? (
-        <IconButton look="raised" icon="close" label="Discard" onPress={() => setDiscarding(true)} />
+        <IconButton look="raised" icon="close" captioned label="Discard" onPress={() => setDiscarding(true)} />
       ) : (
-        tool && <IconButton look="raised" icon="close" label="Close" onPress={close} />
+        tool && <IconButton look="raised" icon="close" captioned label="Close" onPress={close} />
       )}
       {discarding && <DiscardDraft onDiscarded={close} onKeep={() => setDiscarding(false)} />}
     </View>

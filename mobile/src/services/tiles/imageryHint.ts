@@ -1,0 +1,7 @@
+import { readDeviceValue, writeDeviceValue } from '@/services/storage/deviceValues';
+
+const KEY = 'imageryHintRead';
+
+export const wasImageryHintRead = async (): Promise<boolean> => (await readDeviceValue(KEY)) === true;
+
+export const markImageryHintRead = (): Promise<void> => writeDeviceValue(KEY, true);
