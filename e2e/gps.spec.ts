@@ -101,7 +101,7 @@ test('a walk pauses at 100,000 points, says why, and is saved whole', async ({ p
     storage.write([], async (sql) => {
       const head = { id: 'long', kind: 'distance', method: 'gps', createdAt: points[0].t };
       await storage.writeDraft(sql, email, { ...head, walk: { ...storage.startWalk(0), pointCount: count } });
-      await storage.writePoints(sql, head.id, 0, points);
+      await storage.writeShapes(sql, [{ id: head.id, parts: [{ outline: points, cutouts: [] }] }]);
     });
   await withStorage(phone, storeWalk, ['@/services/storage/drafts', '@/domain/draft/walk']);
   await expect(phone.text('Recording was interrupted')).toBeVisible({ timeout: 60_000 });

@@ -1,11 +1,11 @@
 // Builds libraries for tests and benches, through the app's own storage code.
 import { randomUUID } from 'node:crypto';
-import { boundsOf } from '@/domain/geodesy/bounds';
-import { measure } from '@/domain/geodesy/measure';
+import { summaryOf } from '@/domain/shapeSummary';
 import { read, write } from '@/services/storage/database';
 import { insertMeasurement } from '@/services/storage/library/measurements';
 import { insertNode } from '@/services/storage/library/nodes';
-import { writePoints } from '@/services/storage/points';
+import { replaceShape } from '@/services/storage/library/shapeEdits';
+import { freePoints, writeShapes } from '@/services/storage/shapes';
 
 /** A ring of `pointCount` points around a place. */
 function ring({ lat, lon, radiusDeg, pointCount }) {
@@ -17,19 +17,24 @@ function ring({ lat, lon, radiusDeg, pointCount }) {
 }
 
 /** `areaM2` and `lengthM` stand in for the ring's own figures, so that a test's sums are plain to see. */
-async function insertRing(sql, account, given) {
-  const shape = { lat: -22.7, lon: -47.6, radiusDeg: 0.001, pointCount: 4, ...given };
-  const { id = randomUUID(), name, folderId = null, notes = '', createdAt = new Date().toISOString() } = given;
+async function storeRing(sql, given) {
   const kind = given.kind ?? (given.lengthM ? 'distance' : 'area');
-  const points = ring(shape);
-  const own = measure(kind, points).figures;
-  const figures = { ...own, areaM2: given.areaM2 ?? own.areaM2, lengthM: given.lengthM ?? own.lengthM };
-  const outline = { line: points.map(({ lat, lon }) => ({ lat, lon })), ground: null };
-  await writePoints(sql, id, 0, points);
-  await insertMeasurement(sql, account, {
-    ...{ id, folderId, name, notes, kind, createdAt },
-    ...{ method: 'manual', figures, bounds: boundsOf(points), outline },
-  });
+  const outline = ring({ lat: -22.7, lon: -47.6, radiusDeg: 0.001, pointCount: 4, ...given });
+  const shape = {
+    id: randomUUID(),
+    kind,
+    method: given.method ?? 'manual',
+    parts: given.parts ?? [{ outline, cutouts: [] }],
+  };
+  await writeShapes(sql, [shape]);
+  const { figures, ...summary } = summaryOf(shape);
+  const { areaM2 = figures.areaM2, lengthM = figures.lengthM } = given;
+  return { ...summary, figures: { ...figures, areaM2, lengthM } };
+}
+
+async function insertRing(sql, account, given) {
+  const { id = randomUUID(), name, folderId = null, notes = '', createdAt = new Date().toISOString() } = given;
+  await insertMeasurement(sql, account, { id, folderId, name, notes, createdAt, shape: await storeRing(sql, given) });
   return id;
 }
 
@@ -40,6 +45,15 @@ async function insertFolder(sql, account, folderId, name) {
 }
 
 export const addMeasurement = (account, given) => write(['library'], (sql) => insertRing(sql, account, given));
+
+/** Saves an edit that gives the measurement another ring. Resolves to false if the measurement is gone. */
+export const editMeasurement = (account, id, given) =>
+  write(['library'], async (sql) => {
+    const shape = await storeRing(sql, given);
+    const replaced = await replaceShape(sql, account, id, shape);
+    if (!replaced) await freePoints(sql, [shape.id]);
+    return replaced;
+  });
 
 /**
  * Files a tree such as `{ 'Silva/': { 'Plot 1': { areaM2: 10_000 } } }`, in which a folder's name ends in a slash.
@@ -94,7 +108,7 @@ export function fillLibrary(
 }
 
 /** Every row of the tables that the library's operations may touch. */
-export const dumpTables = (tables = ['nodes', 'measurements', 'points', 'operations', 'purged_folders']) =>
+export const dumpTables = (tables = ['nodes', 'measurements', 'shapes', 'points', 'operations', 'purged_folders']) =>
   read(async (sql) => {
     const dump = {};
     for (const table of tables) dump[table] = await sql.all(`SELECT * FROM ${table} ORDER BY 1, 2`);

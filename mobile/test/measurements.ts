@@ -1,16 +1,23 @@
 import { randomUUID } from 'node:crypto';
-import { boundsOf } from '@/domain/geodesy/bounds';
 import { measure } from '@/domain/geodesy/measure';
 import { writeKml } from '@/domain/kml/document';
-import { outlineOf } from '@/domain/map/outline';
+import { summaryOf } from '@/domain/shapeSummary';
 import { write } from '@/services/storage/database';
 import { insertMeasurement } from '@/services/storage/library/measurements';
-import { writePoints } from '@/services/storage/points';
+import { writeShapes } from '@/services/storage/shapes';
 
 /** A measurement of `points` as it would be saved, with the points beside it. */
 export function measurementOf(kind, points, fields = {}) {
   const createdAt = '2027-01-06T12:00:00.000Z';
-  const plain = { id: randomUUID(), folderId: null, name: 'Plot A', notes: '', method: 'manual', path: [] };
+  const plain = {
+    id: randomUUID(),
+    shapeId: randomUUID(),
+    folderId: null,
+    name: 'Plot A',
+    notes: '',
+    method: 'manual',
+    path: [],
+  };
   return { ...plain, kind, points, figures: measure(kind, points).figures, createdAt, updatedAt: createdAt, ...fields };
 }
 
@@ -27,10 +34,10 @@ export async function kmlOf(measurements, units?) {
 export function storeMeasurement(account, kind, places, fields = {}) {
   const points = places.map((place) => ({ elevM: null, accuracyM: null, t: null, afterGap: false, ...place }));
   const measurement = measurementOf(kind, points, fields);
-  const outline = outlineOf(points, measure(kind, points));
+  const shape = { ...measurement, id: measurement.shapeId, parts: [{ outline: points, cutouts: [] }] };
   return write(['library'], async (sql) => {
-    await writePoints(sql, measurement.id, 0, points);
-    await insertMeasurement(sql, account, { ...measurement, bounds: boundsOf(points), outline });
+    await writeShapes(sql, [shape]);
+    await insertMeasurement(sql, account, { ...measurement, shape: summaryOf(shape) });
     return measurement.id;
   });
 }

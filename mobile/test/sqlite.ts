@@ -9,6 +9,12 @@ export function watchStatements(listener) {
   shared.onStatement = listener;
 }
 
+/** Puts the database at `path` in the place of the present one, and returns it. */
+export function switchDatabase(path = ':memory:') {
+  shared.database.close();
+  return (shared.database = new Database(path));
+}
+
 const call = (method) => async (sql, params) => {
   shared.onStatement?.(sql);
   return shared.database[method](sql, params);

@@ -8,7 +8,7 @@ export interface Fact {
   value: string;
 }
 
-export const METHOD_NAMES = { gps: 'GPS', manual: 'Manual' } as const;
+export const METHOD_NAMES = { gps: 'GPS', gpsEdited: 'GPS, edited', manual: 'Manual', imported: 'Imported' } as const;
 
 /** All but the headline. */
 export function factsOf({ figures, method, createdAt }: Measurement, units: Units): Fact[] {

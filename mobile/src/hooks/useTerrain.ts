@@ -5,7 +5,8 @@ import { summarise } from '@/domain/profile/summary';
 import { completeHeights } from '@/services/terrain/completeHeights';
 import { readTerrain } from '@/services/terrain/elevations';
 import type { LatLon } from '@/types/geometry';
-import type { Measurement, MeasurementKind, Point } from '@/types/measurement';
+import type { MeasurementKind } from '@/types/measurement';
+import type { Part } from '@/types/shape';
 import { useOnline } from './useOnline';
 import { useTileInfo } from './useTileInfo';
 
@@ -35,7 +36,7 @@ export function useProfile(kind: MeasurementKind, points: LatLon[]) {
 }
 
 /** The stored points at once, and then with heights from terrain for any hand-placed one that has none. */
-export function useCompletedPoints({ id, method }: Measurement, stored: Point[] | undefined): Point[] | undefined {
-  const { data } = useTerrainQuery(id, stored && method === 'manual' ? () => completeHeights(id, stored) : skipToken);
+export function useCompletedParts(shapeId: string, stored: Part[] | undefined): Part[] | undefined {
+  const { data } = useTerrainQuery(shapeId, stored ? () => completeHeights({ id: shapeId, parts: stored }) : skipToken);
   return data ?? stored;
 }

@@ -40,7 +40,12 @@ export interface Outline {
 }
 
 export interface SavedOutline extends NamedNode {
+  shapeId: string;
+  folderId: string | null;
   kind: MeasurementKind;
+  areaM2: number | null;
+  /** Of a distance only. */
+  lengthM: number;
   bounds: Bounds;
   outline: Outline;
 }
@@ -48,6 +53,6 @@ export interface SavedOutline extends NamedNode {
 /** An operation that can still be undone. */
 export interface UndoOffer {
   id: number;
-  kind: 'delete' | 'move' | 'rename';
+  kind: 'delete' | 'move' | 'rename' | 'edit';
   summary: string;
 }

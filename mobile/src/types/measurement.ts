@@ -1,7 +1,8 @@
 import type { LatLon } from './geometry';
 
 export type MeasurementKind = 'area' | 'distance';
-export type MeasurementMethod = 'gps' | 'manual';
+/** `gpsEdited` is a walk that was mended or completed by hand. */
+export type MeasurementMethod = 'gps' | 'gpsEdited' | 'manual' | 'imported';
 
 /** One reading of the receiver. `t` is in milliseconds since 1970; `elevM` is above sea level. */
 export interface Fix extends LatLon {
@@ -42,6 +43,8 @@ export interface Measurement {
   folderId: string | null;
   name: string;
   notes: string;
+  /** The kind, method and figures are this shape's. */
+  shapeId: string;
   kind: MeasurementKind;
   method: MeasurementMethod;
   figures: Figures;

@@ -1,4 +1,6 @@
-import type { Point } from './measurement';
+import type { Bounds } from './geometry';
+import type { Outline } from './library';
+import type { Figures, MeasurementKind, MeasurementMethod, Point } from './measurement';
 
 /** An outline, and the rings cut out of it. A ring does not repeat its first point. A distance uses only the outline. */
 export interface Part {
@@ -16,4 +18,14 @@ export interface Shape {
 export interface RingRef {
   part: number;
   ring: number;
+}
+
+/** What is kept beside a saved shape's points, so that lists, totals and the map need not read them. */
+export interface ShapeSummary {
+  id: string;
+  kind: MeasurementKind;
+  method: MeasurementMethod;
+  figures: Figures;
+  bounds: Bounds;
+  outline: Outline;
 }

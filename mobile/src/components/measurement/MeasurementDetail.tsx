@@ -2,8 +2,8 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MapSurface } from '@/components/map/MapSurface';
 import { previewOf } from '@/domain/map/previewOf';
-import { useMeasurementPoints } from '@/hooks/library/useMeasurements';
-import { useCompletedPoints } from '@/hooks/useTerrain';
+import { useShapeParts } from '@/hooks/useShape';
+import { useCompletedParts } from '@/hooks/useTerrain';
 import { colors, radius } from '@/theme';
 import type { Measurement } from '@/types/measurement';
 import { EditActions, EditSheet, type Edit } from './EditActions';
@@ -14,10 +14,13 @@ import { ReadStatus } from './ReadStatus';
 
 /** The stored figures and the actions do not wait for the points. */
 export function MeasurementDetail({ measurement }: { measurement: Measurement }) {
-  const { id, kind, method } = measurement;
-  const stored = useMeasurementPoints(id);
-  const points = useCompletedPoints(measurement, stored.data);
-  const preview = useMemo(() => stored.data && previewOf({ kind, method }, stored.data), [kind, method, stored.data]);
+  const { id, shapeId, kind, method } = measurement;
+  const stored = useShapeParts(shapeId);
+  const points = useCompletedParts(shapeId, stored.data)?.[0]?.outline;
+  const preview = useMemo(
+    () => stored.data?.[0] && previewOf({ kind, method }, stored.data[0].outline),
+    [kind, method, stored.data],
+  );
   const [edit, setEdit] = useState<Edit | null>(null);
   return (
     <>

@@ -6,7 +6,8 @@ import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
 import { vertexAt } from '@/domain/draft/sketch';
 import { previewOf } from '@/domain/map/previewOf';
-import { useMeasurement, useMeasurementPoints } from '@/hooks/library/useMeasurements';
+import { useMeasurement } from '@/hooks/library/useMeasurements';
+import { useShapeParts } from '@/hooks/useShape';
 import { useProfile } from '@/hooks/useTerrain';
 import { useTileInfo } from '@/hooks/useTileInfo';
 import { colors, space } from '@/theme';
@@ -78,10 +79,12 @@ export function DrawnProfile({ line }: { line: LatLon[] }) {
 
 export function SavedProfile({ id }: { id: string }) {
   const measurement = useMeasurement(id);
-  const points = useMeasurementPoints(id);
+  const points = useShapeParts(measurement.data?.shapeId);
   if (!measurement.data) return <ReadStatus subject="this measurement" query={measurement} />;
   if (!points.data) return <ReadStatus subject="the points" query={points} />;
-  return <Profile kind={measurement.data.kind} method={measurement.data.method} points={points.data} />;
+  return (
+    <Profile kind={measurement.data.kind} method={measurement.data.method} points={points.data[0]?.outline ?? []} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -30,7 +30,7 @@ export function useSavedShapes() {
     ['outlines', bounds],
     async (sql, account) => {
       const found = bounds ? await readOutlinesInView(sql, account, bounds, MOST_IN_VIEW, known.current) : NONE;
-      known.current = new Map(found.map(({ id, outline }) => [id, outline]));
+      known.current = new Map(found.map(({ shapeId, outline }) => [shapeId, outline]));
       return found;
     },
     // It waits while the map is not showing, so that work in the Library does not queue behind it.

@@ -1,6 +1,7 @@
 // A request carries the token of the session that made it, and is sent with no other.
 // So it can only ever delete that user: never whoever signs in next, nor a newer account with the same e-mail.
 import { randomUUID } from 'expo-crypto';
+import { z } from 'zod';
 import { postDeletion } from '@/api/auth';
 import { statusOf } from '@/api/client';
 import { emptyOutbox } from '@/services/share/shareFile';
@@ -38,7 +39,7 @@ async function erase({ id, account }: DeletionRequest): Promise<void> {
 }
 
 async function send({ id }: DeletionRequest): Promise<void> {
-  const status = await postDeletion(id, await readSecret<string>(tokenKey(id))).then(
+  const status = await postDeletion(id, await readSecret(tokenKey(id), z.string())).then(
     () => 'sent' as const,
     (error: unknown) => (statusOf(error) === 401 ? ('refused' as const) : Promise.reject(error)),
   );

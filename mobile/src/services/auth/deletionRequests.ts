@@ -1,26 +1,29 @@
+import { z } from 'zod';
 import { readDeviceValue, writeDeviceValue } from '@/services/storage/deviceValues';
 import { createSerial } from '@/utils/serial';
 import { createSignal } from '@/utils/signal';
 
 const KEY = 'deletionRequests';
 
-export interface DeletionRequest {
-  id: string;
+const requestSchema = z.object({
+  id: z.string(),
   /** Emptied once nothing more is to be done or said about the account. */
-  account: string;
-  requestedAt: string;
+  account: z.string(),
+  requestedAt: z.string(),
   /** `refused`: the backend no longer knew the request's token, so the account may still exist. */
-  status: 'pending_offline' | 'sent' | 'refused';
+  status: z.enum(['pending_offline', 'sent', 'refused']),
   /** The account's records on this device are still to be erased. */
-  erasing: boolean;
-}
+  erasing: z.boolean(),
+});
+
+export type DeletionRequest = z.infer<typeof requestSchema>;
 
 export const isUnfinished = ({ status, erasing }: DeletionRequest): boolean => status === 'pending_offline' || erasing;
 
 export const deletionChanges = createSignal<DeletionRequest[]>();
 
 export async function readDeletions(): Promise<DeletionRequest[]> {
-  return (await readDeviceValue<DeletionRequest[]>(KEY)) ?? [];
+  return (await readDeviceValue(KEY, requestSchema.array())) ?? [];
 }
 
 const oneAtATime = createSerial();

@@ -6,7 +6,7 @@ import type { LatLon } from '@/types/geometry';
 const NAME = 'conditions';
 
 export async function readSnapshots(account: string): Promise<Snapshot[]> {
-  return snapshotSchema.array().parse((await readAccountValue(account, NAME)) ?? []);
+  return (await readAccountValue(account, NAME, snapshotSchema.array())) ?? [];
 }
 
 /** Fetches a place's conditions and keeps them. Returns all the snapshots now held. */

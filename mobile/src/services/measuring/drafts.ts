@@ -1,13 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import type { DraftHead, Finished, ManualDraft } from '@/domain/draft/draft';
 import { EMPTY_SKETCH, type Sketch } from '@/domain/draft/sketch';
-import { boundsOf } from '@/domain/geodesy/bounds';
-import { outlineOf } from '@/domain/map/outline';
+import { summaryOf } from '@/domain/shapeSummary';
 import type { MeasurementKind, MeasurementMethod } from '@/types/measurement';
 import { read, write, type Sql, type Topic } from '../storage/database';
 import { deleteDraft, readDraft, readUndoSteps, writeDraft, writeUndoSteps } from '../storage/drafts';
 import { insertMeasurement } from '../storage/library/measurements';
-import { readPoints, writePoints } from '../storage/points';
+import { trimRing, writePoints } from '../storage/points';
+import { freePoints, readParts, writeShapes } from '../storage/shapes';
 import { closeWalk, reopenWalk } from './recorder';
 import { inTurn } from './turn';
 
@@ -39,7 +39,7 @@ export async function reopenDraft(account: string): Promise<ManualDraft | null> 
     return null;
   }
   const sketch = await read(async (sql) => ({
-    points: await readPoints(sql, head.id),
+    points: (await readParts(sql, head.id))[0]?.outline ?? [],
     undoSteps: await readUndoSteps(sql, head.id),
   }));
   stored = { id: head.id, sketch };
@@ -59,7 +59,11 @@ export function storeSketch(account: string, { sketch, ...head }: ManualDraft): 
     const sameSteps = sharedStart(before.undoSteps, sketch.undoSteps);
     await write([], async (sql) => {
       await writeDraft(sql, account, { ...head, walk: null });
-      await writePoints(sql, head.id, samePoints, sketch.points.slice(samePoints));
+      const ring = { part: 0, ring: 0 };
+      await writePoints(sql, [
+        { shapeId: head.id, ...ring, firstSeq: samePoints, points: sketch.points.slice(samePoints) },
+      ]);
+      await trimRing(sql, head.id, ring, sketch.points.length);
       await writeUndoSteps(sql, head.id, sameSteps, sketch.undoSteps.slice(sameSteps));
     });
     stored = { id: head.id, sketch };
@@ -80,13 +84,13 @@ function endDraft({ id, method }: DraftHead, topics: Topic[], work: (sql: Sql) =
 
 /** The draft goes in the transaction that files the measurement, so a failure leaves it as it was. */
 export function saveDraft(account: string, result: Finished, details: SaveDetails): Promise<void> {
-  const { id, kind, method, createdAt, figures, points } = result;
+  const { id, kind, method, createdAt, points } = result;
+  const parts = [{ outline: points, cutouts: [] }];
   return endDraft(result, ['library'], async (sql) => {
-    if (method === 'manual') await writePoints(sql, id, 0, points);
-    const shape = { figures, bounds: boundsOf(points), outline: outlineOf(points, result) };
-    await insertMeasurement(sql, account, { id, kind, method, createdAt, ...shape, ...details });
+    if (method === 'manual') await writeShapes(sql, [{ id, parts }]);
+    const shape = summaryOf({ id, kind, method, parts }, result);
+    await insertMeasurement(sql, account, { id, createdAt, shape, ...details });
   });
 }
 
-export const discardDraft = (head: DraftHead): Promise<void> =>
-  endDraft(head, [], (sql) => writePoints(sql, head.id, 0, []));
+export const discardDraft = (head: DraftHead): Promise<void> => endDraft(head, [], (sql) => freePoints(sql, [head.id]));

@@ -96,10 +96,12 @@ test('fixes that arrive during a write are all in the next one', async () => {
 
 test('the points that are kept at Finish are those that were measured, though fixes go on arriving', async () => {
   await deliver(FIXES.slice(0, 100));
-  watchStatements((sql) => sql.includes('FROM points WHERE shape_id = ? ORDER') && app.recordFixes(FIXES.slice(100)));
+  watchStatements((sql) => sql.includes('json_group_array(json_array(lat') && app.recordFixes(FIXES.slice(100)));
   const { id, points } = await finish();
   watchStatements(undefined);
-  expect(await app.read((sql) => require('../storage/points').readPoints(sql, id))).toHaveLength(points.length);
+  expect((await app.read((sql) => require('../storage/shapes').readParts(sql, id)))[0].outline).toHaveLength(
+    points.length,
+  );
 });
 
 test('a batch that cannot be stored is reported, and stored with the next', async () => {

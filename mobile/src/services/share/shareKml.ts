@@ -4,10 +4,11 @@ import { quoted } from '@/domain/library/wording';
 import type { Units } from '@/domain/units';
 import { read } from '@/services/storage/database';
 import { readFolderMeasurements } from '@/services/storage/library/measurements';
-import { readPoints } from '@/services/storage/points';
+import { readParts } from '@/services/storage/shapes';
 import { completeHeights } from '@/services/terrain/completeHeights';
 import type { NamedNode } from '@/types/library';
 import type { Measurement, Point } from '@/types/measurement';
+import type { Part, Shape } from '@/types/shape';
 import { Refusal } from '@/utils/refusal';
 import { shareFile } from './shareFile';
 
@@ -15,10 +16,10 @@ import { shareFile } from './shareFile';
 const TERRAIN_WAIT_MS = 4000;
 
 /** `null` if the terrain has not answered in time. */
-const withHeights = (id: string, points: Point[]) =>
-  new Promise<Point[] | null>((resolve) => {
+const withHeights = (shape: Shape) =>
+  new Promise<Part[] | null>((resolve) => {
     const timer = setTimeout(() => resolve(null), TERRAIN_WAIT_MS);
-    void completeHeights(id, points)
+    void completeHeights(shape)
       .then(resolve)
       .finally(() => clearTimeout(timer));
   });
@@ -26,13 +27,13 @@ const withHeights = (id: string, points: Point[]) =>
 /** A read of its own for each measurement, so that a long export never holds up a recording. */
 function createPointReader() {
   let stalled = false;
-  return async ({ id, method }: Measurement): Promise<Point[]> => {
-    const points = await read((sql) => readPoints(sql, id));
-    if (points.length === 0) throw new Refusal('A measurement was deleted while the file was being made.');
-    if (method !== 'manual' || stalled) return points;
-    const completed = await withHeights(id, points);
+  return async ({ shapeId }: Measurement): Promise<Point[]> => {
+    const parts = await read((sql) => readParts(sql, shapeId));
+    if (!parts[0]) throw new Refusal('A measurement was deleted while the file was being made.');
+    if (stalled) return parts[0].outline;
+    const completed = await withHeights({ id: shapeId, parts });
     stalled = !completed;
-    return completed ?? points;
+    return (completed?.[0] ?? parts[0]).outline;
   };
 }
 

@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { ZodType } from 'zod';
+import { parseRemembered } from './storedJson';
 
 /** No e-mail address holds a colon, so one account's prefix is never the start of another's. */
 const accountKey = (account: string, name: string): string => `account:${account}:${name}`;
 
 /** An account's JSON values in AsyncStorage, which data deletion finds by their keys. */
-export async function readAccountValue<T>(account: string, name: string): Promise<T | null> {
-  return JSON.parse((await AsyncStorage.getItem(accountKey(account, name))) ?? 'null') as T | null;
+export async function readAccountValue<T>(account: string, name: string, schema: ZodType<T>): Promise<T | null> {
+  return parseRemembered(await AsyncStorage.getItem(accountKey(account, name)), schema);
 }
 
 export function writeAccountValue<T>(account: string, name: string, value: T): Promise<void> {

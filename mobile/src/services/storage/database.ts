@@ -3,15 +3,9 @@ import { Refusal } from '@/utils/refusal';
 import { createSerial } from '@/utils/serial';
 import { createSignal } from '@/utils/signal';
 import { migrations } from './schema/migrations';
+import type { Sql } from './sql';
 
-type Params = (string | number | null)[];
-
-/** The connection, lent to one piece of work at a time. */
-export interface Sql {
-  run(statement: string, params?: Params): Promise<{ changes: number }>;
-  all<Row>(statement: string, params?: Params): Promise<Row[]>;
-  first<Row>(statement: string, params?: Params): Promise<Row | null>;
-}
+export type { Sql };
 
 /** What a write can outdate, and the first part of the query keys that show it. */
 export type Topic = 'library';
@@ -34,6 +28,13 @@ async function inTransaction<T>(db: SQLiteDatabase, work: () => Promise<T>): Pro
   }
 }
 
+const sqlOn = (db: SQLiteDatabase): Sql => ({
+  exec: (script) => db.execAsync(script),
+  run: (statement, params = []) => db.runAsync(statement, params),
+  all: (statement, params = []) => db.getAllAsync(statement, params),
+  first: (statement, params = []) => db.getFirstAsync(statement, params),
+});
+
 async function open(): Promise<SQLiteDatabase> {
   const db = await openDatabaseAsync('field-mapping.db', { useNewConnection: true });
   await db.execAsync(
@@ -42,8 +43,11 @@ async function open(): Promise<SQLiteDatabase> {
   const version = (await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
   if (version > migrations.length) throw new Refusal('These records were saved by a newer version. Update the app.');
   for (const [index, migration] of migrations.entries()) {
-    if (index >= version)
-      await inTransaction(db, () => db.execAsync(`${migration}; PRAGMA user_version = ${index + 1}`));
+    if (index < version) continue;
+    await inTransaction(db, async () => {
+      await migration(sqlOn(db));
+      await db.execAsync(`PRAGMA user_version = ${index + 1}`);
+    });
   }
   return db;
 }
@@ -52,11 +56,7 @@ async function open(): Promise<SQLiteDatabase> {
 function enqueue<T>(work: (db: SQLiteDatabase, sql: Sql) => Promise<T>): Promise<T> {
   return inTurn(async () => {
     const db = (connection ??= await open());
-    return work(db, {
-      run: (statement, params = []) => db.runAsync(statement, params),
-      all: (statement, params = []) => db.getAllAsync(statement, params),
-      first: (statement, params = []) => db.getFirstAsync(statement, params),
-    });
+    return work(db, sqlOn(db));
   });
 }
 

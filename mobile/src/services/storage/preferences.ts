@@ -1,12 +1,14 @@
+import type { ZodType } from 'zod';
 import type { Sql } from './database';
+import { parseRemembered } from './storedJson';
 
 /** Small things that the app remembers for an account, such as the last camera. */
-export async function readPreference<T>(sql: Sql, account: string, key: string): Promise<T | null> {
+export async function readPreference<T>(sql: Sql, account: string, key: string, schema: ZodType<T>): Promise<T | null> {
   const row = await sql.first<{ value: string }>('SELECT value FROM preferences WHERE account = ? AND key = ?', [
     account,
     key,
   ]);
-  return row && (JSON.parse(row.value) as T);
+  return parseRemembered(row?.value, schema);
 }
 
 export async function writePreference<T>(sql: Sql, account: string, key: string, value: T): Promise<void> {

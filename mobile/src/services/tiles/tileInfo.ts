@@ -5,8 +5,8 @@ import { readDeviceValue, writeDeviceValue } from '@/services/storage/deviceValu
 const KEY = 'tileInfo';
 
 /** What the backend last said about its tiles, or null if it was never reached. */
-export async function rememberedTileInfo(): Promise<TileInfo | null> {
-  return tileInfoSchema.safeParse(await readDeviceValue(KEY)).data ?? null;
+export function rememberedTileInfo(): Promise<TileInfo | null> {
+  return readDeviceValue(KEY, tileInfoSchema);
 }
 
 /** Asks the backend and remembers its answer. Rejects offline. */

@@ -5,7 +5,6 @@ import { useDraft } from '@/contexts/DraftContext';
 import { useMapTool, type Tool } from '@/contexts/MapToolContext';
 import { useLocationAccess } from '@/hooks/useLocationAccess';
 import { colors } from '@/theme';
-import type { MeasurementMethod } from '@/types/measurement';
 import type { TabRoutes } from '@/types/navigation';
 import { DiscardDraft } from '../DiscardDraft';
 import { LayersSheet } from '../Layers/LayersSheet';
@@ -31,7 +30,7 @@ export function Toolbar() {
     if (asked && !blocked && status === 'ready') open(asked);
   }, [asked, blocked, status]);
 
-  const method = (own: MeasurementMethod) => ({
+  const method = (own: 'gps' | 'manual') => ({
     active: tool === own,
     disabled: status !== 'ready',
     onPress: () => navigation.setParams({ tool: own }),

@@ -26,11 +26,8 @@ export async function countAccountRecords(account: string): Promise<RecordCounts
 /** Removes all of the account's rows for good, with no Undo. */
 export async function eraseAccountRecords(account: string): Promise<void> {
   await write(['library'], async (sql) => {
-    await sql.run(
-      `DELETE FROM points WHERE shape_id IN
-       (SELECT id FROM nodes WHERE account = ?1 UNION ALL SELECT id FROM drafts WHERE account = ?1)`,
-      [account],
-    );
+    // Saved shapes and their points go with the nodes.
+    await sql.run('DELETE FROM points WHERE shape_id IN (SELECT id FROM drafts WHERE account = ?)', [account]);
     for (const table of ['nodes', 'operations', 'purged_folders', 'drafts', 'preferences']) {
       await sql.run(`DELETE FROM ${table} WHERE account = ?`, [account]);
     }

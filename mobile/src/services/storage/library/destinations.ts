@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { endOf } from '@/domain/library/folderTree';
 import type { FolderPath } from '@/types/library';
 import type { Sql } from '../database';
@@ -7,7 +8,7 @@ import { readPaths } from './tree';
 const KEPT = 3;
 
 const readIds = async (sql: Sql, account: string) =>
-  (await readPreference<string[]>(sql, account, 'destinations')) ?? [];
+  (await readPreference(sql, account, 'destinations', z.array(z.string()))) ?? [];
 
 export async function rememberDestination(sql: Sql, account: string, folderId: string | null): Promise<void> {
   if (folderId === null) return;

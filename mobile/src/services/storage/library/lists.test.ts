@@ -119,7 +119,8 @@ test('an outline that the map already has is kept, under the latest name', async
   const ids = await addTree(ANA, { old: {}, fresh: { radiusDeg: 0.0005 } });
   const outline = { line: [], ground: null };
   await renameNode(ANA, ids.old, 'renamed');
-  const [old, fresh] = await read((sql) => readOutlinesInView(sql, ANA, WORLD, 9, new Map([[ids.old, outline]])));
+  const [{ shapeId }] = await read((sql) => readOutlinesInView(sql, ANA, WORLD, 1));
+  const [old, fresh] = await read((sql) => readOutlinesInView(sql, ANA, WORLD, 9, new Map([[shapeId, outline]])));
   expect(old.name).toBe('renamed');
   expect(old.outline).toBe(outline);
   expect(fresh.outline.line).toHaveLength(4);

@@ -1,4 +1,5 @@
 // What the Library and the folder picker list. Nothing here reads points, and a list reads only as many rows as it shows.
+import { z } from 'zod';
 import type { LibraryRow, SortOrder } from '@/types/library';
 import { write, type Sql } from '../database';
 import { readPreference, writePreference } from '../preferences';
@@ -13,8 +14,10 @@ const ORDERS: Record<SortOrder, string> = {
   size: 'is_item, area_m2 DESC, length_m DESC, sort_key, row',
 };
 
+const sortOrderSchema = z.enum(['name', 'date', 'size']);
+
 export async function readSortOrder(sql: Sql, account: string): Promise<SortOrder> {
-  return (await readPreference<SortOrder>(sql, account, 'sortOrder')) ?? 'name';
+  return (await readPreference(sql, account, 'sortOrder', sortOrderSchema)) ?? 'name';
 }
 
 export function saveSortOrder(account: string, order: SortOrder): Promise<void> {
@@ -25,7 +28,7 @@ export const readOrder = async (sql: Sql, account: string) => ORDERS[await readS
 
 export const ROW = `n.id, n.parent_id AS folderId, n.name, n.kind, n.item_count AS itemCount, n.area_m2 AS areaM2,
   n.length_m AS lengthM, n.created_at AS createdAt, n.open, n.hidden,
-  (SELECT method FROM measurements m WHERE m.id = n.id) AS method`;
+  (SELECT method FROM measurements m JOIN shapes s ON s.id = m.shape_id WHERE m.id = n.id) AS method`;
 
 export type StoredRow = Omit<LibraryRow, 'open' | 'hidden'> & { open: number; hidden: number };
 

@@ -1,35 +1,32 @@
+import { z } from 'zod';
 import { endOf } from '@/domain/library/folderTree';
 import { searchKey } from '@/domain/library/keys';
 import { cleanName, nextName, validNotes } from '@/domain/library/names';
 import type { Bounds } from '@/types/geometry';
 import type { FolderPath, Outline, SavedOutline } from '@/types/library';
 import type { Measurement } from '@/types/measurement';
+import type { ShapeSummary } from '@/types/shape';
 import { Refusal } from '@/utils/refusal';
 import { write, type Sql } from '../database';
 import { readPreference, writePreference } from '../preferences';
+import { figuresSchema, outlineSchema } from '../shapeSchemas';
 import { insertNode } from './nodes';
+import { attachMeasurements, sizeOf } from './shapeRows';
 import { readPath, readPaths, SUBTREE } from './tree';
 
-interface NewMeasurement extends Omit<Measurement, 'updatedAt'> {
-  bounds: Bounds;
-  outline: Outline;
+interface NewMeasurement extends Pick<Measurement, 'id' | 'folderId' | 'name' | 'notes' | 'createdAt'> {
+  shape: ShapeSummary;
 }
 
-interface LastSave {
-  folderId: string | null;
-  name: string;
-}
+const lastSaveSchema = z.object({ folderId: z.string().nullable(), name: z.string() });
+type LastSave = z.infer<typeof lastSaveSchema>;
 
-/** Files a measurement whose points are already stored under its id. Returns the path to where it went. */
+/** Files a measurement whose points are already stored under its shape's id. Returns the path to where it went. */
 export async function insertMeasurement(sql: Sql, account: string, measurement: NewMeasurement): Promise<FolderPath> {
-  const { id, kind, method, figures, bounds, outline } = measurement;
+  const { id, shape } = measurement;
   const notes = validNotes(measurement.notes);
-  const size = kind === 'area' ? { areaM2: figures.areaM2 ?? 0 } : { lengthM: figures.lengthM };
-  const path = await insertNode(sql, account, { ...measurement, notes, ...size });
-  await sql.run('INSERT INTO measurements VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)', [
-    ...[id, method, bounds.north, bounds.south, bounds.east, bounds.west],
-    ...[notes, JSON.stringify(figures), JSON.stringify(outline)],
-  ]);
+  const path = await insertNode(sql, account, { ...measurement, notes, kind: shape.kind, ...sizeOf(shape) });
+  await attachMeasurements(sql, [{ id, notes, shape }]);
   await writePreference<LastSave>(sql, account, 'lastSave', {
     folderId: endOf(path),
     name: cleanName(measurement.name),
@@ -47,7 +44,7 @@ interface SaveDefaults {
 }
 
 export async function readSaveDefaults(sql: Sql, account: string): Promise<SaveDefaults> {
-  const last = (await readPreference<LastSave>(sql, account, 'lastSave')) ?? { folderId: null, name: '' };
+  const last = (await readPreference(sql, account, 'lastSave', lastSaveSchema)) ?? { folderId: null, name: '' };
   const path = await readPath(sql, account, last.folderId);
   const folderId = endOf(path);
   const siblings = await sql.all<{ key: string }>(
@@ -60,18 +57,22 @@ export async function readSaveDefaults(sql: Sql, account: string): Promise<SaveD
   return { folderId, path, name, fellBack: folderId !== last.folderId };
 }
 
-const MEASUREMENT = `n.id, n.parent_id AS folderId, n.name, m.notes, n.kind, m.method, m.figures,
+const MEASUREMENT = `n.id, n.parent_id AS folderId, n.name, m.notes, s.id AS shapeId, s.kind, s.method, s.figures,
   n.created_at AS createdAt, n.updated_at AS updatedAt`;
+const WITH_SHAPE = 'CROSS JOIN measurements m ON m.id = n.id CROSS JOIN shapes s ON s.id = m.shape_id';
 
 type StoredMeasurement = Omit<Measurement, 'figures'> & { figures: string };
 
-const unpack = (row: StoredMeasurement): Measurement => ({ ...row, figures: JSON.parse(row.figures) });
+const unpack = (row: StoredMeasurement): Measurement => ({
+  ...row,
+  figures: figuresSchema.parse(JSON.parse(row.figures)),
+});
 
 /** `null` once it has been deleted. */
 export async function readMeasurement(sql: Sql, account: string, id: string): Promise<Measurement | null> {
   const row = await sql.first<StoredMeasurement>(
-    `SELECT ${MEASUREMENT} FROM nodes n JOIN measurements m USING (id)
-     WHERE id = ? AND n.account = ? AND n.deleted_at IS NULL`,
+    `SELECT ${MEASUREMENT} FROM nodes n ${WITH_SHAPE}
+     WHERE n.id = ? AND n.account = ? AND n.deleted_at IS NULL`,
     [id, account],
   );
   return row && unpack(row);
@@ -85,7 +86,7 @@ export async function readFolderMeasurements(
 ): Promise<(Measurement & { path: FolderPath })[]> {
   const rows = await sql.all<StoredMeasurement>(
     `WITH RECURSIVE ${SUBTREE} SELECT ${MEASUREMENT} FROM subtree
-     CROSS JOIN nodes n ON n.rowid = subtree.row CROSS JOIN measurements m ON m.id = n.id ORDER BY n.sort_key, n.rowid`,
+     CROSS JOIN nodes n ON n.rowid = subtree.row ${WITH_SHAPE} ORDER BY n.sort_key, n.rowid`,
     [account, JSON.stringify([folderId])],
   );
   const pathTo = await readPaths(sql, account, [folderId, ...rows.map((row) => row.folderId)]);
@@ -95,7 +96,7 @@ export async function readFolderMeasurements(
 
 /**
  * The measurements that the map shows within `view`: the `limit` widest, where there are more.
- * An outline never changes, so those in `known`, by id, are not read again.
+ * A shape's outline never changes, so those in `known`, by the shape's id, are not read again.
  */
 export async function readOutlinesInView(
   sql: Sql,
@@ -105,23 +106,22 @@ export async function readOutlinesInView(
   known = new Map<string, Outline>(),
 ): Promise<SavedOutline[]> {
   const rows = await sql.all<Omit<SavedOutline, 'bounds' | 'outline'> & Bounds & { outline: string }>(
-    `SELECT name, kind, m.id, north, south, east, west,
-       iif(m.id IN (SELECT value FROM json_each(?7)), '', outline) AS outline
+    `SELECT name, kind, measurement_id AS id, s.id AS shapeId, folderId, areaM2, lengthM, north, south, east, west,
+       iif(s.id IN (SELECT value FROM json_each(?7)), '', outline) AS outline
      FROM (
-       SELECT m.rowid AS row, n.name, n.kind
-       FROM measurements m INDEXED BY measurements_by_place CROSS JOIN nodes_on_map n USING (id)
-       WHERE n.account = ?1 AND south <= ?2 AND north >= ?3 AND (
+       SELECT s.rowid AS row, n.name, n.parent_id AS folderId,
+         iif(n.kind = 'area', n.area_m2, NULL) AS areaM2, n.length_m AS lengthM
+       FROM shapes s INDEXED BY shapes_by_place CROSS JOIN nodes_on_map n ON n.id = s.measurement_id
+       WHERE replaced_by IS NULL AND n.account = ?1 AND south <= ?2 AND north >= ?3 AND (
          west <= ?4 AND east >= ?5 OR west + 360 <= ?4 AND east + 360 >= ?5 OR west - 360 <= ?4 AND east - 360 >= ?5)
        ORDER BY north - south + east - west DESC LIMIT ?6
-     ) CROSS JOIN measurements m ON m.rowid = row`,
+     ) CROSS JOIN shapes s ON s.rowid = row`,
     [account, view.north, view.south, view.east, view.west, limit, JSON.stringify([...known.keys()])],
   );
-  return rows.map(({ id, name, kind, outline, ...bounds }) => ({
-    id,
-    name,
-    kind,
-    bounds,
-    outline: known.get(id) ?? JSON.parse(outline),
+  return rows.map(({ north, south, east, west, outline, ...row }) => ({
+    ...row,
+    bounds: { north, south, east, west },
+    outline: known.get(row.shapeId) ?? outlineSchema.parse(JSON.parse(outline)),
   }));
 }
 

@@ -141,7 +141,9 @@ const exactState = async (app) =>
 async function expectAgreement(app, model) {
   const { nodes, owners, offers } = await app.read(async (sql) => ({
     nodes: await sql.all('SELECT * FROM nodes ORDER BY rowid'),
-    owners: await sql.all('SELECT shape_id FROM points GROUP BY 1'),
+    owners: await sql.all(
+      'SELECT measurement_id FROM points LEFT JOIN shapes ON id = shape_id GROUP BY shape_id ORDER BY 1',
+    ),
     offers: await app.readUndoOffers(sql, ACCOUNT),
   }));
   const kept = model.rows.filter((row) => !row.purged);
@@ -157,7 +159,7 @@ async function expectAgreement(app, model) {
   const orphans = model.live().filter((row) => row.parent?.deletedBy);
   expect({
     rows: found,
-    points: owners.map((owner) => owner.shape_id),
+    points: owners.map((owner) => owner.measurement_id),
     offers: offers.map(idOf),
     faults: [orphans.length, model.hasCycle(), model.tooDeep(), model.live().some((row) => model.clashes(row))],
   }).toEqual({

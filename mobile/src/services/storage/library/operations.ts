@@ -1,4 +1,5 @@
 // Delete, move and rename. Each is one transaction of a fixed number of statements, and leaves an offer to undo it.
+import { z } from 'zod';
 import { endOf, checkMove } from '@/domain/library/folderTree';
 import { validName } from '@/domain/library/names';
 import { deletionSummary, formatRows, placeName, quoted } from '@/domain/library/wording';
@@ -10,14 +11,18 @@ import { checkFolderName, FOLDER_GONE, nameColumns } from './nodes';
 import { parentsOf, readFolders, readOutermost, readPath, refreshTotals, SUBTREE } from './tree';
 
 /** A row that was acted on, with the values that the operation replaced. */
-export interface Step {
-  id: string;
-  folderId?: string | null;
-  name?: string;
-  updatedAt?: string;
-}
+export const stepSchema = z.object({
+  id: z.string(),
+  folderId: z.string().nullable().optional(),
+  name: z.string().optional(),
+  updatedAt: z.string().optional(),
+  /** The shape that an edit made. */
+  newShapeId: z.string().optional(),
+});
 
-async function offerUndo(sql: Sql, account: string, kind: UndoOffer['kind'], summary: string, steps: Step[]) {
+export type Step = z.infer<typeof stepSchema>;
+
+export async function offerUndo(sql: Sql, account: string, kind: UndoOffer['kind'], summary: string, steps: Step[]) {
   await sql.run('INSERT INTO operations (account, kind, summary, steps) VALUES (?, ?, ?, ?)', [
     account,
     kind,
@@ -26,7 +31,7 @@ async function offerUndo(sql: Sql, account: string, kind: UndoOffer['kind'], sum
   ]);
 }
 
-const NEWEST_OPERATION = '(SELECT max(id) FROM operations)';
+export const NEWEST_OPERATION = '(SELECT max(id) FROM operations)';
 
 const idsOf = (rows: { id: string }[]) => JSON.stringify(rows.map(({ id }) => id));
 

@@ -15,7 +15,8 @@ export function showOnMap(account: string, { id, folderId }: { id: string; folde
     await sql.run('UPDATE geopdfs SET visible = 1 WHERE id = ?', [id]);
     const boxes = await sql.all<Bounds>(
       `WITH RECURSIVE ${SUBTREE}, shown AS (SELECT id FROM subtree CROSS JOIN nodes_on_map USING (id))
-       SELECT north, south, east, west FROM shown CROSS JOIN measurements USING (id)
+       SELECT north, south, east, west FROM shown CROSS JOIN measurements m USING (id)
+       CROSS JOIN shapes s ON s.id = m.shape_id
        UNION ALL SELECT north, south, east, west FROM shown CROSS JOIN geopdfs USING (id)
        ORDER BY west`,
       [account, JSON.stringify([id])],

@@ -1,4 +1,4 @@
-import { addMeasurement, dumpTables, fillLibrary } from '@test/library';
+import { addMeasurement, dumpTables, editMeasurement, fillLibrary } from '@test/library';
 import { watchStatements } from '@test/sqlite';
 import { read } from '../database';
 import { eraseAccountRecords } from './accountRecords';
@@ -11,7 +11,7 @@ import { showOnMap } from './showOnMap';
 import { expireOperation, readUndoOffers, undoOperation } from './undo';
 
 const ANA = 'ana@farm.test';
-const TABLES = ['nodes', 'measurements', 'points', 'operations', 'purged_folders', 'preferences'];
+const TABLES = ['nodes', 'measurements', 'shapes', 'points', 'operations', 'purged_folders', 'preferences'];
 
 afterEach(async () => {
   watchStatements(undefined);
@@ -28,6 +28,7 @@ const directly = (operation) => async (library) => () => operation(library);
 const remove = ({ clients }) => deleteNodes(ANA, clients.slice(1));
 const move = ({ clients, plots }) => moveNodes(ANA, [...clients.slice(1), ...plots], clients[0]);
 const rename = ({ clients }) => renameNode(ANA, clients[0], 'Silva');
+const edit = ({ plots }) => editMeasurement(ANA, plots[0], { lengthM: 70 });
 
 /** Each prepares a library and returns the operation on it. */
 const OPERATIONS = Object.entries({
@@ -47,6 +48,9 @@ const OPERATIONS = Object.entries({
   'undo a rename': after(rename, undoOperation),
   'undo a move': after(move, undoOperation),
   'undo a delete': after(remove, undoOperation),
+  'edit a shape': directly(edit),
+  'undo an edit': after(edit, undoOperation),
+  'purge a replaced shape': after(edit, expireOperation),
   purge: after(remove, expireOperation),
   erase: directly(() => eraseAccountRecords(ANA)),
 });

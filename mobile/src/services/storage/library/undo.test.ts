@@ -70,9 +70,8 @@ test('a purge takes its own rows and points, and spares a row whose Undo is open
 
   const { nodes, points, measurements } = await dumpTables();
   expect(nodes.map(({ name }) => name).sort()).toEqual(['Silva', 'p']);
-  expect(new Set([...points.map((row) => row.shape_id), ...measurements.map(({ id }) => id)])).toEqual(
-    new Set([ids.p]),
-  );
+  expect(measurements.map(({ id }) => id)).toEqual([ids.p]);
+  expect(new Set(points.map((row) => row.shape_id))).toEqual(new Set([measurements[0].shape_id]));
   expect(onPurged).toHaveBeenCalledTimes(1);
   expect(await undo(0)).toEqual(['“p” went to “Silva”: its folder is gone.']);
 

@@ -5,7 +5,8 @@ import { Refusal } from '@/utils/refusal';
 import { createSignal } from '@/utils/signal';
 import { write, type Sql } from '../database';
 import { nameColumns } from './nodes';
-import type { Step } from './operations';
+import { stepSchema } from './operations';
+import { undoEdit } from './shapeEdits';
 import { parentsOf, PLACED, readFolders, readPaths, refreshTotals } from './tree';
 
 /** Fires once rows are gone for good, so that their files can be freed. */
@@ -19,12 +20,18 @@ export function readUndoOffers(sql: Sql, account: string): Promise<UndoOffer[]> 
 /** Takes an operation back. Returns what the user should know about rows that could not return as they were. */
 export function undoOperation(account: string, operationId: number): Promise<string[]> {
   return write(['library'], async (sql) => {
-    const operation = await sql.first<{ steps: string }>('SELECT steps FROM operations WHERE id = ? AND account = ?', [
-      operationId,
-      account,
-    ]);
+    const operation = await sql.first<{ kind: UndoOffer['kind']; steps: string }>(
+      'SELECT kind, steps FROM operations WHERE id = ? AND account = ?',
+      [operationId, account],
+    );
     if (!operation) return [];
-    const steps = new Map((JSON.parse(operation.steps) as Step[]).map((step) => [step.id, step]));
+    const stored = stepSchema.array().parse(JSON.parse(operation.steps));
+    if (operation.kind === 'edit') {
+      await undoEdit(sql, account, operationId, stored[0]!);
+      await sql.run('DELETE FROM operations WHERE id = ?', [operationId]);
+      return [];
+    }
+    const steps = new Map(stored.map((step) => [step.id, step]));
 
     // A row that another operation has deleted since belongs to that operation's Undo.
     const rows = await sql.all<Placed>(
@@ -64,14 +71,13 @@ export function undoOperation(account: string, operationId: number): Promise<str
   });
 }
 
-/** Ends the offer. What the operation deleted, and nothing else, is purged with its points. */
+/** Ends the offer. What the operation deleted or replaced, and nothing else, is purged. Shapes go by cascade. */
 export async function expireOperation(account: string, operationId: number): Promise<void> {
   const itsRows = 'FROM nodes WHERE deleted_by = ? AND account = ?';
   const params = [operationId, account];
   // Nothing that is shown changes but the offer, so no topic is announced.
   const purgedCount = await write([], async (sql) => {
     await sql.run(`INSERT INTO purged_folders SELECT id, account, parent_id ${itsRows} AND NOT is_item`, params);
-    await sql.run(`DELETE FROM points WHERE shape_id IN (SELECT id ${itsRows})`, params);
     const { changes } = await sql.run(`DELETE ${itsRows}`, params);
     await sql.run('DELETE FROM operations WHERE id = ? AND account = ?', params);
     return changes;

@@ -1,7 +1,8 @@
-import { drafts } from './drafts';
-import { geoPdfs } from './geoPdfs';
-import { library } from './library';
-import { preferences } from './preferences';
+import { version1 } from './v1';
+import { version2 } from './v2';
 
-/** The database's version is the number of steps applied. A released step is never edited: add the next one. */
-export const migrations: string[] = [[library, geoPdfs, drafts, preferences].join(';')];
+/**
+ * The database's version is the number of steps applied, and each step is one transaction.
+ * A released step is never edited: add the next one.
+ */
+export const migrations = [version1, version2];
