@@ -5,9 +5,12 @@ import { version } from '../package.json';
 const NAVY = '#023047';
 const APP_ID = process.env.APP_ID ?? 'org.fieldmapping.app';
 const mapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY?.trim();
+const backendUrl = process.env.EXPO_PUBLIC_BACKEND_URL?.trim() ?? '';
+/** Both systems refuse plain http unless the app asks for it, and it asks only for a backend that has no https. */
+const plainHttpHost = backendUrl.startsWith('http://') ? URL.parse(backendUrl)?.hostname : undefined;
 
 function requireBackendUrl(): void {
-  if (/^https?:\/\/[^/\s]+/.test(process.env.EXPO_PUBLIC_BACKEND_URL?.trim() ?? '')) return;
+  if (/^https?:\/\/[^/\s]+/.test(backendUrl)) return;
   throw new Error("Set EXPO_PUBLIC_BACKEND_URL to your backend's address, such as https://maps.example.com");
 }
 
@@ -49,7 +52,18 @@ const config: ExpoConfig = {
   version,
   orientation: 'portrait',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription: 'Field Mapping signs in and loads maps from your own server on this network.',
+      NSAppTransportSecurity: {
+        // A development build loads its code from the local network.
+        NSAllowsLocalNetworking: true,
+        NSExceptionDomains: plainHttpHost ? { [plainHttpHost]: { NSExceptionAllowsInsecureHTTPLoads: true } } : {},
+      },
+    },
+  },
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: NAVY },
@@ -67,6 +81,11 @@ const config: ExpoConfig = {
   },
   web: { favicon: './assets/icon.png', themeColor: NAVY, output: 'single' },
   plugins: [
+    // iOS 27 stops an app at launch unless it has the scene life cycle.
+    [
+      'expo-build-properties',
+      { ios: { enableSceneSupport: true }, android: { usesCleartextTraffic: !!plainHttpHost } },
+    ],
     [
       'expo-location',
       {

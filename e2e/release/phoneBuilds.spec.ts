@@ -28,6 +28,10 @@ function prebuild(settings = SETTINGS) {
   return expo(join(folder, 'mobile'), ['prebuild', '--no-install'], settings);
 }
 
+const generated = (path: string) => readFileSync(join(folder, 'mobile', path), 'utf8');
+const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
+const PLIST = 'ios/FieldMapping/Info.plist';
+
 test('the iOS and Android bundles export, and Hermes compiles them', () => {
   // React Native ships its compiler for no Linux but x64.
   const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
@@ -45,7 +49,7 @@ test('the iOS and Android bundles export, and Hermes compiles them', () => {
 test('the native projects ask for what background recording needs', () => {
   const { status, output } = prebuild();
   expect(status, output).toBe(0);
-  const manifest = readFileSync(join(folder, 'mobile/android/app/src/main/AndroidManifest.xml'), 'utf8');
+  const manifest = generated(MANIFEST);
   for (const permission of [
     'ACCESS_FINE_LOCATION',
     'ACCESS_BACKGROUND_LOCATION',
@@ -63,11 +67,44 @@ test('the native projects ask for what background recording needs', () => {
   expect(manifest).toContain('@drawable/location_foreground_service_icon');
   expect(manifest).toContain(SETTINGS.GOOGLE_MAPS_ANDROID_KEY);
 
-  const plist = readFileSync(join(folder, 'mobile/ios/FieldMapping/Info.plist'), 'utf8');
+  const plist = generated(PLIST);
   expect(plist).toMatch(/UIBackgroundModes<\/key>\s*<array>(\s*<string>\w+<\/string>)*?\s*<string>location</);
   expect(plist).toMatch(/NSLocationWhenInUseUsageDescription<\/key>\s*<string>Field Mapping shows/);
   expect(plist).toMatch(/NSLocationAlwaysAndWhenInUseUsageDescription<\/key>\s*<string>Field Mapping keeps/);
   expect(plist).not.toContain('Allow $(PRODUCT_NAME)');
+});
+
+test('the iOS project has the scene life cycle, and its own words for the local network', () => {
+  const { status, output } = prebuild();
+  expect(status, output).toBe(0);
+  expect(generated(PLIST)).toMatch(/UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/);
+  expect(generated('ios/FieldMapping/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+  expect(generated(PLIST)).toMatch(/NSLocalNetworkUsageDescription<\/key>\s*<string>Field Mapping signs in/);
+});
+
+for (const [address, plain] of [
+  ['http://farm.test:8080', true],
+  ['https://farm.test', false],
+] as const) {
+  test(`a release build for ${address} ${plain ? 'allows' : 'refuses'} plain http`, () => {
+    const { status, output } = prebuild({ ...SETTINGS, EXPO_PUBLIC_BACKEND_URL: address });
+    expect(status, output).toBe(0);
+    expect(generated(MANIFEST)).toContain(`android:usesCleartextTraffic="${plain}"`);
+    const exception = /farm\.test<\/key>\s*<dict>\s*<key>NSExceptionAllowsInsecureHTTPLoads<\/key>\s*<true/;
+    expect(exception.test(generated(PLIST))).toBe(plain);
+    expect(generated(PLIST)).not.toMatch(/NSAllowsArbitraryLoads<\/key>\s*<true/);
+  });
+}
+
+test('the map library that the Android project links fetches tiles directly', () => {
+  const linker = resolve('node_modules/expo/bin/autolinking');
+  const linked = spawnSync(process.execPath, [linker, 'react-native-config', '--platform', 'android', '--json'], {
+    cwd: 'mobile',
+  });
+  const { sourceDir } = JSON.parse(`${linked.stdout}`).dependencies['react-native-maps'].platforms.android;
+  const provider = readFileSync(join(sourceDir, 'src/main/java/com/rnmaps/maps/MapTileProvider.java'), 'utf8');
+  expect(provider).toContain('return fetchAndKeep(');
+  expect(provider).not.toMatch(/androidx\.work|Thread\.sleep/);
 });
 
 for (const setting of Object.keys(SETTINGS)) {
