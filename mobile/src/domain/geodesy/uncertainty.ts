@@ -1,96 +1,142 @@
+import { cross, distance, type XY } from '@/domain/plane';
 import type { Point } from '@/types/measurement';
-import { distance, cross, type XY } from '@/domain/plane';
 import { planeAt, type Plane } from './stereographic';
 
 /** A claimed accuracy is the radius that holds 68 % of fixes, which is this many standard deviations of one axis. */
 const ACCURACY_IN_SIGMAS = 1.51;
-/** A receiver's error drifts: two fixes Δt apart share exp(−Δt / this) of it. */
+/** A receiver's error drifts (a Gauss–Markov process): two fixes Δt apart share exp(−Δt / this) of it. */
 const MEMORY_MS = 100_000;
-/** Points lie 2 m apart or more, so they cut corners: by about this share of the triangle at each turn, up to a limit. */
-const CUT_SHARE = 1 / 3;
-const MOST_CUT_M2 = 10;
 
 interface Reading extends XY {
+  /** 0 for a point placed by hand, which is taken to be where it was meant. */
   sigmaM: number;
+  /** The time of this point, or else of the last walked one before it. */
   t: number;
+  /** Recorded on the move. A corner that the user stood at and added has an accuracy, but no time. */
+  walked: boolean;
   afterGap: boolean;
 }
 
+interface Sums {
+  plane: Plane | null;
+  /** The ring's first two points and its last two. */
+  head: Reading[];
+  tail: Reading[];
+  count: number;
+  gpsCount: number;
+  accuracySumM: number;
+  varianceM4: number;
+  /** Signed: cutting a corner loses ground where the outline turns inwards, and gains it where it turns outwards. */
+  cutM2: number;
+  /** The inner points' gradients, each faded by its time from the first point and from the last. */
+  fromFirst: XY;
+  fromLast: XY;
+}
+
+export interface AreaError {
+  add(point: Point): void;
+  /** One that starts from the same points, and that further points can be added to without changing this one. */
+  copy(): AreaError;
+  /** Of the GPS points; 0 if there are none. */
+  meanAccuracyM(): number;
+  /** The signed area's root-mean-square error; `null` unless there are three points, one or more of them by GPS. */
+  sigmaM2(): number | null;
+}
+
+const ZERO: XY = { x: 0, y: 0 };
+const NO_POINTS: Sums = {
+  plane: null,
+  head: [],
+  tail: [],
+  count: 0,
+  gpsCount: 0,
+  accuracySumM: 0,
+  varianceM4: 0,
+  cutM2: 0,
+  fromFirst: ZERO,
+  fromLast: ZERO,
+};
+
+const dot = (a: XY, b: XY): number => a.x * b.x + a.y * b.y;
+const correlation = (a: Reading, b: Reading): number => Math.exp(-Math.abs(b.t - a.t) / MEMORY_MS);
+
 /** The area that one standard deviation of a point's error adds, eastwards and northwards. */
-const leverOf = (before: XY, { sigmaM }: Reading, after: XY): XY => ({
+const gradientAt = (before: XY, { sigmaM }: Reading, after: XY): XY => ({
   x: (sigmaM * (after.y - before.y)) / 2,
   y: (sigmaM * (before.x - after.x)) / 2,
 });
 
-const cutM2 = (before: XY, corner: XY, after: XY): number =>
-  Math.min((CUT_SHARE * Math.abs(cross(before, corner, after))) / 2, MOST_CUT_M2);
+/** Straight edges miss a sixth of the triangle at each turn: exactly on an even curve, and on average at a corner. */
+function cutAtM2(before: Reading, turn: Reading, after: Reading): number {
+  const followed = before.walked && turn.walked && after.walked && !turn.afterGap && !after.afterGap;
+  return followed ? cross(before, turn, after) / 12 : 0;
+}
 
-const shared = (earlier: Reading, later: Reading): number => Math.exp(-Math.abs(later.t - earlier.t) / MEMORY_MS);
-const dot = (a: XY, b: XY): number => a.x * b.x + a.y * b.y;
+function areaErrorFrom(start: Sums): AreaError {
+  const sums = { ...start };
 
-/**
- * Carries each point's error into the area's. The variance is a sum over all pairs of points, but exponential memory
- * lets two running sums stand for all the inner points, so each new point costs the same.
- */
-export function createAreaError() {
-  let plane: Plane | undefined;
-  let first: Reading, second: Reading, previous: Reading, last: Reading;
-  let count = 0;
-  let accuracySumM = 0;
-  let walked = true;
-  let innerVariance = 0;
-  let unseenVariance = 0;
-  // The inner points' levers, each faded by its time from the first point and from the last.
-  const fromFirst = { x: 0, y: 0 };
-  const fromLast = { x: 0, y: 0 };
+  function addInner(before: Reading, inner: Reading, after: Reading): void {
+    const gradient = gradientAt(before, inner, after);
+    const { x, y } = inner.walked ? gradient : ZERO;
+    const { fromFirst, fromLast } = sums;
+    const early = correlation(sums.head[0]!, inner);
+    const late = correlation(inner, after);
+    sums.varianceM4 += dot(gradient, gradient) + 2 * (x * fromLast.x + y * fromLast.y);
+    sums.cutM2 += cutAtM2(before, inner, after);
+    sums.fromFirst = { x: fromFirst.x + early * x, y: fromFirst.y + early * y };
+    sums.fromLast = { x: late * (fromLast.x + x), y: late * (fromLast.y + y) };
+  }
 
   return {
-    add(point: Point): void {
-      if (point.accuracyM === null || point.t === null) {
-        walked = false;
-        return;
-      }
-      plane ??= planeAt(point);
-      const { x, y } = plane.project(point);
-      const next = {
-        x,
-        y,
-        sigmaM: point.accuracyM / ACCURACY_IN_SIGMAS,
-        t: Date.parse(point.t),
-        afterGap: point.afterGap,
-      };
-      if (count === 0) first = next;
-      else if (count === 1) second = next;
-      else {
-        const lever = leverOf(previous, last, next);
-        const early = shared(first, last);
-        const late = shared(last, next);
-        innerVariance += dot(lever, lever) + 2 * dot(lever, fromLast);
-        if (!last.afterGap && !next.afterGap) unseenVariance += cutM2(previous, last, next) ** 2;
-        fromFirst.x += early * lever.x;
-        fromFirst.y += early * lever.y;
-        fromLast.x = late * (fromLast.x + lever.x);
-        fromLast.y = late * (fromLast.y + lever.y);
-      }
+    add(point) {
+      const { accuracyM, t, afterGap } = point;
+      const last = sums.tail[sums.tail.length - 1];
+      const { x, y } = (sums.plane ??= planeAt(point)).project(point);
+      const walked = accuracyM !== null && t !== null;
+      const sigmaM = (accuracyM ?? 0) / ACCURACY_IN_SIGMAS;
+      const next = { x, y, sigmaM, t: walked ? Date.parse(t) : (last?.t ?? 0), walked, afterGap };
+
+      if (sums.count < 2) sums.head = [...sums.head, next];
+      else addInner(sums.tail[0]!, last!, next);
       // A bridge stands for a way that was not seen, and may lie off it by as much as its weaker end is in doubt.
-      if (point.afterGap && count > 0)
-        unseenVariance += (distance(last, next) * Math.max(last.sigmaM, next.sigmaM)) ** 2;
-      previous = last;
-      last = next;
-      accuracySumM += point.accuracyM;
-      count++;
+      if (afterGap && last?.walked) sums.varianceM4 += (distance(last, next) * Math.max(last.sigmaM, sigmaM)) ** 2;
+      sums.tail = last ? [last, next] : [next];
+      sums.count++;
+      if (accuracyM === null) return;
+      sums.gpsCount++;
+      sums.accuracySumM += accuracyM;
     },
 
-    /** 0 for points placed by hand. */
-    meanAccuracyM: (): number => (count === 0 ? 0 : accuracySumM / count),
+    copy: () => areaErrorFrom(sums),
 
-    /** The signed area's standard deviation; `null` unless there are three points, all with accuracy and time. */
-    sigmaM2(): number | null {
-      if (!walked || count < 3) return null;
-      const head = leverOf(last, first, second);
-      const tail = leverOf(previous, last, first);
-      const withEnds = dot(head, fromFirst) + dot(tail, fromLast) + shared(first, last) * dot(head, tail);
-      return Math.sqrt(Math.max(0, innerVariance + unseenVariance + dot(head, head) + dot(tail, tail) + 2 * withEnds));
+    meanAccuracyM: () => (sums.gpsCount === 0 ? 0 : sums.accuracySumM / sums.gpsCount),
+
+    sigmaM2() {
+      if (sums.gpsCount === 0 || sums.count < 3) return null;
+      const [first, second] = sums.head as [Reading, Reading];
+      const [previous, last] = sums.tail as [Reading, Reading];
+      const head = gradientAt(last, first, second);
+      const tail = gradientAt(previous, last, first);
+      const walkedHead = first.walked ? head : ZERO;
+      const walkedTail = last.walked ? tail : ZERO;
+      const covarianceM4 =
+        dot(walkedHead, sums.fromFirst) +
+        dot(walkedTail, sums.fromLast) +
+        correlation(first, last) * dot(walkedHead, walkedTail);
+      const varianceM4 = sums.varianceM4 + dot(head, head) + dot(tail, tail) + 2 * covarianceM4;
+      return Math.sqrt(Math.max(0, varianceM4) + sums.cutM2 ** 2);
     },
   };
+}
+
+/**
+ * Propagates the errors of one ring's points into its area. The variance is a sum over all pairs of points, but
+ * exponential memory lets two running sums stand for all the inner points, so each new point costs the same.
+ */
+export const createAreaError = (): AreaError => areaErrorFrom(NO_POINTS);
+
+/** A shape's ± from those of its outlines and cut-outs, which are walked at different times and so err independently. */
+export function combinedUncertaintyM2(ringsM2: (number | null)[]): number | null {
+  const known = ringsM2.filter((ringM2) => ringM2 !== null);
+  return known.length === 0 ? null : Math.hypot(...known);
 }

@@ -1,4 +1,4 @@
-import type { Fix } from '@/types/measurement';
+import type { Fix, Point } from '@/types/measurement';
 
 const WORST_ACCURACY_M = 20;
 
@@ -23,4 +23,14 @@ export const storable = ({ t, lat, lon, accuracyM, elevM, speedMs }: GoodFix): G
   accuracyM,
   elevM: finiteOrNull(elevM),
   speedMs: finiteOrNull(speedMs),
+});
+
+/** The corner that "Add my position" adds. It has no time, which tells it from a walk's points: those cut corners. */
+export const cornerOf = ({ lat, lon, elevM, accuracyM }: Fix): Point => ({
+  lat,
+  lon,
+  elevM,
+  accuracyM,
+  t: null,
+  afterGap: false,
 });
