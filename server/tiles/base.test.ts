@@ -188,6 +188,12 @@ test('the attribution reaches the app as plain text', async (t) => {
   assert.deepEqual([base.attribution, terrain], ['© São João Survey & Co · Natural Earth', null]);
 });
 
+test('the app is told whether there is imagery', async (t) => {
+  const hasImagery = async (app) => (await app.inject('/tiles/info')).json().base.imagery;
+  assert.equal(await hasImagery(await testApp(t)), false);
+  assert.equal(await hasImagery(await appWith(t, [[FARM, await quarters(256).png().toBuffer()]])), true);
+});
+
 test('a tile that cannot exist is not found', async (t) => {
   const app = await testApp(t);
   for (const path of ['21/0/0', '3/8/0', '3/0/8', '3/-1/0', '3/1.5/0', 'a/b/c', '99999999999999999999/0/0']) {
