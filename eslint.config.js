@@ -18,6 +18,12 @@ const MAY_NOT_IMPORT = {
 
 const NOT_PURE = { regex: '^(@?react|@?expo|node:|axios)', message: 'domain/ imports no React, Expo or I/O.' };
 
+const UNGUARDED_TAPS = {
+  name: 'react-native',
+  importNames: ['Pressable', 'Button', 'TouchableOpacity', 'TouchableHighlight', 'TouchableWithoutFeedback'],
+  message: 'Use shared/Control, which guards against double taps.',
+};
+
 const message = 'Hermes lacks it, so it would fail only on a phone.';
 const HERMES = {
   'no-restricted-globals': [
@@ -45,6 +51,7 @@ const layers = Object.entries(MAY_NOT_IMPORT).map(([layer, others]) => ({
     'no-restricted-imports': [
       'error',
       {
+        paths: [UNGUARDED_TAPS],
         patterns: [
           { regex: `^(@|(\\.\\./)*\\.\\.)/(${others.join('|')})/`, message: `${layer}/ may not import from there.` },
           ...(layer === 'domain' ? [NOT_PURE] : []),

@@ -1,4 +1,5 @@
 import { useId } from 'react';
+// eslint-disable-next-line no-restricted-imports -- this is the guarded one
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { acceptTap } from '@/utils/doubleTap';
 

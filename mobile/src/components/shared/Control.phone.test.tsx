@@ -1,0 +1,51 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { forgetTap, watchTouches } from '@/utils/doubleTap';
+import { Button } from './Button';
+
+jest.mock('./Icon', () => ({ Icon: () => null }));
+
+function Panel({ onUndo }) {
+  const [paused, setPaused] = useState(false);
+  return (
+    <View testID="window" {...watchTouches}>
+      <Button label={paused ? 'Resume' : 'Pause'} onPress={() => setPaused(!paused)} />
+      <Button label="Undo vertex" onPress={onUndo} />
+    </View>
+  );
+}
+
+const onUndo = jest.fn();
+beforeEach(() => {
+  forgetTap();
+  onUndo.mockClear();
+  render(<Panel onUndo={onUndo} />);
+});
+
+function tap(label, timestamp, pageX = 100) {
+  const nativeEvent = { pageX, pageY: 500, timestamp };
+  expect(screen.getByTestId('window').props.onStartShouldSetResponderCapture({ nativeEvent })).toBe(false);
+  fireEvent.press(screen.getByLabelText(label));
+}
+
+test.each([120, 250, 400])('a double tap of %i ms on Pause does not resume, and a later tap does', (gapMs) => {
+  tap('Pause', 1000);
+  tap('Resume', 1000 + gapMs, 108);
+  expect(screen.queryByLabelText('Pause')).toBeNull();
+  tap('Resume', 1700);
+  expect(screen.queryByLabelText('Resume')).toBeNull();
+});
+
+test('taps on an unchanged button, and taps elsewhere, all count at once', () => {
+  for (const timestamp of [1000, 1100, 1200]) tap('Undo vertex', timestamp);
+  tap('Pause', 1300, 200);
+  expect(onUndo).toHaveBeenCalledTimes(3);
+  expect(screen.queryByLabelText('Pause')).toBeNull();
+});
+
+test('a screen reader’s actions, which come with no touch, always count', () => {
+  tap('Pause', 1000);
+  fireEvent.press(screen.getByLabelText('Resume'));
+  expect(screen.queryByLabelText('Resume')).toBeNull();
+});
