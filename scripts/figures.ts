@@ -1,16 +1,19 @@
 // Measures shapes and replays tracks with the app's own rules: npm run -s figures -- FILE
 import { readFileSync } from 'node:fs';
 import { measure } from '@/domain/geodesy/measure';
+import { onePart } from '@/domain/geodesy/parts';
 import { replay } from '@/domain/recording/fixFilter';
 import type { Fix, MeasurementKind, Point } from '@/types/measurement';
 
 type LoggedFix = Pick<Fix, 'lat' | 'lon'> & Partial<Omit<Fix, 't'>> & { t: string | number };
-type Input = { kind: MeasurementKind } & ({ points: [number, number][] } | { fixes: LoggedFix[] });
+type Ring = [lat: number, lon: number][];
+type Input = { kind: MeasurementKind; cutouts?: Ring[] } & ({ points: Ring } | { fixes: LoggedFix[] });
 
-function pointsOf(input: Input): Point[] {
-  if ('points' in input) {
-    return input.points.map(([lat, lon]) => ({ lat, lon, elevM: null, accuracyM: null, t: null, afterGap: false }));
-  }
+const byHand = (ring: Ring): Point[] =>
+  ring.map(([lat, lon]) => ({ lat, lon, elevM: null, accuracyM: null, t: null, afterGap: false }));
+
+function outlineOf(input: Input): Point[] {
+  if ('points' in input) return byHand(input.points);
   const unknown = { elevM: null, accuracyM: null, speedMs: null };
   return replay(input.fixes.map((fix) => ({ ...unknown, ...fix, t: new Date(fix.t).getTime() })));
 }
@@ -22,7 +25,8 @@ if (!file) {
 }
 const inputs = JSON.parse(readFileSync(file, 'utf8')) as Input[];
 const replies = inputs.map((input) => {
-  const { bridgedM, closingM, ...reply } = measure(input.kind, pointsOf(input)).figures;
+  const parts = onePart(outlineOf(input), input.cutouts?.map(byHand));
+  const { bridgedM, closingM, ...reply } = measure(input.kind, parts).figures;
   return reply;
 });
 console.log(JSON.stringify(replies));

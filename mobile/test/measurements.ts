@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { measure } from '@/domain/geodesy/measure';
+import { onePart } from '@/domain/geodesy/parts';
 import { writeKml } from '@/domain/kml/document';
 import { summaryOf } from '@/domain/shapeSummary';
 import { write } from '@/services/storage/database';
@@ -18,11 +19,19 @@ export function measurementOf(kind, points, fields = {}) {
     method: 'manual',
     path: [],
   };
-  return { ...plain, kind, points, figures: measure(kind, points).figures, createdAt, updatedAt: createdAt, ...fields };
+  return {
+    ...plain,
+    kind,
+    points,
+    figures: measure(kind, onePart(points)).figures,
+    createdAt,
+    updatedAt: createdAt,
+    ...fields,
+  };
 }
 
 export const streamKml = (measurements, take, units = 'metric') =>
-  writeKml({ name: measurements[0].name, measurements, units, pointsOf: async ({ points }) => points }, take);
+  writeKml({ name: measurements[0].name, measurements, units, partsOf: async ({ points }) => onePart(points) }, take);
 
 export async function kmlOf(measurements, units?) {
   let kml = '';

@@ -1,6 +1,7 @@
 import { createContext, useEffect, useMemo, useReducer, type ReactNode } from 'react';
 import { edited, EMPTY_SKETCH, type Edit, type Sketch } from '@/domain/draft/sketch';
 import { measure } from '@/domain/geodesy/measure';
+import { onePart } from '@/domain/geodesy/parts';
 import type { LiveSnapshot } from '@/domain/recording/liveTrack';
 import type { MeasurementKind } from '@/types/measurement';
 import { useDraft } from './DraftContext';
@@ -56,7 +57,7 @@ function useToolValue() {
 
   const drawn = useMemo<LiveSnapshot>(() => {
     const { points } = sketch && dragging ? edited(sketch, dragging) : (sketch ?? EMPTY_SKETCH);
-    return { ...measure(kind, points), line: points };
+    return { ...measure(kind, onePart(points)), parts: onePart(points), approximate: false };
   }, [sketch, dragging, kind]);
 
   const actions = useMemo(

@@ -6,8 +6,8 @@ import { outlineOf } from './map/outline';
 /** Pass `measured` if it is already at hand. */
 export function summaryOf(
   { id, kind, method, parts }: Shape & Pick<ShapeSummary, 'kind' | 'method'>,
-  measured: Measured = measure(kind, parts[0]!.outline),
+  measured: Measured = measure(kind, parts),
 ): ShapeSummary {
   const bounds = boundsOf(parts.flatMap(({ outline }) => outline));
-  return { id, kind, method, figures: measured.figures, bounds, outline: outlineOf(parts[0]!.outline, measured) };
+  return { id, kind, method, figures: measured.figures, bounds, outline: outlineOf(kind, parts, measured) };
 }

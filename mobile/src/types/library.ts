@@ -33,9 +33,10 @@ export interface LibraryRow extends NamedNode {
   notes?: string | null;
 }
 
-/** A simplified copy of a measurement, for the map. `ground` is given only when the line crosses itself. */
+/** A simplified copy of a measurement, for the map. `ground` is `null` where it is all that one line encloses. */
 export interface Outline {
-  line: LatLon[];
+  /** Each part's outline, followed by its cut-outs. */
+  lines: LatLon[][];
   ground: Patch[] | null;
 }
 

@@ -28,7 +28,10 @@ export interface Figures {
   /** Along the points, without the closing edge. */
   lengthM: number;
   perimeterM: number | null;
+  /** Net: the enclosed ground less all that the cut-outs enclose. */
   areaM2: number | null;
+  /** With nothing cut out. */
+  grossAreaM2: number | null;
   /** Half the width of the area's 95 % interval. */
   areaUncertaintyM2: number | null;
   selfCrossing: boolean | null;

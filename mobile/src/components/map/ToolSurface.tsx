@@ -10,7 +10,13 @@ export function ToolSurface({ shapes, ...props }: ComponentProps<typeof MapSurfa
   const all = useMemo(
     () => [
       ...shapes,
-      ...shapesOf({ id: 'draft', role: 'draft', kind, walked: tool === 'gps', ...drawnAs(shape.line, shape) }),
+      ...shapesOf({
+        id: 'draft',
+        role: 'draft',
+        kind,
+        walked: tool === 'gps',
+        ...drawnAs(shape.parts[0]!.outline, shape),
+      }),
     ],
     [shapes, shape, kind, tool],
   );

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { lap, noisyTrack, START_MS, straight } from '@test/tracks';
 import { measure } from '../geodesy/measure';
+import { onePart } from '../geodesy/parts';
 import { edited, EMPTY_SKETCH } from './sketch';
 import { MAX_POINTS, paused, resumed, startWalk, withFixes } from './walk';
 
@@ -47,7 +48,7 @@ describe.each([10_000, 3_600_000])('a clock set back by %d ms in mid-walk', (bac
       walk = step.walk;
       return step.points;
     });
-    const { areaM2, bridgedM } = measure('area', points.concat(paused(walk, 0).points)).figures;
+    const { areaM2, bridgedM } = measure('area', onePart(points.concat(paused(walk, 0).points))).figures;
     expect(Math.abs(areaM2 - 10_000)).toBeLessThan(5);
     expect(bridgedM).toBeLessThan(6);
   });

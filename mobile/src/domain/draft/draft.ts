@@ -1,5 +1,6 @@
 import type { MeasurementKind, MeasurementMethod, Point } from '@/types/measurement';
 import { measure, type Measured } from '../geodesy/measure';
+import { onePart } from '../geodesy/parts';
 import { finishProblem, type FinishProblem } from '../recording/finishProblem';
 import type { LiveSnapshot } from '../recording/liveTrack';
 import type { Sketch } from './sketch';
@@ -37,7 +38,7 @@ export type FinishAs = MeasurementKind | 'uncertainArea';
 
 export function finished({ id, method, createdAt }: DraftHead, as: FinishAs, points: Point[]): Finished {
   const kind = as === 'uncertainArea' ? 'area' : as;
-  const measured = measure(kind, points);
+  const measured = measure(kind, onePart(points));
   const problem = finishProblem(kind, measured.figures);
   const accepted = as === 'uncertainArea' && problem?.reason === 'uncertain';
   return { id, kind, method, createdAt, points, ...measured, problem: accepted ? null : problem };

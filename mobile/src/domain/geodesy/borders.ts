@@ -1,92 +1,70 @@
-import { lerp, distance, cross, type XY } from '@/domain/plane';
-import { countBelow } from './sorted';
-import { stopsAlong, type Crossing } from './crossings';
+import type { XY } from '@/domain/plane';
+import { borderCrossings } from './borderCrossings';
+import { stopsAlong, type Crossing, type FillRule, type Stop } from './crossings';
+import { edgesOf, edgeTree, windingRightOf } from './edges';
 
-/** Outer rings run anticlockwise, and holes clockwise. */
-export interface Plot {
-  outer: XY[];
-  holes: XY[][];
+/** The stretch of a ring from one border crossing to the next. */
+interface Arc {
+  from: Stop;
+  to: Stop;
+  /** How many of the ring's vertices it passes. */
+  vertexCount: number;
+  followed: boolean;
+}
+
+const windingAhead = ({ crossing, rise }: Stop): number => crossing.winding + rise;
+
+/** The two arcs that leave each crossing, by their stop's `rise`. */
+function arcsByCrossing(rings: XY[][], stopsByRing: Stop[][]): Map<Crossing, Arc[]> {
+  const leaving = new Map<Crossing, Arc[]>();
+  stopsByRing.forEach((stops, ring) =>
+    stops.forEach((from, k) => {
+      const to = stops[k + 1] ?? stops[0]!;
+      const vertexCount = to.edge.index - from.edge.index + (to === stops[0] ? rings[ring]!.length : 0);
+      const arcs = leaving.get(from.crossing) ?? [];
+      arcs[from.rise] = { from, to, vertexCount, followed: false };
+      leaving.set(from.crossing, arcs);
+    }),
+  );
+  return leaving;
 }
 
 /**
- * The loops between enclosed and open ground, each with the enclosed side on its left. A loop follows the ring and
- * changes edge at each crossing. `null` if the crossings do not join up.
+ * The loops round the ground, each with the ground on its left, by Weiler–Atherton traversal: a loop follows a ring
+ * and changes to the other edge at each crossing. `null` if round-off kept the crossings from joining up.
  */
-export function traceBorders(closed: XY[], crossings: Crossing[]): XY[][] | null {
-  const count = closed.length - 1;
-  if (crossings.length === 0) return [sized(closed).area > 0 ? closed.slice(1) : closed.slice(1).reverse()];
-  const stops = stopsAlong(closed, crossings);
-  const seen = new Map<Crossing, number>();
-  const twins = stops.map(() => 0);
-  stops.forEach(({ crossing }, k) => {
-    const twin = seen.get(crossing);
-    if (twin === undefined) return seen.set(crossing, k);
-    twins[k] = twin;
-    twins[twin] = k;
-  });
+export function traceBorders(rings: XY[][], fills: FillRule): { loops: XY[][]; crossings: Crossing[] } | null {
+  const edges = rings.map(edgesOf);
+  const tree = edgeTree(edges);
+  const crossings = borderCrossings(edges, tree, fills);
+  const stopsByRing = stopsAlong(rings.length, crossings);
+  const leaving = arcsByCrossing(rings, stopsByRing);
 
-  const rightOf = (k: number): number => stops[k]!.crossing.winding + stops[k]!.rise;
-  const traced = new Uint8Array(stops.length);
   const loops: XY[][] = [];
-  for (let first = 0; first < stops.length; first++) {
-    const winding = rightOf(first);
-    if (traced[first] || (winding !== 0 && winding !== -1)) continue;
-    const loop: XY[] = [];
-    for (let k = first; !traced[k]; k = twins[(k + 1) % stops.length]!) {
-      traced[k] = 1;
-      if (rightOf(twins[(k + 1) % stops.length]!) !== winding) return null;
-      const lastEdge = stops[k + 1]?.edge ?? stops[0]!.edge + count;
-      loop.push(stops[k]!.crossing);
-      for (let edge = stops[k]!.edge + 1; edge <= lastEdge; edge++) loop.push(closed[edge % count]!);
-    }
-    loops.push(winding === 0 ? loop : loop.reverse());
-  }
-  return loops;
-}
+  const isBorder = (onRight: number) => fills(onRight) !== fills(onRight + 1);
+  const keep = (loop: XY[], onRight: number) => loops.push(fills(onRight) ? loop.reverse() : loop);
 
-function sized(loop: XY[]) {
-  let turn = 0;
-  let length = 0;
-  loop.forEach((b, k) => {
-    const a = loop[k - 1] ?? loop[loop.length - 1]!;
-    turn += cross(loop[0]!, a, b);
-    length += distance(a, b);
+  // A ring that has no crossing on the border lies wholly on it or wholly off it.
+  rings.forEach((vertices, ring) => {
+    if (stopsByRing[ring]!.length > 0) return;
+    const onRight = windingRightOf(tree, edges[ring]![0]!, 0.5);
+    if (isBorder(onRight)) keep(vertices.slice(), onRight);
   });
-  return { loop, area: turn / 2, width: Math.abs(turn) / length };
-}
 
-/** Those of `points`, sorted by their `ys`, that lie inside `loop`. */
-function inside<T extends XY>(loop: XY[], points: T[], ys: number[]): Set<T> {
-  const found = new Set<T>();
-  let a = loop.at(-1)!;
-  let from = countBelow(ys, a.y);
-  const west = loop.reduce((least, { x }) => Math.min(least, x), Infinity);
-  for (const b of loop) {
-    const to = countBelow(ys, b.y);
-    for (let k = Math.min(from, to); k < Math.max(from, to); k++) {
-      const point = points[k]!;
-      if (point.x > west && cross(a, b, point) > 0 === to > from && !found.delete(point)) found.add(point);
+  for (let arc of [...leaving.values()].flat()) {
+    const onRight = windingAhead(arc.from);
+    if (arc.followed || !isBorder(onRight)) continue;
+    const loop: XY[] = [];
+    while (!arc.followed) {
+      const { from, to, vertexCount } = arc;
+      const vertices = rings[from.edge.ring]!;
+      loop.push(from.crossing);
+      for (let k = 1; k <= vertexCount; k++) loop.push(vertices[(from.edge.index + k) % vertices.length]!);
+      arc.followed = true;
+      arc = leaving.get(to.crossing)![1 - to.rise]!;
+      if (windingAhead(arc.from) !== onRight) return null;
     }
-    a = b;
-    from = to;
+    keep(loop, onRight);
   }
-  return found;
-}
-
-/** Gives each hole to the smallest outer ring round it. Loops narrower than `leastWidth` are dropped. */
-export function nested(loops: XY[][], leastWidth: number): Plot[] {
-  const kept = loops.map(sized).filter(({ width }) => width > leastWidth);
-  const plots = kept
-    .filter(({ area }) => area > 0)
-    .sort((a, b) => b.area - a.area)
-    .map(({ loop }): Plot => ({ outer: loop, holes: [] }));
-  const holes = kept
-    .filter(({ area }) => area < 0)
-    .map(({ loop }) => ({ ...lerp(loop[0]!, loop[1]!, 0.5), loop, owner: plots[0] }))
-    .sort((a, b) => a.y - b.y);
-  const ys = holes.map(({ y }) => y);
-  // A hole that no smaller ring holds lies in the largest.
-  for (const plot of plots.slice(1)) inside(plot.outer, holes, ys).forEach((hole) => (hole.owner = plot));
-  for (const { loop, owner } of holes) owner?.holes.push(loop);
-  return plots;
+  return { loops, crossings };
 }

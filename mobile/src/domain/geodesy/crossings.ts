@@ -1,80 +1,61 @@
-import { lerp, distance, cross, type XY } from '@/domain/plane';
+import { cross, distance, lerp, type XY } from '@/domain/plane';
+import { areAdjacent, type Edge } from './edges';
 
-// A ring here is closed, its last point being its first, and nudged, so that no three of its points are in a line.
+// The rings here are perturbed, so that two edges either cross cleanly or do not meet.
 
-/** Where edge `j` of a ring passes from the right of edge `i` to its left. */
+/** Which winding numbers count as ground. */
+export type FillRule = (winding: number) => boolean;
+export const NON_ZERO: FillRule = (winding) => winding !== 0;
+export const POSITIVE: FillRule = (winding) => winding > 0;
+
+/** Where the edge `leftward` passes from the right of the edge `rightward` to its left. */
 export interface Crossing extends XY {
-  i: number;
-  j: number;
-  /** How often the ring winds round the corner to the right of both edges. The others have 1, 1 and 2 more. */
-  winding: number;
-}
-
-/** An edge of a ring, or a part of it. */
-export interface Piece {
-  edge: number;
-  a: XY;
-  b: XY;
-}
-
-/** A point off the ring, and how often the ring winds round it. */
-export interface Probe extends XY {
+  leftward: Edge;
+  rightward: Edge;
+  /** The winding number of the corner to the right of both edges. The other corners have 1, 1 and 2 more. */
   winding: number;
 }
 
 /** A crossing as one of its two edges meets it. */
 export interface Stop {
   crossing: Crossing;
-  edge: number;
-  /** The edge's index plus the share of it that lies behind. */
-  position: number;
-  /** The winding to the right of the way ahead, less the crossing's: 0 on its edge `i`, and 1 on `j`. */
-  rise: number;
+  edge: Edge;
+  /** How much of the edge lies behind. */
+  share: number;
+  /** The winding number to the right of the way ahead, less the crossing's. */
+  rise: 0 | 1;
 }
 
-export const pieceOf = (ring: XY[], edge: number): Piece => ({ edge, a: ring[edge]!, b: ring[edge + 1]! });
+interface Segment {
+  a: XY;
+  b: XY;
+}
 
-export const piecesOf = (ring: XY[]): Piece[] => ring.slice(1).map((_, edge) => pieceOf(ring, edge));
+/** Whether some of its four corners are ground and some are not. */
+export const isOnBorder = ({ winding }: Crossing, fills: FillRule): boolean =>
+  fills(winding) !== fills(winding + 1) || fills(winding + 1) !== fills(winding + 2);
 
-export const isLeftOf = (ring: XY[], edge: number, p: XY): boolean => cross(ring[edge]!, ring[edge + 1]!, p) > 0;
-
-/** Whether one of its four corners is open ground. */
-export const isOnBorder = ({ winding }: Crossing): boolean => winding <= 0 && winding >= -2;
-
-/** The crossing of two pieces, with its winding still unknown. */
-export function crossingOf(ring: XY[], p: Piece, q: Piece): Crossing | null {
-  const apart = Math.abs(p.edge - q.edge);
-  if (apart === 1 || apart === ring.length - 2) return null;
+/** The crossing of two edges, if it lies on the given segment of each. Its winding number is still to be set. */
+export function crossingOf(first: Edge, second: Edge, p: Segment = first, q: Segment = second): Crossing | null {
+  if (areAdjacent(first, second)) return null;
   const before = cross(p.a, p.b, q.a);
   const after = cross(p.a, p.b, q.b);
-  if (before > 0 === after > 0 || cross(q.a, q.b, p.a) > 0 === cross(q.a, q.b, p.b) > 0) return null;
+  if (before * after >= 0 || cross(q.a, q.b, p.a) * cross(q.a, q.b, p.b) >= 0) return null;
   const { x, y } = lerp(q.a, q.b, before / (before - after));
-  return after > 0 ? { x, y, i: p.edge, j: q.edge, winding: 0 } : { x, y, i: q.edge, j: p.edge, winding: 0 };
+  return after > 0
+    ? { x, y, leftward: second, rightward: first, winding: 0 }
+    : { x, y, leftward: first, rightward: second, winding: 0 };
 }
 
-/** The winding at `to`, from the pieces passed on the straight way there. A crossing brings its `i` and `j`. */
-export function windingAt(ring: XY[], pieces: Piece[], from: Probe, to: XY, i = -1, j = -1): number {
-  let { winding } = from;
-  const x = to.x - from.x;
-  const y = to.y - from.y;
-  for (let k = 0; k < pieces.length; k++) {
-    const { edge, a, b } = pieces[k]!;
-    if (edge === i || edge === j) {
-      if (isLeftOf(ring, edge, from)) winding--;
-    } else if (x * (a.y - from.y) > y * (a.x - from.x) !== x * (b.y - from.y) > y * (b.x - from.x)) {
-      winding += Number(isLeftOf(ring, edge, to)) - Number(isLeftOf(ring, edge, from));
-    }
+/** For each ring, its stops in the order that it passes them. */
+export function stopsAlong(ringCount: number, crossings: Crossing[]): Stop[][] {
+  const rings = Array.from({ length: ringCount }, (): Stop[] => []);
+  function addStop(crossing: Crossing, edge: Edge, rise: Stop['rise']): void {
+    rings[edge.ring]!.push({ crossing, edge, rise, share: distance(edge.a, crossing) / distance(edge.a, edge.b) });
   }
-  return winding;
-}
-
-/** Both stops of every crossing, in the order of the ring. */
-export function stopsAlong(ring: XY[], crossings: Crossing[]): Stop[] {
-  const stopAt = (crossing: Crossing, edge: number, rise: number): Stop => {
-    const share = distance(ring[edge]!, crossing) / distance(ring[edge]!, ring[edge + 1]!);
-    return { crossing, edge, position: edge + share, rise };
-  };
-  return crossings
-    .flatMap((crossing) => [stopAt(crossing, crossing.i, 0), stopAt(crossing, crossing.j, 1)])
-    .sort((a, b) => a.position - b.position);
+  for (const crossing of crossings) {
+    addStop(crossing, crossing.rightward, 0);
+    addStop(crossing, crossing.leftward, 1);
+  }
+  return rings.map((stops) => stops.sort((a, b) => a.edge.index - b.edge.index || a.share - b.share));
 }

@@ -1,8 +1,6 @@
+import type { XY } from '@/domain/plane';
 import type { LatLon } from '@/types/geometry';
-import type { Probe } from './crossings';
 import { distanceM, pointAlong } from './geodesic';
-import { visitNearEdges } from './nearEdges';
-import { cross, type XY } from '@/domain/plane';
 import { planeAt } from './stereographic';
 
 /** Whole numbers up to this size multiply without rounding, so whether two edges touch is never in doubt. */
@@ -10,9 +8,20 @@ const GRID_REACH = 2 ** 24;
 /** A geodesic up to this long is as good as straight in the plane. */
 const STRAIGHT_DEG = 0.25;
 const STRAIGHT_M = 50_000;
-const SHARP_RADIANS = 0.01;
 
-export const OUTSIDE: Probe = { x: 1.7 * GRID_REACH, y: 1.3 * GRID_REACH, winding: 0 };
+export const OFF_GRID: XY = { x: 1.7 * GRID_REACH, y: 1.3 * GRID_REACH };
+
+/** A point in grid units. One that stands for a given place remembers it, so that no rounding reaches the result. */
+export interface Vertex extends XY {
+  place?: LatLon;
+}
+
+export interface Grid {
+  /** In the order given. No vertex repeats the one before it, so a ring may be left with under three. */
+  rings: Vertex[][];
+  unitM: number;
+  placeAt(point: XY): LatLon;
+}
 
 function withLongEdgesSplit(places: LatLon[]): LatLon[] {
   const split: LatLon[] = [];
@@ -27,42 +36,27 @@ function withLongEdgesSplit(places: LatLon[]): LatLon[] {
   return split;
 }
 
-/** The outline in whole units of a fine grid, closed, with no point repeating the one before it. */
-export function onGrid(places: LatLon[]) {
-  const plane = planeAt(places[0]!);
-  const metres = withLongEdgesSplit(places).map(plane.project);
-  const unitM = metres.reduce((reach, { x, y }) => Math.max(reach, Math.abs(x), Math.abs(y)), 1) / GRID_REACH;
-  metres.push(metres[0]!);
-  const closed = metres
-    .map(({ x, y }) => ({ x: Math.round(x / unitM), y: Math.round(y / unitM) }))
-    .filter(({ x, y }, i, all) => x !== all[i - 1]?.x || y !== all[i - 1]?.y);
-  return { closed, unitM, placeOf: ({ x, y }: XY) => plane.unproject({ x: x * unitM, y: y * unitM }) };
+const differsFromNext = ({ x, y }: XY, i: number, ring: XY[]): boolean => {
+  const next = ring[i + 1] ?? ring[0]!;
+  return x !== next.x || y !== next.y;
+};
+
+/** Projects rings, and rounds them to the finest grid of whole numbers that holds them all. */
+export function onGrid(rings: LatLon[][], plane = planeAt(rings[0]![0]!)): Grid {
+  const places = rings.map(withLongEdgesSplit);
+  const metres = places.map((ring) => ring.map(plane.project));
+  let reachM = 1;
+  for (const ring of metres) reachM = ring.reduce((most, { x, y }) => Math.max(most, x, -x, y, -y), reachM);
+  const unitM = reachM / GRID_REACH;
+  return {
+    rings: metres.map((ring, r) =>
+      ring
+        .map(({ x, y }, i) => ({ x: Math.round(x / unitM), y: Math.round(y / unitM), place: places[r]![i] }))
+        .filter(differsFromNext),
+    ),
+    unitM,
+    placeAt: ({ x, y }) => plane.unproject({ x: x * unitM, y: y * unitM }),
+  };
 }
 
-/** Whether two edges, neighbours aside, cross or touch. */
-export function meetsItself(closed: XY[]): boolean {
-  const reaches = (i: number, j: number) =>
-    cross(closed[i]!, closed[i + 1]!, closed[j]!) * cross(closed[i]!, closed[i + 1]!, closed[j + 1]!) <= 0;
-  return closed.length > 4 && visitNearEdges(closed, (i, j) => reaches(i, j) && reaches(j, i));
-}
-
-/**
- * Moves each point within a square `size` units wide, by pseudo-random amounts that repeat, so that edges cross
- * cleanly or not at all. Sharp corners are doubled, or a spike's two sides would be too close to tell apart at its tip.
- */
-export function nudged(closed: XY[], size: number): XY[] {
-  let state = 1_234_567 + size;
-  const nudge = () => size * ((state = (state * 48_271) % 2_147_483_647) / 2_147_483_647 - 0.5);
-  const ring: XY[] = [];
-  for (let k = 0; k < closed.length - 1; k++) {
-    const before = closed[k - 1] ?? closed[closed.length - 2]!;
-    const { x, y } = closed[k]!;
-    const after = closed[k + 1]!;
-    const ahead = (x - before.x) * (after.x - x) + (y - before.y) * (after.y - y);
-    if (Math.abs(cross(before, closed[k]!, after)) < -SHARP_RADIANS * ahead)
-      ring.push({ x: x + nudge(), y: y + nudge() });
-    ring.push({ x: x + nudge(), y: y + nudge() });
-  }
-  ring.push(ring[0]!);
-  return ring;
-}
+export const canEnclose = (ring: unknown[]): boolean => ring.length >= 3;

@@ -1,33 +1,36 @@
-import { distance, cross, type XY } from '@/domain/plane';
+import { cross, distance, type XY } from '@/domain/plane';
 import type { Crossing } from './crossings';
 
 const MAX_MARKS = 12;
 
-/** For a crossing of edge `i` and the later edge `j`, the mean width of the narrower of the two loops that it ties off. */
-function loopGauge(closed: XY[]): (i: number, j: number, at: XY) => number {
-  const origin = closed[0]!;
+/** A crossing parts a ring into two loops. Prefix sums give the narrower one's mean width without going round it. */
+function createLoopGauge(ring: XY[]): (crossing: Crossing) => number {
+  const origin = ring[0]!;
   const lengths = [0];
-  const turns = [0];
-  for (let k = 1; k < closed.length; k++) {
-    lengths.push(lengths[k - 1]! + distance(closed[k - 1]!, closed[k]!));
-    turns.push(turns[k - 1]! + cross(origin, closed[k - 1]!, closed[k]!));
-  }
-  return (i, j, at) => {
-    const [enter, leave] = [closed[i + 1]!, closed[j]!];
-    const length = distance(at, enter) + lengths[j]! - lengths[i + 1]! + distance(leave, at);
-    const turn = cross(origin, at, enter) + turns[j]! - turns[i + 1]! + cross(origin, leave, at);
-    return Math.min(Math.abs(turn) / length, Math.abs(turns.at(-1)! - turn) / (lengths.at(-1)! - length));
+  const twiceAreas = [0];
+  ring.forEach((a, k) => {
+    const b = ring[k + 1] ?? origin;
+    lengths.push(lengths[k]! + distance(a, b));
+    twiceAreas.push(twiceAreas[k]! + cross(origin, a, b));
+  });
+  return (at) => {
+    const from = Math.min(at.leftward.index, at.rightward.index) + 1;
+    const to = Math.max(at.leftward.index, at.rightward.index);
+    const length = distance(at, ring[from]!) + lengths[to]! - lengths[from]! + distance(ring[to]!, at);
+    const twiceArea =
+      cross(origin, at, ring[from]!) + twiceAreas[to]! - twiceAreas[from]! + cross(origin, ring[to]!, at);
+    const otherWidth = Math.abs(twiceAreas.at(-1)! - twiceArea) / (lengths.at(-1)! - length);
+    return Math.min(Math.abs(twiceArea) / length, otherWidth);
   };
 }
 
 /** A few of a ring's crossings, well apart, where both loops are wider than `blur`. */
-export function marksOf(closed: XY[], crossings: Crossing[], blur: number): XY[] {
-  const loopWidth = loopGauge(closed);
+export function marksOf(ring: XY[], crossings: Crossing[], blur: number): XY[] {
+  const loopWidthAt = createLoopGauge(ring);
   const marks: XY[] = [];
   for (const crossing of crossings) {
-    const { i, j } = crossing;
-    const wide = loopWidth(Math.min(i, j), Math.max(i, j), crossing) > blur;
-    if (wide && marks.every((mark) => distance(mark, crossing) > 4 * blur)) marks.push(crossing);
+    const isWide = loopWidthAt(crossing) > blur;
+    if (isWide && marks.every((mark) => distance(mark, crossing) > 4 * blur)) marks.push(crossing);
     if (marks.length === MAX_MARKS) break;
   }
   return marks;

@@ -4,9 +4,10 @@ import { byHand, lap, lobed, noisyTrack, placeAt, repeated } from '@test/tracks'
 import { replay } from '@/domain/recording/fixFilter';
 import { distanceM } from './geodesic';
 import { measure } from './measure';
+import { onePart } from './parts';
 import { ringOf } from './ring';
 
-const area = (route, origin?) => measure('area', byHand(route, origin));
+const area = (route, origin?) => measure('area', onePart(byHand(route, origin)));
 const pairs = (...values) => values.flatMap((x, i) => (i % 2 ? [] : [[x, values[i + 1]]]));
 const BOW_TIE = pairs(0, 0, 100, 100, 100, 0, 0, 100);
 const origin = fc.record({ lat: fc.integer({ min: -90, max: 90 }), lon: fc.constantFrom(-180, -47.7, 0, 179.9999) });
@@ -25,7 +26,7 @@ test('simple outlines of any size agree with geographiclib, across the antimerid
       fc.integer({ min: 3, max: 200 }),
       (at, radiusM, corners) => {
         const points = byHand(lobed(radiusM, corners), at);
-        const { figures, crossings } = measure('area', points);
+        const { figures, crossings } = measure('area', onePart(points));
         const expected = planimeter(points);
         expect(Math.abs(figures.areaM2 - expected.area)).toBeLessThan(0.1 + 1e-7 * expected.area);
         expect(figures.perimeterM).toBeCloseTo(expected.perimeter, 4);
@@ -58,7 +59,7 @@ test('ground walked round the other way is a hole, and ground inside that counts
 
 test('a bow tie a thousand kilometres across is the sum of its two triangles', () => {
   const [a, b, c, d, middle] = byHand(pairs(-5e5, -5e5, 5e5, 5e5, 5e5, -5e5, -5e5, 5e5, 0, 0));
-  const { figures, crossings } = measure('area', [a, b, c, d]);
+  const { figures, crossings } = measure('area', onePart([a, b, c, d]));
   const trianglesM2 = Math.abs(planimeter([a, middle, d]).area) + Math.abs(planimeter([b, middle, c]).area);
   expect(figures.areaM2 / trianglesM2).toBeCloseTo(1, 5);
   expect(distanceM(crossings[0], middle)).toBeLessThan(10);
@@ -85,12 +86,13 @@ test('a repeated point is no crossing', () => {
 test('a distance states its bridged edges and has no closing edge', () => {
   const points = byHand(pairs(0, 0, 0, 100, 30, 100, 30, 150));
   points[2].afterGap = true;
-  expect(measure('distance', points).figures).toEqual({
+  expect(measure('distance', onePart(points)).figures).toEqual({
     pointCount: 4,
     lengthM: expect.closeTo(180, 5),
     bridgedM: expect.closeTo(30, 5),
     perimeterM: null,
     areaM2: null,
+    grossAreaM2: null,
     areaUncertaintyM2: null,
     selfCrossing: null,
     closingM: null,
@@ -98,7 +100,7 @@ test('a distance states its bridged edges and has no closing edge', () => {
 });
 
 test('a real crossing is marked once, and the overlap where a walk closes is not', () => {
-  const walked = (route, seed) => measure('area', replay(noisyTrack(route, { seed })));
+  const walked = (route, seed) => measure('area', onePart(replay(noisyTrack(route, { seed }))));
   for (let seed = 0; seed < 5; seed++) {
     const { crossings } = walked(BOW_TIE, seed);
     expect(crossings).toHaveLength(1);

@@ -1,4 +1,5 @@
-import type { LatLon } from '@/types/geometry';
+import type { LatLon, Patch } from '@/types/geometry';
+import { sumOf } from '@/utils/sumOf';
 import { EARTH_M2, edgeBetween } from './geodesic';
 
 export interface Ring {
@@ -9,17 +10,17 @@ export interface Ring {
   signedAreaM2: number;
 }
 
-/** Sums an outline's edges as they come, so that the ring so far costs one more edge to close. */
-export function createRingSum() {
-  let first: LatLon | undefined;
-  let last: LatLon | undefined;
-  let lengthM = 0;
-  let beneathM2 = 0;
-  let eastwardDeg = 0;
+interface RingSum {
+  /** Returns the length of the new edge. */
+  add(place: LatLon): number;
+  close(): Ring;
+  copy(): RingSum;
+}
 
+/** Sums a ring's edges as they come, so that the ring so far costs one more edge to close. */
+export function createRingSum(first?: LatLon, last?: LatLon, lengthM = 0, beneathM2 = 0, eastwardDeg = 0): RingSum {
   return {
-    /** Returns the length of the new edge. */
-    add(place: LatLon): number {
+    add(place) {
       const edge = edgeBetween(last ?? place, place);
       first ??= place;
       last = place;
@@ -29,13 +30,15 @@ export function createRingSum() {
       return edge.lengthM;
     },
 
-    close(): Ring {
+    close() {
       if (!first || !last) return { lengthM, closingM: 0, signedAreaM2: 0 };
       const closing = edgeBetween(last, first);
       const turnsRoundPole = Math.round((eastwardDeg + closing.eastwardDeg) / 360);
       const leftM2 = (turnsRoundPole * EARTH_M2) / 2 - beneathM2 - closing.beneathM2;
       return { lengthM, closingM: closing.lengthM, signedAreaM2: leftM2 - EARTH_M2 * Math.round(leftM2 / EARTH_M2) };
     },
+
+    copy: () => createRingSum(first, last, lengthM, beneathM2, eastwardDeg),
   };
 }
 
@@ -43,4 +46,13 @@ export function ringOf(places: LatLon[]): Ring {
   const sum = createRingSum();
   places.forEach(sum.add);
   return sum.close();
+}
+
+export const bordersOf = ({ outer, holes }: Patch): LatLon[][] => [outer, ...holes];
+
+/** A patch's area and mean width. Its holes must run against its outer ring, so that the signed sum takes them out. */
+export function sizeOf(patch: Patch): { areaM2: number; widthM: number } {
+  const rings = bordersOf(patch).map(ringOf);
+  const areaM2 = Math.abs(sumOf(rings, ({ signedAreaM2 }) => signedAreaM2));
+  return { areaM2, widthM: (2 * areaM2) / sumOf(rings, ({ lengthM, closingM }) => lengthM + closingM) };
 }

@@ -1,8 +1,12 @@
 import type { LatLon } from '@/types/geometry';
 import { distanceToSegment, distance, type XY } from '@/domain/plane';
+import type { Part } from '@/types/shape';
+import { sumOf } from '@/utils/sumOf';
+import { mapRings, ringsOf } from './parts';
 import { planeAt } from './stereographic';
 
 const SAMPLE_SIZE = 1024;
+const LEAST_RING_POINTS = 12;
 const GAP_END_WEIGHT = 1e15;
 
 type Vertex = LatLon & { afterGap?: boolean };
@@ -46,3 +50,14 @@ export function simplify<T extends Vertex>(points: T[], maxPoints: number): T[] 
   }
   return kept.map((i) => points[i]!);
 }
+
+/** Thins each of `rings` to its share of `maxPoints`. A small ring keeps enough to show its shape, even beyond that. */
+export function createThinner(rings: LatLon[][], maxPoints: number) {
+  const share = maxPoints / sumOf(rings, (ring) => ring.length);
+  return <T extends Vertex>(ring: T[]): T[] =>
+    share >= 1 ? ring : simplify(ring, Math.max(Math.floor(share * ring.length), LEAST_RING_POINTS));
+}
+
+/** A copy of about `maxPoints` points, with every ring in its place. */
+export const simplifyParts = (parts: Part[], maxPoints: number): Part[] =>
+  mapRings('area', parts, createThinner(ringsOf('area', parts), maxPoints));

@@ -1,6 +1,6 @@
-import type { Figures, MeasurementKind, Point } from '@/types/measurement';
+import type { MeasurementKind, Point } from '@/types/measurement';
 import type { Enclosure } from './enclosure';
-import { createRingSum } from './ring';
+import { createRingSum, type Ring } from './ring';
 import { createAreaError } from './uncertainty';
 
 const SIGMAS_IN_95_PCT = 1.96;
@@ -9,16 +9,34 @@ const SIGMAS_BEYOND_DRIFT = 3.5;
 /** Area over perimeter squared, of a strip five times as long as it is wide. A walk that doubles back has less. */
 const STRIP_PLUMPNESS = 0.035;
 /** Below this an area is round-off: the points lie in a line. */
-const LEAST_AREA_M2 = 0.05;
+export const LEAST_AREA_M2 = 0.05;
 /** The outermost of n noisy laps lies about this × accuracy × ln(n) outside the true boundary. */
 const LAP_SPREAD = 0.53;
 
-/** The running sums behind every figure. A point costs the same however many came before it. */
-export function createTally(kind: MeasurementKind) {
-  const ring = createRingSum();
-  const error = createAreaError();
-  let pointCount = 0;
-  let bridgedM = 0;
+export interface RingSums extends Ring {
+  pointCount: number;
+  bridgedM: number;
+}
+
+/** The running sums behind one ring's figures. A point costs the same however many came before it. */
+export interface Tally {
+  add(point: Point): void;
+  copy(): Tally;
+  sums(): RingSums;
+  meanAccuracyM(): number;
+  /** `enclosure` is `null` for a ring that does not cross itself. */
+  uncertaintyM2(enclosure: Enclosure | null): number | null;
+}
+
+function createTally(
+  kind: MeasurementKind,
+  ring = createRingSum(),
+  error = createAreaError(),
+  pointCount = 0,
+  bridgedM = 0,
+): Tally {
+  let closed: RingSums | null = null;
+  const sums = () => (closed ??= { ...ring.close(), pointCount, bridgedM });
 
   /** Noise only ever adds to the ground of an outline that runs over its own track, so it does not average out. */
   function retracingBiasM2({ areaM2, sliverM2 }: Enclosure, windingM2: number, perimeterM: number): number {
@@ -27,9 +45,12 @@ export function createTally(kind: MeasurementKind) {
     return Math.min(sliverM2, 2 * Math.max(0, areaM2 - windingM2));
   }
 
-  function uncertaintyM2(enclosure: Enclosure | null, windingM2: number, perimeterM: number): number | null {
+  function uncertaintyM2(enclosure: Enclosure | null): number | null {
     const sigmaM2 = error.sigmaM2();
     if (sigmaM2 === null) return null;
+    const { signedAreaM2, lengthM, closingM } = sums();
+    const windingM2 = Math.abs(signedAreaM2);
+    const perimeterM = lengthM + closingM;
     const biasM2 = enclosure ? retracingBiasM2(enclosure, windingM2, perimeterM) : 0;
     const areaM2 = enclosure?.areaM2 ?? windingM2;
     // A thin area that drift alone could have drawn, with no broad piece to show otherwise, is in doubt as a whole.
@@ -40,35 +61,22 @@ export function createTally(kind: MeasurementKind) {
   }
 
   return {
-    add(point: Point): void {
+    add(point) {
       const edgeM = ring.add(point);
       if (point.afterGap) bridgedM += edgeM;
       if (kind === 'area') error.add(point);
       pointCount++;
+      closed = null;
     },
-
-    signedAreaM2: (): number => ring.close().signedAreaM2,
-    meanAccuracyM: error.meanAccuracyM,
-
-    /** `enclosure` is `null` for an outline that does not cross itself. */
-    figures(enclosure: Enclosure | null): Figures {
-      const { lengthM, closingM, signedAreaM2 } = ring.close();
-      const line = { pointCount, lengthM, bridgedM };
-      if (kind === 'distance') {
-        return { ...line, perimeterM: null, areaM2: null, areaUncertaintyM2: null, selfCrossing: null, closingM: null };
-      }
-      const perimeterM = lengthM + closingM;
-      const windingM2 = Math.abs(signedAreaM2);
-      const areaM2 = enclosure?.areaM2 ?? windingM2;
-      const encloses = pointCount >= 3 && areaM2 >= LEAST_AREA_M2;
-      return {
-        ...line,
-        perimeterM,
-        closingM,
-        areaM2: encloses ? areaM2 : 0,
-        areaUncertaintyM2: uncertaintyM2(enclosure, windingM2, perimeterM),
-        selfCrossing: encloses && enclosure !== null,
-      };
-    },
+    copy: () => createTally(kind, ring.copy(), error.copy(), pointCount, bridgedM),
+    sums,
+    meanAccuracyM: () => error.meanAccuracyM(),
+    uncertaintyM2,
   };
+}
+
+export function tallyOf(kind: MeasurementKind, points: Point[]): Tally {
+  const tally = createTally(kind);
+  points.forEach(tally.add);
+  return tally;
 }

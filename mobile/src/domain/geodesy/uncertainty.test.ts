@@ -1,9 +1,10 @@
 import { lap, noisyTrack, repeated } from '@test/tracks';
 import { replay } from '@/domain/recording/fixFilter';
 import { measure } from './measure';
+import { onePart } from './parts';
 import { planeAt } from './stereographic';
 
-const figuresOf = (route, options) => measure('area', replay(noisyTrack(route, options))).figures;
+const figuresOf = (route, options) => measure('area', onePart(replay(noisyTrack(route, options)))).figures;
 
 test('the running sums equal the sum over all pairs of points', () => {
   const points = replay(noisyTrack(lap(60).slice(0, 4), { receiver: 'perfect' })).map((point, i) => ({
@@ -19,7 +20,7 @@ test('the running sums equal the sum over all pairs of points', () => {
   const variance = levers
     .flatMap((a) => levers.map((b) => (a.x * b.x + a.y * b.y) * Math.exp(-Math.abs(a.s - b.s) / 100)))
     .reduce((sum, term) => sum + term);
-  expect(measure('area', points).figures.areaUncertaintyM2).toBeCloseTo(1.96 * Math.sqrt(variance), 1);
+  expect(measure('area', onePart(points)).figures.areaUncertaintyM2).toBeCloseTo(1.96 * Math.sqrt(variance), 1);
 });
 
 test.each(['good', 'poor', 'rtk'])('with a %s receiver it covers the true error without padding', (receiver) => {

@@ -46,7 +46,7 @@ describe('geometry', () => {
       { ...point, lat: 0, lon: -2e-7 },
     ];
     expect(await kmlOf([measurementOf('distance', points)])).toContain(
-      '>-179.50000000,0.00000010,0 -0.00000020,0.00000000,0<',
+      '>-179.500000000000,0.000000100000,0 -0.000000200000,0.000000000000,0<',
     );
   });
 
@@ -98,7 +98,7 @@ describe('geometry', () => {
     ],
   ])('%s is written as the ground that it encloses', async (_, route, geometry, rings, areaM2) => {
     const { paths, ...placemark } = await exported('area', byHand(route));
-    expect(placemark.description).toContain('The outline crosses itself');
+    expect(placemark.description).toContain('lines cross or touch');
     expect([placemark.geometry, paths.length]).toEqual([geometry, rings]);
     expect(signedAreaM2(paths)).toBeCloseTo(areaM2, -1);
   });

@@ -2,8 +2,9 @@ import { sortKey } from '@/domain/library/keys';
 import { factsOf } from '@/domain/measurementFacts';
 import { formatHeadline, formatNumber, formatSmallArea, type Units } from '@/domain/units';
 import type { FolderPath } from '@/types/library';
-import type { Measurement, Point } from '@/types/measurement';
-import { kmlGeometry } from './geometry';
+import type { Measurement } from '@/types/measurement';
+import type { Part } from '@/types/shape';
+import { kmlGeometry, type Vertex } from './geometry';
 import { escapeDescription, escapeMarkup } from './text';
 
 const PROLOGUE = '<?xml version="1.0" encoding="UTF-8"?>\n<kml xmlns="http://www.opengis.net/kml/2.2">\n';
@@ -15,26 +16,26 @@ const STYLE =
 
 const nameTag = (name: string) => `<name>${escapeMarkup(name)}</name>`;
 
-const REPLACED =
-  'The outline crosses itself, so this shape is the ground that it encloses. It has no heights: 0 stands in for them.';
+const REPLACED = 'The recorded lines cross or touch, so this shape is the ground that the area counts.';
 
 /** KML has no way to write that a height is unknown. */
-function unknownHeights(points: Point[]): string {
-  const count = points.filter(({ elevM }) => elevM === null).length;
+function unknownHeights(points: Vertex[]): string {
+  const count = points.filter(({ elevM }) => typeof elevM !== 'number').length;
   if (count === 0) return '';
   if (count === points.length) return 'No heights are known: 0 stands in for them.';
   return `The height of ${formatNumber(count)} of the points is not known: 0 stands in for it.`;
 }
 
-function placemark(measurement: Measurement, points: Point[], units: Units): string {
+function placemark(measurement: Measurement, parts: Part[], units: Units): string {
   const { name, notes, figures } = measurement;
-  const geometry = kmlGeometry(figures, points);
+  const geometry = kmlGeometry(measurement, parts);
   const headline = formatHeadline(figures, units);
   const size =
     figures.areaM2 === null ? `Length: ${headline}` : `Area: ${headline} (${formatSmallArea(figures.areaM2, units)})`;
   const paragraphs = [
     [size, ...factsOf(measurement, units).map(({ label, value }) => `${label}: ${value}`)].join('\n'),
-    geometry.asRecorded ? unknownHeights(points) : REPLACED,
+    geometry.asRecorded ? '' : REPLACED,
+    unknownHeights(geometry.paths.flat()),
     notes,
   ];
   const description = `<description>${escapeDescription(paragraphs.filter(Boolean).join('\n\n'))}</description>`;
@@ -49,11 +50,11 @@ interface Export {
   measurements: Filed[];
   units: Units;
   /** Called for one measurement at a time, so that only its points are in memory. */
-  pointsOf(measurement: Measurement): Promise<Point[]>;
+  partsOf(measurement: Measurement): Promise<Part[]>;
 }
 
 /** Keeps the order given within a folder, and puts subfolders first, by name. */
-export async function writeKml({ name, measurements, units, pointsOf }: Export, append: (text: string) => void) {
+export async function writeKml({ name, measurements, units, partsOf }: Export, append: (text: string) => void) {
   async function writeLevel(level: number, contents: Filed[]): Promise<void> {
     const folders = new Map<string, { name: string; key: string; contents: Filed[] }>();
     for (const measurement of contents) {
@@ -69,7 +70,7 @@ export async function writeKml({ name, measurements, units, pointsOf }: Export, 
       append('</Folder>\n');
     }
     for (const measurement of contents.filter(({ path }) => path.length === level)) {
-      append(placemark(measurement, await pointsOf(measurement), units));
+      append(placemark(measurement, await partsOf(measurement), units));
     }
   }
 

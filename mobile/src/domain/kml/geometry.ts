@@ -1,10 +1,13 @@
 import { lonNear } from '@field-mapping/contract/mercator';
 import { measure } from '@/domain/geodesy/measure';
-import { ringOf } from '@/domain/geodesy/ring';
+import { ringsOf } from '@/domain/geodesy/parts';
+import { bordersOf, ringOf } from '@/domain/geodesy/ring';
 import type { LatLon, Patch } from '@/types/geometry';
-import type { Figures, Point } from '@/types/measurement';
+import type { Measurement } from '@/types/measurement';
+import type { Part } from '@/types/shape';
+import { validOnFlatMap } from './validity';
 
-type Vertex = LatLon & { elevM?: number | null };
+export type Vertex = LatLon & { elevM?: number | null };
 
 /** How far another program's area may stray from ours before the outline is replaced by the ground it encloses. */
 const AREA_TOLERANCE = 0.005;
@@ -12,8 +15,11 @@ const AREA_TOLERANCE = 0.005;
 /** Viewers drape the shape on their own terrain, so a height that is unknown or a little off never buries it. */
 const ON_GROUND = '<tessellate>1</tessellate><altitudeMode>clampToGround</altitudeMode>';
 
-/** Eight decimals of a degree are about a millimetre. */
-const tuple = ({ lat, lon, elevM }: Vertex) => `${lonNear(lon).toFixed(8)},${lat.toFixed(8)},${elevM?.toFixed(2) ?? 0}`;
+/** A tenth of a micrometre, so that rounding neither parts snapped neighbours nor makes close rings cross. */
+const DECIMALS = 12;
+
+const tuple = ({ lat, lon, elevM }: Vertex) =>
+  `${lonNear(lon).toFixed(DECIMALS)},${lat.toFixed(DECIMALS)},${elevM?.toFixed(2) ?? 0}`;
 
 /** Joined a run at a time, so that a long walk's many small texts are freed young. */
 const RUN = 1000;
@@ -44,17 +50,32 @@ function polygon({ outer, holes }: Patch, outerAreaM2 = ringOf(outer).signedArea
   return `<Polygon>${ON_GROUND}<outerBoundaryIs>${linearRing(outer, outerAreaM2 < 0)}</outerBoundaryIs>${inner.join('')}</Polygon>`;
 }
 
-/** `asRecorded` is false where the enclosed ground stands in for the points. */
-export function kmlGeometry({ areaM2, selfCrossing }: Figures, points: Point[]): { xml: string; asRecorded: boolean } {
-  if (areaM2 === null) return { xml: `<LineString>${ON_GROUND}${coordinates(points)}</LineString>`, asRecorded: true };
+const lineString = (vertices: Vertex[]) => `<LineString>${ON_GROUND}${coordinates(vertices)}</LineString>`;
 
-  const { signedAreaM2 } = ringOf(points);
-  if (!selfCrossing || Math.abs(Math.abs(signedAreaM2) - areaM2) <= AREA_TOLERANCE * areaM2) {
-    return { xml: polygon({ outer: points, holes: [] }, signedAreaM2), asRecorded: true };
+const joined = (geometries: string[]): string =>
+  geometries.length === 1 ? geometries[0]! : `<MultiGeometry>${geometries.join('')}</MultiGeometry>`;
+
+interface Geometry {
+  xml: string;
+  /** The lines or rings that were written. */
+  paths: Vertex[][];
+  /** False where the ground that counts stands in for the recorded rings. */
+  asRecorded: boolean;
+}
+
+export function kmlGeometry({ kind, figures }: Measurement, parts: Part[]): Geometry {
+  const rings = ringsOf(kind, parts);
+  if (figures.areaM2 === null) return { xml: joined(rings.map(lineString)), paths: rings, asRecorded: true };
+
+  if (rings.length === 1) {
+    const outer = rings[0]!;
+    const { signedAreaM2 } = ringOf(outer);
+    if (!figures.selfCrossing || Math.abs(Math.abs(signedAreaM2) - figures.areaM2) <= AREA_TOLERANCE * figures.areaM2)
+      return { xml: polygon({ outer, holes: [] }, signedAreaM2), paths: rings, asRecorded: true };
   }
-  const polygons = measure('area', points).ground.map((patch) => polygon(patch));
-  return {
-    xml: polygons.length === 1 ? polygons[0]! : `<MultiGeometry>${polygons.join('')}</MultiGeometry>`,
-    asRecorded: false,
-  };
+  const ground = validOnFlatMap(measure(kind, parts).ground);
+  const paths = ground.flatMap(bordersOf);
+  const recorded = new Set<Vertex>(rings.flat());
+  const asRecorded = paths.length === rings.length && paths.flat().every((vertex) => recorded.has(vertex));
+  return { xml: joined(ground.map((patch) => polygon(patch))), paths, asRecorded };
 }

@@ -6,7 +6,7 @@ describe.each([8, 180])('at longitude %d', (lon) => {
   const view = { lat: -17, lon, zoom: 16, width: 400, height: 600 };
   function saved(name, kind, ...corners) {
     const line = corners.map(([x, y]) => toPlace(view, { x, y }));
-    return { id: name, name, kind, bounds: boundsOf(line), outline: { line, ground: null } };
+    return { id: name, name, kind, bounds: boundsOf(line), outline: { lines: [line], ground: null } };
   }
   const outlines = [
     saved('farm', 'area', [50, 100], [350, 100], [350, 500], [50, 500]),

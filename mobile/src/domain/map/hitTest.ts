@@ -23,7 +23,7 @@ export function outlineAt(view: Viewport, at: ScreenPoint, outlines: SavedOutlin
   const [above, below] = [latitudeAt(at.y - REACH_PX), latitudeAt(at.y + REACH_PX)];
   const level = outlines.filter(({ bounds }) => bounds.south <= above && bounds.north >= below);
   const hits = level.flatMap((saved) => {
-    const line = saved.outline.line.map((place) => toScreen(view, place));
+    const line = saved.outline.lines[0]!.map((place) => toScreen(view, place));
     if (saved.kind === 'area' && windsAround(line, at)) return { saved, rank: 1 };
     const closing = saved.kind === 'area' ? line[0] : undefined;
     const near = line.some(

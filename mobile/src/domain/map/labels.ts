@@ -11,7 +11,8 @@ interface Label extends NamedNode, ScreenPoint {
   widthPx: number;
 }
 
-function anchorOf(view: Viewport, { kind, bounds, outline: { line } }: SavedOutline): ScreenPoint {
+function anchorOf(view: Viewport, { kind, bounds, outline }: SavedOutline): ScreenPoint {
+  const line = outline.lines[0]!;
   const [before, after] = [line[Math.floor((line.length - 1) / 2)], line[Math.floor(line.length / 2)]];
   return kind === 'distance' && before && after
     ? lerp(toScreen(view, before), toScreen(view, after), 0.5)

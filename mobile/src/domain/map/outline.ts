@@ -1,28 +1,48 @@
 import type { LatLon } from '@/types/geometry';
 import type { Outline } from '@/types/library';
+import type { MeasurementKind } from '@/types/measurement';
+import type { Part } from '@/types/shape';
 import type { Measured } from '../geodesy/measure';
-import { simplify } from '../geodesy/simplify';
+import { ringsOf } from '../geodesy/parts';
+import { bordersOf, ringOf } from '../geodesy/ring';
+import { createThinner } from '../geodesy/simplify';
 
-const OUTLINE_POINTS = 200;
-const MOST_RINGS = 20;
+const POINTS_PER_RING = 200;
+const MOST_POINTS = 600;
+/** GPS noise can leave thousands of slivers. The ground may have this many more rings than the shape. */
+const MOST_EXTRA_RINGS = 20;
 
-/** To a centimetre, which keeps the stored text short. */
-const thinned = (ring: LatLon[]): LatLon[] =>
-  simplify(ring, OUTLINE_POINTS).map(({ lat, lon }) => ({ lat: Number(lat.toFixed(7)), lon: Number(lon.toFixed(7)) }));
+/** Thins rings to a shared size, and rounds them to a centimetre, which keeps the stored text short. */
+function createShortener(rings: LatLon[][]) {
+  const thin = createThinner(rings, Math.min(POINTS_PER_RING * rings.length, MOST_POINTS));
+  return (ring: LatLon[]): LatLon[] =>
+    thin(ring).map(({ lat, lon }) => ({ lat: Number(lat.toFixed(7)), lon: Number(lon.toFixed(7)) }));
+}
 
-/** GPS noise leaves many slivers of a few points each; the rings with the most points are the ones that show. */
-const fullest = <T>(items: T[], ringOf: (item: T) => LatLon[]): T[] =>
-  [...items].sort((a, b) => ringOf(b).length - ringOf(a).length).slice(0, MOST_RINGS);
+function largest(rings: LatLon[][], count: number): LatLon[][] {
+  if (rings.length <= count) return rings;
+  const sized = rings.map((ring) => ({ ring, areaM2: Math.abs(ringOf(ring).signedAreaM2) }));
+  return sized
+    .sort((a, b) => b.areaM2 - a.areaM2)
+    .slice(0, count)
+    .map(({ ring }) => ring);
+}
 
-/** The copy of a shape that the map draws, of bounded size however long the walk was. */
-export function outlineOf(points: LatLon[], { figures, ground }: Measured): Outline {
+/** The copy of a shape that the map draws, which does not grow however long the walk was. */
+export function outlineOf(kind: MeasurementKind, parts: Part[], { figures, ground }: Measured): Outline {
+  const rings = ringsOf(kind, parts);
+  const lines = rings.map(createShortener(rings));
+  if (kind === 'distance' || (rings.length === 1 && !figures.selfCrossing)) return { lines, ground: null };
+
+  const shown = new Set(largest(ground.flatMap(bordersOf), rings.length + MOST_EXTRA_RINGS));
+  const shorten = createShortener([...shown]);
   return {
-    line: thinned(points),
-    ground: figures.selfCrossing
-      ? fullest(ground, ({ outer }) => outer).map(({ outer, holes }) => ({
-          outer: thinned(outer),
-          holes: fullest(holes, (hole) => hole).map(thinned),
-        }))
-      : null,
+    lines,
+    ground: ground
+      .filter(({ outer }) => shown.has(outer))
+      .map(({ outer, holes }) => ({
+        outer: shorten(outer),
+        holes: holes.filter((hole) => shown.has(hole)).map(shorten),
+      })),
   };
 }

@@ -1,9 +1,10 @@
 import { byHand, lap, noisyTrack, straight } from '@test/tracks';
 import { measure } from '@/domain/geodesy/measure';
+import { onePart } from '@/domain/geodesy/parts';
 import { finishProblem } from './finishProblem';
 import { replay } from './fixFilter';
 
-const problemOf = (kind, points) => finishProblem(kind, measure(kind, points).figures);
+const problemOf = (kind, points) => finishProblem(kind, measure(kind, onePart(points)).figures);
 
 test('an area needs three points and a distance two', () => {
   const points = byHand(lap(100));

@@ -3,9 +3,10 @@ import { lap, noisyTrack, placeAt, START_MS, straight } from '@test/tracks';
 import { moved, NOISY_500_M, spedUp, WITH_MIDDLE } from '@test/walks';
 import { distanceM } from '@/domain/geodesy/geodesic';
 import { measure } from '@/domain/geodesy/measure';
+import { onePart } from '@/domain/geodesy/parts';
 import { breakFilter, pauseFilter, replay, startFilter, takeFix, takeFixes } from './fixFilter';
 
-const figuresOf = (fixes, kind = 'distance') => measure(kind, replay(fixes)).figures;
+const figuresOf = (fixes, kind = 'distance') => measure(kind, onePart(replay(fixes))).figures;
 const errorPct = (fixes) => Math.abs(figuresOf(fixes).lengthM / 5 - 100);
 const clean = (route = straight(500), options = {}) => noisyTrack(route, { receiver: 'perfect', ...options });
 const at = (route, everyMs) =>
@@ -105,7 +106,7 @@ describe('bridged edges', () => {
     const paused = pauseFilter(before.state);
     const after = takeFixes(breakFilter(paused.state, fixes[60].t).state, fixes);
     expect(pauseFilter(paused.state).points).toEqual([]);
-    expect(measure('distance', [...before.points, ...paused.points, ...after.points]).figures).toMatchObject({
+    expect(measure('distance', onePart([...before.points, ...paused.points, ...after.points])).figures).toMatchObject({
       lengthM: expect.closeTo(450, 3),
       bridgedM: expect.closeTo(100, 3),
     });

@@ -1,45 +1,113 @@
-import { withGround, type Measured } from '@/domain/geodesy/measure';
-import { simplify } from '@/domain/geodesy/simplify';
-import { createTally } from '@/domain/geodesy/tally';
+import { figuresOf, traceShape, type Measured, type TalliedRing } from '@/domain/geodesy/measure';
+import { findRing, mapRings, ringAt, ringsOf, withRing, type PartOf } from '@/domain/geodesy/parts';
+import { simplify, simplifyParts } from '@/domain/geodesy/simplify';
+import { tallyOf, type Tally } from '@/domain/geodesy/tally';
 import type { MeasurementKind, Point } from '@/types/measurement';
-import { createLiveEnclosure } from './liveEnclosure';
+import type { Part, RingRef } from '@/types/shape';
+import { sumOf } from '@/utils/sumOf';
 
 export const MAX_LINE_POINTS = 1000;
 const THINNED_POINTS = 800;
+/** The rings that the walk does not add to share this many. */
+const FIXED_POINTS = 500;
+/** The shape is traced again when the open ring's signed area has moved by this share of the area, */
+const RETRACE_SWEEP = 0.01;
+/** but only once the ring has grown by the first share, which keeps the cost flat, and anyhow by the second. */
+const RETRACE_GROWTH = { least: 0.003, most: 0.02 };
 
 export interface LiveSnapshot extends Measured {
-  /** The track, simplified to a bounded size. `afterGap` still marks the bridged edges. */
-  line: Point[];
+  /** The shape, thinned to a bounded size. `afterGap` still marks the bridged edges. */
+  parts: Part[];
+  /** The area is an estimate. Lengths never are. */
+  approximate: boolean;
 }
 
 export interface LiveTrack {
   add(point: Point): void;
-  snapshot(): LiveSnapshot;
+  /** `tail` holds the unsettled points that follow those added. They are not kept. */
+  snapshot(tail?: Point[]): LiveSnapshot;
+}
+
+const woundM2 = (tally: Tally): number => Math.abs(tally.sums().signedAreaM2);
+
+/** Traces the thinned copy, and gives each ring back the area that thinning took from it. */
+function traceCopy(kind: MeasurementKind, copy: Part[], tallies: PartOf<Tally>[]) {
+  const { rings, net, gross, crossings } = traceShape(kind, copy);
+  const exact = ringsOf(kind, tallies);
+  const restored = mapRings(kind, rings, ({ tally: thinned, enclosure, ground }) => {
+    const tally = exact.shift()!;
+    const laps = ground.areaM2 > 0 ? Math.max(1, woundM2(thinned) / ground.areaM2) : 1;
+    const lostM2 = (woundM2(tally) - woundM2(thinned)) / laps;
+    return { tally, enclosure, lostM2, whole: thinned.sums().pointCount === tally.sums().pointCount };
+  });
+  const outlinesLostM2 = sumOf(restored, ({ outline }) => outline.lostM2);
+  const cutoutsLostM2 = sumOf(restored, ({ cutouts }) => sumOf(cutouts, ({ lostM2 }) => lostM2));
+  return {
+    rings: restored,
+    netM2: net.areaM2 + outlinesLostM2 - cutoutsLostM2,
+    grossM2: gross.areaM2 + outlinesLostM2,
+    whole: ringsOf(kind, restored).every(({ whole }) => whole),
+    ground: net.patches,
+    crossings,
+  };
 }
 
 /**
- * The figures and the line of a recording in progress, at a cost per point that stays flat. Every figure is exact
- * except the area of an outline that crosses itself, which is within about 0.1 %.
+ * The figures and the lines of a shape while a walk adds to its ring `open`, at a cost per point that stays flat.
+ * Lengths and signed areas are exact running sums. The ground is traced now and then, on a thinned copy. Between
+ * traces its area follows the open ring's signed area, at the rate that the last two traces showed.
  */
-export function createLiveTrack(kind: MeasurementKind, stored: Point[]): LiveTrack {
-  const tally = createTally(kind);
-  const ground = kind === 'area' ? createLiveEnclosure() : null;
-  let line: Point[] = [];
+export function createLiveTrack(kind: MeasurementKind, parts: Part[], open: RingRef): LiveTrack {
+  const fixed = withRing(parts, open, []);
+  const fixedCopy = simplifyParts(fixed, FIXED_POINTS);
+  const fixedTallies = mapRings('area', fixed, (points) => tallyOf(kind, points));
+  const isAlone = ringsOf(kind, fixed).length === 1;
+  let line = ringAt(parts, open).slice();
+  const settled = tallyOf(kind, line);
+  let traced: (ReturnType<typeof traceCopy> & { tally: Tally; rate: number }) | undefined;
 
-  function add(point: Point): void {
-    tally.add(point);
-    ground?.add(point);
-    line.push(point);
+  function latestTrace(copy: Part[], tally: Tally) {
+    const sweptM2 = traced ? woundM2(tally) - woundM2(traced.tally) : 0;
+    if (traced) {
+      const { pointCount } = tally.sums();
+      const hasMoved = Math.abs(sweptM2) > RETRACE_SWEEP * Math.max(traced.netM2, woundM2(tally));
+      const interval = Math.floor(pointCount * (hasMoved ? RETRACE_GROWTH.least : RETRACE_GROWTH.most));
+      if (Math.abs(pointCount - traced.tally.sums().pointCount) < interval) return traced;
+    }
+    const fresh = traceCopy(kind, copy, withRing(fixedTallies, open, tally));
+    const plainRate = open.ring === 0 ? 1 : -1;
+    const rate = traced && sweptM2 !== 0 ? (fresh.netM2 - traced.netM2) / sweptM2 : plainRate;
+    traced = { ...fresh, tally, rate: Math.max(-1, Math.min(rate, 1)) };
+    return traced;
   }
-  stored.forEach(add);
 
   return {
-    add,
-    snapshot() {
+    add(point) {
+      settled.add(point);
+      line.push(point);
+    },
+
+    snapshot(tail = []) {
       if (line.length > MAX_LINE_POINTS) line = simplify(line, THINNED_POINTS);
-      const enclosure = ground && ground.read(line, tally.signedAreaM2(), tally.meanAccuracyM());
-      const drawn = line.slice();
-      return { ...withGround(drawn, tally.figures(enclosure), enclosure), line: drawn };
+      const walked = line.concat(tail);
+      const copy = withRing(fixedCopy, open, walked);
+      const tally = settled.copy();
+      tail.forEach(tally.add);
+
+      const trace = latestTrace(copy, tally);
+      const enclosure = findRing(trace.rings, open)?.enclosure ?? null;
+      const isPlain = kind === 'distance' || (isAlone && !enclosure && trace.netM2 > 0);
+      const gainM2 = (isPlain ? 1 : trace.rate) * (woundM2(tally) - woundM2(trace.tally));
+      const grossM2 = Math.max(0, trace.grossM2 + (open.ring === 0 ? gainM2 : 0));
+      const rings = withRing<TalliedRing>(trace.rings, open, { tally, enclosure });
+      const figures = figuresOf(kind, rings, trace.netM2 + gainM2, grossM2);
+      return {
+        figures,
+        ground: isPlain && figures.areaM2 ? [{ outer: walked, holes: [] }] : trace.ground,
+        crossings: trace.crossings,
+        parts: copy,
+        approximate: !isPlain && !(trace.whole && trace.tally === tally),
+      };
     },
   };
 }

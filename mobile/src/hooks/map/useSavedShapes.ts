@@ -17,7 +17,8 @@ const drawings = new WeakMap<Outline, MapShape[]>();
 
 /** Handing the map the same objects again spares it drawing them anew after each pan. */
 function drawingOf({ id, kind, outline }: SavedOutline): MapShape[] {
-  const shapes = drawings.get(outline) ?? shapesOf({ id, kind, role: 'saved', ...outline });
+  const shapes =
+    drawings.get(outline) ?? shapesOf({ id, kind, role: 'saved', line: outline.lines[0]!, ground: outline.ground });
   drawings.set(outline, shapes);
   return shapes;
 }

@@ -11,6 +11,7 @@ import {
   type WalkStep,
 } from '@/domain/draft/walk';
 import { createLiveTrack, type LiveTrack } from '@/domain/recording/liveTrack';
+import { onePart } from '@/domain/geodesy/parts';
 import type { Fix, Point } from '@/types/measurement';
 import { createSignal } from '@/utils/signal';
 import { checkAccess } from '../location/access';
@@ -40,7 +41,7 @@ function show(walk: Walk): void {
 }
 
 function open(head: DraftHead, walk: Walk, points: Point[]): void {
-  shown = { head, track: createLiveTrack(head.kind, points) };
+  shown = { head, track: createLiveTrack(head.kind, onePart(points), { part: 0, ring: 0 }) };
   show(walk);
 }
 

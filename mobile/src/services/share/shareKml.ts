@@ -7,7 +7,7 @@ import { readFolderMeasurements } from '@/services/storage/library/measurements'
 import { readParts } from '@/services/storage/shapes';
 import { completeHeights } from '@/services/terrain/completeHeights';
 import type { NamedNode } from '@/types/library';
-import type { Measurement, Point } from '@/types/measurement';
+import type { Measurement } from '@/types/measurement';
 import type { Part, Shape } from '@/types/shape';
 import { Refusal } from '@/utils/refusal';
 import { shareFile } from './shareFile';
@@ -27,13 +27,13 @@ const withHeights = (shape: Shape) =>
 /** A read of its own for each measurement, so that a long export never holds up a recording. */
 function createPointReader() {
   let stalled = false;
-  return async ({ shapeId }: Measurement): Promise<Point[]> => {
+  return async ({ shapeId }: Measurement): Promise<Part[]> => {
     const parts = await read((sql) => readParts(sql, shapeId));
     if (!parts[0]) throw new Refusal('A measurement was deleted while the file was being made.');
-    if (stalled) return parts[0].outline;
+    if (stalled) return parts;
     const completed = await withHeights({ id: shapeId, parts });
     stalled = !completed;
-    return (completed?.[0] ?? parts[0]).outline;
+    return completed ?? parts;
   };
 }
 
@@ -42,7 +42,7 @@ const shareKml = (name: string, measurements: Filed[], units: Units) =>
     name: kmlFileName(name),
     mimeType: 'application/vnd.google-earth.kml+xml',
     uti: 'com.google.earth.kml',
-    compose: (append) => writeKml({ name, measurements, units, pointsOf: createPointReader() }, append),
+    compose: (append) => writeKml({ name, measurements, units, partsOf: createPointReader() }, append),
   });
 
 export const shareMeasurement = (measurement: Measurement, units: Units): Promise<void> =>

@@ -9,6 +9,7 @@ export const figuresSchema = z.object({
   lengthM: z.number(),
   perimeterM: z.number().nullable(),
   areaM2: z.number().nullable(),
+  grossAreaM2: z.number().nullable(),
   areaUncertaintyM2: z.number().nullable(),
   selfCrossing: z.boolean().nullable(),
   bridgedM: z.number(),
@@ -22,6 +23,6 @@ const ringSchema = z.custom<LatLon[]>(
 );
 
 export const outlineSchema = z.object({
-  line: ringSchema,
+  lines: z.array(ringSchema),
   ground: z.array(z.object({ outer: ringSchema, holes: z.array(ringSchema) })).nullable(),
 }) satisfies z.ZodType<Outline>;

@@ -12,7 +12,7 @@ export function ProfilePanel() {
   function show() {
     const problem = finishProblem('distance', shape.figures);
     if (problem) actions.say(problem.message);
-    else navigation.navigate('Profile', { line: shape.line.map(({ lat, lon }) => ({ lat, lon })) });
+    else navigation.navigate('Profile', { line: shape.parts[0]!.outline.map(({ lat, lon }) => ({ lat, lon })) });
   }
 
   return (

@@ -117,13 +117,13 @@ test('the map shows what is in view and in no hidden folder, across the antimeri
 
 test('an outline that the map already has is kept, under the latest name', async () => {
   const ids = await addTree(ANA, { old: {}, fresh: { radiusDeg: 0.0005 } });
-  const outline = { line: [], ground: null };
+  const outline = { lines: [], ground: null };
   await renameNode(ANA, ids.old, 'renamed');
   const [{ shapeId }] = await read((sql) => readOutlinesInView(sql, ANA, WORLD, 1));
   const [old, fresh] = await read((sql) => readOutlinesInView(sql, ANA, WORLD, 9, new Map([[shapeId, outline]])));
   expect(old.name).toBe('renamed');
   expect(old.outline).toBe(outline);
-  expect(fresh.outline.line).toHaveLength(4);
+  expect(fresh.outline.lines[0]).toHaveLength(4);
 });
 
 test('the next save is offered the last folder, or the nearest one left, and the next free name', async () => {

@@ -1,5 +1,5 @@
 import { lap } from '@test/tracks';
-import { nested } from './borders';
+import { nested } from './nesting';
 
 const square = (inset, east = 0) => lap(100 - 2 * inset).map(([x, y]) => ({ x: x + inset + east, y: y + inset }));
 

@@ -1,0 +1,33 @@
+import type { MeasurementKind, Point } from '@/types/measurement';
+import type { Part, RingRef } from '@/types/shape';
+
+/** A part, with anything in the place of each ring. */
+export interface PartOf<R> {
+  outline: R;
+  cutouts: R[];
+}
+
+export const onePart = (outline: Point[], cutouts: Point[][] = []): Part[] => [{ outline, cutouts }];
+
+/** The rings that count for this kind: a distance has no cut-outs. */
+export const ringsOf = <R>(kind: MeasurementKind, parts: PartOf<R>[]): R[] =>
+  parts.flatMap(({ outline, cutouts }) => (kind === 'area' ? [outline, ...cutouts] : [outline]));
+
+/** Something about each ring that counts for this kind, in that ring's place. */
+export const mapRings = <R, S>(kind: MeasurementKind, parts: PartOf<R>[], map: (ring: R) => S): PartOf<S>[] =>
+  parts.map(({ outline, cutouts }) => ({ outline: map(outline), cutouts: kind === 'area' ? cutouts.map(map) : [] }));
+
+export const findRing = <R>(parts: PartOf<R>[], { part, ring }: RingRef): R | undefined =>
+  ring === 0 ? parts[part]?.outline : parts[part]?.cutouts[ring - 1];
+
+/** A ring that has not been begun has no points. */
+export const ringAt = (parts: Part[], ref: RingRef): Point[] => findRing(parts, ref) ?? [];
+
+/** A copy with one ring replaced. The ring may also be the part's next cut-out, or the next part's outline. */
+export function withRing<R>(parts: PartOf<R>[], { part, ring }: RingRef, replacement: R): PartOf<R>[] {
+  const changed = parts.slice();
+  const cutouts = parts[part]?.cutouts.slice() ?? [];
+  if (ring > 0) cutouts[ring - 1] = replacement;
+  changed[part] = { outline: ring === 0 ? replacement : parts[part]!.outline, cutouts };
+  return changed;
+}
