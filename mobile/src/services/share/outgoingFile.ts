@@ -4,5 +4,5 @@ export interface OutgoingFile {
   /** The same type, as iOS names it. */
   uti: string;
   /** Writes the file piece by piece, so that a phone never holds a large export whole. */
-  compose(append: (text: string) => void): Promise<void>;
+  compose(append: (piece: string | Uint8Array) => void): Promise<void>;
 }

@@ -18,7 +18,11 @@ export async function shareFile({ name, mimeType, uti, compose }: OutgoingFile):
   file.create({ intermediates: true });
   const handle = file.open();
   try {
-    await compose((text) => handle.writeBytes(new TextEncoder().encode(text)));
+    await compose((piece) => handle.writeBytes(typeof piece === 'string' ? new TextEncoder().encode(piece) : piece));
+  } catch (error) {
+    // Half a file may be what filled the disk.
+    emptyOutbox();
+    throw error;
   } finally {
     handle.close();
   }

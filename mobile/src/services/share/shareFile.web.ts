@@ -9,8 +9,8 @@ export function emptyOutbox(): void {
 /** Downloads the file. */
 export async function shareFile({ name, mimeType, compose }: OutgoingFile): Promise<void> {
   emptyOutbox();
-  const parts: string[] = [];
-  await compose((text) => parts.push(text));
+  const parts: BlobPart[] = [];
+  await compose((piece) => parts.push(piece as BlobPart));
   lastUrl = URL.createObjectURL(new Blob(parts, { type: mimeType }));
   Object.assign(document.createElement('a'), { href: lastUrl, download: name }).click();
 }
