@@ -21,7 +21,13 @@ test.beforeEach(() => void (folder = tempFolder()));
 test.afterEach(() => removeFolder(folder));
 
 function prebuild(settings = SETTINGS) {
-  for (const path of ['package.json', 'mobile/package.json', 'mobile/app.config.ts', 'mobile/assets']) {
+  for (const path of [
+    'package.json',
+    'mobile/package.json',
+    'mobile/app.config.ts',
+    'mobile/plugins',
+    'mobile/assets',
+  ]) {
     cpSync(path, join(folder, path), { recursive: true });
   }
   symlinkSync(resolve('node_modules'), join(folder, 'node_modules'));
@@ -80,6 +86,35 @@ test('the iOS project has the scene life cycle, and its own words for the local 
   expect(generated(PLIST)).toMatch(/UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/);
   expect(generated('ios/FieldMapping/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
   expect(generated(PLIST)).toMatch(/NSLocalNetworkUsageDescription<\/key>\s*<string>Field Mapping signs in/);
+});
+
+test("the system's backup takes the records and settings, GeoPDFs only in a transfer, and nothing else", () => {
+  const { status, output } = prebuild();
+  expect(status, output).toBe(0);
+  const manifest = generated(MANIFEST);
+  expect(manifest).toContain('android:allowBackup="true"');
+  /** The rules in one section of the file that the manifest's `attribute` names. */
+  function rules(attribute: string, folder: string, section: string) {
+    const [, name] = manifest.match(new RegExp(`android:${attribute}="@xml/(\\w+)"`));
+    const [, inside] = generated(`android/app/src/main/res/${folder}/${name}.xml`).split(new RegExp(`</?${section}>`));
+    return inside.match(/<[^>]+>/g);
+  }
+  const records = [
+    '<include domain="file" path="SQLite/field-mapping.db"/>',
+    '<include domain="file" path="SQLite/field-mapping.db-wal"/>',
+    '<include domain="database" path="RKStorage"/>',
+  ];
+  const geoPdfs = '<include domain="file" path="geopdfs"';
+  expect(rules('dataExtractionRules', 'xml', 'cloud-backup')).toEqual(records);
+  expect(rules('dataExtractionRules', 'xml', 'device-transfer')).toEqual([...records, `${geoPdfs}/>`]);
+  expect(rules('fullBackupContent', 'xml', 'full-backup-content')).toEqual(records);
+  expect(rules('fullBackupContent', 'xml-v28', 'full-backup-content')).toEqual([
+    ...records,
+    `${geoPdfs} requireFlags="deviceToDeviceTransfer"/>`,
+  ]);
+  // AsyncStorage's other Android store has another file name.
+  expect(generated('android/gradle.properties')).not.toContain('AsyncStorage_useNextStorage');
+  expect(generated(PLIST)).toMatch(/RCTAsyncStorageExcludeFromBackup<\/key>\s*<false/);
 });
 
 for (const [address, plain] of [
