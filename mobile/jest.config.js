@@ -14,6 +14,7 @@ const shipsAsModules = [
   'htmlparser2',
   'dom(elementtype|handler|utils|-serializer)',
   'entities',
+  'any-ascii',
 ];
 
 const common = {
