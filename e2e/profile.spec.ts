@@ -91,7 +91,7 @@ test('missing terrain leaves a gap, and nothing is summed across it', async ({ p
 
   const [before, after] = await Promise.all((await curves(phone).all()).map((curve) => curve.boundingBox()));
   await phone.page.mouse.click((before.x + before.width + after.x) / 2, after.y);
-  await expect(phone.text(/^At 1\d\d\.0 m: no terrain$/)).toBeVisible();
+  await expect(phone.text(/^At 1\d\d\.0 m: elevation unknown$/)).toBeVisible();
   await expectAccessible(phone.page);
 });
 

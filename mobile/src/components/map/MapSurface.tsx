@@ -8,7 +8,6 @@ import type { LatLon } from '@/types/geometry';
 import type { BaseTiles, MapShape, Size, TileOverlay } from '@/types/map';
 import { MapCanvas } from './Canvas/MapCanvas';
 import { Crossings } from './Surface/Crossings';
-import { Dot } from './Surface/Dot';
 import { Legend } from './Surface/Legend';
 import { LiveViewport, SettledViewport } from './Surface/ViewportContext';
 
@@ -17,8 +16,6 @@ interface Props extends CameraOptions {
   shapes: MapShape[];
   overlays?: TileOverlay[];
   movable?: boolean;
-  /** Places to highlight. */
-  marks?: LatLon[];
   crossings?: LatLon[];
   onTap?(place: LatLon): void;
   /** Views above the map, which can read its viewport. */
@@ -65,9 +62,6 @@ function SizedMap({
       <LiveViewport value={liveView}>
         {focused && <MapCanvas {...{ ...canvas, size, base, overlays, shapes, movable, onTap }} />}
         <Crossings places={props.crossings ?? NONE} />
-        {props.marks?.map((place, index) => (
-          <Dot key={index} place={place} label="Highlighted point" />
-        ))}
         <Legend />
         {props.children}
       </LiveViewport>

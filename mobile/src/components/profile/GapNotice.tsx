@@ -1,10 +1,9 @@
 import { Notice } from '@/components/shared/Notice';
+import type { Profile } from '@/domain/profile/summary';
 import type { GapCause } from '@/types/terrain';
 
 interface Props {
-  cause: GapCause;
-  /** No height at all is known. */
-  whole: boolean;
+  profile: Profile;
   busy: boolean;
   onRetry(): void;
 }
@@ -15,10 +14,15 @@ const REASONS: Record<GapCause, string> = {
   unreachable: 'It is not on this device, and could not be downloaded.',
 };
 
-export function GapNotice({ cause, whole, busy, onRetry }: Props) {
-  const text = whole
-    ? `No terrain data for this line. ${REASONS[cause]}`
-    : `No terrain data for the gaps, so the figures leave them out. ${REASONS[cause]}`;
+function wordsFor({ fromGps, summary }: Profile, cause: GapCause): string {
+  if (fromGps) return 'No terrain data, so these are the walk’s GPS heights. Their noise adds to ascent and slope.';
+  if (summary) return `No terrain data for the gaps, so the figures leave them out. ${REASONS[cause]}`;
+  return `No terrain data for this line. ${REASONS[cause]}`;
+}
+
+export function GapNotice({ profile, busy, onRetry }: Props) {
+  const { gapCause } = profile;
+  if (!gapCause) return null;
   const retry = { label: 'Try again', disabled: busy, onPress: onRetry };
-  return <Notice text={text} action={cause === 'unreachable' ? retry : undefined} />;
+  return <Notice text={wordsFor(profile, gapCause)} action={gapCause === 'notCovered' ? undefined : retry} />;
 }

@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Circle, Line } from 'react-native-svg';
+import Svg, { Line, Path } from 'react-native-svg';
 import { Adjustable } from '@/components/shared/Adjustable';
+import { SidewaysTouch } from '@/components/shared/SidewaysTouch';
 import { Text } from '@/components/shared/Text';
 import { layOutChart } from '@/domain/profile/chart';
 import type { ProfileSample, ProfileSummary } from '@/domain/profile/summary';
@@ -23,9 +23,11 @@ const HEIGHT = 160;
 /** Room for the labels, up to "-12,000 ft" on the left. */
 const MARGIN = { left: 64, right: 28, top: space.s, bottom: space.xl };
 const STEPS_BY_KEY = 20;
+/** The same mark as on the map. */
+const DIAMOND = 'm0 -8l8 8l-8 8l-8 -8z';
 
 const describe = ({ distM, elevM }: ProfileSample, units: Units) =>
-  `At ${formatLength(distM, units)}: ${elevM === null ? 'no terrain' : `elevation ${formatShortLength(elevM, units, 1)}`}`;
+  `At ${formatLength(distM, units)}: ${elevM === null ? 'elevation unknown' : `elevation ${formatShortLength(elevM, units, 1)}`}`;
 
 export function ProfileChart({ samples, summary, units, marked, onMark }: Props) {
   const [width, setWidth] = useState(0);
@@ -34,14 +36,6 @@ export function ProfileChart({ samples, summary, units, marked, onMark }: Props)
     const layout = layOutChart(samples, summary, units, plot);
     return { layout, plot, drawing: <ChartDrawing layout={layout} plot={plot} /> };
   }, [samples, summary, units, width]);
-
-  const touch = useMemo(() => {
-    const mark = ({ x }: { x: number }) => onMark(layout.sampleAt(x));
-    // Only a sideways drag is the chart's: one up or down scrolls the page.
-    const drag = Gesture.Pan().withTestId('chart-drag').runOnJS(true).activeOffsetX([-space.xs, space.xs]);
-    const tap = Gesture.Tap().withTestId('chart-tap').runOnJS(true).maxDuration(5000).maxDistance(space.m);
-    return Gesture.Race(drag.onStart(mark).onUpdate(mark), tap.onStart(mark));
-  }, [layout, onMark]);
 
   const last = samples.length - 1;
   const sample = marked === null ? undefined : samples[marked];
@@ -52,7 +46,7 @@ export function ProfileChart({ samples, summary, units, marked, onMark }: Props)
       <Text bold={!!sample} color={sample ? 'ink' : 'inkMuted'}>
         {reading}
       </Text>
-      <GestureDetector gesture={touch} touchAction="pan-y">
+      <SidewaysTouch name="chart" onTouch={(at) => onMark(layout.sampleAt(at))}>
         <Adjustable
           label="Elevation chart"
           value={marked ?? 0}
@@ -68,19 +62,17 @@ export function ProfileChart({ samples, summary, units, marked, onMark }: Props)
               {drawing}
               {sample && <Line x1={x} x2={x} y1={plot.top} y2={plot.bottom} stroke={colors.ink} />}
               {sample && sample.elevM !== null && (
-                <Circle
-                  cx={x}
-                  cy={layout.yAt(sample.elevM)}
-                  r={6}
-                  fill={colors.active}
-                  stroke={colors.ink}
+                <Path
+                  d={`M${x} ${layout.yAt(sample.elevM)}${DIAMOND}`}
+                  fill={colors.ink}
+                  stroke={colors.onDark}
                   strokeWidth={2}
                 />
               )}
             </Svg>
           )}
         </Adjustable>
-      </GestureDetector>
+      </SidewaysTouch>
     </View>
   );
 }

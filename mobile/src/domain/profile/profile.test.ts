@@ -2,13 +2,15 @@ import fc from 'fast-check';
 import geographiclib from 'geographiclib-geodesic';
 import { heightAxis } from './axis';
 import { layOutChart } from './chart';
-import { stationsAlong } from './stations';
-import { summarise } from './summary';
+import { profileLines, stationsAlong } from './stations';
+import { profileOf, summarise } from './summary';
 
 const { WGS84 } = geographiclib.Geodesic;
 const START = { lat: -22, lon: -47 };
 const apartM = (a, b) => WGS84.Inverse(a.lat, a.lon, b.lat, b.lon).s12;
 const samplesOf = (heightsM) => heightsM.map((elevM, index) => ({ distM: index * 10, elevM }));
+
+const along = (line) => stationsAlong([line]);
 
 function go(from, bearing, lengthM) {
   const { lat2, lon2 } = WGS84.Direct(from.lat, from.lon, bearing, lengthM);
@@ -16,7 +18,7 @@ function go(from, bearing, lengthM) {
 }
 
 describe('sampling', () => {
-  const distancesM = (lengthM) => stationsAlong([START, go(START, 70, lengthM)]).map(({ distM }) => +distM.toFixed(4));
+  const distancesM = (lengthM) => along([START, go(START, 70, lengthM)]).map(({ distM }) => +distM.toFixed(4));
 
   test('a short line is sampled every 5 m, and at its end', () => {
     expect(distancesM(17)).toEqual([0, 5, 10, 15, 17]);
@@ -31,12 +33,12 @@ describe('sampling', () => {
   });
 
   test('a line with no length has no samples', () => {
-    for (const line of [[], [START], [START, START]]) expect(stationsAlong(line)).toEqual([]);
+    for (const line of [[], [START], [START, START]]) expect(along(line)).toEqual([]);
   });
 
   test('samples follow corners and repeated points', () => {
     const corner = go(START, 90, 12);
-    const stations = stationsAlong([START, START, corner, corner, go(corner, 0, 9)]);
+    const stations = along([START, START, corner, corner, go(corner, 0, 9)]);
     expect(apartM(stations[2], go(START, 90, 10))).toBeLessThan(1e-4);
     expect(apartM(stations[3], go(corner, 0, 3))).toBeLessThan(1e-4);
   });
@@ -47,7 +49,7 @@ describe('sampling', () => {
     fc.assert(
       fc.property(start, fc.array(leg, { minLength: 1, maxLength: 6 }), (first, legs) => {
         const line = legs.reduce((places, next) => [...places, go(places.at(-1), ...next)], [first]);
-        const stations = stationsAlong(line);
+        const stations = along(line);
         expect(stations.length).toBeLessThanOrEqual(201);
         expect(apartM(stations[0], first) + apartM(stations.at(-1), line.at(-1))).toBeLessThan(1e-4);
         const follows = (to, from) => to.distM > from.distM && apartM(from, to) < to.distM - from.distM + 1e-4;
@@ -92,6 +94,37 @@ describe('figures', () => {
       }),
       { seed: 5 },
     );
+  });
+});
+
+describe("a walk's own heights", () => {
+  const walk = (from, ...heightsM) => heightsM.map((elevM, index) => ({ ...go(from, 0, 10 * index), elevM }));
+  function profileWith(terrainM, method, ...outlines) {
+    const stations = stationsAlong(
+      profileLines(
+        'distance',
+        outlines.map((outline) => ({ outline, cutouts: [] })),
+      ),
+    );
+    const heightsM = stations.map((_, index) => terrainM[index] ?? null);
+    const profile = profileOf(stations, { heightsM, gapCause: 'noTerrain' }, method);
+    return { ...profile, heightsM: profile.samples.map(({ elevM }) => elevM && Math.round(elevM)) };
+  }
+
+  test('stand in for terrain, but are never mixed with it, and a drawn line has none between its corners', () => {
+    const line = walk(START, 100, 104, 102);
+    expect(profileWith([], 'gps', line)).toMatchObject({ fromGps: true, heightsM: [100, 102, 104, 103, 102] });
+    expect(profileWith([90], 'gps', line)).toMatchObject({ fromGps: false, heightsM: [90, null, null, null, null] });
+    expect(profileWith([], 'manual', line).summary).toBeNull();
+    expect(profileWith([], 'gps', walk(START, null, null))).toMatchObject({ fromGps: false, summary: null });
+  });
+
+  test('are not summed across a pause, or from one part to the next', () => {
+    const paused = walk(START, 100, 100, 300, 300);
+    paused[2].afterGap = true;
+    const { summary, samples } = profileWith([], 'gps', paused, walk(go(START, 90, 900), 700, 700));
+    expect(summary).toMatchObject({ minM: 100, maxM: 700, ascentM: 0 });
+    expect(samples.at(-1).distM).toBeCloseTo(40);
   });
 });
 

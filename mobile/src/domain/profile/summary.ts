@@ -1,6 +1,12 @@
+import type { MeasurementMethod } from '@/types/measurement';
+import type { TerrainReading } from '@/types/terrain';
+import type { Station } from './stations';
+
 export interface ProfileSample {
   distM: number;
-  /** `null` where there is no terrain. */
+  /** Which of the shape's parts it lies on. */
+  part: number;
+  /** `null` where it is unknown. */
   elevM: number | null;
 }
 
@@ -15,12 +21,12 @@ export interface ProfileSummary {
   maxSlopePct: number | null;
 }
 
-/** The stretches between gaps. */
+/** The stretches between gaps, and between parts. */
 export function unbrokenRuns(samples: ProfileSample[]): KnownSample[][] {
   const runs: KnownSample[][] = [[]];
-  for (const { distM, elevM } of samples) {
-    if (elevM === null) runs.push([]);
-    else runs[runs.length - 1]!.push({ distM, elevM });
+  for (const { distM, part, elevM } of samples) {
+    if (elevM === null || runs.at(-1)![0]?.part !== part) runs.push([]);
+    if (elevM !== null) runs.at(-1)!.push({ distM, part, elevM });
   }
   return runs.filter((run) => run.length > 0);
 }
@@ -43,3 +49,21 @@ export function summarise(samples: ProfileSample[]): ProfileSummary | null {
     maxSlopePct: steps.length > 0 ? Math.max(...slopesPct) : null,
   };
 }
+
+/**
+ * A walk's own heights stand in only where there is no terrain at all. The two differ by metres, so a profile of both
+ * would show steps that are not there.
+ */
+export function profileOf(stations: Station[], { heightsM, gapCause }: TerrainReading, method: MeasurementMethod) {
+  const fromGps =
+    method === 'gps' &&
+    heightsM.every((heightM) => heightM === null) &&
+    stations.some(({ recordedM }) => recordedM !== null);
+  const samples = stations.map((station, index) => ({
+    ...station,
+    elevM: fromGps ? station.recordedM : (heightsM[index] ?? null),
+  }));
+  return { samples, summary: summarise(samples), gapCause, fromGps };
+}
+
+export type Profile = ReturnType<typeof profileOf>;

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { TerrainNotice } from '@/components/profile/TerrainNotice';
 import { Button } from '@/components/shared/Button';
 import { useDraft } from '@/contexts/DraftContext';
 import { useMapTool, useToolShape } from '@/contexts/MapToolContext';
@@ -53,6 +54,7 @@ export function Notices({ children }: { children: ReactNode }) {
           text="The outline crosses itself. The shaded ground counts."
         />
       )}
+      {tool === 'profile' && <TerrainNotice />}
       {!tool && <ImageryNotice />}
     </NoticeSlot>
   );
