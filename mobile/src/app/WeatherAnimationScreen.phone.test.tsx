@@ -1,4 +1,4 @@
-import Slider from '@react-native-community/slider';
+import { slide } from '@test/slider';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { NOW_MS } from '@test/conditions';
@@ -49,7 +49,7 @@ const lastSent = () => mockPage.heard.at(-1).frame;
 const pageDraws = () => pageSays(JSON.stringify({ time: lastSent().time, layer: lastSent().layer }));
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 async function slideTo(hour) {
-  fireEvent(screen.UNSAFE_getByType(Slider), 'valueChange', hour);
+  await slide('Time', hour / 47);
   await pass();
 }
 
