@@ -61,21 +61,24 @@ test('text is drawn in the bundled fonts', async ({ freshPhone: { page } }) => {
 test('a photograph that spans several pieces has no seams, at any zoom', async ({ freshPhone: { page } }) => {
   const data = await green(3750, 3000).jpeg().toBuffer();
   const result = await render(page, pictureSheet({ width: 3750, height: 3000, data, filter: 'DCTDecode' }));
-  expect(new Set(result.tiles.map(({ z }) => z)).size).toBe(result.sheet.maxZoom - 1);
+  expect(new Set(result.tiles.map(({ z }) => z)).size).toBe(result.maps[0].maxZoom - 1);
   const colours = await coloursAt(result, 15);
   // The sheet is 3,000 × 2,400 m, and a pixel 3.26 m.
   expect(colours.filter(isGreen).length / ((3000 * 2400) / 3.26 ** 2)).toBeCloseTo(1, 1);
   expect(colours.filter((colour) => !isGreen(colour))).toEqual([]);
 });
 
-/** The red, green and blue that the deepest tiles have at a place. */
-async function colourAt({ tiles, sheet: { maxZoom } }, { lat, lon }) {
+const CLEAR = [0, 0, 0, 0];
+
+/** The red, green, blue and opacity that the deepest tiles have at a place. */
+async function colourAt({ tiles, maps: [{ maxZoom }] }, { lat, lon }) {
   const [x, y] = [worldX(lon), worldY(lat)].map((world) => Math.floor(world * TILE_PX * 2 ** maxZoom));
   const tile = tiles.find(
     (at) => at.z === maxZoom && at.x === Math.floor(x / TILE_PX) && at.y === Math.floor(y / TILE_PX),
   );
+  if (!tile) return CLEAR;
   const pixel = { left: x % TILE_PX, top: y % TILE_PX, width: 1, height: 1 };
-  return [...(await sharp(Buffer.from(tile.base64, 'base64')).extract(pixel).removeAlpha().raw().toBuffer())];
+  return [...(await sharp(Buffer.from(tile.base64, 'base64')).extract(pixel).ensureAlpha().raw().toBuffer())];
 }
 
 test.describe('a photograph too large to decode at once lies where the page puts it', () => {
@@ -85,7 +88,7 @@ test.describe('a photograph too large to decode at once lies where the page puts
     column: i % SQUARES,
     row: Math.floor(i / SQUARES),
   }));
-  const colourOf = ({ column, row }) => [40 * column, 40 * row, 120];
+  const colourOf = ({ column, row }) => [40 * column, 40 * row, 120, 255];
   const sheet = utmSheet({ turnDeg: 20, widthM: 3600 });
 
   /** `placeOf` takes squares from the photograph's top left to the page. Each is tried three pixels inside its corners. */
@@ -120,7 +123,10 @@ test.describe('a photograph too large to decode at once lies where the page puts
         .toBuffer()
         .then(deflateSync);
     const isClear = ({ column, row }) => column === 4 && row === 1;
-    const data = await enlarged(squares.flatMap(colourOf), 3);
+    const data = await enlarged(
+      squares.flatMap((square) => colourOf(square).slice(0, 3)),
+      3,
+    );
     const alpha = await enlarged(
       squares.map((square) => (isClear(square) ? 0 : 255)),
       1,
@@ -130,8 +136,8 @@ test.describe('a photograph too large to decode at once lies where the page puts
       page,
       buildPdf({ entries: sheet.iso, content: '0 390 -480 0 530 115 cm /Im0 Do', pictures }),
     );
-    const onPaper = (square) => (isClear(square) ? [255, 255, 255] : colourOf(square));
-    await expectSquares(result, (across, down) => [50 + 80 * down, 115 + 65 * across], onPaper);
+    const wanted = (square) => (isClear(square) ? CLEAR : colourOf(square));
+    await expectSquares(result, (across, down) => [50 + 80 * down, 115 + 65 * across], wanted);
   });
 });
 

@@ -12,7 +12,7 @@ export async function startImport(phone: Phone, file: string | { name: string; b
   await (await picker).setFiles(typeof file === 'string' ? file : { ...file, mimeType: 'application/pdf' });
 }
 
-export const importSheet = (phone: Phone) => phone.page.getByRole('dialog', { name: 'Import GeoPDF' });
+export const importSheet = (phone: Phone) => phone.page.getByRole('dialog', { name: 'Import' });
 
 /** Imports a sheet, which the Library then lists as `name`. */
 export async function importMap(phone: Phone, name: string, file: string | Buffer) {

@@ -1,10 +1,11 @@
 // Reads a GeoPDF from the app by byte ranges, and hands back its map as Web Mercator tiles.
 import { areaOf } from '@/domain/plane';
-import { checkIsPdf, readSheet } from '@/domain/georeference/readSheet';
+import { isPhotographic } from '@/domain/georeference/pageContent';
+import { readSheets, type Sheet } from '@/domain/georeference/readSheet';
 import { PdfRefusal } from '@/domain/georeference/refusals';
 import { planTiles } from '@/domain/georeference/tilePlan';
 import { planPieces } from '@/domain/georeference/warp';
-import type { EncodedTile, FromRenderer, PlacedSheet, ToRenderer } from '@/types/geoPdf';
+import type { DrawnPages, EncodedTile, FromRenderer, PlacedSheet, ToRenderer } from '@/types/geoPdf';
 import { decodeBase64 } from '@/utils/base64';
 import { createMailbox } from '@/utils/mailbox';
 import { connectToApp } from '../bridge';
@@ -16,8 +17,6 @@ const RANGE_BYTES = 2 ** 20;
 const TILES_PER_MESSAGE = 16;
 /** The part of the progress bar that reading the file fills. */
 const READING_SHARE = 0.15;
-/** More than logos and swatches. */
-const PHOTOGRAPH_PIXELS = 1_000_000;
 
 const mailbox = createMailbox<ToRenderer>();
 const send = connectToApp<ToRenderer, FromRenderer>(mailbox.put);
@@ -36,7 +35,6 @@ async function readFile(sizeBytes: number): Promise<Uint8Array> {
     // The app reads the next range while this one is decoded.
     ask(start + RANGE_BYTES);
     bytes.set(decodeBase64((await receive('bytes')).base64), start);
-    if (start === 0) checkIsPdf(bytes);
   }
   return bytes;
 }
@@ -44,44 +42,71 @@ async function readFile(sizeBytes: number): Promise<Uint8Array> {
 /** The app stores one batch while the next is drawn, and no more are ever waiting. */
 function createOutbox() {
   let stored: Promise<unknown> = Promise.resolve();
-  return async (tiles: EncodedTile[], share: number) => {
+  return async (pageNumber: number, tiles: EncodedTile[], share: number) => {
     await stored;
-    send({ type: 'tiles', tiles, progress: READING_SHARE + (1 - READING_SHARE) * share });
+    send({ type: 'tiles', pageNumber, tiles, progress: READING_SHARE + (1 - READING_SHARE) * share });
     stored = receive('stored');
   };
 }
 
-async function convert(): Promise<PlacedSheet> {
-  const bytes = await readFile((await receive('start')).sizeBytes);
-  const sheet = await readSheet(bytes);
+async function drawSheet(
+  sheet: Sheet,
+  takeBytes: () => Uint8Array,
+  deliver: (tiles: EncodedTile[], share: number) => Promise<void>,
+): Promise<PlacedSheet> {
   const plan = planTiles(sheet);
-  const paint = await createPainter(bytes, sheet, plan);
-  const addTile = createPyramid(plan, sheet.content.picturePixels >= PHOTOGRAPH_PIXELS);
-  const deliver = createOutbox();
+  const { paint, close } = await createPainter(takeBytes, sheet, plan);
+  const addTile = createPyramid(plan, isPhotographic(sheet.content));
 
   const batch: EncodedTile[] = [];
   let tilesDone = 0;
   const pieces = planPieces(plan, sheet.placement.box);
   const start = (index: number) => pieces[index]?.source && paint(pieces[index].source);
-  let next = start(0);
-  for (const [index, { source, tiles }] of pieces.entries()) {
-    const piece = await next;
-    // The worker decodes the next piece while this one is cut.
-    next = start(index + 1);
-    for (const { x, y, cells } of tiles) {
-      batch.push(...addTile(x, y, source && piece && cells.length > 0 ? cutTile(piece.canvas, source, cells) : null));
-      tilesDone++;
-      if (batch.length >= TILES_PER_MESSAGE) await deliver(batch.splice(0), tilesDone / areaOf(plan.tiles));
+  try {
+    let next = start(0);
+    for (const [index, { source, tiles }] of pieces.entries()) {
+      const piece = await next;
+      // The worker decodes the next piece while this one is cut.
+      next = start(index + 1);
+      for (const { x, y, cells } of tiles) {
+        batch.push(...addTile(x, y, source && piece && cells.length > 0 ? cutTile(piece.canvas, source, cells) : null));
+        tilesDone++;
+        if (batch.length >= TILES_PER_MESSAGE) await deliver(batch.splice(0), tilesDone / areaOf(plan.tiles));
+      }
+      if (piece) freeCanvas(piece);
     }
-    if (piece) freeCanvas(piece);
+  } finally {
+    close();
   }
   await deliver(batch, 1);
   return { bounds: plan.bounds, cornerCoords: plan.cornerCoords, maxZoom: plan.maxZoom };
 }
 
+async function convert(): Promise<DrawnPages> {
+  const bytes = await readFile((await receive('start')).sizeBytes);
+  const { sheets, refused } = await readSheets(bytes);
+  const deliver = createOutbox();
+  const maps: DrawnPages['maps'] = [];
+  for (const [index, sheet] of sheets.entries()) {
+    const { pageNumber } = sheet;
+    const takeBytes = () => (sheet === sheets.at(-1) ? bytes : bytes.slice());
+    try {
+      const placed = await drawSheet(sheet, takeBytes, (tiles, share) =>
+        deliver(pageNumber, tiles, (index + share) / sheets.length),
+      );
+      maps.push({ pageNumber, ...placed });
+    } catch (error) {
+      if (!(error instanceof PdfRefusal)) throw error;
+      refused.push({ pageNumber, refusal: error });
+    }
+  }
+  if (maps.length === 0) throw refused.at(-1)!.refusal;
+  return { maps, leftOut: refused.map(({ pageNumber, refusal }) => ({ pageNumber, why: refusal.ofPage })) };
+}
+
 // A worker's errors arrive here too.
 window.onerror = () => send({ type: 'failed' });
 convert().then(
-  (sheet) => send({ type: 'done', sheet }),
+  (pages) => send({ type: 'done', ...pages }),
   (error) => send(error instanceof PdfRefusal ? { type: 'refused', message: error.message } : { type: 'failed' }),
 );

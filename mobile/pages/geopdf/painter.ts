@@ -1,9 +1,9 @@
 import { AnnotationMode, OPS, Util, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { createExcerpter, markedCopy, needsExcerpts, pictureOfMark } from '@/domain/georeference/excerpts';
 import { applyAffine, boxOf, cornersOf, invertAffine, type Affine, type Box } from '@/domain/plane';
 import type { Sheet } from '@/domain/georeference/readSheet';
 import type { TilePlan } from '@/domain/georeference/tilePlan';
 import { pageToPixels } from '@/domain/georeference/warp';
+import { createExcerpter, markedCopy, needsExcerpts, pictureOfMark } from './excerpts';
 import { closePage, drawPiece, openPage } from './pdfPage';
 
 /** Where the page of a marked copy puts each picture. */
@@ -26,23 +26,24 @@ async function readPlacings(page: PDFPageProxy): Promise<Affine[][]> {
   return placings;
 }
 
-/** Returns the call that draws the `source` pixels of the sheet's page, for one piece at a time. */
-export async function createPainter(bytes: Uint8Array, sheet: Sheet, plan: TilePlan) {
-  const { pageNumber, placement } = sheet;
+/** `paint` draws the `source` pixels of the sheet's page, for one piece at a time. What `takeBytes` gives is used up. */
+export async function createPainter(takeBytes: () => Uint8Array, sheet: Sheet, plan: TilePlan) {
+  const { pageNumber } = sheet;
   const toPixels = pageToPixels(plan);
   if (!needsExcerpts(sheet)) {
-    const whole = await openPage(bytes, pageNumber);
-    return (source: Box) => drawPiece(whole, placement, toPixels, source);
+    const whole = await openPage(takeBytes(), pageNumber);
+    return { paint: (source: Box) => drawPiece(whole, sheet, toPixels, source), close: () => closePage(whole) };
   }
 
   let open = await openPage(await markedCopy(sheet), pageNumber);
   const excerptFor = createExcerpter(sheet, await readPlacings(open.page));
-  return async (source: Box) => {
+  async function paint(source: Box) {
     const excerpt = await excerptFor(boxOf(cornersOf(source).map((at) => applyAffine(invertAffine(toPixels), at))));
     if (excerpt) {
       closePage(open);
       open = await openPage(excerpt, pageNumber);
     }
-    return drawPiece(open, placement, toPixels, source);
-  };
+    return drawPiece(open, sheet, toPixels, source);
+  }
+  return { paint, close: () => closePage(open) };
 }

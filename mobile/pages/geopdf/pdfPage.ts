@@ -4,7 +4,8 @@ import fonts from 'files:pdfjs-dist/standard_fonts';
 import decoders from 'files:pdfjs-dist/wasm';
 import { getDocument, PDFWorker, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import workerSource from 'script:./worker.ts';
-import type { Placement } from '@/domain/georeference/placement';
+import { needsPaper } from '@/domain/georeference/pageContent';
+import type { Sheet } from '@/domain/georeference/readSheet';
 import { cornersOf, sizeOf, type Affine, type Box, type Xy } from '@/domain/plane';
 import { PdfRefusal } from '@/domain/georeference/refusals';
 import { decodeBase64 } from '@/utils/base64';
@@ -54,6 +55,7 @@ export async function openPage(bytes: Uint8Array, pageNumber: number): Promise<O
   try {
     return { page: await (await promise).getPage(pageNumber), worker };
   } catch {
+    worker.terminate();
     throw new PdfRefusal('damaged');
   }
 }
@@ -73,13 +75,19 @@ function keepInside(context: CanvasRenderingContext2D, ring: Xy[]): void {
 }
 
 /** Draws the `source` pixels of the page, transparent outside the map frame. */
-export async function drawPiece({ page, worker }: OpenPage, placement: Placement, toPixels: Affine, source: Box) {
+export async function drawPiece(
+  { page, worker }: OpenPage,
+  { placement, content }: Sheet,
+  toPixels: Affine,
+  source: Box,
+) {
   const context = createCanvas(...sizeOf(source));
   // /Rotate and /UserUnit only say how to show the paper: the georeference is in the space before them.
   const viewport = page.getViewport({ scale: toPixels[0] / page.userUnit, rotation: 0 });
   const [originX, originY] = viewport.convertToViewportPoint(0, 0);
   const transform = [1, 0, 0, 1, -originX - source.minX, -originY - source.minY];
-  await page.render({ canvas: null, canvasContext: context, viewport, transform }).promise;
+  const background = needsPaper(content) ? 'white' : 'transparent';
+  await page.render({ canvas: null, canvasContext: context, viewport, transform, background }).promise;
   // The first drawing has brought over all that the page needs, so the worker and its copy of the file can go.
   worker.terminate();
   // pdf.js leaves out a picture that it cannot decode, and carries on.

@@ -13,7 +13,7 @@ import { LibraryScreen } from './LibraryScreen';
 
 const ANA = 'ana@farm.test';
 jest.mock('@/contexts/AccountContext', () => ({ useAccount: () => 'ana@farm.test' }));
-jest.mock('@/components/map/Layers/ImportSheet', () => ({ ImportSheet: () => null }));
+jest.mock('@/components/import/ImportSheet', () => ({ ImportSheet: () => null }));
 jest.mock('@expo/vector-icons/MaterialIcons', () => 'Icon');
 jest.useFakeTimers();
 

@@ -39,7 +39,12 @@ async function readEntry(entry: FileEntry, onChunk: Parameters<ZipEntry['read']>
 
 /** The archive's files, from its central directory. */
 export async function openZip(source: ByteSource): Promise<ZipEntry[]> {
-  const zip = new ZipReader(readerOf(source), { useWebWorkers: false, checkCrc32: true });
+  // Some programs start a name with a slash. A name is only a label: whoever makes a path of one must check it.
+  const zip = new ZipReader(readerOf(source), {
+    useWebWorkers: false,
+    checkCrc32: true,
+    filenameValidation: 'tolerant',
+  });
   const entries = await zip.getEntries().catch(() => Promise.reject(new DamagedZip()));
   return entries
     .filter((entry) => !entry.directory)

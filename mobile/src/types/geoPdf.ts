@@ -1,4 +1,5 @@
 import type { Bounds } from './geometry';
+import type { FolderPath } from './library';
 
 /** Where a sheet lies, and how deep its tiles go. */
 export interface PlacedSheet {
@@ -8,9 +9,17 @@ export interface PlacedSheet {
   maxZoom: number;
 }
 
+/** Every page of a file is in one list or the other. Pages count from 1. */
+export interface DrawnPages {
+  maps: (PlacedSheet & { pageNumber: number })[];
+  leftOut: { pageNumber: number; why: string }[];
+}
+
 export interface GeoPdfLayer {
   id: string;
   name: string;
+  path: FolderPath;
+  createdAt: string;
   bounds: Bounds;
   maxZoom: number;
   rasterUri: string;
@@ -18,6 +27,8 @@ export interface GeoPdfLayer {
   opacity: number;
   visible: boolean;
   inHiddenFolder: boolean;
+  /** Its files are not on this device. */
+  missing: boolean;
 }
 
 export interface EncodedTile {
@@ -34,7 +45,7 @@ export type ToRenderer = { type: 'start'; sizeBytes: number } | { type: 'bytes';
 /** `progress` runs from 0 to 1. `done`, `refused` and `failed` end the exchange. */
 export type FromRenderer =
   | { type: 'read'; start: number; length: number; progress: number }
-  | { type: 'tiles'; tiles: EncodedTile[]; progress: number }
-  | { type: 'done'; sheet: PlacedSheet }
+  | { type: 'tiles'; pageNumber: number; tiles: EncodedTile[]; progress: number }
+  | ({ type: 'done' } & DrawnPages)
   | { type: 'refused'; message: string }
   | { type: 'failed' };

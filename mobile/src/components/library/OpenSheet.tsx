@@ -1,4 +1,4 @@
-import { ImportSheet } from '@/components/map/Layers/ImportSheet';
+import { ImportSheet } from '@/components/import/ImportSheet';
 import type { LibraryBrowser } from '@/hooks/library/useLibraryBrowser';
 import type { LibrarySheet } from '@/types/librarySheet';
 import { NewFolderSheet, RenameSheet } from './editSheets';

@@ -2,7 +2,7 @@
 import { buildPdf, lgiDict, viewport } from '@test/geoPdfs';
 import { distanceM } from '@/domain/geodesy/geodesic';
 import { wktOfCode } from './catalogue';
-import { readSheet } from './readSheet';
+import { readSheet } from '@test/firstSheet';
 
 /** Where the page's origin lies, when it is at `grid` in this projection. */
 async function placeInOgc(projection, grid, { description = '', unit = 1 } = {}) {

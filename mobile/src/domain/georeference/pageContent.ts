@@ -45,3 +45,19 @@ export function surveyPage(page: PdfValue): PageContent {
   visit([...page.at('Contents').list, ...page.inherited('Resources').at('XObject').values]);
   return content;
 }
+
+/** More than logos and swatches. */
+const PHOTOGRAPH_PIXELS = 1_000_000;
+
+export const isPhotographic = (content: PageContent): boolean => content.picturePixels >= PHOTOGRAPH_PIXELS;
+
+const hasMask = (picture: PdfValue) => ['SMask', 'Mask', 'SMaskInData'].some((key) => picture.stream!.has(key));
+
+/** A black-and-white scan that paints only its black. */
+const isStencil = (picture: PdfValue) => picture.stream!.getBool('ImageMask')?.value;
+
+/** Line work is made to be read on white. An orthophoto is not, and paper under its clear edge would hide its neighbour. */
+export function needsPaper({ drawn, pictures }: PageContent): boolean {
+  const maskedPixels = pictures.filter(hasMask).reduce((sum, picture) => sum + pixelCount(picture), 0);
+  return (drawn || pictures.some(isStencil)) && maskedPixels < PHOTOGRAPH_PIXELS;
+}

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { buildPdf, FRAME, lgiDict, placeInUtm14, utmSheet, viewport } from '@test/geoPdfs';
 import { distanceM } from '@/domain/geodesy/geodesic';
 import { wktOfCode } from './catalogue';
-import { readSheet } from './readSheet';
+import { readSheet } from '@test/firstSheet';
 import { PdfRefusal } from './refusals';
 import { planTiles } from './tilePlan';
 import { planPieces } from './warp';

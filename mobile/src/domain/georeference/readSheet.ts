@@ -1,5 +1,6 @@
 import { PDF } from '@libpdf/core';
 import type { Frame } from './frame';
+import { startsAsPdf } from './header';
 import { isoFrames } from './isoFrames';
 import { ogcFrames } from './ogcFrames';
 import { surveyPage, type PageContent } from './pageContent';
@@ -10,7 +11,7 @@ import { PdfRefusal } from './refusals';
 
 export interface Sheet {
   pdf: PDF;
-  /** The first page that has a map, from 1. */
+  /** From 1. */
   pageNumber: number;
   placement: Placement;
   content: PageContent;
@@ -18,16 +19,9 @@ export interface Sheet {
   unitIn: number;
 }
 
-/** Readers look this far for the header, past whatever a server or a mailer put in front. */
-const HEADER_BYTES = 1024;
 const END_BYTES = 65_536;
 
 const textOf = (bytes: Uint8Array) => new TextDecoder().decode(bytes);
-
-/** Needs only the file's first kilobyte. */
-export function checkIsPdf(bytes: Uint8Array): void {
-  if (!textOf(bytes.subarray(0, HEADER_BYTES)).includes('%PDF-')) throw new PdfRefusal('not_pdf');
-}
 
 /** The parsers would rebuild a file that was cut off, and show the part that arrived, or an older revision. */
 function checkIsWhole(bytes: Uint8Array): void {
@@ -67,26 +61,44 @@ async function open(bytes: Uint8Array): Promise<PDF> {
   return pdf;
 }
 
-function findSheet(pdf: PDF): Sheet {
-  const pages = pdf.getPages();
-  for (const { dict, index } of pages) {
-    const page = new PdfValue(pdf, dict);
-    const placement = placePage(page);
-    if (!placement) continue;
-    // Looking at an encrypted page's pictures would decrypt them, and so copy most of the file.
-    const content = pdf.isEncrypted ? { pictures: [], picturePixels: 0, drawn: true } : surveyPage(page);
-    return { pdf, pageNumber: index + 1, placement, content, unitIn: (page.at('UserUnit').number || 1) / 72 };
-  }
-  throw new PdfRefusal(pages.length > 0 ? 'no_georeference' : 'damaged');
+function sheetOf(pdf: PDF, page: PdfValue, pageNumber: number): Sheet {
+  const placement = placePage(page);
+  if (!placement) throw new PdfRefusal('no_georeference');
+  // Looking at an encrypted page's pictures would decrypt them, and so copy most of the file.
+  const content = pdf.isEncrypted ? { pictures: [], picturePixels: 0, drawn: true } : surveyPage(page);
+  return { pdf, pageNumber, placement, content, unitIn: (page.at('UserUnit').number || 1) / 72 };
 }
 
-/** Finds the map in a file. Every failure is a `PdfRefusal`. */
-export async function readSheet(bytes: Uint8Array): Promise<Sheet> {
-  checkIsPdf(bytes);
+const asRefusal = (error: unknown) => (error instanceof PdfRefusal ? error : new PdfRefusal('damaged'));
+
+interface Pages {
+  /** At least one. */
+  sheets: Sheet[];
+  refused: { pageNumber: number; refusal: PdfRefusal }[];
+}
+
+function findSheets(pdf: PDF): Pages {
+  const { sheets, refused }: Pages = { sheets: [], refused: [] };
+  for (const { dict, index } of pdf.getPages()) {
+    try {
+      sheets.push(sheetOf(pdf, new PdfValue(pdf, dict), index + 1));
+    } catch (error) {
+      refused.push({ pageNumber: index + 1, refusal: asRefusal(error) });
+    }
+  }
+  if (sheets.length > 0) return { sheets, refused };
+  // A map that cannot be placed says more than the cover before it.
+  const telling = refused.find(({ refusal }) => refusal.reason !== 'no_georeference') ?? refused[0];
+  throw telling?.refusal ?? new PdfRefusal('damaged');
+}
+
+/** Finds the map on each page of a file. Every failure is a `PdfRefusal`. */
+export async function readSheets(bytes: Uint8Array): Promise<Pages> {
+  if (!startsAsPdf(bytes)) throw new PdfRefusal('not_pdf');
   checkIsWhole(bytes);
   try {
-    return findSheet(await open(bytes));
+    return findSheets(await open(bytes));
   } catch (error) {
-    throw error instanceof PdfRefusal ? error : new PdfRefusal('damaged');
+    throw asRefusal(error);
   }
 }

@@ -1,4 +1,7 @@
 import { Refusal } from '@/utils/refusal';
+import { MAX_FILE_MB } from './limits';
+
+export const pdfTooLarge = () => new Refusal(`This file is larger than ${MAX_FILE_MB} MB`);
 
 const MESSAGES = {
   no_georeference: () => 'This PDF has no map coordinates',
@@ -13,12 +16,20 @@ const MESSAGES = {
   off_the_map: () => 'This map cannot be placed: its frame reaches a pole or the edge of the world.',
 } satisfies Record<string, (name: string) => string>;
 
+const OF_PAGE: Partial<Record<keyof typeof MESSAGES, string>> = {
+  no_georeference: 'No map coordinates.',
+  damaged: 'Damaged or incomplete.',
+};
+
 /** Why a file cannot be laid on the map. `subject` is the file's own name for what we do not know. */
 export class PdfRefusal extends Refusal {
   readonly reason: keyof typeof MESSAGES;
+  /** The words for one page of a file whose other pages are imported. */
+  readonly ofPage: string;
 
   constructor(reason: keyof typeof MESSAGES, subject = 'unnamed') {
     super(MESSAGES[reason](`“${subject.slice(0, 80)}”`));
     this.reason = reason;
+    this.ofPage = OF_PAGE[reason] ?? this.message;
   }
 }

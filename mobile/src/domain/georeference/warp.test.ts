@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { buildPdf, utmSheet, viewport } from '@test/geoPdfs';
 import { MAX_TILES } from './limits';
 import { applyAffine, areaOf, gap } from '@/domain/plane';
-import { readSheet } from './readSheet';
+import { readSheet } from '@test/firstSheet';
 import { childCount, planTiles } from './tilePlan';
 import { pageToPixels, planPieces } from './warp';
 

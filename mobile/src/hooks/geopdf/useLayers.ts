@@ -5,7 +5,7 @@ import { tileSource } from '@/services/geopdf/files';
 import { changeLayer, readLayers, type LayerChange } from '@/services/geopdf/records';
 import type { TileOverlay } from '@/types/map';
 
-/** The account's GeoPDFs, the newest first. */
+/** The account's GeoPDFs, from the top down. */
 export const useLayers = () => useLibraryQuery(['layers'], readLayers);
 
 /** Switches a GeoPDF on or off, or sets its opacity. */
@@ -20,7 +20,7 @@ export function useOverlays(): TileOverlay[] {
   return useMemo(
     () =>
       (layers ?? [])
-        .filter((layer) => layer.visible && !layer.inHiddenFolder)
+        .filter((layer) => layer.visible && !layer.inHiddenFolder && !layer.missing)
         .map(({ id, bounds, maxZoom, opacity, rasterUri }) => ({
           id,
           bounds,

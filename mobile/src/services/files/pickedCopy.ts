@@ -24,6 +24,11 @@ export async function takeCopy({ uri }: DocumentPickerAsset): Promise<string> {
   }
 }
 
+/** For a file that will not be read. */
+export function dropPicked({ uri }: DocumentPickerAsset): void {
+  if (Platform.OS === 'ios') releaseCopy(uri);
+}
+
 export async function fileSource(uri: string): Promise<ByteSource> {
   const file = new File(uri);
   const sizeBytes = file.size;

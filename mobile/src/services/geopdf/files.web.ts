@@ -1,5 +1,5 @@
 // The browser has no documents folder. Each map's folder is a cache of that name, whose keys are the files' paths.
-import type { DocumentPickerAsset } from 'expo-document-picker';
+import type { PickedFile } from '@/types/files';
 import type { EncodedTile } from '@/types/geoPdf';
 import type { TileOverlay } from '@/types/map';
 import { decodeBase64 } from '@/utils/base64';
@@ -10,15 +10,13 @@ async function readFile(path: string): Promise<Blob | undefined> {
   return (await caches.match(`/${path}`, { cacheName }))?.blob();
 }
 
-export async function keepSource(id: string, { file }: DocumentPickerAsset): Promise<number> {
+export async function keepSource(id: string, picked: PickedFile): Promise<void> {
+  const file = await (await fetch(picked.uri)).blob();
   await (await caches.open(mapFolder(id))).put(`/${sourcePath(id)}`, new Response(file));
-  return file!.size;
 }
 
-export const releasePick = async (picked: DocumentPickerAsset): Promise<void> => URL.revokeObjectURL(picked.uri);
-
-export async function readSourceBase64(id: string, start: number, length: number): Promise<string> {
-  const range = (await readFile(sourcePath(id)))!.slice(start, start + length);
+export async function readBase64(picked: PickedFile, start: number, length: number): Promise<string> {
+  const range = new Blob([(await picked.read(start, length)) as BlobPart]);
   const reader = new FileReader();
   await new Promise((resolve, reject) => {
     reader.onload = resolve;
@@ -49,6 +47,18 @@ export function tileSource(rasterUri: string): TileOverlay['source'] {
 export async function listStoredMaps(): Promise<string[]> {
   const prefix = mapFolder('');
   return (await caches.keys()).filter((name) => name.startsWith(prefix)).map((name) => name.slice(prefix.length));
+}
+
+export async function moveStoredMap(fromId: string, toId: string): Promise<void> {
+  const [from, to] = [await caches.open(mapFolder(fromId)), await caches.open(mapFolder(toId))];
+  try {
+    for (const key of await from.keys()) await to.put(key.url.replace(fromId, toId), (await from.match(key))!);
+  } catch (error) {
+    // Half of a map would pass for the whole.
+    await removeStoredMap(toId);
+    throw error;
+  }
+  await removeStoredMap(fromId);
 }
 
 export async function removeStoredMap(id: string): Promise<void> {

@@ -1,45 +1,71 @@
+import { randomUUID } from 'expo-crypto';
+import { endOf, MAX_LEVELS } from '@/domain/library/folderTree';
 import { read, write, type Sql } from '@/services/storage/database';
-import { insertNode } from '@/services/storage/library/nodes';
+import { freeFolderName, insertNodes, type NewNode } from '@/services/storage/library/nodes';
+import { parentsOf, readPath, readPaths } from '@/services/storage/library/tree';
 import type { GeoPdfLayer, PlacedSheet } from '@/types/geoPdf';
 import type { Bounds } from '@/types/geometry';
+import { listStoredMaps } from './files';
 import { sourcePath, tilesFolder } from './paths';
 
-interface NewGeoPdf extends PlacedSheet {
+export interface NewGeoPdf extends PlacedSheet {
   id: string;
   name: string;
-  folderId: string | null;
 }
 
-export function insertGeoPdf(account: string, map: NewGeoPdf): Promise<void> {
-  const { id, name, folderId, bounds, cornerCoords, maxZoom } = map;
-  const { north, south, east, west } = bounds;
+/** Adds the maps of one file, several of them in a folder named `title`, and returns the first row that it added. */
+export function insertGeoPdfs(
+  account: string,
+  { folderId, title }: { folderId: string | null; title: string },
+  maps: NewGeoPdf[],
+): Promise<NewNode | undefined> {
   return write(['library'], async (sql) => {
-    await insertNode(sql, account, { id, kind: 'geopdf', name, folderId });
-    await sql.run(
-      `INSERT INTO geopdfs (id, north, south, east, west, corner_coords, max_zoom, file_uri, raster_uri)
-       VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-      [id, north, south, east, west, JSON.stringify(cornerCoords), maxZoom, sourcePath(id), tilesFolder(id)],
-    );
+    const path = await readPath(sql, account, folderId);
+    const nodes: NewNode[] = [];
+    if (maps.length > 1 && path.length < MAX_LEVELS) {
+      const name = await freeFolderName(sql, account, endOf(path), title);
+      nodes.push({ id: randomUUID(), kind: 'folder', name, folderId: endOf(path), open: true });
+    }
+    const homeId = nodes[0]?.id ?? endOf(path);
+    for (const { id, name } of maps) nodes.push({ id, kind: 'geopdf', name, folderId: homeId });
+    await insertNodes(sql, account, nodes);
+
+    // The last row lies on top, and that should be the first page.
+    for (const { id, bounds, cornerCoords, maxZoom } of [...maps].reverse()) {
+      const { north, south, east, west } = bounds;
+      await sql.run(
+        `INSERT INTO geopdfs (id, north, south, east, west, corner_coords, max_zoom, file_uri, raster_uri)
+         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+        [id, north, south, east, west, JSON.stringify(cornerCoords), maxZoom, sourcePath(id), tilesFolder(id)],
+      );
+    }
+    return nodes[0];
   });
 }
 
-type LayerRow = Omit<GeoPdfLayer, 'bounds' | 'visible' | 'inHiddenFolder'> &
-  Bounds & { visible: number; onMap: number };
+type LayerRow = Pick<GeoPdfLayer, 'id' | 'name' | 'createdAt' | 'maxZoom' | 'rasterUri' | 'opacity'> &
+  Bounds & { folderId: string | null; visible: number; onMap: number };
 
-/** The account's live GeoPDFs, the newest first. */
+/** The account's live GeoPDFs, from the top down. */
 export async function readLayers(sql: Sql, account: string): Promise<GeoPdfLayer[]> {
   const rows = await sql.all<LayerRow>(
-    `SELECT g.id, n.name, north, south, east, west, max_zoom AS maxZoom, raster_uri AS rasterUri, opacity, visible,
+    `SELECT g.id, n.name, n.parent_id AS folderId, n.created_at AS createdAt, north, south, east, west,
+       max_zoom AS maxZoom, raster_uri AS rasterUri, opacity, visible,
        g.id IN (SELECT id FROM geopdfs CROSS JOIN nodes_on_map USING (id)) AS onMap
      FROM geopdfs g CROSS JOIN nodes n USING (id)
      WHERE n.account = ? AND n.deleted_at IS NULL ORDER BY g.rowid DESC`,
     [account],
   );
-  return rows.map(({ north, south, east, west, visible, onMap, ...row }) => ({
+  if (rows.length === 0) return [];
+  const pathTo = await readPaths(sql, account, parentsOf(rows));
+  const stored = new Set(await listStoredMaps());
+  return rows.map(({ north, south, east, west, visible, onMap, folderId, ...row }) => ({
     ...row,
+    path: pathTo(folderId),
     bounds: { north, south, east, west },
     visible: Boolean(visible),
     inHiddenFolder: !onMap,
+    missing: !stored.has(row.id),
   }));
 }
 

@@ -22,13 +22,17 @@ export function keepSwept(): () => void {
   return purged.subscribe(trySweep);
 }
 
-/** Spares a map's files while `work` makes them, and removes them afterwards unless it has made their record. */
-export async function whileImporting(id: string, work: () => Promise<void>): Promise<void> {
-  importing.add(id);
+/** `work` calls `spare` before it makes a map's files. They are removed when it ends, unless it has made their record. */
+export async function whileImporting<T>(work: (spare: (id: string) => string) => Promise<T>): Promise<T> {
+  const ids: string[] = [];
   try {
-    await work();
+    return await work((id) => {
+      ids.push(id);
+      importing.add(id);
+      return id;
+    });
   } finally {
-    importing.delete(id);
+    for (const id of ids) importing.delete(id);
     await trySweep();
   }
 }

@@ -1,5 +1,5 @@
 import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDraft } from '@/contexts/DraftContext';
 import { useMapTool, type Tool } from '@/contexts/MapToolContext';
@@ -7,14 +7,12 @@ import { useLocationAccess } from '@/hooks/useLocationAccess';
 import { colors } from '@/theme';
 import type { TabRoutes } from '@/types/navigation';
 import { DiscardDraft } from '../DiscardDraft';
-import { LayersSheet } from '../Layers/LayersSheet';
 import { ToolButton } from './ToolButton';
 
-export function Toolbar() {
+export function Toolbar({ layersOpen, onLayers }: { layersOpen: boolean; onLayers(open: boolean): void }) {
   const { status, draft } = useDraft();
   const { tool, actions } = useMapTool();
   const { access, request } = useLocationAccess();
-  const [layersOpen, setLayersOpen] = useState(false);
   // A tool is asked for through the route, by this bar or by another screen, and waits there while a draft is in its way.
   const navigation = useNavigation<NavigationProp<TabRoutes, 'Map'>>();
   const asked = useRoute<RouteProp<TabRoutes, 'Map'>>().params?.tool;
@@ -23,6 +21,7 @@ export function Toolbar() {
 
   const open = useEffectEvent((next: Tool) => {
     actions.open(next);
+    onLayers(false);
     forget();
     if (next === 'gps' && access !== 'granted') void request();
   });
@@ -43,10 +42,12 @@ export function Toolbar() {
         icon="show-chart"
         label="Profile"
         active={tool === 'profile'}
-        onPress={() => actions.open('profile')}
+        onPress={() => {
+          actions.open('profile');
+          onLayers(false);
+        }}
       />
-      <ToolButton icon="layers" label="Layers" active={layersOpen} onPress={() => setLayersOpen(true)} />
-      {layersOpen && <LayersSheet onClose={() => setLayersOpen(false)} />}
+      <ToolButton icon="layers" label="Layers" active={layersOpen} onPress={() => onLayers(!layersOpen)} />
       {blocked && <DiscardDraft onKeep={forget} />}
     </View>
   );

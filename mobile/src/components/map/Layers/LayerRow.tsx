@@ -4,11 +4,13 @@ import { Control } from '@/components/shared/Control';
 import { Icon } from '@/components/shared/Icon';
 import { Slider } from '@/components/shared/Slider';
 import { Text } from '@/components/shared/Text';
+import type { LabelledLayer } from '@/domain/georeference/layerLabels';
+import { formatPath } from '@/domain/library/wording';
 import { colors, space, touchTarget } from '@/theme';
-import type { GeoPdfLayer } from '@/types/geoPdf';
+import { formatDate } from '@/utils/formatDate';
 
 interface Props {
-  layer: GeoPdfLayer;
+  layer: LabelledLayer;
   onChange(change: { visible: boolean } | { opacity: number }): void;
 }
 
@@ -25,7 +27,7 @@ export function LayerRow({ layer, onChange }: Props) {
     <View style={styles.layer}>
       <Control
         role="switch"
-        aria-label={layer.name}
+        aria-label={layer.label}
         aria-checked={layer.visible}
         onPress={() => onChange({ visible: !layer.visible })}
         style={styles.row}
@@ -33,15 +35,19 @@ export function LayerRow({ layer, onChange }: Props) {
         <Icon name={layer.visible ? 'check-box' : 'check-box-outline-blank'} />
         <View style={styles.grows}>
           <Text bold numberOfLines={2}>
-            {layer.name}
+            {layer.label}
           </Text>
+          <Text size="detail" color="inkMuted" numberOfLines={2}>
+            {formatPath(layer.path.slice(-2))} · {formatDate(layer.createdAt)}
+          </Text>
+          {layer.missing && <Text size="detail">Its files are not on this phone. Import it again in the Library.</Text>}
           {layer.inHiddenFolder && <Text size="detail">Not shown while its folder is hidden</Text>}
         </View>
       </Control>
       <View style={styles.row}>
         <Text size="detail">Opacity</Text>
         <Slider
-          label={`Opacity of ${layer.name}`}
+          label={`Opacity of ${layer.label}`}
           value={percent}
           valueText={`${percent} %`}
           max={100}

@@ -1,7 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useAccount } from '@/contexts/AccountContext';
-import { importGeoPdf, mapNameOf, pickPdf, RENDERER_STOPPED, type Renderer } from '@/services/geopdf/importGeoPdf';
+import { useSettings } from '@/contexts/SettingsContext';
+import { pickFile, titleOf, withPickedFile } from '@/services/files/pickedFile';
+import { RENDERER_STOPPED, type Renderer } from '@/services/geopdf/importGeoPdf';
+import { importFile } from '@/services/import/importFile';
 import type { FromRenderer, ToRenderer } from '@/types/geoPdf';
+import type { ImportReport } from '@/types/import';
 import { createMailbox } from '@/utils/mailbox';
 import { explain, Refusal } from '@/utils/refusal';
 
@@ -17,13 +21,22 @@ interface PageHandlers {
 type ImportState =
   | { step: 'picking' }
   | { step: 'working'; name: string; percent: number; page?: PageHandlers }
+  | ({ step: 'done' } & ImportReport)
   | { step: 'failed'; message: string };
 
-/** Picks a file and imports it, once for each mount; unmounting cancels. `onEnd` is called unless it fails. */
-export function useImport(folderId: string | null, onEnd: () => void): ImportState {
+export interface ImportRequest {
+  folderId: string | null;
+  /** The GeoPDF without files that the file is picked for. */
+  missingId?: string;
+}
+
+/** Picks a file and imports it, once for each mount; unmounting cancels. `onEnd` is called if there is nothing to tell. */
+export function useImport({ folderId, missingId }: ImportRequest, onEnd: () => void): ImportState {
   const account = useAccount();
   const [state, setState] = useState<ImportState>({ step: 'picking' });
   const end = useEffectEvent(onEnd);
+  const { units } = useSettings().settings;
+  const currentUnits = useEffectEvent(() => units);
 
   useEffect(() => {
     let mounted = true;
@@ -42,23 +55,31 @@ export function useImport(folderId: string | null, onEnd: () => void): ImportSta
       return { send, mailbox };
     }
 
-    async function run() {
-      const picked = await pickPdf();
-      if (!picked) return;
-      setState({ step: 'working', name: mapNameOf(picked), percent: 0 });
-      const onProgress = (share: number) => update({ percent: Math.floor(100 * share) });
-      await importGeoPdf({ account, folderId, picked, openRenderer, onProgress });
+    let shownPercent = 0;
+    function onProgress(share: number) {
+      if (!mounted) throw new Error('Cancelled');
+      const percent = Math.floor(100 * share);
+      if (percent !== shownPercent) update({ percent });
+      shownPercent = percent;
+    }
+
+    async function run(): Promise<ImportReport> {
+      const picked = await pickFile();
+      if (!picked) return { lines: [] };
+      setState({ step: 'working', name: titleOf(picked), percent: 0 });
+      const options = { openRenderer, missingId, units: currentUnits() };
+      return withPickedFile(picked, (file) => importFile({ account, folderId, file, onProgress }, options));
     }
 
     run().then(
-      () => mounted && end(),
+      (report) => mounted && (report.lines.length > 0 ? setState({ step: 'done', ...report }) : end()),
       (error) => mounted && setState({ step: 'failed', message: explain(error, FAILED) }),
     );
     return () => {
       mounted = false;
       stop(new Error('Cancelled'));
     };
-  }, [account, folderId]);
+  }, [account, folderId, missingId]);
 
   return state;
 }

@@ -1,8 +1,8 @@
 // pdf.js decodes all of a page's pictures before it draws any part of it, which for an orthophoto takes gigabytes.
 // So each piece of such a page is drawn from an excerpt: a copy of the file with only the pictures that the piece shows.
 import { PdfArray, PdfDict, PdfName, PdfNumber, PdfStream, type PdfRef } from '@libpdf/core';
-import type { PdfValue } from './pdfValue';
-import { canCrop, createCropper, pictureSize, pixelCount } from './picture';
+import type { PdfValue } from '@/domain/georeference/pdfValue';
+import { canCrop, createCropper, pictureSize, pixelCount } from '@/domain/georeference/picture';
 import {
   applyAffine,
   boxOf,
@@ -15,7 +15,7 @@ import {
   type Box,
   type Xy,
 } from '@/domain/plane';
-import type { Sheet } from './readSheet';
+import type { Sheet } from '@/domain/georeference/readSheet';
 
 /** The most that a canvas may hold on iOS. */
 const LARGE_PICTURE_PIXELS = 2 ** 24;
@@ -24,7 +24,8 @@ const MANY_PIXELS = 50_000_000;
 /** Room for the pixels that smoothing reads beyond a piece. */
 const MARGIN_PX = 8;
 
-// The library writes five decimals, which would move whatever a small matrix places.
+// The library writes five decimals, which would move whatever a small matrix places. It has no setting for that,
+// so its version is pinned to the one that this was checked against.
 PdfNumber.prototype.toBytes = function (writer) {
   writer.writeAscii(Number.isInteger(this.value) ? `${this.value}` : this.value.toFixed(15));
 };

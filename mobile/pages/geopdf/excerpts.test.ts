@@ -2,9 +2,9 @@ import { buildPdf, utmSheet } from '@test/geoPdfs';
 import fc from 'fast-check';
 import { deflateSync } from 'node:zlib';
 import { createExcerpter, needsExcerpts } from './excerpts';
-import { createCropper } from './picture';
+import { createCropper } from '@/domain/georeference/picture';
 import { boxOf } from '@/domain/plane';
-import { readSheet } from './readSheet';
+import { readSheet } from '@test/firstSheet';
 
 const sheetOf = (pictures, entries = '') => readSheet(buildPdf({ entries: `${utmSheet().iso} ${entries}`, pictures }));
 const picture = (side, filter, text = 'pixels') => ({ width: side, height: side, filter, data: Buffer.from(text) });

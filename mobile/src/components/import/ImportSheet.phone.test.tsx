@@ -1,5 +1,4 @@
 // The phone's side of an import, over expo-file-system's own in-memory disk. The tests play the renderer's part.
-import CommunitySlider from '@react-native-community/slider';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, configure, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
@@ -7,7 +6,9 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { writeAsStringAsync } from 'expo-file-system/legacy';
 import { Modal, Platform } from 'react-native';
+import { slide } from '@test/slider';
 import { watchStatements } from '@test/sqlite';
+import { LayersPanel } from '@/components/map/Layers/LayersPanel';
 import { SheetStack } from '@/components/modals/SheetStack';
 import { useOverlays } from '@/hooks/geopdf/useLayers';
 import { keepSwept } from '@/services/geopdf/sweep';
@@ -17,12 +18,13 @@ import { createFolder, setFolderHidden } from '@/services/storage/library/nodes'
 import { deleteNodes } from '@/services/storage/library/operations';
 import { expireOperation, readUndoOffers } from '@/services/storage/library/undo';
 import { ImportSheet } from './ImportSheet';
-import { LayersSheet } from './LayersSheet';
 
 let mockAccount;
 const mockPage = { props: undefined, received: [] };
 
 jest.mock('@/contexts/AccountContext', () => ({ useAccount: () => mockAccount }));
+jest.mock('@/contexts/SettingsContext', () => ({ useSettings: () => ({ settings: { units: 'metric' } }) }));
+jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true, useNavigation: () => ({}) }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-asset', () => ({
   Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///app/geopdf.html' }) }) },
@@ -52,7 +54,8 @@ configure({ asyncUtilTimeout: 20_000 });
 
 const SOURCE = '%PDF-1.7 the whole file';
 const SHEET = { bounds: { north: 2, south: 1, east: 4, west: 3 }, cornerCoords: [[2, 3]], maxZoom: 15 };
-const TILES = { type: 'tiles', tiles: [{ z: 15, x: 7, y: 9, base64: btoa('a tile') }], progress: 0.5 };
+const DONE = { type: 'done', maps: [{ pageNumber: 1, ...SHEET }], leftOut: [] };
+const TILES = { type: 'tiles', pageNumber: 1, tiles: [{ z: 15, x: 7, y: 9, base64: btoa('a tile') }], progress: 0.5 };
 
 const queries = new QueryClient({ defaultOptions: { queries: { retry: false, networkMode: 'always' } } });
 storedChanges.subscribe((topic) => queries.invalidateQueries({ queryKey: [topic] }));
@@ -96,7 +99,7 @@ async function begin(options) {
 }
 
 async function finish({ onClose }) {
-  await say({ type: 'done', sheet: SHEET });
+  await say(DONE);
   await waitFor(() => expect(onClose).toHaveBeenCalled());
   return (await records()).at(-1).id;
 }
@@ -178,7 +181,7 @@ test.each([
       watchStatements((sql) => {
         if (sql.includes('INSERT INTO geopdfs')) throw new Error('disk I/O error');
       });
-      return say({ type: 'done', sheet: SHEET });
+      return say(DONE);
     },
     /free space/,
   ],
@@ -195,7 +198,7 @@ test.each([
 ])('%s leaves no record and no files, even if the page then finishes', async (_, cancel) => {
   await begin();
   cancel();
-  await say({ type: 'done', sheet: SHEET });
+  await say(DONE);
   await expectNothingKept();
 });
 
@@ -230,10 +233,10 @@ test("Layers sets what the map draws, which leaves out hidden folders and other 
   const { result } = renderHook(useOverlays, { wrapper });
   const expectOpacities = (wanted) =>
     waitFor(() => expect(result.current.map(({ opacity }) => opacity)).toEqual(wanted));
-  render(<LayersSheet onClose={jest.fn()} />, { wrapper });
+  render(<LayersPanel onClose={jest.fn()} />, { wrapper });
 
   const slider = await screen.findByRole('adjustable', { name: 'Opacity of Soil' });
-  fireEvent(screen.UNSAFE_getByType(CommunitySlider), 'valueChange', 40);
+  await slide('Opacity of Soil', 0.4);
   fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
   expect(slider).toHaveAccessibilityValue({ text: '35 %' });
   await expectOpacities([0.35]);

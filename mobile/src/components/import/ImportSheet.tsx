@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import { Sheet } from '@/components/modals/Sheet';
+import { useStackShown } from '@/components/modals/SheetStack';
+import { Button } from '@/components/shared/Button';
+import { EmbeddedPage } from '@/components/shared/EmbeddedPage';
+import { Notice } from '@/components/shared/Notice';
+import { useImport, type ImportRequest } from '@/hooks/import/useImport';
+import renderer from '../../../generated/geopdf.html';
+import { ProgressSheet } from './ProgressSheet';
+import { ReportSheet } from './ReportSheet';
+
+interface Props extends ImportRequest {
+  onClose(): void;
+}
+
+/**
+ * Opens the file picker, then shows the import's progress and how it ended. It waits for its <SheetStack> to show,
+ * since iOS drops one of two presentations that start together.
+ */
+export const ImportSheet = (props: Props) => useStackShown() && <Import {...props} />;
+
+function Import({ onClose, ...request }: Props) {
+  const state = useImport(request, onClose);
+  const title = 'Import';
+
+  switch (state.step) {
+    case 'picking':
+      return null;
+    case 'failed':
+      return (
+        <Sheet title={title} onClose={onClose} footer={<Button label="Close" onPress={onClose} />}>
+          <Notice text={state.message} />
+        </Sheet>
+      );
+    case 'done':
+      return <ReportSheet title={title} report={state} onClose={onClose} />;
+    case 'working':
+      return (
+        <ProgressSheet title={title} name={state.name} percent={state.percent} onCancel={onClose}>
+          {state.page && (
+            // Unseen, but laid out: phones suspend a WebView that is not on the screen.
+            <View aria-hidden style={styles.renderer}>
+              <EmbeddedPage page={renderer} title="GeoPDF renderer" {...state.page} />
+            </View>
+          )}
+        </ProgressSheet>
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  renderer: { position: 'absolute', width: 1, height: 1, opacity: 0.01, overflow: 'hidden' },
+});
