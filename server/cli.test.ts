@@ -40,6 +40,20 @@ test('answers on its health route, and shuts down cleanly even with a silent con
   assert.equal((await ended).code, 0);
 });
 
+test('says how to get imagery only when there is none', async (t) => {
+  async function greeting(env) {
+    const { child } = launch(t, env);
+    let said = '';
+    for await (const chunk of child.stdout) {
+      said += chunk;
+      child.kill('SIGTERM');
+    }
+    return said;
+  }
+  assert.match(await greeting({}), /no imagery\. Import a GeoPDF.*set BASEMAP/);
+  assert.doesNotMatch(await greeting({ BASEMAP: `${await mockServer(t, () => undefined)}/{z}/{x}/{y}` }), /imagery/);
+});
+
 test('a request under way at shutdown is answered', async (t) => {
   const tile = await paint(() => [200, 0, 0])
     .png()

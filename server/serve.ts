@@ -4,6 +4,7 @@ import { buildApp } from './app';
 import { wrongSetting, type Config } from './config';
 
 const GRACE_MS = 3000;
+const NO_IMAGERY = 'The map has no imagery. Import a GeoPDF in the app, or set BASEMAP.';
 
 function blameAddress({ code }: NodeJS.ErrnoException, { host, port }: Config): Error {
   if (code === 'EADDRINUSE') return wrongSetting('PORT', `${port} is in use; choose another`);
@@ -30,4 +31,5 @@ export async function serve(config: Config, webDir: string): Promise<void> {
   const host = ['0.0.0.0', '::'].includes(config.host) ? '127.0.0.1' : config.host;
   const address = `${isIPv6(host) ? `[${host}]` : host}:${port}`;
   console.log(`Field Mapping is running at http://${address}`);
+  if (!config.basemap) console.log(NO_IMAGERY);
 }

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { copyFileSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import released from '../../mobile/test/version1/session.json';
 import { ANA, scratchFolder, testApp } from '../test/backend';
 import { databaseFile, openDatabase } from './database';
 import { Accounts } from './store';
@@ -168,4 +169,16 @@ test('accounts that an earlier release left in a write-ahead log are taken into 
   assert.equal(await statusOf(app, '/auth/login', ANA), 200);
   assert.deepEqual(readdirSync(DATA_DIR), ['accounts.db']);
   assert.equal(await statusOf(app, '/account/deletion', {}, { token }), 200);
+});
+
+test('the accounts and sessions that version 0.1.1 stored still work', async (t) => {
+  const DATA_DIR = scratchFolder(t);
+  copyFileSync(new URL('../test/version1/accounts.db', import.meta.url), databaseFile(DATA_DIR));
+  const app = await testApp(t, { DATA_DIR });
+  const { account, token } = released.token;
+  const checkSession = () => statusOf(app, '/auth/session', undefined, { method: 'GET', token });
+  assert.equal(await statusOf(app, '/auth/login', { email: account, password: 'correct horse battery' }), 200);
+  assert.equal(await checkSession(), 204);
+  await post(app, '/auth/logout', {}, { token });
+  assert.equal(await checkSession(), 401);
 });

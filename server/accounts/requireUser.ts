@@ -7,7 +7,16 @@ export const tokenOf = (request: FastifyRequest): string =>
 
 export const notSignedIn = () => new HttpError(401, 'Sign in again');
 
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set by `requireUser`. */
+    userId: string;
+  }
+}
+
 /** An `onRequest` hook that lets only signed-in users through. */
 export const requireUser = (accounts: Accounts) => async (request: FastifyRequest) => {
-  if (!(await accounts.userIdOf(tokenOf(request)))) throw notSignedIn();
+  const userId = await accounts.userIdOf(tokenOf(request));
+  if (!userId) throw notSignedIn();
+  request.userId = userId;
 };

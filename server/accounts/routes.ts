@@ -2,13 +2,15 @@ import { normalizeIP } from '@fastify/rate-limit';
 import {
   credentialsSchema,
   deletionBodySchema,
+  type Credentials,
   type DeletionReply,
   type SessionReply,
 } from '@field-mapping/contract/auth';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import fastq from 'fastq';
 import { randomUUID } from 'node:crypto';
 import { HttpError, spend } from '../http';
-import { notSignedIn, tokenOf } from './requireUser';
+import { notSignedIn, requireUser, tokenOf } from './requireUser';
 import type { Accounts } from './store';
 
 const emailOf = (request: FastifyRequest): string => credentialsSchema.parse(request.body).email;
@@ -25,22 +27,32 @@ export async function accountRoutes(app: FastifyInstance, { accounts }: { accoun
     app.createRateLimit({ max: 50, timeWindow: '5 minutes', keyGenerator: emailOf }),
   ];
 
-  app.post('/auth/signup', async (request, reply): Promise<SessionReply> => {
-    const token = await accounts.signUp(credentialsSchema.parse(request.body));
-    if (!token) throw new HttpError(409, 'Account already exists');
-    reply.code(201);
-    return { token };
-  });
-
-  app.post('/auth/login', async (request, reply): Promise<SessionReply> => {
+  async function logIn({ request, reply }: { request: FastifyRequest; reply: FastifyReply }): Promise<SessionReply> {
     const credentials = credentialsSchema.parse(request.body);
-    // Counted first and given back on success, so that guesses sent all at once are counted too.
     for (const limit of guessLimits) await spend(limit, request, reply);
     const token = await accounts.logIn(credentials);
     if (!token) throw new HttpError(401, 'Wrong e-mail or password');
     for (const limit of guessLimits) await limit(request, { refund: true });
     return { token };
+  }
+
+  // Password hashing shares Node's four worker threads with tiles and files, so each queue takes only one.
+  // Taking sign-ins in turn also means that a right password is refunded before the next attempt is counted.
+  const signUps = fastq.promise((credentials: Credentials) => accounts.signUp(credentials), 1);
+  const logIns = fastq.promise(logIn, 1);
+
+  app.post('/auth/signup', async (request, reply): Promise<SessionReply> => {
+    const token = await signUps.push(credentialsSchema.parse(request.body));
+    if (!token) throw new HttpError(409, 'Account already exists');
+    reply.code(201);
+    return { token };
   });
+
+  app.post('/auth/login', (request, reply) => logIns.push({ request, reply }));
+
+  app.get('/auth/session', { onRequest: requireUser(accounts) }, (_, reply) =>
+    reply.header('cache-control', 'no-store').code(204).send(),
+  );
 
   app.post('/auth/logout', async (request, reply) => {
     await accounts.logOut(tokenOf(request));

@@ -1,7 +1,9 @@
 import { deletionReplySchema, sessionReplySchema, type Credentials } from '@field-mapping/contract/auth';
 import { isAxiosError } from 'axios';
 import { ZodError } from 'zod';
-import { bearer, publicApi } from './client';
+import { bearer, publicApi, statusOf } from './client';
+
+const PROBE_TIMEOUT_MS = 3000;
 
 export type Entry = 'login' | 'signup';
 
@@ -14,8 +16,19 @@ export async function fetchToken(entry: Entry, credentials: Credentials): Promis
   return sessionReplySchema.parse(data).token;
 }
 
+/** Only the backend answers 204. A Wi-Fi network's own page comes with a 200. */
+const validateStatus = (status: number) => status === 204;
+
 export async function revokeToken(token: string): Promise<void> {
-  await publicApi.post('/auth/logout', {}, { headers: bearer(token) });
+  await publicApi.post('/auth/logout', {}, { headers: bearer(token), validateStatus });
+}
+
+/** Whether the backend still takes the token. Null when it does not say. */
+export function isTokenValid(token: string): Promise<boolean | null> {
+  return publicApi.get('/auth/session', { headers: bearer(token), timeout: PROBE_TIMEOUT_MS, validateStatus }).then(
+    () => true,
+    (error: unknown) => (statusOf(error) === 401 ? false : null),
+  );
 }
 
 /** Resolves only on the backend's own receipt. */
@@ -26,7 +39,7 @@ export async function postDeletion(id: string, token: string | null): Promise<vo
 
 /** A device can have a network and still no way to the backend. */
 export function isBackendReachable(): Promise<boolean> {
-  return publicApi.get<{ status?: string }>('/health', { timeout: 3000 }).then(
+  return publicApi.get<{ status?: string }>('/health', { timeout: PROBE_TIMEOUT_MS }).then(
     ({ data }) => data.status === 'ok',
     () => false,
   );

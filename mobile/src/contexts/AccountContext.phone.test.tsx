@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import released from '@test/version1/session.json';
 import { watchStatements } from '@test/sqlite';
 import { AxiosError } from 'axios';
 import { api, publicApi } from '@/api/client';
@@ -8,6 +9,7 @@ import { SettingsScreen } from '@/app/SettingsScreen';
 import { SignInScreen } from '@/app/SignInScreen';
 import { queueDeletion } from '@/services/auth/deletion';
 import { beforeSignOut } from '@/services/auth/signOutTasks';
+import { writeDeviceValue } from '@/services/storage/deviceValues';
 import { write } from '@/services/storage/database';
 import { countAccountRecords } from '@/services/storage/library/accountRecords';
 import { insertNode } from '@/services/storage/library/nodes';
@@ -49,7 +51,13 @@ async function answer(config) {
   const status = backend.refusals[config.url];
   if (status) throw new AxiosError('Refused', 'ERR_BAD_REQUEST', config, null, { status });
   const replies = { '/health': { status: 'ok' }, '/account/deletion': { id: body.id, status: 'sent' } };
-  return { status: 200, data: backend.page ?? replies[config.url] ?? { token: `token-of-${body.email}` } };
+  const empty = !backend.page && ['/auth/logout', '/auth/session'].includes(config.url);
+  const response = {
+    status: empty ? 204 : 200,
+    data: backend.page ?? replies[config.url] ?? { token: `token-of-${body.email}` },
+  };
+  if (!config.validateStatus(response.status)) throw new AxiosError('Unexpected', undefined, config, null, response);
+  return response;
 }
 
 function Screens() {
@@ -174,7 +182,7 @@ test('sign-out waits for its tasks, stays signed in when one fails, and revokes 
   await screen.findByLabelText('E-mail');
   remove();
   expect(task.mock.calls).toEqual([[ANA], [ANA]]);
-  expect(mockKeychain.items.size).toBe(0);
+  await waitFor(() => expect(mockKeychain.items.size).toBe(0));
   expect(backend.calls.at(-1)).toEqual(['/auth/logout', `Bearer token-of-${ANA}`]);
 });
 
@@ -230,9 +238,9 @@ test('a deletion that the backend refuses is never reported as done', async () =
   await signIn(ANA);
   backend.refusals['/account/deletion'] = 401;
   await deleteAccount('Delete account only');
-  await screen.findByText(/did not accept the request to delete ana@farm.test/);
+  await screen.findByText(/^Your deletion request was not accepted/);
   await press('OK');
-  await waitFor(() => expect(screen.queryByText(/did not accept/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/not accepted/)).toBeNull());
 });
 
 test('a request that cannot be stored deletes nothing, and says so', async () => {
@@ -255,4 +263,51 @@ test('a deletion that a kill cut short is finished at the next start', async () 
   startApp();
   await screen.findByText('Your account has been deleted.');
   expect([await foldersOf(ANA), deletionCalls()]).toEqual([0, [['/account/deletion', 'Bearer her-token']]]);
+});
+
+test('deletion asks for the password once the sign-in is known to have ended, also offline after a restart', async () => {
+  await addFolder(ANA);
+  await signIn(ANA);
+  backend.refusals['/conditions'] = 401;
+  await act(() => api.get('/conditions').catch(() => undefined));
+  backend.offline = true;
+  restartApp();
+  await press('Request data deletion');
+  await press('Delete account and records');
+  await screen.findByText(/needs your password first/);
+  expect(await foldersOf(ANA)).toBe(1);
+
+  backend.offline = false;
+  await trySignIn(ANA);
+  await press('Delete account and records');
+  await screen.findByText('Your account has been deleted.');
+  expect(await foldersOf(ANA)).toBe(0);
+});
+
+test("a sign-out is sent until the backend itself answers, and spares the next user's token", async () => {
+  await signIn(ANA);
+  backend.page = '<html>Hotel Wi-Fi</html>';
+  await press('Sign out');
+  await press('Sign out anyway');
+  await waitFor(() => expect(backend.calls.at(-1)[0]).toBe('/auth/logout'));
+
+  backend = { calls: [], refusals: {} };
+  await signIn(BEN);
+  await waitFor(() => expect([...mockKeychain.items.keys()]).toEqual(['token']));
+  expect(backend.calls.filter(([url]) => url === '/auth/logout')).toEqual([['/auth/logout', `Bearer token-of-${ANA}`]]);
+});
+
+test('the session and the pending deletion that version 0.1.1 stored are taken up', async () => {
+  screen.unmount();
+  const { account, deletionRequests, ...secrets } = released;
+  await Promise.all([writeDeviceValue('account', account), writeDeviceValue('deletionRequests', deletionRequests)]);
+  for (const [key, value] of Object.entries(secrets)) mockKeychain.items.set(key, { value: JSON.stringify(value) });
+  startApp();
+  await screen.findByText(BEN);
+  await waitFor(() => expect([...mockKeychain.items.keys()]).toEqual(['token']));
+  await api.get('/conditions');
+  expect(backend.calls).toEqual([
+    ['/account/deletion', `Bearer ${secrets[`deletion.${deletionRequests[0].id}`]}`],
+    ['/conditions', `Bearer ${secrets.token.token}`],
+  ]);
 });

@@ -1,6 +1,6 @@
 import type { Credentials } from '@field-mapping/contract/auth';
 import { createContext, useEffect, useMemo, useReducer, type ReactNode } from 'react';
-import { useDeletionRetries } from '@/hooks/useDeletions';
+import { finishDepartures } from '@/services/auth/retries';
 import {
   closeAccount,
   closeSession,
@@ -67,7 +67,9 @@ export function AccountProvider({ children }: { children: ReactNode }) {
     return tokenRejections.subscribe(() => dispatch({ type: 'rejected' }));
   }, [actions]);
 
-  useDeletionRetries(session.status === 'signedIn' ? session.account : null);
+  const signedIn = session.status === 'signedIn' ? session.account : null;
+  const known = signedIn !== null || session.status === 'signedOut';
+  useEffect(() => (known ? finishDepartures(signedIn) : undefined), [known, signedIn]);
 
   const value = useMemo(() => ({ session, actions }), [session, actions]);
   return <AccountContext value={value}>{children}</AccountContext>;

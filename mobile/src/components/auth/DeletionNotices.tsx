@@ -1,19 +1,35 @@
 import { Notice } from '@/components/shared/Notice';
+import { useClock } from '@/hooks/conditions/useClock';
 import { forgetDeletions, useDeletions, type DeletionRequest } from '@/hooks/useDeletions';
+import { formatDayAndClock } from '@/utils/formatDate';
 
-function noticeFor({ account, status, erasing }: DeletionRequest) {
-  if (erasing) return { icon: 'delete-outline', text: 'Erasing the account’s records from this device…' } as const;
+/** After this long, somebody else may be holding the phone. */
+const SAME_READER_MS = 2 * 60_000;
+
+function noticeFor({ requestedAt, status, erasing, signedInSince }: DeletionRequest, nowMs: number) {
+  const own = !signedInSince && nowMs - Date.parse(requestedAt) < SAME_READER_MS;
+  const request = own ? 'Your deletion request' : `The deletion request of ${formatDayAndClock(requestedAt)}`;
+  if (erasing) return { icon: 'delete-outline', text: `${request} is erasing its records from this device…` } as const;
   if (status === 'pending_offline') {
-    const text = 'Your deletion request is saved. It is sent once the app is open with a connection.';
-    return { icon: 'schedule', text } as const;
+    return {
+      icon: 'schedule',
+      text: `${request} is saved. It is sent once the app is open with a connection.`,
+    } as const;
   }
   const action = { label: 'OK', onPress: () => void forgetDeletions(status).catch(() => undefined) };
-  if (status === 'sent') return { icon: 'check', text: 'Your account has been deleted.', action } as const;
-  const text = `The server did not accept the request to delete ${account}, since its sign-in had ended. If the account still exists, sign in and request deletion again.`;
+  if (status === 'sent') {
+    return {
+      icon: 'check',
+      text: own ? 'Your account has been deleted.' : `${request} was carried out.`,
+      action,
+    } as const;
+  }
+  const text = `${request} was not accepted, since its sign-in had ended. If that account still exists, sign in to it and request deletion again.`;
   return { text, action };
 }
 
-/** Says what became of each deletion request. */
+/** Says what became of each deletion request. Phones are shared, so it names no account. */
 export function DeletionNotices() {
-  return useDeletions().map((request) => <Notice key={request.id} {...noticeFor(request)} />);
+  const nowMs = useClock();
+  return useDeletions().map((request) => <Notice key={request.id} {...noticeFor(request, nowMs)} />);
 }

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
 import { SignInAgain } from '@/components/auth/SignInAgain';
 import { Question } from '@/components/modals/Question';
 import { Button } from '@/components/shared/Button';
@@ -14,6 +15,7 @@ export function AccountSection() {
   const { isBackendReachable, signOut } = useAccountActions();
   const { attempt, busy, failure } = useAttempt('Could not sign out. Try again.');
   const [asking, setAsking] = useState<'offline' | 'deletion' | null>(null);
+  const deletionButton = useRef<View>(null);
   const close = () => setAsking(null);
 
   const signOutOrWarn = async () => ((await isBackendReachable()) ? signOut(account) : setAsking('offline'));
@@ -28,7 +30,9 @@ export function AccountSection() {
       <SignInAgain />
       {failure && <Notice text={failure} />}
       <Button label="Sign out" icon="logout" disabled={busy} onPress={() => void attempt(signOutOrWarn)} />
-      <Button label="Request data deletion" look="outline" disabled={busy} onPress={() => setAsking('deletion')} />
+      <View ref={deletionButton} collapsable={false}>
+        <Button label="Request data deletion" look="outline" disabled={busy} onPress={() => setAsking('deletion')} />
+      </View>
       {asking === 'offline' && (
         <Question
           title="Sign out while offline?"
@@ -37,7 +41,7 @@ export function AccountSection() {
           onCancel={close}
         />
       )}
-      {asking === 'deletion' && <DeletionSheet onClose={close} />}
+      {asking === 'deletion' && <DeletionSheet opener={deletionButton} onClose={close} />}
     </Section>
   );
 }

@@ -1,11 +1,15 @@
+import { useState, type RefObject } from 'react';
+import type { View } from 'react-native';
+import { SignInAgainSheet } from '@/components/auth/SignInAgainSheet';
 import { Sheet } from '@/components/modals/Sheet';
 import { Button } from '@/components/shared/Button';
 import { Notice } from '@/components/shared/Notice';
 import { Text } from '@/components/shared/Text';
-import { useAccount, useAccountActions } from '@/contexts/AccountContext';
+import { useAccount, useAccountActions, useSession } from '@/contexts/AccountContext';
 import { formatCount } from '@/domain/units';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useRecordCounts, type RecordCounts } from '@/hooks/useRecordCounts';
+import { FOOTER_ROW, useFingerGap } from './useFingerGap';
 
 const listed = ({ measurements, geoPdfs, folders, drafts }: RecordCounts): string =>
   [
@@ -15,12 +19,26 @@ const listed = ({ measurements, geoPdfs, folders, drafts }: RecordCounts): strin
     ...(drafts > 0 ? [formatCount(drafts, 'unsaved measurement')] : []),
   ].join(', ');
 
-export function DeletionSheet({ onClose }: { onClose(): void }) {
+interface Props {
+  /** The button that opened the sheet. */
+  opener: RefObject<View | null>;
+  onClose(): void;
+}
+
+export function DeletionSheet({ opener, onClose }: Props) {
+  const session = useSession();
   const account = useAccount();
   const { requestDeletion } = useAccountActions();
   const { attempt, busy, failure } = useAttempt('The request could not be stored, so nothing was deleted. Try again.');
   const { data: counts, isError, refetch } = useRecordCounts();
   const request = (eraseRecords: boolean) => () => void attempt(() => requestDeletion(account, eraseRecords));
+
+  const needsPassword = session.status === 'signedIn' && session.tokenRejected;
+  const [askedPassword, setAskedPassword] = useState(false);
+  if (needsPassword && !askedPassword) setAskedPassword(true);
+  const openerGap = useFingerGap(opener);
+  // After the password, the finger is on Sign in, which is that sheet's third row from the bottom.
+  const gap = askedPassword ? 2 * FOOTER_ROW : openerGap;
 
   return (
     <Sheet
@@ -31,7 +49,7 @@ export function DeletionSheet({ onClose }: { onClose(): void }) {
           {failure && <Notice text={failure} />}
           <Button label="Delete account only" look="danger" disabled={busy} onPress={request(false)} />
           <Button label="Delete account and records" look="danger" disabled={busy || !counts} onPress={request(true)} />
-          <Button label="Cancel" look="outline" disabled={busy} onPress={onClose} />
+          <Button label="Cancel" look="outline" disabled={busy} onPress={onClose} style={{ marginTop: gap }} />
         </>
       }
     >
@@ -49,6 +67,12 @@ export function DeletionSheet({ onClose }: { onClose(): void }) {
         These records and your settings exist nowhere else. If you keep them, a new account with the same e-mail opens
         them again.
       </Text>
+      {needsPassword && (
+        <SignInAgainSheet
+          text="Your sign-in has ended, so deleting the account needs your password first."
+          onCancel={onClose}
+        />
+      )}
     </Sheet>
   );
 }

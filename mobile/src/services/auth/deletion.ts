@@ -15,7 +15,7 @@ import { readSecret, writeSecret } from './vault';
 
 const tokenKey = (id: string): string => `deletion.${id}`;
 
-export async function queueDeletion(account: string, token: string | null, erasing: boolean): Promise<void> {
+export async function queueDeletion(account: string, token: string, erasing: boolean): Promise<void> {
   const id = randomUUID();
   await writeSecret(tokenKey(id), token);
   const requestedAt = new Date().toISOString();
@@ -25,7 +25,7 @@ export async function queueDeletion(account: string, token: string | null, erasi
 function record(id: string, change: Partial<DeletionRequest>): Promise<void> {
   const changed = (request: DeletionRequest): DeletionRequest => {
     const next = { ...request, ...change };
-    return next.status === 'sent' && !next.erasing ? { ...next, account: '' } : next;
+    return isUnfinished(next) ? next : { ...next, account: '' };
   };
   return editDeletions((requests) => requests.map((request) => (request.id === id ? changed(request) : request)));
 }
@@ -62,8 +62,12 @@ async function finish(concerns: (request: DeletionRequest) => boolean): Promise<
   if (failure) throw failure.reason;
 }
 
-/** Tries every unfinished request once. What fails stays stored for the next try. */
-export const retryDeletions = (): Promise<void> => finish(() => true).catch(() => undefined);
+/**
+ * Tries the unfinished requests once, and rejects if one is left. That of the signed-in account waits until its
+ * screens are gone, so that none of them writes after the erasure.
+ */
+export const finishDeletionsExcept = (signedIn: string | null): Promise<void> =>
+  finish(({ account }) => account !== signedIn);
 
 export async function isBeingDeleted(account: string): Promise<boolean> {
   return (await readDeletions()).some((request) => request.account === account && isUnfinished(request));
@@ -77,4 +81,10 @@ export async function finishDeletionsOf(account: string): Promise<void> {
 /** Drops the finished requests with that outcome, once the user has been told. */
 export function forgetDeletions(status: DeletionRequest['status']): Promise<void> {
   return editDeletions((requests) => requests.filter((request) => request.status !== status || isUnfinished(request)));
+}
+
+/** After a sign-in, no earlier request can be taken for that of whoever holds the phone. */
+export async function disownDeletions(): Promise<void> {
+  await forgetDeletions('sent');
+  await editDeletions((requests) => requests.map((request) => ({ ...request, signedInSince: true })));
 }

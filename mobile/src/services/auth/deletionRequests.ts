@@ -7,13 +7,15 @@ const KEY = 'deletionRequests';
 
 const requestSchema = z.object({
   id: z.string(),
-  /** Emptied once nothing more is to be done or said about the account. */
+  /** Emptied once nothing more is to be done about the account. */
   account: z.string(),
   requestedAt: z.string(),
   /** `refused`: the backend no longer knew the request's token, so the account may still exist. */
   status: z.enum(['pending_offline', 'sent', 'refused']),
   /** The account's records on this device are still to be erased. */
   erasing: z.boolean(),
+  /** Somebody has signed in on this device since the request was made. */
+  signedInSince: z.boolean().optional(),
 });
 
 export type DeletionRequest = z.infer<typeof requestSchema>;

@@ -1,11 +1,19 @@
 import type { Credentials } from '@field-mapping/contract/auth';
-import { fetchToken, isBackendReachable, isUnanswered, revokeToken, type Entry } from '@/api/auth';
+import { fetchToken, isBackendReachable, isTokenValid, isUnanswered, type Entry } from '@/api/auth';
 import { setTokenHolder, statusOf } from '@/api/client';
 import { Refusal } from '@/utils/refusal';
 import { createSignal } from '@/utils/signal';
-import { finishDeletionsOf, forgetDeletions, isBeingDeleted, queueDeletion } from './deletion';
+import { disownDeletions, finishDeletionsOf, isBeingDeleted, queueDeletion } from './deletion';
+import { queueRevocation } from './revocations';
 import { runSignOutTasks } from './signOutTasks';
-import { forgetSession, readSignedInAccount, readToken, storeSession } from './storedSession';
+import {
+  forgetSession,
+  markTokenRejected,
+  readOwnedToken,
+  readSignedInAccount,
+  readToken,
+  storeSession,
+} from './storedSession';
 
 export { isBackendReachable, type Entry };
 
@@ -24,8 +32,14 @@ function refuse(error: unknown): never {
   throw new Refusal(REFUSALS[status] ?? 'The server has a problem. Try again later.');
 }
 
+function noteRejection(account: string): void {
+  tokenRejections.emit();
+  // If this write fails, the backend's next answer tells the same.
+  markTokenRejected(account).catch(() => undefined);
+}
+
 function callAs(account: string | null): void {
-  setTokenHolder(account ? { read: () => readToken(account), onRejected: tokenRejections.emit } : null);
+  setTokenHolder(account ? { read: () => readToken(account), onRejected: () => noteRejection(account) } : null);
 }
 
 async function endSession(): Promise<void> {
@@ -48,23 +62,31 @@ export async function restoreSession(): Promise<string | null> {
 export async function openSession(entry: Entry, credentials: Credentials): Promise<void> {
   await finishDeletionsOf(credentials.email).catch(refuse);
   const token = await fetchToken(entry, credentials).catch(refuse);
-  await forgetDeletions('sent');
+  await disownDeletions();
   await storeSession(credentials.email, token);
   callAs(credentials.email);
 }
 
-/** Never waits for the backend: offline, the token is only dropped. */
+/** Never waits for the backend: `finishDepartures` ends the token there. */
 export async function closeSession(account: string): Promise<void> {
   await runSignOutTasks(account);
   const token = await readToken(account);
+  if (token) await queueRevocation(token);
   await endSession();
-  if (token) revokeToken(token).catch(() => undefined);
 }
 
-/** Signs out as soon as the request is stored. `retryDeletions` carries it out. */
+/**
+ * Signs out as soon as the request is stored. `finishDepartures` carries it out.
+ * Refuses if the sign-in is known to have ended, since the records would go and the account would stay.
+ */
 export async function closeAccount(account: string, eraseRecords: boolean): Promise<void> {
+  const stored = await readOwnedToken(account);
+  if (!stored || !((await isTokenValid(stored.token)) ?? !stored.rejected)) {
+    noteRejection(account);
+    throw new Refusal('Nothing has been deleted yet, since your sign-in had ended.');
+  }
   await runSignOutTasks(account);
-  await queueDeletion(account, await readToken(account), eraseRecords);
+  await queueDeletion(account, stored.token, eraseRecords);
   // The stored request keeps the account signed out, even if this write fails.
   await endSession().catch(() => callAs(null));
 }
