@@ -4,6 +4,10 @@ export const HOUR_MS = 3_600_000;
 export const FORECAST_HOURS = 48;
 /** Each Kp value covers this long, from its `time` on. */
 export const KP_INTERVAL_MS = 3 * HOUR_MS;
+/** S4 is the highest value in this much of a station's newest data. */
+export const S4_WINDOW_MS = 15 * 60_000;
+/** Networks publish each hour's file some time after that hour, so a station's newest data may be this old. */
+export const S4_MAX_DELAY_MS = 2 * HOUR_MS;
 
 /** Whole hours since 1970. */
 export const hourAt = (timeMs: number): number => Math.floor(timeMs / HOUR_MS);
@@ -19,6 +23,7 @@ export const placeQuery = z.object({
   lat: queryNumber(z.number().min(-90).max(90)),
   lon: queryNumber(z.number().min(-180).max(180)),
 });
+export type Place = z.infer<typeof placeQuery>;
 
 const weatherHour = z.object({
   time,
@@ -40,10 +45,14 @@ export const conditionsReply = z.object({
   weather: z.array(weatherHour),
   /** Oldest first. */
   kp: z.array(kpValue),
+  /** Set while the sources have not renewed `kp`: when they last did. */
+  kpCachedAt: time.optional(),
   s4: figure,
   s4Origin: z.object({ station: z.string(), time }).nullable(),
   /** More is on its way: ask again in a few seconds. */
   filling: z.boolean(),
+  /** No weather is downloaded for this place, since the account has asked about too many others. */
+  tooManyRegions: z.boolean().optional(),
   /** Made up by the stand-ins. */
   sample: z.boolean(),
 });

@@ -46,13 +46,13 @@ export async function conditionsPlugin(app: FastifyInstance, options: Options): 
     if (!place) return reply.code(400).send({ message: PLACE_RULE });
 
     const [forecast, space, s4] = await Promise.all([
-      weatherAt(sources.forecast, place),
+      weatherAt(sources.forecast, request.userId, place),
       readKp(),
       sources.s4(place).catch((error) => warn('S4', error)),
     ]);
     return {
-      weather: forecast.weather,
-      kp: space.kp,
+      ...forecast,
+      ...space,
       s4: s4?.value ?? null,
       s4Origin: s4 ? { station: s4.station, time: s4.time } : null,
       filling: forecast.filling || space.filling,
@@ -64,7 +64,7 @@ export async function conditionsPlugin(app: FastifyInstance, options: Options): 
     const query = frameQuery.safeParse(request.query).data;
     if (!query) return reply.code(400).send({ message: `${PLACE_RULE}, hour (0 to 47) and layer (rain or wind)` });
 
-    const frame = await frameAt(sources.forecast, query, query.layer, query.hour);
+    const frame = await frameAt(sources.forecast, request.userId, query, query.layer, query.hour);
     if (frame === 'pending') return reply.code(FRAME_PENDING).send({ message: 'This hour is still downloading' });
     if (frame === 'unavailable') return reply.code(503).send({ message: 'There is no forecast for this hour' });
     return { ...frame, sample } satisfies Frame;

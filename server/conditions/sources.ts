@@ -1,12 +1,7 @@
 // What the routes need from the outside. Each has a real version and a stand-in.
-import type { KpValue } from '@field-mapping/contract/conditions';
+import type { KpValue, Place } from '@field-mapping/contract/conditions';
 import type { Region } from './gfs/region';
 import type { Grid } from './grib/grid';
-
-export interface Place {
-  lat: number;
-  lon: number;
-}
 
 export type Quantity = 'tempK' | 'eastwardMs' | 'northwardMs' | 'gustMs' | 'rainMmS' | 'cloudPct';
 
@@ -17,13 +12,14 @@ export type HourGrids = Partial<Record<Quantity, Grid>>;
 export interface Forecast {
   /**
    * Those of `hours` that are at hand, after a wait of a few seconds at most for the `awaited` ones.
-   * An hour stays the same object while it is unchanged and in memory.
+   * An hour stays the same object while it is unchanged and in memory. `filling`: some of `hours` are on their way.
    */
   read(
+    userId: string,
     region: Region,
     hours: number[],
     awaited: number[],
-  ): Promise<{ held: (HourGrids | undefined)[]; filling: boolean }>;
+  ): Promise<{ held: (HourGrids | undefined)[]; filling: boolean; tooManyRegions?: boolean }>;
 }
 
 /** Resolves to values in any order, or rejects. */

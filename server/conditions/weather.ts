@@ -1,7 +1,7 @@
-import { FORECAST_HOURS, HOUR_MS, hourAt, type WeatherHour } from '@field-mapping/contract/conditions';
+import { FORECAST_HOURS, HOUR_MS, hourAt, type Place, type WeatherHour } from '@field-mapping/contract/conditions';
 import { regionAround } from './gfs/region';
 import { cell, columnAt, rowAt, valueAt, type Grid } from './grib/grid';
-import type { Forecast, HourGrids, Place } from './sources';
+import type { Forecast, HourGrids } from './sources';
 
 const ZERO_CELSIUS_K = 273.15;
 /** 0.1 mm/h, less the error of single precision. */
@@ -36,10 +36,10 @@ function wetShare(rainMmS: Grid | undefined, { lat, lon }: Place): number {
 }
 
 /** Those of the next 48 hours that are at hand. The chance of rain is the wet share over an hour and its neighbours. */
-export async function weatherAt(forecast: Forecast, place: Place) {
+export async function weatherAt(forecast: Forecast, userId: string, place: Place) {
   const firstHour = hourAt(Date.now()) - 1;
   const hours = Array.from({ length: FORECAST_HOURS + 2 }, (_, index) => firstHour + index);
-  const { held, filling } = await forecast.read(regionAround(place), hours, hours.slice(0, 3));
+  const { held, ...progress } = await forecast.read(userId, regionAround(place), hours, hours.slice(0, 3));
   const wet = held.map((grids) => wetShare(grids?.rainMmS, place));
 
   const weather: WeatherHour[] = [];
@@ -58,5 +58,5 @@ export async function weatherAt(forecast: Forecast, place: Place) {
       cloudPct: rounded(here(grids.cloudPct), 0),
     });
   }
-  return { weather, filling };
+  return { weather, ...progress };
 }

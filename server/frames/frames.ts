@@ -1,6 +1,6 @@
-import { HOUR_MS, hourAt, type Frame, type WeatherLayer } from '@field-mapping/contract/conditions';
+import { HOUR_MS, hourAt, type Frame, type Place, type WeatherLayer } from '@field-mapping/contract/conditions';
 import { regionAround } from '../conditions/gfs/region';
-import type { Forecast, HourGrids, Place } from '../conditions/sources';
+import type { Forecast, HourGrids } from '../conditions/sources';
 import { render, type Picture } from './render';
 
 /** A picture is drawn once, and forgotten with the grids that it was drawn from. */
@@ -8,13 +8,14 @@ const drawn = new WeakMap<HourGrids, Partial<Record<WeatherLayer, Promise<Pictur
 
 export async function frameAt(
   forecast: Forecast,
+  userId: string,
   place: Place,
   layer: WeatherLayer,
   hoursAhead: number,
 ): Promise<Omit<Frame, 'sample'> | 'pending' | 'unavailable'> {
   const region = regionAround(place);
   const hour = hourAt(Date.now()) + hoursAhead;
-  const { held, filling } = await forecast.read(region, [hour], [hour]);
+  const { held, filling } = await forecast.read(userId, region, [hour], [hour]);
   const [grids] = held;
   if (!grids) return filling ? 'pending' : 'unavailable';
 

@@ -3,7 +3,7 @@ import { readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { FARM, HOUR_MS, NOW_HOUR, setUp, until } from '../test/setup';
+import { FARM, HOUR_MS, MANY_REGIONS, NOW_HOUR, setUp, until } from '../test/setup';
 
 const CYCLE_06_MS = Date.parse('2030-03-14T06:00:00Z');
 const ELSEWHERE = { lat: 40, lon: -100 };
@@ -48,11 +48,7 @@ test("a new region's first hours do not wait for another's filling in, even once
 
 test("stays under half of NOAA's rate however many regions are asked for", async (t) => {
   const { conditions, asked } = await setUp(t);
-  const places = Array.from({ length: 300 }, (_, i) => ({
-    lat: (i % 10) * 10 - 50,
-    lon: Math.floor(i / 10) * 10 - 150,
-  }));
-  const replies = await Promise.all(places.map((place) => conditions(place)));
+  const replies = await Promise.all(MANY_REGIONS.map((place, index) => conditions(place, `user${index}`)));
   await until(() => asked('gfs').length >= 59);
   await sleep(100);
   assert.equal(asked('gfs').length, 59);
@@ -115,6 +111,13 @@ test('one bad file is taken from the previous cycle', async (t) => {
   noaa.weather = byCycle;
   noaa.faults.gfs = ({ hour, runAtMs }) => hour === NOW_HOUR + 2 && runAtMs === CYCLE_06_MS && 'short';
   assert.deepEqual(temperatures(await filled(FARM, 47)).slice(0, 4), [6, 6, 0, 6]);
+});
+
+test('an hour that no cycle has costs only that hour, and its frame is not said to be coming', async (t) => {
+  const { noaa, filled, get } = await setUp(t);
+  noaa.faults.gfs = ({ hour }) => hour === NOW_HOUR + 2 && 404;
+  assert.ok((await filled(FARM, 40)).weather.length >= 40);
+  assert.equal((await get('/weather/frames', { ...FARM, hour: 2 })).statusCode, 503);
 });
 
 test('serves from disk after a restart, and downloads a damaged file again', async (t) => {

@@ -3,7 +3,8 @@ import { HttpFailure } from '../../download';
 import { downloadFromNoaa } from '../noaa';
 import type { Forecast, Warn } from '../sources';
 import { within } from '../within';
-import { Limiter } from './limiter';
+import { Demand } from './demand';
+import { Limiter, type Claim } from './limiter';
 import { filterUrl } from './nomads';
 import { RegionPlan, type Job } from './plan';
 import type { Region } from './region';
@@ -13,15 +14,14 @@ const PATIENCE_MS = 4000;
 const THROTTLED_PAUSE_MS = 60_000;
 const SWEEP_EVERY_MS = 10 * 60_000;
 const MAX_REGIONS = 64;
-/** A region that nobody has asked about for this long is no longer filled in or renewed. */
-const INTEREST_MS = 10 * 60_000;
 
 const THROTTLED = [302, 429];
-const UNPUBLISHED = [403, 404];
+const ABSENT = [403, 404];
 
 /** GFS, downloaded in the background for the regions that people are asking about. */
 export class GfsForecast implements Forecast {
-  private readonly plans = new LRUCache<string, RegionPlan>({ max: MAX_REGIONS, ttl: INTEREST_MS });
+  private readonly plans = new LRUCache<string, RegionPlan>({ max: MAX_REGIONS });
+  private readonly demand = new Demand();
   private readonly limiter = new Limiter();
   private readonly downloads = new Map<Promise<void>, RegionPlan>();
   private pausedUntilMs = 0;
@@ -37,16 +37,20 @@ export class GfsForecast implements Forecast {
     closing.addEventListener('abort', () => [sweeper, this.wake].forEach(clearTimeout));
   }
 
-  async read(region: Region, hours: number[], awaited: number[]) {
+  async read(userId: string, region: Region, hours: number[], awaited: number[]) {
     const plan = this.planFor(region);
-    const isFilling = () => plan.running.size > 0 || (this.mayDownload() && !!plan.nextJob(Date.now()));
+    const readHeld = () => Promise.all(hours.map((hour) => this.store.read(region.id, hour)));
+    const isFilling = () => hours.some((hour) => this.isComing(plan, hour));
     if (isFilling()) {
+      if (!this.demand.add(userId, region.id, Date.now()))
+        return { held: await readHeld(), filling: false, tooManyRegions: true };
+      this.plans.set(region.id, plan);
       this.startDownloads();
       await this.waitFor(plan, awaited);
     }
     // During the reading, the last hour may arrive too late for it, or a file may prove damaged.
     const wasFilling = isFilling();
-    const held = await Promise.all(hours.map((hour) => this.store.read(region.id, hour)));
+    const held = await readHeld();
     return { held, filling: wasFilling || isFilling() };
   }
 
@@ -57,20 +61,22 @@ export class GfsForecast implements Forecast {
 
   /** A plan that was pushed out in the middle of a download is taken back, or that hour would be asked for twice. */
   private planFor(region: Region): RegionPlan {
-    const plan =
+    return (
       this.plans.get(region.id) ??
       [...this.downloads.values()].find((each) => each.region.id === region.id) ??
-      new RegionPlan(region, (hour) => this.store.cycleOf(region.id, hour));
-    this.plans.set(region.id, plan);
-    return plan;
+      new RegionPlan(region, (hour) => this.store.cycleOf(region.id, hour))
+    );
+  }
+
+  private isComing(plan: RegionPlan, hour: number): boolean {
+    return plan.running.has(hour) || (this.mayDownload() && !!plan.jobFor(hour, Date.now()));
   }
 
   private async waitFor(plan: RegionPlan, hours: number[]): Promise<void> {
-    const isComing = (hour: number) =>
-      this.store.cycleOf(plan.region.id, hour) === undefined &&
-      (plan.running.has(hour) || (this.mayDownload() && !!plan.jobFor(hour, Date.now())));
+    const isAwaited = (hour: number) =>
+      this.store.cycleOf(plan.region.id, hour) === undefined && this.isComing(plan, hour);
     const deadlineMs = performance.now() + PATIENCE_MS;
-    while (this.downloads.size > 0 && hours.some(isComing)) {
+    while (this.downloads.size > 0 && hours.some(isAwaited)) {
       if (!(await within(deadlineMs - performance.now(), Promise.race(this.downloads.keys())))) return;
     }
   }
@@ -79,32 +85,46 @@ export class GfsForecast implements Forecast {
     return !this.closing.aborted && Date.now() >= this.pausedUntilMs;
   }
 
+  /**
+   * Fair queuing: each account's next download, with first hours ahead and then the account that has had least.
+   * An account's own regions fill one by one, starting with the one it asked about last.
+   */
+  private queue(nowMs: number) {
+    return this.demand
+      .current(nowMs)
+      .flatMap(({ userId, regionIds, roaming }) => {
+        const wanted = regionIds.flatMap((id) => {
+          const plan = this.plans.peek(id);
+          const job = plan?.nextJob(nowMs);
+          return plan && job ? { plan, job, claim: { userId, roaming, urgent: job.rank === 0 } } : [];
+        });
+        const next = wanted.find(({ claim }) => claim.urgent) ?? wanted[0];
+        return next ? { ...next, served: this.limiter.servedTo(userId) } : [];
+      })
+      .sort((a, b) => +b.claim.urgent - +a.claim.urgent || a.served - b.served);
+  }
+
   private startDownloads(): void {
     clearTimeout(this.wake);
     while (this.mayDownload()) {
       const nowMs = Date.now();
-      const [next] = [...this.plans.values()]
-        .flatMap((plan) => {
-          const job = plan.nextJob(nowMs);
-          return job ? { plan, job } : [];
-        })
-        .sort((a, b) => a.job.rank - b.job.rank);
-      if (!next) return;
-
-      const waitMs = this.limiter.waitMs(next.job.rank === 0, nowMs);
-      if (waitMs > 0) {
+      const queue = this.queue(nowMs);
+      const waitsMs = queue.map(({ claim }) => this.limiter.waitMs(claim, nowMs));
+      const next = queue[waitsMs.indexOf(0)];
+      if (!next) {
+        const waitMs = Math.min(...waitsMs);
         if (waitMs < Infinity) this.wake = setTimeout(() => this.startDownloads(), waitMs);
         return;
       }
-      this.start(next.plan, next.job);
+      this.start(next.plan, next.job, next.claim);
     }
   }
 
-  private start(plan: RegionPlan, job: Job): void {
-    this.limiter.start(Date.now());
+  private start(plan: RegionPlan, job: Job, claim: Claim): void {
+    this.limiter.start(claim, Date.now());
     plan.running.add(job.hour);
     const done = this.fetchHour(plan, job).finally(() => {
-      this.limiter.end();
+      this.limiter.end(claim);
       plan.running.delete(job.hour);
       this.downloads.delete(done);
       this.startDownloads();
@@ -120,7 +140,7 @@ export class GfsForecast implements Forecast {
     } catch (error) {
       const status = error instanceof HttpFailure ? error.status : 0;
       if (THROTTLED.includes(status)) this.pausedUntilMs = Date.now() + THROTTLED_PAUSE_MS;
-      plan.failed(job, UNPUBLISHED.includes(status), Date.now());
+      plan.failed(job, ABSENT.includes(status), Date.now());
       this.warn('GFS', error);
     }
   }

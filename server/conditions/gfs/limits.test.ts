@@ -10,17 +10,18 @@ import { usableCycles } from './nomads';
 import { HourStore } from './store';
 
 test('no minute holds 60 downloads', () => {
-  const asks = fc.array(fc.tuple(fc.boolean(), fc.nat(1200)), { minLength: 200, maxLength: 300 });
+  const claims = fc.record({ userId: fc.constantFrom('ana', 'ben', 'eva'), urgent: fc.boolean() });
+  const asks = fc.array(fc.tuple(claims, fc.nat(1200)), { minLength: 200, maxLength: 300 });
   fc.assert(
     fc.property(asks, (each) => {
       const limiter = new Limiter();
       const startsMs = [];
       let nowMs = 0;
-      for (const [urgent, gapMs] of each) {
+      for (const [claim, gapMs] of each) {
         nowMs += gapMs;
-        nowMs += limiter.waitMs(urgent, nowMs);
-        limiter.start(nowMs);
-        limiter.end();
+        nowMs += limiter.waitMs(claim, nowMs);
+        limiter.start(claim, nowMs);
+        limiter.end(claim);
         startsMs.push(nowMs);
       }
       assert.ok(startsMs.slice(59).every((startMs, index) => startMs - startsMs[index] > 60_000));

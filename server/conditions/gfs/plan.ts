@@ -53,8 +53,9 @@ export class RegionPlan {
     this.failuresInARow = 0;
   }
 
-  /** A cycle's files appear in order, so one that is `unpublished` speaks for all later hours. */
-  failed({ hour, cycle }: Job, unpublished: boolean, nowMs: number): void {
+  /** The newest cycle's files appear in order, so if one is `absent` the later ones are too. */
+  failed({ hour, cycle }: Job, absent: boolean, nowMs: number): void {
+    const unpublished = absent && cycle === usableCycles(nowMs)[0];
     this.setbacks = [
       ...this.setbacks.filter(({ untilMs }) => untilMs > nowMs),
       { cycle, fromHour: hour, toHour: unpublished ? Infinity : hour, untilMs: nowMs + RETRY_AFTER_MS },

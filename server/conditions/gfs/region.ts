@@ -1,4 +1,4 @@
-import type { Place } from '../sources';
+import type { Place } from '@field-mapping/contract/conditions';
 
 const SNAP_DEG = 10;
 const REACH_DEG = 10;

@@ -1,4 +1,4 @@
-import { HOUR_MS, KP_INTERVAL_MS, kpAgeMs, type KpValue } from '@field-mapping/contract/conditions';
+import { HOUR_MS, KP_INTERVAL_MS, kpAgeMs, type Conditions, type KpValue } from '@field-mapping/contract/conditions';
 import type { Sources, Warn } from '../sources';
 import { within } from '../within';
 
@@ -12,30 +12,45 @@ const SHORT_PATIENCE_MS = 2000;
 
 const isFresh = (newest?: { time: string }) => !!newest && kpAgeMs(newest, Date.now()) <= STALE_AFTER_MS;
 
+const newestTime = (series: KpValue[]) => series.at(-1)?.time ?? '';
+
 /** The last day of Kp: from the primary, else from the fallback, else the newest series seen. */
-export function createKpFeed(sources: Sources['kp'], warn: Warn): () => Promise<{ kp: KpValue[]; filling: boolean }> {
+export function createKpFeed(
+  sources: Sources['kp'],
+  warn: Warn,
+): () => Promise<Pick<Conditions, 'kp' | 'kpCachedAt' | 'filling'>> {
   let kp: KpValue[] = [];
+  let renewedAt: string | undefined;
+  let renewed = false;
   let filling = false;
   let patience = Promise.resolve(true);
   let reuseUntilMs = 0;
 
-  async function refresh() {
-    for (const source of ['primary', 'fallback'] as const) {
-      try {
-        const series = (await sources[source]())
-          .filter(({ time }) => Date.parse(time) <= Date.now())
-          .sort((a, b) => a.time.localeCompare(b.time))
-          .slice(-DAY_OF_VALUES);
-        const newest = series.at(-1);
-        if (!newest) throw new Error('No values');
-        const fresh = isFresh(newest);
-        if (fresh || newest.time >= (kp.at(-1)?.time ?? '')) kp = series.map((value) => ({ ...value, source }));
-        if (fresh) return;
-        throw new Error('The newest value is stale');
-      } catch (error) {
-        warn(`Kp ${source}`, error);
-      }
+  /** Empty when the source fails. */
+  async function read(source: KpValue['source']): Promise<KpValue[]> {
+    try {
+      const series = (await sources[source]())
+        .filter(({ time }) => Date.parse(time) <= Date.now())
+        .sort((a, b) => a.time.localeCompare(b.time))
+        .slice(-DAY_OF_VALUES);
+      if (!isFresh(series.at(-1))) warn(`Kp ${source}`, new Error('It has no current value'));
+      return series.map((value) => ({ ...value, source }));
+    } catch (error) {
+      warn(`Kp ${source}`, error);
+      return [];
     }
+  }
+
+  async function refresh() {
+    renewed = false;
+    const primary = await read('primary');
+    const fallback = isFresh(primary.at(-1)) ? [] : await read('fallback');
+    // Both are stale from the end of each interval until NOAA publishes it, and then the primary stays.
+    const best = newestTime(fallback) > newestTime(primary) ? fallback : primary;
+    if (best.length === 0 || newestTime(best) < newestTime(kp)) return;
+    kp = best;
+    renewed = true;
+    renewedAt = new Date().toISOString();
   }
 
   return async () => {
@@ -48,6 +63,6 @@ export function createKpFeed(sources: Sources['kp'], warn: Warn): () => Promise<
       );
     }
     await patience;
-    return { kp, filling };
+    return { kp, kpCachedAt: renewed ? undefined : renewedAt, filling };
   };
 }

@@ -44,6 +44,24 @@ for (const [hoursAgo, source] of [
   });
 }
 
+test('an equally old fallback does not replace the primary while NOAA has yet to publish', async (t) => {
+  const { noaa, conditions } = await setUp(t);
+  noaa.newestKpMs.primary = noaa.newestKpMs.fallback = Date.parse('2030-03-14T06:00:00Z');
+  const { kp, kpCachedAt } = await conditions();
+  assert.deepEqual([kp.at(-1).source, kpCachedAt], ['primary', undefined]);
+});
+
+test('says when Kp was last fetched for as long as both sources are down', async (t) => {
+  const { noaa, conditions, advance } = await setUp(t);
+  await conditions();
+  noaa.faults = { primary: 500, fallback: 500 };
+  advance(HOUR_MS);
+  assert.equal(Date.parse((await conditions()).kpCachedAt), NOW_MS);
+  noaa.faults = { primary: 500 };
+  advance(60_000);
+  assert.equal((await conditions()).kpCachedAt, undefined);
+});
+
 test('keeps the last good series while both fail or are older, and returns to the primary', async (t) => {
   const { noaa, conditions, advance } = await setUp(t);
   await conditions();

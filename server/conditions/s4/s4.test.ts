@@ -32,7 +32,7 @@ test('gives the highest of the last 15 minutes at the nearest station that is re
   const { conditions, add } = await withStations(t);
   add('Broken', '{lat:', { total: 1 });
   add('Far', northOfFarm(300), { total: 0.9 });
-  add('Silent', northOfFarm(10), { total: 0.8, minutesAgo: 60 });
+  add('Silent', northOfFarm(10), { total: 0.8, minutesAgo: 121 });
   const rows = [
     { total: 0.7, minutesAgo: 16 },
     { total: 0.45, minutesAgo: 15 },
@@ -54,6 +54,28 @@ for (const [km, expected] of [
     assert.equal((await conditions()).s4, expected);
   });
 }
+
+test('takes an hourly gzipped file that comes late, and names one that is half written', async (t) => {
+  const { conditions, ismrDir, logged } = await withStations(t);
+  const rows = Array.from({ length: 60 }, (_, row) =>
+    ismrRow({ minutesAgo: 80 + row, total: { 5: 0.5, 30: 0.9 }[row] ?? 0.1 }),
+  );
+  writeStation(ismrDir, 'Hourly', FARM, rows.join('\n'), { gzipped: true });
+  const cut = join(ismrDir, 'Hourly', 'next.ismr.gz');
+  writeFileSync(cut, Buffer.from([0x1f, 0x8b, 8]));
+  utimesSync(cut, new Date(), new Date());
+
+  const { s4, s4Origin } = await conditions();
+  assert.deepEqual([s4, s4Origin], [0.5, { station: 'Hourly', time: '2030-03-14T10:55:00.000Z' }]);
+  assert.deepEqual(logged, ['S4 station Hourly: next.ismr.gz is not a whole gzip file of at most 64 MB']);
+});
+
+test('a late calm nearby does not hide a live disturbance further off', async (t) => {
+  const { conditions, add } = await withStations(t);
+  add('Late', FARM, { total: 0.1, minutesAgo: 70 });
+  add('Live', northOfFarm(200), { total: 0.8 });
+  assert.equal((await conditions()).s4Origin.station, 'Live');
+});
 
 test('reads the end of a long file', async (t) => {
   const { conditions, add } = await withStations(t);

@@ -1,20 +1,23 @@
 import { createReadStream } from 'node:fs';
-import { readdir, stat } from 'node:fs/promises';
+import { readdir, readFile, stat } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { json, text } from 'node:stream/consumers';
+import { promisify } from 'node:util';
+import { gunzip } from 'node:zlib';
+import { S4_MAX_DELAY_MS, S4_WINDOW_MS, type Place } from '@field-mapping/contract/conditions';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
-import type { Place, S4Source, Warn } from '../sources';
+import type { S4Source, Warn } from '../sources';
 import { parseIsmr, type S4Reading } from './ismr';
 
 const REACH_M = 500_000;
-const WINDOW_MS = 15 * 60_000;
 const CLOCK_SLACK_MS = 2 * 60_000;
 const REUSE_MS = 30_000;
 /** Holds 15 minutes of 150 signals, with room to spare. */
 const TAIL_BYTES = 2 * 2 ** 20;
+const MAX_UNZIPPED_BYTES = 64 * 2 ** 20;
 const MANY_ROWS_BYTES = 20_000;
-const ISMR_NAME = /\.ismr$/i;
+const ISMR_NAME = /\.ismr(\.gz)?$/i;
 const EARTH_RADIUS_M = 6_371_009;
 
 /** A number, or one in quotes, where a decimal comma may stand. */
@@ -27,8 +30,10 @@ const position = z.object({ lat: degrees(-90, 90), lon: degrees(-180, 360) });
 
 interface Station extends Place {
   name: string;
-  /** The highest of the last 15 minutes. */
+  /** The highest of its newest 15 minutes of data. */
   peak: S4Reading;
+  /** Has reported within the last 15 minutes. */
+  live: boolean;
 }
 
 /** On a sphere, to 0.5 %. */
@@ -38,24 +43,35 @@ function apartM(a: Place, b: Place): number {
   return EARTH_RADIUS_M * Math.acos(Math.min(1, cosine));
 }
 
+async function readTail(file: string, sizeBytes: number): Promise<string> {
+  if (!/\.gz$/i.test(file)) return text(createReadStream(file, { start: Math.max(0, sizeBytes - TAIL_BYTES) }));
+  const whole = await promisify(gunzip)(await readFile(file), { maxOutputLength: MAX_UNZIPPED_BYTES }).catch(() => {
+    throw new Error(`${basename(file)} is not a whole gzip file of at most 64 MB`);
+  });
+  return whole.subarray(-TAIL_BYTES).toString();
+}
+
 /** The readings at the end of a file, if it was written to lately. */
 async function readRecent(file: string, sinceMs: number): Promise<S4Reading[]> {
   const { mtimeMs, size } = await stat(file);
   if (mtimeMs < sinceMs) return [];
-  const readings = parseIsmr(await text(createReadStream(file, { start: Math.max(0, size - TAIL_BYTES) })));
-  if (readings.length === 0 && size > MANY_ROWS_BYTES) throw new Error(`${basename(file)} has no usable ISMR row`);
+  const tail = await readTail(file, size);
+  const readings = parseIsmr(tail);
+  if (readings.length === 0 && tail.length > MANY_ROWS_BYTES)
+    throw new Error(`${basename(file)} has no usable ISMR row`);
   return readings;
 }
 
 /** A file that cannot be read, such as one that is being moved away, does not silence the station's others. */
-async function readPeak(folder: string, onUnreadable: (error: unknown) => void): Promise<S4Reading | undefined> {
-  const [fromMs, toMs] = [Date.now() - WINDOW_MS, Date.now() + CLOCK_SLACK_MS];
+async function readLatest(folder: string, onUnreadable: (error: unknown) => void) {
+  const [fromMs, toMs] = [Date.now() - S4_MAX_DELAY_MS - S4_WINDOW_MS, Date.now() + CLOCK_SLACK_MS];
   const names = (await readdir(folder, { recursive: true })).filter((name) => ISMR_NAME.test(name));
   const files = await Promise.all(names.map((name) => readRecent(join(folder, name), fromMs).catch(onUnreadable)));
-  return files
-    .flatMap((readings) => readings ?? [])
-    .filter(({ timeMs }) => timeMs >= fromMs && timeMs <= toMs)
-    .sort((a, b) => b.value - a.value)[0];
+  const readings = files.flatMap((each) => each ?? []).filter(({ timeMs }) => timeMs <= toMs);
+  const newestMs = readings.reduce((newest, { timeMs }) => Math.max(newest, timeMs), 0);
+  const [peak] = readings.filter(({ timeMs }) => newestMs - timeMs < S4_WINDOW_MS).sort((a, b) => b.value - a.value);
+  const delayMs = Date.now() - newestMs;
+  return peak && delayMs <= S4_MAX_DELAY_MS ? { peak, live: delayMs <= S4_WINDOW_MS } : undefined;
 }
 
 async function readPosition(folder: string): Promise<Place> {
@@ -73,8 +89,8 @@ async function readStations(ismrDir: string, warn: Warn): Promise<Station[]> {
     try {
       if ((await stat(folder)).isDirectory()) {
         const place = await readPosition(folder);
-        const peak = await readPeak(folder, complain);
-        if (peak) stations.push({ ...place, name, peak });
+        const latest = await readLatest(folder, complain);
+        if (latest) stations.push({ ...place, name, ...latest });
       } else if (ISMR_NAME.test(name)) {
         throw new Error('Not a folder: each station needs one of its own');
       }
@@ -85,7 +101,10 @@ async function readStations(ismrDir: string, warn: Warn): Promise<Station[]> {
   return stations;
 }
 
-/** The highest S4 of the last 15 minutes at the nearest station within 500 km that is reporting. */
+/**
+ * S4 at the nearest station within 500 km. If the nearest live station reads higher, that one is given, so that late
+ * data cannot hide a disturbance.
+ */
 export function ismrSource(ismrDir: string, warn: Warn): S4Source {
   const stations = new LRUCache<string, Station[]>({
     max: 1,
@@ -93,11 +112,13 @@ export function ismrSource(ismrDir: string, warn: Warn): S4Source {
     fetchMethod: (folder) => readStations(folder, warn),
   });
   return async (place) => {
-    const [nearest] = (await stations.forceFetch(ismrDir))
+    const inReach = (await stations.forceFetch(ismrDir))
       .filter((station) => apartM(station, place) <= REACH_M)
       .sort((a, b) => apartM(a, place) - apartM(b, place));
+    const [nearest] = inReach;
     if (!nearest) return null;
-    const { value, timeMs } = nearest.peak;
-    return { value: Number(value.toFixed(3)), station: nearest.name, time: new Date(timeMs).toISOString() };
+    const live = inReach.find((station) => station.live);
+    const { name, peak } = live && live.peak.value > nearest.peak.value ? live : nearest;
+    return { value: Number(peak.value.toFixed(3)), station: name, time: new Date(peak.timeMs).toISOString() };
   };
 }

@@ -10,6 +10,11 @@ export { HOUR_MS };
 export const NOW_MS = Date.parse('2030-03-14T12:20:00Z');
 export const NOW_HOUR = Math.floor(NOW_MS / HOUR_MS);
 export const FARM = { lat: -15.83, lon: -47.91 };
+/** A place in each of 252 regions, none of them the farm's. */
+export const MANY_REGIONS = Array.from({ length: 252 }, (_, i) => ({
+  lat: (i % 7) * 10,
+  lon: Math.floor(i / 7) * 10 - 180,
+}));
 
 export async function until(holds) {
   for (let tries = 0; !(await holds()); tries++) {
@@ -32,13 +37,14 @@ export async function setUp(t, options = {}) {
       swpcUrl: noaa.url,
       nomadsUrl: noaa.url,
       standIns: false,
-      requireUser: async () => {},
+      requireUser: async (request) => void (request.userId = request.headers.user),
       ...options,
     });
   let app = await open();
 
-  const get = (url, query) => app.inject({ url, query });
-  const conditions = async (place = FARM) => conditionsReply.parse((await get('/conditions', place)).json());
+  const get = (url, query, user = 'ana') => app.inject({ url, query, headers: { user } });
+  const conditions = async (place = FARM, user?) =>
+    conditionsReply.parse((await get('/conditions', place, user)).json());
   const asked = (source) => noaa.requests.filter((request) => request.source === source);
   return {
     noaa,
