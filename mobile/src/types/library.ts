@@ -12,6 +12,32 @@ export interface NamedNode {
 /** The folders that lead to a place, outermost first. The top level has none. */
 export type FolderPath = NamedNode[];
 
+export interface PathStep extends NamedNode {
+  open: boolean;
+  hidden: boolean;
+}
+
+/** What the Library lists: a folder's contents or, with a search key, the hits in it. */
+export interface Listing {
+  folderId: string | null;
+  search: string;
+}
+
+/** The ticked rows. A ticked folder counts with all that it holds. */
+export interface Selection {
+  /** Without the rows that lie in a ticked folder. */
+  ids: ReadonlySet<string>;
+  /** The folders that those rows are in. */
+  folderIds: (string | null)[];
+  /** Those folders, and all above them. */
+  holderIds: ReadonlySet<string>;
+  description: string;
+  count: number;
+  /** How many of them the list does not show, by themselves or as part of a ticked folder. */
+  outOfSight: number;
+  areaM2: number;
+}
+
 /** A folder, a measurement or a GeoPDF as a list shows it. A folder's figures are sums over all its levels. */
 export interface LibraryRow extends NamedNode {
   folderId: string | null;
@@ -27,10 +53,9 @@ export interface LibraryRow extends NamedNode {
   hidden: boolean;
   /** How many listed folders it lies in. */
   level: number;
-  /** Where a search found it. */
-  path?: FolderPath;
-  /** Read by a search, where they may be why it was found. */
-  notes?: string | null;
+  path: PathStep[];
+  /** The part of its notes in which a search found a word. */
+  excerpt?: [before: string, found: string, after: string];
 }
 
 /** A simplified copy of a measurement, for the map. `ground` is `null` where it is all that one line encloses. */
@@ -51,9 +76,28 @@ export interface SavedOutline extends NamedNode {
   outline: Outline;
 }
 
-/** An operation that can still be undone. */
-export interface UndoOffer {
+/** A row that an operation acted on, with the values that it replaced. */
+export interface Step {
+  id: string;
+  folderId?: string | null;
+  name?: string;
+  updatedAt?: string;
+  /** The shape that an edit made. */
+  newShapeId?: string;
+}
+
+export interface Operation {
   id: number;
-  kind: 'delete' | 'move' | 'rename' | 'edit';
+  /** `add` is a duplication or an import, `edit` changes a shape, and `discard` sets a draft aside. */
+  kind: 'delete' | 'move' | 'rename' | 'edit' | 'add' | 'discard';
   summary: string;
+  steps: Step[];
+  /** Its own offer is over. It is kept for an earlier operation's Undo. */
+  ended: boolean;
+}
+
+/** An operation that can still be undone. */
+export interface UndoOffer extends Pick<Operation, 'id' | 'kind' | 'summary'> {
+  /** The summaries of the later operations that its Undo takes back too, newest first. */
+  alsoUndoes: string[];
 }

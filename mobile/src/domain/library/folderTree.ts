@@ -18,25 +18,29 @@ export const endOf = (path: FolderPath): string | null => path.at(-1)?.id ?? nul
 
 export const nameTaken = (name: string): string => `There is already a folder named ${quoted(name)} here.`;
 
-const slotOf = ({ folderId, name }: Placed) => `${folderId}/${identityKey(name)}`;
+/** Equal for two folders that cannot both exist. */
+export const slotOf = ({ folderId, name }: Placed) => `${folderId}/${identityKey(name)}`;
 const isFolder = (row: Placed) => row.kind === 'folder';
 
-/** The folders as they would stand with `changes` made. */
+/** The folders that hold `row`, nearest first. In a cycle, each comes once. */
+export function foldersAbove(byId: Map<string, Placed>, row: Placed): Placed[] {
+  const found = new Set<Placed>();
+  for (let at = byId.get(row.folderId ?? ''); at && !found.has(at); at = byId.get(at.folderId ?? '')) found.add(at);
+  return [...found];
+}
+
+/** The folders as they would stand with `changes` made. A cycle is refused. */
 function arrange(folders: Placed[], changes: Placed[]) {
   const byId = new Map([...folders, ...changes.filter(isFolder)].map((folder) => [folder.id, folder]));
   const get = (id: string | null) => (id === null ? undefined : byId.get(id));
-
-  /** The folders that hold `row`, nearest first. In a cycle, each comes once. */
-  function above(row: Placed): Placed[] {
-    const found = new Set<Placed>();
-    for (let at = get(row.folderId); at && !found.has(at); at = get(at.folderId)) found.add(at);
-    return [...found];
-  }
+  const above = (row: Placed) => foldersAbove(byId, row);
 
   /** Each folder that nests too deep, followed by those that hold it. */
   const overlong = () => [...byId.values()].map((row) => [row, ...above(row)]).filter((c) => c.length > MAX_LEVELS);
 
-  return { get, above, overlong, insideItself: changes.find((row) => isFolder(row) && above(row).includes(row)) };
+  const looped = changes.find((row) => isFolder(row) && above(row).includes(row));
+  if (looped) throw new Refusal(`${quoted(looped.name)} cannot be moved into itself.`);
+  return { get, above, overlong };
 }
 
 /** Who holds which name in the folders that `arrivals` go to. */
@@ -49,12 +53,9 @@ function nameRegister(folders: Placed[], arrivals: Placed[]) {
   return { claim, rivalOf: (row: Placed) => holdersOf(row).find((id) => id !== row.id) };
 }
 
-/** Refuses a move that would make a cycle, nest too deep or bring two folders of one name together. */
-export function checkMove(folders: Placed[], rows: Placed[], folderId: string | null): void {
-  const moved = rows.filter(isFolder).map((row) => ({ ...row, folderId }));
-  if (moved.length === 0) return;
+/** Refuses to put the `moved` folders where they would make a cycle, nest too deep or meet a folder of the same name. */
+export function checkMove(folders: Placed[], moved: Placed[]): void {
   const tree = arrange(folders, moved);
-  if (tree.insideItself) throw new Refusal(`${quoted(tree.insideItself.name)} cannot be moved into itself.`);
   if (tree.overlong().length > 0) throw new Refusal(TOO_DEEP);
 
   const names = nameRegister(folders, moved);
@@ -90,15 +91,11 @@ function giveFreeNames(folders: Placed[], rows: Placed[]): string[] {
 
 /**
  * Where the rows of an Undo go and what they are called, with a sentence for each way in which that differs from
- * before. `folders` are the live ones and those that come back.
+ * before. `folders` are those in and around the rows' old places.
  */
 export function planReturn(folders: Placed[], rows: Returning[]): { placed: Placed[]; remarks: string[] } {
   const placed = rows.map((row) => ({ ...row }));
   const tree = arrange(folders, placed);
-  if (tree.insideItself) {
-    const name = quoted(tree.insideItself.name);
-    throw new Refusal(`Cannot undo: the folder that ${name} came from is now inside it.`);
-  }
 
   const returning = new Set<Placed>(placed.filter(isFolder));
   const lifted = new Set<Placed>();

@@ -1,3 +1,4 @@
+import type { MeasurementKind } from '@/types/measurement';
 import { Refusal } from '@/utils/refusal';
 import { identityKey } from './keys';
 
@@ -14,7 +15,7 @@ export const cleanName = (typed: string): string =>
     .trim()
     .normalize('NFC');
 
-const cleanNotes = (typed: string): string =>
+export const cleanNotes = (typed: string): string =>
   typed
     .replace(/\r\n?/g, '\n')
     .replace(/(?![\n\t])\p{Cc}/gu, '')
@@ -53,11 +54,37 @@ export const fitName = (name: string, ending = ''): string =>
     .join('')
     .trimEnd() + ending;
 
+export const fitNotes = (typed: string): string => [...cleanNotes(typed)].slice(0, MAX_NOTES_LENGTH).join('').trimEnd();
+
 /** `name`, or else the first of "name (2)", "name (3)"… that is not taken. */
 export function freeName(name: string, isTaken: (name: string) => boolean): string {
   let candidate = name;
   for (let copy = 2; isTaken(candidate); copy++) candidate = fitName(name, ` (${copy})`);
   return candidate;
+}
+
+/** What the names of a row's copies start with: its own name without a copy's number, short enough to take any number. */
+export function copyStem(name: string): string {
+  const longestEnding = ' (99999)';
+  return fitName(name.replace(/ \(\d{1,3}\)$/, ''), longestEnding).slice(0, -longestEnding.length);
+}
+
+/** Names copies "Plot (2)", "Plot (3)"…, apart from each other and from `siblings`, which are given by their keys. */
+export function createCopyNamer(siblings: { folderId: string | null; key: string }[]) {
+  const taken = new Set(siblings.map(({ folderId, key }) => `${folderId}/${key}`));
+  // Counting on from the last copy keeps thousands of rows of one name from taking quadratic time.
+  const lastNumbers = new Map<string, number>();
+  return (folderId: string | null, original: string): string => {
+    const slot = (name: string) => `${folderId}/${identityKey(name)}`;
+    const stem = copyStem(original);
+    let number = lastNumbers.get(slot(stem)) ?? 1;
+    let name;
+    do name = fitName(stem, ` (${++number})`);
+    while (taken.has(slot(name)));
+    lastNumbers.set(slot(stem), number);
+    taken.add(slot(name));
+    return name;
+  };
 }
 
 /** "Plot 3" after "Plot 2", "T-010 north" after "T-009 north", and nothing after a name with no number to count on. */
@@ -69,4 +96,10 @@ export function nextName(name: string): string {
   const counted = last[0].replace(/\d+$/, (digits) => String(BigInt(digits) + BigInt(1)).padStart(digits.length, '0'));
   const next = name.slice(0, last.index) + counted + name.slice(last.index + last[0].length);
   return nameProblem(next) ? '' : next;
+}
+
+/** The name to offer after `last`: the next of its series or, if it has none, of "Area 1" or "Distance 1". */
+export function nameAfter(last: string, kind: MeasurementKind): string {
+  const word = kind === 'area' ? 'Area' : 'Distance';
+  return nextName(last.replace(/^(Area|Distance)(?= \d+$)/, word)) || `${word} 1`;
 }

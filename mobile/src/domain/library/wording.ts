@@ -16,10 +16,10 @@ export const formatPath = (path: { name: string }[]): string => path.map(({ name
 export const placeName = (path: FolderPath): string =>
   path.length > 0 ? quoted(formatPath(path.slice(-2))) : `the ${TOP_LEVEL}`;
 
-type Census = Partial<Record<NodeKind, number>>;
+export type Census = Partial<Record<NodeKind, number>>;
 
 /** "2 folders, 62 measurements", or nothing for none. */
-function formatCensus({ folder = 0, area = 0, distance = 0, geopdf = 0 }: Census): string {
+export function formatCensus({ folder = 0, area = 0, distance = 0, geopdf = 0 }: Census): string {
   return Object.entries({ folder, measurement: area + distance, GeoPDF: geopdf })
     .filter(([, count]) => count > 0)
     .map(([noun, count]) => formatCount(count, noun))
@@ -30,10 +30,17 @@ function formatCensus({ folder = 0, area = 0, distance = 0, geopdf = 0 }: Census
 export const formatRows = ([first, ...others]: { name: string }[]): string =>
   first && others.length === 0 ? quoted(first.name) : formatCount(others.length + 1, 'item');
 
-/** `gone` counts all that went, the chosen rows included. */
-export function deletionSummary(chosen: { name: string; kind: NodeKind }[], gone: Census): string {
+/**
+ * The words for chosen rows, on the selection bar, its sheets and the snackbars alike. `census` counts the rows with
+ * all that they hold, and `where` is a phrase such as " to “Silva”".
+ */
+export function describeRows(chosen: { name: string; kind: NodeKind }[], census: Census, where = ''): string {
   const [only] = chosen;
-  if (!only || chosen.length > 1) return `Deleted ${formatCensus(gone)}`;
-  const contents = formatCensus({ ...gone, [only.kind]: (gone[only.kind] ?? 1) - 1 });
-  return `Deleted ${quoted(only.name)}${contents && `: ${contents}`}`;
+  if (!only || chosen.length > 1) return formatCensus(census) + where;
+  const contents = formatCensus({ ...census, [only.kind]: (census[only.kind] ?? 1) - 1 });
+  return `${quoted(only.name)}${where}${contents && `: ${contents}`}`;
 }
+
+/** What a snackbar says of the later operations that its Undo takes back too. */
+export const describeLater = ([first, ...others]: string[]): string =>
+  first ? `Also undoes: ${first}${others.length > 0 ? `, and ${formatCount(others.length, 'more change')}` : ''}` : '';

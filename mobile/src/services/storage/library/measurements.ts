@@ -1,25 +1,22 @@
-import { z } from 'zod';
 import { endOf } from '@/domain/library/folderTree';
 import { searchKey } from '@/domain/library/keys';
-import { cleanName, nextName, validNotes } from '@/domain/library/names';
+import { validNotes } from '@/domain/library/names';
 import type { Bounds } from '@/types/geometry';
 import type { FolderPath, Outline, SavedOutline } from '@/types/library';
 import type { Measurement } from '@/types/measurement';
 import type { ShapeSummary } from '@/types/shape';
 import { Refusal } from '@/utils/refusal';
 import { write, type Sql } from '../database';
-import { readPreference, writePreference } from '../preferences';
 import { figuresSchema, outlineSchema } from '../shapeSchemas';
 import { insertNode } from './nodes';
+import { protectChange } from './offers';
+import { rememberSave } from './saveDefaults';
 import { attachMeasurements, sizeOf } from './shapeRows';
-import { readPath, readPaths, SUBTREE } from './tree';
+import { readPaths, SUBTREE } from './tree';
 
 interface NewMeasurement extends Pick<Measurement, 'id' | 'folderId' | 'name' | 'notes' | 'createdAt'> {
   shape: ShapeSummary;
 }
-
-const lastSaveSchema = z.object({ folderId: z.string().nullable(), name: z.string() });
-type LastSave = z.infer<typeof lastSaveSchema>;
 
 /** Files a measurement whose points are already stored under its shape's id. Returns the path to where it went. */
 export async function insertMeasurement(sql: Sql, account: string, measurement: NewMeasurement): Promise<FolderPath> {
@@ -27,34 +24,8 @@ export async function insertMeasurement(sql: Sql, account: string, measurement: 
   const notes = validNotes(measurement.notes);
   const path = await insertNode(sql, account, { ...measurement, notes, kind: shape.kind, ...sizeOf(shape) });
   await attachMeasurements(sql, [{ id, notes, shape }]);
-  await writePreference<LastSave>(sql, account, 'lastSave', {
-    folderId: endOf(path),
-    name: cleanName(measurement.name),
-  });
+  await rememberSave(sql, account, endOf(path), measurement.name);
   return path;
-}
-
-interface SaveDefaults {
-  folderId: string | null;
-  path: FolderPath;
-  /** The next name in the series, or '' when the last one had no number. */
-  name: string;
-  /** The last folder is gone, and `folderId` is the nearest one left. */
-  fellBack: boolean;
-}
-
-export async function readSaveDefaults(sql: Sql, account: string): Promise<SaveDefaults> {
-  const last = (await readPreference(sql, account, 'lastSave', lastSaveSchema)) ?? { folderId: null, name: '' };
-  const path = await readPath(sql, account, last.folderId);
-  const folderId = endOf(path);
-  const siblings = await sql.all<{ key: string }>(
-    'SELECT search_key AS key FROM nodes WHERE parent_id IS ? AND account = ? AND is_item = 1 AND deleted_at IS NULL',
-    [folderId, account],
-  );
-  const taken = new Set(siblings.map(({ key }) => key));
-  let name = nextName(last.name);
-  while (name && taken.has(searchKey(name))) name = nextName(name);
-  return { folderId, path, name, fellBack: folderId !== last.folderId };
 }
 
 const MEASUREMENT = `n.id, n.parent_id AS folderId, n.name, m.notes, s.id AS shapeId, s.kind, s.method, s.figures,
@@ -134,5 +105,6 @@ export function saveNotes(account: string, id: string, typed: string): Promise<v
     );
     if (changes === 0) throw new Refusal('This measurement has been deleted.');
     await sql.run('UPDATE measurements SET notes = ? WHERE id = ?', [notes, id]);
+    await protectChange(sql, id);
   });
 }

@@ -1,237 +1,285 @@
-// Random sequences of operations, run against SQLite and against a plain model of what the user should find.
+// Random histories, run against SQLite and against a plain model, to hold two rules:
+// 1. What is ticked is what is acted on.
+// 2. An Undo leaves the Library as if the operations that it names had never happened, so undoing everything, in any
+//    order, restores everything.
 import fc from 'fast-check';
+import { randomUUID } from 'node:crypto';
+import { idsOf, Model, Tree, update } from '@test/libraryModel';
 
-const ACCOUNT = 'ana@farm.test';
-const LEVELS = 20;
+const ANA = 'ana@farm.test';
 const NAMES = ['Silva', 'SILVA', 'São', 'Sa\u0303o', '2026', 'Silva (2)'];
+const LIBRARY = [
+  'nodes',
+  'measurements',
+  'operations',
+  'duplicate',
+  'offers',
+  'undo',
+  'lists',
+  'selection',
+  'accountRecords',
+];
 
-/** The modules as a new start of the app loads them. */
+let app, model;
+
+/** Loads the modules as a new start of the app does. */
 function startApp() {
   jest.resetModules();
-  const modules = ['../database', './nodes', './operations', './undo', './lists', './accountRecords', '@test/library'];
-  return Object.assign({}, ...modules.map((name) => require(name)), require('@/utils/refusal'));
+  const modules = ['../database', '@/domain/library/selection', '@/utils/refusal', '@test/library'];
+  app = Object.assign({}, ...[...modules, ...LIBRARY.map((name) => `./${name}`)].map((name) => require(name)));
 }
 
-/** Each row remembers its folder as an object, so the way up outlives a purge. */
-class Model {
-  rows = [];
-  offers = [];
-
-  isLive = (row) => !row.deletedBy;
-  live = () => this.rows.filter(this.isLive);
-  above = (row) => (row.parent ? [row.parent, ...this.above(row.parent)] : []);
-  within = (row) => this.live().filter((other) => other === row || this.above(other).includes(row));
-  nearest = (folder) => (folder && [folder, ...this.above(folder)].find(this.isLive)) ?? null;
-  outermost = (rows) => [...new Set(rows)].filter((row) => !this.above(row).some((up) => rows.includes(up)));
-  tooDeep = () => this.live().some((row) => row.isFolder && this.above(row).length >= LEVELS);
-
-  clashes(row) {
-    const same = (other) => other.name.toLowerCase() === row.name.toLowerCase();
-    const sibling = (other) => other !== row && other.isFolder && other.parent === row.parent;
-    return row.isFolder && this.live().some((other) => sibling(other) && same(other));
-  }
-
-  hasCycle() {
-    return this.live().some((row) => {
-      let steps = 0;
-      for (let at = row; at; at = at.parent) if (++steps > this.rows.length) return true;
-      return false;
-    });
-  }
-
-  /** Makes `change`, and takes it back unless the tree is still sound. */
-  attempt(change, sound = () => !this.hasCycle() && !this.tooDeep() && !this.live().some((row) => this.clashes(row))) {
-    const before = this.rows.map((row) => [row, { ...row }]);
-    change();
-    if (sound()) return true;
-    this.rows = before.map(([row, values]) => Object.assign(row, values));
-    return false;
-  }
-}
-
+const read = (reader, ...rest) => app.read((sql) => reader(sql, ANA, ...rest));
 const pick = (list, n) => list[n % list.length];
-const pickFolder = (rows, n) => pick([...rows.filter((row) => row.isFolder).reverse(), null], n);
-const idOf = (row) => row?.id ?? null;
+const pickFolderId = (n) => pick([...model.tree.folders().reverse(), null], n)?.id ?? null;
+const pickMeasurement = (n) =>
+  pick(
+    model.tree.rows.filter((row) => row.size),
+    n,
+  );
 
-async function expectOutcome(app, allowed, promise) {
-  if (allowed) return promise;
-  await expect(promise).rejects.toBeInstanceOf(app.Refusal);
+/** Sizes are stored in sevenths, which do not add up exactly in binary. */
+const sevenths = (value) => Math.round(value * 7e2) / 1e2;
+const figuresOf = (size) => (size % 3 ? { areaM2: size / 7 } : { lengthM: size / 7 });
+const shapeOf = (size) => ({ kind: size % 3 ? 'area' : 'distance', size });
+
+const readNodes = () => app.read((sql) => sql.all('SELECT * FROM nodes WHERE deleted_at IS NULL ORDER BY rowid'));
+
+function asRow({ id, parent_id, name, kind, area_m2, length_m }) {
+  return { id, folderId: parent_id, name, kind, size: kind === 'folder' ? 0 : sevenths(area_m2 + length_m) };
 }
 
-/** Each acts on both sides. One that can be undone returns its steps. */
-const COMMANDS = {
-  async createFolder(app, model, { target, name }) {
-    const row = { isFolder: true, name: name.normalize(), parent: pickFolder(model.live(), target) };
-    const allowed = model.attempt(() => model.rows.push(row));
-    row.id = await expectOutcome(app, allowed, app.createFolder(ACCOUNT, idOf(row.parent), name));
-  },
-  async save(app, model, { target, name, size }) {
-    // The folder may have been deleted or purged since it was chosen.
-    const chosen = pickFolder(model.rows, target);
-    const figures = size % 3 ? { areaM2: size / 7 } : { lengthM: size / 7 };
-    const id = await app.addMeasurement(ACCOUNT, { name, folderId: idOf(chosen), ...figures });
-    model.rows.push({ id, name: name.normalize(), parent: model.nearest(chosen), ...figures });
-  },
-  async rename(app, model, { target, name }) {
-    const row = pick(model.live(), target);
-    if (!row || row.name === name.normalize()) return;
-    const steps = [{ row, name: row.name }];
-    const allowed = model.attempt(() => (row.name = name.normalize()));
-    await expectOutcome(app, allowed, app.renameNode(ACCOUNT, row.id, name));
-    return allowed && { steps };
-  },
-  async move(app, model, { target, chosen }) {
-    const rows = chosen.flatMap((n) => pick(model.live(), n) ?? []);
-    const parent = pickFolder(model.live(), target);
-    const steps = model.outermost(rows).flatMap((row) => (row.parent === parent ? [] : { row, parent: row.parent }));
-    const allowed = model.attempt(() => steps.forEach(({ row }) => (row.parent = parent)));
-    await expectOutcome(app, allowed, app.moveNodes(ACCOUNT, rows.map(idOf), idOf(parent)));
-    return allowed && steps.length > 0 && { steps };
-  },
-  async delete(app, model, { chosen }) {
-    const rows = chosen.slice(0, 2).flatMap((n) => pick(model.live(), n) ?? []);
-    const offer = { steps: model.outermost(rows).map((row) => ({ row, parent: row.parent })) };
-    rows.flatMap(model.within).forEach((row) => (row.deletedBy = offer));
-    await app.deleteNodes(ACCOUNT, rows.map(idOf));
-    return rows.length > 0 && offer;
-  },
-  async undo(app, model, { target }) {
-    const offer = pick(model.offers, target);
-    if (!offer) return;
-    const steps = offer.steps.filter(({ row }) => model.isLive(row) || row.deletedBy === offer);
-    const restore = () => {
-      model.rows.forEach((row) => row.deletedBy === offer && (row.deletedBy = undefined));
-      const homes = steps.map(({ row, parent = row.parent }) => model.nearest(parent));
-      steps.forEach(({ row, name = row.name }, index) => Object.assign(row, { name, parent: homes[index] }));
-    };
-    const allowed = steps.length > 0 && model.attempt(restore, () => !model.hasCycle());
-    const remarks = await expectOutcome(app, allowed, app.undoOperation(ACCOUNT, offer.id));
-    if (!allowed) return;
-    model.offers = model.offers.filter((other) => other !== offer);
+/** Runs `action`, which must be refused exactly if `change` would spoil the tree. */
+async function attempt(change, action) {
+  if (!model.tree.after(change).isSound()) return void (await expect(action()).rejects.toBeInstanceOf(app.Refusal));
+  await action();
+  return change;
+}
 
-    // A folder may return higher up, or with a number after its name, and the user must be told exactly then.
-    const stored = new Map((await app.dumpTables(['nodes'])).nodes.map((node) => [node.id, node]));
-    const wasTooDeep = model.tooDeep();
-    let differs = steps.length < offer.steps.length || steps.some((s) => s.parent && s.parent !== s.row.parent);
-    for (const { row } of steps.filter(({ row }) => row.isFolder)) {
-      const { name, parent_id } = stored.get(row.id);
-      differs ||= name !== row.name || parent_id !== idOf(row.parent);
-      if (wasTooDeep) row.parent = model.rows.find(({ id }) => id === parent_id) ?? null;
-      if (name !== row.name && name.replace(/ \(\d+\)$/, '') === row.name) row.name = name;
+/** Taps and holds rows of the list, and checks the ticks and the selection bar against the model's own ticks. */
+async function select(gestures) {
+  const { tree } = model;
+  const listed = await read(app.readTreeRows, null, 1000);
+  let [ids, ticked, last] = [new Set(), [], undefined];
+  for (const { target, hold } of listed.length > 0 ? gestures : []) {
+    const row = pick(listed, target);
+    if (hold && last) {
+      ids = new Set([...ids, ...app.rangeOf(listed, last.id, row)]);
+      const [top, bottom] = [listed.indexOf(last), listed.indexOf(row)].sort((a, b) => a - b);
+      const covered = idsOf([...listed.slice(top, bottom), ...tree.within([listed[bottom].id])]);
+      const endsInside = idsOf(tree.above(listed[bottom]));
+      ticked = idsOf(tree.within([...ticked, ...covered.filter((id) => !endsInside.includes(id))]));
+    } else {
+      ids = await read(app.toggleTick, ids, row);
+      const line = idsOf([...tree.above(row), ...tree.within([row.id])]);
+      ticked = ticked.includes(row.id)
+        ? ticked.filter((id) => !line.includes(id))
+        : idsOf(tree.within([...ticked, row.id]));
     }
-    expect(remarks.length > 0).toBe(differs);
+    last = row;
+  }
+  const selection = await read(app.readSelection, ids, { folderId: null, search: '' });
+  expect([
+    idsOf(listed.filter((row) => app.isTicked(selection.ids, row))),
+    selection.count,
+    sevenths(selection.areaM2),
+  ]).toEqual([idsOf(listed.filter(({ id }) => ticked.includes(id))), ticked.length, tree.totals(ticked)[1]]);
+  expect(countIn(selection.description)).toBe(ticked.length);
+  return { ticked, ids: [...selection.ids] };
+}
+
+/** How many rows a text such as "Moved “2026” to “Silva”: 1 folder, 3 measurements" speaks of. */
+function countIn(text) {
+  const counts =
+    text
+      .replace(/ (to|from) “.*?”/, '')
+      .replace(/“.*?”/, '1')
+      .match(/\d+/g) ?? [];
+  return counts.reduce((sum, count) => sum + Number(count), 0);
+}
+
+/** Each returns the change that it made, if any. */
+const OPERATIONS = {
+  async rename({ target, name }) {
+    const row = pick(model.tree.rows, target);
+    if (!row || row.name === name.normalize()) return;
+    return attempt({ updates: [update(row, { name: name.normalize() })] }, () => app.renameNode(ANA, row.id, name));
   },
-  async expire(app, model, { target }) {
-    const offer = pick(model.offers, target);
-    if (!offer) return;
-    model.offers = model.offers.filter((other) => other !== offer);
-    model.rows.forEach((row) => row.deletedBy === offer && (row.purged = true));
-    await app.expireOperation(ACCOUNT, offer.id);
+  async edit({ target, size }) {
+    const row = pickMeasurement(target);
+    return (
+      row && attempt({ updates: [update(row, shapeOf(size))] }, () => app.editMeasurement(ANA, row.id, figuresOf(size)))
+    );
+  },
+  async move({ target, gestures }) {
+    const { ticked, ids } = await select(gestures);
+    const folderId = pickFolderId(target);
+    const updates = model.tree
+      .outermost(ticked)
+      .flatMap((row) => (row.folderId === folderId ? [] : update(row, { folderId })));
+    return updates.length > 0 && attempt({ updates, ticked }, () => app.moveNodes(ANA, ids, folderId));
+  },
+  async delete({ gestures }) {
+    const { ticked, ids } = await select(gestures);
+    return ticked.length > 0 && attempt({ removedIds: ticked, ticked }, () => app.deleteNodes(ANA, ids));
+  },
+  async duplicate({ gestures }) {
+    const { tree } = model;
+    const { ticked, ids } = await select(gestures);
+    const copied = (row) => row.kind !== 'geopdf';
+    const originals = tree.outermost(ticked).filter(copied);
+    if (originals.length === 0 || tree.rows.length > 40) return;
+    await app.duplicateNodes(ANA, ids);
+    const rows = (await readNodes()).map(asRow);
+    const added = rows.filter(({ id }) => !tree.get(id));
+    const contents = ({ id, kind, size }) => {
+      const inside = rows.filter((row) => row.folderId === id && copied(row));
+      return `${kind} ${size} [${inside.map((row) => row.name + contents(row)).sort()}]`;
+    };
+    const describe = (some) => some.map((row) => row.folderId + contents(row)).sort();
+    expect(describe(new Tree(rows).outermost(idsOf(added)))).toEqual(describe(originals));
+    return { added: added.filter(copied), ticked };
+  },
+  async import({ target, size }) {
+    const folder = { id: randomUUID(), folderId: pickFolderId(target), name: `File ${size}`, kind: 'folder', size: 0 };
+    const sheet = { id: randomUUID(), folderId: folder.id, name: 'Soils', kind: 'geopdf', size: 0 };
+    const added = [folder, sheet];
+    if (!model.tree.after({ added }).isSound()) return;
+    await app.write([], async (sql) => {
+      await app.insertNodes(sql, ANA, [{ ...folder, open: true }, sheet]);
+      await app.offerRemoval(sql, ANA, 'Imported', [folder.id]);
+    });
+    return { added };
   },
 };
 
-const sumOf = (rows, figure) => rows.reduce((sum, row) => sum + (row[figure] ?? 0), 0);
+/** Steps that leave no offer. */
+const OTHER_STEPS = {
+  restart: startApp,
+  async createFolder({ target, name, size }) {
+    const row = { id: 'new', folderId: pickFolderId(target), name: name.normalize(), kind: 'folder', size: 0 };
+    if (!(await attempt({ added: [row] }, async () => (row.id = await app.createFolder(ANA, row.folderId, name)))))
+      return;
+    await app.setFolderOpen(ANA, row.id, size % 4 > 0);
+    model.record({ added: [row], keeps: row.id });
+  },
+  async save({ target, name, size }) {
+    const folderId = pickFolderId(target);
+    const id = await app.addMeasurement(ANA, { name, folderId, ...figuresOf(size) });
+    model.record({ added: [{ id, folderId, name: name.normalize(), ...shapeOf(size) }], keeps: id });
+  },
+  async note({ target, name }) {
+    const row = pickMeasurement(target);
+    if (!row) return;
+    await app.saveNotes(ANA, row.id, name);
+    model.record({ keeps: row.id });
+  },
+  async expire({ target }) {
+    const id = pick(model.offerIds, target);
+    model.offerIds = model.offerIds.filter((other) => other !== id);
+    if (id) await app.expireOperation(ANA, id);
+  },
+  async undo({ target }) {
+    const id = pick(model.offerIds, target);
+    if (!id) return;
+    const { later } = (await read(app.readHistory)).find((operation) => operation.id === id);
+    const remarks = await app.undoOperation(ANA, id);
+    if (remarks.length === 0) return model.forget([id, ...idsOf(later)]);
 
-/** Sevenths, which the sizes are made of, so that the order of a sum does not matter. */
-const sevenths = (value) => Math.round(value * 7e3) / 1e3;
+    // Only later work that has no Undo may stand in the way. None of it is lost, and the model starts anew from here.
+    const since = model.changes.slice(model.changes.findIndex((change) => change.operationId === id));
+    const ownWork = since.flatMap((change) => change.keeps ?? []);
+    const tree = new Tree((await readNodes()).map(asRow));
+    expect(ownWork).not.toEqual([]);
+    expect(ownWork.filter((kept) => model.tree.get(kept) && !tree.get(kept))).toEqual([]);
+    for (const offerId of model.offerIds) await app.expireOperation(ANA, offerId);
+    model = new Model(tree);
+  },
+};
 
-const exactState = async (app) =>
-  JSON.stringify(await app.dumpTables(), (key, value) => (/^(area_m2|length_m)$/.test(key) ? sevenths(value) : value));
+async function perform(step) {
+  await OTHER_STEPS[step.type]?.(step);
+  const change = await OPERATIONS[step.type]?.(step);
+  const offers = await app.read((sql) => sql.all('SELECT id, summary FROM operations WHERE NOT ended ORDER BY id'));
+  if (change) model.record({ ...change, operationId: offers.at(-1).id });
+  if (change?.ticked) expect(countIn(offers.at(-1).summary)).toBe(change.ticked.length);
 
-async function expectAgreement(app, model) {
-  const { nodes, owners, offers } = await app.read(async (sql) => ({
-    nodes: await sql.all('SELECT * FROM nodes ORDER BY rowid'),
-    owners: await sql.all(
-      'SELECT measurement_id FROM points LEFT JOIN shapes ON id = shape_id GROUP BY shape_id ORDER BY 1',
-    ),
-    offers: await app.readUndoOffers(sql, ACCOUNT),
-  }));
-  const kept = model.rows.filter((row) => !row.purged);
-  const wanted = kept.map((row) => {
-    const items = model.within(row).filter((other) => !other.isFolder);
-    const totals = [items.length, sevenths(sumOf(items, 'areaM2')), sevenths(sumOf(items, 'lengthM'))];
-    return `${row.id} ${row.name} in ${idOf(row.parent)}: ${row.deletedBy?.id ?? totals}`;
-  });
-  const found = nodes.map((node) => {
-    const totals = [node.item_count, sevenths(node.area_m2), sevenths(node.length_m)];
-    return `${node.id} ${node.name} in ${node.parent_id}: ${node.deleted_by ?? totals}`;
-  });
-  const orphans = model.live().filter((row) => row.parent?.deletedBy);
-  expect({
-    rows: found,
-    points: owners.map((owner) => owner.measurement_id),
-    offers: offers.map(idOf),
-    faults: [orphans.length, model.hasCycle(), model.tooDeep(), model.live().some((row) => model.clashes(row))],
-  }).toEqual({
-    rows: wanted,
-    points: kept.flatMap((row) => (row.isFolder ? [] : row.id)).sort(),
-    offers: model.offers.map(idOf),
-    faults: [0, false, false, false],
-  });
+  const { tree, offerIds } = model;
+  const line = ({ id, folderId, name, kind }, totals) => `${kind} ${id} ${name} in ${folderId}: ${totals}`;
+  const stored = (await readNodes()).map((node) =>
+    line(asRow(node), [node.item_count, sevenths(node.area_m2), sevenths(node.length_m)]),
+  );
+  expect([stored, offers.map(({ id }) => id), tree.isSound()]).toEqual([
+    tree.rows.map((row) => line(row, tree.totals([row.id]))),
+    offerIds,
+    true,
+  ]);
 }
 
-const WEIGHTS = { createFolder: 10, save: 6, rename: 4, move: 10, delete: 7, undo: 8, expire: 4, restart: 1 };
+const stepOf = (weights) =>
+  fc.record({
+    type: fc.constantFrom(...Object.entries<number>(weights).flatMap(([type, weight]) => Array(weight).fill(type))),
+    target: fc.nat(60),
+    gestures: fc.array(fc.record({ target: fc.nat(60), hold: fc.boolean() }), { minLength: 1, maxLength: 3 }),
+    name: fc.constantFrom(...NAMES),
+    size: fc.integer({ min: 1, max: 1e7 }),
+  });
+const stepsOf = (weights, minLength, maxLength) =>
+  fc.noBias(fc.array(stepOf(weights), { minLength, maxLength, size: 'max' }));
 
-const command = fc.record({
-  type: fc.constantFrom(...Object.entries(WEIGHTS).flatMap(([type, weight]) => Array(weight).fill(type))),
-  target: fc.nat(60),
-  chosen: fc.array(fc.nat(60), { minLength: 1, maxLength: 3 }),
-  name: fc.constantFrom(...NAMES),
-  size: fc.integer({ min: 1, max: 1e7 }),
-  tryUndo: fc.boolean(),
-});
+const chain = (levels, target, name) =>
+  Array.from({ length: levels }, (_, level) => ({ type: 'createFolder', target: level ? 0 : target, name, size: 1 }));
 
-const chain = (levels, target) =>
-  Array.from({ length: levels }, (_, level) => ({ type: 'createFolder', target: level ? 0 : target, name: 'Deep' }));
-
-/** Most sequences start with a few folders, and some near the limit of depth. */
+/** Most histories start with a few folders and plots, and some near the limit of depth. */
 const opening = fc.oneof(
-  {
-    weight: 9,
-    arbitrary: fc.array(
-      command.map((c) => ({ ...c, type: 'createFolder' })),
-      { minLength: 4, maxLength: 6 },
-    ),
-  },
-  {
-    weight: 1,
-    arbitrary: fc.constant([
-      ...chain(LEVELS - 1, 0),
-      { type: 'createFolder', target: LEVELS - 1, name: 'B' },
-      ...chain(3, 0),
-    ]),
-  },
+  { weight: 9, arbitrary: stepsOf({ createFolder: 3, save: 2 }, 7, 10) },
+  { weight: 1, arbitrary: fc.constant([...chain(19, 0, 'Deep'), ...chain(4, 19, 'Tall')]) },
 );
 
-test('1,000 random sequences leave no orphan, no cycle and no wrong total', async () => {
-  let app = startApp();
+const UNDOABLE = { rename: 10, edit: 8, move: 20, delete: 12, duplicate: 10, import: 4, undo: 12 };
 
-  async function perform(model, step) {
-    const offer = await COMMANDS[step.type](app, model, step);
-    if (!offer) return;
-    offer.id = (await app.read((sql) => app.readUndoOffers(sql, ACCOUNT))).at(-1).id;
-    model.offers.push(offer);
-    return offer;
-  }
-
-  const sequence = fc.array(command, { minLength: 8, maxLength: 24, size: 'max' });
-  const property = fc.asyncProperty(opening, sequence, async (first, steps) => {
-    await app.eraseAccountRecords(ACCOUNT);
-    const model = new Model();
-    for (const step of first) await perform(model, step);
-    for (const step of steps) {
-      if (step.type === 'restart') {
-        app = startApp();
-        continue;
-      }
-      if (step.tryUndo && ['rename', 'move', 'delete'].includes(step.type)) {
-        const before = await exactState(app);
-        if (await perform(model, step)) await COMMANDS.undo(app, model, { target: model.offers.length - 1 });
-        expect(await exactState(app)).toBe(before);
-      }
-      await perform(model, step);
-      await expectAgreement(app, model);
-    }
+function forHistories(weights, check) {
+  startApp();
+  const property = fc.asyncProperty(opening, stepsOf(weights, 5, 14), async (first, steps) => {
+    await app.eraseAccountRecords(ANA);
+    model = new Model();
+    for (const step of first) await OTHER_STEPS[step.type](step);
+    await check(steps);
   });
-  await fc.assert(property, { seed: 2027, numRuns: 1000, endOnFailure: true });
-}, 300_000);
+  return fc.assert(property, { seed: 2027, numRuns: 500, endOnFailure: true });
+}
+
+test(
+  '500 histories: undoing everything, in any order, restores every stored value',
+  () =>
+    forHistories(UNDOABLE, async (steps) => {
+      const before = await app.dumpTables();
+      for (const step of steps) await perform(step);
+      for (const step of steps) if (model.offerIds.length > 0) await perform({ ...step, type: 'undo' });
+      // A folder that an Undo removed leaves its id behind, since the Save sheet may still point at it.
+      expect({ ...(await app.dumpTables()), purged_folders: [] }).toEqual(before);
+    }),
+  300_000,
+);
+
+test(
+  '500 histories with saves, notes and ended offers: the purge leaves no shape or point without an owner',
+  () =>
+    forHistories(
+      { ...UNDOABLE, undo: 24, createFolder: 10, save: 8, note: 4, expire: 12, restart: 1 },
+      async (steps) => {
+        for (const step of steps) await perform(step);
+        for (const step of steps) await OTHER_STEPS.expire(step);
+        const { nodes, measurements, shapes, points, operations } = await app.dumpTables();
+        const shapeIds = (rows) => [...new Set(rows.map((row) => row.shape_id))].sort();
+        expect([idsOf(nodes), idsOf(measurements), idsOf(shapes), shapeIds(points), operations]).toEqual([
+          idsOf(model.tree.rows),
+          idsOf(model.tree.rows.filter((row) => row.size)),
+          shapeIds(measurements),
+          shapeIds(measurements),
+          [],
+        ]);
+      },
+    ),
+  300_000,
+);

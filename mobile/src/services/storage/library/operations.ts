@@ -1,58 +1,32 @@
 // Delete, move and rename. Each is one transaction of a fixed number of statements, and leaves an offer to undo it.
-import { z } from 'zod';
 import { endOf, checkMove } from '@/domain/library/folderTree';
 import { validName } from '@/domain/library/names';
-import { deletionSummary, formatRows, placeName, quoted } from '@/domain/library/wording';
-import type { NodeKind, UndoOffer } from '@/types/library';
+import { describeRows, placeName, quoted } from '@/domain/library/wording';
+import type { NodeKind, Step } from '@/types/library';
 import { Refusal } from '@/utils/refusal';
-import { write, type Sql } from '../database';
+import { write } from '../database';
 import { rememberDestination } from './destinations';
 import { checkFolderName, FOLDER_GONE, nameColumns } from './nodes';
-import { parentsOf, readFolders, readOutermost, readPath, refreshTotals, SUBTREE } from './tree';
-
-/** A row that was acted on, with the values that the operation replaced. */
-export const stepSchema = z.object({
-  id: z.string(),
-  folderId: z.string().nullable().optional(),
-  name: z.string().optional(),
-  updatedAt: z.string().optional(),
-  /** The shape that an edit made. */
-  newShapeId: z.string().optional(),
-});
-
-export type Step = z.infer<typeof stepSchema>;
-
-export async function offerUndo(sql: Sql, account: string, kind: UndoOffer['kind'], summary: string, steps: Step[]) {
-  await sql.run('INSERT INTO operations (account, kind, summary, steps) VALUES (?, ?, ?, ?)', [
-    account,
-    kind,
-    summary,
-    JSON.stringify(steps),
-  ]);
-}
-
-export const NEWEST_OPERATION = '(SELECT max(id) FROM operations)';
-
-const idsOf = (rows: { id: string }[]) => JSON.stringify(rows.map(({ id }) => id));
+import { offerUndo } from './offers';
+import { countIn, countOut } from './totals';
+import { idsOf, readContents, readFoldersAround, readOutermost, readPath, SUBTREE } from './tree';
 
 export function deleteNodes(account: string, ids: string[]): Promise<void> {
   return write(['library'], async (sql) => {
     const rows = await readOutermost(sql, account, ids);
-    if (rows.length === 0) return;
+    const [first] = rows;
+    if (!first) return;
+    const fromOneFolder = first.folderId && rows.every((row) => row.folderId === first.folderId);
+    const { census } = await readContents(sql, account, rows);
+    const summary = `Deleted ${describeRows(rows, census, fromOneFolder ? ` from ${placeName(first.path)}` : '')}`;
     const steps = rows.map(({ id }) => ({ id }));
-    await offerUndo(sql, account, 'delete', '', steps);
+    const operationId = await offerUndo(sql, account, 'delete', summary, steps);
+    await countOut(sql, idsOf(rows));
     await sql.run(
       `WITH RECURSIVE ${SUBTREE}
-       UPDATE nodes SET deleted_at = ?3, deleted_by = ${NEWEST_OPERATION} WHERE rowid IN (SELECT row FROM subtree)`,
-      [account, idsOf(rows), new Date().toISOString()],
+       UPDATE nodes SET deleted_at = ?3, deleted_by = ?4 WHERE rowid IN (SELECT row FROM subtree)`,
+      [account, JSON.stringify(idsOf(rows)), new Date().toISOString(), operationId],
     );
-    const gone = await sql.all<{ kind: NodeKind; count: number }>(
-      `SELECT kind, count(*) AS count FROM nodes WHERE deleted_by = ${NEWEST_OPERATION} GROUP BY kind`,
-    );
-    await sql.run(`UPDATE operations SET summary = ? WHERE id = ${NEWEST_OPERATION}`, [
-      deletionSummary(rows, Object.fromEntries(gone.map(({ kind, count }) => [kind, count]))),
-    ]);
-    await refreshTotals(sql, parentsOf(rows));
   });
 }
 
@@ -60,17 +34,22 @@ export function moveNodes(account: string, ids: string[], folderId: string | nul
   return write(['library'], async (sql) => {
     const path = await readPath(sql, account, folderId);
     if (endOf(path) !== folderId) throw new Refusal(FOLDER_GONE);
-    const rows = (await readOutermost(sql, account, ids)).filter((row) => row.folderId !== folderId);
+    const chosen = await readOutermost(sql, account, ids);
+    const rows = chosen.filter((row) => row.folderId !== folderId);
     if (rows.length === 0) return;
-    if (rows.some((row) => row.kind === 'folder')) checkMove(await readFolders(sql, account), rows, folderId);
+    const folders = rows.flatMap((row) => (row.kind === 'folder' ? { ...row, folderId } : []));
+    checkMove(await readFoldersAround(sql, account, folders), folders);
+    await countOut(sql, idsOf(rows));
     await sql.run('UPDATE nodes SET parent_id = ? WHERE id IN (SELECT value FROM json_each(?))', [
       folderId,
-      idsOf(rows),
+      JSON.stringify(idsOf(rows)),
     ]);
-    await refreshTotals(sql, [folderId, ...parentsOf(rows)]);
+    await countIn(sql, idsOf(rows));
     await rememberDestination(sql, account, folderId);
+    // Chosen rows that were there already are counted, as the selection bar and the sheet counted them.
+    const { census } = await readContents(sql, account, chosen);
     const steps = rows.map((row) => ({ id: row.id, folderId: row.folderId }));
-    await offerUndo(sql, account, 'move', `Moved ${formatRows(rows)} to ${placeName(path)}`, steps);
+    await offerUndo(sql, account, 'move', `Moved ${describeRows(chosen, census, ` to ${placeName(path)}`)}`, steps);
   });
 }
 

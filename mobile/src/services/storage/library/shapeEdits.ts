@@ -1,41 +1,42 @@
 // An edit swaps a measurement's shape for another. The old shape is kept for as long as the edit can be undone.
 import { quoted } from '@/domain/library/wording';
+import type { Step } from '@/types/library';
 import type { ShapeSummary } from '@/types/shape';
 import { Refusal } from '@/utils/refusal';
 import type { Sql } from '../database';
 import { figuresSchema } from '../shapeSchemas';
-import { NEWEST_OPERATION, offerUndo, type Step } from './operations';
+import { offerUndo } from './offers';
 import { insertShapeRows, sizeOf } from './shapeRows';
-import { refreshTotals } from './tree';
+import { countIn, countOut } from './totals';
 
 interface Edited {
   id: string;
   name: string;
-  folderId: string | null;
   shapeId: string;
   updatedAt: string;
 }
 
 const readEdited = (sql: Sql, account: string, id: string) =>
   sql.first<Edited>(
-    `SELECT id, name, parent_id AS folderId, shape_id AS shapeId, updated_at AS updatedAt
+    `SELECT id, name, shape_id AS shapeId, updated_at AS updatedAt
      FROM nodes JOIN measurements USING (id) WHERE id = ? AND account = ? AND deleted_at IS NULL`,
     [id, account],
   );
 
 async function pointAt(
   sql: Sql,
-  { id, folderId }: Edited,
+  { id }: Edited,
   shape: Pick<ShapeSummary, 'id' | 'kind' | 'figures'>,
   updatedAt: string,
 ): Promise<void> {
   const { areaM2, lengthM } = sizeOf(shape);
+  await countOut(sql, [id]);
   await sql.run('UPDATE measurements SET shape_id = ? WHERE id = ?', [shape.id, id]);
   await sql.run('UPDATE nodes SET (kind, area_m2, length_m, updated_at) = (?, ?, ?, ?) WHERE id = ?', [
     ...[shape.kind, areaM2, lengthM, updatedAt],
     id,
   ]);
-  await refreshTotals(sql, [folderId]);
+  await countIn(sql, [id]);
 }
 
 /** The new shape's points are already stored. Returns false, and changes nothing, if the measurement was deleted. */
@@ -43,8 +44,8 @@ export async function replaceShape(sql: Sql, account: string, id: string, shape:
   const edited = await readEdited(sql, account, id);
   if (!edited) return false;
   const step = { id, updatedAt: edited.updatedAt, newShapeId: shape.id };
-  await offerUndo(sql, account, 'edit', `Changed the shape of ${quoted(edited.name)}`, [step]);
-  await sql.run(`UPDATE shapes SET replaced_by = ${NEWEST_OPERATION} WHERE id = ?`, [edited.shapeId]);
+  const operationId = await offerUndo(sql, account, 'edit', `Changed the shape of ${quoted(edited.name)}`, [step]);
+  await sql.run('UPDATE shapes SET replaced_by = ? WHERE id = ?', [operationId, edited.shapeId]);
   await insertShapeRows(sql, [{ id, shape }]);
   await pointAt(sql, edited, shape, new Date().toISOString());
   return true;

@@ -1,33 +1,51 @@
 import { boundsOf } from '@/domain/geodesy/bounds';
+import { quoted } from '@/domain/library/wording';
+import { formatCount } from '@/domain/units';
 import type { Bounds } from '@/types/geometry';
 import { Refusal } from '@/utils/refusal';
-import { write } from '../database';
-import { readPath, SUBTREE } from './tree';
+import { write, type Sql } from '../database';
+import { remarked } from './remarks';
+import { idsOf, readOutermost, SUBTREE } from './tree';
 
-/** Stops hiding a row (a GeoPDF is switched on) and the folders that hold it, and returns the box around what the map now shows of it. */
-export function showOnMap(account: string, { id, folderId }: { id: string; folderId: string | null }): Promise<Bounds> {
-  return write(['library'], async (sql) => {
-    const path = await readPath(sql, account, folderId);
-    await sql.run('UPDATE nodes SET hidden = 0 WHERE id IN (SELECT value FROM json_each(?)) AND account = ?', [
-      JSON.stringify([id, ...path.map((folder) => folder.id)]),
-      account,
+/** The box around each measurement and GeoPDF that the map shows of a row. */
+const readShownBoxes = (sql: Sql, account: string, id: string) =>
+  sql.all<Bounds>(
+    `WITH RECURSIVE ${SUBTREE}, shown AS (SELECT id FROM subtree CROSS JOIN nodes_on_map USING (id))
+     SELECT north, south, east, west FROM shown CROSS JOIN measurements m USING (id)
+     CROSS JOIN shapes s ON s.id = m.shape_id
+     UNION ALL SELECT north, south, east, west FROM shown CROSS JOIN geopdfs USING (id)
+     ORDER BY west`,
+    [account, JSON.stringify([id])],
+  );
+
+/** Makes a row and the folders that hold it visible, says so if one was hidden, and returns the box around the row. */
+export async function showOnMap(account: string, { id }: { id: string }): Promise<Bounds> {
+  const { boxes, remark } = await write(['library'], async (sql) => {
+    const [row] = await readOutermost(sql, account, [id]);
+    if (!row) throw new Refusal('This item has been deleted.');
+    await sql.run('UPDATE nodes SET hidden = 0 WHERE id IN (SELECT value FROM json_each(?))', [
+      JSON.stringify([id, ...idsOf(row.path)]),
     ]);
-    await sql.run('UPDATE geopdfs SET visible = 1 WHERE id = ?', [id]);
-    const boxes = await sql.all<Bounds>(
-      `WITH RECURSIVE ${SUBTREE}, shown AS (SELECT id FROM subtree CROSS JOIN nodes_on_map USING (id))
-       SELECT north, south, east, west FROM shown CROSS JOIN measurements m USING (id)
-       CROSS JOIN shapes s ON s.id = m.shape_id
-       UNION ALL SELECT north, south, east, west FROM shown CROSS JOIN geopdfs USING (id)
-       ORDER BY west`,
-      [account, JSON.stringify([id])],
+    // GeoPDFs are stacked by rowid, so this brings one to the top. One that is too faint to see turns opaque.
+    await sql.run(
+      `UPDATE geopdfs SET visible = 1, opacity = iif(opacity < 0.25, 1, opacity),
+         rowid = (SELECT max(rowid) + 1 FROM geopdfs) WHERE id = ?`,
+      [id],
     );
-    if (boxes.length === 0) throw new Refusal('All that this folder holds is in hidden folders.');
-    return boundsOf(
-      boxes.flatMap(({ north, south, east, west }) => [
-        { lat: south, lon: west },
-        { lat: south, lon: (west + east) / 2 },
-        { lat: north, lon: east },
-      ]),
-    );
+    const shown = await readShownBoxes(sql, account, id);
+    if (shown.length === 0) throw new Refusal('All that this folder holds is in hidden folders.');
+    const unhidden = row.path.find((folder) => folder.hidden);
+    if (!unhidden) return { boxes: shown };
+    const otherCount = (await readShownBoxes(sql, account, unhidden.id)).length - shown.length;
+    const others = otherCount > 0 ? `, with ${formatCount(otherCount, 'other item')}` : '';
+    return { boxes: shown, remark: `${quoted(unhidden.name)} was hidden. It is visible again${others}.` };
   });
+  if (remark) remarked.emit(remark);
+  return boundsOf(
+    boxes.flatMap(({ north, south, east, west }) => [
+      { lat: south, lon: west },
+      { lat: south, lon: (west + east) / 2 },
+      { lat: north, lon: east },
+    ]),
+  );
 }

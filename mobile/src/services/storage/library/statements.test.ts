@@ -2,6 +2,7 @@ import { addMeasurement, dumpTables, editMeasurement, fillLibrary } from '@test/
 import { watchStatements } from '@test/sqlite';
 import { read } from '../database';
 import { eraseAccountRecords } from './accountRecords';
+import { duplicateNodes } from './duplicate';
 import { readSubfolders, readTreeRows, saveSortOrder } from './lists';
 import { readOutlinesInView, saveNotes } from './measurements';
 import { createFolder, setFolderHidden, setFolderOpen } from './nodes';
@@ -28,6 +29,7 @@ const directly = (operation) => async (library) => () => operation(library);
 const remove = ({ clients }) => deleteNodes(ANA, clients.slice(1));
 const move = ({ clients, plots }) => moveNodes(ANA, [...clients.slice(1), ...plots], clients[0]);
 const rename = ({ clients }) => renameNode(ANA, clients[0], 'Silva');
+const duplicate = ({ clients }) => duplicateNodes(ANA, clients);
 const edit = ({ plots }) => editMeasurement(ANA, plots[0], { lengthM: 70 });
 
 /** Each prepares a library and returns the operation on it. */
@@ -48,6 +50,12 @@ const OPERATIONS = Object.entries({
   'undo a rename': after(rename, undoOperation),
   'undo a move': after(move, undoOperation),
   'undo a delete': after(remove, undoOperation),
+  duplicate: directly(duplicate),
+  'undo a duplicate': after(duplicate, undoOperation),
+  'undo a move with the delete that followed it': after(
+    (library) => move(library).then(() => remove(library)),
+    undoOperation,
+  ),
   'edit a shape': directly(edit),
   'undo an edit': after(edit, undoOperation),
   'purge a replaced shape': after(edit, expireOperation),
@@ -95,7 +103,7 @@ test('lists, totals, search and outlines read no points', async () => {
   const statements = await statementsOf(async () => {
     await read((sql) => readTreeRows(sql, ANA, null, 100));
     await read((sql) => readSubfolders(sql, ANA, null));
-    await read((sql) => searchRows(sql, ANA, 'plot', 100));
+    await read((sql) => searchRows(sql, ANA, { search: 'plot', folderId: null }, 100));
     await read((sql) => readOutlinesInView(sql, ANA, { north: 90, south: -90, west: -180, east: 180 }, 100));
     await move(library);
     await remove(library);

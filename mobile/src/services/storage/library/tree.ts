@@ -1,13 +1,10 @@
 // Walks up and down the tree. Each is one statement, however many rows it visits.
 import type { Placed } from '@/domain/library/folderTree';
-import type { FolderPath } from '@/types/library';
+import type { Census } from '@/domain/library/wording';
+import type { NodeKind, PathStep } from '@/types/library';
 import type { Sql } from '../database';
 
 export const PLACED = 'n.id, n.name, n.kind, n.parent_id AS folderId';
-
-/** The children of the row called `parent`, as `n`. */
-export const childrenOf = (parent: string): string =>
-  `CROSS JOIN nodes n INDEXED BY nodes_by_name ON n.parent_id = ${parent}.id AND n.deleted_at IS NULL`;
 
 /** `subtree`: the live rows of account ?1 whose ids are in the JSON array ?2, and all that they hold. */
 export const SUBTREE = `
@@ -15,43 +12,59 @@ export const SUBTREE = `
     SELECT n.id, n.is_item, n.rowid FROM json_each(?2) chosen
     CROSS JOIN nodes n ON n.id = chosen.value AND n.account = ?1 AND n.deleted_at IS NULL
     UNION ALL
-    SELECT n.id, n.is_item, n.rowid FROM subtree s ${childrenOf('s')} WHERE NOT s.is_item
+    SELECT n.id, n.is_item, n.rowid FROM subtree s
+    CROSS JOIN nodes n INDEXED BY nodes_by_name ON n.parent_id = s.id AND n.deleted_at IS NULL WHERE NOT s.is_item
   )`;
+
+/** `ancestry`: the ids in the JSON array ?2, and those of every folder above them, deleted and purged ones too. */
+export const ANCESTRY = `
+  ancestry (id) AS (
+    SELECT value FROM json_each(?2)
+    UNION
+    SELECT ifnull(n.parent_id, p.parent_id) FROM ancestry
+    LEFT JOIN nodes n USING (id) LEFT JOIN purged_folders p USING (id)
+  )`;
+
+export interface Located extends Placed {
+  path: PathStep[];
+}
 
 /** The path to the nearest live folder at or above each of `folderIds`, which may be deleted or purged. */
 export async function readPaths(
   sql: Sql,
   account: string,
   folderIds: (string | null)[],
-): Promise<(folderId: string | null) => FolderPath> {
-  const steps = await sql.all<{ id: string; parentId: string | null; liveName: string | null }>(
-    `WITH RECURSIVE climb (id) AS (
-       SELECT value FROM json_each(?2)
-       UNION
-       SELECT ifnull(n.parent_id, p.parent_id) FROM climb
-       LEFT JOIN nodes n USING (id) LEFT JOIN purged_folders p USING (id)
-     )
-     SELECT id, ifnull(n.parent_id, p.parent_id) AS parentId,
+): Promise<(folderId: string | null) => PathStep[]> {
+  const steps = await sql.all<{
+    id: string;
+    parentId: string | null;
+    liveName: string | null;
+    open: number;
+    hidden: number;
+  }>(
+    `WITH RECURSIVE ${ANCESTRY}
+     SELECT id, ifnull(n.parent_id, p.parent_id) AS parentId, open, hidden,
        iif(n.account = ?1 AND n.kind = 'folder' AND n.deleted_at IS NULL, n.name, NULL) AS liveName
-     FROM climb LEFT JOIN nodes n USING (id) LEFT JOIN purged_folders p USING (id) WHERE id IS NOT NULL`,
+     FROM ancestry LEFT JOIN nodes n USING (id) LEFT JOIN purged_folders p USING (id) WHERE id IS NOT NULL`,
     [account, JSON.stringify([...new Set(folderIds)])],
   );
   const byId = new Map<string | null, (typeof steps)[number]>(steps.map((step) => [step.id, step]));
   return (folderId) => {
-    const path: FolderPath = [];
+    const path: PathStep[] = [];
     for (let step = byId.get(folderId); step; step = byId.get(step.parentId)) {
-      if (step.liveName !== null) path.unshift({ id: step.id, name: step.liveName });
+      if (step.liveName !== null)
+        path.unshift({ id: step.id, name: step.liveName, open: !!step.open, hidden: !!step.hidden });
     }
     return path;
   };
 }
 
-export async function readPath(sql: Sql, account: string, folderId: string | null): Promise<FolderPath> {
+export async function readPath(sql: Sql, account: string, folderId: string | null): Promise<PathStep[]> {
   return (await readPaths(sql, account, [folderId]))(folderId);
 }
 
 /** The live rows among `ids`, without those that lie inside another of them. */
-export async function readOutermost(sql: Sql, account: string, ids: string[]): Promise<Placed[]> {
+export async function readOutermost(sql: Sql, account: string, ids: string[]): Promise<Located[]> {
   const chosen = new Set(ids);
   const rows = await sql.all<Placed>(
     `SELECT ${PLACED} FROM json_each(?2) chosen
@@ -59,43 +72,44 @@ export async function readOutermost(sql: Sql, account: string, ids: string[]): P
     [account, JSON.stringify([...chosen])],
   );
   const pathTo = await readPaths(sql, account, parentsOf(rows));
-  return rows.filter((row) => !pathTo(row.folderId).some((folder) => chosen.has(folder.id)));
+  return rows
+    .map((row) => ({ ...row, path: pathTo(row.folderId) }))
+    .filter(({ path }) => !path.some(({ id }) => chosen.has(id)));
+}
+
+export async function readSubtreeIds(sql: Sql, account: string, ids: string[]): Promise<string[]> {
+  return idsOf(await sql.all(`WITH RECURSIVE ${SUBTREE} SELECT id FROM subtree`, [account, JSON.stringify(ids)]));
+}
+
+/** Counts `outermost` rows with all that they hold, and adds up their areas. */
+export async function readContents(sql: Sql, account: string, outermost: Placed[]) {
+  const kinds = await sql.all<{ kind: NodeKind; count: number; areaM2: number }>(
+    `WITH RECURSIVE ${SUBTREE}
+     SELECT kind, count(*) AS count, total(area_m2) AS areaM2 FROM subtree CROSS JOIN nodes n ON n.rowid = row GROUP BY kind`,
+    [account, JSON.stringify(idsOf(outermost))],
+  );
+  return {
+    census: Object.fromEntries(kinds.map(({ kind, count }) => [kind, count])) as Census,
+    count: kinds.reduce((sum, { count }) => sum + count, 0),
+    areaM2: kinds.find(({ kind }) => kind === 'area')?.areaM2 ?? 0,
+  };
 }
 
 export const idsOf = (rows: { id: string }[]): string[] => rows.map((row) => row.id);
 export const parentsOf = (rows: { folderId: string | null }[]): (string | null)[] => rows.map((row) => row.folderId);
 
-/** The live folders, and those that the operation `deletedBy` deleted. */
-export function readFolders(sql: Sql, account: string, deletedBy: number | null = null): Promise<Placed[]> {
+/** What decides whether `folders` fit where each is to go: their subfolders, and the folders on and beside the way there. */
+export function readFoldersAround(sql: Sql, account: string, folders: Placed[]): Promise<Placed[]> {
+  const subfolders = 'CROSS JOIN nodes n INDEXED BY nodes_by_name ON n.account = ?1 AND n.is_item = 0';
   return sql.all(
-    `SELECT ${PLACED} FROM nodes n WHERE account = ? AND kind = 'folder' AND deleted_at IS NULL
-     UNION ALL SELECT ${PLACED} FROM nodes n WHERE deleted_by = ? AND kind = 'folder'`,
-    [account, deletedBy],
-  );
-}
-
-/**
- * Adds up the totals of `folderIds` and of every folder above them afresh, from their children's.
- * Nothing is ever subtracted, so rounding cannot build up. A deleted folder keeps the totals that it will return with.
- */
-export async function refreshTotals(sql: Sql, folderIds: (string | null)[]): Promise<void> {
-  await sql.run(
-    `WITH RECURSIVE
-       stale (id) AS (
-         SELECT n.id FROM json_each(?) CROSS JOIN nodes n ON n.id = value AND n.deleted_at IS NULL
-         UNION
-         SELECT parent_id FROM stale JOIN nodes USING (id) WHERE parent_id IS NOT NULL
-       ),
-       shares (id, items, area, length) AS (
-         SELECT stale.id, total(n.item_count), total(n.area_m2), total(n.length_m) FROM stale
-         LEFT JOIN nodes n ON n.parent_id = stale.id AND n.deleted_at IS NULL AND (n.is_item OR n.id NOT IN stale)
-         GROUP BY stale.id
+    `WITH RECURSIVE ${ANCESTRY},
+       inside (id, deleted_by) AS (
+         SELECT n.id, n.deleted_by FROM json_each(?3) CROSS JOIN nodes n ON n.id = value
          UNION ALL
-         SELECT parent_id, items, area, length FROM shares JOIN nodes USING (id) WHERE parent_id IS NOT NULL
+         SELECT n.id, n.deleted_by FROM inside ${subfolders} AND n.parent_id = inside.id AND n.deleted_by IS inside.deleted_by
        )
-     UPDATE nodes SET item_count = sums.items, area_m2 = sums.area, length_m = sums.length
-     FROM (SELECT id, total(items) AS items, total(area) AS area, total(length) AS length FROM shares GROUP BY id) sums
-     WHERE nodes.id = sums.id`,
-    [JSON.stringify([...new Set(folderIds)])],
+     SELECT ${PLACED} FROM inside CROSS JOIN nodes n USING (id) WHERE kind = 'folder'
+     UNION SELECT ${PLACED} FROM ancestry ${subfolders} AND n.parent_id IS ancestry.id AND n.deleted_at IS NULL`,
+    [account, JSON.stringify([...new Set(parentsOf(folders))]), JSON.stringify(idsOf(folders))],
   );
 }
