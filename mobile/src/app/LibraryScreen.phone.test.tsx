@@ -14,6 +14,7 @@ import { LibraryScreen } from './LibraryScreen';
 const ANA = 'ana@farm.test';
 jest.mock('@/contexts/AccountContext', () => ({ useAccount: () => 'ana@farm.test' }));
 jest.mock('@/components/import/ImportSheet', () => ({ ImportSheet: () => null }));
+jest.mock('@/components/import/MissingMaps', () => ({ MissingMaps: () => null }));
 jest.mock('@expo/vector-icons/MaterialIcons', () => 'Icon');
 jest.useFakeTimers();
 
@@ -33,6 +34,11 @@ const keyboard = takeOver(Keyboard, 'addListener');
 const backButton = takeOver(BackHandler, 'addEventListener');
 
 const pass = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
+/** Long enough for a read that a first read starts. */
+const settle = async () => {
+  await pass();
+  await pass();
+};
 const storedNames = async () => (await dumpTables(['nodes'])).nodes.map(({ name }) => name).sort();
 
 async function press(...names) {
@@ -60,8 +66,7 @@ async function openLibrary(tree) {
       </SettingsProvider>
     </QueryProvider>,
   );
-  await pass();
-  await pass();
+  await settle();
 }
 
 afterEach(async () => {
@@ -154,8 +159,10 @@ if (Platform.OS === 'android') {
     await openLibrary({ 'Silva/': { Plot: {} } });
     await press('Actions for Silva', 'Open');
     fireEvent(screen.getByText('Plot'), 'longPress');
+    await settle();
     expect(screen.getByRole('button', { selected: true })).toHaveTextContent(/Plot/);
     await backButton('hardwareBackPress');
+    await settle();
     expect(screen.queryByText('1 selected')).toBeNull();
     await backButton('hardwareBackPress');
     await pass();

@@ -7,33 +7,30 @@ import { SelectionBar } from '@/components/library/SelectionBar';
 import { SheetStack } from '@/components/modals/SheetStack';
 import { IconButton } from '@/components/shared/IconButton';
 import { Page } from '@/components/shared/Page';
-import { formatCount, formatNumber } from '@/domain/units';
+import { formatNumber } from '@/domain/units';
 import { useLibraryBrowser } from '@/hooks/library/useLibraryBrowser';
 import type { LibrarySheet } from '@/types/librarySheet';
 
 export function LibraryScreen() {
   const browser = useLibraryBrowser();
   const [sheet, setSheet] = useState<LibrarySheet | null>(null);
-  const { selecting, selection, here } = browser;
-  const ids = [...selection.ids];
+  const { selection, here } = browser;
 
   const sort = () => setSheet({ type: 'sort' });
   const newFolder = () => setSheet({ type: 'newFolder', parent: here });
   const importMap = () => setSheet({ type: 'import', folderId: here?.id ?? null });
-  const move = () =>
-    setSheet({ type: 'move', ids, subject: formatCount(ids.length, 'item'), startAt: selection.folderId });
 
   return (
     <Page
-      title={selecting ? `${formatNumber(ids.length)} selected` : 'Library'}
+      title={browser.duplicating ? 'Duplicating…' : selection ? `${formatNumber(selection.count)} selected` : 'Library'}
       actions={
-        selecting ? (
+        selection ? (
           <IconButton icon="close" label="Clear selection" look="onDark" onPress={browser.clearSelection} />
         ) : (
           <>
             <IconButton icon="sort" label="Sort" look="onDark" onPress={sort} />
             <IconButton icon="create-new-folder" label="New folder" look="onDark" onPress={newFolder} />
-            <IconButton icon="upload-file" label="Import a GeoPDF" look="onDark" onPress={importMap} />
+            <IconButton icon="upload-file" label="Import" look="onDark" onPress={importMap} />
           </>
         )
       }
@@ -44,7 +41,7 @@ export function LibraryScreen() {
         empty={<EmptyList browser={browser} onImport={importMap} />}
         onMenu={(row) => setSheet({ type: 'menu', row })}
       />
-      {selecting && <SelectionBar onSelectAll={browser.selectAll} onMove={move} onDelete={() => browser.remove(ids)} />}
+      {selection && <SelectionBar selection={selection} browser={browser} onSheet={setSheet} />}
       {sheet && (
         <SheetStack>
           <OpenSheet sheet={sheet} browser={browser} onSheet={setSheet} />

@@ -1,19 +1,17 @@
+import { useQuery } from '@tanstack/react-query';
 import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { useLibraryQuery } from '@/hooks/library/useLibraryQuery';
+import { read } from '@/services/storage/database';
+import { remarked } from '@/services/storage/library/remarks';
 import { expireOperation, readUndoOffers, undoOperation } from '@/services/storage/library/undo';
 import type { UndoOffer } from '@/types/library';
 import { useAccount } from './AccountContext';
 import { useProvided } from './useProvided';
 
-const DOUBLE_TAP_MS = 400;
-
 interface UndoAccess {
-  /** Oldest first. They are stored with their operations, so they outlive the app and the session. */
+  /** Oldest first. They are stored with their operations, so they outlive a restart and a sign-out. */
   offers: UndoOffer[];
-  /** How the rows that came back differ from before, until the user has read it. */
+  /** What an Undo or another action did that the user would not expect, until it has been read. */
   remarks: string[];
-  /** True for a moment after an Undo, while the next offer slides under the finger. */
-  settling: boolean;
   undo(operationId: number): Promise<void>;
   expire(operationId: number): Promise<void>;
   clearRemarks(): void;
@@ -23,33 +21,26 @@ const UndoContext = createContext<UndoAccess | null>(null);
 
 export function UndoProvider({ children }: { children: ReactNode }) {
   const account = useAccount();
-  const { data: offers, refetch } = useLibraryQuery(['offers'], readUndoOffers);
+  const { data: offers, refetch } = useQuery({
+    queryKey: ['library', account, 'offers'],
+    queryFn: () => read((sql) => readUndoOffers(sql, account)),
+    gcTime: 0,
+  });
   const [remarks, setRemarks] = useState<string[]>([]);
-  const [settling, setSettling] = useState(false);
-
-  useEffect(() => {
-    if (!settling) return;
-    const timer = setTimeout(() => setSettling(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [settling]);
+  useEffect(() => remarked.subscribe((remark) => setRemarks((unread) => [...new Set([...unread, remark])])), []);
 
   const value = useMemo<UndoAccess>(
     () => ({
       offers: offers ?? [],
       remarks,
-      settling,
-      async undo(operationId) {
-        const more = await undoOperation(account, operationId);
-        setSettling(true);
-        setRemarks((unread) => [...unread, ...more]);
-      },
+      undo: async (operationId) => (await undoOperation(account, operationId)).forEach(remarked.emit),
       async expire(operationId) {
         await expireOperation(account, operationId);
         await refetch();
       },
       clearRemarks: () => setRemarks([]),
     }),
-    [account, offers, refetch, remarks, settling],
+    [account, offers, refetch, remarks],
   );
   return <UndoContext value={value}>{children}</UndoContext>;
 }

@@ -6,5 +6,5 @@ export type LibrarySheet =
   | { type: 'menu'; row: LibraryRow }
   | { type: 'rename'; node: NamedNode }
   | { type: 'newFolder'; parent: NamedNode | undefined }
-  | { type: 'move'; ids: string[]; subject: string; startAt: string | null }
+  | { type: 'move'; ids: string[]; subject: string; folderIds: (string | null)[] }
   | { type: 'import'; folderId: string | null };

@@ -15,7 +15,7 @@ export function EmptyList({ browser, onImport }: { browser: LibraryBrowser; onIm
       <View style={styles.words}>
         <Icon name={searched ? 'search-off' : 'map'} color="onDarkMuted" size={48} />
         <Text size="heading" color="onDark" numberOfLines={3} style={styles.centred}>
-          {searched ? `Nothing matches ${quoted(browser.listing.search.trim())}` : nothingYet}
+          {searched ? `Nothing matches ${quoted(browser.typed.trim())}` : nothingYet}
         </Text>
         <Text color="onDarkMuted" style={styles.centred}>
           {searched ? 'Try fewer words, from a name or from the notes.' : 'Bring in a GeoPDF, or mark out a field.'}

@@ -25,6 +25,8 @@ const MANY_FOLDERS = 12;
 interface Props {
   title: string;
   startAt: string | null;
+  /** The rows are in `startAt` already, so it cannot be chosen. */
+  mustLeave?: boolean;
   /** Folders that are being moved: neither they nor anything inside them can be chosen. */
   barredIds?: string[];
   /** Shortcuts, shown where the picker starts. */
@@ -36,13 +38,15 @@ interface Props {
 }
 
 /** Walks the folders level by level. The one that is open is the one chosen. */
-export function FolderPicker({ title, startAt, barredIds, recent = [], confirmLabel, onChoose, onClose }: Props) {
+export function FolderPicker(props: Props) {
+  const { title, startAt, mustLeave, barredIds, recent = [], confirmLabel, onChoose, onClose } = props;
   const [folderId, setFolderId] = useState(startAt);
   const [filter, setFilter] = useState('');
   const [creating, setCreating] = useState(false);
   const { data: level, isError, isPlaceholderData, refetch } = useFolderLevel(folderId);
-  const { attempt, failure, clearFailure } = useAttempt('Could not move. Nothing has changed.');
+  const { attempt, failure, clearFailure } = useAttempt('That did not work, and nothing has changed. Try again.');
   const here = level?.path.at(-1);
+  const chosenId = isPlaceholderData ? folderId : (here?.id ?? null);
   const barred = new Set(barredIds);
   const isBarred = (path: FolderPath) => path.some(({ id }) => barred.has(id));
   const unusable = !level || isBarred(level.path);
@@ -58,7 +62,7 @@ export function FolderPicker({ title, startAt, barredIds, recent = [], confirmLa
   }
 
   async function choose() {
-    await onChoose(isPlaceholderData ? folderId : (here?.id ?? null));
+    await onChoose(chosenId);
     onClose();
   }
 
@@ -70,7 +74,11 @@ export function FolderPicker({ title, startAt, barredIds, recent = [], confirmLa
       footer={
         <ButtonRow>
           <Button label="Cancel" look="outline" onPress={onClose} />
-          <Button label={confirmLabel} disabled={unusable} onPress={() => attempt(choose)} />
+          <Button
+            label={confirmLabel}
+            disabled={unusable || (mustLeave && chosenId === startAt)}
+            onPress={() => attempt(choose)}
+          />
         </ButtonRow>
       }
     >

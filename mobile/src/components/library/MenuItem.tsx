@@ -11,7 +11,7 @@ interface Props {
   trailingIcon?: IconName;
   color?: 'ink' | 'danger';
   disabled?: boolean;
-  /** Makes it one of a set of choices. */
+  role?: 'button' | 'radio' | 'switch';
   checked?: boolean;
   style?: StyleProp<ViewStyle>;
   onPress(): void;
@@ -25,13 +25,14 @@ export function MenuItem({
   trailingIcon,
   color = 'ink',
   disabled,
+  role = 'button',
   checked,
   style,
   onPress,
 }: Props) {
   return (
     <Control
-      role={checked === undefined ? 'button' : 'radio'}
+      role={role}
       aria-label={detail ? `${label}, ${detail}` : label}
       aria-checked={checked}
       disabled={disabled}
@@ -40,7 +41,7 @@ export function MenuItem({
     >
       <Icon name={icon} color={color} />
       <View style={styles.words}>
-        <Text color={color} bold={checked} numberOfLines={2}>
+        <Text color={color} bold={role === 'radio' && checked} numberOfLines={2}>
           {label}
         </Text>
         {!!detail && (

@@ -6,18 +6,20 @@ interface Props {
   ids: string[];
   /** What is moved, as the title names it. */
   subject: string;
-  startAt: string | null;
+  /** The folders that the rows are in now. */
+  folderIds: (string | null)[];
   onMoved?(folderId: string | null): void;
   onClose(): void;
 }
 
-export function MoveSheet({ ids, subject, startAt, onMoved, onClose }: Props) {
+export function MoveSheet({ ids, subject, folderIds, onMoved, onClose }: Props) {
   const { move } = useLibraryActions();
   const { data: recent } = useRecentDestinations();
   return (
     <FolderPicker
       title={`Move ${subject}`}
-      startAt={startAt}
+      startAt={folderIds[0] ?? null}
+      mustLeave={folderIds.length === 1}
       barredIds={ids}
       recent={recent}
       confirmLabel="Move here"

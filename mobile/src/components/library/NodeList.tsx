@@ -1,10 +1,14 @@
 import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { Button } from '@/components/shared/Button';
+import { isTicked } from '@/domain/library/selection';
+import { formatCount } from '@/domain/units';
 import type { LibraryBrowser } from '@/hooks/library/useLibraryBrowser';
 import { useSnackbarsHeight } from '@/hooks/useScreenSpace';
 import { space } from '@/theme';
 import type { LibraryRow } from '@/types/library';
 import { NodeRow, type RowGesture } from './NodeRow';
+import { useScrollToRow } from './useScrollToRow';
 
 const SCREENFUL = 14;
 
@@ -15,7 +19,7 @@ interface Props {
 }
 
 export function NodeList({ browser, empty, onMenu }: Props) {
-  const { list, selecting, selection } = browser;
+  const { list, selection } = browser;
   const paddingBottom = useSnackbarsHeight() + space.s;
 
   // One unchanging callback, so that ticking a row draws that row alone.
@@ -24,17 +28,40 @@ export function NodeList({ browser, empty, onMenu }: Props) {
   useLayoutEffect(() => void (latest.current = handlers));
   const onGesture = useCallback((gesture: RowGesture, row: LibraryRow) => latest.current[gesture](row), []);
 
+  const targetIndex = list.shown?.rows.findIndex(({ id }) => id === list.shown?.targetId) ?? -1;
+  const scrolling = useScrollToRow(list.shown?.key, targetIndex);
+
   // An outdated list, or an empty one, would pass for the truth.
   if (!list.shown || list.unreadable) return null;
+  const { key, rows, search, skipped } = list.shown;
+  const tickOf = (row: LibraryRow) =>
+    selection ? isTicked(selection.ids, row) || (selection.holderIds.has(row.id) && 'mixed') : undefined;
   return (
     <FlatList
-      key={list.shown.key}
-      data={list.shown.rows}
-      renderItem={({ item }) => (
-        <NodeRow row={item} ticked={selecting ? selection.ids.has(item.id) : undefined} onGesture={onGesture} />
+      key={key}
+      {...scrolling}
+      data={rows}
+      renderItem={({ item, index }) => (
+        <NodeRow
+          row={item}
+          ticked={tickOf(item)}
+          isHit={!!search}
+          isTarget={index === targetIndex}
+          onGesture={onGesture}
+        />
       )}
-      ListEmptyComponent={empty}
-      initialNumToRender={SCREENFUL}
+      ListHeaderComponent={
+        skipped > 0 ? (
+          <Button
+            label={`Go to the top, ${formatCount(skipped, 'row')} up`}
+            look="outlineLight"
+            style={styles.toTop}
+            onPress={list.goToTop}
+          />
+        ) : null
+      }
+      ListEmptyComponent={skipped > 0 ? null : empty}
+      initialNumToRender={Math.max(targetIndex, 0) + SCREENFUL}
       // Less than a screenful can leave the last rows blank after a fling.
       maxToRenderPerBatch={SCREENFUL}
       windowSize={7}
@@ -48,5 +75,6 @@ export function NodeList({ browser, empty, onMenu }: Props) {
 }
 
 const styles = StyleSheet.create({
+  toTop: { marginBottom: space.s },
   content: { flexGrow: 1, paddingHorizontal: space.m },
 });

@@ -6,17 +6,20 @@ import { Icon, type IconName } from '@/components/shared/Icon';
 import { IconButton } from '@/components/shared/IconButton';
 import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
-import { formatPath } from '@/domain/library/wording';
 import { colors, space } from '@/theme';
 import type { LibraryRow, NodeKind } from '@/types/library';
 import { describeRow } from './describeRow';
+import { RowCaptions } from './RowCaptions';
 
 export type RowGesture = 'tap' | 'hold' | 'menu' | 'toggleOpen';
 
 interface Props {
   row: LibraryRow;
-  /** `undefined` while nothing is selected. */
-  ticked: boolean | undefined;
+  /** A folder is `mixed` when it is not ticked but holds a row that is. `undefined` while nothing is selected. */
+  ticked: boolean | 'mixed' | undefined;
+  isHit: boolean;
+  /** The row that the list was scrolled to. */
+  isTarget: boolean;
   onGesture(gesture: RowGesture, row: LibraryRow): void;
 }
 
@@ -27,28 +30,37 @@ const ICONS: Record<NodeKind, IconName> = {
   geopdf: 'picture-as-pdf',
 };
 
+const TICKS = { true: 'check-box', false: 'check-box-outline-blank', mixed: 'indeterminate-check-box' } as const;
+
 /** The steps shrink after the fourth, so that the twentieth level still has room for a name. */
 const indentPx = (level: number) => Math.min(level, 4) * space.l + Math.max(level - 4, 0) * 2;
 
-function Row({ row, ticked, onGesture }: Props) {
+function Row({ row, ticked, isHit, isTarget, onGesture }: Props) {
   const { units } = useSettings().settings;
   const selecting = ticked !== undefined;
-  const expands = row.kind === 'folder' && !row.path;
+  const expands = row.kind === 'folder' && !isHit;
   const icon = expands && row.open ? 'folder-open' : ICONS[row.kind];
 
   return (
-    <Card style={[styles.card, ticked && styles.ticked, { marginLeft: indentPx(row.level) }]}>
+    <Card
+      style={[
+        styles.card,
+        ticked === true && styles.ticked,
+        isTarget && styles.target,
+        { marginLeft: indentPx(row.level) },
+      ]}
+    >
       <Control
         testID="library-row"
         // It stays a button: a change of role would replace the browser's element in the middle of a long press.
         aria-pressed={ticked}
-        accessibilityState={{ selected: ticked }}
+        accessibilityState={{ selected: selecting ? ticked === true : undefined }}
         aria-expanded={expands && !selecting ? row.open : undefined}
         onPress={() => onGesture('tap', row)}
         onLongPress={() => onGesture('hold', row)}
         style={styles.main}
       >
-        <Icon name={selecting ? (ticked ? 'check-box' : 'check-box-outline-blank') : icon} color="onDark" />
+        <Icon name={selecting ? TICKS[`${ticked}`] : icon} color="onDark" />
         <View style={styles.words}>
           <Text testID="name" bold color="onDark" numberOfLines={2}>
             {row.name}
@@ -56,24 +68,7 @@ function Row({ row, ticked, onGesture }: Props) {
           <Text size="detail" color="onDarkMuted">
             {describeRow(row, units)}
           </Text>
-          {!!row.notes && (
-            <Text size="caption" color="onDarkMuted" numberOfLines={1}>
-              {row.notes}
-            </Text>
-          )}
-          {row.path && (
-            <Text size="caption" color="onDark">
-              in {formatPath(row.path)}
-            </Text>
-          )}
-          {row.hidden && (
-            <View style={styles.hidden}>
-              <Icon name="visibility-off" color="onDark" size={16} />
-              <Text size="caption" color="onDark">
-                Hidden from the map
-              </Text>
-            </View>
-          )}
+          <RowCaptions row={row} isHit={isHit} />
         </View>
       </Control>
       {selecting && expands ? (
@@ -97,15 +92,12 @@ function Row({ row, ticked, onGesture }: Props) {
 }
 
 /** Each read of the list brings new objects, and only the rows that differ need drawing again. */
-export const NodeRow = memo(
-  Row,
-  (a, b) => a.ticked === b.ticked && a.onGesture === b.onGesture && JSON.stringify(a.row) === JSON.stringify(b.row),
-);
+export const NodeRow = memo(Row, (a, b) => a.onGesture === b.onGesture && JSON.stringify(a) === JSON.stringify(b));
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0, marginBottom: space.s },
   ticked: { borderColor: colors.onDarkMuted, backgroundColor: colors.savedFill },
+  target: { borderColor: colors.onDark, borderLeftWidth: space.xs },
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.s, padding: space.s, paddingRight: 0 },
   words: { flex: 1 },
-  hidden: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

@@ -22,47 +22,51 @@ type Item = ComponentProps<typeof MenuItem>;
 /** In two columns, so that all of a folder's actions are within the thumb's reach on a small phone. */
 export function RowMenu({ row, browser, onSheet }: Props) {
   const { id, name, folderId } = row;
+  const isFolder = row.kind === 'folder';
   const empty = row.itemCount === 0;
   const close = () => onSheet(null);
   const closing = (action: (row: LibraryRow) => void) => () => {
     close();
     action(row);
   };
-  const move = () => onSheet({ type: 'move', ids: [id], subject: quoted(name), startAt: folderId });
   const { share, busy, failure } = useShareFolder(row, close);
+  const chosen = { ids: [id], subject: quoted(name) };
 
-  function importHere() {
-    if (!row.open) browser.toggleOpen(row);
-    onSheet({ type: 'import', folderId: id });
-  }
-
-  const forFolder: Item[] = [
-    { icon: 'select-all', label: 'Select all inside', onPress: closing(browser.selectInside) },
-    row.hidden
-      ? { icon: 'visibility', label: 'Stop hiding', onPress: closing(browser.toggleHidden) }
-      : { icon: 'visibility-off', label: 'Hide from map', onPress: closing(browser.toggleHidden) },
-    { icon: 'create-new-folder', label: 'New subfolder', onPress: () => onSheet({ type: 'newFolder', parent: row }) },
-    { icon: 'upload-file', label: 'Import here', onPress: importHere },
-    { icon: 'folder-open', label: 'Open', onPress: closing(() => browser.goTo(id)) },
-    { icon: 'share', label: 'Share KML', disabled: empty, onPress: share },
-  ];
-  const forHit: Item = { icon: 'folder', label: 'Go to its folder', onPress: closing(() => browser.goTo(folderId)) };
-  const items: Item[] = [
-    { icon: 'edit', label: 'Rename', onPress: () => onSheet({ type: 'rename', node: row }) },
-    { icon: 'drive-file-move', label: 'Move', onPress: move },
+  const open: Item = { icon: 'folder-open', label: 'Open', onPress: closing(() => browser.goTo(id)) };
+  const goToFolder: Item = { icon: 'folder', label: 'Go to its folder', onPress: closing(browser.goToRow) };
+  const visible: Item = {
+    icon: row.hidden ? 'visibility-off' : 'visibility',
+    label: 'Visible',
+    role: 'switch',
+    checked: !row.hidden,
+    trailingIcon: row.hidden ? 'toggle-off' : 'toggle-on',
+    onPress: closing(browser.toggleHidden),
+  };
+  const items: (Item | false)[] = [
+    // A tap on a folder that a search found opens it.
+    browser.list.shown?.search ? goToFolder : isFolder && open,
     { icon: 'check-box', label: 'Select', onPress: closing(browser.hold) },
+    { icon: 'edit', label: 'Rename', onPress: () => onSheet({ type: 'rename', node: row }) },
+    {
+      icon: 'drive-file-move',
+      label: 'Move',
+      onPress: () => onSheet({ type: 'move', ...chosen, folderIds: [folderId] }),
+    },
+    row.kind !== 'geopdf' && {
+      icon: 'content-copy',
+      label: 'Duplicate',
+      onPress: closing(() => browser.duplicate([id])),
+    },
+    isFolder && { icon: 'share', label: 'Share KML', disabled: empty || busy, onPress: share },
     { icon: 'map', label: 'Show on map', disabled: empty, onPress: closing(browser.showOnMap) },
-    ...(row.kind === 'folder' ? forFolder : []),
-    ...(row.path ? [forHit] : []),
+    isFolder && visible,
     { icon: 'delete', label: 'Delete', color: 'danger', onPress: closing(() => browser.remove([id])) },
   ];
 
   return (
     <Sheet title={name} onClose={close} footer={failure && <Notice text={failure} />}>
       <View style={styles.grid}>
-        {items.map((item) => (
-          <MenuItem key={item.label} {...item} disabled={busy || item.disabled} style={styles.cell} />
-        ))}
+        {items.map((item) => item && <MenuItem key={item.label} {...item} style={styles.cell} />)}
       </View>
     </Sheet>
   );

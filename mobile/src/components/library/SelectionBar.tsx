@@ -1,34 +1,93 @@
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/shared/Button';
-import { ButtonRow } from '@/components/shared/ButtonRow';
+import { AlertText } from '@/components/shared/AlertText';
+import { Control } from '@/components/shared/Control';
+import { Icon, type IconName } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
 import { BelowSnackbars } from '@/components/undo/BelowSnackbars';
-import { colors, space } from '@/theme';
+import { useSettings } from '@/contexts/SettingsContext';
+import { formatArea, formatNumber } from '@/domain/units';
+import type { LibraryBrowser } from '@/hooks/library/useLibraryBrowser';
+import { colors, space, touchTarget } from '@/theme';
+import type { Selection } from '@/types/library';
+import type { LibrarySheet } from '@/types/librarySheet';
 
 interface Props {
-  onSelectAll(): void;
-  onMove(): void;
-  onDelete(): void;
+  selection: Selection;
+  browser: LibraryBrowser;
+  onSheet(sheet: LibrarySheet): void;
 }
 
-export function SelectionBar({ onSelectAll, onMove, onDelete }: Props) {
+interface ActionProps {
+  icon: IconName;
+  label: string;
+  color?: 'ink' | 'danger';
+  onPress(): void;
+}
+
+function Action({ icon, label, color, onPress }: ActionProps) {
+  return (
+    <Control aria-label={label} onPress={onPress} style={styles.action}>
+      <Icon name={icon} color={color} />
+      <Text size="caption" color={color} tight numberOfLines={1}>
+        {label}
+      </Text>
+    </Control>
+  );
+}
+
+export function SelectionBar({ selection, browser, onSheet }: Props) {
+  const { units } = useSettings().settings;
+  const { description: subject, areaM2, outOfSight, folderIds } = selection;
+  const ids = [...selection.ids];
   return (
     <BelowSnackbars>
-      <View style={styles.bar}>
-        <Text size="caption" color="inkMuted" style={styles.hint}>
-          Hold another row to select up to it
-        </Text>
-        <ButtonRow>
-          <Button label="Delete" look="danger" onPress={onDelete} />
-          <Button label="Select all" look="outline" onPress={onSelectAll} />
-          <Button label="Move" onPress={onMove} />
-        </ButtonRow>
+      {outOfSight > 0 && (
+        <AlertText text={`${formatNumber(outOfSight)} selected out of sight`} bold tight style={styles.outOfSight} />
+      )}
+      <View role="toolbar" aria-label="Selection" style={styles.bar}>
+        <View style={styles.summary}>
+          <Text size="detail" tight numberOfLines={2} style={styles.subject}>
+            {subject}
+          </Text>
+          {areaM2 > 0 && (
+            <Text bold tight>
+              {formatArea(areaM2, units)}
+            </Text>
+          )}
+        </View>
+        <View style={styles.actions}>
+          <Action icon="delete" label="Delete" color="danger" onPress={() => browser.remove(ids)} />
+          <Action icon="select-all" label="Select all" onPress={browser.selectAll} />
+          <Action icon="content-copy" label="Duplicate" onPress={() => browser.duplicate(ids)} />
+          <Action
+            icon="drive-file-move"
+            label="Move"
+            onPress={() => onSheet({ type: 'move', ids, subject, folderIds })}
+          />
+        </View>
       </View>
     </BelowSnackbars>
   );
 }
 
 const styles = StyleSheet.create({
-  hint: { textAlign: 'center' },
-  bar: { gap: space.xs, padding: space.s, paddingTop: space.xs, backgroundColor: colors.surface },
+  outOfSight: { paddingHorizontal: space.m, paddingVertical: space.xs, backgroundColor: colors.warning },
+  bar: { backgroundColor: colors.surface },
+  summary: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingHorizontal: space.m,
+    backgroundColor: colors.rule,
+  },
+  subject: { flex: 1 },
+  actions: { flexDirection: 'row' },
+  action: {
+    flexGrow: 1,
+    minWidth: touchTarget,
+    minHeight: touchTarget,
+    alignItems: 'center',
+    paddingVertical: space.s,
+  },
 });

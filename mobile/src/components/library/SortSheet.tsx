@@ -24,6 +24,7 @@ export function SortSheet({ onClose }: { onClose(): void }) {
             key={order}
             {...words}
             icon={order === current ? 'radio-button-checked' : 'radio-button-unchecked'}
+            role="radio"
             checked={order === current}
             onPress={() => attempt(() => sortBy(order).then(onClose))}
           />

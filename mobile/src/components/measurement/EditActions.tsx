@@ -17,7 +17,7 @@ export function EditSheet({ edit, measurement, onClose }: { edit: Edit; measurem
   const { id, name, folderId } = measurement;
   if (edit === 'name') return <RenameSheet node={measurement} title="Edit name" onClose={onClose} />;
   if (edit === 'notes') return <NotesSheet measurement={measurement} onClose={onClose} />;
-  return <MoveSheet ids={[id]} subject={quoted(name)} startAt={folderId} onClose={onClose} />;
+  return <MoveSheet ids={[id]} subject={quoted(name)} folderIds={[folderId]} onClose={onClose} />;
 }
 
 export function EditActions({ id, onEdit }: { id: string; onEdit(edit: Edit): void }) {

@@ -3,6 +3,7 @@ import { Button } from '@/components/shared/Button';
 import { IconButton } from '@/components/shared/IconButton';
 import { Text } from '@/components/shared/Text';
 import { useUndo } from '@/contexts/UndoContext';
+import { describeLater } from '@/domain/library/wording';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useCountdown } from '@/hooks/useCountdown';
 import type { UndoOffer } from '@/types/library';
@@ -18,9 +19,9 @@ interface Props {
 }
 
 export function OfferSnackbar({ offer, shown, seen }: Props) {
-  const { undo, expire, settling } = useUndo();
+  const { undo, expire } = useUndo();
   const { attempt, busy, failure } = useAttempt('Could not undo. Try again.');
-  const { leftMs, restart } = useCountdown(UNDO_MS, shown && seen && !busy && !settling);
+  const { leftMs, restart } = useCountdown(UNDO_MS, shown && seen && !busy);
 
   // An offer that could not be ended still stands, so it gets its time again.
   const end = () => void expire(offer.id).catch(restart);
@@ -36,13 +37,18 @@ export function OfferSnackbar({ offer, shown, seen }: Props) {
 
   if (!shown || leftMs === 0) return null;
   return (
-    <Snackbar text={offer.summary} failure={failure} shareLeft={leftMs / UNDO_MS}>
+    <Snackbar
+      text={offer.summary}
+      warning={describeLater(offer.alsoUndoes)}
+      failure={failure}
+      shareLeft={leftMs / UNDO_MS}
+    >
       <Text size="detail" color="inkMuted">
         {Math.ceil(leftMs / 1000)} s
       </Text>
-      {/* Closing a deletion would purge it, one slip away from Undo. */}
-      {offer.kind !== 'delete' && <IconButton icon="close" label="Dismiss" onPress={end} />}
-      <Button label="Undo" disabled={settling} onPress={takeBack} />
+      {/* Closing a deletion or a discard would purge it, one slip away from Undo. */}
+      {!['delete', 'discard'].includes(offer.kind) && <IconButton icon="close" label="Dismiss" onPress={end} />}
+      <Button label="Undo" onPress={takeBack} />
     </Snackbar>
   );
 }

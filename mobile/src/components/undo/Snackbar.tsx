@@ -5,6 +5,8 @@ import { colors, radius, raised, space } from '@/theme';
 
 interface Props {
   text: string;
+  /** What else its button would do. */
+  warning?: string;
   /** Why the last tap did nothing. */
   failure?: string | null;
   /** From 1 down to 0. */
@@ -12,11 +14,12 @@ interface Props {
   children: ReactNode;
 }
 
-export function Snackbar({ text, failure, shareLeft = 0, children }: Props) {
+export function Snackbar({ text, warning, failure, shareLeft = 0, children }: Props) {
   return (
     <View role="group" aria-label={text} style={styles.snackbar}>
       <View style={styles.words}>
         <AlertText text={text} />
+        {!!warning && <AlertText text={warning} size="caption" bold tight numberOfLines={3} />}
         {!!failure && <AlertText text={failure} color="danger" bold />}
       </View>
       {children}

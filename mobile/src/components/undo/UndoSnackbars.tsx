@@ -15,7 +15,7 @@ const shownAtOnce = (windowHeight: number) => (windowHeight < 700 ? 2 : 3);
 
 /** The open offers to undo, over whatever screen is showing. The newest is lowest, nearest the thumb. */
 export function UndoSnackbars() {
-  const { offers, remarks, settling, clearRemarks } = useUndo();
+  const { offers, remarks, clearRemarks } = useUndo();
   const seen = useSnackbarsSeen();
   const bottom = Math.max(useBottomBarsHeight(), useSafeAreaInsets().bottom) + space.s;
   const [height, setHeight] = useState(0);
@@ -34,7 +34,7 @@ export function UndoSnackbars() {
       ))}
       {remarks.length > 0 && (
         <Snackbar text={remarks.join(' ')}>
-          <Button label="OK" look="outline" disabled={settling} onPress={clearRemarks} />
+          <Button label="OK" look="outline" onPress={clearRemarks} />
         </Snackbar>
       )}
     </View>

@@ -1,10 +1,13 @@
 import { useMemo } from 'react';
 import { useAccount } from '@/contexts/AccountContext';
-import { saveSortOrder } from '@/services/storage/library/lists';
+import { read } from '@/services/storage/database';
+import { duplicateNodes } from '@/services/storage/library/duplicate';
+import { readPosition, saveSortOrder } from '@/services/storage/library/lists';
 import { saveNotes } from '@/services/storage/library/measurements';
 import { createFolder, setFolderHidden } from '@/services/storage/library/nodes';
 import { deleteNodes, moveNodes, renameNode } from '@/services/storage/library/operations';
-import { showOnMap } from '@/services/storage/library/showOnMap';
+import { chooseSaveFolder } from '@/services/storage/library/saveDefaults';
+import type { LibraryRow } from '@/types/library';
 
 /** Each rejects with a `Refusal` or a storage error, and has then changed nothing. */
 export function useLibraryActions() {
@@ -17,7 +20,9 @@ export function useLibraryActions() {
       remove: deleteNodes.bind(null, account),
       saveNotes: saveNotes.bind(null, account),
       setHidden: setFolderHidden.bind(null, account),
-      showOnMap: showOnMap.bind(null, account),
+      duplicate: duplicateNodes.bind(null, account),
+      chooseSaveFolder: chooseSaveFolder.bind(null, account),
+      positionOf: (row: LibraryRow) => read((sql) => readPosition(sql, account, row)),
       sortBy: saveSortOrder.bind(null, account),
     }),
     [account],

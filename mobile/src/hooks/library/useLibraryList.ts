@@ -2,38 +2,45 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useAccount } from '@/contexts/AccountContext';
 import { endOf } from '@/domain/library/folderTree';
-import { searchKey } from '@/domain/library/keys';
-import { read } from '@/services/storage/database';
-import { FIRST_ROWS, readChildIds, readSortOrder, readTreeRows } from '@/services/storage/library/lists';
+import { FIRST_ROWS, readSortOrder, readTreeRows } from '@/services/storage/library/lists';
 import { setFolderOpen } from '@/services/storage/library/nodes';
-import { searchIds, searchRows } from '@/services/storage/library/search';
+import { searchRows } from '@/services/storage/library/search';
 import { readPath } from '@/services/storage/library/tree';
+import type { Listing } from '@/types/library';
 import { useLibraryQuery } from './useLibraryQuery';
 
-/** What the Library lists: the hits of `search` or, without one, the tree under `folderId`. */
-export interface Listing {
-  search: string;
-  folderId: string | null;
+/** A list cannot scroll past rows that it has not drawn, so those far above a target wait until they are asked for. */
+const ROWS_ABOVE_TARGET = 50;
+
+/** A row to scroll to, and how many rows stood above it when it was asked for. */
+export interface Target {
+  id: string;
+  position: number;
 }
 
 export const useSortOrder = () => useLibraryQuery(['sortOrder'], readSortOrder);
 
 /** Reads the top of the list, and more as the user nears its end, so that a large library opens as fast as a small one. */
-export function useLibraryList(listing: Listing) {
+export function useLibraryList({ search, folderId }: Listing, target?: Target) {
   const account = useAccount();
   const queries = useQueryClient();
-  const search = searchKey(listing.search);
-  const key = search ? `search ${search}` : `tree ${listing.folderId}`;
-  const [extent, setExtent] = useState({ key, limit: FIRST_ROWS });
-  if (extent.key !== key) setExtent({ key, limit: FIRST_ROWS });
-  const { limit } = extent;
+  const key = JSON.stringify([folderId, search, target]);
+  const start = { key, limit: FIRST_ROWS, fromTop: !target };
+  const [extent, setExtent] = useState(start);
+  if (extent.key !== key) setExtent(start);
 
-  const { data, isError, refetch } = useLibraryQuery(
-    ['rows', key, limit],
+  const { data, isError, isPlaceholderData, refetch } = useLibraryQuery(
+    ['rows', extent],
     async (sql) => {
-      if (search) return { key, search, path: [], rows: await searchRows(sql, account, search, limit) };
-      const path = listing.folderId ? await readPath(sql, account, listing.folderId) : [];
-      return { key, search, path, rows: await readTreeRows(sql, account, endOf(path), limit) };
+      const path = folderId ? await readPath(sql, account, folderId) : [];
+      const here = endOf(path);
+      const { id: targetId, position = 0 } = (!extent.fromTop && target) || {};
+      const skipped = Math.max(0, position - ROWS_ABOVE_TARGET);
+      const limit = position - skipped + extent.limit;
+      const rows = await (search
+        ? searchRows(sql, account, { search, folderId: here }, limit)
+        : readTreeRows(sql, account, here, limit, skipped));
+      return { key: key + extent.fromTop, search, path, rows, skipped, targetId, complete: rows.length < limit };
     },
     { steady: true },
   );
@@ -44,13 +51,12 @@ export function useLibraryList(listing: Listing) {
     unreadable: isError,
     retry: () => void refetch(),
     readMore() {
-      if (data?.key === key && data.rows.length >= limit) setExtent({ key, limit: limit * 2 });
+      if (data && !isPlaceholderData && !data.complete) setExtent({ ...extent, limit: extent.limit * 2 });
     },
+    goToTop: () => setExtent({ ...start, fromTop: true }),
     async setOpen(id: string, open: boolean) {
       await setFolderOpen(account, id, open);
       await queries.invalidateQueries({ queryKey: ['library', account, 'rows'] });
     },
-    readIdsIn: (folderId: string | null) => read((sql) => readChildIds(sql, account, folderId)),
-    readHitIds: () => read((sql) => searchIds(sql, account, search)),
   };
 }

@@ -1,27 +1,45 @@
-import { useReducer } from 'react';
+import { useRef, useState } from 'react';
+import { useAccount } from '@/contexts/AccountContext';
+import { read, type Sql } from '@/services/storage/database';
+import { readChildIds } from '@/services/storage/library/lists';
+import { searchIds } from '@/services/storage/library/search';
+import { readSelection, toggleTick } from '@/services/storage/library/selection';
+import type { LibraryRow, Listing } from '@/types/library';
+import { useLibraryQuery } from './useLibraryQuery';
 
-interface Selection {
-  ids: ReadonlySet<string>;
-  /** Where the row that was last picked lies: "Select all" takes the rest of that folder. */
-  folderId: string | null;
-  /** The row that was last picked, where a range starts. */
-  lastId?: string;
+type Ids = ReadonlySet<string>;
+
+/**
+ * The ticked rows, which outlast a search so that they can be gathered from anywhere. The ticks, the count and the
+ * actions all come from `current`, so they cannot disagree.
+ */
+export function useSelection(listing: Listing) {
+  const account = useAccount();
+  const ids = useRef<Ids>(new Set());
+  const [version, setVersion] = useState(0);
+  const { data } = useLibraryQuery(
+    ['rows', 'selection', version, listing],
+    async (sql) => (ids.current.size > 0 ? readSelection(sql, account, ids.current, listing) : null),
+    { steady: true, structuralSharing: false },
+  );
+
+  /** The database's queue keeps quick taps in their order. */
+  const change = (next: (sql: Sql, ticked: Ids) => Promise<Iterable<string>> | Iterable<string>) =>
+    read(async (sql) => {
+      ids.current = new Set(await next(sql, ids.current));
+      setVersion((count) => count + 1);
+    });
+
+  return {
+    current: data?.count ? data : null,
+    clear: () => change(() => []),
+    add: (more: string[]) => change((_, ticked) => [...ticked, ...more]),
+    toggle: (row: LibraryRow) => change((sql, ticked) => toggleTick(sql, account, ticked, row)),
+    /** Every hit of the search or, without one, every row of `folderId`. */
+    addAll: (folderId: string | null) =>
+      change(async (sql, ticked) => [
+        ...ticked,
+        ...(await (listing.search ? searchIds(sql, account, listing) : readChildIds(sql, account, folderId))),
+      ]),
+  };
 }
-
-type Change =
-  | { type: 'toggle'; id: string; folderId: string | null }
-  | { type: 'add'; ids: string[]; folderId: string | null; id?: string }
-  | { type: 'clear' };
-
-const NOTHING: Selection = { ids: new Set(), folderId: null };
-
-function nextSelection(selection: Selection, change: Change): Selection {
-  if (change.type === 'clear') return NOTHING;
-  const ids = new Set(selection.ids);
-  if (change.type === 'add') change.ids.forEach((id) => ids.add(id));
-  else if (!ids.delete(change.id)) ids.add(change.id);
-  return { ids, folderId: change.folderId, lastId: change.id };
-}
-
-/** The rows that are ticked. They stay ticked through a search, so that they can be gathered from anywhere. */
-export const useSelection = () => useReducer(nextSelection, NOTHING);
