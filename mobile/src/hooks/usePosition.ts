@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { allowsPosition } from '@/services/location/access';
 import { watchFixes } from '@/services/location/watch';
 import type { Fix } from '@/types/measurement';
 import { useLocationAccess } from './useLocationAccess';
@@ -6,7 +7,7 @@ import { useLocationAccess } from './useLocationAccess';
 /** The latest fix. The receiver runs only while `active`, and the last fix is kept after that. */
 export function usePosition(active: boolean, { heights = false } = {}): Fix | null {
   const { access } = useLocationAccess();
-  const allowed = access === 'granted' || access === 'approximate';
+  const allowed = allowsPosition(access);
   const [fix, setFix] = useState<Fix | null>(null);
   useEffect(
     () => (active && allowed ? watchFixes(setFix, { heights }) : undefined),

@@ -11,5 +11,8 @@ export async function checkAccess(): Promise<Access> {
   return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced' ? 'approximate' : 'granted';
 }
 
+/** Whether there is a position to show, if only a rough one. */
+export const allowsPosition = (access?: Access): boolean => access === 'granted' || access === 'approximate';
+
 /** Shows the system's question, where the system still allows one. */
 export const requestAccess = (): Promise<unknown> => Location.requestForegroundPermissionsAsync();

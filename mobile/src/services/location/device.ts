@@ -27,8 +27,12 @@ export function withUnknownsNull({ coords, timestamp }: Location.LocationObject)
   };
 }
 
-export const watchDevice = (listener: (location: Location.LocationObject) => void): Promise<{ remove(): void }> =>
-  Location.watchPositionAsync(EVERY_SECOND, (location) => listener(withUnknownsNull(location)));
+/** `onEnded` is called when the watch will deliver no more, as on iOS once access is withdrawn. */
+export const watchDevice = (
+  listener: (location: Location.LocationObject) => void,
+  onEnded: () => void,
+): Promise<{ remove(): void }> =>
+  Location.watchPositionAsync(EVERY_SECOND, (location) => listener(withUnknownsNull(location)), onEnded);
 
 export const checkBackgroundAccess = async (): Promise<boolean> =>
   (await Location.getBackgroundPermissionsAsync()).granted;

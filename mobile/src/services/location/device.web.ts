@@ -4,9 +4,21 @@ import type { HeightDatum } from './fixes';
 export const WATCH_DATUM: HeightDatum = 'ellipsoid';
 
 // expo-location's browser watch never asks for high accuracy, and loses its fixes when watch ids differ.
-export async function watchDevice(listener: (location: LocationObject) => void): Promise<{ remove(): void }> {
-  const id = navigator.geolocation.watchPosition(listener, null, { enableHighAccuracy: true });
-  return { remove: () => navigator.geolocation.clearWatch(id) };
+export async function watchDevice(
+  listener: (location: LocationObject) => void,
+  onEnded: () => void,
+): Promise<{ remove(): void }> {
+  // Browsers tell of withdrawn access through the watch, through the permission, or both. Other errors pass.
+  const onError = (error: GeolocationPositionError) => error.code === error.PERMISSION_DENIED && onEnded();
+  const permission = await navigator.permissions.query({ name: 'geolocation' });
+  permission.onchange = onEnded;
+  const id = navigator.geolocation.watchPosition(listener, onError, { enableHighAccuracy: true });
+  return {
+    remove() {
+      permission.onchange = null;
+      navigator.geolocation.clearWatch(id);
+    },
+  };
 }
 
 // A page gets no fixes while it is hidden, shows no notification, and cannot open the browser's settings.

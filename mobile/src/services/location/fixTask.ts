@@ -1,16 +1,33 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import type { Fix } from '@/types/measurement';
-import { EVERY_SECOND, withUnknownsNull } from './device';
-import { fixesDelivered, toFixes } from './fixes';
+import { createSignal } from '@/utils/signal';
+import { EVERY_SECOND, WATCH_DATUM, withUnknownsNull } from './device';
+import { fixOf } from './fixes';
+import { receiverNowMs } from './receiverClock';
 
 const TASK = 'record-fixes';
+/** A position older than this is not where the user stands now. */
+const FRESH_MS = 5000;
+/** The longest that Pause and Finish wait for a position, and again for the fixes that lead up to it. */
+const FLUSH_WAIT_MS = 700;
 
-/** Call at the entry module's top level: the system also starts the app with no screen, only to deliver fixes. */
-export function defineFixTask(handler: (fixes: Fix[]) => Promise<void>): void {
+let handle: (fixes: Fix[]) => Promise<void>;
+/** The time of the task's latest fix. */
+let deliveredMs = 0;
+const deliveries = createSignal<void>();
+
+/** Call at the entry module's top level: Android also starts the app with no screen, only to deliver fixes. */
+export function defineFixTask(handler: typeof handle): void {
+  handle = handler;
   defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, async ({ data }) => {
     // iOS also calls with an error and no data while it has no position. Fixes resume by themselves.
-    if (data?.locations) await handler(await toFixes(data.locations.map(withUnknownsNull), 'ellipsoid'));
+    if (!data?.locations?.length) return;
+    const fixes = data.locations.map((location) => fixOf(withUnknownsNull(location), 'ellipsoid'));
+    const handled = handler(fixes);
+    deliveredMs = fixes.at(-1)!.t;
+    deliveries.emit();
+    await handled;
   });
 }
 
@@ -37,8 +54,35 @@ export const startFixTask = (): Promise<void> =>
 /** Whether the task is registered. That outlives a kill, so it does not prove that fixes have kept coming. */
 export const isFixTaskRunning = (): Promise<boolean> => Location.hasStartedLocationUpdatesAsync(TASK);
 
-/** By the time this resolves, the handler has been called with every fix received. */
+/** `null` if the answer fails or is late. */
+function inTime<T>(answer: Promise<T>): Promise<T | null> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(null), FLUSH_WAIT_MS);
+    void answer.then(resolve, () => resolve(null)).finally(() => clearTimeout(timer));
+  });
+}
+
+async function freshFix(): Promise<Fix | null> {
+  const location = await Location.getLastKnownPositionAsync();
+  const fresh = location && receiverNowMs() - location.timestamp <= FRESH_MS;
+  return fresh ? fixOf(withUnknownsNull(location), WATCH_DATUM) : null;
+}
+
+/**
+ * Brings the handler up to where the user stands, for Pause and Finish. Android passes fixes through a job queue, so
+ * this gives the queue a moment to reach the phone's latest position, and else hands on that position itself.
+ */
+export async function flushFixes(): Promise<void> {
+  const fix = await inTime(freshFix());
+  if (!fix || deliveredMs >= fix.t) return;
+  let unsubscribe!: () => void;
+  const caughtUp = new Promise<true>((resolve) => {
+    unsubscribe = deliveries.subscribe(() => deliveredMs >= fix.t && resolve(true));
+  });
+  if (!(await inTime(caughtUp))) await handle([fix]);
+  unsubscribe();
+}
+
 export async function stopFixTask(): Promise<void> {
   if (await isFixTaskRunning()) await Location.stopLocationUpdatesAsync(TASK);
-  await fixesDelivered();
 }

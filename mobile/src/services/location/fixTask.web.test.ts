@@ -1,12 +1,14 @@
 import { defineFixTask, isFixTaskRunning, startFixTask, stopFixTask } from './fixTask.web';
-import { fixesDelivered } from './fixes';
 import { watchFixes } from './watch';
 
 jest.mock('./device', () => jest.requireActual('./device.web'));
+jest.mock('expo-location', () => ({}));
+
+const settled = () => new Promise((resolve) => setTimeout(resolve));
 
 test('in the browser, a recording starts where the user stands and gets every fix until it stops', async () => {
   const geolocation = { watchPosition: jest.fn(() => 7), clearWatch: jest.fn() };
-  globalThis.navigator = { geolocation };
+  globalThis.navigator = { geolocation, permissions: { query: async () => ({}) } };
   const report = (latitude, timestamp) =>
     geolocation.watchPosition.mock.lastCall[0]({
       timestamp,
@@ -17,16 +19,17 @@ test('in the browser, a recording starts where the user stands and gets every fi
   jest.spyOn(Date, 'now').mockReturnValue(5000);
 
   const stopDot = watchFixes(() => {});
-  await report(1, 1000);
+  await settled();
+  report(1, 1000);
   await startFixTask();
   await startFixTask();
   expect(await isFixTaskRunning()).toBe(true);
-  void report(1.5, 4990);
-  void report(2, 6000);
+  report(1.5, 4990);
+  report(2, 6000);
   await stopFixTask();
-  await report(3, 7000);
-  await fixesDelivered();
+  report(3, 7000);
   stopDot();
+  await settled();
 
   expect(await isFixTaskRunning()).toBe(false);
   expect(fixes).toMatchObject([
@@ -34,6 +37,8 @@ test('in the browser, a recording starts where the user stands and gets every fi
     { lat: 1.5, t: 5001 },
     { lat: 2, t: 6000 },
   ]);
-  expect(geolocation.watchPosition.mock.calls).toEqual([[expect.any(Function), null, { enableHighAccuracy: true }]]);
+  expect(geolocation.watchPosition.mock.calls).toEqual([
+    [expect.any(Function), expect.any(Function), { enableHighAccuracy: true }],
+  ]);
   expect(geolocation.clearWatch).toHaveBeenCalledWith(7);
 });

@@ -1,5 +1,4 @@
 import type { Fix } from '@/types/measurement';
-import { fixesDelivered } from './fixes';
 import { watchFixes } from './watch';
 
 let handle: (fixes: Fix[]) => Promise<void>;
@@ -18,8 +17,10 @@ export async function startFixTask(): Promise<void> {
 
 export const isFixTaskRunning = async (): Promise<boolean> => stop !== undefined;
 
+/** A browser queues nothing: each position is handed on as it comes. */
+export const flushFixes = (): Promise<void> => Promise.resolve();
+
 export async function stopFixTask(): Promise<void> {
-  await fixesDelivered();
   stop?.();
   stop = undefined;
 }

@@ -1,43 +1,61 @@
 import type { LocationObject } from 'expo-location';
 import type { Fix } from '@/types/measurement';
-import { createSignal } from '@/utils/signal';
+import { allowsPosition, checkAccess } from './access';
 import { WATCH_DATUM, watchDevice } from './device';
-import { toFixes } from './fixes';
+import { fixOf } from './fixes';
 import { noteFixTime } from './receiverClock';
 
-function startWatch() {
-  const watch = { signal: createSignal<LocationObject>(), listeners: 0, latest: null as LocationObject | null };
-  const subscription = watchDevice((location) => {
-    noteFixTime(location.timestamp);
-    watch.latest = location;
-    watch.signal.emit(location);
-  }).catch(() => {
-    // Without access there are no fixes, and `checkAccess` says why. The next listener tries again.
-    if (shared === watch) shared = undefined;
-  });
-  return Object.assign(watch, { subscription });
+const RETRY_MS = 1000;
+
+const listeners = new Set<(location: LocationObject) => void>();
+let latest: LocationObject | null = null;
+let stopWatch: (() => void) | undefined;
+
+function deliver(location: LocationObject): void {
+  noteFixTime(location.timestamp);
+  latest = location;
+  listeners.forEach((listener) => listener(location));
 }
 
-let shared: ReturnType<typeof startWatch> | undefined;
+/** A watch that loses its access never delivers again, so a new one is started when access is back. */
+function startWatch(): void {
+  let stopped = false;
+  let retry: ReturnType<typeof setTimeout> | undefined;
+
+  function awaitAccess(): void {
+    if (stopped) return;
+    latest = null;
+    clearTimeout(retry);
+    retry = setTimeout(async () => {
+      // Checked first, since a browser would put its question again for each new watch.
+      const allowed = await checkAccess().then(allowsPosition, () => false);
+      if (!allowed || stopped) return awaitAccess();
+      stopWatch?.();
+      startWatch();
+    }, RETRY_MS);
+  }
+
+  const subscription = watchDevice((location) => stopped || deliver(location), awaitAccess).catch(awaitAccess);
+  stopWatch = () => {
+    stopped = true;
+    latest = null;
+    clearTimeout(retry);
+    void subscription.then((started) => started?.remove());
+  };
+}
 
 /**
  * Fixes while the app is open, starting with the latest if there is one. All listeners share one watch of the receiver.
- * Subscribe once access is granted, and again after it changes. Returns the call that ends the subscription.
- * Heights are given only on request, since the first one holds up the app while the geoid loads.
+ * Subscribe once access is granted. Returns the call that ends the subscription.
+ * Heights are given only on request, since the first one holds up the app while the geoid is unpacked.
  */
-export function watchFixes(listener: (fix: Fix) => void, { heights = false } = {}): () => void {
-  const deliver = async (location: LocationObject) => {
-    for (const fix of await toFixes([location], heights ? WATCH_DATUM : null)) listener(fix);
-  };
-  const watch = (shared ??= startWatch());
-  const unsubscribe = watch.signal.subscribe(deliver);
-  watch.listeners++;
-  if (watch.latest) void deliver(watch.latest);
+export function watchFixes(onFix: (fix: Fix) => void, { heights = false } = {}): () => void {
+  const listener = (location: LocationObject) => onFix(fixOf(location, heights ? WATCH_DATUM : null));
+  listeners.add(listener);
+  if (listeners.size === 1) startWatch();
+  else if (latest) listener(latest);
 
   return () => {
-    unsubscribe();
-    if (--watch.listeners > 0) return;
-    if (shared === watch) shared = undefined;
-    void watch.subscription.then((subscription) => subscription?.remove());
+    if (listeners.delete(listener) && listeners.size === 0) stopWatch?.();
   };
 }
