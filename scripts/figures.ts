@@ -2,7 +2,7 @@
 import { readFileSync } from 'node:fs';
 import { measure } from '@/domain/geodesy/measure';
 import { onePart } from '@/domain/geodesy/parts';
-import { replay } from '@/domain/recording/fixFilter';
+import { replay } from '@/domain/recording/fixWindow';
 import type { Fix, MeasurementKind, Point } from '@/types/measurement';
 
 type LoggedFix = Pick<Fix, 'lat' | 'lon'> & Partial<Omit<Fix, 't'>> & { t: string | number };

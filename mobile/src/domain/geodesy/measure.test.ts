@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import geographiclib from 'geographiclib-geodesic';
 import { byHand, lap, lobed, noisyTrack, placeAt, repeated } from '@test/tracks';
-import { replay } from '@/domain/recording/fixFilter';
+import { replay } from '@/domain/recording/fixWindow';
 import { distanceM } from './geodesic';
 import { measure } from './measure';
 import { onePart } from './parts';

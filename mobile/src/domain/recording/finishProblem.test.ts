@@ -2,7 +2,7 @@ import { byHand, lap, noisyTrack, straight } from '@test/tracks';
 import { measure } from '@/domain/geodesy/measure';
 import { onePart } from '@/domain/geodesy/parts';
 import { finishProblem } from './finishProblem';
-import { replay } from './fixFilter';
+import { replay } from './fixWindow';
 
 const problemOf = (kind, points) => finishProblem(kind, measure(kind, onePart(points)).figures);
 
