@@ -19,6 +19,7 @@ export function LibraryScreen() {
   const sort = () => setSheet({ type: 'sort' });
   const newFolder = () => setSheet({ type: 'newFolder', parent: here });
   const importMap = () => setSheet({ type: 'import', folderId: here?.id ?? null });
+  const restore = () => setSheet({ type: 'import', folderId: null, backupOnly: true });
 
   return (
     <Page
@@ -38,7 +39,7 @@ export function LibraryScreen() {
       <ListTop browser={browser} />
       <NodeList
         browser={browser}
-        empty={<EmptyList browser={browser} onImport={importMap} />}
+        empty={<EmptyList browser={browser} onImport={importMap} onRestore={restore} />}
         onMenu={(row) => setSheet({ type: 'menu', row })}
       />
       {selection && <SelectionBar selection={selection} browser={browser} onSheet={setSheet} />}

@@ -5,8 +5,11 @@ export interface ByteSource {
   read(start: number, length: number): Promise<Uint8Array>;
 }
 
-export interface PickedFile extends ByteSource {
+export interface NamedFile extends ByteSource {
   name: string;
+}
+
+export interface PickedFile extends NamedFile {
   /** The app's own temporary copy, which may be moved. */
   uri: string;
 }

@@ -7,4 +7,4 @@ export type LibrarySheet =
   | { type: 'rename'; node: NamedNode }
   | { type: 'newFolder'; parent: NamedNode | undefined }
   | { type: 'move'; ids: string[]; subject: string; folderIds: (string | null)[] }
-  | { type: 'import'; folderId: string | null };
+  | { type: 'import'; folderId: string | null; backupOnly?: boolean };

@@ -21,7 +21,7 @@ export const ImportSheet = (props: Props) => useStackShown() && <Import {...prop
 
 function Import({ onClose, ...request }: Props) {
   const state = useImport(request, onClose);
-  const title = 'Import';
+  const title = request.backupOnly ? 'Restore' : 'Import';
 
   switch (state.step) {
     case 'picking':

@@ -7,7 +7,13 @@ import { quoted } from '@/domain/library/wording';
 import type { LibraryBrowser } from '@/hooks/library/useLibraryBrowser';
 import { space } from '@/theme';
 
-export function EmptyList({ browser, onImport }: { browser: LibraryBrowser; onImport(): void }) {
+interface Props {
+  browser: LibraryBrowser;
+  onImport(): void;
+  onRestore(): void;
+}
+
+export function EmptyList({ browser, onImport, onRestore }: Props) {
   const searched = !!browser.list.shown?.search;
   const nothingYet = browser.here ? 'Nothing in this folder yet' : 'No maps or measurements yet';
   return (
@@ -22,10 +28,13 @@ export function EmptyList({ browser, onImport }: { browser: LibraryBrowser; onIm
         </Text>
       </View>
       {!searched && (
-        <ButtonRow>
-          <Button label="Import" icon="upload-file" look="outlineLight" onPress={onImport} />
-          <Button label="Measure" icon="touch-app" look="light" onPress={browser.measure} />
-        </ButtonRow>
+        <View style={styles.buttons}>
+          <ButtonRow>
+            <Button label="Import" icon="upload-file" look="outlineLight" onPress={onImport} />
+            <Button label="Measure" icon="touch-app" look="light" onPress={browser.measure} />
+          </ButtonRow>
+          {!browser.here && <Button label="Restore" icon="unarchive" look="outlineLight" onPress={onRestore} />}
+        </View>
       )}
     </View>
   );
@@ -34,5 +43,6 @@ export function EmptyList({ browser, onImport }: { browser: LibraryBrowser; onIm
 const styles = StyleSheet.create({
   empty: { gap: space.xl, paddingHorizontal: space.m, paddingTop: space.xl * 3 },
   words: { alignItems: 'center', gap: space.s },
+  buttons: { gap: space.s },
   centred: { textAlign: 'center' },
 });

@@ -26,6 +26,6 @@ export function OpenSheet({ sheet, browser, onSheet }: Props) {
     case 'move':
       return <MoveSheet {...sheet} onMoved={browser.clearSelection} onClose={close} />;
     case 'import':
-      return <ImportSheet folderId={sheet.folderId} onClose={close} />;
+      return <ImportSheet folderId={sheet.folderId} backupOnly={sheet.backupOnly} onClose={close} />;
   }
 }

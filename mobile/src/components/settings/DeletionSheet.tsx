@@ -9,6 +9,7 @@ import { useAccount, useAccountActions, useSession } from '@/contexts/AccountCon
 import { formatCount } from '@/domain/units';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useRecordCounts, type RecordCounts } from '@/hooks/useRecordCounts';
+import { BackUpButton } from './BackUpButton';
 import { FOOTER_ROW, useFingerGap } from './useFingerGap';
 
 const listed = ({ measurements, geoPdfs, folders, drafts }: RecordCounts): string =>
@@ -63,9 +64,9 @@ export function DeletionSheet({ opener, onClose }: Props) {
           action={{ label: 'Try again', onPress: () => void refetch() }}
         />
       )}
+      <BackUpButton inSheet disabled={busy} />
       <Text size="detail">
-        These records and your settings exist nowhere else. If you keep them, a new account with the same e-mail opens
-        them again.
+        The server has no copy of these records. If you keep them, a new account with the same e-mail opens them again.
       </Text>
       {needsPassword && (
         <SignInAgainSheet

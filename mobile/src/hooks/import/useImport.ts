@@ -28,10 +28,12 @@ export interface ImportRequest {
   folderId: string | null;
   /** The GeoPDF without files that the file is picked for. */
   missingId?: string;
+  /** Refuses any file that is not a backup. */
+  backupOnly?: boolean;
 }
 
 /** Picks a file and imports it, once for each mount; unmounting cancels. `onEnd` is called if there is nothing to tell. */
-export function useImport({ folderId, missingId }: ImportRequest, onEnd: () => void): ImportState {
+export function useImport({ folderId, missingId, backupOnly }: ImportRequest, onEnd: () => void): ImportState {
   const account = useAccount();
   const [state, setState] = useState<ImportState>({ step: 'picking' });
   const end = useEffectEvent(onEnd);
@@ -67,7 +69,7 @@ export function useImport({ folderId, missingId }: ImportRequest, onEnd: () => v
       const picked = await pickFile();
       if (!picked) return { lines: [] };
       setState({ step: 'working', name: titleOf(picked), percent: 0 });
-      const options = { openRenderer, missingId, units: currentUnits() };
+      const options = { openRenderer, missingId, backupOnly, units: currentUnits() };
       return withPickedFile(picked, (file) => importFile({ account, folderId, file, onProgress }, options));
     }
 
@@ -79,7 +81,7 @@ export function useImport({ folderId, missingId }: ImportRequest, onEnd: () => v
       mounted = false;
       stop(new Error('Cancelled'));
     };
-  }, [account, folderId, missingId]);
+  }, [account, folderId, missingId, backupOnly]);
 
   return state;
 }

@@ -13,6 +13,17 @@ export interface NewGeoPdf extends PlacedSheet {
   name: string;
 }
 
+/** Makes a GeoPDF of a new node, as the top layer. */
+export async function insertGeoPdfRow(sql: Sql, map: NewGeoPdf & LayerChange): Promise<void> {
+  const { id, bounds, cornerCoords, maxZoom, opacity = 1, visible = true } = map;
+  const place = [bounds.north, bounds.south, bounds.east, bounds.west, JSON.stringify(cornerCoords)];
+  await sql.run(
+    `INSERT INTO geopdfs (id, north, south, east, west, corner_coords, max_zoom, file_uri, raster_uri, opacity, visible)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [id, ...place, maxZoom, sourcePath(id), tilesFolder(id), opacity, Number(visible)],
+  );
+}
+
 /** Adds the maps of one file, several of them in a folder named `title`, and returns the first row that it added. */
 export function insertGeoPdfs(
   account: string,
@@ -31,14 +42,7 @@ export function insertGeoPdfs(
     await insertNodes(sql, account, nodes);
 
     // The last row lies on top, and that should be the first page.
-    for (const { id, bounds, cornerCoords, maxZoom } of [...maps].reverse()) {
-      const { north, south, east, west } = bounds;
-      await sql.run(
-        `INSERT INTO geopdfs (id, north, south, east, west, corner_coords, max_zoom, file_uri, raster_uri)
-         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-        [id, north, south, east, west, JSON.stringify(cornerCoords), maxZoom, sourcePath(id), tilesFolder(id)],
-      );
-    }
+    for (const map of [...maps].reverse()) await insertGeoPdfRow(sql, map);
     return nodes[0];
   });
 }

@@ -2,13 +2,14 @@ import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { Refusal } from '@/utils/refusal';
 import { createSerial } from '@/utils/serial';
 import { createSignal } from '@/utils/signal';
+import { askToKeepRecords } from './persistence';
 import { migrations } from './schema/migrations';
 import type { Sql } from './sql';
 
 export type { Sql };
 
 /** What a write can outdate, and the first part of the query keys that show it. */
-export type Topic = 'library';
+export type Topic = 'library' | 'settings';
 
 export const storedChanges = createSignal<Topic>();
 
@@ -49,6 +50,7 @@ async function open(): Promise<SQLiteDatabase> {
       await db.execAsync(`PRAGMA user_version = ${index + 1}`);
     });
   }
+  askToKeepRecords();
   return db;
 }
 

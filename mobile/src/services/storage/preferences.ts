@@ -14,3 +14,8 @@ export async function readPreference<T>(sql: Sql, account: string, key: string, 
 export async function writePreference<T>(sql: Sql, account: string, key: string, value: T): Promise<void> {
   await sql.run('INSERT OR REPLACE INTO preferences VALUES (?, ?, ?)', [account, key, JSON.stringify(value)]);
 }
+
+/** Leaves a value that is already there. */
+export async function adoptPreference<T>(sql: Sql, account: string, key: string, value: T): Promise<void> {
+  await sql.run('INSERT OR IGNORE INTO preferences VALUES (?, ?, ?)', [account, key, JSON.stringify(value)]);
+}

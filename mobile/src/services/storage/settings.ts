@@ -1,29 +1,31 @@
-import { z } from 'zod';
+import { settingsSchema } from '@/domain/settingsSchema';
 import { DEFAULT_SETTINGS, type Settings } from '@/types/settings';
 import { readAccountValue, writeAccountValue } from './accountValues';
+import { storedChanges } from './database';
 
 const NAME = 'settings';
 
-const threshold = z.number().nonnegative();
-
-export const settingsSchema = z.object({
-  units: z.enum(['metric', 'imperial']),
-  maxWindMs: threshold,
-  maxGustMs: threshold,
-  maxPrecipPct: threshold,
-  kpCaution: threshold,
-  kpNoGo: threshold,
-  s4Caution: threshold,
-  s4NoGo: threshold,
-}) satisfies z.ZodType<Settings>;
+/** Defaults are not stored, so that a restore can tell them from choices. */
+export async function readChosenSettings(account: string): Promise<Partial<Settings>> {
+  return (await readAccountValue(account, NAME, settingsSchema.partial())) ?? {};
+}
 
 export async function readSettings(account: string): Promise<Settings> {
-  return { ...DEFAULT_SETTINGS, ...(await readAccountValue(account, NAME, settingsSchema.partial())) };
+  return { ...DEFAULT_SETTINGS, ...(await readChosenSettings(account)) };
 }
 
 /** Resolves to the settings as they now stand. */
 export async function writeSettings(account: string, change: Partial<Settings>): Promise<Settings> {
-  const settings = { ...(await readSettings(account)), ...change };
-  await writeAccountValue(account, NAME, settings);
-  return settings;
+  const chosen = { ...(await readChosenSettings(account)), ...change };
+  await writeAccountValue(account, NAME, chosen);
+  return { ...DEFAULT_SETTINGS, ...chosen };
+}
+
+/** Takes those of `settings` that the user has not chosen on this device. Resolves to whether there were any. */
+export async function adoptSettings(account: string, settings: Partial<Settings>): Promise<boolean> {
+  const chosen = await readChosenSettings(account);
+  if (Object.keys(settings).every((name) => name in chosen)) return false;
+  await writeAccountValue(account, NAME, { ...settings, ...chosen });
+  storedChanges.emit('settings');
+  return true;
 }

@@ -4,11 +4,16 @@ import type { Part, Shape } from '@/types/shape';
 import type { Sql } from './database';
 import { writePoints } from './points';
 
+/** Left to itself, SQLite writes 15 digits into JSON, and a number needs 17 to come back the same. */
+const NUMBERS = ['lat', 'lon', 'elev_m', 'accuracy_m']
+  .map((column) => `json(iif(${column} IS NULL, NULL, format('%!.17g', ${column})))`)
+  .join();
+
 /** In the order of `ids`. A shape with no points has no parts, and empty rings at the end of a part are left out. */
 export async function readShapes(sql: Sql, ids: string[]): Promise<Shape[]> {
   const rings = await sql.all<{ id: string; part: number; ring: number; packed: string }>(
     `SELECT shape_id AS id, part, ring,
-       json_group_array(json_array(lat, lon, elev_m, accuracy_m, t, after_gap) ORDER BY seq) AS packed
+       json_group_array(json_array(${NUMBERS}, t, after_gap) ORDER BY seq) AS packed
      FROM points WHERE shape_id IN (SELECT value FROM json_each(?)) GROUP BY shape_id, part, ring`,
     [JSON.stringify(ids)],
   );

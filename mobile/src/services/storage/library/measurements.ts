@@ -1,13 +1,13 @@
 import { endOf } from '@/domain/library/folderTree';
 import { searchKey } from '@/domain/library/keys';
 import { validNotes } from '@/domain/library/names';
+import { figuresSchema, outlineSchema } from '@/domain/shapeSchemas';
 import type { Bounds } from '@/types/geometry';
 import type { FolderPath, Outline, SavedOutline } from '@/types/library';
 import type { Measurement } from '@/types/measurement';
 import type { ShapeSummary } from '@/types/shape';
 import { Refusal } from '@/utils/refusal';
 import { write, type Sql } from '../database';
-import { figuresSchema, outlineSchema } from '../shapeSchemas';
 import { insertNode } from './nodes';
 import { protectChange } from './offers';
 import { rememberSave } from './saveDefaults';
@@ -38,6 +38,16 @@ const unpack = (row: StoredMeasurement): Measurement => ({
   ...row,
   figures: figuresSchema.parse(JSON.parse(row.figures)),
 });
+
+/** Folder by folder, and by name within each. */
+export async function readAllMeasurements(sql: Sql, account: string): Promise<Measurement[]> {
+  const rows = await sql.all<StoredMeasurement>(
+    `SELECT ${MEASUREMENT} FROM nodes n ${WITH_SHAPE}
+     WHERE n.account = ? AND n.deleted_at IS NULL ORDER BY n.parent_id, n.sort_key, n.rowid`,
+    [account],
+  );
+  return rows.map(unpack);
+}
 
 /** `null` once it has been deleted. */
 export async function readMeasurement(sql: Sql, account: string, id: string): Promise<Measurement | null> {

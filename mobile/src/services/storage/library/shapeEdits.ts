@@ -1,10 +1,10 @@
 // An edit swaps a measurement's shape for another. The old shape is kept for as long as the edit can be undone.
 import { quoted } from '@/domain/library/wording';
+import { figuresSchema } from '@/domain/shapeSchemas';
 import type { Step } from '@/types/library';
 import type { ShapeSummary } from '@/types/shape';
 import { Refusal } from '@/utils/refusal';
 import type { Sql } from '../database';
-import { figuresSchema } from '../shapeSchemas';
 import { offerUndo } from './offers';
 import { insertShapeRows, sizeOf } from './shapeRows';
 import { countIn, countOut } from './totals';

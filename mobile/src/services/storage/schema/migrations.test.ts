@@ -1,6 +1,8 @@
 import { watchStatements } from '@test/sqlite';
 import { closeVersion1, openVersion1, version1 } from '@test/version1';
 
+jest.mock('@/services/geopdf/files', () => require('@test/memoryMaps'));
+
 const ANA = 'ana@farm.test';
 const WORLD = { north: 90, south: -90, west: -180, east: 180 };
 const ACCOUNTS = Object.entries(version1.accounts);

@@ -1,8 +1,9 @@
 import type { Sql } from '../../sql';
 import { operations } from './operations';
+import { origins } from './origins';
 import { shapes } from './shapes';
 
-const PARTS = [operations, shapes];
+const PARTS = [operations, shapes, origins];
 
 export async function version2(sql: Sql): Promise<void> {
   for (const part of PARTS) await part(sql);

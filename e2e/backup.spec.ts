@@ -1,0 +1,144 @@
+import { readFileSync } from 'node:fs';
+import sharp from 'sharp';
+import { closeReport, downloadBackup, pickBackup } from './support/backup';
+import { openDetail } from './support/detail';
+import { expect, test as base } from './support/fixtures';
+import { buildPdf, importMap, storedMaps, utmSheet } from './support/geoPdf';
+import { act, expectListed, row } from './support/library';
+import { Phone } from './support/phone';
+import { withStorage } from './support/storage';
+import { tapOn } from './support/tap';
+
+const test = base.extend<{ newPhone: Phone }>({
+  newPhone: async ({ backend }, use) => {
+    const phone = await new Phone(backend.url, { width: 360, height: 640 }).launch();
+    await use(phone);
+    await phone.close();
+    expect(phone.errors).toEqual([]);
+  },
+});
+
+const BLUE_MAP = buildPdf({ entries: utmSheet().iso, content: '0 0 1 rg 0 0 690 540 re f' });
+
+async function colourInTheMap({ page }: Phone) {
+  const picture = await page.screenshot({ clip: { x: 140, y: 380, width: 1, height: 1 } });
+  return [...(await sharp(picture).removeAlpha().raw().toBuffer())].map((value) => Math.round(value / 255));
+}
+
+const valuesOf = (phone: Phone, account: string) =>
+  withStorage(phone, (storage) => storage.storedValues(account), ['@test/storedValues']);
+
+const square = (side: number) =>
+  [
+    [-1, -1],
+    [-1, 1],
+    [1, 1],
+    [1, -1],
+  ].map(([north, east]) => ({
+    ...{ lat: -22.7 + (north * side) / 3, lon: -47.6 + (east * side) / 7 },
+    ...{ elevM: 600 + 1 / 3, accuracyM: 0.1 + 0.2, t: '2027-01-06T12:00:00.000Z', afterGap: false },
+  }));
+
+test('a second browser restores a backup, and shows the same totals, shapes and GeoPDFs', async ({
+  phone,
+  email,
+  newPhone,
+}, info) => {
+  const picture = (of: Phone, name: string) => of.page.screenshot({ path: info.outputPath(`${name}.png`) });
+  await withStorage(phone, async (storage) => {
+    await storage.fillLibrary(email, { measurements: 12, folders: 10 });
+    await storage.addMeasurement(email, { name: 'Pond', parts: [{ outline: square(0.01), cutouts: [square(0.002)] }] });
+  });
+  await importMap(phone, 'Soil', BLUE_MAP);
+  const rows = await phone.page.getByTestId('library-row').allTextContents();
+  await phone.openTab('Settings');
+  await expect(phone.text('No backup made yet')).toBeVisible();
+  const file = await downloadBackup(phone);
+  expect(file.name).toMatch(/^field-mapping-backup-\d{4}-\d\d-\d\d\.zip$/);
+  await picture(phone, 'made');
+  await closeReport(phone, 'The backup holds 10 folders, 13 measurements, 1 GeoPDF');
+  await expect(phone.text(/^Last backup made \d/)).toBeVisible();
+
+  const newEmail = await newPhone.signUp();
+  await newPhone.setOffline(true);
+  await newPhone.openTab('Library');
+  await expect(newPhone.text('No maps or measurements yet')).toBeVisible();
+  await picture(newPhone, 'empty');
+  await pickBackup(newPhone, file.path);
+  await closeReport(newPhone, 'Added 10 folders, 13 measurements, 1 GeoPDF');
+  await expect(newPhone.page.getByTestId('library-row')).toHaveText(rows);
+  expect(await storedMaps(newPhone)).toEqual(await storedMaps(phone));
+  await act(newPhone, 'Soil', 'Show on map');
+  await expect.poll(() => colourInTheMap(newPhone)).toEqual([0, 0, 1]);
+
+  await newPhone.openTab('Library');
+  await pickBackup(newPhone, file.path, 'Import');
+  await expect(newPhone.text('Already here, and not changed: 14 items.')).toBeVisible();
+  await picture(newPhone, 'again');
+  expect(await valuesOf(newPhone, newEmail)).toEqual(await valuesOf(phone, email));
+  await openDetail(newPhone, 'Pond');
+});
+
+test('a backup made from the deletion sheet brings records and settings to the next account', async ({
+  phone,
+  email,
+}, info) => {
+  await withStorage(phone, (storage) => storage.addTree(email, { North: { areaM2: 40_468.6 } }));
+  await phone.page.setViewportSize({ width: 360, height: 640 });
+  await phone.openTab('Settings');
+  await tapOn(phone.text('Imperial'));
+  await phone.page.screenshot({ path: info.outputPath('settings.png') });
+  await phone.press('Request data deletion');
+  await phone.page.screenshot({ path: info.outputPath('deletion.png') });
+  const file = await downloadBackup(phone, 'Back up first');
+  await closeReport(phone, 'The backup holds 1 measurement');
+  await phone.press('Delete account and records');
+
+  await phone.signUp();
+  await phone.openTab('Settings');
+  await pickBackup(phone, file.path);
+  await closeReport(phone, 'Added 1 measurement');
+  await phone.openTab('Library');
+  await expect(row(phone, 'North')).toContainText('10.00 ac');
+});
+
+test('a cut-off file, another kind of file, Cancel and a kill each change nothing', async ({ phone, email }) => {
+  await withStorage(phone, (storage) =>
+    storage.fillLibrary(email, { measurements: 300, folders: 10, pointCount: 300 }),
+  );
+  await importMap(phone, 'Soil', BLUE_MAP);
+  await phone.openTab('Settings');
+  const file = readFileSync((await downloadBackup(phone)).path);
+  await closeReport(phone, 'The backup holds');
+  await phone.signOut();
+  await phone.signUp();
+  await phone.openTab('Settings');
+
+  await pickBackup(phone, file.subarray(0, -100));
+  await closeReport(phone, 'This backup is cut off or damaged');
+  await pickBackup(phone, BLUE_MAP);
+  await closeReport(phone, 'This file is not a Field Mapping backup');
+
+  const slowly = await phone.context.newCDPSession(phone.page);
+  await slowly.send('Emulation.setCPUThrottlingRate', { rate: 6 });
+  for (const stop of [() => phone.button('Cancel').dispatchEvent('click'), () => phone.restart()]) {
+    await phone.openTab('Settings');
+    await pickBackup(phone, file);
+    await phone.page.waitForFunction(`document.querySelector('[role=progressbar]')?.ariaValueNow > 25`);
+    await stop();
+    await phone.openTab('Library');
+    await expect.poll(async () => (await storedMaps(phone)).length).toBe(1);
+    await expect(phone.text('No maps or measurements yet')).toBeVisible();
+  }
+  await phone.openTab('Settings');
+  await pickBackup(phone, file);
+  await closeReport(phone, 'Added 10 folders, 300 measurements, 1 GeoPDF');
+  await phone.openTab('Library');
+  await expectListed(phone, ['Client 1', 'Soil']);
+});
+
+test('the browser is asked to keep the records', async ({ phone }) => {
+  await phone.page.addInitScript('navigator.storage.persist = async () => (window.askedToKeep = true)');
+  await phone.page.reload();
+  await expect.poll(() => phone.page.evaluate('window.askedToKeep')).toBe(true);
+});

@@ -1,0 +1,32 @@
+import { formatISO } from 'date-fns/formatISO';
+import { z } from 'zod';
+import { formatContents } from '@/domain/backup/wording';
+import { shareFile } from '@/services/share/shareFile';
+import { write, type Sql } from '@/services/storage/database';
+import { readPreference, writePreference } from '@/services/storage/preferences';
+import { writeBackup } from './writeBackup';
+
+const LAST_BACKUP = 'lastBackup';
+
+/** When the last backup was made. The share sheet does not tell whether it was then saved anywhere. */
+export const readLastBackup = (sql: Sql, account: string) =>
+  readPreference(sql, account, LAST_BACKUP, z.iso.datetime());
+
+export const backupFileName = (): string =>
+  `field-mapping-backup-${formatISO(Date.now(), { representation: 'date' })}.zip`;
+
+/** Resolves, once the share sheet has closed, to words for what the backup holds. */
+export async function shareBackup(account: string, onProgress: (share: number) => void): Promise<string> {
+  let contents = '';
+  await shareFile({
+    name: backupFileName(),
+    mimeType: 'application/zip',
+    uti: 'public.zip-archive',
+    compose: async (append) => void (contents = formatContents(await writeBackup(account, append, onProgress))),
+  });
+  // The backup is good even if there is no room left to note its date.
+  await write(['library'], (sql) => writePreference(sql, account, LAST_BACKUP, new Date().toISOString())).catch(
+    () => undefined,
+  );
+  return contents;
+}

@@ -1,0 +1,96 @@
+import { GEOPDFS_FOLDER, INDEX_PATH, KML_PATH, shapesPath, VERSION, type BackupIndex } from '@/domain/backup/format';
+import { FILE_WORK, fileWork, shapeWork } from '@/domain/backup/work';
+import { writeKml, type Filed } from '@/domain/kml/document';
+import type { Units } from '@/domain/units';
+import { writeZip, type ZipOutput } from '@/domain/zipWriter';
+import { read } from '@/services/storage/database';
+import { readChosenSettings } from '@/services/storage/settings';
+import { readShapes } from '@/services/storage/shapes';
+import type { NamedFile } from '@/types/files';
+import type { Measurement } from '@/types/measurement';
+import { DEFAULT_SETTINGS } from '@/types/settings';
+import type { Part } from '@/types/shape';
+import { batches } from '@/utils/batches';
+import { createProgress, type Advance } from '@/utils/progress';
+import { sumOf } from '@/utils/sumOf';
+import { listMapFiles } from './mapFiles';
+import { readBackupShapes, readRecords } from './readRecords';
+
+const workOf = ({ figures }: Measurement) => shapeWork(figures);
+
+/** Each is one short read, so that a walk which is being recorded meanwhile is not held up. */
+const inBatches = (measurements: Filed[]) => batches(measurements, shapeWork({ pointCount: 5000 }), workOf);
+
+/** KML goes through one folder after another, so a folder's shapes are read a batch ahead. */
+function createPartsReader(measurements: Filed[]) {
+  const batchOf = new Map(inBatches(measurements).flatMap((batch) => batch.map(({ id }) => [id, batch])));
+  let held = new Map<string, Part[]>();
+  return async ({ id, folderId, shapeId }: Measurement): Promise<Part[]> => {
+    if (!held.has(shapeId)) {
+      const ids = batchOf.get(id)!.flatMap((other) => (other.folderId === folderId ? other.shapeId : []));
+      held = new Map((await read((sql) => readShapes(sql, ids))).map((shape) => [shape.id, shape.parts]));
+    }
+    return held.get(shapeId)!;
+  };
+}
+
+const addKml = (zip: ZipOutput, measurements: Filed[], units: Units, advance: Advance) =>
+  zip.addText(KML_PATH, async (write) => {
+    const readParts = createPartsReader(measurements);
+    let pending = '';
+    async function partsOf(measurement: Measurement) {
+      if (pending.length > 2 ** 16) await write(pending).then(() => (pending = ''));
+      await advance(workOf(measurement));
+      return readParts(measurement);
+    }
+    await writeKml({ name: 'Field Mapping', measurements, units, partsOf }, (text) => (pending += text));
+    await write(pending);
+  });
+
+async function addFiles(zip: ZipOutput, folder: string, files: NamedFile[], advance: Advance): Promise<void> {
+  for (const file of files) {
+    await advance(FILE_WORK);
+    await zip.addFile(`${folder}/${file.name}`, {
+      ...file,
+      read: (start, length) => advance(length).then(() => file.read(start, length)),
+    });
+  }
+}
+
+/** Streams the account's backup to `output`. `onProgress` is given 0 to 1, and cancels by throwing. */
+export async function writeBackup(
+  account: string,
+  output: (bytes: Uint8Array) => void,
+  onProgress: (share: number) => void,
+): Promise<BackupIndex> {
+  const { measurements, geoPdfIds, listed } = await read((sql) => readRecords(sql, account));
+  const mapFiles: NamedFile[][] = [];
+  const whileListing = createProgress(Infinity, onProgress);
+  for (const id of geoPdfIds) {
+    await whileListing(0);
+    mapFiles.push(await listMapFiles(id));
+  }
+  const index: BackupIndex = {
+    version: VERSION,
+    createdAt: new Date().toISOString(),
+    settings: await readChosenSettings(account),
+    ...listed,
+    geoPdfs: listed.geoPdfs.map((geoPdf, position) => ({ ...geoPdf, fileCount: mapFiles[position]!.length })),
+  };
+
+  // Each shape is written twice: for a restore, and as KML.
+  const advance = createProgress(2 * sumOf(measurements, workOf) + sumOf(mapFiles.flat(), fileWork), onProgress);
+  await writeZip(output, async (zip) => {
+    const addJson = (path: string, value: object) => zip.addText(path, (write) => write(JSON.stringify(value)));
+    await addJson(INDEX_PATH, index);
+    for (const [number, batch] of inBatches(measurements).entries()) {
+      await addJson(shapesPath(number), await read((sql) => readBackupShapes(sql, batch)));
+      await advance(sumOf(batch, workOf));
+    }
+    await addKml(zip, measurements, index.settings.units ?? DEFAULT_SETTINGS.units, advance);
+    for (const [position, files] of mapFiles.entries())
+      await addFiles(zip, `${GEOPDFS_FOLDER}/${position}`, files, advance);
+  });
+  onProgress(1);
+  return index;
+}
