@@ -1,5 +1,8 @@
 const HOUR_MS = 3_600_000;
 
+export const FARM = { lat: -15.83, lon: -47.91 };
+export const northOfFarm = (km) => ({ lat: FARM.lat + km / 110.65, lon: FARM.lon });
+
 export const NOW_MS = Date.parse('2030-03-14T12:20:00Z');
 
 /** A reply of 48 fair hours from 12:00, with the Kp of 09:00 to 12:00. */
@@ -10,7 +13,7 @@ export function conditions({ kp = 2, s4 = null, ...weather } = {}) {
     weather: Array.from({ length: 48 }, (_, hours) => ({ time: time(hours), ...fair, ...weather })),
     kp: kp === null ? [] : [{ time: time(-3), value: kp, source: 'primary' }],
     s4,
-    s4Origin: null,
+    s4Origin: s4 === null ? null : { station: 'Brasília', time: time(0) },
     filling: false,
     sample: false,
   };

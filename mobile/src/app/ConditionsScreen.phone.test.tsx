@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useNetInfo } from '@react-native-community/netinfo';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { conditions, NOW_MS } from '@test/conditions';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { conditions, FARM, northOfFarm, NOW_MS } from '@test/conditions';
 import { backendAnswers, pass, show } from '@test/conditionsScreen';
+import released from '@test/version1/conditions.json';
 import { writeSettings } from '@/services/storage/settings';
+import { formatDay } from '@/utils/formatDate';
 import { ConditionsScreen } from './ConditionsScreen';
 
 const MINUTE_MS = 60_000;
@@ -23,6 +25,18 @@ async function change(state) {
   await pass();
 }
 
+async function restart(state) {
+  screen.unmount();
+  Object.assign(mockPhone, state);
+  await show(<ConditionsScreen />);
+}
+
+const verdict = () => within(screen.getByLabelText('Flight summary')).getByRole('heading').props.children;
+
+function expectTexts(...texts) {
+  for (const text of texts) expect(screen.getByText(text)).toBeOnTheScreen();
+}
+
 beforeEach(async () => {
   jest.useFakeTimers({ now: NOW_MS });
   const centre = { lat: -15.83217, lon: -47.91432 };
@@ -37,11 +51,10 @@ test("shows the summary and the figures in the user's units, and sends only a ro
   await show(<ConditionsScreen />);
 
   expect(calls).toEqual([{ lat: -15.83, lon: -47.91 }]);
-  for (const text of ['No-go', 'Advisory only', 'Wind 24.6 mph is over your 22.37 mph limit', '70 °F', /33 ft above/]) {
-    expect(screen.getByText(text)).toBeOnTheScreen();
-  }
+  expect(verdict()).toBe('No-go');
+  expectTexts('Advisory only', 'Wind 24.6 mph is over your 22.37 mph limit', '70 °F', /33 ft above/);
   expect(screen.getByLabelText('GNSS risk Moderate')).toBeOnTheScreen();
-  expect(screen.getAllByLabelText(/^\d\d:\d\d\. Wind 24.6 mph, past your limit/)).toHaveLength(24);
+  expect(screen.getAllByLabelText(/^\d\d:\d\d\. No-go\. Wind 24.6 mph, past your limit/)).toHaveLength(48);
   expect([screen.queryByText('S4'), screen.queryByText('Sample data')]).toEqual([null, null]);
 });
 
@@ -67,28 +80,106 @@ test('offline after a restart, shows the saved hour that matches the clock, unti
   jest.setSystemTime(NOW_MS + 120 * MINUTE_MS);
   mockPhone.online = false;
   await show(<ConditionsScreen />);
-  for (const text of ['Updated 2 hours ago', 'No connection.', '30 °C', 'Go'])
-    expect(screen.getByText(text)).toBeOnTheScreen();
+  expectTexts('Updated 2 hours ago', 'No connection.', '30 °C');
+  expect(verdict()).toBe('Go');
 
   jest.setSystemTime(NOW_MS + 360 * MINUTE_MS);
   await pass(15_000);
-  expect(screen.getByText('Caution')).toBeOnTheScreen();
+  expect(verdict()).toBe('Caution');
   expect(screen.getByLabelText('GNSS risk Unknown')).toBeOnTheScreen();
   expect(calls).toHaveLength(1);
 });
 
-test("never shows one place's conditions for another, and refreshes when the connection returns", async () => {
-  const calls = backendAnswers(() => conditions());
+test('a storm heard of at one place holds at another, also offline after a restart', async () => {
+  backendAnswers(({ lat }) => conditions({ kp: lat === FARM.lat ? 2 : 8 }));
   await show(<ConditionsScreen />);
-  const { centre } = mockPhone;
-  await change({ online: false, centre: { lat: -16.5, lon: -47.9 } });
-  expect(screen.getByText('Unavailable')).toBeOnTheScreen();
-  expect(screen.queryByText('Go')).toBeNull();
+  await change({ centre: northOfFarm(300) });
+  await change({ centre: FARM });
+  expect(verdict()).toBe('No-go');
+  await restart({ online: false });
+  expect(verdict()).toBe('No-go');
+  expect(screen.getByLabelText('GNSS risk High')).toBeOnTheScreen();
+});
 
-  await change({ centre });
-  expect(screen.getByText('Go')).toBeOnTheScreen();
+test('a reply without weather leaves the held forecast, with its age', async () => {
+  const calls = backendAnswers(() =>
+    calls.length === 1 ? conditions({ windMs: 15 }) : { ...conditions(), weather: [] },
+  );
+  await show(<ConditionsScreen />);
+  jest.setSystemTime(NOW_MS + 20 * MINUTE_MS);
+  fireEvent.press(screen.getByLabelText('Refresh'));
+  await pass();
+  expect([verdict(), calls.length]).toEqual(['No-go', 2]);
+  await restart({ online: false });
+  expectTexts('Updated 20 minutes ago', 'Wind 15.0 m/s is over your 10 m/s limit');
+});
+
+test('offline, shows the nearest snapshot with its distance, and no Go from beyond a forecast cell', async () => {
+  backendAnswers(() => conditions());
+  await show(<ConditionsScreen />);
+  await change({ online: false, centre: northOfFarm(6) });
+  expectTexts('Saved for a place 6 km away', 'Updated less than a minute ago');
+  expect(verdict()).toBe('Go');
+
+  await change({ centre: northOfFarm(30) });
+  expectTexts('Saved for a place 30 km away', 'The saved weather is from too far away');
+  expect([verdict(), screen.queryAllByText('Go')]).toEqual(['Caution', []]);
+  expect(screen.getByLabelText('Kp 2.00')).toBeOnTheScreen();
+
   await change({ online: true });
+  expect([verdict(), screen.queryByText(/away/)]).toEqual(['Go', null]);
+});
+
+test('a distant snapshot shows only once the backend has failed, and stays during retries', async () => {
+  const hang = () => new Promise((resolve) => setTimeout(resolve, 10_000));
+  const calls = backendAnswers(() => (calls.length === 1 ? conditions() : hang()));
+  await show(<ConditionsScreen />);
+  await change({ centre: northOfFarm(300) });
+  expect(screen.getByLabelText('Loading the conditions')).toBeOnTheScreen();
+  await pass(30_000);
+  expect([verdict(), calls.length]).toEqual(['Caution', 3]);
+});
+
+test.each([
+  ['sends its cache', { kpCachedAt: new Date(NOW_MS).toISOString() }],
+  ['has none', { kp: [] }],
+])('with both Kp sources down, gives the age of Kp when the backend %s', async (_, outage) => {
+  const calls = backendAnswers(() => ({ ...conditions(), ...(calls.length > 1 && outage) }));
+  await show(<ConditionsScreen />);
+  jest.setSystemTime(NOW_MS + 120 * MINUTE_MS);
+  await pass(20_000);
   expect(calls).toHaveLength(2);
+  expectTexts('Updated 2 hours ago', 'Source: cache, fetched 2 hours ago');
+});
+
+test('marks each of 48 hours with its verdict, under the name of its day', async () => {
+  const reply = conditions({ kp: 8 });
+  reply.weather[30].gustMs = 13;
+  reply.weather[47].precipPct = 60;
+  reply.weather.splice(5, 1);
+  backendAnswers(() => reply);
+  await show(<ConditionsScreen />);
+
+  const verdicts = screen.getAllByLabelText(/^\d\d:\d\d\. /).map(({ props }) => props['aria-label'].split('. ')[1]);
+  expect(verdicts).toEqual(
+    Object.assign(Array(48).fill('Go'), { 0: 'No-go', 5: 'Caution', 30: 'No-go', 47: 'Caution' }),
+  );
+  expectTexts(...new Set(reply.weather.map(({ time }) => formatDay(time))));
+});
+
+test('says why a place has no weather when the account has asked about too many', async () => {
+  backendAnswers(() => ({ ...conditions(), weather: [], tooManyRegions: true }));
+  await show(<ConditionsScreen />);
+  expectTexts(/many distant places/, 'Wind, gust and rain chance are missing');
+});
+
+test('the conditions that version 0.1.1 stored open offline', async () => {
+  await AsyncStorage.setItem('account:pilot@farm.test:conditions', JSON.stringify(released));
+  const { lat, lon, fetchedAt } = released.at(-1);
+  jest.setSystemTime(Date.parse(fetchedAt) + 60 * MINUTE_MS);
+  Object.assign(mockPhone, { online: false, centre: { lat, lon } });
+  await show(<ConditionsScreen />);
+  expectTexts('Updated 1 hour ago', '21 °C', 'Source: NOAA primary');
 });
 
 test.each([
@@ -101,7 +192,7 @@ test.each([
   expect(screen.getByText(words)).toBeOnTheScreen();
   expect(screen.getByText('Unavailable')).toBeOnTheScreen();
   await pass(20_000);
-  expect(screen.getByText('Go')).toBeOnTheScreen();
+  expect(verdict()).toBe('Go');
   expect([screen.queryByText(words), calls.length]).toEqual([null, 2]);
 });
 
@@ -113,14 +204,14 @@ test('offers to sign in again when the token is rejected, and carries on after t
   expect(screen.getByRole('button', { name: 'Sign in again' })).toBeOnTheScreen();
   expect(calls).toHaveLength(1);
   await change({ tokenRejected: false });
-  expect(screen.getByText('Go')).toBeOnTheScreen();
+  expect(verdict()).toBe('Go');
 });
 
 test('a damaged saved copy is replaced', async () => {
   await AsyncStorage.setItem('account:pilot@farm.test:conditions', '[{"lat":');
   backendAnswers(() => conditions());
   await show(<ConditionsScreen />);
-  expect(screen.getByText('Go')).toBeOnTheScreen();
+  expect(verdict()).toBe('Go');
 });
 
 test('gives conditions for the position once there is one, and says when that is old', async () => {

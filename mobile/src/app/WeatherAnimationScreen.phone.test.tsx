@@ -1,7 +1,7 @@
 import { slide } from '@test/slider';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { NOW_MS } from '@test/conditions';
+import { FARM, NOW_MS } from '@test/conditions';
 import { backendAnswers, pass, show } from '@test/conditionsScreen';
 import { format } from 'date-fns/format';
 import { BackHandler, Platform } from 'react-native';
@@ -9,7 +9,6 @@ import { setTokenHolder } from '@/api/client';
 import { PAGE_READY } from '@/types/embeddedPage';
 import { WeatherAnimationScreen } from './WeatherAnimationScreen';
 
-const FARM = { lat: -15.83, lon: -47.91 };
 const mockPage = {};
 
 jest.mock('@/contexts/AccountContext', () => ({
@@ -109,19 +108,37 @@ test("a screen reader's swipe moves the time by an hour", async () => {
   expect(screen.getByLabelText('Time')).toHaveAccessibilityValue({ text: format(timeOf(1), 'EEE d MMM, HH:mm') });
 });
 
-test('keeps the last picture while an hour downloads, and clears it for one that cannot be had', async () => {
+test('takes the last picture away while an hour downloads, and for one that cannot be had', async () => {
   const statuses = { 20: 202, 30: 503 };
   await open((asked) => statuses[asked.hour] ?? frame(asked));
   await slideTo(20);
   expect(screen.getByText('Loading…')).toBeOnTheScreen();
-  expect(lastSent().time).toBe(timeOf(0));
+  await pass(300);
+  expect(lastSent()).toBeNull();
   delete statuses[20];
   await pass(4000);
   expect(lastSent().time).toBe(timeOf(20));
 
   await slideTo(30);
   expect(screen.getByText('There is no forecast for this hour.')).toBeOnTheScreen();
+  await pass(300);
   expect(lastSent()).toBeNull();
+});
+
+test('on a slow link, rain is not left on show under the label of wind', async () => {
+  await open((asked) => (asked.layer === 'rain' ? frame(asked) : new Promise(() => undefined)));
+  fireEvent(screen.UNSAFE_getByProps({ selectedIndex: 0 }), 'change', { nativeEvent: { selectedSegmentIndex: 1 } });
+  await pass(300);
+  expect(lastSent()).toBeNull();
+  expect(screen.getByLabelText(/^Legend: wind/)).toBeOnTheScreen();
+});
+
+test('plays on past hours that have no forecast', async () => {
+  await open((asked) => ([1, 2].includes(asked.hour) ? 503 : frame(asked)));
+  press('Play');
+  pageDraws();
+  await pass(4000, 40);
+  expect(lastSent()).toEqual(frame({ hour: 3, layer: 'rain' }));
 });
 
 test('goes full screen and back without reloading the page', async () => {

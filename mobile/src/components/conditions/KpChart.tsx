@@ -4,6 +4,7 @@ import Svg, { G, Line, Rect, Text as SvgText } from 'react-native-svg';
 import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
 import { readingOf } from '@/domain/flight/readings';
+import { formatTrimmed } from '@/domain/units';
 import { colors, fonts, fontSizes } from '@/theme';
 import { formatClock } from '@/utils/formatDate';
 
@@ -58,7 +59,7 @@ export function KpChart({ kp, newest }: { kp: KpValue[]; newest: KpValue }) {
       <Text
         size="caption"
         color="onDarkMuted"
-      >{`The dotted lines are your limits, ${settings.kpCaution} and ${settings.kpNoGo}.`}</Text>
+      >{`The dotted lines are your limits, ${formatTrimmed(settings.kpCaution, 2)} and ${formatTrimmed(settings.kpNoGo, 2)}.`}</Text>
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { FRAME_BANDS, type WeatherLayer } from '@field-mapping/contract/conditio
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
-import { SPEED_UNITS } from '@/domain/units';
+import { formatTrimmed, SPEED_UNITS } from '@/domain/units';
 import { space } from '@/theme';
 import { FRAME_OPACITY } from '@/types/weatherPage';
 
@@ -11,7 +11,10 @@ const RAIN_UNITS = { metric: { name: 'mm/h', size: 1 }, imperial: { name: 'in/h'
 /** Each colour, over the value that it starts at. */
 export function Legend({ layer }: { layer: WeatherLayer }) {
   const { name, size } = (layer === 'rain' ? RAIN_UNITS : SPEED_UNITS)[useSettings().settings.units];
-  const bands = FRAME_BANDS[layer].map(({ from, color }) => ({ color, start: +(from / size).toPrecision(2) }));
+  const bands = FRAME_BANDS[layer].map(({ from, color }) => ({
+    color,
+    start: formatTrimmed(+(from / size).toPrecision(2), 4),
+  }));
   const label = `Legend: ${layer} in ${name}, from pale at ${bands[0]?.start} to dark at ${bands.at(-1)?.start} and over`;
   return (
     <View accessible role="img" aria-label={label} style={styles.legend}>

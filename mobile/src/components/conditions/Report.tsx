@@ -1,8 +1,7 @@
 import { hourAt } from '@field-mapping/contract/conditions';
 import { useNavigation } from '@react-navigation/native';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { Button } from '@/components/shared/Button';
-import { IconButton } from '@/components/shared/IconButton';
 import { Notice } from '@/components/shared/Notice';
 import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
@@ -10,69 +9,51 @@ import { assess } from '@/domain/flight/assess';
 import { useConditions } from '@/hooks/conditions/useConditions';
 import { colors } from '@/theme';
 import type { LatLon } from '@/types/geometry';
-import { formatAgo } from '@/utils/formatDate';
 import { FailureNotice } from './FailureNotice';
 import { HourTable } from './HourTable';
+import { ReportHeader } from './ReportHeader';
 import { Section } from './Section';
 import { SpaceWeather } from './SpaceWeather';
 import { StatusCard } from './StatusCard';
 import { WeatherNow } from './WeatherNow';
 
-const formatPlace = ({ lat, lon }: LatLon) =>
-  `${Math.abs(lat).toFixed(2)}° ${lat < 0 ? 'S' : 'N'}, ${Math.abs(lon).toFixed(2)}° ${lon < 0 ? 'W' : 'E'}`;
-
 /** All that is known of one place, kept fresh while `active`. */
 export function Report({ place, active }: { place: LatLon; active: boolean }) {
   const navigation = useNavigation();
   const { settings, unreadable } = useSettings();
-  const { snapshot, failure, loading, refreshing, refresh, nowMs } = useConditions(place, active);
-  const filling = snapshot?.filling && !failure;
+  const conditions = useConditions(place, active);
+  const { outlook, failure, loading, tooManyRegions, refresh, nowMs } = conditions;
+  const assessment = outlook && assess(outlook, settings, nowMs);
   return (
     <>
-      <View style={styles.row}>
-        <View style={styles.grow}>
-          <Text size="detail" bold color="onDark">
-            {formatPlace(snapshot ?? place)}
-          </Text>
-          {snapshot && (
-            <Text size="detail" color="onDarkMuted">
-              {`Updated ${formatAgo(Date.parse(snapshot.fetchedAt), nowMs)}${filling ? ', still filling in' : ''}`}
-            </Text>
-          )}
-        </View>
-        <IconButton icon="refresh" label="Refresh" look="onDark" onPress={refresh} disabled={refreshing && !filling} />
-      </View>
+      <ReportHeader place={place} conditions={conditions} />
       <FailureNotice failure={failure} noData="The server could not give the conditions." onRetry={refresh} />
+      {tooManyRegions && (
+        <Notice text="You have asked about many distant places. New weather for this one can take up to an hour." />
+      )}
       {unreadable && <Notice text="Your limits could not be read, so the usual ones are used." />}
-      {snapshot?.sample && <Notice icon="science" text="Sample data" />}
+      {outlook?.sample && <Notice icon="science" text="Sample data" />}
 
-      {snapshot ? (
+      {outlook && assessment ? (
         <>
-          <StatusCard {...assess(snapshot, settings, nowMs)} />
-          <WeatherNow snapshot={snapshot} nowMs={nowMs} />
+          <StatusCard {...assessment} />
+          <WeatherNow hour={outlook.hours[0]?.weather} />
           <Button
             label="Animated map"
             icon="play-circle-outline"
             look="light"
             onPress={() => navigation.navigate('WeatherAnimation', place)}
           />
-          <SpaceWeather snapshot={snapshot} nowMs={nowMs} />
-          <HourTable snapshot={snapshot} currentHour={hourAt(nowMs)} />
+          <SpaceWeather outlook={outlook} nowMs={nowMs} />
+          <HourTable outlook={outlook} currentHour={hourAt(nowMs)} flightNow={assessment.flight} />
         </>
       ) : loading ? (
         <ActivityIndicator accessible accessibilityLabel="Loading the conditions" size="large" color={colors.onDark} />
       ) : (
         <Section title="Unavailable">
-          <Text color="onDark">
-            Nothing is saved for this place. Its conditions will appear once the server answers.
-          </Text>
+          <Text color="onDark">Nothing is saved yet. The conditions will appear once the server answers.</Text>
         </Section>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  grow: { flex: 1 },
-});

@@ -1,18 +1,17 @@
 import { KP_INTERVAL_MS } from '@field-mapping/contract/conditions';
-import { format } from 'date-fns/format';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
+import type { Outlook } from '@/domain/flight/outlook';
 import { readingOf } from '@/domain/flight/readings';
-import type { Snapshot } from '@/domain/flight/snapshot';
-import { formatAgo } from '@/utils/formatDate';
+import { formatAgo, formatClock } from '@/utils/formatDate';
 import { Figure } from './Figure';
 import { KpChart } from './KpChart';
 import { Section } from './Section';
 
-export function SpaceWeather({ snapshot, nowMs }: { snapshot: Snapshot; nowMs: number }) {
+export function SpaceWeather({ outlook, nowMs }: { outlook: Outlook; nowMs: number }) {
   const { settings } = useSettings();
-  const { kp, s4, s4Origin, sample } = snapshot;
+  const { kp, kpCachedAt, s4, s4Origin, sample } = outlook;
   const newest = kp.at(-1);
   const endMs = newest ? Date.parse(newest.time) + KP_INTERVAL_MS : 0;
   return (
@@ -23,8 +22,10 @@ export function SpaceWeather({ snapshot, nowMs }: { snapshot: Snapshot; nowMs: n
             <Figure label="Kp" reading={readingOf('kp', newest.value, settings)} />
             <Details
               lines={[
-                `${format(newest.time, 'HH:mm')}–${format(endMs, 'HH:mm')}, ${endMs > nowMs ? 'so far' : formatAgo(endMs, nowMs)}`,
-                `Source: ${sample ? 'sample' : 'NOAA'} ${newest.source}`,
+                `${formatClock(newest.time)}–${formatClock(endMs)}, ${endMs > nowMs ? 'so far' : formatAgo(endMs, nowMs)}`,
+                kpCachedAt
+                  ? `Source: cache, fetched ${formatAgo(kpCachedAt, nowMs)}`
+                  : `Source: ${sample ? 'sample' : 'NOAA'} ${newest.source}`,
               ]}
             />
           </View>
@@ -36,9 +37,7 @@ export function SpaceWeather({ snapshot, nowMs }: { snapshot: Snapshot; nowMs: n
       {s4 !== null && (
         <View style={styles.row}>
           <Figure label="S4" reading={readingOf('s4', s4, settings)} />
-          {s4Origin && (
-            <Details lines={[`Measured ${formatAgo(Date.parse(s4Origin.time), nowMs)}`, s4Origin.station]} />
-          )}
+          {s4Origin && <Details lines={[`Measured ${formatAgo(s4Origin.time, nowMs)}`, s4Origin.station]} />}
         </View>
       )}
     </Section>

@@ -9,10 +9,13 @@ import type { LatLon } from '@/types/geometry';
 import type { FromWeatherPage, ToWeatherPage } from '@/types/weatherPage';
 import page from '../../../generated/weather.html';
 
+/** The last picture stays this long after its label has changed, so that a quick reply causes no flicker. */
+const LINGER_MS = 200;
+
 interface Props {
   place: LatLon;
-  /** Null clears the map. Undefined leaves what it shows, while the next frame loads. */
-  frame: Frame | null | undefined;
+  /** Without one the map is greyed. */
+  frame: Frame | undefined;
   onDrawn(frame: Frame): void;
 }
 
@@ -21,7 +24,10 @@ export function WeatherMap({ place, frame, onDrawn }: Props) {
   const [link, setLink] = useState<{ send(message: ToWeatherPage): void } | 'failed' | null>(null);
 
   useEffect(() => {
-    if (link && link !== 'failed' && frame !== undefined) link.send({ type: 'show', frame });
+    if (!link || link === 'failed') return;
+    if (frame) return void link.send({ type: 'show', frame });
+    const timer = setTimeout(() => link.send({ type: 'show', frame: null }), LINGER_MS);
+    return () => clearTimeout(timer);
   }, [link, frame]);
 
   if (!baseTilesUrl) return null;

@@ -1,8 +1,8 @@
+import type { WeatherHour } from '@field-mapping/contract/conditions';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
 import { hourFigures } from '@/domain/flight/hourFigures';
-import { weatherAt, type Snapshot } from '@/domain/flight/snapshot';
 import { formatShortLength } from '@/domain/units';
 import { space } from '@/theme';
 import { Figure } from './Figure';
@@ -10,9 +10,8 @@ import { Section } from './Section';
 
 const WIND_HEIGHT_M = 10;
 
-export function WeatherNow({ snapshot, nowMs }: { snapshot: Snapshot; nowMs: number }) {
+export function WeatherNow({ hour }: { hour?: WeatherHour }) {
   const { settings } = useSettings();
-  const hour = weatherAt(snapshot, nowMs);
   const height = formatShortLength(WIND_HEIGHT_M, settings.units);
   const note = `Wind is forecast for ${height} above ground, and is often stronger higher up. Rain chance is an estimate.`;
   return (

@@ -32,7 +32,7 @@ export function WeatherPlayer({ place, fullScreen, onFullScreen }: Props) {
   return (
     <View style={styles.player}>
       <View style={styles.player}>
-        <WeatherMap place={place} frame={failure ? null : frame} onDrawn={playback.setDrawn} />
+        <WeatherMap place={place} frame={frame} onDrawn={playback.setDrawn} />
         <View style={[styles.notices, fullScreen && { marginTop: insets.top }]}>
           <FailureNotice failure={failure} noData="There is no forecast for this hour." onRetry={playback.retry} />
           {drawn?.sample && <Notice icon="science" text="Sample data" />}
@@ -45,7 +45,7 @@ export function WeatherPlayer({ place, fullScreen, onFullScreen }: Props) {
       </View>
       <View style={[styles.controls, fullScreen && { paddingBottom: insets.bottom }]}>
         {!fullScreen && <Choice<WeatherLayer> options={LAYERS} value={layer} onChange={setLayer} />}
-        <Legend layer={drawn && !failure ? drawn.layer : layer} />
+        <Legend layer={layer} />
         <Timeline playback={playback}>
           <IconButton
             icon={fullScreen ? 'fullscreen-exit' : 'fullscreen'}

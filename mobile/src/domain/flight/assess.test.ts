@@ -1,12 +1,15 @@
-import { conditions, NOW_MS } from '@test/conditions';
+import { conditions, FARM, NOW_MS } from '@test/conditions';
 import fc from 'fast-check';
 import { DEFAULT_SETTINGS } from '@/types/settings';
 import { assess } from './assess';
+import { outlookAt } from './outlook';
 import { readingOf } from './readings';
+import { withReply } from './snapshot';
 
 const HOUR_MS = 3_600_000;
+const outlookOf = (reply, nowMs) => outlookAt(withReply([], reply, FARM, NOW_MS), FARM, Math.floor(nowMs / HOUR_MS));
 const judge = (values, settings = {}, nowMs = NOW_MS) =>
-  assess(conditions(values), { ...DEFAULT_SETTINGS, ...settings }, nowMs);
+  assess(outlookOf(conditions(values), nowMs), { ...DEFAULT_SETTINGS, ...settings }, nowMs);
 const levels = ({ flight, gnssRisk }) => `${flight}/${gnssRisk}`;
 
 test.each([
@@ -59,7 +62,7 @@ test('S4 raises an unknown risk, and never lowers it', () => {
 test('judges the hour that matches the clock, and has none past the forecast', () => {
   const reply = conditions();
   reply.weather[2].windMs = 15;
-  const at = (hours) => assess(reply, DEFAULT_SETTINGS, NOW_MS + hours * HOUR_MS);
+  const at = (hours) => assess(outlookOf(reply, NOW_MS + hours * HOUR_MS), DEFAULT_SETTINGS, NOW_MS + hours * HOUR_MS);
   expect([1, 2, 3].map((hours) => at(hours).flight)).toEqual(['go', 'nogo', 'go']);
   expect(at(48).reasons).toContain('Wind, gust and rain chance are missing');
 });

@@ -1,9 +1,10 @@
-import { HOUR_MS, kpAgeMs, type Conditions } from '@field-mapping/contract/conditions';
+import { HOUR_MS, kpAgeMs, type WeatherHour } from '@field-mapping/contract/conditions';
 import type { Settings } from '@/types/settings';
+import type { Outlook } from './outlook';
 import { readingOf, type Gauge } from './readings';
-import { weatherAt } from './snapshot';
 
 const KP_TOO_OLD_MS = 6 * HOUR_MS;
+const WEATHER_GAUGES = ['windMs', 'gustMs', 'precipPct'] as const;
 
 export type Flight = 'go' | 'caution' | 'nogo';
 export type GnssRisk = 'low' | 'moderate' | 'high' | 'unknown';
@@ -33,36 +34,56 @@ const WORDS: Record<Gauge, { name: string; breaks(limit: string): string }> = {
 
 const missing = (reason: string): Finding[] => [{ verdict: 'missing', reason }];
 
-/** What is missing or too old can only make the answer worse: an old storm still counts, an old calm does not. */
-export function assess(conditions: Conditions, settings: Settings, nowMs: number): Assessment {
-  function check(gauge: Gauge, value: number | null | undefined): Finding[] {
-    const { name, breaks } = WORDS[gauge];
-    if (value === null || value === undefined) return missing(`${name} is missing`);
-    const { text, broken } = readingOf(gauge, value, settings);
-    return broken ? [{ verdict: broken.verdict, reason: `${name} ${text} ${breaks(broken.limit)}` }] : [];
-  }
+function check(gauge: Gauge, value: number | null, settings: Settings): Finding[] {
+  const { name, breaks } = WORDS[gauge];
+  if (value === null) return missing(`${name} is missing`);
+  const { text, broken } = readingOf(gauge, value, settings);
+  return broken ? [{ verdict: broken.verdict, reason: `${name} ${text} ${breaks(broken.limit)}` }] : [];
+}
 
-  const hour = weatherAt(conditions, nowMs);
-  const weather = hour
-    ? [...check('windMs', hour.windMs), ...check('gustMs', hour.gustMs), ...check('precipPct', hour.precipPct)]
-    : missing('Wind, gust and rain chance are missing');
+function checkWeather({ hours, far }: Outlook, hoursAhead: number, settings: Settings): Finding[] {
+  const hour = hours[hoursAhead];
+  if (!hour) return missing('Wind, gust and rain chance are missing');
+  const findingsOf = (weather: WeatherHour) =>
+    WEATHER_GAUGES.flatMap((gauge) => check(gauge, weather[gauge], settings));
 
-  const kp = conditions.kp.at(-1);
-  const space = [
-    ...check('kp', kp?.value),
-    ...(kp && kpAgeMs(kp, nowMs) > KP_TOO_OLD_MS ? missing('Current Kp is missing: the last is over 6 h old') : []),
+  const findings = findingsOf(hour.weather);
+  if (far) return [...findings, ...missing('The saved weather is from too far away')];
+  const disputed =
+    findings.length === 0 && hour.rivals.flatMap(findingsOf).some(({ verdict }) => verdict !== 'missing');
+  return disputed ? [{ verdict: 'caution', reason: 'Another forecast saved nearby is over your limits' }] : findings;
+}
+
+function checkSpace({ kp, s4 }: Outlook, settings: Settings, nowMs: number): Finding[] {
+  const newest = kp.at(-1);
+  const tooOld = newest && kpAgeMs(newest, nowMs) > KP_TOO_OLD_MS;
+  return [
+    ...check('kp', newest?.value ?? null, settings),
+    ...(tooOld ? missing('Current Kp is missing: the last is over 6 h old') : []),
     // Most places have no S4 station, so its absence is not a finding.
-    ...(conditions.s4 === null ? [] : check('s4', conditions.s4)),
+    ...(s4 === null ? [] : check('s4', s4, settings)),
   ];
+}
 
-  const gravestFirst = (findings: Finding[]) =>
-    (['nogo', 'caution', 'missing'] as const).flatMap((verdict) => findings.filter((each) => each.verdict === verdict));
-  const findings = gravestFirst([...weather, ...space]);
-  const worst = findings[0]?.verdict ?? 'none';
-  const worstInSpace = gravestFirst(space)[0]?.verdict ?? 'none';
+const gravestFirst = (findings: Finding[]) =>
+  (['nogo', 'caution', 'missing'] as const).flatMap((verdict) => findings.filter((each) => each.verdict === verdict));
+
+const worstOf = (findings: Finding[]) => gravestFirst(findings)[0]?.verdict ?? 'none';
+
+const FLIGHT_BY_WORST = { nogo: 'nogo', caution: 'caution', missing: 'caution', none: 'go' } as const;
+const RISK_BY_WORST = { nogo: 'high', caution: 'moderate', missing: 'unknown', none: 'low' } as const;
+
+/** What is missing or too old can only make the answer worse: an old storm still counts, an old calm does not. */
+export function assess(outlook: Outlook, settings: Settings, nowMs: number): Assessment {
+  const space = checkSpace(outlook, settings, nowMs);
+  const findings = [...checkWeather(outlook, 0, settings), ...space];
   return {
-    flight: ({ nogo: 'nogo', caution: 'caution', missing: 'caution', none: 'go' } as const)[worst],
-    gnssRisk: ({ nogo: 'high', caution: 'moderate', missing: 'unknown', none: 'low' } as const)[worstInSpace],
-    reasons: findings.map(({ reason }) => reason),
+    flight: FLIGHT_BY_WORST[worstOf(findings)],
+    gnssRisk: RISK_BY_WORST[worstOf(space)],
+    reasons: gravestFirst(findings).map(({ reason }) => reason),
   };
 }
+
+/** A later hour is judged on its weather alone, since there is no forecast of Kp or S4. */
+export const assessHour = (outlook: Outlook, hoursAhead: number, settings: Settings): Flight =>
+  FLIGHT_BY_WORST[worstOf(checkWeather(outlook, hoursAhead, settings))];

@@ -1,4 +1,4 @@
-import { formatNumber, SPEED_UNITS } from '@/domain/units';
+import { formatNumber, formatTrimmed, SPEED_UNITS } from '@/domain/units';
 import type { Settings } from '@/types/settings';
 
 const MAX_DECIMALS = 6;
@@ -41,12 +41,12 @@ export function readingOf(gauge: Gauge, value: number, settings: Settings): Read
     Math.sign(shownValue() - shownLimit(limit)) !== Math.sign(value - limit);
   while (decimals < MAX_DECIMALS && ranked.some(misleads)) decimals++;
 
-  const withUnit = (number: string | number) => `${number} ${name}`.trim();
+  const withUnit = (number: string) => `${number} ${name}`.trim();
   const number = formatNumber(shownValue(), decimals);
   const broken = ranked.find(([, limit]) => value > limit || (byReaching && value === limit));
   return {
     number,
     text: withUnit(number),
-    broken: broken ? { verdict: broken[0], limit: withUnit(shownLimit(broken[1])) } : null,
+    broken: broken ? { verdict: broken[0], limit: withUnit(formatTrimmed(shownLimit(broken[1]), MAX_DECIMALS)) } : null,
   };
 }

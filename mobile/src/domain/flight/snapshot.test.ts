@@ -1,22 +1,27 @@
-import { conditions, NOW_MS } from '@test/conditions';
-import { refreshInMs, snapshotOf, withReply } from './snapshot';
+import { conditions, FARM, northOfFarm, NOW_MS } from '@test/conditions';
+import { lastReplyAt, refreshInMs, withReply } from './snapshot';
 
 const MINUTE_MS = 60_000;
-const FARM = { lat: -15.83, lon: -47.91 };
-const northOfFarm = (km) => ({ lat: FARM.lat + km / 110.65, lon: FARM.lon });
 const fetched = (reply, held = [], place = FARM) => withReply(held, reply, place, NOW_MS);
+const journey = Array.from({ length: 20 }, (_, step) => northOfFarm((step + 1) * 100));
 
-test('a snapshot serves within 5 km, across the antimeridian too, and no further', () => {
+test("a reply is a place's own within 5 km, across the antimeridian too, and no further", () => {
   const held = fetched(conditions(), fetched(conditions(), [], { lat: 0, lon: 179.99 }));
-  expect(snapshotOf(held, northOfFarm(4.9))).toBe(held[0]);
-  expect(snapshotOf(held, northOfFarm(5.1))).toBeUndefined();
-  expect(snapshotOf(held, { lat: 0, lon: -179.99 })).toBe(held[1]);
+  expect(lastReplyAt(held, northOfFarm(4.9))).toBe(held[0]);
+  expect(lastReplyAt(held, northOfFarm(5.1))).toBeUndefined();
+  expect(lastReplyAt(held, { lat: 0, lon: -179.99 })).toBe(held[1]);
 });
 
-test('keeps the last eight places, each once', () => {
-  const visits = [1, 2, 3, 4, 5, 6, 7, 8, 9, 5].map((step) => northOfFarm(step * 100));
-  const held = visits.reduce((before, place) => fetched(conditions(), before, place), []);
-  expect(held.map(({ lat }) => lat)).toEqual([5, 9, 8, 7, 6, 4, 3, 2].map((step) => northOfFarm(step * 100).lat));
+test('keeps the last 16 places, each once', () => {
+  const visits = journey.flatMap((place) => [place, place]);
+  const held = visits.reduce((before, place) => fetched(conditions({ s4: 0.1 }), before, place), []);
+  expect(held.toReversed()).toMatchObject(journey.slice(-16));
+});
+
+test.each([null, 0.1])('replies with no weather and an S4 of %s push no forecast out', (s4) => {
+  const empty = { ...conditions({ s4 }), weather: [] };
+  const held = journey.reduce((before, place) => fetched(empty, before, place), fetched(conditions()));
+  expect(lastReplyAt(held, FARM).weather).toHaveLength(48);
 });
 
 test('keeps the Kp it has when the backend has none, but never sample Kp', () => {
@@ -26,7 +31,7 @@ test('keeps the Kp it has when the backend has none, but never sample Kp', () =>
 });
 
 test('is due after 30 minutes, sooner while it lacks something, and at once if the clock was set back', () => {
-  const dueInMs = (reply, laterMs = 0) => refreshInMs(fetched(reply)[0], NOW_MS + laterMs);
+  const dueInMs = (reply, laterMs = 0) => refreshInMs(fetched(reply, fetched(conditions())), FARM, NOW_MS + laterMs);
   expect([29, 30, 31].map((minutes) => dueInMs(conditions(), minutes * MINUTE_MS))).toEqual([MINUTE_MS, 0, 0]);
   expect(dueInMs({ ...conditions(), filling: true })).toBe(3000);
   expect(dueInMs({ ...conditions(), weather: [] })).toBe(MINUTE_MS);

@@ -11,7 +11,7 @@ const HOURS_FETCHED_AHEAD = 4;
 
 const after = (hour: number, steps: number) => (hour + steps) % FORECAST_HOURS;
 
-/** The hour on show and its frame. Playing waits until the map has drawn each frame, so none is skipped. */
+/** The hour on show and its frame. Playing waits until the map has drawn each frame, or the backend has none. */
 export function usePlayback(place: LatLon, layer: WeatherLayer) {
   const queries = useQueryClient();
   const nowMs = useClock();
@@ -19,15 +19,17 @@ export function usePlayback(place: LatLon, layer: WeatherLayer) {
   const [playing, setPlaying] = useState(false);
   const [drawn, setDrawn] = useState<Frame | null>(null);
   const { data: frame, error, refetch } = useQuery(frameOptions(place, layer, hour, nowMs));
+  const failure = !frame && error ? failureOf(error) : null;
+  const missing = failure === 'noData';
 
   useEffect(() => {
-    if (!frame) return;
+    if (!frame && !missing) return;
     for (let steps = 1; steps <= HOURS_FETCHED_AHEAD; steps++) {
       void queries.prefetchQuery(frameOptions(place, layer, after(hour, steps), nowMs));
     }
-  }, [queries, place, layer, hour, nowMs, frame]);
+  }, [queries, place, layer, hour, nowMs, frame, missing]);
 
-  const stepping = playing && drawn === frame;
+  const stepping = playing && (missing || (!!frame && drawn === frame));
   useEffect(() => {
     if (!stepping) return;
     const timer = setTimeout(() => setHour(after(hour, 1)), STEP_MS);
@@ -44,7 +46,7 @@ export function usePlayback(place: LatLon, layer: WeatherLayer) {
     /** The last frame that the map has drawn. */
     drawn,
     setDrawn,
-    failure: !frame && error ? failureOf(error) : null,
+    failure,
     retry: () => void refetch(),
   };
 }

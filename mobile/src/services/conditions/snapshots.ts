@@ -1,24 +1,16 @@
 import { getConditions } from '@/api/conditions';
-import { snapshotSchema, withReply, type Snapshot } from '@/domain/flight/snapshot';
+import { snapshotSchema, type Snapshot } from '@/domain/flight/snapshot';
 import { readAccountValue, writeAccountValue } from '@/services/storage/accountValues';
-import type { LatLon } from '@/types/geometry';
+
+export { getConditions };
 
 const NAME = 'conditions';
 
+/** None if the stored copy is damaged, so that the next reply replaces it. */
 export async function readSnapshots(account: string): Promise<Snapshot[]> {
-  return (await readAccountValue(account, NAME, snapshotSchema.array())) ?? [];
+  return (await readAccountValue(account, NAME, snapshotSchema.array()).catch(() => null)) ?? [];
 }
 
-/** Fetches a place's conditions and keeps them. Returns all the snapshots now held. */
-export async function refreshSnapshots(
-  account: string,
-  held: Snapshot[],
-  place: LatLon,
-  signal: AbortSignal,
-): Promise<Snapshot[]> {
-  const reply = await getConditions(place, signal);
-  const snapshots = withReply(held, reply, place, Date.now());
-  // A full disk costs the offline copy, not the answer.
-  await writeAccountValue(account, NAME, snapshots).catch(() => undefined);
-  return snapshots;
-}
+/** A full disk costs the offline copy, not the answer. */
+export const storeSnapshots = (account: string, snapshots: Snapshot[]): Promise<void> =>
+  writeAccountValue(account, NAME, snapshots).catch(() => undefined);
