@@ -3,7 +3,7 @@ import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { drawAndSave, goTo } from './support/map';
 import { PASSWORD, type Phone } from './support/phone';
-import { tapOn } from './support/tap';
+import { doubleTapOn, tapOn } from './support/tap';
 
 const passwordField = (phone: Phone) => phone.page.getByLabel('Password', { exact: true });
 
@@ -28,9 +28,23 @@ async function askForDeletion(phone: Phone) {
   await phone.press('Request data deletion');
 }
 
+async function expectNoDeletionUnder(phone: Phone, finger) {
+  for (const name of ['Delete account only', 'Delete account and records']) {
+    await expect(phone.button(name)).toBeVisible();
+    const { y, height } = await phone.button(name).boundingBox();
+    expect(y + height <= finger.y || y >= finger.y + finger.height, `${name} is clear of the finger`).toBe(true);
+  }
+}
+
 async function expectInLibrary(phone: Phone, name: string) {
   await phone.openTab('Library');
   await expect(phone.button(`Actions for ${name}`)).toBeVisible();
+}
+
+/** As the operator does. It ends the account's sign-ins. */
+function setPassword({ dataDir }, email: string, password: string) {
+  const options = { input: `${password}\n`, env: { DATA_DIR: dataDir } };
+  execFileSync(process.execPath, ['dist/field-mapping.js', 'set-password', email], options);
 }
 
 const canLogIn = async ({ page }: Phone, email: string) =>
@@ -76,8 +90,7 @@ test('after the operator sets a password, local work goes on and a server call o
   email,
   backend,
 }) => {
-  const options = { input: 'a new password\n', env: { DATA_DIR: backend.dataDir } };
-  execFileSync(process.execPath, ['dist/field-mapping.js', 'set-password', email], options);
+  setPassword(backend, email, 'a new password');
   await phone.openTab('Conditions');
   await expect(phone.button('Sign in again')).toBeVisible();
   await phone.openTab('Map');
@@ -130,4 +143,72 @@ test('a deletion made offline survives a kill, and is sent once there is a conne
   expect(await canLogIn(phone, email)).toBe(false);
   await phone.signUp(email);
   await expectInLibrary(phone, 'Kept plot');
+});
+
+test('with an ended sign-in, nothing is deleted before the password is given', async ({ phone, email, backend }) => {
+  setPassword(backend, email, PASSWORD);
+  await askForDeletion(phone);
+  await phone.press('Delete account and records');
+  await expect(phone.text(/needs your password first/)).toBeVisible();
+  await passwordField(phone).fill(PASSWORD);
+  const finger = await phone.button('Sign in').boundingBox();
+  await phone.press('Sign in');
+  await expectNoDeletionUnder(phone, finger);
+
+  await phone.press('Delete account and records');
+  await expect(phone.text('Your account has been deleted.')).toBeVisible();
+  expect(await canLogIn(phone, email)).toBe(false);
+});
+
+for (const [outcome, signInEnds] of [
+  ['was carried out', false],
+  ['was not accepted', true],
+] as const) {
+  test(`a deletion that ${outcome} is not put to the next user as theirs`, async ({ phone, email, backend }) => {
+    await phone.page.route('**/account/deletion', (route) => route.abort());
+    await askForDeletion(phone);
+    await phone.press('Delete account only');
+    await phone.signUp();
+    if (signInEnds) setPassword(backend, email, PASSWORD);
+    await phone.page.unroute('**/account/deletion');
+    await signOut(phone);
+    await expect(phone.text(new RegExp(`^The deletion request of .* ${outcome}`))).toBeVisible({ timeout: 30_000 });
+    await expect(phone.text(email).or(phone.text(/^Your /))).toHaveCount(0);
+  });
+}
+
+test('a sign-out made offline ends the token once there is a connection, even after a kill', async ({ phone }) => {
+  const asked = phone.page.waitForRequest(/\/conditions\?/);
+  await phone.openTab('Conditions');
+  const { authorization } = await (await asked).allHeaders();
+  const status = async () =>
+    (await phone.page.request.get('/conditions?lat=0&lon=0', { headers: { authorization } })).status();
+
+  await phone.setOffline(true);
+  await signOut(phone);
+  await phone.press('Sign out anyway');
+  await expect(phone.button('Sign in')).toBeVisible();
+  expect(await status()).toBe(200);
+  await phone.setOffline(false);
+  await phone.restart();
+  await expect.poll(status).toBe(401);
+});
+
+test('a double tap on "Request data deletion" erases nothing, on a screen of any height', async ({ phone, email }) => {
+  await phone.openTab('Settings');
+  const opener = phone.button('Request data deletion');
+  for (const [height, gapMs, pointer] of [
+    [640, 120, 'touch'],
+    [844, 400, 'mouse'],
+    [1100, 300, 'touch'],
+    [1400, 250, 'touch'],
+  ] as const) {
+    await phone.page.setViewportSize({ width: 360, height });
+    await opener.scrollIntoViewIfNeeded();
+    const finger = await opener.boundingBox();
+    await doubleTapOn(opener, gapMs, pointer);
+    await expectNoDeletionUnder(phone, finger);
+    await phone.press('Cancel');
+  }
+  expect(await canLogIn(phone, email)).toBe(true);
 });

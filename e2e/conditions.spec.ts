@@ -117,7 +117,15 @@ test('the position gives its own weather and S4, judged by limits that the user 
   await expect(summary(phone)).toContainText(/No-go.*Wind 8.0 m\/s is over your 7.5 m\/s limit/);
 });
 
-test('offline, the saved conditions age, and serve only their own place', async ({ phone }) => {
+test('S4 from an hourly gzipped file counts, and shows its age', async ({ phone, sources }) => {
+  writeStation(sources.ismrDir, 'Carrington', FARM, ismrRow({ total: 0.8, minutesAgo: 70 }), { gzipped: true });
+  await goTo(phone);
+  await phone.openTab('Conditions');
+  await expect(group(phone, 'GNSS risk High')).toBeVisible();
+  await expect(group(phone, 'Space weather')).toContainText('Measured 1 hour ago');
+});
+
+test('offline, the saved conditions age, and say how far away they were fetched', async ({ phone }) => {
   await goTo(phone);
   await phone.openTab('Conditions');
   await expect(phone.text(/^Updated less than a minute ago$/)).toBeVisible({ timeout: 60_000 });
@@ -133,8 +141,9 @@ test('offline, the saved conditions age, and serve only their own place', async 
 
   await phone.standAt({ lat: 45, lon: -95 });
   await phone.press('My position');
-  await expect(phone.page.getByRole('heading', { name: 'Unavailable' })).toBeVisible();
-  await expect(summary(phone)).toBeHidden();
+  await expect(phone.text('Saved for a place 392 km away')).toBeVisible();
+  await expect(summary(phone)).toContainText(/Caution.*The saved weather is from too far away/);
+  await expect(group(phone, 'Kp 2.67')).toBeVisible();
   await expectAccessible(phone.page);
 });
 
