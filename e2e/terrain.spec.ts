@@ -29,7 +29,7 @@ function followRecipe(folder: string): string {
   const header = `ncols ${DEM.pixels}\nnrows ${DEM.pixels}\nxllcorner ${DEM.westM}\nyllcorner ${DEM.southM}\ncellsize ${DEM.pixelM}`;
   writeFileSync(join(folder, 'dem.asc'), [header, 'NODATA_value -9999', ...rows].join('\n'));
   execFileSync('gdal_translate', ['-a_srs', 'EPSG:31982', 'dem.asc', 'dem.tif'], { cwd: folder });
-  const [, recipe] = /```sh\n([^`]+)```/.exec(readFileSync('docs/terrain.md', 'utf8'));
+  const [, recipe] = /```sh\n(ZOOM=[^`]+)```/.exec(readFileSync('docs/backend.md', 'utf8'));
   execFileSync('sh', ['-ec', recipe], { cwd: folder });
   return join(folder, 'terrain.mbtiles');
 }
