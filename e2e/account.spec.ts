@@ -30,7 +30,7 @@ async function askForDeletion(phone: Phone) {
 
 async function expectNoDeletionUnder(phone: Phone, finger) {
   for (const name of ['Delete account only', 'Delete account and records']) {
-    await expect(phone.button(name)).toBeVisible();
+    await phone.button(name).click({ trial: true });
     const { y, height } = await phone.button(name).boundingBox();
     expect(y + height <= finger.y || y >= finger.y + finger.height, `${name} is clear of the finger`).toBe(true);
   }
@@ -204,7 +204,7 @@ test('a double tap on "Request data deletion" erases nothing, on a screen of any
     [1400, 250, 'touch'],
   ] as const) {
     await phone.page.setViewportSize({ width: 360, height });
-    await opener.scrollIntoViewIfNeeded();
+    await opener.click({ trial: true });
     const finger = await opener.boundingBox();
     await doubleTapOn(opener, gapMs, pointer);
     await expectNoDeletionUnder(phone, finger);

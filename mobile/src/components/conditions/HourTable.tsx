@@ -11,7 +11,7 @@ import { Section } from './Section';
 /** At the usual text size. With larger text the table scrolls sideways. */
 const MIN_WIDTH = 308;
 
-const NOTE = 'Later hours are judged on their weather alone, without Kp and S4. A boxed figure is over your limit.';
+const NOTE = 'Later hours are judged on their weather alone. A boxed figure is over your limit.';
 
 interface Props {
   outlook: Outlook;

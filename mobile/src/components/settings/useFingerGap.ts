@@ -1,6 +1,6 @@
 import { useLayoutEffect, useState, type RefObject } from 'react';
-import type { View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions, type View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, touchTarget } from '@/theme';
 
 /** A button of a sheet's footer, with the space above it. */
@@ -11,7 +11,7 @@ export const FOOTER_ROW = touchTarget + space.m;
  * the finger still is. They need none if the opener lies above them, with half a row to spare for large text.
  */
 export function useFingerGap(opener: RefObject<View | null>): number {
-  const footerBottom = useSafeAreaFrame().height - useSafeAreaInsets().bottom - space.l;
+  const footerBottom = useWindowDimensions().height - useSafeAreaInsets().bottom - space.l;
   const [gap, setGap] = useState(0);
   useLayoutEffect(() => {
     opener.current?.measure((_x, _y, _width, height, _left, top) => {
