@@ -97,13 +97,7 @@ test('a walk pauses at 100,000 points, says why, and is saved whole', async ({ p
     ...offset(0, 3 * (index - count)),
     ...{ elevM: 500, accuracyM: 3, t: new Date(index * 2000).toISOString(), afterGap: false },
   }));
-  const storeWalk = (storage) =>
-    storage.write([], async (sql) => {
-      const head = { id: 'long', kind: 'distance', method: 'gps', createdAt: points[0].t };
-      await storage.writeDraft(sql, email, { ...head, walk: { ...storage.startWalk(0), pointCount: count } });
-      await storage.writeShapes(sql, [{ id: head.id, parts: [{ outline: points, cutouts: [] }] }]);
-    });
-  await withStorage(phone, storeWalk, ['@/services/storage/drafts', '@/domain/draft/walk']);
+  await withStorage(phone, (storage) => storage.storeDraftOf(email, 'distance', points, 'recording'), ['@test/drafts']);
   await expect(phone.text('Recording was interrupted')).toBeVisible({ timeout: 60_000 });
   await phone.standAt(FARM);
   await phone.press('Resume');
@@ -132,7 +126,7 @@ test('after a kill, Resume goes on from the very place where the user stands', a
   await phone.press('Resume');
   await expect(phone.button('Pause')).toBeVisible();
   await walk(phone, through([100, 30], [200, 30]));
-  await expect(phone.text('30.0 m bridged')).toBeVisible();
+  await expect(phone.text('30 m not walked')).toBeVisible();
   await expect(liveSize(phone)).toHaveText('230.0 m');
 });
 
@@ -145,7 +139,7 @@ test('a pause is bridged and stated, and so is a long closing edge', async ({ ph
   await phone.press('Resume');
   await expect(phone.button('Pause')).toBeVisible();
   await walk(phone, through([200, 150], [200, 200], [0, 200]));
-  await expect(phone.text(/^100\.\d m bridged$/)).toBeVisible();
+  await expect(phone.text('100 m not walked')).toBeVisible();
   await expect(phone.text(/^± 0\.\d+ ha/)).toBeVisible();
   expect(await sizeOnSaveSheet(phone)).toBeCloseTo(4, 1);
   await expect(phone.text(/The walk ends (200\.0|199\.9) m from its start/)).toBeVisible();

@@ -1,78 +1,52 @@
-import { createContext, useEffect, useMemo, useReducer, type Dispatch, type ReactNode } from 'react';
-import { finished, type Draft, type FinishAs, type Finished, type ManualDraft } from '@/domain/draft/draft';
-import type { Edit } from '@/domain/draft/sketch';
-import { useVertexElevations } from '@/hooks/map/useVertexElevations';
+import { createContext, useEffect, useMemo, useSyncExternalStore, type ReactNode } from 'react';
 import { beforeSignOut } from '@/services/auth/signOutTasks';
+import * as drafts from '@/services/measuring/drafts';
 import {
-  discardDraft,
-  newDraftHead,
-  reopenDraft,
-  saveDraft,
-  storeSketch,
-  type SaveDetails,
-} from '@/services/measuring/drafts';
+  draftState,
+  releaseDraft,
+  storeDraft,
+  UNLOADED,
+  watchDraft,
+  type DraftState,
+} from '@/services/measuring/draftStore';
 import * as recorder from '@/services/measuring/recorder';
-import type { MeasurementKind, Point } from '@/types/measurement';
 import { useAccount } from './AccountContext';
-import { LOADING, nextDraftState, type DraftChange, type DraftState } from './draftState';
 import { useProvided } from './useProvided';
 
-export type { SaveDetails };
-
-function actionsFor(account: string, dispatch: Dispatch<DraftChange>) {
-  const stored = (ok: boolean) => dispatch({ type: 'stored', ok });
-  const ended = () => dispatch({ type: 'ended' });
-  return {
-    reopen: () =>
-      reopenDraft(account).then(
-        (draft) => dispatch({ type: 'read', draft }),
-        () => dispatch({ type: 'unreadable' }),
-      ),
-    edit: (edit: Edit, kind: MeasurementKind) => dispatch({ type: 'edited', edit, head: newDraftHead(kind, 'manual') }),
-    chooseKind: (kind: MeasurementKind) => dispatch({ type: 'kindChosen', kind }),
-    store: (draft: ManualDraft) =>
-      storeSketch(account, draft).then(
-        () => stored(true),
-        () => stored(false),
-      ),
-    start: (kind: MeasurementKind) => recorder.startRecording(account, newDraftHead(kind, 'gps')),
-    pause: () => recorder.pauseRecording(account),
-    resume: () => recorder.resumeRecording(account),
-    finish: async (draft: Draft, as: FinishAs) =>
-      draft.method === 'gps' ? recorder.finishRecording(account, draft, as) : finished(draft, as, draft.sketch.points),
-    save: (result: Finished, details: SaveDetails) => saveDraft(account, result, details).then(ended),
-    discard: (draft: Draft) => discardDraft(draft).then(ended),
-  };
-}
+const actionsFor = (account: string) => ({
+  reopen: () => recorder.reopenDraft(account),
+  store: storeDraft,
+  openTool: drafts.openTool,
+  close: drafts.closeBlankDraft,
+  chooseKind: drafts.chooseKind,
+  describe: drafts.describeDraft,
+  start: recorder.startRecording,
+  pause: recorder.pauseRecording,
+  interrupt: recorder.interruptRecording,
+  closeCutout: drafts.closeCutout,
+  finish: drafts.finishDraft,
+  save: drafts.saveDraft,
+  discard: drafts.discardDraft,
+});
 
 const DraftContext = createContext<(DraftState & { actions: ReturnType<typeof actionsFor> }) | null>(null);
 
-const NO_POINTS: Point[] = [];
-
-/** The signed-in account's measurement in progress. */
+/** Shows the screens the signed-in account's measurement in progress, which the draft store owns. */
 export function DraftProvider({ children }: { children: ReactNode }) {
   const account = useAccount();
-  const [state, dispatch] = useReducer(nextDraftState, LOADING);
-  const actions = useMemo(() => actionsFor(account, dispatch), [account]);
-  const manual = state.draft?.method === 'manual' ? state.draft : null;
+  const state = useSyncExternalStore(watchDraft, draftState);
+  const actions = useMemo(() => actionsFor(account), [account]);
 
+  useEffect(() => beforeSignOut(drafts.putDraftAway), []);
   useEffect(() => {
-    const stops = [
-      recorder.walkChanges.subscribe((draft) => dispatch({ type: 'walked', draft })),
-      recorder.fixesStored.subscribe((ok) => dispatch({ type: 'stored', ok })),
-      beforeSignOut(recorder.pauseRecording),
-    ];
     void actions.reopen();
-    return () => stops.forEach((stop) => stop());
+    return () => void releaseDraft();
   }, [actions]);
 
-  useEffect(() => {
-    if (manual) void actions.store(manual);
-  }, [actions, manual]);
-
-  useVertexElevations(manual?.sketch.points ?? NO_POINTS, (found) => dispatch({ type: 'elevationsFound', found }));
-
-  const value = useMemo(() => ({ ...state, actions }), [state, actions]);
+  const value = useMemo(
+    () => ({ ...(state.account === account ? state : UNLOADED), actions }),
+    [state, account, actions],
+  );
   return <DraftContext value={value}>{children}</DraftContext>;
 }
 

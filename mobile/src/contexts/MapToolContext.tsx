@@ -1,110 +1,138 @@
-import { createContext, useEffect, useMemo, useReducer, type ReactNode } from 'react';
-import { edited, EMPTY_SKETCH, type Edit, type Sketch } from '@/domain/draft/sketch';
-import { measure } from '@/domain/geodesy/measure';
-import { onePart } from '@/domain/geodesy/parts';
-import type { LiveSnapshot } from '@/domain/recording/liveTrack';
+import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { isRecording, type MeasuringTool } from '@/domain/draft/draft';
+import { draggedPoint, edited, type DragEdit, type Edit } from '@/domain/draft/edits';
+import { createShapeFollower, shapeAtRest } from '@/domain/draft/liveShape';
+import { stretchOf, withTapped, type Selection, type Vertex } from '@/domain/draft/selection';
+import { EMPTY_SKETCH, type Sketch } from '@/domain/draft/sketch';
+import { startDrag } from '@/domain/geodesy/drag';
+import { draftWanted, editDraft } from '@/services/measuring/drafts';
 import type { MeasurementKind } from '@/types/measurement';
 import { useDraft } from './DraftContext';
 import { useProvided } from './useProvided';
 
-export type Tool = 'gps' | 'manual' | 'profile';
+export type Tool = MeasuringTool | 'profile';
 
-interface ToolState {
-  /** `null` leaves the map to the draft's own tool, if there is a draft. */
-  chosen: Tool | null;
-  /** What the next draft will measure. */
-  nextKind: MeasurementKind;
-  /** The Profile tool's line, which is no measurement and is not stored. */
-  line: Sketch;
-  /** The edit that the finger would make if it lifted now. */
-  dragging: Edit | null;
-  selected: number | null;
-  /** Why the last button did not work. */
-  message: string | null;
+/** Any change to a sketch may renumber its points, so a drag or a selection holds only for the sketch `of`. */
+interface Drag {
+  of: Sketch;
+  edit: DragEdit;
 }
-
-type ToolChange = Partial<ToolState> & { lineEdit?: Edit };
 
 const MESSAGE_MS = 8000;
 
-const START: ToolState = {
-  chosen: null,
-  nextKind: 'area',
-  line: EMPTY_SKETCH,
-  dragging: null,
-  selected: null,
-  message: null,
-};
+/** Why the last button did not work, for a few seconds. */
+function useMessage() {
+  const [message, say] = useState<string | null>(null);
+  useEffect(() => {
+    if (!message) return;
+    const timer = setTimeout(() => say(null), MESSAGE_MS);
+    return () => clearTimeout(timer);
+  }, [message]);
+  return [message, say] as const;
+}
 
-/** Any change ends the drag, the selection and the message, unless it renews them. */
-const nextToolState = (state: ToolState, { lineEdit, ...change }: ToolChange): ToolState => ({
-  ...state,
-  dragging: null,
-  selected: null,
-  message: null,
-  line: lineEdit ? edited(state.line, lineEdit) : state.line,
-  ...change,
-});
+function useTool(setDrag: (drag: Drag | null) => void) {
+  const { draft } = useDraft();
+  const [profiling, setProfiling] = useState(false);
+  const [layersOpen, showLayers] = useState(false);
+  // The Profile tool's line is no measurement, and is not stored.
+  const [line, setLine] = useState(EMPTY_SKETCH);
+  const [chosen, setChosen] = useState<{ of: Sketch; selection: Selection | null } | null>(null);
+  const [message, say] = useMessage();
 
-function useToolValue() {
-  const { draft, actions: draftActions } = useDraft();
-  const [{ chosen, nextKind, line, dragging, selected, message }, change] = useReducer(nextToolState, START);
-  const tool: Tool | null = chosen ?? draft?.method ?? null;
-  const kind = tool === 'profile' ? 'distance' : (draft?.kind ?? nextKind);
-  const manual = draft?.method === 'manual' ? draft.sketch : EMPTY_SKETCH;
-  /** What taps and drags edit; `null` when they edit nothing. */
-  const sketch = tool === 'profile' ? line : tool === 'manual' ? manual : null;
-
-  const drawn = useMemo<LiveSnapshot>(() => {
-    const { points } = sketch && dragging ? edited(sketch, dragging) : (sketch ?? EMPTY_SKETCH);
-    return { ...measure(kind, onePart(points)), parts: onePart(points), approximate: false };
-  }, [sketch, dragging, kind]);
+  const tool: Tool | null = profiling ? 'profile' : (draft?.tool ?? null);
+  const kind = profiling ? 'distance' : (draft?.kind ?? 'area');
+  const sketch = profiling ? line : (draft?.sketch ?? EMPTY_SKETCH);
+  const recording = tool === 'gps' && isRecording(draft);
+  const selection = chosen?.of === sketch && !recording ? chosen.selection : null;
 
   const actions = useMemo(
     () => ({
-      open: (next: Tool | null) => change({ chosen: next }),
-      chooseKind(next: MeasurementKind) {
-        change({ nextKind: next });
-        draftActions.chooseKind(next);
+      drag: (edit: DragEdit | null) => setDrag(edit && { of: sketch, edit }),
+      say,
+      showLayers,
+      showProfile(open: boolean) {
+        setProfiling(open);
+        showLayers(false);
+        setChosen(null);
+        say(null);
       },
-      drag: (edit: Edit | null) => change({ dragging: edit }),
-      say: (text: string) => change({ message: text }),
-      select: (index: number | null) => change({ selected: index }),
+      select: (next: Selection | null) => setChosen({ of: sketch, selection: next }),
+      tapVertex: (vertex: Vertex) =>
+        setChosen((before) => ({
+          of: sketch,
+          selection: withTapped(kind, sketch.parts, before?.of === sketch ? before.selection : null, vertex),
+        })),
       edit(edit: Edit) {
-        change(tool === 'profile' ? { lineEdit: edit } : {});
-        if (tool === 'manual') draftActions.edit(edit, kind);
+        setDrag(null);
+        say(null);
+        if (profiling) setLine((before) => edited(before, edit));
+        else void editDraft(edit);
       },
     }),
-    [draftActions, tool, kind],
+    [setDrag, say, profiling, kind, sketch],
   );
+  useEffect(() => draftWanted.subscribe(() => actions.showProfile(false)), [actions]);
 
-  useEffect(() => {
-    if (!message) return;
-    const timer = setTimeout(() => change({}), MESSAGE_MS);
-    return () => clearTimeout(timer);
-  }, [message]);
-
-  const shape = tool === 'gps' && draft?.method === 'gps' ? draft.live : drawn;
-  return {
-    open: useMemo(
-      () => ({ tool, kind, sketch, selected, message, actions }),
-      [tool, kind, sketch, selected, message, actions],
-    ),
-    shown: useMemo(() => ({ shape, dragging }), [shape, dragging]),
-  };
+  return useMemo(
+    () => ({
+      tool,
+      kind,
+      sketch,
+      /** The open tool's shape is being walked. */
+      recording,
+      /** The points have handles. */
+      editable: tool !== null && !recording,
+      tapsAdd: tool === 'manual' || tool === 'profile',
+      selection,
+      stretch: selection ? stretchOf(kind, sketch.parts, selection) : [],
+      message,
+      layersOpen,
+      actions,
+    }),
+    [tool, kind, sketch, recording, selection, message, layersOpen, actions],
+  );
 }
 
-type ToolValue = ReturnType<typeof useToolValue>;
+function useShape(
+  { tool, kind, sketch }: { tool: Tool | null; kind: MeasurementKind; sketch: Sketch },
+  dragging: DragEdit | null,
+) {
+  const { draft } = useDraft();
+  const [follow] = useState(createShapeFollower);
+  const ofDraft = useMemo(() => draft && { kind: draft.kind, shape: follow(draft) }, [draft, follow]);
+  const atRest = ofDraft && tool !== 'profile' ? ofDraft.shape : shapeAtRest(kind, sketch.parts);
 
-const MapToolContext = createContext<ToolValue['open'] | null>(null);
-const ToolShapeContext = createContext<ToolValue['shown'] | null>(null);
+  const { type, index = 0, ring: { part, ring } = sketch.open } = dragging ?? {};
+  const moveTo = useMemo(
+    () =>
+      type &&
+      startDrag(kind, sketch.parts, { ring: { part, ring }, index, inserts: type === 'insert' }, atRest.figures),
+    [kind, sketch, atRest, type, part, ring, index],
+  );
+  return useMemo(
+    () => ({
+      shape: dragging && moveTo ? moveTo(draggedPoint(sketch, dragging)) : atRest,
+      /** The edit that the finger would make if it lifted now. */
+      dragging,
+      /** The draft, which stays in view under the Profile tool. */
+      behind: tool === 'profile' ? ofDraft : null,
+    }),
+    [tool, sketch, atRest, ofDraft, dragging, moveTo],
+  );
+}
+
+const MapToolContext = createContext<ReturnType<typeof useTool> | null>(null);
+const ToolShapeContext = createContext<ReturnType<typeof useShape> | null>(null);
 
 /** The Map tab's open tool, and the shape that it shows. */
 export function MapToolProvider({ children }: { children: ReactNode }) {
-  const { open, shown } = useToolValue();
+  const [drag, setDrag] = useState<Drag | null>(null);
+  const tool = useTool(setDrag);
+  const dragging = drag?.of === tool.sketch && tool.editable ? drag.edit : null;
   return (
-    <MapToolContext value={open}>
-      <ToolShapeContext value={shown}>{children}</ToolShapeContext>
+    <MapToolContext value={tool}>
+      <ToolShapeContext value={useShape(tool, dragging)}>{children}</ToolShapeContext>
     </MapToolContext>
   );
 }

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { undoDiscard } from '@/services/measuring/drafts';
 import { read } from '@/services/storage/database';
 import { remarked } from '@/services/storage/library/remarks';
 import { expireOperation, readUndoOffers, undoOperation } from '@/services/storage/library/undo';
@@ -33,7 +34,10 @@ export function UndoProvider({ children }: { children: ReactNode }) {
     () => ({
       offers: offers ?? [],
       remarks,
-      undo: async (operationId) => (await undoOperation(account, operationId)).forEach(remarked.emit),
+      async undo(operationId) {
+        if (offers?.find(({ id }) => id === operationId)?.kind === 'discard') await undoDiscard(operationId);
+        else (await undoOperation(account, operationId)).forEach(remarked.emit);
+      },
       async expire(operationId) {
         await expireOperation(account, operationId);
         await refetch();

@@ -2,8 +2,8 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { Bounds, LatLon } from './geometry';
 
 export type TabRoutes = {
-  /** `fit` shows those bounds; `shownId` highlights that measurement; `tool` opens that tool. */
-  Map: { fit?: Bounds; shownId?: string; tool?: 'gps' | 'manual' } | undefined;
+  /** `fit` shows those bounds; `shownId` highlights that measurement. */
+  Map: { fit?: Bounds; shownId?: string } | undefined;
   Library: undefined;
   Conditions: undefined;
   Settings: undefined;

@@ -45,19 +45,18 @@ function RestoredMap({ start, pinch }: { start: Camera; pinch: PinchWatch }) {
   const fit = useRoute<RouteProp<TabRoutes, 'Map'>>().params?.fit;
   const map = useRef<MapControl>(null);
   const { draft } = useDraft();
-  const { tool, sketch, selected, actions } = useMapTool();
+  const { tool, tapsAdd, actions } = useMapTool();
   const { outlines, shapes, retry, showAround } = useSavedShapes();
   const rememberCamera = useRememberCamera();
   const focused = useIsFocused();
   const position = usePosition(focused);
-  const recording = draft?.method === 'gps' && draft.walk.state === 'recording';
+  const recording = draft?.walk?.state === 'recording';
   const { recentre, goTo, waiting } = useFollowPosition(map, position, recording);
 
   function tap(place: LatLon) {
     if (!acceptTap('map')) return;
     const view = map.current?.viewport();
-    if (selected !== null) actions.select(null);
-    else if (sketch) {
+    if (tapsAdd) {
       tick();
       actions.edit({ type: 'add', place });
     } else if (view && !tool) {

@@ -1,57 +1,73 @@
-import type { MeasurementKind, MeasurementMethod, Point } from '@/types/measurement';
-import { measure, type Measured } from '../geodesy/measure';
-import { onePart } from '../geodesy/parts';
-import { finishProblem, type FinishProblem } from '../recording/finishProblem';
-import type { LiveSnapshot } from '../recording/liveTrack';
-import type { Sketch } from './sketch';
-import type { Walk } from './walk';
+import type { Measurement, MeasurementKind } from '@/types/measurement';
+import type { Part } from '@/types/shape';
+import type { FixWindow } from '../recording/fixWindow';
+import { edited, type Edit } from './edits';
+import { canUndo, EMPTY_SKETCH, isCutting, sketchOf, type Sketch } from './sketch';
 
-/** The measurement in progress. An account has at most one, and it becomes the saved record of the same id. */
-export interface DraftHead {
+/** The two ways to add points. */
+export type MeasuringTool = 'gps' | 'manual';
+
+export type SaveDetails = Pick<Measurement, 'name' | 'notes' | 'folderId'>;
+
+/** Where a draft's GPS recording stands. */
+export interface Walk {
+  /** `interrupted` is a pause that the user did not ask for. */
+  state: 'recording' | 'paused' | 'interrupted';
+  /** The latest fixes, whose points may still change. Only a recording walk has any. */
+  window: FixWindow;
+  /** How many fixes were left out as impossible. */
+  leftOut: number;
+  /** The time spent recording, up to `heardAtMs`. */
+  recordedMs: number;
+  /** The phone's clock at the last Start, Resume or batch of fixes. */
+  heardAtMs: number;
+}
+
+/** The measurement in progress. An account has at most one open, and its id becomes the saved shape's. */
+export interface Draft {
   id: string;
   kind: MeasurementKind;
-  method: MeasurementMethod;
+  tool: MeasuringTool;
   createdAt: string;
-}
-
-export interface ManualDraft extends DraftHead {
-  method: 'manual';
   sketch: Sketch;
+  /** `null` until Start. */
+  walk: Walk | null;
+  /** What the user has entered on the Save sheet. */
+  details: Partial<SaveDetails>;
+  /** The saved measurement whose shape this is a copy of, as it was then. */
+  original: Pick<Measurement, 'id' | 'kind' | 'method'> | null;
 }
 
-export interface GpsDraft extends DraftHead {
-  method: 'gps';
-  walk: Walk;
-  live: LiveSnapshot;
+export const newDraft = (head: Pick<Draft, 'id' | 'kind' | 'tool' | 'createdAt'>): Draft => ({
+  ...head,
+  sketch: EMPTY_SKETCH,
+  walk: null,
+  details: {},
+  original: null,
+});
+
+/** The copy carries the details too, so that it can still be saved if the measurement is deleted meanwhile. */
+export function draftToEdit(draftId: string, measurement: Measurement, parts: Part[]): Draft {
+  const { id, kind, method, name, notes, folderId, createdAt } = measurement;
+  return {
+    ...newDraft({ id: draftId, kind, tool: 'manual', createdAt }),
+    sketch: sketchOf(parts),
+    details: { name, notes, folderId },
+    original: { id, kind, method },
+  };
 }
 
-export type Draft = ManualDraft | GpsDraft;
+export const isRecording = (draft: Draft | null): boolean => draft?.walk?.state === 'recording';
 
-/** A draft's exact figures at Finish, which are the ones that get saved. */
-export interface Finished extends DraftHead, Measured {
-  points: Point[];
-  problem: FinishProblem | null;
-}
-
-/** An `uncertainArea` is one that the user wants although it is smaller than its own uncertainty. */
-export type FinishAs = MeasurementKind | 'uncertainArea';
-
-export function finished({ id, method, createdAt }: DraftHead, as: FinishAs, points: Point[]): Finished {
-  const kind = as === 'uncertainArea' ? 'area' : as;
-  const measured = measure(kind, onePart(points));
-  const problem = finishProblem(kind, measured.figures);
-  const accepted = as === 'uncertainArea' && problem?.reason === 'uncertain';
-  return { id, kind, method, createdAt, points, ...measured, problem: accepted ? null : problem };
-}
+/** A tool that is open and not yet used. */
+export const isBlank = ({ sketch, walk }: Draft): boolean => sketch.steps.length === 0 && !walk;
 
 /** Whether dropping the draft would cost the user anything. */
 export const holdsWork = (draft: Draft): boolean =>
-  draft.method === 'manual' ? draft.sketch.undoSteps.length > 0 : draft.walk.pointCount > 0;
+  canUndo(draft.sketch) || isRecording(draft) || draft.kind !== (draft.original ?? draft).kind;
 
-/** Three corners of a square give half its area, so a walk that ends far from its start is pointed out. */
-export function longClosingM({ method, figures: { closingM, perimeterM } }: Finished): number | null {
-  return method === 'gps' && closingM !== null && perimeterM !== null && closingM > perimeterM / 10 ? closingM : null;
+/** A recording walk takes no edits. An Undo that opens a cut-out again makes the draft an area again. */
+export function withEdit(draft: Draft, edit: Edit): Draft {
+  const sketch = isRecording(draft) ? draft.sketch : edited(draft.sketch, edit);
+  return sketch === draft.sketch ? draft : { ...draft, sketch, kind: isCutting(sketch) ? 'area' : draft.kind };
 }
-
-export const pointCountOf = (draft: Draft): number =>
-  draft.method === 'manual' ? draft.sketch.points.length : draft.walk.pointCount;

@@ -1,20 +1,42 @@
+// A shape in progress is the sum of its steps. That one list is both what is stored and what Undo walks back.
 import type { LatLon } from '@/types/geometry';
 import type { Point } from '@/types/measurement';
+import type { Part, RingRef } from '@/types/shape';
+import { sumOf } from '@/utils/sumOf';
+import { onePart, ringAt, ringsOf, withRing } from '../geodesy/parts';
 
-/** One edit: `count` points from `index` on give way to `points`. */
+/** In one ring, `count` points from `index` on give way to `points`. */
 export interface Splice {
+  ring: RingRef;
   index: number;
   count: number;
   points: Point[];
 }
 
-/** A shape placed by hand, with the edits that take it back step by step, latest last. */
-export interface Sketch {
-  points: Point[];
-  undoSteps: Splice[];
+/**
+ * `copy` brings in the saved shape that is being edited, and cannot be undone. `trimmedWalk` is a walk that Undo has
+ * shortened. `corner` is one position added by a tap. `ring` only opens or closes a cut-out.
+ */
+export const STEP_SOURCES = ['copy', 'walk', 'trimmedWalk', 'corner', 'hand', 'ring', 'clear'] as const;
+
+export interface Step {
+  source: (typeof STEP_SOURCES)[number];
+  /** Those of one ring do not overlap, and run from its end towards its start. */
+  splices: Splice[];
+  /** The ring that takes new points after this step. */
+  open: RingRef;
 }
 
-export const EMPTY_SKETCH: Sketch = { points: [], undoSteps: [] };
+export interface Sketch {
+  /** A removed ring stays as an empty one, so that the others keep their numbers. */
+  parts: Part[];
+  open: RingRef;
+  steps: (Step & { inverse: Splice[] })[];
+}
+
+export const FIRST_OUTLINE: RingRef = { part: 0, ring: 0 };
+
+export const EMPTY_SKETCH: Sketch = { parts: onePart([]), open: FIRST_OUTLINE, steps: [] };
 
 export const vertexAt = ({ lat, lon }: LatLon): Point => ({
   lat,
@@ -25,48 +47,84 @@ export const vertexAt = ({ lat, lon }: LatLon): Point => ({
   afterGap: false,
 });
 
-export type Edit =
-  | { type: 'add'; place: LatLon }
-  | { type: 'insert' | 'move'; index: number; place: LatLon }
-  | { type: 'remove'; index: number }
-  | { type: 'clear' }
-  | { type: 'undo' };
+export const openRing = ({ parts, open }: Sketch): Point[] => ringAt(parts, open);
 
-function spliceFor({ points }: Sketch, edit: Exclude<Edit, { type: 'undo' }>): Splice {
-  switch (edit.type) {
-    case 'add':
-      return { index: points.length, count: 0, points: [vertexAt(edit.place)] };
-    case 'insert':
-    case 'move':
-      return { index: edit.index, count: edit.type === 'move' ? 1 : 0, points: [vertexAt(edit.place)] };
-    case 'remove':
-      return { index: edit.index, count: 1, points: [] };
-    case 'clear':
-      return { index: 0, count: points.length, points: [] };
-  }
+export const isCutting = ({ open }: Sketch): boolean => open.ring > 0;
+
+export const pointCountOf = ({ parts }: Sketch): number => sumOf(ringsOf('area', parts), ({ length }) => length);
+
+export const canUndo = ({ steps }: Sketch): boolean => (steps.at(-1)?.source ?? 'copy') !== 'copy';
+
+export const ringRefsOf = (parts: Part[]): RingRef[] =>
+  parts.flatMap(({ outline, cutouts }, part) => [outline, ...cutouts].map((_, ring) => ({ part, ring })));
+
+const inverseOf = (parts: Part[], { ring, index, count, points }: Splice): Splice => ({
+  ring,
+  index,
+  count: points.length,
+  points: ringAt(parts, ring).slice(index, index + count),
+});
+
+function spliced(parts: Part[], { ring, index, count, points }: Splice): Part[] {
+  const before = ringAt(parts, ring);
+  return withRing(parts, ring, before.slice(0, index).concat(points, before.slice(index + count)));
 }
 
-const spliced = (points: Point[], splice: Splice): Point[] =>
-  points.slice(0, splice.index).concat(splice.points, points.slice(splice.index + splice.count));
+export const withStep = ({ parts, steps }: Sketch, step: Step): Sketch => ({
+  parts: step.splices.reduce(spliced, parts),
+  open: step.open,
+  steps: steps.concat({ ...step, inverse: step.splices.map((splice) => inverseOf(parts, splice)) }),
+});
 
-export function edited(sketch: Sketch, edit: Edit): Sketch {
-  const { points, undoSteps } = sketch;
-  if (edit.type === 'undo') {
-    const step = undoSteps.at(-1);
-    return step ? { points: spliced(points, step), undoSteps: undoSteps.slice(0, -1) } : sketch;
-  }
-  const splice = spliceFor(sketch, edit);
-  const removed = points.slice(splice.index, splice.index + splice.count);
-  if (removed.length === 0 && splice.points.length === 0) return sketch;
-  const inverse = { index: splice.index, count: splice.points.length, points: removed };
-  return { points: spliced(points, splice), undoSteps: [...undoSteps, inverse] };
-}
-
-/** Gives vertices the heights found for them. That is no edit, so Undo passes over it. */
-export function withElevations(sketch: Sketch, found: Map<Point, number>): Sketch {
-  const points = sketch.points.map((point) => {
-    const elevM = found.get(point);
-    return elevM === undefined ? point : { ...point, elevM };
+/** Adds points to the end of the open ring. */
+export function withPoints(sketch: Sketch, source: Step['source'], points: Point[]): Sketch {
+  if (points.length === 0) return sketch;
+  const { open } = sketch;
+  return withStep(sketch, {
+    source,
+    open,
+    splices: [{ ring: open, index: openRing(sketch).length, count: 0, points }],
   });
-  return { ...sketch, points };
+}
+
+/** The same as `withStep` for each, but a ring is added to in place: a day's walk has thousands of steps. */
+export function replaySteps(stored: Step[]): Sketch {
+  let { parts } = EMPTY_SKETCH;
+  const steps = stored.map((step) => {
+    const inverse = step.splices.map((splice) => inverseOf(parts, splice));
+    for (const splice of step.splices) {
+      const ring = ringAt(parts, splice.ring);
+      if (ring.length > 0 && splice.index === ring.length) splice.points.forEach((point) => ring.push(point));
+      else parts = spliced(parts, splice);
+    }
+    return { ...step, inverse };
+  });
+  return { parts, open: steps.at(-1)?.open ?? FIRST_OUTLINE, steps };
+}
+
+export function sketchOf(parts: Part[]): Sketch {
+  const splices = ringRefsOf(parts).map((ring) => ({ ring, index: 0, count: 0, points: ringAt(parts, ring) }));
+  return withStep(EMPTY_SKETCH, { source: 'copy', splices, open: FIRST_OUTLINE });
+}
+
+function withoutLastStep({ parts, steps }: Sketch): Sketch {
+  const open = steps.at(-2)?.open ?? FIRST_OUTLINE;
+  return { parts: steps.at(-1)!.inverse.reduceRight(spliced, parts), open, steps: steps.slice(0, -1) };
+}
+
+/** Takes `count` points off the last step, or gives `null` if that step was not walked. */
+function trimmedWalk(sketch: Sketch, count: number): Sketch | null {
+  const last = sketch.steps.at(-1);
+  if (last?.source !== 'walk' && last?.source !== 'trimmedWalk') return null;
+  const { points } = last.splices[0]!;
+  return withPoints(withoutLastStep(sketch), 'trimmedWalk', points.slice(0, points.length - count));
+}
+
+/** Takes back the last step, or one point of a walk. */
+export function undone(sketch: Sketch): Sketch {
+  if (!canUndo(sketch)) return sketch;
+  const shorter = trimmedWalk(sketch, 1);
+  if (!shorter) return withoutLastStep(sketch);
+  // If that used the step up, the one before it must show that the walk was trimmed.
+  return trimmedWalk(shorter, 0) ?? shorter;
 }

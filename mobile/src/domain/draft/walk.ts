@@ -1,5 +1,8 @@
-import type { Fix, Point } from '@/types/measurement';
-import { breakFilter, pauseFilter, startFilter, takeFixes, type FilterState } from '../recording/fixFilter';
+// What Start, Pause and each batch of fixes make of a draft.
+import type { Fix } from '@/types/measurement';
+import { settleAll, startWindow, takeFixes, type WindowStep } from '../recording/fixWindow';
+import { isRecording, type Draft, type Walk } from './draft';
+import { openRing, pointCountOf, withPoints } from './sketch';
 
 export const MAX_POINTS = 100_000;
 
@@ -8,70 +11,66 @@ const LONGEST_DOWNTIME_MS = 2 * 60_000;
 /** A clock that is set back by less than this costs only a fix or two. */
 const CLOCK_STEP_MS = 2000;
 
-/** Where a GPS recording stands. It is stored with every batch of fixes. */
-export interface Walk {
-  /** `interrupted` and `full` are pauses that the user did not ask for. */
-  state: 'recording' | 'paused' | 'interrupted' | 'full';
-  filter: FilterState;
-  pointCount: number;
-  /** The time spent recording, up to `heardAtMs`. */
-  recordedMs: number;
-  /** The phone's clock at the last Start, Resume or batch of fixes. */
-  heardAtMs: number;
-}
-
-/** A walk after some event, and the points that the event added. */
-export interface WalkStep {
-  walk: Walk;
-  points: Point[];
-}
-
-export const unchanged = (walk: Walk): WalkStep => ({ walk, points: [] });
-
-/** `sinceMs` is the same moment as `nowMs`, on the clock that stamps the fixes. */
-export const startWalk = (nowMs: number, sinceMs = nowMs): Walk => ({
-  state: 'recording',
-  filter: startFilter(sinceMs),
-  pointCount: 0,
-  recordedMs: 0,
-  heardAtMs: nowMs,
-});
+/** How many more points a walk may add. */
+export const roomIn = ({ sketch }: Draft): number => Math.max(0, MAX_POINTS - pointCountOf(sketch));
 
 export const recordedMs = (walk: Walk, nowMs: number): number =>
   walk.recordedMs + (walk.state === 'recording' ? Math.max(0, nowMs - walk.heardAtMs) : 0);
 
-function advanced(walk: Walk, change: Pick<Walk, 'state' | 'filter'>, offered: Point[], nowMs: number): WalkStep {
-  const points = offered.slice(0, MAX_POINTS - walk.pointCount);
-  const pointCount = walk.pointCount + points.length;
-  const state = pointCount >= MAX_POINTS ? 'full' : change.state;
-  return { walk: { ...change, state, pointCount, recordedMs: recordedMs(walk, nowMs), heardAtMs: nowMs }, points };
+function advanced(
+  draft: Draft,
+  walk: Walk,
+  { window, points, leftOut }: WindowStep,
+  nowMs: number,
+  state = walk.state,
+): Draft {
+  return {
+    ...draft,
+    sketch: withPoints(draft.sketch, 'walk', points.slice(0, roomIn(draft))),
+    walk: { state, window, leftOut: walk.leftOut + leftOut, recordedMs: recordedMs(walk, nowMs), heardAtMs: nowMs },
+  };
 }
 
-export function withFixes(walk: Walk, fixes: Fix[], nowMs: number): WalkStep {
-  if (walk.state !== 'recording' || fixes.length === 0) return unchanged(walk);
-  const { state: filter, points } = takeFixes(walk.filter, fixes);
-  if (nowMs > walk.heardAtMs - CLOCK_STEP_MS) return advanced(walk, { state: 'recording', filter }, points, nowMs);
+/** For Start and Resume. `sinceMs` is the same moment as `nowMs`, on the clock that stamps the fixes. */
+export function started(draft: Draft, nowMs: number, sinceMs = nowMs): Draft {
+  if (isRecording(draft) || roomIn(draft) === 0) return draft;
+  const window = startWindow(sinceMs, openRing(draft.sketch).at(-1) ?? null);
+  const walk: Walk = { leftOut: 0, recordedMs: 0, ...draft.walk, state: 'recording', window, heardAtMs: nowMs };
+  return { ...draft, tool: 'gps', walk };
+}
 
+/** Settles every fix, so that the editor sees plain points. */
+export function paused(draft: Draft, nowMs: number): Draft {
+  const { walk } = draft;
+  return walk?.state === 'recording' ? advanced(draft, walk, settleAll(walk.window), nowMs, 'paused') : draft;
+}
+
+/** Like a pause at the last batch of fixes. */
+export function interrupted(draft: Draft): Draft {
+  const { walk } = draft;
+  return walk?.state === 'recording'
+    ? advanced(draft, walk, settleAll(walk.window), walk.heardAtMs, 'interrupted')
+    : draft;
+}
+
+/** Whether the unsettled fixes would use up the room. A fix gives one point at most, so this seldom needs working out. */
+function fillsUp(draft: Draft): boolean {
+  const { window } = draft.walk!;
+  const room = roomIn(draft);
+  return window.fixes.length >= room && settleAll(window).points.length >= room;
+}
+
+export function withFixes(draft: Draft, fixes: Fix[], nowMs: number): Draft {
+  const { walk } = draft;
+  if (walk?.state !== 'recording' || fixes.length === 0) return draft;
+  const step = takeFixes(walk.window, fixes);
+  const next = advanced(draft, walk, step, nowMs);
+  if (fillsUp(next)) return paused(next, nowMs);
+  if (nowMs > walk.heardAtMs - CLOCK_STEP_MS) return next;
   // The clock was set back. Many phones stamp fixes by it, and those would all pass for repeats until it caught up.
-  const broken = breakFilter(filter, Math.min(filter.seenMs + 1, nowMs));
-  return advanced(walk, { state: 'recording', filter: broken.state }, points.concat(broken.points), nowMs);
+  return started(paused(next, nowMs), nowMs, Math.min(step.window.seenMs + 1, nowMs));
 }
 
-/** Ends on the last fix, which the filter may still have been holding. */
-export function paused(walk: Walk, nowMs: number): WalkStep {
-  const { state: filter, points } = pauseFilter(walk.filter);
-  return advanced(walk, { state: 'paused', filter }, points, nowMs);
-}
-
-export function resumed(walk: Walk, nowMs: number, sinceMs = nowMs): WalkStep {
-  if (walk.state === 'recording') return unchanged(walk);
-  const { state: filter, points } = breakFilter(walk.filter, sinceMs);
-  return advanced(walk, { state: 'recording', filter }, points, nowMs);
-}
-
-export const interrupted = (walk: Walk): Walk =>
-  walk.state === 'recording' ? { ...walk, state: 'interrupted' } : walk;
-
-/** A walk as a new process finds it: still recording only if the old one was heard from a moment ago. */
-export const afterRestart = (walk: Walk, nowMs: number): Walk =>
-  Math.abs(nowMs - walk.heardAtMs) > LONGEST_DOWNTIME_MS ? interrupted(walk) : walk;
+/** A draft as a new process finds it: still recording only if the old one was heard from a moment ago. */
+export const afterRestart = (draft: Draft, nowMs: number): Draft =>
+  draft.walk && Math.abs(nowMs - draft.walk.heardAtMs) > LONGEST_DOWNTIME_MS ? interrupted(draft) : draft;

@@ -17,6 +17,8 @@ export const ringsOf = <R>(kind: MeasurementKind, parts: PartOf<R>[]): R[] =>
 export const mapRings = <R, S>(kind: MeasurementKind, parts: PartOf<R>[], map: (ring: R) => S): PartOf<S>[] =>
   parts.map(({ outline, cutouts }) => ({ outline: map(outline), cutouts: kind === 'area' ? cutouts.map(map) : [] }));
 
+export const sameRing = (a: RingRef, b: RingRef): boolean => a.part === b.part && a.ring === b.ring;
+
 export const findRing = <R>(parts: PartOf<R>[], { part, ring }: RingRef): R | undefined =>
   ring === 0 ? parts[part]?.outline : parts[part]?.cutouts[ring - 1];
 

@@ -5,6 +5,7 @@ import { endOf } from '@/domain/library/folderTree';
 import { searchKey } from '@/domain/library/keys';
 import { rangeOf } from '@/domain/library/selection';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { openTool } from '@/services/measuring/drafts';
 import type { LibraryRow } from '@/types/library';
 import { explain } from '@/utils/refusal';
 import { tick } from '@/utils/tick';
@@ -70,7 +71,10 @@ export function useLibraryBrowser() {
     },
     searchEverywhere: () => setPlace({ typed, folderId: null }),
     clearFailure: () => setFailure(null),
-    measure: () => navigation.navigate('Tabs', { screen: 'Map', params: { tool: 'manual' } }),
+    measure() {
+      void openTool('manual');
+      navigation.navigate('Tabs', { screen: 'Map' });
+    },
     remove: (ids: string[]) => run(actions.remove(ids).then(ticks.clear)),
     duplicate(ids: string[]) {
       if (duplicating) return;

@@ -1,96 +1,129 @@
+// What the user does with the draft, from opening a tool to Save or Discard.
 import { randomUUID } from 'expo-crypto';
-import type { DraftHead, Finished, ManualDraft } from '@/domain/draft/draft';
-import { EMPTY_SKETCH, type Sketch } from '@/domain/draft/sketch';
+import {
+  draftToEdit,
+  holdsWork,
+  isBlank,
+  isRecording,
+  newDraft,
+  withEdit,
+  type Draft,
+  type MeasuringTool,
+  type SaveDetails,
+} from '@/domain/draft/draft';
+import type { Edit } from '@/domain/draft/edits';
+import { cutoutDone, finished, type Finished, type KeepAs } from '@/domain/draft/finish';
+import { isCutting } from '@/domain/draft/sketch';
 import { summaryOf } from '@/domain/shapeSummary';
-import type { MeasurementKind, MeasurementMethod } from '@/types/measurement';
-import { read, write, type Sql, type Topic } from '../storage/database';
-import { deleteDraft, readDraft, readUndoSteps, writeDraft, writeUndoSteps } from '../storage/drafts';
-import { insertMeasurement } from '../storage/library/measurements';
-import { trimRing, writePoints } from '../storage/points';
-import { freePoints, readParts, writeShapes } from '../storage/shapes';
-import { closeWalk, reopenWalk } from './recorder';
-import { inTurn } from './turn';
+import type { MeasurementKind } from '@/types/measurement';
+import { Refusal } from '@/utils/refusal';
+import { createSignal } from '@/utils/signal';
+import { read, type Sql } from '../storage/database';
+import { bringDraftBack, deleteDraft, isSetAside, readDraft, setDraftAside, writeDraft } from '../storage/drafts';
+import { insertMeasurement, readMeasurement } from '../storage/library/measurements';
+import { replaceShape } from '../storage/library/shapeEdits';
+import { readParts, writeShapes } from '../storage/shapes';
+import { changeDraft, draftState, setDraft, storeDraft, swapDraft } from './draftStore';
+import { endWalkBy, pauseRecording } from './recorder';
+import { heightOf, withFoundHeights } from './vertexHeights';
 
-export interface SaveDetails {
-  name: string;
-  notes: string;
-  folderId: string | null;
+/** Fires when the user asks for the draft, from whichever screen, so that the map puts nothing in its way. */
+export const draftWanted = createSignal();
+
+/** A new draft measures what the last one did. */
+let lastKind: MeasurementKind = 'area';
+
+/** Both tools add to the same draft. Drawing pauses its walk. */
+export async function openTool(tool: MeasuringTool): Promise<void> {
+  draftWanted.emit();
+  if (tool === 'manual' && isRecording(draftState().draft)) await pauseRecording();
+  await setDraft((draft) => {
+    if (!draft) return newDraft({ id: randomUUID(), kind: lastKind, tool, createdAt: new Date().toISOString() });
+    return draft.tool === tool || isRecording(draft) ? draft : { ...draft, tool };
+  });
 }
 
-/** The sketch as the database has it, so that a write holds only what differs, also after one has failed. */
-let stored: { id: string; sketch: Sketch } | null = null;
-/** A late write must not bring back a draft that was saved or discarded. */
-const ended = new Set<string>();
+export const closeBlankDraft = (): Promise<void> => setDraft((draft) => (draft && isBlank(draft) ? null : draft));
 
-export const newDraftHead = (kind: MeasurementKind, method: MeasurementMethod): DraftHead => ({
-  id: randomUUID(),
-  kind,
-  method,
-  createdAt: new Date().toISOString(),
-});
+export function chooseKind(kind: MeasurementKind): Promise<void> {
+  lastKind = kind;
+  return changeDraft((draft) => (draft.kind === kind || isCutting(draft.sketch) ? draft : { ...draft, kind }));
+}
 
-/** Returns a stored sketch. A stored walk arrives through the recorder's signal instead, like its later changes. */
-export async function reopenDraft(account: string): Promise<ManualDraft | null> {
-  const draft = await inTurn(() => read((sql) => readDraft(sql, account)));
-  if (!draft) return null;
-  const { walk, ...head } = draft;
-  if (walk) {
-    await reopenWalk(account, head);
+export const editDraft = (edit: Edit): Promise<void> =>
+  changeDraft((before) => {
+    const draft = withEdit(before, edit);
+    if (draft !== before && 'place' in edit) void heightOf(draft.sketch.steps.at(-1)!.splices[0]!.points[0]!);
+    return draft;
+  });
+
+export const describeDraft = (details: Partial<SaveDetails>): Promise<void> =>
+  changeDraft((draft) => ({ ...draft, details: { ...draft.details, ...details } }));
+
+/** Resolves to what the user should be told about the cut-out, if anything. */
+export const closeCutout = () => endWalkBy(cutoutDone);
+
+export const finishDraft = (keepAs?: KeepAs) => endWalkBy((draft, nowMs) => finished(draft, nowMs, keepAs));
+
+/** An edit takes the place of its measurement's shape. If that measurement was deleted, it is saved as a new one. */
+export const saveDraft = (result: Finished, details: SaveDetails): Promise<void> =>
+  swapDraft(async (sql, account, draft) => {
+    if (draft?.id !== result.id) return draft;
+    const { id, createdAt, original } = draft;
+    await deleteDraft(sql, id);
+    if (original && !holdsWork(draft) && (await readMeasurement(sql, account, original.id))) return null;
+
+    await writeShapes(sql, [{ id, parts: withFoundHeights(result.parts) }]);
+    const shape = summaryOf(result, result);
+    const replaced = original && (await replaceShape(sql, account, original.id, shape));
+    if (!replaced) await insertMeasurement(sql, account, { id, createdAt, shape, ...details });
     return null;
-  }
-  const sketch = await read(async (sql) => ({
-    points: (await readParts(sql, head.id))[0]?.outline ?? [],
-    undoSteps: await readUndoSteps(sql, head.id),
-  }));
-  stored = { id: head.id, sketch };
-  return { ...head, method: 'manual', sketch };
-}
-
-function sharedStart<T>(a: T[], b: T[]): number {
-  const first = a.findIndex((item, index) => item !== b[index]);
-  return first < 0 ? a.length : first;
-}
-
-export function storeSketch(account: string, { sketch, ...head }: ManualDraft): Promise<void> {
-  return inTurn(async () => {
-    if (ended.has(head.id)) return;
-    const before = stored?.id === head.id ? stored.sketch : EMPTY_SKETCH;
-    const samePoints = sharedStart(before.points, sketch.points);
-    const sameSteps = sharedStart(before.undoSteps, sketch.undoSteps);
-    await write([], async (sql) => {
-      await writeDraft(sql, account, { ...head, walk: null });
-      const ring = { part: 0, ring: 0 };
-      await writePoints(sql, [
-        { shapeId: head.id, ...ring, firstSeq: samePoints, points: sketch.points.slice(samePoints) },
-      ]);
-      await trimRing(sql, head.id, ring, sketch.points.length);
-      await writeUndoSteps(sql, head.id, sameSteps, sketch.undoSteps.slice(sameSteps));
-    });
-    stored = { id: head.id, sketch };
   });
+
+async function discard(sql: Sql, account: string, draft: Draft | null): Promise<null> {
+  if (draft) await (holdsWork(draft) ? setDraftAside(sql, account, draft) : deleteDraft(sql, draft.id));
+  return null;
 }
 
-function endDraft({ id, method }: DraftHead, topics: Topic[], work: (sql: Sql) => Promise<unknown>): Promise<void> {
-  return inTurn(async () => {
-    if (ended.has(id)) return;
-    await write(topics, async (sql) => {
-      await work(sql);
-      await deleteDraft(sql, id);
-    });
-    ended.add(id);
-    if (method === 'gps') await closeWalk();
+/** Asks nothing, and offers an Undo if there was work in the draft. */
+export async function discardDraft(): Promise<void> {
+  if (isRecording(draftState().draft)) await pauseRecording();
+  await swapDraft(discard);
+}
+
+/** A draft that was begun since is discarded in its turn, with an Undo of its own. */
+export async function undoDiscard(operationId: number): Promise<void> {
+  if (!(await read((sql) => isSetAside(sql, operationId)))) return;
+  await pauseRecording();
+  await swapDraft(async (sql, account, draft) => {
+    if (!(await isSetAside(sql, operationId))) return draft;
+    await discard(sql, account, draft);
+    await bringDraftBack(sql, operationId);
+    return readDraft(sql, account);
   });
+  draftWanted.emit();
 }
 
-/** The draft goes in the transaction that files the measurement, so a failure leaves it as it was. */
-export function saveDraft(account: string, result: Finished, details: SaveDetails): Promise<void> {
-  const { id, kind, method, createdAt, points } = result;
-  const parts = [{ outline: points, cutouts: [] }];
-  return endDraft(result, ['library'], async (sql) => {
-    if (method === 'manual') await writeShapes(sql, [{ id, parts }]);
-    const shape = summaryOf({ id, kind, method, parts }, result);
-    await insertMeasurement(sql, account, { id, createdAt, shape, ...details });
+/** Opens a copy of a measurement's shape, or goes back to the edit of it that is under way. */
+export async function editShape(measurementId: string): Promise<void> {
+  await swapDraft(async (sql, account, open) => {
+    if (open && holdsWork(open)) {
+      if (open.original?.id === measurementId) return open;
+      throw new Refusal('Another measurement is in progress. Finish or discard it on the map first.');
+    }
+    const measurement = await readMeasurement(sql, account, measurementId);
+    if (!measurement) throw new Refusal('This measurement has been deleted.');
+    const draft = draftToEdit(randomUUID(), measurement, await readParts(sql, measurement.shapeId));
+    await writeDraft(sql, account, draft, open);
+    return draft;
   });
+  draftWanted.emit();
 }
 
-export const discardDraft = (head: DraftHead): Promise<void> => endDraft(head, [], (sql) => freePoints(sql, [head.id]));
+/** Before a sign-out: the walk waits for its owner, and no work may be left in memory alone. */
+export async function putDraftAway(): Promise<void> {
+  await pauseRecording();
+  await storeDraft();
+  if (draftState().unstored)
+    throw new Refusal('The measurement in progress could not be stored. Free some space first.');
+}

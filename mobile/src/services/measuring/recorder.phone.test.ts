@@ -1,6 +1,7 @@
 // The location task and the recorder, with no screen mounted.
 import { watchStatements } from '@test/sqlite';
 import { noisyTrack, straight } from '@test/tracks';
+import { replay } from '@/domain/recording/fixWindow';
 
 const mockSystem = { task: undefined, running: false, starts: 0, inBackground: false, switchedOn: true };
 jest.mock('expo-task-manager', () => ({ defineTask: (_, task) => (mockSystem.task = task) }));
@@ -27,9 +28,13 @@ let app;
 /** A new process over the same database, set up as the entry module does it. */
 function launch() {
   jest.resetModules();
-  app = { ...require('./recorder'), ...require('./drafts'), ...require('../storage/database') };
+  app = {
+    ...require('./recorder'),
+    ...require('./drafts'),
+    ...require('./draftStore'),
+    ...require('../storage/database'),
+  };
   require('../location/fixTask').defineFixTask(app.recordFixes);
-  app.walkChanges.subscribe((draft) => (app.draft = draft));
 }
 
 const setClock = (nowMs) => jest.spyOn(Date, 'now').mockReturnValue(nowMs);
@@ -47,10 +52,27 @@ async function begin() {
   account = `${Math.random()}@farm.test`;
   setClock(START_MS);
   launch();
-  await app.startRecording(account, app.newDraftHead('distance', 'gps'));
+  await start();
 }
 
-const finish = () => app.finishRecording(account, app.draft, 'distance');
+const draft = () => app.draftState().draft;
+
+const failAt = (statement) =>
+  watchStatements((sql) => {
+    if (sql.startsWith(statement)) throw new Error('disk failed');
+  });
+
+async function start() {
+  await app.loadDraft(account);
+  await app.openTool('gps');
+  await app.chooseKind('distance');
+  await app.startRecording();
+}
+
+async function finish() {
+  const { parts, figures } = await app.finishDraft();
+  return { points: parts[0].outline, figures };
+}
 
 async function undisturbed() {
   await deliver(FIXES);
@@ -63,7 +85,7 @@ beforeEach(begin);
 afterEach(async () => {
   watchStatements(undefined);
   Object.assign(mockSystem, { inBackground: false, switchedOn: true });
-  await app.pauseRecording(account);
+  await app.pauseRecording();
 });
 
 test('batch size, repeats and a restart of the process change nothing', async () => {
@@ -73,7 +95,7 @@ test('batch size, repeats and a restart of the process change nothing', async ()
     await deliver(FIXES.slice(Math.max(0, at - 2), at + 7));
   }
   await app.reopenDraft(account);
-  expect(app.draft.walk.state).toBe('recording');
+  expect(draft().walk.state).toBe('recording');
   const { points, figures } = await finish();
   expect(points).toEqual(expected);
   expect(Math.abs(figures.lengthM - 500)).toBeLessThan(10);
@@ -85,7 +107,7 @@ test('fixes that arrive during a write are all in the next one', async () => {
   let writes = 0;
   let burst;
   watchStatements((sql) => {
-    if (!sql.startsWith('UPDATE drafts') || writes++ > 0) return;
+    if (!sql.startsWith('INSERT INTO drafts') || writes++ > 0) return;
     burst = FIXES.slice(1).map((fix) => app.recordFixes([{ ...fix, elevM: null }]));
   });
   await deliver(FIXES.slice(0, 1));
@@ -96,62 +118,75 @@ test('fixes that arrive during a write are all in the next one', async () => {
 
 test('the points that are kept at Finish are those that were measured, though fixes go on arriving', async () => {
   await deliver(FIXES.slice(0, 100));
-  watchStatements((sql) => sql.includes('json_group_array(json_array(lat') && app.recordFixes(FIXES.slice(100)));
-  const { id, points } = await finish();
+  watchStatements((sql) => sql.startsWith('INSERT INTO draft_steps') && app.recordFixes(FIXES.slice(100)));
+  const { points } = await finish();
   watchStatements(undefined);
-  expect((await app.read((sql) => require('../storage/shapes').readParts(sql, id)))[0].outline).toHaveLength(
-    points.length,
-  );
+  launch();
+  await app.reopenDraft(account);
+  expect(draft().sketch.parts[0].outline).toEqual(points);
 });
 
 test('a batch that cannot be stored is reported, and stored with the next', async () => {
   const expected = await undisturbed();
-  const reports = [];
-  app.fixesStored.subscribe((ok) => reports.push(ok));
-  watchStatements((sql) => {
-    if (sql.startsWith('UPDATE drafts')) throw new Error('disk full');
-  });
+  failAt('INSERT INTO drafts');
   await deliver(FIXES.slice(0, 100));
+  expect(app.draftState().unstored).toBe(true);
   watchStatements(undefined);
   await deliver(FIXES.slice(100));
-  expect(reports).toEqual([false, true]);
+  expect(app.draftState().unstored).toBe(false);
+  launch();
+  await app.reopenDraft(account);
   expect((await finish()).points).toEqual(expected);
+});
+
+test.each(['SELECT account', 'SELECT step'])('fixes wait while a new process fails at %s', async (statement) => {
+  const expected = await undisturbed();
+  launch();
+  failAt(statement);
+  await deliver(FIXES.slice(0, 100));
+  watchStatements(undefined);
+  await deliver(FIXES.slice(100, 110));
+  await deliver(FIXES.slice(110));
+  expect((await finish()).points).toEqual(expected);
+});
+
+test('drawing and Discard each pause the walk and stop the task, and lose none of its points', async () => {
+  const expected = await undisturbed();
+  await deliver(FIXES);
+  await app.openTool('manual');
+  expect([draft().tool, draft().walk.state, mockSystem.running]).toEqual(['manual', 'paused', false]);
+  await app.startRecording();
+  await app.discardDraft();
+  expect(mockSystem.running).toBe(false);
+  await app.undoDiscard((await app.read((sql) => sql.first('SELECT max(id) AS id FROM operations'))).id);
+  expect((await finish()).points).toEqual(expected);
+});
+
+test('a task that the system refuses to start leaves the walk interrupted', async () => {
+  await app.pauseRecording();
+  mockSystem.inBackground = true;
+  await expect(app.startRecording()).rejects.toThrow('Foreground service');
+  expect(draft().walk.state).toBe('interrupted');
 });
 
 test('fixes that come hours after a dead battery are not added, and the walk waits', async () => {
   await deliver(FIXES.slice(0, 100));
-  const { pointCount } = app.draft.walk;
   launch();
   await deliver(FIXES.slice(100).map((fix) => ({ ...fix, t: fix.t + 3 * 3_600_000 })));
   expect(mockSystem.running).toBe(false);
   await app.reopenDraft(account);
-  expect(app.draft.walk).toMatchObject({ state: 'interrupted', pointCount });
-});
-
-test('a failed save keeps the draft, and saving twice files it once', async () => {
-  await deliver(FIXES);
-  const result = await finish();
-  const save = () => app.saveDraft(account, result, { name: 'Track', notes: '', folderId: null });
-  const count = async (table) =>
-    (await app.read((sql) => sql.all(`SELECT 1 FROM ${table} WHERE account = ?`, [account]))).length;
-  watchStatements((sql) => {
-    if (sql.startsWith('DELETE FROM drafts')) throw new Error('disk full');
-  });
-  await expect(save()).rejects.toThrow('disk full');
-  watchStatements(undefined);
-  expect([await count('drafts'), await count('nodes')]).toEqual([1, 0]);
-  await Promise.all([save(), save()]);
-  expect([await count('drafts'), await count('nodes')]).toEqual([0, 1]);
+  expect(draft().walk.state).toBe('interrupted');
+  expect(draft().sketch.parts[0].outline).toEqual(replay(FIXES.slice(0, 100).map((fix) => ({ ...fix, elevM: null }))));
 });
 
 test('a phone clock five minutes ahead of the receiver loses none of the walk', async () => {
   const expected = await undisturbed();
-  await app.discardDraft(app.draft);
+  await app.discardDraft();
   for (const t of [START_MS - 1000, START_MS]) {
     setClock(t + 300_000);
     require('../location/receiverClock').noteFixTime(t);
   }
-  await app.startRecording(account, app.newDraftHead('distance', 'gps'));
+  await start();
   await deliver(FIXES);
   expect((await finish()).points).toEqual(expected);
 });
@@ -171,11 +206,11 @@ test('an app that reopens with location switched off pauses, since that task wou
   launch();
   mockSystem.switchedOn = false;
   await app.reopenDraft(account);
-  expect([app.draft.walk.state, mockSystem.running]).toEqual(['interrupted', false]);
+  expect([draft().walk.state, mockSystem.running]).toEqual(['interrupted', false]);
 });
 
 test('Android 13 is asked to show the notification once the walk is under way, and then shows it', async () => {
-  await app.discardDraft(app.draft);
+  await app.discardDraft();
   const { PermissionsAndroid, Platform } = require('react-native');
   const android = Platform.OS === 'android';
   let answer;
@@ -184,9 +219,9 @@ test('Android 13 is asked to show the notification once the walk is under way, a
   const ask = jest.spyOn(PermissionsAndroid, 'request').mockReturnValue(new Promise((resolve) => (answer = resolve)));
   mockSystem.starts = 0;
 
-  await app.startRecording(account, app.newDraftHead('distance', 'gps'));
+  await start();
   await deliver(FIXES.slice(0, 50));
-  expect(app.draft.walk.pointCount).toBeGreaterThan(10);
+  expect(draft().walk.window.seenMs).toBe(FIXES[49].t);
   expect(ask.mock.calls).toEqual(android ? [['android.permission.POST_NOTIFICATIONS']] : []);
   answer('granted');
   await deliver(FIXES.slice(50, 100));

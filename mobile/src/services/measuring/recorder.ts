@@ -1,164 +1,86 @@
-import { finished, type DraftHead, type FinishAs, type Finished, type GpsDraft } from '@/domain/draft/draft';
-import {
-  afterRestart,
-  interrupted,
-  paused,
-  resumed,
-  startWalk,
-  unchanged,
-  withFixes,
-  type Walk,
-  type WalkStep,
-} from '@/domain/draft/walk';
-import { createLiveTrack, type LiveTrack } from '@/domain/recording/liveTrack';
-import { onePart } from '@/domain/geodesy/parts';
-import type { Fix, Point } from '@/types/measurement';
-import { createSignal } from '@/utils/signal';
+// Keeps the location task running exactly while the draft is recording, and feeds its fixes to the draft.
+import { isRecording, type Draft } from '@/domain/draft/draft';
+import type { Outcome } from '@/domain/draft/finish';
+import { interrupted, paused, started, withFixes } from '@/domain/draft/walk';
+import type { Fix } from '@/types/measurement';
+import { createSerial } from '@/utils/serial';
 import { checkAccess } from '../location/access';
 import { requestNotifications } from '../location/device';
-import { fixesDelivered } from '../location/fixes';
-import { isFixTaskRunning, startFixTask, stopFixTask } from '../location/fixTask';
+import { flushFixes, isFixTaskRunning, startFixTask, stopFixTask } from '../location/fixTask';
 import { receiverNowMs } from '../location/receiverClock';
-import { read, write, type Sql } from '../storage/database';
-import { readDraft, readRecordingDraft, writeDraft, writeWalk, type StoredDraft } from '../storage/drafts';
-import { readPoints, writePoints } from '../storage/points';
-import { inTurn } from './turn';
+import { read } from '../storage/database';
+import { readRecordingAccount } from '../storage/drafts';
+import { changeDraft, draftState, loadDraft, storeDraft } from './draftStore';
 
-/** The open walk, after each committed change. */
-export const walkChanges = createSignal<GpsDraft>();
-/** Whether the last batch of fixes reached the database. */
-export const fixesStored = createSignal<boolean>();
+/** Fixes that wait for the draft to be read. */
+let waiting: Fix[] = [];
+const inTurn = createSerial();
 
-/** The walk that a screen has open. The task needs none. */
-let shown: { head: DraftHead; track: LiveTrack } | null = null;
-/** The walk that this process has itself seen recording. */
-let watchedId: string | null = null;
-/** Fixes that wait for their turn, or for a write to succeed. */
-let unstored: Fix[] = [];
+const recording = () => isRecording(draftState().draft);
 
-function show(walk: Walk): void {
-  if (shown) walkChanges.emit({ ...shown.head, method: 'gps', walk, live: shown.track.snapshot() });
-}
+const runTask = () => inTurn(async () => recording() && startFixTask());
 
-function open(head: DraftHead, walk: Walk, points: Point[]): void {
-  shown = { head, track: createLiveTrack(head.kind, onePart(points), { part: 0, ring: 0 }) };
-  show(walk);
-}
+/** A task that fails to stop here is stopped at its next batch. */
+const stopIdleTask = () => inTurn(async () => recording() || stopFixTask()).catch(() => undefined);
 
-/** Stores the waiting fixes and then `event` as one transaction, and stops the task unless a walk is still recording. */
-async function advance(
-  find: (sql: Sql) => Promise<StoredDraft | null>,
-  event: (walk: Walk, nowMs: number) => WalkStep,
-  fixes = unstored,
-) {
-  const step = await write([], async (sql) => {
-    const draft = await find(sql);
-    if (!draft?.walk) return null;
-    const nowMs = Date.now();
-    const before = withFixes(draft.id === watchedId ? draft.walk : afterRestart(draft.walk, nowMs), fixes, nowMs);
-    const after = event(before.walk, nowMs);
-    const points = before.points.concat(after.points);
-    if (points.length > 0) await writePoints(sql, draft.id, draft.walk.pointCount, points);
-    await writeWalk(sql, draft.id, after.walk);
-    return { id: draft.id, walk: after.walk, points };
-  });
-  unstored = unstored.slice(fixes.length);
-  fixesStored.emit(true);
-  watchedId = step?.walk.state === 'recording' ? step.id : null;
-  if (step && step.id === shown?.head.id) {
-    step.points.forEach(shown.track.add);
-    show(step.walk);
+/** The location task's handler, which needs no screen. */
+export async function recordFixes(fixes: Fix[]): Promise<void> {
+  waiting = waiting.concat(fixes);
+  if (draftState().status !== 'ready') {
+    const account = draftState().account ?? (await read(readRecordingAccount).catch(() => undefined));
+    if (account) await loadDraft(account);
+    const unread = account !== null && draftState().status !== 'ready';
+    if (unread) return;
   }
-  if (!watchedId) await stopFixTask();
-  return step?.walk;
+  const batch = waiting;
+  waiting = [];
+  await changeDraft((draft) => withFixes(draft, batch, Date.now()));
+  if (!recording()) await Promise.all([storeDraft(), stopIdleTask()]);
 }
 
-const ownedBy = (account: string) => (sql: Sql) => readDraft(sql, account);
-
-/**
- * The location task's handler, which needs no screen. All that waits is stored together, so that a burst leaves no
- * backlog for a kill to take, and what cannot be stored is tried again with the next batch.
- */
-export function recordFixes(fixes: Fix[]): Promise<void> {
-  unstored = unstored.concat(fixes);
-  return inTurn(async () => {
-    if (unstored.length > 0) await advance(readRecordingDraft, unchanged).catch(() => fixesStored.emit(false));
-  });
+/** A walk never says that it is recording while nothing can deliver fixes. */
+export async function interruptRecording(): Promise<void> {
+  await changeDraft(interrupted);
+  await stopIdleTask();
 }
 
-/** A walk never says that it is recording while nothing delivers fixes. */
-async function runTask(account: string): Promise<void> {
+/** Opens the account's draft. Its walk is still recording if the task kept it going, and otherwise interrupted. */
+export async function reopenDraft(account: string): Promise<void> {
+  await loadDraft(account);
+  if (!draftState().draft?.walk) return;
+  const delivers = async () => recording() && (await isFixTaskRunning()) && (await checkAccess()) === 'granted';
+  // Android remembers the task through a kill, but not the service that keeps it going under a locked screen. It
+  // refuses to renew that from the background, where the task then goes on as it was.
+  if (await delivers().catch(() => false)) await runTask().catch(() => undefined);
+  else await interruptRecording();
+  await storeDraft();
+}
+
+/** For Start and Resume. */
+export async function startRecording(): Promise<void> {
+  const isFirst = !draftState().draft?.walk;
   try {
-    await startFixTask();
+    await Promise.all([changeDraft((draft) => started(draft, Date.now(), receiverNowMs())), inTurn(startFixTask)]);
   } catch (error) {
-    await advance(ownedBy(account), (walk) => unchanged(interrupted(walk)));
+    await interruptRecording();
     throw error;
   }
+  if (!isFirst) return;
+  // Asked only now, so that a question left unanswered in a pocket holds up no walk.
+  requestNotifications()
+    .then((granted) => granted && runTask())
+    .catch(() => undefined);
 }
 
-/** Android refuses while the app is in the background. The task stays as it was, and is renewed when the app returns. */
-async function renewTask(): Promise<void> {
-  if (watchedId) await startFixTask().catch(() => undefined);
+/** Applies a rule that may end the walk, once the walk has a fresh position to end on. */
+export async function endWalkBy<T>(rule: (draft: Draft, nowMs: number) => Outcome<T>): Promise<T | undefined> {
+  const wasRecording = recording();
+  if (wasRecording) await flushFixes();
+  let outcome: Outcome<T> | undefined;
+  await changeDraft((draft) => (outcome = rule(draft, Date.now())).draft);
+  if (wasRecording) await stopIdleTask();
+  return outcome?.report;
 }
 
-async function showNotification(): Promise<void> {
-  if (await requestNotifications()) await inTurn(renewTask);
-}
-
-/** Shows the account's stored walk: still recording if the task kept it going, otherwise interrupted. */
-export function reopenWalk(account: string, head: DraftHead): Promise<void> {
-  return inTurn(async () => {
-    shown = null;
-    const running = (await isFixTaskRunning()) && (await checkAccess()) === 'granted';
-    const walk = await advance(ownedBy(account), (stored) => unchanged(running ? stored : interrupted(stored)));
-    if (!walk) return;
-    open(head, walk, await read((sql) => readPoints(sql, head.id)));
-    // Android remembers the task through a kill, but not the service that keeps it going under a locked screen.
-    await renewTask();
-  });
-}
-
-export function startRecording(account: string, head: DraftHead): Promise<void> {
-  return inTurn(async () => {
-    const walk = startWalk(Date.now(), receiverNowMs());
-    await write([], (sql) => writeDraft(sql, account, { ...head, walk }));
-    watchedId = head.id;
-    open(head, walk, []);
-    await runTask(account);
-    // Asked only now, so that a question left unanswered in a pocket holds up no walk.
-    showNotification().catch(() => undefined);
-  });
-}
-
-export async function pauseRecording(account: string): Promise<void> {
-  await fixesDelivered();
-  return inTurn(async () => void (await advance(ownedBy(account), paused)));
-}
-
-export function resumeRecording(account: string): Promise<void> {
-  return inTurn(async () => {
-    const walk = await advance(ownedBy(account), (before, nowMs) => resumed(before, nowMs, receiverNowMs()));
-    if (walk?.state === 'recording') await runTask(account);
-  });
-}
-
-/** Measures the walk and pauses it. A walk that cannot be saved yet goes on as it was, with no gap. */
-export async function finishRecording(account: string, head: DraftHead, as: FinishAs): Promise<Finished> {
-  await fixesDelivered();
-  return inTurn(async () => {
-    const walk = await advance(ownedBy(account), unchanged);
-    const stored = await read((sql) => readPoints(sql, head.id));
-    const result = finished(head, as, stored.concat(walk ? paused(walk, Date.now()).points : []));
-    // Fixes that have come since are left out, or the stored points would not be the measured ones.
-    if (!result.problem) await advance(ownedBy(account), paused, []);
-    return result;
-  });
-}
-
-/** Lets go of the walk once it is saved or discarded. */
-export async function closeWalk(): Promise<void> {
-  shown = watchedId = null;
-  unstored = [];
-  // A task that fails to stop here stops itself at its next batch, which finds no walk.
-  await stopFixTask().catch(() => undefined);
-}
+export const pauseRecording = (): Promise<void> =>
+  endWalkBy((draft, nowMs) => ({ draft: paused(draft, nowMs), report: undefined }));

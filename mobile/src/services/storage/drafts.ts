@@ -1,58 +1,79 @@
-import type { DraftHead } from '@/domain/draft/draft';
-import type { Splice } from '@/domain/draft/sketch';
-import type { Walk } from '@/domain/draft/walk';
+// A draft is one row, and a row for each of its steps. An edit adds a step and Undo drops one, whatever the shape's size.
+import type { Draft } from '@/domain/draft/draft';
+import { replaySteps, type Step } from '@/domain/draft/sketch';
+import { quoted } from '@/domain/library/wording';
 import type { Sql } from './database';
+import { headSchema, packStep, stepSchema, walkSchema } from './draftSchemas';
+import { offerUndo } from './library/offers';
 
-export interface StoredDraft extends DraftHead {
-  /** `null` for a shape placed by hand. */
-  walk: Walk | null;
-}
+const OPEN = 'discarded_by IS NULL';
 
-async function readWhere(sql: Sql, condition: string, value: string): Promise<StoredDraft | null> {
-  const row = await sql.first<DraftHead & { walk: string | null }>(
-    `SELECT id, kind, method, walk, created_at AS createdAt FROM drafts WHERE ${condition} = ?`,
-    [value],
+export async function readDraft(sql: Sql, account: string): Promise<Draft | null> {
+  const row = await sql.first<{ id: string; head: string; walk: string }>(
+    `SELECT id, head, walk FROM drafts WHERE account = ? AND ${OPEN}`,
+    [account],
   );
-  return row && { ...row, walk: row.walk === null ? null : JSON.parse(row.walk) };
+  if (!row) return null;
+  const steps = await sql.all<{ step: string }>('SELECT step FROM draft_steps WHERE draft_id = ? ORDER BY seq', [
+    row.id,
+  ]);
+  return {
+    id: row.id,
+    ...headSchema.parse(JSON.parse(row.head)),
+    walk: walkSchema.nullable().parse(JSON.parse(row.walk)),
+    sketch: replaySteps(steps.map(({ step }) => stepSchema.parse(JSON.parse(step)))),
+  };
 }
-
-export const readDraft = (sql: Sql, account: string) => readWhere(sql, 'account', account);
 
 /** Signing out pauses a walk, so at most one on the phone is recording. */
-export const readRecordingDraft = (sql: Sql) => readWhere(sql, "walk ->> 'state'", 'recording');
-
-/** Fails, rather than overwrite, when the account has another draft. */
-export async function writeDraft(sql: Sql, account: string, { id, kind, method, walk, createdAt }: StoredDraft) {
-  await sql.run(
-    `INSERT INTO drafts (account, id, kind, method, walk, created_at) VALUES (?, ?, ?, ?, ?, ?)
-     ON CONFLICT (id) DO UPDATE SET kind = excluded.kind`,
-    [account, id, kind, method, walk && JSON.stringify(walk), createdAt],
-  );
+export async function readRecordingAccount(sql: Sql): Promise<string | null> {
+  const row = await sql.first<{ account: string }>("SELECT account FROM drafts WHERE walk ->> 'state' = 'recording'");
+  return row?.account ?? null;
 }
 
-export async function writeWalk(sql: Sql, id: string, walk: Walk): Promise<void> {
-  await sql.run('UPDATE drafts SET walk = ? WHERE id = ?', [JSON.stringify(walk), id]);
+/** Steps come and go only at the end, so two lists agree up to the last step that they share. */
+function sharedStepCount(before: Step[], after: Step[]): number {
+  let count = Math.min(before.length, after.length);
+  while (count > 0 && before[count - 1] !== after[count - 1]) count--;
+  return count;
 }
 
-export async function readUndoSteps(sql: Sql, id: string): Promise<Splice[]> {
-  const rows = await sql.all<{ splice: string }>(
-    'SELECT splice FROM draft_undo_steps WHERE draft_id = ? ORDER BY seq',
-    [id],
-  );
-  return rows.map(({ splice }) => JSON.parse(splice));
-}
-
-/** Stores `steps` from position `firstSeq` on, in place of whatever stood there and after it. */
-export async function writeUndoSteps(sql: Sql, id: string, firstSeq: number, steps: Splice[]): Promise<void> {
-  await sql.run('DELETE FROM draft_undo_steps WHERE draft_id = ? AND seq >= ?', [id, firstSeq]);
-  await sql.run('INSERT INTO draft_undo_steps SELECT ?, ? + key, value FROM json_each(?)', [
-    id,
-    firstSeq,
-    JSON.stringify(steps),
-  ]);
-}
-
-/** Leaves the points, which a saved measurement takes over. */
 export async function deleteDraft(sql: Sql, id: string): Promise<void> {
   await sql.run('DELETE FROM drafts WHERE id = ?', [id]);
+}
+
+/** Makes `draft` the account's open one, writing only what differs from `stored`, which the database holds now. */
+export async function writeDraft(sql: Sql, account: string, draft: Draft | null, stored: Draft | null): Promise<void> {
+  if (stored && stored.id !== draft?.id) await deleteDraft(sql, stored.id);
+  if (!draft) return;
+  const { id, sketch, walk, ...head } = draft;
+  await sql.run(
+    `INSERT INTO drafts (id, account, head, walk) VALUES (?, ?, ?, ?)
+     ON CONFLICT (id) DO UPDATE SET head = excluded.head, walk = excluded.walk`,
+    [id, account, JSON.stringify(head), JSON.stringify(walk)],
+  );
+  const storedSteps = stored?.id === id ? stored.sketch.steps : [];
+  if (storedSteps === sketch.steps) return;
+  const kept = sharedStepCount(storedSteps, sketch.steps);
+  const added = JSON.stringify(sketch.steps.slice(kept).map(packStep));
+  await sql.run('DELETE FROM draft_steps WHERE draft_id = ? AND seq >= ?', [id, kept]);
+  await sql.run('INSERT INTO draft_steps SELECT ?, ? + key, value FROM json_each(?)', [id, kept, added]);
+}
+
+/** Keeps a stored draft only for as long as its Undo is on offer. */
+export async function setDraftAside(sql: Sql, account: string, { id, details, original }: Draft): Promise<void> {
+  const name = details.name?.trim();
+  const what = `${original ? 'the changes to ' : ''}${name ? quoted(name) : 'a measurement'}`;
+  const operationId = await offerUndo(sql, account, 'discard', `Discarded ${what}`, []);
+  await sql.run('UPDATE drafts SET discarded_by = ? WHERE id = ?', [operationId, id]);
+}
+
+export async function isSetAside(sql: Sql, operationId: number): Promise<boolean> {
+  return (await sql.first('SELECT 1 FROM drafts WHERE discarded_by = ?', [operationId])) !== null;
+}
+
+/** Opens the draft that an operation set aside, and ends that offer. The account must have no other open. */
+export async function bringDraftBack(sql: Sql, operationId: number): Promise<void> {
+  await sql.run('UPDATE drafts SET discarded_by = NULL WHERE discarded_by = ?', [operationId]);
+  await sql.run('DELETE FROM operations WHERE id = ?', [operationId]);
 }

@@ -2,21 +2,21 @@ import { StyleSheet, View } from 'react-native';
 import { BelowSnackbars } from '@/components/undo/BelowSnackbars';
 import { useMapTool } from '@/contexts/MapToolContext';
 import { colors, space } from '@/theme';
-import { GpsPanel } from './GpsPanel';
-import { ManualPanel } from './ManualPanel';
+import { LayersPanel } from '../Layers/LayersPanel';
+import { DraftPanel } from './DraftPanel';
 import { ProfilePanel } from './ProfilePanel';
-
-const PANELS = { gps: GpsPanel, manual: ManualPanel, profile: ProfilePanel };
+import { useCompact } from './useCompact';
 
 /** The open tool's figures and buttons. Its height is steady, so that the map never shifts under a finger. */
 export function Footer() {
-  const { tool } = useMapTool();
+  const { tool, layersOpen, actions } = useMapTool();
+  const compact = useCompact();
+  if (layersOpen) return <LayersPanel onClose={() => actions.showLayers(false)} />;
   if (!tool) return null;
-  const Panel = PANELS[tool];
   return (
     <BelowSnackbars>
-      <View style={styles.footer}>
-        <Panel />
+      <View style={[styles.footer, compact && styles.compact]}>
+        {tool === 'profile' ? <ProfilePanel /> : <DraftPanel />}
       </View>
     </BelowSnackbars>
   );
@@ -25,11 +25,12 @@ export function Footer() {
 const styles = StyleSheet.create({
   footer: {
     gap: space.s,
-    paddingHorizontal: space.m,
+    paddingHorizontal: space.s,
     paddingTop: space.xs,
     paddingBottom: space.s,
     borderTopWidth: 2,
     borderColor: colors.ink,
     backgroundColor: colors.surface,
   },
+  compact: { gap: space.xs, paddingTop: 0, paddingBottom: space.xs },
 });

@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     minHeight: touchTarget,
     minWidth: touchTarget,
     alignItems: 'center',
-    paddingTop: space.s,
+    paddingTop: space.xs,
     borderBottomWidth: space.xs,
     borderColor: 'transparent',
   },

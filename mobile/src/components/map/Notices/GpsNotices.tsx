@@ -1,8 +1,9 @@
 import { Platform } from 'react-native';
 import { useDraft } from '@/contexts/DraftContext';
-import { MAX_POINTS } from '@/domain/draft/walk';
+import { MAX_POINTS, roomIn } from '@/domain/draft/walk';
 import { formatNumber } from '@/domain/units';
 import { useSignal } from '@/hooks/map/useSignal';
+import { useWalkAccess } from '@/hooks/map/useWalkAccess';
 import { useLocationAccess } from '@/hooks/useLocationAccess';
 import { MapNotice } from './MapNotice';
 
@@ -29,10 +30,10 @@ function BackgroundNotice() {
 
 export function GpsNotices() {
   const { draft } = useDraft();
-  const { access } = useLocationAccess();
+  const access = useWalkAccess();
   const { weak } = useSignal();
-  const state = draft?.method === 'gps' ? draft.walk.state : null;
-  const live = access === 'granted' && (state === null || state === 'recording');
+  const state = draft && roomIn(draft) === 0 ? 'full' : draft?.walk?.state;
+  const live = access === 'granted' && (!state || state === 'recording');
   return (
     <>
       {(state === 'interrupted' || state === 'full') && (

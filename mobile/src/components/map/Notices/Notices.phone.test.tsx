@@ -5,7 +5,8 @@ import { Linking, Platform } from 'react-native';
 import { DraftProvider } from '@/contexts/DraftContext';
 import { MapToolProvider } from '@/contexts/MapToolContext';
 import { SettingsProvider } from '@/contexts/SettingsContext';
-import { GpsPanel } from '../Footer/GpsPanel';
+import { openTool } from '@/services/measuring/drafts';
+import { WalkButton } from '../Footer/WalkButton';
 import { AccessNotice } from './AccessNotice';
 import { GpsNotices } from './GpsNotices';
 import { NoticeSlot } from './MapNotice';
@@ -21,7 +22,6 @@ jest.mock('expo-location', () => ({
 }));
 jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
 jest.mock('@/contexts/AccountContext', () => ({ useAccount: () => 'ana@farm.test' }));
-jest.mock('@/hooks/map/useVertexElevations', () => ({ useVertexElevations() {} }));
 jest.mock('@/components/shared/Icon', () => ({ Icon: () => null }));
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -51,12 +51,13 @@ function openGpsTool(phone) {
               <AccessNotice locating={false} />
               <GpsNotices />
             </NoticeSlot>
-            <GpsPanel />
+            <WalkButton />
           </MapToolProvider>
         </DraftProvider>
       </SettingsProvider>
     </QueryClientProvider>,
   );
+  void openTool('gps');
 }
 
 const button = (name, state) => screen.findByRole('button', { name, ...state });

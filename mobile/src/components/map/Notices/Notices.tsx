@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { TerrainNotice } from '@/components/profile/TerrainNotice';
-import { Button } from '@/components/shared/Button';
 import { useDraft } from '@/contexts/DraftContext';
 import { useMapTool, useToolShape } from '@/contexts/MapToolContext';
 import { GpsNotices } from './GpsNotices';
@@ -24,29 +23,23 @@ function StorageNotice() {
       topic="storage"
       stacked
       text="The latest points could not be stored. Keep the app open and free some space."
-      action={draft.method === 'manual' ? { label: 'Try again', onPress: () => actions.store(draft) } : undefined}
+      action={{ label: 'Try again', onPress: actions.store }}
     />
   );
 }
 
 /** All that the map may have to say. */
 export function Notices({ children }: { children: ReactNode }) {
-  const { tool, selected, message, actions } = useMapTool();
+  const { tool, message } = useMapTool();
   const { shape } = useToolShape();
   const { draft } = useDraft();
   return (
     <NoticeSlot>
-      {selected !== null && (
-        <Button
-          label="Remove vertex"
-          icon="remove-circle-outline"
-          onPress={() => actions.edit({ type: 'remove', index: selected })}
-        />
-      )}
       {!!message && <MapNotice topic="message" text={message} />}
       <StorageNotice />
       {children}
-      {tool === 'gps' && <GpsNotices />}
+      {(tool === 'gps' || (draft?.tool === 'gps' && draft.walk)) && <GpsNotices />}
+      {tool === 'profile' && <TerrainNotice />}
       {shape.crossings.length > 0 && (
         <MapNotice
           topic="shape"
@@ -54,7 +47,6 @@ export function Notices({ children }: { children: ReactNode }) {
           text="The outline crosses itself. The shaded ground counts."
         />
       )}
-      {tool === 'profile' && <TerrainNotice />}
       {!tool && <ImageryNotice />}
     </NoticeSlot>
   );

@@ -1,35 +1,48 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/shared/IconButton';
 import { useDraft } from '@/contexts/DraftContext';
-import { useMapTool } from '@/contexts/MapToolContext';
-import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useMapTool, useToolShape } from '@/contexts/MapToolContext';
+import { canUndo, isCutting, openRing, pointCountOf } from '@/domain/draft/sketch';
+import { useToolAttempt } from '@/hooks/map/useToolAttempt';
 import { space } from '@/theme';
-import { DiscardDraft } from '../DiscardDraft';
+
+/** A walk pauses first, since the way to the cut-out belongs to neither ring. */
+function CutOutButton() {
+  const { pause } = useDraft().actions;
+  const { sketch, recording, actions } = useMapTool();
+  const { areaM2 } = useToolShape().shape.figures;
+  const attempt = useToolAttempt();
+
+  async function begin() {
+    if (recording) await pause();
+    actions.edit({ type: 'cutOut' });
+  }
+  return (
+    <IconButton
+      look="raised"
+      icon="content-cut"
+      captioned
+      label="Cut out"
+      disabled={!areaM2 || isCutting(sketch)}
+      onPress={() => attempt(begin, 'Recording could not be paused. Try again.')}
+    />
+  );
+}
 
 /** The buttons down the map's right side. */
 export function Rail({ onRecentre }: { onRecentre(): void }) {
-  const { draft } = useDraft();
-  const { tool, sketch, actions } = useMapTool();
-  const [discarding, setDiscarding] = useState(false);
-
-  function close() {
-    setDiscarding(false);
-    actions.open(null);
-  }
-  const holdsDraft = tool === draft?.method;
-  useAndroidBack(tool && !holdsDraft ? close : null);
-
+  const { tool, sketch, editable, actions } = useMapTool();
+  const clearable = isCutting(sketch) ? openRing(sketch).length : pointCountOf(sketch);
   return (
     <View style={styles.rail}>
       <IconButton look="raised" icon="my-location" label="Recentre" onPress={onRecentre} />
-      {sketch && (
+      {tool && (
         <>
           <IconButton
             look="raised"
             icon="undo"
             label="Undo vertex"
-            disabled={sketch.undoSteps.length === 0}
+            disabled={!editable || !canUndo(sketch)}
             onPress={() => actions.edit({ type: 'undo' })}
           />
           <IconButton
@@ -37,17 +50,12 @@ export function Rail({ onRecentre }: { onRecentre(): void }) {
             icon="delete-sweep"
             captioned
             label="Clear"
-            disabled={sketch.points.length === 0}
+            disabled={!editable || clearable === 0}
             onPress={() => actions.edit({ type: 'clear' })}
           />
+          {tool !== 'profile' && <CutOutButton />}
         </>
       )}
-      {holdsDraft ? (
-        <IconButton look="raised" icon="close" captioned label="Discard" onPress={() => setDiscarding(true)} />
-      ) : (
-        tool && <IconButton look="raised" icon="close" captioned label="Close" onPress={close} />
-      )}
-      {discarding && <DiscardDraft onDiscarded={close} onKeep={() => setDiscarding(false)} />}
     </View>
   );
 }

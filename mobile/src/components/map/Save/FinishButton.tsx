@@ -1,64 +1,44 @@
-import { useState } from 'react';
 import { Question } from '@/components/modals/Question';
-import { Button } from '@/components/shared/Button';
-import { useDraft, type SaveDetails } from '@/contexts/DraftContext';
-import { useMapTool, useToolShape } from '@/contexts/MapToolContext';
-import type { FinishAs, Finished } from '@/domain/draft/draft';
-import { finishProblem } from '@/domain/recording/finishProblem';
-import { useToolAttempt } from '@/hooks/map/useToolAttempt';
+import { useDraft } from '@/contexts/DraftContext';
+import { isBlank } from '@/domain/draft/draft';
+import { choicesFor } from '@/domain/draft/finish';
+import { isCutting } from '@/domain/draft/sketch';
+import { useFinish } from '@/hooks/map/useFinish';
+import { FooterButton } from '../Footer/FooterRow';
+import { SaveEditSheet } from './SaveEditSheet';
 import { SaveSheet } from './SaveSheet';
 
-/** Finish, and the Save sheet or the objection that follows it. */
+const KEEP_AS = {
+  distance: { label: 'Keep as a distance', look: 'primary' },
+  area: { label: 'Keep as an area', look: 'outline' },
+} as const;
+
+/** Finish, and the Save sheet or the question that follows it. */
 export function FinishButton() {
-  const { draft, actions: draftActions } = useDraft();
-  const { kind, actions } = useMapTool();
-  const { shape } = useToolShape();
-  const attempt = useToolAttempt();
-  const [result, setResult] = useState<Finished | null>(null);
-  // Kept here, so that Cancel loses nothing that was typed.
-  const [typed, setTyped] = useState<Partial<SaveDetails>>({});
-
-  const finish = (as: FinishAs) =>
-    attempt(async () => {
-      const next = draft && (await draftActions.finish(draft, as));
-      const problem = next ? next.problem : finishProblem(kind, shape.figures);
-      const offersDistance =
-        next?.method === 'gps' && (problem?.reason === 'noArea' || problem?.reason === 'uncertain');
-      if (problem && !offersDistance) actions.say(problem.message);
-      setResult(!problem || offersDistance ? next : null);
-    }, 'The measurement could not be read. Nothing is lost: try again.');
-
-  function goOn() {
-    setResult(null);
-    void attempt(draftActions.resume, 'Recording could not resume. Try again.');
-  }
-
+  const { draft } = useDraft();
+  const { result, finish, goOn, cancel } = useFinish();
+  if (!draft) return null;
+  const Save = draft.original ? SaveEditSheet : SaveSheet;
   return (
     <>
-      <Button label="Finish" onPress={() => finish(kind)} />
+      <FooterButton
+        label="Finish"
+        look={isCutting(draft.sketch) ? 'outline' : 'primary'}
+        disabled={draft.tool === 'gps' && isBlank(draft)}
+        onPress={() => finish()}
+      />
       {result?.problem && (
         <Question
           title={result.problem.message}
           text="A walk that doubles back on itself, or goes round a very narrow strip, encloses too little to be trusted."
           answers={[
-            { label: 'Keep as a distance', onPress: () => finish('distance') },
-            { label: 'Go on recording', onPress: goOn },
-            ...(result.problem.reason === 'uncertain'
-              ? [{ label: 'Keep as an area', look: 'outline' as const, onPress: () => finish('uncertainArea') }]
-              : []),
+            ...(draft.tool === 'gps' ? [{ label: 'Go on recording', onPress: goOn }] : []),
+            ...choicesFor(result).map((kind) => ({ ...KEEP_AS[kind], onPress: () => finish(kind) })),
           ]}
-          onCancel={() => setResult(null)}
+          onCancel={cancel}
         />
       )}
-      {result && !result.problem && (
-        <SaveSheet
-          result={result}
-          typed={typed}
-          onType={(change) => setTyped((before) => ({ ...before, ...change }))}
-          onCancel={() => setResult(null)}
-          onSaved={() => actions.open(null)}
-        />
-      )}
+      {result && !result.problem && <Save draft={draft} result={result} onCancel={cancel} />}
     </>
   );
 }

@@ -1,0 +1,33 @@
+import { IconButton } from '@/components/shared/IconButton';
+import { useMapTool } from '@/contexts/MapToolContext';
+import { countBetween, type Selection } from '@/domain/draft/selection';
+import { FooterButton, FooterRow } from './FooterRow';
+
+/** What can be done with one selected point, or with the stretch between two. */
+export function SelectionButtons({ selection }: { selection: Selection }) {
+  const {
+    sketch,
+    actions: { edit, select },
+  } = useMapTool();
+  const { ring, indexes, outer } = selection;
+  return (
+    <FooterRow>
+      <IconButton icon="arrow-back" label="Deselect" onPress={() => select(null)} />
+      {indexes.length === 1 ? (
+        <>
+          <FooterButton label="Remove vertex" onPress={() => edit({ type: 'remove', ring, index: indexes[0]! })} />
+          {ring.ring > 0 && <FooterButton label="Remove cut-out" onPress={() => edit({ type: 'removeRing', ring })} />}
+        </>
+      ) : (
+        <>
+          <FooterButton label="Other way" onPress={() => select({ ...selection, outer: !outer })} />
+          <FooterButton
+            label="Remove between"
+            disabled={countBetween(sketch.parts, selection) === 0}
+            onPress={() => edit({ type: 'removeBetween', selection })}
+          />
+        </>
+      )}
+    </FooterRow>
+  );
+}

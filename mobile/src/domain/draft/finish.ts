@@ -1,0 +1,88 @@
+// The rules of Done and Finish.
+import type { MeasurementKind, MeasurementMethod } from '@/types/measurement';
+import type { Part, Shape } from '@/types/shape';
+import { cutoutRemoves } from '../geodesy/cutouts';
+import type { Measured } from '../geodesy/measure';
+import { ringsOf } from '../geodesy/parts';
+import { finishProblem, LEAST_POINTS, tooFewPoints, type FinishProblem } from '../recording/finishProblem';
+import { withEdit, type Draft } from './draft';
+import { countedParts, shapeAtRest } from './liveShape';
+import { isCutting, openRing } from './sketch';
+import { paused } from './walk';
+
+/** A draft's shape and exact figures at Finish, which are the ones that get saved. */
+export interface Finished extends Shape, Measured {
+  kind: MeasurementKind;
+  method: MeasurementMethod;
+  /** Some fixes were left out as impossible. */
+  leftOut: boolean;
+  /** The draft has cut-outs, which a distance does not keep. */
+  dropsCutouts: boolean;
+  problem: FinishProblem | null;
+}
+
+/** The user's answer about a walked area that encloses too little to be trusted. */
+export type KeepAs = MeasurementKind;
+
+/** What a button makes of the draft, and what it has to report. */
+export interface Outcome<T> {
+  draft: Draft;
+  report: T;
+}
+
+const CUTOUT_MESSAGES = {
+  nothing: 'This cut-out removes nothing. Drag it into the area, or remove it.',
+  everything: 'This cut-out removes the whole area. Make it smaller, or remove it.',
+  some: null,
+};
+
+/** Pauses the walk and closes the open cut-out, unless it is too short. Reports what the user should be told. */
+export function cutoutDone(before: Draft, nowMs: number): Outcome<string | null> {
+  if (!isCutting(before.sketch)) return { draft: before, report: null };
+  const stopped = paused(before, nowMs);
+  const { length } = openRing(stopped.sketch);
+  if (length > 0 && length < LEAST_POINTS.area) return { draft: before, report: tooFewPoints('area').message };
+  const draft = withEdit(stopped, { type: 'done' });
+  const movedTo = draft.sketch.steps.at(-1)!.splices.at(-1)?.ring;
+  const report = length > 0 ? CUTOUT_MESSAGES[cutoutRemoves(draft.sketch.parts, movedTo ?? before.sketch.open)] : null;
+  return { draft, report };
+}
+
+function methodOf({ sketch, original }: Draft, parts: Part[]): MeasurementMethod {
+  const all = sketch.steps.map(({ source }) => source);
+  const sources = new Set(all.slice(all.lastIndexOf('clear') + 1));
+  const copied = sources.has('copy') ? original?.method : undefined;
+  const hasGpsPoint = ringsOf('area', parts).some((ring) => ring.some(({ accuracyM }) => accuracyM !== null));
+  if (!hasGpsPoint) return copied === 'imported' ? 'imported' : 'manual';
+  return sources.has('hand') || sources.has('trimmedWalk') || (copied ?? 'gps') !== 'gps' ? 'gpsEdited' : 'gps';
+}
+
+/** Pauses the walk, closes an open cut-out and measures. A draft that cannot be saved yet goes on as it was. */
+export function finished(before: Draft, nowMs: number, keepAs?: KeepAs): Outcome<Finished> {
+  const kind = keepAs ?? before.kind;
+  const draft = { ...withEdit(paused(before, nowMs), { type: 'done' }), kind };
+  const parts = countedParts(kind, draft.sketch.parts);
+  const { figures, ground, crossings } = shapeAtRest(kind, draft.sketch.parts);
+  const hasShortRing = ringsOf(kind, parts).some(({ length }) => length < LEAST_POINTS[kind]);
+  const found = hasShortRing ? tooFewPoints(kind) : finishProblem(kind, figures);
+  const problem = keepAs === 'area' && found?.reason === 'uncertain' ? null : found;
+  const method = methodOf(draft, parts);
+  const leftOut = !!draft.walk?.leftOut;
+  const dropsCutouts =
+    kind === 'distance' && countedParts('area', draft.sketch.parts).some(({ cutouts }) => cutouts.length > 0);
+  const report = { id: draft.id, kind, method, parts, figures, ground, crossings, leftOut, dropsCutouts, problem };
+  return { draft: problem ? before : draft, report };
+}
+
+/** What a walk that makes no trusty area can be kept as. Any other problem leaves no choice. */
+export function choicesFor({ method, problem }: Finished): KeepAs[] {
+  if (method !== 'gps' && method !== 'gpsEdited') return [];
+  if (problem?.reason === 'uncertain') return ['distance', 'area'];
+  return problem?.reason === 'noArea' ? ['distance'] : [];
+}
+
+/** Three corners of a square give half its area, so a walk that ends far from its start is pointed out. */
+export function longClosingM({ parts, figures: { closingM, perimeterM } }: Finished): number | null {
+  const endsWalking = !!parts[0]?.outline.at(-1)?.t;
+  return endsWalking && closingM !== null && perimeterM !== null && closingM > perimeterM / 10 ? closingM : null;
+}

@@ -1,0 +1,113 @@
+// The one owner of the open draft, for the screens and the location task alike. A change shows at once and is stored
+// right after. One that cannot be stored stays in memory, and goes with the next write.
+import { isBlank, isRecording, type Draft } from '@/domain/draft/draft';
+import { afterRestart } from '@/domain/draft/walk';
+import { Refusal } from '@/utils/refusal';
+import { createSerial } from '@/utils/serial';
+import { createSignal } from '@/utils/signal';
+import { read, write, type Sql } from '../storage/database';
+import { readDraft, writeDraft } from '../storage/drafts';
+
+export interface DraftState {
+  account: string | null;
+  /** Until the stored draft has been read, nothing may take its place. */
+  status: 'loading' | 'unreadable' | 'ready';
+  draft: Draft | null;
+  /** The last write failed, so the draft holds work that the database does not. */
+  unstored: boolean;
+}
+
+export const UNLOADED: DraftState = { account: null, status: 'loading', draft: null, unstored: false };
+
+let state = UNLOADED;
+/** The draft as the database has it. */
+let stored: Draft | null = null;
+/** How many loads and swaps are under way. A change waits for them, or it would be made to the wrong draft. */
+let swapping = 0;
+const inTurn = createSerial();
+const changes = createSignal();
+
+export const draftState = (): DraftState => state;
+export const watchDraft = changes.subscribe;
+
+function publish(change: Partial<DraftState>): void {
+  state = { ...state, ...change };
+  changes.emit();
+}
+
+function exclusively<T>(work: () => Promise<T>): Promise<T> {
+  swapping++;
+  return inTurn(() => work().finally(() => swapping--));
+}
+
+const worthStoring = (draft: Draft | null) => (draft && !isBlank(draft) ? draft : null);
+
+/** Stores all that has changed by its turn, so a burst leaves no backlog for a kill to take. Never rejects. */
+export const storeDraft = (): Promise<void> =>
+  inTurn(async () => {
+    const { account } = state;
+    const draft = worthStoring(state.draft);
+    if (account && draft !== stored) {
+      stored = await write([], (sql) => writeDraft(sql, account, draft, stored)).then(
+        () => draft,
+        () => stored,
+      );
+    }
+    const unstored = draft !== stored;
+    if (unstored !== state.unstored) publish({ unstored });
+  });
+
+/** Opens, changes or drops the draft. Resolves once the write has been tried. */
+export async function setDraft(change: (draft: Draft | null) => Draft | null): Promise<void> {
+  while (swapping > 0) await inTurn(async () => undefined);
+  if (state.status !== 'ready') return;
+  const before = state.draft;
+  let draft = change(before);
+  if (draft === before) return;
+  // A measurement dates from its first point or its Start, however long its tool was open before.
+  if (before && isBlank(before) && draft?.id === before.id) draft = { ...draft, createdAt: new Date().toISOString() };
+  publish({ draft });
+  await storeDraft();
+}
+
+export const changeDraft = (change: (draft: Draft) => Draft): Promise<void> =>
+  setDraft((draft) => draft && change(draft));
+
+/** Reads the account's draft, unless it is here already. That needs no write, so it works on a full disk. */
+export const loadDraft = (account: string): Promise<void> =>
+  exclusively(async () => {
+    if (state.account === account && state.status === 'ready') return;
+    try {
+      stored = await read((sql) => readDraft(sql, account));
+      publish({ account, status: 'ready', draft: stored && afterRestart(stored, Date.now()), unstored: false });
+    } catch {
+      stored = null;
+      publish({ ...UNLOADED, account, status: 'unreadable' });
+    }
+  });
+
+/** Forgets the draft when its screens close, unless the task still adds to it or memory has its only copy. */
+export const releaseDraft = (): Promise<void> =>
+  exclusively(async () => {
+    if (isRecording(state.draft) || state.unstored) return;
+    stored = null;
+    publish(UNLOADED);
+  });
+
+/**
+ * Ends or replaces the draft in one transaction with other records. `work` finds the draft stored up to date, and
+ * returns the one that it leaves open in the database. If it fails, nothing has changed.
+ */
+export const swapDraft = (
+  work: (sql: Sql, account: string, draft: Draft | null) => Promise<Draft | null>,
+): Promise<void> =>
+  exclusively(async () => {
+    const { account, status } = state;
+    if (!account || status !== 'ready') throw new Refusal('The measurement in progress could not be read.');
+    const draft = worthStoring(state.draft);
+    stored = await write(['library'], async (sql) => {
+      if (draft !== stored) await writeDraft(sql, account, draft, stored);
+      return work(sql, account, draft);
+    });
+    publish({ draft: stored, unstored: false });
+  });
