@@ -14,6 +14,10 @@ const UNASKED_PAUSES = {
 
 function BackgroundNotice() {
   const { background, requestBackground } = useLocationAccess();
+  // iOS runs none of a closed app's code until it is opened again, whatever the permission.
+  if (Platform.OS === 'ios') {
+    return <MapNotice topic="background" dismissAs="background" text="Recording pauses if the phone closes the app." />;
+  }
   if (background !== false) return null;
   return Platform.OS === 'web' ? (
     <MapNotice topic="background" dismissAs="background" text="Recording pauses while this page is hidden." />

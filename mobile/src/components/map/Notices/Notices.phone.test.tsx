@@ -6,6 +6,7 @@ import { DraftProvider } from '@/contexts/DraftContext';
 import { MapToolProvider } from '@/contexts/MapToolContext';
 import { SettingsProvider } from '@/contexts/SettingsContext';
 import { openTool } from '@/services/measuring/drafts';
+import { loadDraft } from '@/services/measuring/draftStore';
 import { WalkButton } from '../Footer/WalkButton';
 import { AccessNotice } from './AccessNotice';
 import { GpsNotices } from './GpsNotices';
@@ -57,7 +58,7 @@ function openGpsTool(phone) {
       </SettingsProvider>
     </QueryClientProvider>,
   );
-  void openTool('gps');
+  void loadDraft('ana@farm.test').then(() => openTool('gps'));
 }
 
 const button = (name, state) => screen.findByRole('button', { name, ...state });
@@ -80,8 +81,9 @@ test.each([
 
 test('"while using" allows Start with a warning, and a no to its question does not open the settings', async () => {
   openGpsTool({ background: { granted: false, canAskAgain: true } });
-  await screen.findByText(/^Without background location, recording pauses/);
+  await screen.findByText(/recording pauses if the phone closes the app/i);
   await button('Start', { disabled: false });
+  if (ios) return expect(screen.queryByRole('button', { name: 'Allow' })).toBeNull();
   Location.requestBackgroundPermissionsAsync.mockImplementation(async () =>
     setPhone({ background: { granted: false, canAskAgain: false } }),
   );
