@@ -2,6 +2,10 @@ import { registerRootComponent } from 'expo';
 import { App } from '@/app/App';
 import { defineFixTask } from '@/services/location/fixTask';
 import { recordFixes } from '@/services/measuring/recorder';
+import { keepReserve } from '@/services/storage/reserve';
+import { reserveFiles } from '@/services/storage/reserveFiles';
+
+void keepReserve(reserveFiles);
 
 // At the top level, since the system also starts the app with no screen, only to deliver fixes.
 defineFixTask(recordFixes);

@@ -3,6 +3,7 @@ import { Refusal } from '@/utils/refusal';
 import { createSerial } from '@/utils/serial';
 import { createSignal } from '@/utils/signal';
 import { askToKeepRecords } from './persistence';
+import { blameSpace, withReserve } from './reserve';
 import { migrations } from './schema/migrations';
 import type { Sql } from './sql';
 
@@ -36,8 +37,7 @@ const sqlOn = (db: SQLiteDatabase): Sql => ({
   first: (statement, params = []) => db.getFirstAsync(statement, params),
 });
 
-async function open(): Promise<SQLiteDatabase> {
-  const db = await openDatabaseAsync('field-mapping.db', { useNewConnection: true });
+async function setUp(db: SQLiteDatabase): Promise<void> {
   await db.execAsync(
     'PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',
   );
@@ -50,6 +50,11 @@ async function open(): Promise<SQLiteDatabase> {
       await db.execAsync(`PRAGMA user_version = ${index + 1}`);
     });
   }
+}
+
+async function open(): Promise<SQLiteDatabase> {
+  const db = await openDatabaseAsync('field-mapping.db', { useNewConnection: true });
+  await withReserve(() => setUp(db)).catch(blameSpace);
   askToKeepRecords();
   return db;
 }
@@ -69,7 +74,10 @@ export function read<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
 
 /** Runs `work` as one transaction, and announces `topics` once it has committed. */
 export async function write<T>(topics: Topic[], work: (sql: Sql) => Promise<T>): Promise<T> {
-  const result = await enqueue((db, sql) => inTransaction(db, () => work(sql)));
+  const result = await enqueue((db, sql) => inTransaction(db, () => work(sql))).catch(blameSpace);
   topics.forEach(storedChanges.emit);
   return result;
 }
+
+/** As `write`, for what must work even when the storage is full, such as a deletion. `work` may be run twice. */
+export const writeWithReserve: typeof write = (topics, work) => withReserve(() => write(topics, work));

@@ -1,4 +1,4 @@
-import { read, write } from '../database';
+import { read, writeWithReserve } from '../database';
 import { purged } from './undo';
 
 export interface RecordCounts {
@@ -15,7 +15,7 @@ export async function countAccountRecords(account: string): Promise<RecordCounts
       `SELECT count(*) FILTER (WHERE kind = 'folder') AS folders,
          count(*) FILTER (WHERE kind IN ('area', 'distance')) AS measurements,
          count(*) FILTER (WHERE kind = 'geopdf') AS geoPdfs,
-         (SELECT count(*) FROM drafts WHERE account = ?1) AS drafts
+         (SELECT count(*) FROM drafts WHERE account = ?1 AND discarded_by IS NULL) AS drafts
        FROM nodes WHERE account = ?1 AND deleted_at IS NULL`,
       [account],
     ),
@@ -25,9 +25,8 @@ export async function countAccountRecords(account: string): Promise<RecordCounts
 
 /** Removes all of the account's rows for good, with no Undo. */
 export async function eraseAccountRecords(account: string): Promise<void> {
-  await write(['library'], async (sql) => {
+  await writeWithReserve(['library'], async (sql) => {
     // Saved shapes and their points go with the nodes.
-    await sql.run('DELETE FROM points WHERE shape_id IN (SELECT id FROM drafts WHERE account = ?)', [account]);
     for (const table of ['nodes', 'operations', 'purged_folders', 'drafts', 'preferences']) {
       await sql.run(`DELETE FROM ${table} WHERE account = ?`, [account]);
     }

@@ -4,7 +4,7 @@ import { validName } from '@/domain/library/names';
 import { describeRows, placeName, quoted } from '@/domain/library/wording';
 import type { NodeKind, Step } from '@/types/library';
 import { Refusal } from '@/utils/refusal';
-import { write } from '../database';
+import { write, writeWithReserve } from '../database';
 import { rememberDestination } from './destinations';
 import { checkFolderName, FOLDER_GONE, nameColumns } from './nodes';
 import { offerUndo } from './offers';
@@ -12,7 +12,7 @@ import { countIn, countOut } from './totals';
 import { idsOf, readContents, readFoldersAround, readOutermost, readPath, SUBTREE } from './tree';
 
 export function deleteNodes(account: string, ids: string[]): Promise<void> {
-  return write(['library'], async (sql) => {
+  return writeWithReserve(['library'], async (sql) => {
     const rows = await readOutermost(sql, account, ids);
     const [first] = rows;
     if (!first) return;

@@ -1,6 +1,6 @@
 import type { Operation, UndoOffer } from '@/types/library';
 import { createSignal } from '@/utils/signal';
-import { write, type Sql } from '../database';
+import { write, writeWithReserve, type Sql } from '../database';
 import { readHistory } from './offers';
 import { undoEdit } from './shapeEdits';
 import { purgeRows, removeAdded, returnRows } from './takeBack';
@@ -51,7 +51,7 @@ export async function undoOperation(account: string, operationId: number): Promi
 export async function expireOperation(account: string, operationId: number): Promise<void> {
   let purgedCount = 0;
   // Nothing that is shown changes but the offer, so no topic is announced.
-  await write([], async (sql) => {
+  await writeWithReserve([], async (sql) => {
     await sql.run('UPDATE operations SET ended = 1 WHERE id = ? AND account = ?', [operationId, account]);
     const history = await readHistory(sql, account);
     const needed = new Set(
