@@ -23,7 +23,7 @@ export interface Grid {
   placeAt(point: XY): LatLon;
 }
 
-function withLongEdgesSplit(places: LatLon[]): LatLon[] {
+export function withLongEdgesSplit(places: LatLon[]): LatLon[] {
   const split: LatLon[] = [];
   places.forEach((a, i) => {
     const b = places[i + 1] ?? places[0]!;
@@ -42,10 +42,10 @@ const differsFromNext = ({ x, y }: XY, i: number, ring: XY[]): boolean => {
 };
 
 /** Projects rings, and rounds them to the finest grid of whole numbers that holds them all. */
-export function onGrid(rings: LatLon[][], plane = planeAt(rings[0]![0]!)): Grid {
+export function onGrid(rings: LatLon[][], plane = planeAt(rings[0]![0]!), leastReachM = 1): Grid {
   const places = rings.map(withLongEdgesSplit);
   const metres = places.map((ring) => ring.map(plane.project));
-  let reachM = 1;
+  let reachM = leastReachM;
   for (const ring of metres) reachM = ring.reduce((most, { x, y }) => Math.max(most, x, -x, y, -y), reachM);
   const unitM = reachM / GRID_REACH;
   return {

@@ -1,5 +1,6 @@
 import type { Patch } from '@/types/geometry';
 import { sumOf } from '@/utils/sumOf';
+import { clustersOf } from './clusters';
 import { POSITIVE } from './crossings';
 import { canEnclose, onGrid, type Vertex } from './grid';
 import { offset } from './perturbation';
@@ -23,20 +24,28 @@ const grown = (rings: Vertex[][], perturbation: number): Vertex[][] =>
 
 const groundOf = (patches: Patch[]): Ground => ({ patches, areaM2: sumOf(patches, (patch) => sizeOf(patch).areaM2) });
 
-const isEmpty = ({ patches }: Ground): boolean => patches.length === 0;
+const hasPatches = ({ patches }: Ground): boolean => patches.length > 0;
 const allBordersOf = (grounds: Ground[]) => grounds.flatMap(({ patches }) => patches.flatMap(bordersOf));
+
+/** A grid is the coarser the farther it reaches, so grounds that lie apart are not put on the same one. */
+const clustered = (grounds: Ground[]): Ground[][] =>
+  clustersOf(grounds.filter(hasPatches), ({ patches }) => patches.map(({ outer }) => outer));
 
 /** The ground that any of them covers: where their windings add up to more than zero. */
 export function union(grounds: Ground[]): Ground {
-  const present = grounds.filter((ground) => !isEmpty(ground));
-  if (present.length <= 1) return present[0] ?? NO_GROUND;
-  const grid = onGrid(allBordersOf(present));
-  return groundOf(patchesOf(trace((size) => grown(grid.rings, size), POSITIVE).polygons, grid));
+  const merged = clustered(grounds).map((cluster) => {
+    if (cluster.length === 1) return cluster[0]!;
+    const grid = onGrid(allBordersOf(cluster));
+    return groundOf(patchesOf(trace((size) => grown(grid.rings, size), POSITIVE).polygons, grid));
+  });
+  return { patches: merged.flatMap(({ patches }) => patches), areaM2: sumOf(merged, ({ areaM2 }) => areaM2) };
 }
 
-/** What is left of `kept` without all of `removed`. Those are reversed, so that each takes 1 from the winding. */
-export function difference(kept: Ground, removed: Ground[]): Ground {
-  if (isEmpty(kept) || removed.every(isEmpty)) return kept;
+/** What is left of `kept` without all of `others`. Those are reversed, so that each takes 1 from the winding. */
+export function difference(kept: Ground, others: Ground[]): Ground {
+  if (!hasPatches(kept)) return kept;
+  const removed = clustered([kept, ...others])[0]!.slice(1);
+  if (removed.length === 0) return kept;
   const keptBorders = allBordersOf([kept]);
   const grid = onGrid(keptBorders.concat(allBordersOf(removed)));
   const keptRings = grid.rings.slice(0, keptBorders.length).filter(canEnclose);
