@@ -1,4 +1,4 @@
-import { cross, lerp, type XY } from '@/domain/plane';
+import { cross, distanceToSegment, lerp, type XY } from '@/domain/plane';
 import { joinByPlace, joinInOrder, leaf, someNearPair, type BoxTree } from './boxTree';
 
 /** The edge that leads from vertex `index` of a ring to the next. */
@@ -27,13 +27,24 @@ export const isLeftOf = ({ a, b }: Edge, point: XY): boolean => cross(a, b, poin
 
 const reachesLineOf = (p: Edge, q: Edge): boolean => cross(q.a, q.b, p.a) * cross(q.a, q.b, p.b) <= 0;
 
-/** Whether any two edges cross or touch, other than where one follows the other. */
-export const edgesMeet = (rings: XY[][]): boolean =>
-  rings.length > 0 &&
-  someNearPair(
-    edgeTree(rings.map(edgesOf)),
-    (p, q) => !areAdjacent(p, q) && reachesLineOf(p, q) && reachesLineOf(q, p),
-  );
+const intersect = (p: Edge, q: Edge): boolean => reachesLineOf(p, q) && reachesLineOf(q, p);
+
+/** Rounding to the grid can part a vertex from the edge that it lay on by this much. */
+const ROUNDING = Math.SQRT2;
+
+const endsOn = ({ a, b }: Edge, q: Edge): boolean =>
+  distanceToSegment(a, q.a, q.b) <= ROUNDING || distanceToSegment(b, q.a, q.b) <= ROUNDING;
+
+/** Leaves out the pairs in which one edge follows the other. */
+const somePair = (rings: XY[][], test: (p: Edge, q: Edge) => boolean): boolean =>
+  rings.length > 0 && someNearPair(edgeTree(rings.map(edgesOf)), (p, q) => !areAdjacent(p, q) && test(p, q));
+
+/** Whether any two edges cross or touch. */
+export const edgesMeet = (rings: XY[][]): boolean => somePair(rings, intersect);
+
+/** Whether they do, or may have done before they were rounded to the grid. */
+export const edgesMayMeet = (rings: XY[][]): boolean =>
+  somePair(rings, (p, q) => intersect(p, q) || endsOn(p, q) || endsOn(q, p));
 
 /** The winding number just to the right of an edge, `share` of the way along it, by casting a ray eastwards. */
 export function windingRightOf(tree: BoxTree<Edge>, edge: Edge, share: number): number {

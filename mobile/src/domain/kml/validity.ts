@@ -1,7 +1,7 @@
 import { lonNear, RADIANS } from '@field-mapping/contract/mercator';
 import { boundsOf } from '@/domain/geodesy/bounds';
 import { POSITIVE } from '@/domain/geodesy/crossings';
-import { edgesMeet } from '@/domain/geodesy/edges';
+import { edgesMayMeet } from '@/domain/geodesy/edges';
 import { canEnclose, onGrid, type Vertex } from '@/domain/geodesy/grid';
 import { HAIR } from '@/domain/geodesy/overlay';
 import { offset } from '@/domain/geodesy/perturbation';
@@ -11,6 +11,8 @@ import { trace } from '@/domain/geodesy/tracer';
 import type { LatLon, Patch } from '@/types/geometry';
 
 const DEGREE_M = 111_000;
+/** Keeps a small plot's grid far coarser than the decimals that are written. */
+const LEAST_REACH_M = 1000;
 
 function equirectangularAt(origin: LatLon): Plane {
   const eastM = DEGREE_M * Math.cos(origin.lat * RADIANS);
@@ -32,9 +34,10 @@ function circlesPole(ring: LatLon[]): boolean {
 export function validOnFlatMap(ground: Patch[]): Patch[] {
   const borders = ground.flatMap(bordersOf);
   if (!borders[0] || borders.some(circlesPole)) return ground;
-  const grid = onGrid(borders, equirectangularAt(borders[0][0]!));
+  const grid = onGrid(borders, equirectangularAt(borders[0][0]!), LEAST_REACH_M);
   const rings = grid.rings.filter(canEnclose);
-  if (!edgesMeet(rings)) return ground;
+  const pointsMerged = rings.flat().length < borders.flat().length;
+  if (!pointsMerged && !edgesMayMeet(rings)) return ground;
 
   const { polygons } = trace((size) => rings.map((ring) => offset(ring, -HAIR * size)), POSITIVE);
   const placesOf = (loop: Vertex[]) => loop.map((vertex) => ({ ...vertex.place, ...grid.placeAt(vertex) }));
