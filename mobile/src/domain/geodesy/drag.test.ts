@@ -1,10 +1,11 @@
+import { box } from '@test/rings';
 import { byHand, lobed } from '@test/tracks';
 import { startDrag } from './drag';
 import { measure } from './measure';
 import { onePart, ringAt, ringsOf, withRing } from './parts';
 
 const FIELD = lobed(500, 5000).slice(1);
-const POND = lobed(60, 800).slice(1);
+const POND = lobed(60, 800).slice(1).reverse();
 const parts = onePart(byHand(FIELD), [byHand(POND)]);
 
 test.each([
@@ -29,6 +30,15 @@ test.each([
   });
   expect(ringAt(moved.parts, ring)).toContain(point);
   expect(ringsOf(kind, moved.parts).flat().length).toBeLessThan(600);
+});
+
+test('a drawn cut-out in a long outline stops counting where it is dragged over the boundary', () => {
+  const drawn = onePart(parts[0].outline, [byHand(box(0, 0, 100, 100))]);
+  const grip = { ring: { part: 0, ring: 1 }, index: 2, inserts: false };
+  const moved = startDrag('area', drawn, grip, measure('area', drawn).figures)(byHand([[900, 900]])[0]);
+  const released = measure('area', onePart(parts[0].outline, moved.parts[0].cutouts));
+  expect(moved.figures.areaM2 / released.figures.areaM2).toBeCloseTo(1, 3);
+  expect(moved.approximate).toBe(true);
 });
 
 test('a small shape is exact even when the drag makes it cross itself', () => {
