@@ -15,6 +15,7 @@ const shipsAsModules = [
   'dom(elementtype|handler|utils|-serializer)',
   'entities',
   'any-ascii',
+  'clipper2-ts',
 ];
 
 const common = {

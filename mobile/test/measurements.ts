@@ -8,7 +8,7 @@ import { insertMeasurement } from '@/services/storage/library/measurements';
 import { writeShapes } from '@/services/storage/shapes';
 
 /** A measurement of `points` as it would be saved, with the points beside it. */
-export function measurementOf(kind, points, fields = {}) {
+export function measurementOf(kind, points, fields: Record<string, any> = {}) {
   const createdAt = '2027-01-06T12:00:00.000Z';
   const plain = {
     id: randomUUID(),
@@ -18,12 +18,13 @@ export function measurementOf(kind, points, fields = {}) {
     notes: '',
     method: 'manual',
     path: [],
+    cutouts: [],
   };
   return {
     ...plain,
     kind,
     points,
-    figures: measure(kind, onePart(points)).figures,
+    figures: measure(kind, onePart(points, fields.cutouts)).figures,
     createdAt,
     updatedAt: createdAt,
     ...fields,
@@ -31,7 +32,15 @@ export function measurementOf(kind, points, fields = {}) {
 }
 
 export const streamKml = (measurements, take, units = 'metric') =>
-  writeKml({ name: measurements[0].name, measurements, units, partsOf: async ({ points }) => onePart(points) }, take);
+  writeKml(
+    {
+      name: measurements[0].name,
+      measurements,
+      units,
+      partsOf: async ({ points, cutouts }) => onePart(points, cutouts),
+    },
+    take,
+  );
 
 export async function kmlOf(measurements, units?) {
   let kml = '';
@@ -43,7 +52,7 @@ export async function kmlOf(measurements, units?) {
 export function storeMeasurement(account, kind, places, fields = {}) {
   const points = places.map((place) => ({ elevM: null, accuracyM: null, t: null, afterGap: false, ...place }));
   const measurement = measurementOf(kind, points, fields);
-  const shape = { ...measurement, id: measurement.shapeId, parts: [{ outline: points, cutouts: [] }] };
+  const shape = { ...measurement, id: measurement.shapeId, parts: onePart(points, measurement.cutouts) };
   return write(['library'], async (sql) => {
     await writeShapes(sql, [shape]);
     await insertMeasurement(sql, account, { ...measurement, shape: summaryOf(shape) });

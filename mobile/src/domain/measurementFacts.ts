@@ -1,7 +1,7 @@
 // What is stated about a saved measurement, in the same words on its screen and in its KML.
-import type { Measurement } from '@/types/measurement';
+import type { Figures, Measurement } from '@/types/measurement';
 import { formatDate } from '@/utils/formatDate';
-import { formatLength, formatNumber, type Units } from './units';
+import { formatArea, formatLength, formatNumber, type Units } from './units';
 
 export interface Fact {
   label: string;
@@ -10,15 +10,25 @@ export interface Fact {
 
 export const METHOD_NAMES = { gps: 'GPS', gpsEdited: 'GPS, edited', manual: 'Manual', imported: 'Imported' } as const;
 
+function cutoutFacts({ areaM2, grossAreaM2 }: Figures, units: Units): Fact[] {
+  if (areaM2 === null || grossAreaM2 === null || areaM2 === grossAreaM2) return [];
+  return [
+    { label: 'Gross area', value: formatArea(grossAreaM2, units) },
+    { label: 'Cut out', value: formatArea(grossAreaM2 - areaM2, units) },
+    { label: 'Net area', value: formatArea(areaM2, units) },
+  ];
+}
+
 /** All but the headline. */
 export function factsOf({ figures, method, createdAt }: Measurement, units: Units): Fact[] {
   const { perimeterM, pointCount, bridgedM, closingM } = figures;
   const length = (lengthM: number | null) => (lengthM ? formatLength(lengthM, units) : '');
   return [
+    ...cutoutFacts(figures, units),
     { label: 'Perimeter', value: length(perimeterM) },
     { label: 'Points', value: formatNumber(pointCount) },
     { label: 'Bridged gaps', value: length(bridgedM) },
-    { label: 'Closing edge', value: method === 'gps' ? length(closingM) : '' },
+    { label: 'Closing edge', value: method === 'gps' || method === 'gpsEdited' ? length(closingM) : '' },
     { label: 'Method', value: METHOD_NAMES[method] },
     { label: 'Created', value: formatDate(createdAt) },
   ].filter(({ value }) => value);

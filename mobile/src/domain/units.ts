@@ -11,7 +11,10 @@ export const LENGTH_UNITS = {
   imperial: { short: { name: 'ft', sizeM: FOOT_M }, long: { name: 'mi', sizeM: MILE_M } },
 } as const;
 
-const AREA_UNITS = { metric: { name: 'ha', sizeM2: 10_000 }, imperial: { name: 'ac', sizeM2: 4046.8564224 } } as const;
+export const AREA_UNITS = {
+  metric: { name: 'ha', sizeM2: 10_000 },
+  imperial: { name: 'ac', sizeM2: 4046.8564224 },
+} as const;
 
 /** The unit of speed, and its size in m/s. */
 export const SPEED_UNITS = { metric: { name: 'm/s', size: 1 }, imperial: { name: 'mph', size: 0.44704 } } as const;

@@ -1,10 +1,8 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Sheet } from '@/components/modals/Sheet';
-import { Notice } from '@/components/shared/Notice';
 import { quoted } from '@/domain/library/wording';
 import type { LibraryBrowser } from '@/hooks/library/useLibraryBrowser';
-import { useShareFolder } from '@/hooks/useShareKml';
 import { space } from '@/theme';
 import type { LibraryRow } from '@/types/library';
 import type { LibrarySheet } from '@/types/librarySheet';
@@ -29,7 +27,6 @@ export function RowMenu({ row, browser, onSheet }: Props) {
     close();
     action(row);
   };
-  const { share, busy, failure } = useShareFolder(row, close);
   const chosen = { ids: [id], subject: quoted(name) };
 
   const open: Item = { icon: 'folder-open', label: 'Open', onPress: closing(() => browser.goTo(id)) };
@@ -57,14 +54,13 @@ export function RowMenu({ row, browser, onSheet }: Props) {
       label: 'Duplicate',
       onPress: closing(() => browser.duplicate([id])),
     },
-    isFolder && { icon: 'share', label: 'Share KML', disabled: empty || busy, onPress: share },
     { icon: 'map', label: 'Show on map', disabled: empty, onPress: closing(browser.showOnMap) },
     isFolder && visible,
     { icon: 'delete', label: 'Delete', color: 'danger', onPress: closing(() => browser.remove([id])) },
   ];
 
   return (
-    <Sheet title={name} onClose={close} footer={failure && <Notice text={failure} />}>
+    <Sheet title={name} onClose={close}>
       <View style={styles.grid}>
         {items.map((item) => item && <MenuItem key={item.label} {...item} style={styles.cell} />)}
       </View>

@@ -5,14 +5,14 @@ import { Button } from '@/components/shared/Button';
 import { ButtonRow } from '@/components/shared/ButtonRow';
 import { Notice } from '@/components/shared/Notice';
 import { BelowSnackbars } from '@/components/undo/BelowSnackbars';
-import { useShareMeasurement } from '@/hooks/useShareKml';
+import { useShare } from '@/hooks/useShare';
 import { colors, space } from '@/theme';
 import type { Measurement } from '@/types/measurement';
 
 /** Stays under the thumb while the page scrolls. */
 export function MainActions({ measurement }: { measurement: Measurement }) {
   const navigation = useNavigation();
-  const { share, busy, failure } = useShareMeasurement(measurement);
+  const { asKml, busy, failure } = useShare([measurement.id]);
   // The snackbars count from the screen's edge, so the bar reaches under the home bar.
   const { bottom } = useSafeAreaInsets();
   return (
@@ -26,7 +26,7 @@ export function MainActions({ measurement }: { measurement: Measurement }) {
               look="outlineLight"
               onPress={() => navigation.navigate('Profile', { measurementId: measurement.id })}
             />
-            <Button label="Share KML" icon="share" look="light" disabled={busy} onPress={share} />
+            <Button label="Share KML" icon="share" look="light" disabled={busy} onPress={asKml} />
           </ButtonRow>
         </View>
       </BelowSnackbars>

@@ -2,15 +2,13 @@ import { areaPaths, FillRule, union } from 'clipper2-ts';
 import fc from 'fast-check';
 import { box, partsByHand } from '@test/rings';
 import { slabArea } from '@test/slabArea';
+import { corner, tangledPart } from '@test/tangles';
 import { byHand, lap, lobed, noisyTrack, ORIGIN, passes, repeated } from '@test/tracks';
 import { measure } from './measure';
 import { onePart } from './parts';
 import { planeAt } from './stereographic';
 
 const areaOf = (points) => measure('area', onePart(points)).figures.areaM2;
-
-/** So few places make corners repeat and edges overlap. */
-const corner = fc.tuple(fc.nat(4), fc.nat(4)).map(([x, y]) => [25 * x, 25 * y]);
 
 test('a tangle of repeated corners and overlapping edges has the right area, however often it is gone round', () => {
   fc.assert(
@@ -63,9 +61,8 @@ test.each([
   ['on the antimeridian', { lat: -17, lon: 179.9996 }, 0.05],
   ['round the pole', { lat: 89.9996, lon: 20 }, 0.5],
 ])('any parts with any cut-outs have the right net and gross area %s', (_, origin, toleranceM2) => {
-  const part = fc.array(fc.array(corner, { maxLength: 8 }), { minLength: 1, maxLength: 4 });
   fc.assert(
-    fc.property(fc.array(part, { minLength: 1, maxLength: 4 }), (parts) => {
+    fc.property(fc.array(tangledPart, { minLength: 1, maxLength: 4 }), (parts) => {
       const { areaM2, grossAreaM2 } = measure('area', partsByHand(parts, origin)).figures;
       expect(Math.abs(areaM2 - slabArea(parts))).toBeLessThan(toleranceM2);
       expect(Math.abs(grossAreaM2 - slabArea(parts.map(([outline]) => [outline])))).toBeLessThan(toleranceM2);

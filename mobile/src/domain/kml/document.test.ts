@@ -2,7 +2,6 @@ import { readPlacemarks, signedAreaM2 } from '@test/kml';
 import { kmlOf, measurementOf } from '@test/measurements';
 import { byHand, lap, straight } from '@test/tracks';
 import fc from 'fast-check';
-import { kmlFileName } from './fileName';
 
 const SQUARE = lap(100).slice(0, 4);
 
@@ -167,14 +166,6 @@ describe('text', () => {
       { seed: 5 },
     );
   });
-
-  test.each([
-    ['Plot A', 'Plot-A.kml'],
-    ['A & B <norte> "São João"', 'A-B-norte-Sao-Joao.kml'],
-    ['../../etc/passwd', 'etc-passwd.kml'],
-    ['Große Wiese, Łąka', 'Grosse-Wiese-Laka.kml'],
-    ['北の畑', 'field-mapping.kml'],
-  ])('the file of %s is called %s', (name, file) => expect(kmlFileName(name)).toBe(file));
 });
 
 test('folders nest, each written once, in the order of their names', async () => {

@@ -1,9 +1,9 @@
-import { sortKey } from '@/domain/library/keys';
+import { groupByFolder, type Filed, type FolderGroup } from '@/domain/folderGroups';
 import { factsOf } from '@/domain/measurementFacts';
 import { formatHeadline, formatNumber, formatSmallArea, type Units } from '@/domain/units';
-import type { FolderPath } from '@/types/library';
 import type { Measurement } from '@/types/measurement';
 import type { Part } from '@/types/shape';
+import { extendedData, SCHEMA } from './dataFields';
 import { kmlGeometry, type Vertex } from './geometry';
 import { escapeDescription, escapeMarkup } from './text';
 
@@ -26,7 +26,7 @@ function unknownHeights(points: Vertex[]): string {
   return `The height of ${formatNumber(count)} of the points is not known: 0 stands in for it.`;
 }
 
-function placemark(measurement: Measurement, parts: Part[], units: Units): string {
+function placemark(measurement: Filed, parts: Part[], units: Units): string {
   const { name, notes, figures } = measurement;
   const geometry = kmlGeometry(measurement, parts);
   const headline = formatHeadline(figures, units);
@@ -39,42 +39,30 @@ function placemark(measurement: Measurement, parts: Part[], units: Units): strin
     notes,
   ];
   const description = `<description>${escapeDescription(paragraphs.filter(Boolean).join('\n\n'))}</description>`;
-  return `<Placemark>${nameTag(name)}\n${description}\n<styleUrl>#shape</styleUrl>\n${geometry.xml}\n</Placemark>\n`;
+  return `<Placemark>${nameTag(name)}\n${description}\n<styleUrl>#shape</styleUrl>\n${extendedData(measurement)}\n${geometry.xml}\n</Placemark>\n`;
 }
-
-/** A measurement with the KML Folders that it goes in, outermost first. */
-export type Filed = Measurement & { path: FolderPath };
 
 interface Export {
   name: string;
   measurements: Filed[];
+  /** How many folders at the start of each path lie above what is shared, and get no Folder in the file. */
+  level?: number;
   units: Units;
   /** Called for one measurement at a time, so that only its points are in memory. */
   partsOf(measurement: Measurement): Promise<Part[]>;
 }
 
-/** Keeps the order given within a folder, and puts subfolders first, by name. */
-export async function writeKml({ name, measurements, units, partsOf }: Export, append: (text: string) => void) {
-  async function writeLevel(level: number, contents: Filed[]): Promise<void> {
-    const folders = new Map<string, { name: string; key: string; contents: Filed[] }>();
-    for (const measurement of contents) {
-      const folder = measurement.path[level];
-      if (!folder) continue;
-      if (!folders.has(folder.id))
-        folders.set(folder.id, { name: folder.name, key: sortKey(folder.name), contents: [] });
-      folders.get(folder.id)!.contents.push(measurement);
-    }
-    for (const folder of [...folders.values()].sort((a, b) => (a.key < b.key ? -1 : 1))) {
+export async function writeKml({ name, measurements, level, units, partsOf }: Export, append: (text: string) => void) {
+  async function writeGroup(group: FolderGroup): Promise<void> {
+    for (const folder of group.folders) {
       append(`<Folder>${nameTag(folder.name)}\n`);
-      await writeLevel(level + 1, folder.contents);
+      await writeGroup(folder);
       append('</Folder>\n');
     }
-    for (const measurement of contents.filter(({ path }) => path.length === level)) {
-      append(placemark(measurement, await partsOf(measurement), units));
-    }
+    for (const measurement of group.measurements) append(placemark(measurement, await partsOf(measurement), units));
   }
 
-  append(`${PROLOGUE}<Document>${nameTag(name)}\n${STYLE}\n`);
-  await writeLevel(0, measurements);
+  append(`${PROLOGUE}<Document>${nameTag(name)}\n${STYLE}${SCHEMA}`);
+  await writeGroup(groupByFolder(measurements, level));
   append('</Document>\n</kml>\n');
 }

@@ -1,6 +1,9 @@
 import { signedAreaM2 } from '@test/kml';
 import { kmlOf, measurementOf } from '@test/measurements';
+import { box, partsByHand } from '@test/rings';
+import { tangledPart } from '@test/tangles';
 import { byHand, lap } from '@test/tracks';
+import fc from 'fast-check';
 import { execFileSync, spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -9,18 +12,46 @@ import { join } from 'node:path';
 const SQUARE = lap(100).slice(0, 4);
 const withOgrinfo = spawnSync('ogrinfo', ['--version']).error ? describe.skip : describe;
 
+async function ogrinfo(measurements, ...options) {
+  const folder = mkdtempSync(join(tmpdir(), 'field-mapping-'));
+  const file = join(folder, 'export.kml');
+  writeFileSync(file, await kmlOf(measurements));
+  const listing = execFileSync('ogrinfo', [...options, '-ro', '-q', file], { encoding: 'utf8' });
+  rmSync(folder, { recursive: true });
+  return listing;
+}
+
+withOgrinfo('in SQL', () => {
+  async function select(measurements, query) {
+    const listing = await ogrinfo(measurements, '-dialect', 'sqlite', '-sql', `SELECT ${query}`);
+    return [...listing.matchAll(/\) = (.*)$/gm)].map(([, value]) => value);
+  }
+
+  test('GDAL reads a cut-out as an inner boundary, and the data fields as numbers', async () => {
+    const path = ['A & B', 'Season'].map((name) => ({ id: name, name }));
+    const field = measurementOf('area', byHand(SQUARE), { path, cutouts: [byHand(box(20, 20, 40, 40))] });
+    const fence = measurementOf('distance', byHand(SQUARE), { path });
+    const query =
+      'folder, typeof(max(area_ha)), sum(area_ha), sum(length_m), sum(NumInteriorRings(geometry)) FROM Season';
+    expect(await select([fence, field, field], query)).toEqual(['A & B › Season', 'real', '1.92', '300', '2']);
+  });
+
+  test('GDAL finds a field valid and of the same area, however its cut-outs cross and touch', async () => {
+    const fields = [[SQUARE, box(90, 40, 120, 60)], ...fc.sample(tangledPart, { seed: 5, numRuns: 300 })]
+      .flatMap((part) => partsByHand([part]))
+      .map(({ outline, cutouts }) => measurementOf('area', outline, { name: 'fields', cutouts }))
+      .filter(({ figures, cutouts }) => figures.areaM2 > 0 && cutouts.length > 0);
+    const query = 'count(*) FROM fields WHERE ST_IsValid(geometry) = 1 AND abs(ST_Area(geometry, 1) - area_m2) < 1';
+    expect(await select(fields, query)).toEqual([`${fields.length}`]);
+  });
+});
+
 // GDAL has two readers of KML: Google's libkml and its own.
 withOgrinfo.each(['LIBKML', 'KML'])("GDAL's %s driver", (driver) => {
   /** The features that ogrinfo lists, with their layer, and their rings or line as [lon, lat, height]. */
   async function features(measurements) {
-    const folder = mkdtempSync(join(tmpdir(), 'field-mapping-'));
-    const file = join(folder, 'export.kml');
-    writeFileSync(file, await kmlOf(measurements));
     const skipped = driver === 'KML' ? 'LIBKML' : 'KML';
-    const listing = execFileSync('ogrinfo', ['--config', 'GDAL_SKIP', skipped, '-ro', '-al', '-q', file], {
-      encoding: 'utf8',
-    });
-    rmSync(folder, { recursive: true });
+    const listing = await ogrinfo(measurements, '--config', 'GDAL_SKIP', skipped, '-al');
     return listing
       .split('OGRFeature')
       .slice(1)

@@ -7,3 +7,6 @@ export const escapeMarkup = (text: string): string =>
 /** Viewers render a description as HTML, so its text is escaped for that before it is escaped for XML. */
 export const escapeDescription = (text: string): string =>
   escapeMarkup(escapeMarkup(text).replace(/\r\n?|\n/g, '<br>'));
+
+/** The data field that holds a measurement's notes alone, without the figures that its description adds. */
+export const NOTES_KEY = 'fieldmapping:notes';

@@ -1,6 +1,7 @@
 import { GEOPDFS_FOLDER, INDEX_PATH, KML_PATH, shapesPath, VERSION, type BackupIndex } from '@/domain/backup/format';
 import { FILE_WORK, fileWork, shapeWork } from '@/domain/backup/work';
-import { writeKml, type Filed } from '@/domain/kml/document';
+import type { Filed } from '@/domain/folderGroups';
+import { writeKml } from '@/domain/kml/document';
 import type { Units } from '@/domain/units';
 import { writeZip, type ZipOutput } from '@/domain/zipWriter';
 import { read } from '@/services/storage/database';

@@ -4,13 +4,11 @@ import { storeMeasurement } from '@test/measurements';
 import { watchStatements } from '@test/sqlite';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { read } from '@/services/storage/database';
 import { eraseAccountRecords } from '@/services/storage/library/accountRecords';
-import { readMeasurement } from '@/services/storage/library/measurements';
 import { deleteNodes } from '@/services/storage/library/operations';
 import { elevationsAt } from '@/services/terrain/elevations';
 import { emptyOutbox } from './shareFile';
-import { shareFolder, shareMeasurement } from './shareKml';
+import { shareKml } from './shareKml';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('@/services/terrain/elevations', () => ({ elevationsAt: jest.fn() }));
@@ -20,10 +18,7 @@ const ANA = 'ana@farm.test';
 const sharedFile = () => new File(shareAsync.mock.lastCall[0]);
 const sharedPlacemarks = () => readPlacemarks(sharedFile().textSync());
 
-async function saved(fields) {
-  const id = await addMeasurement(ANA, fields);
-  return read((sql) => readMeasurement(sql, ANA, id));
-}
+const share = (...ids) => shareKml({ account: ANA, ids, units: 'metric' });
 
 beforeEach(() => elevationsAt.mockReset().mockImplementation(async (places) => places.map(() => null)));
 afterEach(() => {
@@ -36,7 +31,7 @@ test('the share sheet is given a whole .kml file in the cache, with an ASCII nam
   const name = 'A & B <norte> "São João"';
   let whenOpened;
   shareAsync.mockImplementation(async () => (whenOpened = sharedPlacemarks()));
-  await shareMeasurement(await saved({ name, pointCount: 4 }), 'metric');
+  await share(await addMeasurement(ANA, { name, pointCount: 4 }));
 
   expect(shareAsync.mock.calls).toEqual([
     [
@@ -52,12 +47,12 @@ test('the share sheet is given a whole .kml file in the cache, with an ASCII nam
 });
 
 test('the file outlives the share sheet, until the next share or an erasure', async () => {
-  const plot = await saved({ name: 'Plot A' });
-  await shareMeasurement(plot, 'metric');
+  const plot = await addMeasurement(ANA, { name: 'Plot A' });
+  await share(plot);
   const first = sharedFile();
   expect(first.exists).toBe(true);
 
-  await shareMeasurement(plot, 'metric');
+  await share(plot);
   expect([first.exists, sharedFile().exists]).toEqual([false, true]);
   emptyOutbox();
   expect(sharedFile().exists).toBe(false);
@@ -71,7 +66,7 @@ test('a folder shares what it holds at every level, and nothing deleted or outsi
     },
   });
   await deleteNodes(ANA, [ids.Gone]);
-  await shareFolder(ANA, { id: ids.Silva, name: 'Silva' }, 'metric');
+  await share(ids.Silva);
 
   expect(sharedFile().name).toBe('Silva.kml');
   expect(sharedPlacemarks().map(({ folders, name, geometry }) => [...folders, name, geometry])).toEqual([
@@ -81,12 +76,19 @@ test('a folder shares what it holds at every level, and nothing deleted or outsi
   ]);
 });
 
+test('a selection is named after the folder round it, and keeps the folders that tell its rows apart', async () => {
+  const ids = await addTree(ANA, { 'Top/': { 'Lima/': { '2026/': { Old: {}, Left: {} }, '2027/': { New: {} } } } });
+  await share(ids.Old, ids[2027], ids.New);
+
+  expect(sharedFile().name).toBe('Lima.kml');
+  expect(sharedPlacemarks().map(({ folders, name }) => [...folders, name].join('/'))).toEqual(['2026/Old', '2027/New']);
+  expect(sharedFile().textSync()).toContain('<SimpleData name="folder">Top › Lima › 2026</SimpleData>');
+});
+
 test("a folder with no measurements, or another account's, is refused", async () => {
   const ids = await addTree(ANA, { 'Empty/': {}, 'Private/': { Plot: {} } });
-  await expect(shareFolder(ANA, { id: ids.Empty, name: 'Empty' }, 'metric')).rejects.toThrow(
-    '“Empty” holds no measurements',
-  );
-  await expect(shareFolder('bo@farm.test', { id: ids.Private, name: 'x' }, 'metric')).rejects.toThrow(
+  await expect(share(ids.Empty)).rejects.toThrow('“Empty” holds no measurements');
+  await expect(shareKml({ account: 'bo@farm.test', ids: [ids.Private], units: 'metric' })).rejects.toThrow(
     'no measurements',
   );
   expect(shareAsync).not.toHaveBeenCalled();
@@ -97,20 +99,25 @@ describe('a vertex that was saved with no height', () => {
     { lat: 1, lon: 1, elevM: 12 },
     { lat: 1.001, lon: 1 },
   ];
+  const WALK = LINE.map((point) => ({ ...point, accuracyM: 3, t: '2027-01-06T12:00:00.000Z' }));
   const sharedHeights = () => sharedPlacemarks().map(({ paths }) => paths[0].map(([, , heightM]) => heightM));
 
   async function folderOf(...methods) {
     const { Lines: id } = await addTree(ANA, { 'Lines/': {} });
     for (const [name, method] of methods.entries())
-      await storeMeasurement(ANA, 'distance', LINE, { name: `${name}`, method, folderId: id });
-    return { id, name: 'Lines' };
+      await storeMeasurement(ANA, 'distance', method === 'gps' ? WALK : LINE, {
+        name: `${name}`,
+        method,
+        folderId: id,
+      });
+    return id;
   }
 
   afterEach(() => eraseAccountRecords(ANA));
 
   test("is shared with the terrain's, which a walk's point is not", async () => {
     elevationsAt.mockResolvedValue([571.5]);
-    await shareFolder(ANA, await folderOf('manual', 'gps'), 'metric');
+    await share(await folderOf('manual', 'gps'));
     expect(sharedHeights()).toEqual([
       [12, 571.5],
       [12, 0],
@@ -119,9 +126,9 @@ describe('a vertex that was saved with no height', () => {
 
   test('holds up a share once, for 4 s, when the connection stalls', async () => {
     const folder = await folderOf('manual', 'manual');
-    jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+    jest.useFakeTimers({ advanceTimers: true, doNotFake: ['setImmediate', 'nextTick'] });
     elevationsAt.mockImplementation(() => new Promise(() => jest.advanceTimersByTime(4000)));
-    await shareFolder(ANA, folder, 'metric');
+    await share(folder);
     expect(elevationsAt).toHaveBeenCalledTimes(1);
     expect(sharedPlacemarks()[1].description).toContain('is not known');
   });
@@ -133,6 +140,6 @@ test('a failed read never sends half a file', async () => {
   watchStatements((sql) => {
     if (sql.includes('FROM points') && ++reads === 2) throw new Error('disk I/O error');
   });
-  await expect(shareFolder(ANA, { id: ids.Costa, name: 'Costa' }, 'metric')).rejects.toThrow('disk I/O error');
+  await expect(share(ids.Costa)).rejects.toThrow('disk I/O error');
   expect(shareAsync).not.toHaveBeenCalled();
 });

@@ -3,7 +3,7 @@ import { read } from '../database';
 import { countAccountRecords, eraseAccountRecords } from './accountRecords';
 import { readRecentDestinations } from './destinations';
 import { readChildIds, readSubfolders, readTreeRows, saveSortOrder } from './lists';
-import { readFolderMeasurements, readMeasurement, readOutlinesInView, saveNotes } from './measurements';
+import { readFiledMeasurements, readMeasurement, readOutlinesInView, saveNotes } from './measurements';
 import { createFolder, setFolderHidden, setFolderOpen } from './nodes';
 import { deleteNodes, moveNodes, renameNode } from './operations';
 import { readSaveDefaults } from './saveDefaults';
@@ -139,10 +139,13 @@ test('the last three live folders that were moved to are remembered', async () =
   expect((await read((sql) => readRecentDestinations(sql, ANA))).map(names)).toEqual([['D'], ['B']]);
 });
 
-test('a folder is read for sharing with the paths inside it', async () => {
+test('a folder is read for sharing with each measurement’s path', async () => {
   const ids = await addTree(ANA, { 'Top/': { 'A/': { b: {}, 'C/': { a: {} } }, outside: {} } });
-  const rows = await read((sql) => readFolderMeasurements(sql, ANA, ids.A));
-  expect(rows.map((row) => [row.name, ...names(row.path)])).toEqual([['a', 'C'], ['b']]);
+  const rows = await read((sql) => readFiledMeasurements(sql, ANA, [ids.A]));
+  expect(rows.map((row) => [row.name, ...names(row.path)])).toEqual([
+    ['a', 'Top', 'A', 'C'],
+    ['b', 'Top', 'A'],
+  ]);
 });
 
 test("an account can neither see, change nor erase another's rows", async () => {

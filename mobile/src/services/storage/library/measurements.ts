@@ -1,3 +1,4 @@
+import type { Filed } from '@/domain/folderGroups';
 import { endOf } from '@/domain/library/folderTree';
 import { searchKey } from '@/domain/library/keys';
 import { validNotes } from '@/domain/library/names';
@@ -12,7 +13,7 @@ import { insertNode } from './nodes';
 import { protectChange } from './offers';
 import { rememberSave } from './saveDefaults';
 import { attachMeasurements, sizeOf } from './shapeRows';
-import { readPaths, SUBTREE } from './tree';
+import { parentsOf, readPaths, SUBTREE } from './tree';
 
 interface NewMeasurement extends Pick<Measurement, 'id' | 'folderId' | 'name' | 'notes' | 'createdAt'> {
   shape: ShapeSummary;
@@ -59,20 +60,15 @@ export async function readMeasurement(sql: Sql, account: string, id: string): Pr
   return row && unpack(row);
 }
 
-/** The measurements at every level of a folder, by name, each with the folders between that one and itself. */
-export async function readFolderMeasurements(
-  sql: Sql,
-  account: string,
-  folderId: string,
-): Promise<(Measurement & { path: FolderPath })[]> {
+/** The measurements among the rows `outermostIds` and at every level inside them, by name. */
+export async function readFiledMeasurements(sql: Sql, account: string, outermostIds: string[]): Promise<Filed[]> {
   const rows = await sql.all<StoredMeasurement>(
     `WITH RECURSIVE ${SUBTREE} SELECT ${MEASUREMENT} FROM subtree
      CROSS JOIN nodes n ON n.rowid = subtree.row ${WITH_SHAPE} ORDER BY n.sort_key, n.rowid`,
-    [account, JSON.stringify([folderId])],
+    [account, JSON.stringify(outermostIds)],
   );
-  const pathTo = await readPaths(sql, account, [folderId, ...rows.map((row) => row.folderId)]);
-  const levels = pathTo(folderId).length;
-  return rows.map((row) => ({ ...unpack(row), path: pathTo(row.folderId).slice(levels) }));
+  const pathTo = await readPaths(sql, account, parentsOf(rows));
+  return rows.map((row) => ({ ...unpack(row), path: pathTo(row.folderId) }));
 }
 
 /**
