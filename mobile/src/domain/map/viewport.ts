@@ -1,11 +1,15 @@
 import { latAt, lonAt, lonNear, metresPerPixel, TILE_PX, worldX, worldY } from '@field-mapping/contract/mercator';
 import type { Bounds, LatLon } from '@/types/geometry';
 import type { Camera, ScreenPoint, Size, Viewport } from '@/types/map';
+import { distance } from '../plane';
 import { formatNumber, LENGTH_UNITS, type Units } from '../units';
 
 export const MIN_ZOOM = 2;
 const CLOSEST_FIT_ZOOM = 19;
 const FIT_SHARE = 0.8;
+
+/** A finger that moves less than this has tapped. */
+export const TAP_SLOP_PX = 8;
 
 export const WHOLE_WORLD: Camera = { lat: 15, lon: 0, zoom: 2 };
 
@@ -35,7 +39,17 @@ export function toPlace(view: Viewport, { x, y }: ScreenPoint): LatLon {
 export const isInView = (view: Viewport, { x, y }: ScreenPoint, marginPx = 0): boolean =>
   x >= -marginPx && x <= view.width + marginPx && y >= -marginPx && y <= view.height + marginPx;
 
-export const pixelsBetween = (a: ScreenPoint, b: ScreenPoint): number => Math.hypot(a.x - b.x, a.y - b.y);
+export const diagonalPx = ({ zoom }: Camera, { north, south, east, west }: Bounds): number =>
+  Math.hypot((east - west) / 360, worldY(south) - worldY(north)) * worldPx(zoom);
+
+export const middleOf = ({ width, height }: Size): ScreenPoint => ({ x: width / 2, y: height / 2 });
+
+/** A resized map shifts by a pixel or two, and a pan moves it by more. */
+export const isCentredOn = (view: Viewport, place: LatLon): boolean =>
+  distance(toScreen(view, place), middleOf(view)) <= 4;
+
+/** From the middle to a corner. */
+export const radiusPx = ({ width, height }: Size): number => Math.hypot(width, height) / 2;
 
 export const showsAll = (view: Viewport, { north, south, east, west }: Bounds): boolean =>
   isInView(view, toScreen(view, { lat: north, lon: west })) &&
@@ -45,6 +59,21 @@ export function boundsInView(view: Viewport, marginPx = 0): Bounds {
   const { lat: north, lon: west } = toPlace(view, { x: -marginPx, y: -marginPx });
   const { lat: south } = toPlace(view, { x: 0, y: view.height + marginPx });
   return { north, south, west, east: west + Math.min(1, (view.width + 2 * marginPx) / worldPx(view.zoom)) * 360 };
+}
+
+/** The shapes whose bounds come within `reachPx` of `at`. */
+export function shapesNear<T extends { bounds: Bounds }>(
+  view: Viewport,
+  at: ScreenPoint,
+  reachPx: number,
+  shapes: T[],
+): T[] {
+  const { north, south, east, west } = boundsInView({ ...view, ...toPlace(view, at), width: 0, height: 0 }, reachPx);
+  return shapes.filter(({ bounds }) => {
+    if (bounds.south > north || bounds.north < south) return false;
+    const turnDeg = lonNear(west, (bounds.west + bounds.east) / 2) - west;
+    return bounds.west <= east + turnDeg && bounds.east >= west + turnDeg;
+  });
 }
 
 export const centreOf = ({ north, south, east, west }: Bounds): LatLon => ({

@@ -1,0 +1,60 @@
+import { lonNear } from '@field-mapping/contract/mercator';
+import type { Bounds, LatLon } from '@/types/geometry';
+import type { ScreenPoint, Viewport } from '@/types/map';
+import { distance, distanceToSegment } from '../plane';
+import { onScreen } from './stripTree';
+
+export const SNAP_PX = 12;
+
+/** A saved shape's true points. */
+export interface SnapTarget {
+  bounds: Bounds;
+  closed: boolean;
+  rings: LatLon[][];
+}
+
+export interface Snap {
+  place: LatLon;
+  to: 'corner' | 'edge';
+  offPx: number;
+}
+
+export const samePlace = (a?: LatLon, b?: LatLon): boolean => !!a && !!b && a.lat === b.lat && a.lon === b.lon;
+
+/** Whether a moving point has just caught on something. Sliding along an edge is nothing new. */
+export const isNewSnap = (snap: Snap | null, before: Snap | null): boolean =>
+  snap !== null && (before === null || (snap.to === 'corner' && !samePlace(snap.place, before.place)));
+
+/** Straight in degrees, as a GIS reads a KML edge, so that it finds the place on the neighbour's boundary. */
+const placeAlong = (a: LatLon, b: LatLon, share: number): LatLon => ({
+  lat: a.lat + (b.lat - a.lat) * share,
+  lon: lonNear(a.lon + lonNear(b.lon - a.lon) * share),
+});
+
+/** The nearest corner within reach of `at`, or else the nearest place on an edge. */
+export function snapAt(view: Viewport, at: ScreenPoint, targets: SnapTarget[]): Snap | null {
+  let corner: Snap | null = null;
+  let edge: Snap | null = null;
+  const beats = (best: Snap | null, offPx: number) => offPx < (best?.offPx ?? SNAP_PX);
+
+  for (const { rings, closed } of targets) {
+    for (const ring of rings) {
+      const line = onScreen(view, ring);
+      for (const index of line.near(at, SNAP_PX)) {
+        const from = line.at(index);
+        const cornerPx = distance(at, from);
+        const { lat, lon } = ring[index]!;
+        if (beats(corner, cornerPx)) corner = { place: { lat, lon }, to: 'corner', offPx: cornerPx };
+
+        const next = (index + 1) % ring.length;
+        if (corner || (next === 0 && !closed)) continue;
+        const to = line.at(next);
+        const offPx = distanceToSegment(at, from, to);
+        if (!beats(edge, offPx) || distance(at, to) < SNAP_PX) continue;
+        const share = Math.sqrt(cornerPx ** 2 - offPx ** 2) / distance(from, to);
+        edge = { place: placeAlong(ring[index]!, ring[next]!, share), to: 'edge', offPx };
+      }
+    }
+  }
+  return corner ?? edge;
+}
