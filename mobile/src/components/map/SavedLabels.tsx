@@ -1,23 +1,45 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/shared/Text';
+import { useSettings } from '@/contexts/SettingsContext';
 import { labelsOf } from '@/domain/map/labels';
+import { formatSize } from '@/domain/units';
 import { colors, space } from '@/theme';
 import type { SavedOutline } from '@/types/library';
+import { centredAt } from './Surface/centredAt';
 import { useSettledViewport } from './Surface/ViewportContext';
 
-/** The names of the saved measurements that are large enough on screen to carry one. */
-export const SavedLabels = memo(function SavedLabels({ outlines }: { outlines: SavedOutline[] }) {
-  return labelsOf(useSettledViewport(), outlines).map(({ id, name, x, y, widthPx }) => (
-    <View key={id} style={[styles.frame, { left: x - widthPx / 2, top: y - 10, width: widthPx }]}>
-      <Text size="caption" color="onDark" bold numberOfLines={1} style={styles.label}>
-        {name}
-      </Text>
-    </View>
-  ));
+interface Props {
+  outlines: SavedOutline[];
+  shownId?: string;
+}
+
+/** The names and sizes of the saved measurements that are large enough on screen to carry them. */
+export const SavedLabels = memo(function SavedLabels({ outlines, shownId }: Props) {
+  const { units } = useSettings().settings;
+  return labelsOf(useSettledViewport(), outlines, shownId).map(({ saved, withSize, width, height, ...at }) => {
+    const shown = saved.id === shownId;
+    const line = { size: 'caption', color: shown ? 'ink' : 'onDark', numberOfLines: 1, tight: true } as const;
+    return (
+      <View key={saved.id} style={centredAt(at, width, height)}>
+        <View testID={shown ? 'shown-label' : 'saved-label'} style={[styles.label, shown && styles.shown]}>
+          <Text {...line} bold>
+            {saved.name}
+          </Text>
+          {withSize && <Text {...line}>{formatSize(saved, units)}</Text>}
+        </View>
+      </View>
+    );
+  });
 });
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', alignItems: 'center', pointerEvents: 'none' },
-  label: { maxWidth: '100%', paddingHorizontal: space.xs, borderRadius: space.xs, backgroundColor: colors.ink },
+  label: {
+    maxWidth: '100%',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: space.xs,
+    backgroundColor: colors.ink,
+  },
+  shown: { backgroundColor: colors.warning },
 });

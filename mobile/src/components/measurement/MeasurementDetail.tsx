@@ -18,7 +18,7 @@ export function MeasurementDetail({ measurement }: { measurement: Measurement })
   const stored = useShapeParts(shapeId);
   const points = useCompletedParts(shapeId, stored.data)?.[0]?.outline;
   const preview = useMemo(
-    () => stored.data?.[0] && previewOf({ kind, method }, stored.data[0].outline),
+    () => stored.data?.[0] && previewOf({ kind, method }, stored.data),
     [kind, method, stored.data],
   );
   const [edit, setEdit] = useState<Edit | null>(null);

@@ -16,7 +16,7 @@ const PIN_PX = 28;
 /** The shape with its start, and the place that is marked on the chart. */
 export function ProfileMap({ shape, mark }: { shape: ProfiledShape; mark?: LatLon }) {
   const map = useRef<MapControl>(null);
-  const preview = useMemo(() => previewOf(shape, shape.parts[0]?.outline ?? []), [shape]);
+  const preview = useMemo(() => previewOf(shape, shape.parts), [shape]);
   // The panel grows when the terrain arrives, and the map that is left shows the whole line again.
   const [mapHeight, setMapHeight] = useState(0);
   const fit = useMemo(() => ({ ...preview.fit, mapHeight }), [preview, mapHeight]);

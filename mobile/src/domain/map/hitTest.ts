@@ -1,35 +1,30 @@
 import type { SavedOutline } from '@/types/library';
 import type { ScreenPoint, Viewport } from '@/types/map';
-import { distanceToSegment, cross } from '@/domain/plane';
-import { toPlace, toScreen } from './viewport';
+import { distanceToSegment } from '../plane';
+import { spansAt } from './spans';
+import { diagonalPx, shapesNear, toScreen } from './viewport';
 
 const REACH_PX = 20;
 
-function windsAround(ring: ScreenPoint[], at: ScreenPoint): boolean {
-  let winding = 0;
-  ring.forEach((from, index) => {
-    const to = ring[(index + 1) % ring.length] ?? from;
-    if (from.y <= at.y && to.y > at.y && cross(from, to, at) > 0) winding++;
-    if (from.y > at.y && to.y <= at.y && cross(from, to, at) < 0) winding--;
-  });
-  return winding !== 0;
-}
+/**
+ * What a tap may mean: the lines under the finger and then the areas around it, smallest first. Where there are none,
+ * the areas whose edge is within reach.
+ */
+export function outlinesAt(view: Viewport, at: ScreenPoint, outlines: SavedOutline[]): SavedOutline[] {
+  const passesNear = ({ kind, outline }: SavedOutline) =>
+    outline.lines.some((places) => {
+      const line = places.map((place) => toScreen(view, place));
+      const closing = kind === 'area' ? line[0] : undefined;
+      return line.some((from, index) => distanceToSegment(at, from, line[index + 1] ?? closing ?? from) <= REACH_PX);
+    });
+  const surrounds = ({ outline }: SavedOutline) =>
+    spansAt(view, at.y, outline).some(({ left, right }) => left <= at.x && at.x <= right);
 
-const extent = ({ bounds: { north, south, east, west } }: SavedOutline): number => north - south + east - west;
-
-/** What a tap means: a line under the finger, else the smallest area around it, else an area's edge within reach. */
-export function outlineAt(view: Viewport, at: ScreenPoint, outlines: SavedOutline[]): SavedOutline | undefined {
-  const latitudeAt = (y: number) => toPlace(view, { x: at.x, y }).lat;
-  const [above, below] = [latitudeAt(at.y - REACH_PX), latitudeAt(at.y + REACH_PX)];
-  const level = outlines.filter(({ bounds }) => bounds.south <= above && bounds.north >= below);
-  const hits = level.flatMap((saved) => {
-    const line = saved.outline.lines[0]!.map((place) => toScreen(view, place));
-    if (saved.kind === 'area' && windsAround(line, at)) return { saved, rank: 1 };
-    const closing = saved.kind === 'area' ? line[0] : undefined;
-    const near = line.some(
-      (from, index) => distanceToSegment(at, from, line[index + 1] ?? closing ?? from) <= REACH_PX,
-    );
-    return near ? { saved, rank: saved.kind === 'area' ? 2 : 0 } : [];
-  });
-  return hits.sort((a, b) => a.rank - b.rank || extent(a.saved) - extent(b.saved))[0]?.saved;
+  const near = shapesNear(view, at, REACH_PX, outlines).sort(
+    (a, b) => diagonalPx(view, a.bounds) - diagonalPx(view, b.bounds),
+  );
+  const areas = near.filter(({ kind }) => kind === 'area');
+  const lines = near.filter(({ kind }) => kind === 'distance');
+  const hits = [...lines.filter(passesNear), ...areas.filter(surrounds)];
+  return hits.length > 0 ? hits : areas.filter(passesNear);
 }

@@ -1,43 +1,64 @@
-import type { NamedNode, SavedOutline } from '@/types/library';
-import type { ScreenPoint, Viewport } from '@/types/map';
-import { lerp } from '@/domain/plane';
-import { centreOf, isInView, pixelsBetween, toScreen } from './viewport';
+import type { SavedOutline } from '@/types/library';
+import type { ScreenPoint, Size, Viewport } from '@/types/map';
+import { lerp } from '../plane';
+import { spansAt } from './spans';
+import { centreOf, diagonalPx, isInView, toScreen } from './viewport';
 
 const LEAST_DIAGONAL_PX = 80;
+const NARROWEST_PX = 56;
 const WIDEST_PX = 140;
-const HEIGHT_PX = 24;
+const LINE_PX = 18;
+/** A shape with less room than this across carries its name alone. */
+const ROOM_FOR_SIZE_PX = 64;
+/** The rows tried for an area's label, as shares of its height. */
+const ROWS = [0.5, 0.25, 0.75];
 
-interface Label extends NamedNode, ScreenPoint {
-  widthPx: number;
+/** A box on screen, placed by its middle. */
+export type Frame = ScreenPoint & Size;
+
+export const framesOverlap = (a: Frame, b: Frame): boolean =>
+  Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2;
+
+interface Label extends Frame {
+  saved: SavedOutline;
+  withSize: boolean;
 }
 
-function anchorOf(view: Viewport, { kind, bounds, outline }: SavedOutline): ScreenPoint {
+type Anchor = ScreenPoint & { roomPx: number };
+
+/** On the area's own ground, which the middle of its bounds is not for an L or a field around a pond. */
+function areaAnchor(view: Viewport, { bounds, outline }: SavedOutline): Anchor {
+  const rowOf = (lat: number) => toScreen(view, { lat, lon: view.lon }).y;
+  const [top, bottom] = [rowOf(bounds.north), rowOf(bounds.south)];
+  let best = { ...toScreen(view, centreOf(bounds)), roomPx: 0 };
+  for (const share of ROWS) {
+    const y = top + (bottom - top) * share;
+    // Only a much wider row is worth leaving the middle for.
+    const neededPx = best.roomPx * 1.6;
+    for (const { left, right } of spansAt(view, y, outline)) {
+      if (right - left > Math.max(neededPx, best.roomPx)) best = { x: (left + right) / 2, y, roomPx: right - left };
+    }
+  }
+  return best;
+}
+
+function lineAnchor(view: Viewport, { bounds, outline }: SavedOutline): Anchor {
   const line = outline.lines[0]!;
-  const [before, after] = [line[Math.floor((line.length - 1) / 2)], line[Math.floor(line.length / 2)]];
-  return kind === 'distance' && before && after
-    ? lerp(toScreen(view, before), toScreen(view, after), 0.5)
-    : toScreen(view, centreOf(bounds));
+  const [before, after] = [line[(line.length - 1) >> 1]!, line[line.length >> 1]!];
+  return { ...lerp(toScreen(view, before), toScreen(view, after), 0.5), roomPx: diagonalPx(view, bounds) * 0.8 };
 }
 
-/** Where names go: on shapes that have room for one, and never over each other. */
-export function labelsOf(view: Viewport, outlines: SavedOutline[]): Label[] {
+/** Where names go: on shapes that have room for one, and never over each other. The shape `shownId` always has its own. */
+export function labelsOf(view: Viewport, outlines: SavedOutline[], shownId?: string): Label[] {
+  const shown = outlines.filter(({ id }) => id === shownId);
+  const large = outlines.filter(({ id, bounds }) => id !== shownId && diagonalPx(view, bounds) >= LEAST_DIAGONAL_PX);
   const labels: Label[] = [];
-  for (const saved of outlines) {
-    const { north, south, east, west } = saved.bounds;
-    const diagonalPx = pixelsBetween(
-      toScreen(view, { lat: north, lon: west }),
-      toScreen(view, { lat: south, lon: east }),
-    );
-    if (diagonalPx < LEAST_DIAGONAL_PX) continue;
-    const label = {
-      id: saved.id,
-      name: saved.name,
-      ...anchorOf(view, saved),
-      widthPx: Math.min(diagonalPx * 0.8, WIDEST_PX),
-    };
-    const covers = ({ x, y, widthPx }: Label) =>
-      Math.abs(x - label.x) < (widthPx + label.widthPx) / 2 && Math.abs(y - label.y) < HEIGHT_PX;
-    if (isInView(view, label) && !labels.some(covers)) labels.push(label);
+  for (const saved of [...shown, ...large]) {
+    const { roomPx, ...at } = (saved.kind === 'area' ? areaAnchor : lineAnchor)(view, saved);
+    const width = saved.id === shownId ? WIDEST_PX : Math.max(NARROWEST_PX, Math.min(roomPx, WIDEST_PX));
+    const withSize = width >= ROOM_FOR_SIZE_PX;
+    const label = { ...at, width: Math.floor(width), height: (withSize ? 2 : 1) * LINE_PX, saved, withSize };
+    if (isInView(view, label) && !labels.some((other) => framesOverlap(other, label))) labels.push(label);
   }
   return labels;
 }

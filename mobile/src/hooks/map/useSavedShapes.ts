@@ -3,6 +3,7 @@ import { useMemo, useRef, useState } from 'react';
 import { shapesOf } from '@/domain/map/shapesOf';
 import { boundsInView } from '@/domain/map/viewport';
 import { readOutlinesInView } from '@/services/storage/library/measurements';
+import { readPaths } from '@/services/storage/library/tree';
 import type { Bounds } from '@/types/geometry';
 import type { Outline, SavedOutline } from '@/types/library';
 import type { MapShape, Viewport } from '@/types/map';
@@ -17,14 +18,16 @@ const drawings = new WeakMap<Outline, MapShape[]>();
 
 /** Handing the map the same objects again spares it drawing them anew after each pan. */
 function drawingOf({ id, kind, outline }: SavedOutline): MapShape[] {
-  const shapes =
-    drawings.get(outline) ?? shapesOf({ id, kind, role: 'saved', line: outline.lines[0]!, ground: outline.ground });
+  const shapes = drawings.get(outline) ?? shapesOf({ id, kind, role: 'saved', ...outline });
   drawings.set(outline, shapes);
   return shapes;
 }
 
-/** The saved measurements around the view that `showAround` was last given. */
-export function useSavedShapes() {
+/**
+ * The saved measurements around the view that `showAround` was last given. `shownId` is highlighted, and `editedId` is
+ * left out, since the draft stands in its place.
+ */
+export function useSavedShapes({ shownId, editedId }: { shownId?: string; editedId?: string }) {
   const [bounds, setBounds] = useState<Bounds | null>(null);
   const known = useRef<Map<string, Outline>>(undefined);
   const query = useLibraryQuery(
@@ -37,11 +40,22 @@ export function useSavedShapes() {
     // It waits while the map is not showing, so that work in the Library does not queue behind it.
     { enabled: useIsFocused(), steady: true, structuralSharing: false },
   );
-  const outlines = query.data ?? NONE;
+  const outlines = useMemo(() => (query.data ?? NONE).filter(({ id }) => id !== editedId), [query.data, editedId]);
+  const shapes = useMemo(() => {
+    const shown = outlines.find(({ id }) => id === shownId);
+    const others = outlines.filter((saved) => saved !== shown).flatMap(drawingOf);
+    return shown ? [...others, ...shapesOf({ ...shown, ...shown.outline, role: 'shown' })] : others;
+  }, [outlines, shownId]);
   return {
     outlines,
-    shapes: useMemo(() => outlines.flatMap(drawingOf), [outlines]),
+    shapes,
     retry: query.isError ? () => void query.refetch() : undefined,
     showAround: (view: Viewport) => setBounds(boundsInView(view, MARGIN_PX)),
   };
+}
+
+/** Gives the path to each of these measurements' folders. */
+export function usePathsOf(outlines: SavedOutline[]) {
+  const folderIds = outlines.map(({ folderId }) => folderId);
+  return useLibraryQuery(['paths', folderIds], (sql, account) => readPaths(sql, account, folderIds));
 }

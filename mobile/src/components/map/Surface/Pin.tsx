@@ -1,6 +1,7 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { isInView, toScreen } from '@/domain/map/viewport';
 import type { LatLon } from '@/types/geometry';
+import { centredAt } from './centredAt';
 import { useLiveViewport } from './ViewportContext';
 
 interface Props extends ViewProps {
@@ -14,15 +15,9 @@ export function Pin({ place, label, sizePx, style, children }: Props) {
   const view = useLiveViewport();
   const at = toScreen(view, place);
   if (!isInView(view, at, sizePx)) return null;
-  const half = sizePx / 2;
-  const frame = { left: at.x - half, top: at.y - half, width: sizePx, height: sizePx, borderRadius: half };
   return (
-    <View accessible role="img" aria-label={label} style={[styles.pin, frame, style]}>
+    <View accessible role="img" aria-label={label} style={[centredAt(at, sizePx), { borderRadius: sizePx / 2 }, style]}>
       {children}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  pin: { position: 'absolute', alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-});
