@@ -64,6 +64,8 @@ export interface MapCanvasProps {
   shapes: MapShape[];
   /** Whether fingers pan and zoom the map. */
   movable: boolean;
+  /** Whether taps place points, so that each counts at once and two quick ones do not zoom. */
+  placing: boolean;
   onTap(place: LatLon): void;
   /** `settled` is false while the map is still moving. */
   onCamera(camera: Camera, settled: boolean): void;

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useImperativeHandle, useMemo, useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { Platform, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useBaseTiles } from '@/hooks/map/useBaseTiles';
 import { useMapCamera, type CameraOptions, type MapControl } from '@/hooks/map/useMapCamera';
 import { colors } from '@/theme';
@@ -16,6 +16,7 @@ interface Props extends CameraOptions {
   shapes: MapShape[];
   overlays?: TileOverlay[];
   movable?: boolean;
+  placing?: boolean;
   crossings?: LatLon[];
   onTap?(place: LatLon): void;
   /** Views above the map, which can read its viewport. */
@@ -47,6 +48,7 @@ function SizedMap({
   shapes,
   overlays = NONE,
   movable = false,
+  placing = false,
   onTap = ignore,
   ...props
 }: Props & { size: Size; base: BaseTiles }) {
@@ -60,7 +62,7 @@ function SizedMap({
   return (
     <SettledViewport value={settledView}>
       <LiveViewport value={liveView}>
-        {focused && <MapCanvas {...{ ...canvas, size, base, overlays, shapes, movable, onTap }} />}
+        {focused && <MapCanvas {...{ ...canvas, size, base, overlays, shapes, movable, placing, onTap }} />}
         <Crossings places={props.crossings ?? NONE} />
         <Legend />
         {props.children}
@@ -69,4 +71,7 @@ function SizedMap({
   );
 }
 
-const styles = StyleSheet.create({ surface: { flex: 1, overflow: 'hidden', backgroundColor: colors.rule } });
+// A browser scrolls a box whose overflow is only hidden, to bring a focused handle at its edge into view.
+const overflow = (Platform.OS === 'web' ? 'clip' : 'hidden') as 'hidden';
+
+const styles = StyleSheet.create({ surface: { flex: 1, overflow, backgroundColor: colors.rule } });

@@ -1,10 +1,11 @@
 import { memo } from 'react';
-import { Platform, StyleSheet } from 'react-native';
-import MapView, { UrlTile, type MapPressEvent } from 'react-native-maps';
+import { Platform, StyleSheet, View } from 'react-native';
+import MapView, { UrlTile } from 'react-native-maps';
 import { MAX_ZOOM, TILE_PX } from '@field-mapping/contract/mercator';
 import type { MapCanvasProps } from '@/types/map';
 import { NativeShape } from './NativeShape';
 import { useNativeCamera } from './useNativeCamera';
+import { useNativeTaps } from './useNativeTaps';
 
 const TILE_MAX_AGE_S = 7 * 24 * 3600;
 /** Android orders by z-index, and shapes stand at 0 and above. */
@@ -17,57 +18,54 @@ const TILES = { tileSize: TILE_PX, maximumZ: MAX_ZOOM + 4 };
 const keyAbove = (below: string[]): string => (Platform.OS === 'ios' ? below.join() : '');
 
 export const MapCanvas = memo(function MapCanvas(props: MapCanvasProps) {
-  const { base, overlays, shapes, movable, onTap } = props;
+  const { base, overlays, shapes, movable } = props;
+  const { frameProps, mapProps } = useNativeTaps(props);
   const layerStates = [base.revision, ...overlays.map(({ id, opacity }) => `${id}@${opacity}`)];
   const overlayKeys = overlays.map(({ id }, index) => `${id}/${keyAbove(layerStates.slice(0, index + 1))}`);
   // When a layer only changes, iOS lifts the shapes again by itself.
   const shapesKey = keyAbove([base.revision, ...overlayKeys]);
 
-  function press({ nativeEvent: { action, coordinate } }: MapPressEvent) {
-    // On iOS each polygon under the finger sends a press of its own, which bubbles up to here.
-    if (action === 'press') onTap({ lat: coordinate.latitude, lon: coordinate.longitude });
-  }
-
   return (
-    <MapView
-      {...useNativeCamera(props)}
-      style={StyleSheet.absoluteFill}
-      mapType={Platform.OS === 'android' ? 'none' : 'standard'}
-      maxZoomLevel={MAX_ZOOM}
-      scrollEnabled={movable}
-      zoomEnabled={movable}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      showsCompass={false}
-      toolbarEnabled={false}
-      onPress={press}
-    >
-      <UrlTile
-        {...TILES}
-        key={base.revision}
-        urlTemplate={base.url}
-        maximumNativeZ={MAX_ZOOM}
-        tileCachePath={base.cacheFolder}
-        tileCacheMaxAge={TILE_MAX_AGE_S}
-        shouldReplaceMapContent
-        zIndex={BASE_Z_INDEX}
-      />
-      {overlays.map(
-        ({ id, source, maxZoom, opacity }, index) =>
-          typeof source === 'string' && (
-            <UrlTile
-              {...TILES}
-              key={overlayKeys[index]}
-              urlTemplate={source}
-              maximumNativeZ={maxZoom}
-              opacity={opacity}
-              zIndex={BASE_Z_INDEX + 1 + index}
-            />
-          ),
-      )}
-      {shapes.map((shape) => (
-        <NativeShape key={`${shape.id}/${shapesKey}`} shape={shape} />
-      ))}
-    </MapView>
+    <View {...frameProps} collapsable={false} style={StyleSheet.absoluteFill}>
+      <MapView
+        {...useNativeCamera(props)}
+        {...mapProps}
+        style={StyleSheet.absoluteFill}
+        mapType={Platform.OS === 'android' ? 'none' : 'standard'}
+        maxZoomLevel={MAX_ZOOM}
+        scrollEnabled={movable}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        showsCompass={false}
+        toolbarEnabled={false}
+      >
+        <UrlTile
+          {...TILES}
+          key={base.revision}
+          urlTemplate={base.url}
+          maximumNativeZ={MAX_ZOOM}
+          tileCachePath={base.cacheFolder}
+          tileCacheMaxAge={TILE_MAX_AGE_S}
+          shouldReplaceMapContent
+          zIndex={BASE_Z_INDEX}
+        />
+        {overlays.map(
+          ({ id, source, maxZoom, opacity }, index) =>
+            typeof source === 'string' && (
+              <UrlTile
+                {...TILES}
+                key={overlayKeys[index]}
+                urlTemplate={source}
+                maximumNativeZ={maxZoom}
+                opacity={opacity}
+                zIndex={BASE_Z_INDEX + 1 + index}
+              />
+            ),
+        )}
+        {shapes.map((shape) => (
+          <NativeShape key={`${shape.id}/${shapesKey}`} shape={shape} />
+        ))}
+      </MapView>
+    </View>
   );
 });
