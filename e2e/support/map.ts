@@ -81,3 +81,11 @@ export async function drawAndSave(
 
 /** The large figure under the map. */
 export const liveSize = (phone: Phone) => phone.page.getByTestId('live-size');
+
+/** Opens Measure manual on the farm and taps `places`. */
+export async function draw(phone: Phone, places = square(300)) {
+  await goTo(phone);
+  await phone.press('Measure manual');
+  await tapPlaces(phone, places);
+  await expectPoints(phone, places.length);
+}

@@ -4,7 +4,7 @@ import type { Locator, Page } from '@playwright/test';
 export const noteTouches = (page: Page) =>
   page.addInitScript(() => addEventListener('pointerdown', (event) => (globalThis.lastTouch = event), true));
 
-async function centreOf(target: Locator) {
+export async function centreOf(target: Locator) {
   await target.scrollIntoViewIfNeeded();
   const { x, y, width, height } = await target.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };

@@ -1,24 +1,28 @@
-import { useIsFocused, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useDraft } from '@/contexts/DraftContext';
+import { useOfferAim } from '@/contexts/MapAimContext';
 import { useMapTool } from '@/contexts/MapToolContext';
-import { outlineAt } from '@/domain/map/hitTest';
-import { toScreen } from '@/domain/map/viewport';
+import { isRecording } from '@/domain/draft/draft';
+import { outlinesAt } from '@/domain/map/hitTest';
+import { middleOf, toScreen } from '@/domain/map/viewport';
 import { useOverlays } from '@/hooks/geopdf/useLayers';
+import { useAddByTap } from '@/hooks/map/useAddByTap';
 import { useFollowPosition } from '@/hooks/map/useFollowPosition';
 import type { MapControl } from '@/hooks/map/useMapCamera';
 import { useSavedShapes } from '@/hooks/map/useSavedShapes';
+import { useShownMeasurement } from '@/hooks/map/useShownMeasurement';
+import { useSnapper } from '@/hooks/map/useSnapper';
 import { useMapCentre, useRememberCamera } from '@/hooks/useMapCentre';
 import { usePosition } from '@/hooks/usePosition';
-import type { LatLon } from '@/types/geometry';
-import type { Camera, Viewport } from '@/types/map';
-import type { TabRoutes } from '@/types/navigation';
+import type { SavedOutline } from '@/types/library';
+import type { Camera, ScreenPoint, Viewport } from '@/types/map';
 import { acceptTap } from '@/utils/doubleTap';
-import { tick } from '@/utils/tick';
-import { CarriedVertex } from './Editor/CarriedVertex';
-import { Handles } from './Editor/Handles';
+import { Crosshair } from './Editor/Crosshair';
+import { Editor } from './Editor/Editor';
 import { createPinchWatch, type PinchWatch } from './Editor/pinchWatch';
+import { SnapRing } from './Editor/SnapRing';
 import { AccessNotice } from './Notices/AccessNotice';
 import { MapNotice } from './Notices/MapNotice';
 import { Notices } from './Notices/Notices';
@@ -27,6 +31,7 @@ import { Rail } from './Rail/Rail';
 import { SavedLabels } from './SavedLabels';
 import { Anchored } from './Surface/Anchored';
 import { Dot } from './Surface/Dot';
+import { OverlapSheet } from './Surface/OverlapSheet';
 import { ToolSurface } from './ToolSurface';
 
 /** The Map tab's map, with everything that lies on it. */
@@ -42,27 +47,38 @@ export function HomeMap() {
 
 function RestoredMap({ start, pinch }: { start: Camera; pinch: PinchWatch }) {
   const navigation = useNavigation();
-  const fit = useRoute<RouteProp<TabRoutes, 'Map'>>().params?.fit;
-  const map = useRef<MapControl>(null);
-  const { draft } = useDraft();
-  const { tool, tapsAdd, actions } = useMapTool();
-  const { outlines, shapes, retry, showAround } = useSavedShapes();
-  const rememberCamera = useRememberCamera();
   const focused = useIsFocused();
+  const [map, setMap] = useState<MapControl | null>(null);
+  const [overlapping, setOverlapping] = useState<SavedOutline[] | null>(null);
+  const { tool, editable, tapsAdd } = useMapTool();
+  const { draft } = useDraft();
+  const { fit, reveal, shownId, show, unmark } = useShownMeasurement(tool !== null);
+  const { outlines, shapes, retry, showAround } = useSavedShapes({ shownId, editedId: draft?.original?.id });
+  const snapper = useSnapper(outlines);
+  const { addAt, snapped } = useAddByTap(snapper);
+  const rememberCamera = useRememberCamera();
   const position = usePosition(focused);
-  const recording = draft?.walk?.state === 'recording';
-  const { recentre, goTo, waiting } = useFollowPosition(map, position, recording);
+  const follow = useFollowPosition(map, position, isRecording(draft) ? 'inView' : tapsAdd ? 'centred' : 'loose');
 
-  function tap(place: LatLon) {
+  function centre() {
+    const view = map?.viewport();
+    return view ? (snapper.snap(view, middleOf(view))?.place ?? { lat: view.lat, lon: view.lon }) : null;
+  }
+  useOfferAim({ centre, show }, follow.following);
+
+  function open(id: string) {
+    setOverlapping(null);
+    navigation.navigate('Measurement', { id });
+  }
+
+  function tap(view: Viewport, at: ScreenPoint) {
     if (!acceptTap('map')) return;
-    const view = map.current?.viewport();
-    if (tapsAdd) {
-      tick();
-      actions.edit({ type: 'add', place });
-    } else if (view && !tool) {
-      const hit = outlineAt(view, toScreen(view, place), outlines);
-      if (hit) navigation.navigate('Measurement', { id: hit.id });
-    }
+    if (tapsAdd) addAt(view, at);
+    if (tool) return;
+    const hits = outlinesAt(view, at, outlines);
+    if (hits.length > 1) setOverlapping(hits.sort((a, b) => Number(b.id === shownId) - Number(a.id === shownId)));
+    else if (hits[0]) open(hits[0].id);
+    else unmark();
   }
 
   function settle(view: Viewport) {
@@ -71,34 +87,36 @@ function RestoredMap({ start, pinch }: { start: Camera; pinch: PinchWatch }) {
   }
 
   return (
-    <ToolSurface
-      ref={map}
-      movable
-      start={start}
-      fit={fit}
-      overlays={useOverlays()}
-      shapes={shapes}
-      onTap={tap}
-      onSettle={settle}
-    >
-      <Anchored>{focused && <SavedLabels outlines={outlines} />}</Anchored>
-      {position && <Dot place={position} label="Your position" />}
-      <Anchored>
-        <Handles pinch={pinch} />
-        <CarriedVertex />
-      </Anchored>
-      <Notices>
-        {retry && (
-          <MapNotice
-            topic="savedShapes"
-            text="Saved measurements could not be read."
-            action={{ label: 'Try again', onPress: retry }}
-          />
-        )}
-        {(tool === 'gps' || waiting) && <AccessNotice locating={waiting} />}
-      </Notices>
-      <Rail onRecentre={recentre} />
-      <GoToButton onGo={goTo} />
-    </ToolSurface>
+    <>
+      <ToolSurface
+        ref={setMap}
+        movable
+        placing={tapsAdd}
+        {...{ start, fit, reveal, shapes }}
+        overlays={useOverlays()}
+        onTap={(place) => map && tap(map.viewport(), toScreen(map.viewport(), place))}
+        onMove={follow.onMove}
+        onSettle={settle}
+      >
+        <Anchored>{focused && <SavedLabels outlines={outlines} shownId={shownId} />}</Anchored>
+        {position && <Dot place={position} label="Your position" />}
+        {tapsAdd && <Crosshair snapper={follow.following ? null : snapper} />}
+        {snapped && <SnapRing place={snapped} />}
+        {editable && <Editor snapper={snapper} pinch={pinch} onMapTap={tap} onHold={follow.hold} />}
+        <Notices>
+          {retry && (
+            <MapNotice
+              topic="savedShapes"
+              text="Saved measurements could not be read."
+              action={{ label: 'Try again', onPress: retry }}
+            />
+          )}
+          {(tool === 'gps' || follow.waiting) && <AccessNotice locating={follow.waiting} />}
+        </Notices>
+        <Rail onRecentre={follow.recentre} />
+        <GoToButton onGo={follow.goTo} />
+      </ToolSurface>
+      {overlapping && <OverlapSheet outlines={overlapping} onChoose={open} onClose={() => setOverlapping(null)} />}
+    </>
   );
 }

@@ -1,35 +1,162 @@
 import type { LatLon } from '@/types/geometry';
 import type { ScreenPoint, Viewport } from '@/types/map';
-import { lerp } from '@/domain/plane';
-import { isInView, pixelsBetween, toScreen } from './viewport';
+import type { MeasurementKind } from '@/types/measurement';
+import type { Part, RingRef } from '@/types/shape';
+import { sameRing } from '../geodesy/parts';
+import { simplify } from '../geodesy/simplify';
+import { distance, distanceToSegment, lerp } from '../plane';
+import { edgesAmong, type Edge, type Grip } from './edges';
+import type { Path } from './shapesOf';
+import { clearancePx, extentPx, onScreen, type Strip } from './stripTree';
+import { isInView, middleOf, radiusPx, toScreen } from './viewport';
 
-/** Handles closer than this would hide each other; zooming in brings out the rest. */
-const LEAST_VERTEX_GAP_PX = 24;
+/** The width of each kind of dot. A tap means a handle only on its dot, so that corners can be placed close together. */
+export const DOT_PX = { vertex: 18, selected: 26, midpoint: 12 } as const;
+
+/** With more points than this in view, handles keep well apart so that the line shows. Zooming in brings out the rest. */
+const FEW_POINTS = 60;
+const GAP_PX = { few: 16, many: 36 };
+const MOST_HANDLES = 120;
+/** A long ring is looked at about once in this many pixels, and one look in `LOOKS_PER_CORNER` counts as a corner. */
+const LOOK_PX = 4;
+const LOOKS_PER_CORNER = 24;
+const MOST_LOOKS = 2000;
 /** A midpoint keeps this far from every vertex, so that a drag meant for one never inserts another. */
 const MIDPOINT_CLEARANCE_PX = 30;
+/** A drag takes a midpoint only if that is this many times nearer than any vertex. */
+const MIDPOINT_HANDICAP = 2;
 
-export interface Handle extends ScreenPoint {
-  /** Dragging a vertex moves point `index`; dragging a midpoint inserts a point there. */
-  action: 'move' | 'insert';
-  index: number;
+export interface EditedRing {
+  ring: RingRef;
+  points: Path;
+  /** How many points the rings before it have. Vertices are numbered through the whole shape. */
+  before: number;
 }
 
-/** The handles in view, midpoints first so that vertices lie over them. Their number is bounded by the view's size. */
-export function handlesOf(view: Viewport, points: LatLon[], closed: boolean): Handle[] {
-  const onScreen = points.map((point) => toScreen(view, point));
-  const vertices: Handle[] = [];
-  const isClear = (at: ScreenPoint, gapPx: number) =>
-    isInView(view, at) && vertices.every((vertex) => pixelsBetween(vertex, at) >= gapPx);
+/** The rings that count for this kind and have points. */
+export function editedRings(kind: MeasurementKind, parts: Part[]): EditedRing[] {
+  const rings: EditedRing[] = [];
+  let before = 0;
+  parts.forEach(({ outline, cutouts }, part) =>
+    [outline, ...(kind === 'area' ? cutouts : [])].forEach((points, ring) => {
+      if (points.length > 0) rings.push({ ring: { part, ring }, points, before });
+      before += points.length;
+    }),
+  );
+  return rings;
+}
 
-  // Latest first: the vertex just placed always has its handle.
-  for (const [index, at] of [...onScreen.entries()].reverse()) {
-    if (isClear(at, LEAST_VERTEX_GAP_PX)) vertices.push({ ...at, action: 'move', index });
+/** Dragging a vertex moves point `index`; dragging a midpoint inserts a point there. */
+export interface Handle extends Grip, ScreenPoint {
+  dot: keyof typeof DOT_PX;
+  /** The vertex's number, counted from 1, or that of the vertex before the midpoint. */
+  number: number;
+}
+
+interface Options {
+  closed: boolean;
+  open: RingRef;
+  selection: { ring: RingRef; indexes: number[] } | null;
+}
+
+/** The points that may get a handle, in order. They include both ends of every long edge in view. */
+function lookedAt(view: Viewport, points: LatLon[]): number[] {
+  if (points.length <= FEW_POINTS) return points.map((_, index) => index);
+  const [middle, viewPx] = [middleOf(view), radiusPx(view)];
+  const weightOf = (strip: Strip) => (clearancePx(strip, middle) > viewPx ? 0 : extentPx(strip) / LOOK_PX);
+  return onScreen(view, points).thinned(weightOf, MOST_LOOKS);
+}
+
+/** Takes candidates in order, each unless it would crowd one already taken. */
+function spacedOut(candidates: Handle[], gapPx: number): Handle[] {
+  const taken: Handle[] = [];
+  for (const candidate of candidates) {
+    const fits = candidate.dot === 'selected' || taken.every((other) => distance(other, candidate) >= gapPx);
+    if (fits) taken.push(candidate);
+    if (taken.length > MOST_HANDLES) return spacedOut(candidates, 2 * gapPx);
   }
-  const midpoints = onScreen.flatMap((from, index): Handle[] => {
-    const to = onScreen[index + 1] ?? (closed && points.length >= 3 ? onScreen[0] : undefined);
-    if (!to || pixelsBetween(from, to) < 2 * MIDPOINT_CLEARANCE_PX) return [];
-    const at = lerp(from, to, 0.5);
-    return isClear(at, MIDPOINT_CLEARANCE_PX) ? [{ ...at, action: 'insert', index: index + 1 }] : [];
-  });
-  return [...midpoints, ...vertices.reverse()];
+  return taken;
 }
+
+/** The sharpest turns in view near the points `looked` at, sharpest first. A wrong turn is taken out between two of them. */
+function cornersOf(view: Viewport, points: Path, looked: number[]): number[] {
+  const line = onScreen(view, points);
+  const looks = looked
+    .map((index, step) => ({ ...points[index]!, index, step }))
+    .filter(({ index }) => isInView(view, line.at(index)));
+  const kept = simplify(looks, Math.ceil(looks.length / LOOKS_PER_CORNER) + 2);
+  const bendPx = (from: number, index: number, to: number) =>
+    distanceToSegment(line.at(index), line.at(from), line.at(to));
+  const corners = kept.slice(1, -1).map(({ index, step }, before) => {
+    const [from, to] = [looked[step - 1]!, looked[step + 1]!];
+    let tip = index;
+    for (let other = from + 1; other < to; other++) if (bendPx(from, other, to) > bendPx(from, tip, to)) tip = other;
+    return { tip, sharpnessPx: bendPx(kept[before]!.index, tip, kept[before + 2]!.index) };
+  });
+  return corners.sort((a, b) => b.sharpnessPx - a.sharpnessPx).map(({ tip }) => tip);
+}
+
+/** A ring's vertices in view, in their order of claim to a handle: its ends, its corners, and then the latest. */
+function claimsOf(
+  view: Viewport,
+  { ring, points, before }: EditedRing,
+  looked: number[],
+  selected: number[],
+): Handle[] {
+  const line = onScreen(view, points);
+  const claims = new Set([
+    ...selected,
+    points.length - 1,
+    0,
+    ...cornersOf(view, points, looked),
+    ...[...looked].reverse(),
+  ]);
+  return [...claims]
+    .filter((index) => isInView(view, line.at(index)))
+    .map((index) => ({
+      ...line.at(index),
+      type: 'move',
+      ring,
+      index,
+      dot: selected.includes(index) ? 'selected' : 'vertex',
+      number: before + index + 1,
+    }));
+}
+
+/**
+ * The handles in view, midpoints first so that vertices lie over them, and the edges that may have room for a length.
+ * Both are bounded however many points the shape has.
+ */
+export function layoutOf(view: Viewport, rings: EditedRing[], { closed, open, selection }: Options) {
+  const claims: Handle[][] = [];
+  const edges: Edge[] = [];
+  const midpoints: Handle[] = [];
+  for (const edited of rings) {
+    const { ring, points, before } = edited;
+    const indexes = lookedAt(view, points);
+    const own = claimsOf(view, edited, indexes, selection && sameRing(selection.ring, ring) ? selection.indexes : []);
+    // The open ring comes first, so that the point just placed always has its handle.
+    claims.splice(sameRing(ring, open) ? 0 : claims.length, 0, own);
+    for (const edge of edgesAmong(edited, indexes, closed)) {
+      const [from, to] = [toScreen(view, edge.from), toScreen(view, edge.to)];
+      if (distance(from, to) < 2 * MIDPOINT_CLEARANCE_PX) continue;
+      edges.push(edge);
+      const { index } = edge;
+      midpoints.push({ ...lerp(from, to, 0.5), type: 'insert', ring, index, dot: 'midpoint', number: before + index });
+    }
+  }
+  const candidates = claims.flat();
+  const vertices = spacedOut(candidates, candidates.length > FEW_POINTS ? GAP_PX.many : GAP_PX.few);
+  const isClear = (at: ScreenPoint) =>
+    isInView(view, at) && vertices.every((vertex) => distance(vertex, at) >= MIDPOINT_CLEARANCE_PX);
+  const clear = spacedOut(midpoints.filter(isClear), GAP_PX.few);
+  return { handles: [...clear, ...vertices.sort((a, b) => a.number - b.number)], edges };
+}
+
+/** The handle that a finger at `at` takes hold of. Targets overlap, so the one on top need not be the nearest. */
+export function handleNearest(handles: Handle[], at: ScreenPoint): Handle {
+  const farPx = (handle: Handle) => distance(handle, at) * (handle.type === 'insert' ? MIDPOINT_HANDICAP : 1);
+  return handles.reduce((best, handle) => (farPx(handle) <= farPx(best) ? handle : best));
+}
+
+export const isOnDot = (handle: Handle, at: ScreenPoint): boolean => distance(handle, at) <= DOT_PX[handle.dot] / 2;

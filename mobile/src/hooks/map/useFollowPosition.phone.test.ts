@@ -1,25 +1,72 @@
-import { renderHook } from '@testing-library/react-native';
+import { act, renderHook } from '@testing-library/react-native';
 import { useFollowPosition } from './useFollowPosition';
 
 jest.mock('../useLocationAccess', () => ({ useLocationAccess: () => ({ access: 'granted' }) }));
 
+const WORLD = { lat: 22, lon: 0, zoom: 3 };
 const here = { lat: 47, lon: 8 };
+const there = { lat: 47.001, lon: 8 };
 
-function follow(camera) {
-  const map = { current: { viewport: () => ({ ...camera, width: 390, height: 600 }), moveTo: jest.fn() } };
-  const { rerender } = renderHook((position) => useFollowPosition(map, position, false), { initialProps: null });
-  return { moveTo: map.current.moveTo, deliver: rerender };
+function follow(camera, first = {}) {
+  const viewport = () => ({ ...camera, width: 390, height: 600 });
+  function moveTo(next) {
+    camera = next;
+    hook.result.current.onMove(viewport());
+  }
+  const props = { map: { viewport, moveTo }, position: null, keeping: 'loose' };
+  const hook = renderHook(({ map, position, keeping }) => useFollowPosition(map, position, keeping), {
+    initialProps: { ...props, ...first },
+  });
+  return {
+    camera: () => camera,
+    result: hook.result,
+    give: (changed) => hook.rerender({ ...Object.assign(props, changed) }),
+    pan: (place) => act(() => moveTo({ ...camera, ...place })),
+  };
 }
 
 test('only the first fix leaves the world map, however far out the phone could show that', () => {
-  const { moveTo, deliver } = follow({ lat: 22, lon: 0, zoom: 3 });
-  deliver(here);
-  deliver({ ...here });
-  expect(moveTo.mock.calls).toEqual([[{ ...here, zoom: 16 }]]);
+  const { camera, give, pan } = follow(WORLD);
+  give({ position: here });
+  expect(camera()).toEqual({ ...here, zoom: 16 });
+  pan(WORLD);
+  give({ position: there });
+  expect(camera()).toEqual(WORLD);
+});
+
+test('a first fix that comes before the map leaves the world map too', () => {
+  const { camera, give } = follow(WORLD, { map: null, position: here });
+  give({ position: here });
+  expect(camera()).toEqual({ ...here, zoom: 16 });
 });
 
 test('a fix does not move a map that shows some other place', () => {
-  const { moveTo, deliver } = follow({ lat: -15, lon: -47, zoom: 12 });
-  deliver(here);
-  expect(moveTo).not.toHaveBeenCalled();
+  const elsewhere = { lat: -15, lon: -47, zoom: 12 };
+  const { camera, give, result } = follow(elsewhere);
+  give({ position: here, keeping: 'centred' });
+  expect([camera(), result.current.following]).toEqual([elsewhere, false]);
+});
+
+test('the crosshair stays on the user until a pan, and again after Recentre', () => {
+  const { camera, give, pan, result } = follow(WORLD);
+  give({ position: here, keeping: 'centred' });
+  give({ position: there });
+  expect([camera().lat, result.current.following]).toEqual([there.lat, true]);
+  pan({ lon: 8.001 });
+  expect(result.current.following).toBe(false);
+  give({ position: here });
+  expect(camera().lat).toBe(there.lat);
+  act(() => result.current.recentre());
+  expect([camera().lat, result.current.following]).toEqual([here.lat, true]);
+});
+
+test('the map stays still under a finger that holds a point', () => {
+  const { camera, give, result } = follow(WORLD);
+  give({ position: here, keeping: 'centred' });
+  result.current.hold(true);
+  give({ position: there });
+  expect(camera().lat).toBe(here.lat);
+  result.current.hold(false);
+  give({ position: { ...there } });
+  expect(camera().lat).toBe(there.lat);
 });

@@ -1,6 +1,7 @@
-import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
-import { isInView, isWholeWorld, toScreen } from '@/domain/map/viewport';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { isCentredOn, isInView, isWholeWorld, toScreen } from '@/domain/map/viewport';
 import type { LatLon } from '@/types/geometry';
+import type { Viewport } from '@/types/map';
 import { useLocationAccess } from '../useLocationAccess';
 import type { MapControl } from './useMapCamera';
 
@@ -9,33 +10,52 @@ const EDGE_PX = 48;
 /** After this, a late fix no longer takes the map away from wherever the user has put it. */
 const PATIENCE_MS = 10_000;
 
-/** Brings the user into view at Recentre, at Start and from the world map, and keeps a walker there unless they have panned away. */
-export function useFollowPosition(map: RefObject<MapControl | null>, position: LatLon | null, recording: boolean) {
+/** Where the map keeps a user who moves: under the crosshair, anywhere in view, or nowhere in particular. */
+export type Keeping = 'centred' | 'inView' | 'loose';
+
+/** Brings the user into view at Recentre, at Start and from the world map, and keeps them there until they pan away. */
+export function useFollowPosition(map: MapControl | null, position: LatLon | null, keeping: Keeping) {
   const { access, request } = useLocationAccess();
   /** Recentre was pressed before there was a position. */
   const [waiting, setWaiting] = useState(false);
+  const [following, setFollowing] = useState(false);
+  /** The position that the map was centred on, until the user and the map's centre part. */
+  const followed = useRef<LatLon | null>(null);
   /** The last position during this recording. */
   const previous = useRef<LatLon | null>(null);
   const located = useRef(false);
+  const held = useRef(false);
 
-  function centreOn(place: LatLon, leastZoom: number) {
-    map.current?.moveTo({ ...place, zoom: Math.max(leastZoom, map.current.viewport().zoom) });
+  const isFollowing = (view: Viewport) => followed.current !== null && isCentredOn(view, followed.current);
+  const onMove = (view: Viewport) => setFollowing(isFollowing(view));
+
+  function centreOn(place: LatLon, leastZoom = FIELD_ZOOM) {
+    followed.current = place === position ? place : null;
+    map?.moveTo({ ...place, zoom: Math.max(leastZoom, map.viewport().zoom) });
     setWaiting(false);
   }
 
   const follow = useEffectEvent((place: LatLon) => {
-    const view = map.current?.viewport();
-    if (!view) return;
+    if (!map || held.current) return;
+    const view = map.viewport();
     const shows = (at: LatLon) => isInView(view, toScreen(view, at), -EDGE_PX);
     const last = previous.current;
-    if (waiting || (!located.current && isWholeWorld(view)) || (recording && !last)) centreOn(place, FIELD_ZOOM);
-    else if (recording && last && shows(last) && !shows(place)) centreOn(place, 0);
+    const recording = keeping === 'inView';
+    const walksOut = recording && last && shows(last) && !shows(place);
+    if (waiting || (!located.current && isWholeWorld(view)) || (recording && !last)) centreOn(place);
+    else if (walksOut || (keeping === 'centred' && isFollowing(view))) centreOn(place, 0);
+    else {
+      followed.current = isFollowing(view) ? place : null;
+      onMove(view);
+    }
     located.current = true;
     previous.current = recording ? place : null;
   });
+  // The first fix often comes before the map has a size.
+  const hasMap = map !== null;
   useEffect(() => {
-    if (position) follow(position);
-  }, [position, recording]);
+    if (position && hasMap) follow(position);
+  }, [position, keeping, hasMap]);
 
   const askOnce = useEffectEvent(request);
   useEffect(() => {
@@ -49,10 +69,18 @@ export function useFollowPosition(map: RefObject<MapControl | null>, position: L
   }, [waiting]);
 
   function recentre() {
-    if (position) return centreOn(position, FIELD_ZOOM);
+    if (position) return centreOn(position);
     setWaiting(true);
     if (access !== 'granted') void request();
   }
 
-  return { recentre, goTo: (place: LatLon) => centreOn(place, FIELD_ZOOM), waiting };
+  return {
+    recentre,
+    goTo: (place: LatLon) => centreOn(place),
+    waiting,
+    following,
+    onMove,
+    /** Keeps the map still while a finger holds a point. */
+    hold: (still: boolean) => void (held.current = still),
+  };
 }

@@ -1,7 +1,10 @@
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { cameraFor, showsAll, WHOLE_WORLD } from '@/domain/map/viewport';
+import { cameraFor, diagonalPx, isCentredOn, showsAll, WHOLE_WORLD } from '@/domain/map/viewport';
 import type { Bounds } from '@/types/geometry';
 import type { Camera, MapHandle, Size, Viewport } from '@/types/map';
+
+/** A smaller shape can hardly be made out. */
+const LEAST_REVEALED_PX = 48;
 
 export interface CameraOptions {
   /** Where the map starts, unless `fit` is given. */
@@ -10,6 +13,8 @@ export interface CameraOptions {
   fit?: Bounds;
   /** Like `fit`, but a map that already shows all of it stays where it is. */
   reveal?: Bounds;
+  /** Called on every frame of a pan. */
+  onMove?(view: Viewport): void;
   onSettle?(view: Viewport): void;
 }
 
@@ -18,7 +23,7 @@ export interface MapControl extends MapHandle {
 }
 
 /** Follows a map's camera, and keeps it while the map itself is not mounted. */
-export function useMapCamera(size: Size, { start = WHOLE_WORLD, fit, reveal, onSettle }: CameraOptions) {
+export function useMapCamera(size: Size, { start = WHOLE_WORLD, fit, reveal, onMove, onSettle }: CameraOptions) {
   const [live, setLive] = useState(() => (fit ? cameraFor(fit, size) : start));
   const [settled, setSettled] = useState(live);
   const latest = useRef(live);
@@ -41,19 +46,29 @@ export function useMapCamera(size: Size, { start = WHOLE_WORLD, fit, reveal, onS
     [onCamera, size],
   );
 
-  const show = useEffectEvent((bounds: Bounds) => control.moveTo(cameraFor(bounds, size)));
-  const fitted = useRef(fit);
+  const fitted = useRef({ fit, camera: live });
   useEffect(() => {
-    if (fit && fit !== fitted.current) show(fit);
-    fitted.current = fit;
-  }, [fit]);
+    if (!fit) return;
+    const view = control.viewport();
+    const { camera } = fitted.current;
+    // A footer that opens after the fit takes some of the map's height.
+    const isCutOff = isCentredOn(view, camera) && view.zoom < camera.zoom + 0.25 && !showsAll(view, fit);
+    if (fit === fitted.current.fit && !isCutOff) return;
+    fitted.current = { fit, camera: cameraFor(fit, view) };
+    control.moveTo(fitted.current.camera);
+  }, [fit, control]);
 
   const bringIntoView = useEffectEvent((bounds: Bounds) => {
-    if (!showsAll(control.viewport(), bounds)) control.moveTo(cameraFor(bounds, size));
+    const view = control.viewport();
+    if (!showsAll(view, bounds) || diagonalPx(view, bounds) < LEAST_REVEALED_PX)
+      control.moveTo(cameraFor(bounds, size));
   });
   useEffect(() => {
     if (reveal) bringIntoView(reveal);
   }, [reveal]);
+
+  const report = useEffectEvent((view: Viewport) => onMove?.(view));
+  useEffect(() => report({ ...live, ...size }), [live, size]);
 
   const announce = useEffectEvent((view: Viewport) => onSettle?.(view));
   useEffect(() => announce({ ...settled, ...size }), [settled, size]);

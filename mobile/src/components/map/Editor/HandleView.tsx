@@ -1,94 +1,103 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useEffect, useMemo, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 import type { Handle } from '@/domain/map/handles';
+import { TAP_SLOP_PX } from '@/domain/map/viewport';
 import { touchTarget } from '@/theme';
 import type { ScreenPoint } from '@/types/map';
+import { centredAt } from '../Surface/centredAt';
 import { discs } from './discs';
+import type { Hold, TakeHold } from './useHolds';
 
-/** Less movement than this is a tap. */
-const SLOP_PX = 6;
-const HALF = touchTarget / 2;
 const ACTIVATE = Platform.select({ android: [{ name: 'activate' }] });
-
-export interface HandleEvents {
-  onTouch(): void;
-  /** `at` is `null` when the drag is called off. */
-  onDrag(handle: Handle, at: ScreenPoint | null): void;
-  onDrop(handle: Handle, at: ScreenPoint): void;
-  onTap(handle: Handle, at: ScreenPoint): void;
-}
+/** In a browser the library drops the move on which a pointer leaves the view, so a held view grows out of reach. */
+const HELD_PX = Platform.OS === 'web' ? 10_000 : touchTarget;
 
 interface Touch {
   absoluteX: number;
   absoluteY: number;
 }
 
-function gestureFor(handle: Handle, events: HandleEvents, down: Touch) {
-  // Measured from where the finger came down: the gesture's own translation leaves out the slop on some platforms.
-  const carried = ({ absoluteX, absoluteY }: Touch) => ({
-    x: handle.x + absoluteX - down.absoluteX,
-    y: handle.y + absoluteY - down.absoluteY,
+/** The touch in progress. It outlives the gesture, which is made anew if the handle moves meanwhile. */
+interface Touching {
+  hold?: Hold;
+  /** The map's top left corner in the window. */
+  origin: ScreenPoint;
+}
+
+function gestureFor(
+  name: string,
+  at: ScreenPoint,
+  takeHold: TakeHold,
+  touching: Touching,
+  setHeld: (held: boolean) => void,
+) {
+  // Not the gesture's own translation, which leaves out the slop on some platforms.
+  const onMap = ({ absoluteX, absoluteY }: Touch) => ({
+    x: absoluteX - touching.origin.x,
+    y: absoluteY - touching.origin.y,
   });
   const drag = Gesture.Pan()
     .runOnJS(true)
-    .withTestId(`${handle.action}-${handle.index}`)
-    .minDistance(SLOP_PX)
+    .withTestId(`drag ${name}`)
+    .minDistance(TAP_SLOP_PX)
     .maxPointers(1)
-    .onBegin(({ absoluteX, absoluteY }) => {
-      Object.assign(down, { absoluteX, absoluteY });
-      events.onTouch();
+    .onBegin(({ x, y, absoluteX, absoluteY, pointerType }) => {
+      const down = { x: at.x + x - touchTarget / 2, y: at.y + y - touchTarget / 2 };
+      touching.origin = { x: absoluteX - down.x, y: absoluteY - down.y };
+      touching.hold = takeHold(down, pointerType === PointerType.TOUCH);
+      setHeld(true);
     })
-    .onUpdate((touch) => events.onDrag(handle, carried(touch)))
-    .onEnd((touch, dropped) => (dropped ? events.onDrop(handle, carried(touch)) : events.onDrag(handle, null)));
+    .onStart((touch) => touching.hold?.move(onMap(touch)))
+    .onUpdate((touch) => touching.hold?.move(onMap(touch)))
+    .onFinalize((_, lifted) => {
+      touching.hold?.end(lifted);
+      setHeld(false);
+    });
   const tap = Gesture.Tap()
     .runOnJS(true)
+    .withTestId(`tap ${name}`)
     .maxDuration(5000)
-    .onStart(({ x, y }) => events.onTap(handle, { x: handle.x + x - HALF, y: handle.y + y - HALF }));
+    .shouldCancelWhenOutside(false)
+    .onStart(() => touching.hold?.tap());
   return Gesture.Race(drag, tap);
 }
 
-interface Props {
-  handle: Handle;
-  events: HandleEvents;
-  selected: boolean;
+interface Props extends Pick<Handle, 'x' | 'y' | 'dot' | 'number'> {
+  takeHold: TakeHold;
   unseen: boolean;
 }
 
-export const HandleView = memo(function HandleView({ handle, events, selected, unseen }: Props) {
-  // It outlives the gesture, which is made anew in the middle of a drag when a vertex's height arrives.
-  const [down] = useState<Touch>({ absoluteX: 0, absoluteY: 0 });
-  const gesture = useMemo(() => gestureFor(handle, events, down), [handle, events, down]);
-  function activate() {
-    events.onTouch();
-    events.onTap(handle, handle);
-  }
-  const isVertex = handle.action === 'move';
+/** A dot with a thumb-sized target around it. It stays where it is during its drag, so that its gesture is left alone. */
+export const HandleView = memo(function HandleView({ x, y, dot, number, takeHold, unseen }: Props) {
+  const name = dot === 'midpoint' ? `Midpoint after vertex ${number}` : `Vertex ${number}`;
+  const [touching] = useState<Touching>({ origin: { x: 0, y: 0 } });
+  const [held, setHeld] = useState(false);
+  const gesture = useMemo(
+    () => gestureFor(name, { x, y }, takeHold, touching, setHeld),
+    [name, x, y, takeHold, touching],
+  );
+  // The library says nothing more of a gesture whose view has gone.
+  useEffect(() => () => touching.hold?.end(false), [touching]);
+
+  const activate = () => takeHold({ x, y }, false).tap();
   return (
     <GestureDetector gesture={gesture}>
       <View
         accessible
         role="button"
-        aria-label={isVertex ? `Vertex ${handle.index + 1}` : `Midpoint after vertex ${handle.index}`}
+        aria-label={name}
+        accessibilityState={{ selected: dot === 'selected' }}
         // VoiceOver calls the first, and TalkBack the second.
         onAccessibilityTap={activate}
         accessibilityActions={ACTIVATE}
         onAccessibilityAction={activate}
-        style={[styles.target, { left: handle.x - HALF, top: handle.y - HALF }]}
+        style={[centredAt({ x, y }, held ? HELD_PX : touchTarget), styles.target]}
       >
-        {!unseen && <View style={selected ? discs.selected : isVertex ? discs.vertex : discs.midpoint} />}
+        {!unseen && <View style={discs[dot]} />}
       </View>
     </GestureDetector>
   );
 });
 
-const styles = StyleSheet.create({
-  target: {
-    position: 'absolute',
-    width: touchTarget,
-    height: touchTarget,
-    borderRadius: HALF,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});
+const styles = StyleSheet.create({ target: { borderRadius: touchTarget / 2, pointerEvents: 'auto' } });

@@ -1,0 +1,155 @@
+import type { LatLon } from '@/types/geometry';
+import type { ScreenPoint, Size, Viewport } from '@/types/map';
+import type { RingRef } from '@/types/shape';
+import { distanceM } from '../geodesy/geodesic';
+import { sameRing } from '../geodesy/parts';
+import { distance, lerp } from '../plane';
+import { runsClockwise } from './keyhole';
+import { framesOverlap } from './labels';
+import { middleOf, toScreen } from './viewport';
+
+/** The room that one length takes. */
+export const LENGTH_LABEL: Size = { width: 60, height: 18 };
+const SHORTEST_LABELLED_PX = 60;
+/** Between an edge and its label, which leaves the midpoint's dot clear. */
+const LABEL_GAP_PX = 8;
+/** From the crosshair's middle to that of its length. */
+const LEAD_LABEL_PX = 32;
+
+/** The edge that leads to point `index` of a ring. An area's closing edge leads to the point after the last. */
+export interface Edge {
+  ring: RingRef;
+  index: number;
+  from: LatLon;
+  to: LatLon;
+  /** Whether the ring's inside lies on the right. */
+  clockwise: boolean;
+}
+
+/** The vertex or the midpoint that a finger holds. */
+export interface Grip {
+  type: 'move' | 'insert';
+  ring: RingRef;
+  index: number;
+}
+
+export type Drag = Grip & { place: LatLon };
+
+export const sameGrip = (a: Grip, b: Grip): boolean =>
+  a.type === b.type && a.index === b.index && sameRing(a.ring, b.ring);
+
+/** The ring's edges that have both their ends among `indexes`, which run in order from its first point to its last. */
+export function edgesAmong(
+  { ring, points }: { ring: RingRef; points: LatLon[] },
+  indexes: number[],
+  closed: boolean,
+): Edge[] {
+  const clockwise = runsClockwise(indexes.map((index) => points[index]!));
+  return (closed && points.length >= 3 ? [...indexes, points.length] : indexes)
+    .filter((index, step) => indexes[step - 1] === index - 1)
+    .map((index) => ({ ring, index, from: points[index - 1]!, to: points[index % points.length]!, clockwise }));
+}
+
+/** Whether a drag takes the place of the edge that leads to point `index` of its ring of `count` points. */
+export const replaces = (grip: Grip, index: number, count: number): boolean =>
+  grip.type === 'insert' ? index === grip.index : index % count === grip.index || index - 1 === grip.index;
+
+/** The one or two edges of a dragged point, as one line. */
+export function rubberBand({ type, index, place }: Drag, points: LatLon[], closed: boolean): LatLon[] {
+  const neighbour = (at: number) => (closed && points.length >= 3 ? points.at(at % points.length) : points[at]) ?? [];
+  return [neighbour(index - 1), place, neighbour(type === 'move' ? index + 1 : index)].flat();
+}
+
+/** The part of a segment that is in view, by Liang–Barsky clipping. */
+function clipped({ width, height }: Size, from: ScreenPoint, to: ScreenPoint): [ScreenPoint, ScreenPoint] | null {
+  let [enters, leaves] = [0, 1];
+  for (const [axis, size] of [
+    ['x', width],
+    ['y', height],
+  ] as const) {
+    const run = to[axis] - from[axis] || Number.MIN_VALUE;
+    const sides = [-from[axis] / run, (size - from[axis]) / run];
+    enters = Math.max(enters, Math.min(...sides));
+    leaves = Math.min(leaves, Math.max(...sides));
+  }
+  return enters < leaves ? [lerp(from, to, enters), lerp(from, to, leaves)] : null;
+}
+
+export interface LengthLabel extends ScreenPoint {
+  lengthM: number;
+}
+
+type EdgeLabel = LengthLabel & { edge: Edge };
+
+const labelsOverlap = (a: ScreenPoint, b: ScreenPoint): boolean =>
+  Math.abs(a.x - b.x) < LENGTH_LABEL.width && Math.abs(a.y - b.y) < LENGTH_LABEL.height;
+
+const covers = (label: ScreenPoint, { x, y }: ScreenPoint): boolean =>
+  framesOverlap({ ...label, ...LENGTH_LABEL }, { x, y, width: LABEL_GAP_PX, height: LABEL_GAP_PX });
+
+/** Beside the middle of what shows of an edge: outside its ring, or inside where there is no room outside. */
+function lengthLabelOf(
+  view: Viewport,
+  edge: Pick<Edge, 'from' | 'to' | 'clockwise'>,
+  isFree: (at: ScreenPoint) => boolean = () => true,
+): LengthLabel | null {
+  const ends = clipped(view, toScreen(view, edge.from), toScreen(view, edge.to));
+  const lengthPx = ends ? distance(...ends) : 0;
+  if (!ends || lengthPx < SHORTEST_LABELLED_PX) return null;
+
+  const [from, to] = ends;
+  const middle = lerp(from, to, 0.5);
+  const left = { x: (to.y - from.y) / lengthPx, y: (from.x - to.x) / lengthPx };
+  const [halfWidth, halfHeight] = [LENGTH_LABEL.width / 2, LENGTH_LABEL.height / 2];
+  const outPx =
+    (Math.abs(left.x) * halfWidth + Math.abs(left.y) * halfHeight + LABEL_GAP_PX) * (edge.clockwise ? 1 : -1);
+  const at = [outPx, -outPx]
+    .map((px) => ({ x: middle.x + left.x * px, y: middle.y + left.y * px }))
+    .filter(isFree)
+    .find(
+      ({ x, y }) => x >= halfWidth && x <= view.width - halfWidth && y >= halfHeight && y <= view.height - halfHeight,
+    );
+  return at ? { ...at, lengthM: distanceM(edge.from, edge.to) } : null;
+}
+
+/** A label for each edge that has room for one, with none over another or over one of `dots`. */
+export function lengthLabelsOf(view: Viewport, edges: Edge[], dots: ScreenPoint[]): EdgeLabel[] {
+  const labels: EdgeLabel[] = [];
+  for (const edge of edges) {
+    const isFree = (at: ScreenPoint) =>
+      !labels.some((other) => labelsOverlap(other, at)) && !dots.some((dot) => covers(at, dot));
+    const label = lengthLabelOf(view, edge, isFree);
+    if (label) labels.push({ ...label, edge });
+  }
+  return labels;
+}
+
+/** The labels while a point of the ring `points` is dragged. Its own edges come before those that they would cover. */
+export function lengthLabelsDuring(
+  view: Viewport,
+  atRest: EdgeLabel[],
+  drag: Drag,
+  points: LatLon[],
+  closed: boolean,
+): LengthLabel[] {
+  const own = atRest.filter(({ edge }) => sameRing(edge.ring, drag.ring));
+  const replaced = own.filter(({ edge }) => replaces(drag, edge.index, points.length));
+  const clockwise = own[0]?.edge.clockwise ?? false;
+  const band = rubberBand(drag, points, closed);
+  const moving = band.slice(1).flatMap((to, index) => lengthLabelOf(view, { from: band[index]!, to, clockwise }) ?? []);
+  const stays = (label: EdgeLabel) => !replaced.includes(label) && !moving.some((other) => labelsOverlap(other, label));
+  return [...atRest.filter(stays), ...moving];
+}
+
+/** What shows of the edge from the last point to the crosshair's place, with its length on the crosshair's free side. */
+export function leadTo(view: Viewport, last: LatLon, aimed: LatLon) {
+  const ends = clipped(view, toScreen(view, last), toScreen(view, aimed));
+  if (!ends || distance(...ends) < 1) return null;
+  const [from, to] = ends;
+  const { x, y } = middleOf(view);
+  return {
+    from,
+    to,
+    label: { x, y: y + (from.y > to.y ? -LEAD_LABEL_PX : LEAD_LABEL_PX), lengthM: distanceM(last, aimed) },
+  };
+}

@@ -1,0 +1,9 @@
+import { useMemo } from 'react';
+import { useToolShape } from '@/contexts/MapToolContext';
+import type { Grip } from '@/domain/map/edges';
+
+/** What is being dragged, as one object from the first move to the last. */
+export function useGrip(): Grip | null {
+  const { type, ring, index } = useToolShape().dragging ?? {};
+  return useMemo(() => (type && ring && index !== undefined ? { type, ring, index } : null), [type, ring, index]);
+}
