@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import type { Placed } from '@/domain/library/folderTree';
 import { sortKey } from '@/domain/library/keys';
 import { copyStem, createCopyNamer } from '@/domain/library/names';
@@ -6,6 +5,7 @@ import { describeRows } from '@/domain/library/wording';
 import { formatCount } from '@/domain/units';
 import { Refusal } from '@/utils/refusal';
 import { write, type Sql } from '../database';
+import { createIdSeries } from '../idSeries';
 import { insertNodes, type NewNode } from './nodes';
 import { offerRemoval } from './offers';
 import { copyMeasurements } from './shapeRows';
@@ -13,14 +13,16 @@ import { idsOf, PLACED, readContents, readOutermost, SUBTREE } from './tree';
 
 /** By id, a name for each row's copy that nothing in its folder has. */
 async function nameCopies(sql: Sql, account: string, rows: Placed[]): Promise<Map<string, string>> {
-  const stems = rows.map((row) => [row.folderId, sortKey(copyStem(row.name))]);
   // Only the names that start with a stem and " (" are read: ")" is the next character after "(".
+  const ranges = rows.map(({ folderId, name }) => [
+    folderId,
+    ...[' (', ' )'].map((end) => sortKey(copyStem(name) + end)),
+  ]);
   const siblings = await sql.all<{ folderId: string | null; key: string }>(
-    `SELECT parent_id AS folderId, name_key AS key
-     FROM (SELECT DISTINCT value ->> 0 AS folder, value ->> 1 AS stem FROM json_each(?))
-     CROSS JOIN nodes INDEXED BY nodes_by_name ON parent_id IS folder AND account = ? AND is_item IN (0, 1)
-       AND sort_key > stem || ' (' AND sort_key < stem || ' )' AND deleted_at IS NULL`,
-    [JSON.stringify(stems), account],
+    `SELECT parent_id AS folderId, name_key AS key FROM (SELECT DISTINCT value FROM json_each(?))
+     CROSS JOIN nodes INDEXED BY nodes_by_name ON parent_id IS value ->> 0 AND account = ? AND is_item IN (0, 1)
+       AND sort_key BETWEEN value ->> 1 AND value ->> 2 AND deleted_at IS NULL`,
+    [JSON.stringify(ranges), account],
   );
   const nameCopy = createCopyNamer(siblings);
   return new Map(rows.map((row) => [row.id, nameCopy(row.folderId, row.name)]));
@@ -41,7 +43,8 @@ export function duplicateNodes(account: string, ids: string[]): Promise<void> {
        FROM subtree CROSS JOIN nodes n ON n.rowid = row LEFT JOIN measurements m ON m.id = n.id WHERE kind <> 'geopdf'`,
       [account, JSON.stringify(idsOf(rows))],
     );
-    const copyIds = new Map(originals.map(({ id }) => [id, randomUUID() as string]));
+    const newId = createIdSeries();
+    const copyIds = new Map(originals.map(({ id }) => [id, newId()]));
     const names = await nameCopies(sql, account, rows);
     const now = new Date().toISOString();
     const copies = originals.map((original) => ({

@@ -2,8 +2,8 @@ import { addMeasurement, addTree, dumpTables, fillLibrary } from '@test/library'
 import { read } from '../database';
 import { countAccountRecords, eraseAccountRecords } from './accountRecords';
 import { readRecentDestinations } from './destinations';
-import { readChildIds, readSubfolders, readTreeRows, saveSortOrder } from './lists';
 import { readFiledMeasurements, readMeasurement, readOutlinesInView, saveNotes } from './measurements';
+import { readChildIds, readPosition, readSubfolders, readTreeRows, saveSortOrder } from './lists';
 import { createFolder, setFolderHidden, setFolderOpen } from './nodes';
 import { deleteNodes, moveNodes, renameNode } from './operations';
 import { readSaveDefaults } from './saveDefaults';
@@ -82,6 +82,28 @@ test('search covers names, notes and folders, and takes every character as text'
   await deleteNodes(ANA, [ids['2026']]);
   expect([await search('dren'), await search('plot')]).toEqual([['Dreno', 'axb'], []]);
   expect(await read((sql) => searchIds(sql, ANA, everywhere('dren')))).toHaveLength(2);
+});
+
+test('hits are ranked by where the words are, and a number counts as a whole', async () => {
+  const ids = await addTree(ANA, {
+    'Costa/': { 'Plot 02': {}, 'Plot 12': {}, 'Plot 2026': {}, 'Plot [a]*': {} },
+    Aside: { notes: 'towards Costa, plot fenced in 2025' },
+    Border: { notes: 'Next to Costa plot 2' },
+    'Old Costa': {},
+  });
+  expect(await search('costa plot 2')).toEqual(['Plot 02', 'Border']);
+  expect(await search('costa')).toEqual(['Costa', 'Old Costa', 'Aside', 'Border']);
+  expect([await search('*'), await search('[a]'), await search('?')]).toEqual([['Plot [a]*'], ['Plot [a]*'], []]);
+  expect(await read((sql) => searchIds(sql, ANA, { search: 'costa plot 2', folderId: ids.Costa }))).toEqual([
+    ids['Plot 02'],
+  ]);
+});
+
+test("a row's position counts the contents of the open folders above it", async () => {
+  const ids = await addTree(ANA, { 'A/': { a: {}, b: {} }, 'B/': { c: {} }, d: {}, e: {} });
+  await setFolderOpen(ANA, ids.A, true);
+  expect(await read((sql) => readPosition(sql, ANA, { id: ids.d, folderId: null }))).toBe(4);
+  expect(names(await read((sql) => readTreeRows(sql, ANA, null, 3, 2)))).toEqual(['b', 'B', 'd']);
 });
 
 test('words that no row holds may name the folders above it', async () => {

@@ -44,14 +44,16 @@ export async function readSelection(
 ): Promise<Selection> {
   const rows = await readOutermost(sql, account, [...ticked]);
   const { census, count, areaM2 } = await readContents(sql, account, rows);
-  const listed = await readContents(sql, account, await readListed(sql, account, rows, listing));
+  const listed = await readListed(sql, account, rows, listing);
+  const ids = new Set(idsOf(rows));
+  const allListed = listed.filter(({ id }) => ids.has(id)).length === ids.size;
   return {
-    ids: new Set(idsOf(rows)),
+    ids,
     folderIds: [...new Set(parentsOf(rows))],
     holderIds: new Set(rows.flatMap((row) => idsOf(row.path))),
     description: describeRows(rows, census),
     count,
-    outOfSight: count - listed.count,
+    outOfSight: allListed ? 0 : count - (await readContents(sql, account, listed)).count,
     areaM2,
   };
 }

@@ -1,8 +1,8 @@
 // The rows of saved shapes, and of the measurements that point at them, for nodes that already exist.
-import { randomUUID } from 'expo-crypto';
 import type { ShapeSummary } from '@/types/shape';
 import { batches } from '@/utils/batches';
 import type { Sql } from '../database';
+import { createIdSeries } from '../idSeries';
 import { copyPoints } from '../shapes';
 
 /** Keeps the text that one statement is given to a few megabytes. */
@@ -47,7 +47,8 @@ export async function copyMeasurements(sql: Sql, pairs: [fromId: string, toId: s
     `SELECT shape_id AS shapeId, value ->> 1 AS toId FROM json_each(?) CROSS JOIN measurements m ON m.id = value ->> 0`,
     [JSON.stringify(pairs)],
   );
-  const shapePairs = sources.map(({ shapeId }): [string, string] => [shapeId, randomUUID()]);
+  const newId = createIdSeries();
+  const shapePairs = sources.map(({ shapeId }): [string, string] => [shapeId, newId()]);
   const copies = JSON.stringify(sources.map(({ toId }, index) => [...shapePairs[index]!, toId]));
   await sql.run(
     `INSERT INTO shapes SELECT value ->> 1, value ->> 2, NULL, kind, method, north, south, east, west, figures, outline
