@@ -1,4 +1,5 @@
 import { ImportSheet } from '@/components/import/ImportSheet';
+import { ShareSheet } from '@/components/share/ShareSheet';
 import type { LibraryBrowser } from '@/hooks/library/useLibraryBrowser';
 import type { LibrarySheet } from '@/types/librarySheet';
 import { NewFolderSheet, RenameSheet } from './editSheets';
@@ -25,6 +26,8 @@ export function OpenSheet({ sheet, browser, onSheet }: Props) {
       return <NewFolderSheet parent={sheet.parent} onClose={close} />;
     case 'move':
       return <MoveSheet {...sheet} onMoved={browser.clearSelection} onClose={close} />;
+    case 'share':
+      return <ShareSheet {...sheet} onClose={close} />;
     case 'import':
       return <ImportSheet folderId={sheet.folderId} backupOnly={sheet.backupOnly} onClose={close} />;
   }

@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Sheet } from '@/components/modals/Sheet';
+import { GroundCovered } from '@/components/share/GroundCovered';
 import { quoted } from '@/domain/library/wording';
 import type { LibraryBrowser } from '@/hooks/library/useLibraryBrowser';
 import { space } from '@/theme';
@@ -42,7 +43,7 @@ export function RowMenu({ row, browser, onSheet }: Props) {
   const items: (Item | false)[] = [
     // A tap on a folder that a search found opens it.
     browser.list.shown?.search ? goToFolder : isFolder && open,
-    { icon: 'check-box', label: 'Select', onPress: closing(browser.hold) },
+    { icon: 'checklist', label: 'Select', onPress: closing(browser.hold) },
     { icon: 'edit', label: 'Rename', onPress: () => onSheet({ type: 'rename', node: row }) },
     {
       icon: 'drive-file-move',
@@ -54,6 +55,12 @@ export function RowMenu({ row, browser, onSheet }: Props) {
       label: 'Duplicate',
       onPress: closing(() => browser.duplicate([id])),
     },
+    row.kind !== 'geopdf' && {
+      icon: 'share',
+      label: 'Share',
+      disabled: empty,
+      onPress: () => onSheet({ type: 'share', ...chosen }),
+    },
     { icon: 'map', label: 'Show on map', disabled: empty, onPress: closing(browser.showOnMap) },
     isFolder && visible,
     { icon: 'delete', label: 'Delete', color: 'danger', onPress: closing(() => browser.remove([id])) },
@@ -61,6 +68,7 @@ export function RowMenu({ row, browser, onSheet }: Props) {
 
   return (
     <Sheet title={name} onClose={close}>
+      {isFolder && row.itemCount > 1 && <GroundCovered folderId={id} />}
       <View style={styles.grid}>
         {items.map((item) => item && <MenuItem key={item.label} {...item} style={styles.cell} />)}
       </View>

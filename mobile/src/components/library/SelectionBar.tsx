@@ -41,9 +41,6 @@ export function SelectionBar({ selection, browser, onSheet }: Props) {
   const ids = [...selection.ids];
   return (
     <BelowSnackbars>
-      {outOfSight > 0 && (
-        <AlertText text={`${formatNumber(outOfSight)} selected out of sight`} bold tight style={styles.outOfSight} />
-      )}
       <View role="toolbar" aria-label="Selection" style={styles.bar}>
         <View style={styles.summary}>
           <Text size="detail" tight numberOfLines={2} style={styles.subject}>
@@ -55,10 +52,19 @@ export function SelectionBar({ selection, browser, onSheet }: Props) {
             </Text>
           )}
         </View>
+        {outOfSight > 0 && (
+          <AlertText
+            text={`${formatNumber(outOfSight)} of these ${outOfSight > 1 ? 'are' : 'is'} out of sight`}
+            bold
+            tight
+            style={styles.outOfSight}
+          />
+        )}
         <View style={styles.actions}>
           <Action icon="delete" label="Delete" color="danger" onPress={() => browser.remove(ids)} />
           <Action icon="select-all" label="Select all" onPress={browser.selectAll} />
           <Action icon="content-copy" label="Duplicate" onPress={() => browser.duplicate(ids)} />
+          <Action icon="share" label="Share" onPress={() => onSheet({ type: 'share', ids, subject })} />
           <Action
             icon="drive-file-move"
             label="Move"

@@ -3,6 +3,7 @@ import type { FlatList } from 'react-native';
 import type { LibraryRow } from '@/types/library';
 
 const RETRY_MS = 50;
+const ROOM_ABOVE_PX = 96;
 
 /** Props that scroll a list to the row at `index`, once for each `listKey`. An index of -1 leaves it at its top. */
 export function useScrollToRow(listKey: string | undefined, index: number) {
@@ -11,7 +12,7 @@ export function useScrollToRow(listKey: string | undefined, index: number) {
 
   function scroll(list: FlatList<LibraryRow> | null) {
     if (list === ref.current && list?.props.data?.[index])
-      list.scrollToIndex({ index, viewPosition: 0.3, animated: false });
+      list.scrollToIndex({ index, viewOffset: ROOM_ABOVE_PX, animated: false });
   }
 
   return {

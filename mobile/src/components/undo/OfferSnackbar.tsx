@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { IconButton } from '@/components/shared/IconButton';
 import { Text } from '@/components/shared/Text';
@@ -6,6 +7,7 @@ import { useUndo } from '@/contexts/UndoContext';
 import { describeLater } from '@/domain/library/wording';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useCountdown } from '@/hooks/useCountdown';
+import { space } from '@/theme';
 import type { UndoOffer } from '@/types/library';
 import { Snackbar } from './Snackbar';
 
@@ -36,6 +38,8 @@ export function OfferSnackbar({ offer, shown, seen }: Props) {
   }
 
   if (!shown || leftMs === 0) return null;
+  // Closing a deletion or a discard would purge it, one slip away from Undo.
+  const dismissible = offer.kind !== 'delete' && offer.kind !== 'discard';
   return (
     <Snackbar
       text={offer.summary}
@@ -43,12 +47,18 @@ export function OfferSnackbar({ offer, shown, seen }: Props) {
       failure={failure}
       shareLeft={leftMs / UNDO_MS}
     >
-      <Text size="detail" color="inkMuted">
-        {Math.ceil(leftMs / 1000)} s
-      </Text>
-      {/* Closing a deletion or a discard would purge it, one slip away from Undo. */}
-      {!['delete', 'discard'].includes(offer.kind) && <IconButton icon="close" label="Dismiss" onPress={end} />}
+      <View style={styles.clock}>
+        {dismissible && <IconButton icon="close" label="Dismiss" onPress={end} />}
+        <Text size="caption" color="inkMuted" tight style={dismissible && styles.underIcon}>
+          {Math.ceil(leftMs / 1000)} s
+        </Text>
+      </View>
       <Button label="Undo" onPress={takeBack} />
     </Snackbar>
   );
 }
+
+const styles = StyleSheet.create({
+  clock: { alignItems: 'center' },
+  underIcon: { position: 'absolute', bottom: -space.xs / 2, pointerEvents: 'none' },
+});

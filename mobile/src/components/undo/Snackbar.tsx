@@ -17,12 +17,12 @@ interface Props {
 export function Snackbar({ text, warning, failure, shareLeft = 0, children }: Props) {
   return (
     <View role="group" aria-label={text} style={styles.snackbar}>
-      <View style={styles.words}>
-        <AlertText text={text} />
-        {!!warning && <AlertText text={warning} size="caption" bold tight numberOfLines={3} />}
-        {!!failure && <AlertText text={failure} color="danger" bold />}
+      <View style={styles.row}>
+        <AlertText text={text} tight style={styles.words} />
+        {children}
       </View>
-      {children}
+      {!!warning && <AlertText text={warning} size="caption" bold tight numberOfLines={2} />}
+      {!!failure && <AlertText text={failure} color="danger" bold tight />}
       <View style={[styles.timeLeft, { transform: [{ scaleX: shareLeft }] }]} />
     </View>
   );
@@ -30,9 +30,7 @@ export function Snackbar({ text, warning, failure, shareLeft = 0, children }: Pr
 
 const styles = StyleSheet.create({
   snackbar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.s,
+    gap: space.xs,
     padding: space.s,
     paddingLeft: space.m,
     borderRadius: radius,
@@ -40,6 +38,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     ...raised,
   },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   words: { flex: 1 },
   timeLeft: {
     position: 'absolute',

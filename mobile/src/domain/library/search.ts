@@ -20,12 +20,12 @@ function positionIn(key: string, word: string): number {
   return position < 0 || /^\d/.test(word) ? position : position - 1;
 }
 
-/** Where in `text` the character lies that its search key has at `position`, by binary search. */
-function sourceOf(text: string, position: number): number {
+/** Which of `letters` became the character at `position` of their search key, by binary search. */
+function sourceOf(letters: string[], position: number): number {
   let low = 0;
-  for (let high = text.length; low < high;) {
+  for (let high = letters.length; low < high;) {
     const middle = (low + high) >> 1;
-    if (searchKey(text.slice(0, middle + 1)).length > position) high = middle;
+    if (searchKey(letters.slice(0, middle + 1).join('')).length > position) high = middle;
     else low = middle + 1;
   }
   return low;
@@ -33,14 +33,13 @@ function sourceOf(text: string, position: number): number {
 
 /** The part of a note around the first of `words` that it holds. */
 export function excerptOf(notes: string, words: string[]): LibraryRow['excerpt'] {
-  const text = notes.replace(/\s+/g, ' ');
-  const key = searchKey(text);
+  const key = searchKey(notes);
   const word = words.find((candidate) => positionIn(key, candidate) >= 0);
   if (!word) return undefined;
+  const letters = [...notes.replace(/\s+/g, ' ')];
+  const part = (from: number, to?: number) => letters.slice(from, to).join('');
   const position = positionIn(key, word);
-  const [start, end] = [sourceOf(text, position), sourceOf(text, position + word.length - 1) + 1];
-  const lead = [...text.slice(0, start)];
-  const before =
-    lead.length > LEAD_LENGTH ? `…${lead.slice(-LEAD_LENGTH).join('').replace(/^\S* /, '')}` : lead.join('');
-  return [before, text.slice(start, end), text.slice(end)];
+  const [start, end] = [sourceOf(letters, position), sourceOf(letters, position + word.length - 1) + 1];
+  const before = start > LEAD_LENGTH ? `…${part(start - LEAD_LENGTH, start).replace(/^\S* /, '')}` : part(0, start);
+  return [before, part(start, end), part(end)];
 }

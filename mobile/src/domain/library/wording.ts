@@ -7,7 +7,7 @@ export const TOP_LEVEL = 'Library';
 /** A long name loses its middle, so that no message pushes another off the screen. */
 export function quoted(name: string): string {
   const letters = [...name];
-  return `“${letters.length > 48 ? [...letters.slice(0, 28), '…', ...letters.slice(-16)].join('') : name}”`;
+  return `“${letters.length > 36 ? [...letters.slice(0, 18), '…', ...letters.slice(-13)].join('') : name}”`;
 }
 
 export const formatPath = (path: { name: string }[]): string => path.map(({ name }) => name).join(' › ') || TOP_LEVEL;
@@ -42,5 +42,8 @@ export function describeRows(chosen: { name: string; kind: NodeKind }[], census:
 }
 
 /** What a snackbar says of the later operations that its Undo takes back too. */
-export const describeLater = ([first, ...others]: string[]): string =>
-  first ? `Also undoes: ${first}${others.length > 0 ? `, and ${formatCount(others.length, 'more change')}` : ''}` : '';
+export function describeLater(summaries: string[]): string {
+  if (summaries.length === 0) return '';
+  const count = summaries.length > 1 ? ` ${formatCount(summaries.length, 'later change')}` : '';
+  return `Also undoes${count}: ${summaries.join('; ')}`;
+}

@@ -16,7 +16,7 @@ type Ids = ReadonlySet<string>;
 export function useSelection(listing: Listing) {
   const account = useAccount();
   const ids = useRef<Ids>(new Set());
-  const [version, setVersion] = useState(0);
+  const [{ version, empty }, setState] = useState({ version: 0, empty: true });
   const { data } = useLibraryQuery(
     ['rows', 'selection', version, listing],
     async (sql) => (ids.current.size > 0 ? readSelection(sql, account, ids.current, listing) : null),
@@ -27,12 +27,17 @@ export function useSelection(listing: Listing) {
   const change = (next: (sql: Sql, ticked: Ids) => Promise<Iterable<string>> | Iterable<string>) =>
     read(async (sql) => {
       ids.current = new Set(await next(sql, ids.current));
-      setVersion((count) => count + 1);
+      const cleared = ids.current.size === 0;
+      setState((last) => ({ version: last.version + 1, empty: cleared }));
     });
 
   return {
-    current: data?.count ? data : null,
-    clear: () => change(() => []),
+    current: !empty && data?.count ? data : null,
+    clear() {
+      // At once, or a tap could still reach the selection while the queue is busy.
+      setState((last) => ({ ...last, empty: true }));
+      return change(() => []);
+    },
     add: (more: string[]) => change((_, ticked) => [...ticked, ...more]),
     toggle: (row: LibraryRow) => change((sql, ticked) => toggleTick(sql, account, ticked, row)),
     /** Every hit of the search or, without one, every row of `folderId`. */
