@@ -105,8 +105,12 @@ for (const viewport of [
         await look('library');
         await phone.press('Actions for Silva');
         await look('folder menu');
-        await phone.press('New subfolder');
+        await phone.press('Open');
+        await expect(phone.button('Go to Silva')).toBeVisible();
+        await phone.press('New folder');
         await enterName(phone, '2027', 'Create');
+        await phone.press('Go to Library');
+        await expect(row(phone, 'Silva')).toBeVisible();
         await hold(phone, 'Paddock 1');
         await hold(phone, 'Paddock 10');
         await expect(phone.text('10 selected')).toBeVisible();

@@ -45,6 +45,22 @@ export async function enterName(phone: Phone, name: string, button: 'Create' | '
   await phone.press(button);
 }
 
+/** Ends at the top level. */
+export async function addSubfolder(phone: Phone, parent: string, name: string) {
+  await act(phone, parent, 'Open');
+  await expect(phone.button(`Go to ${parent}`)).toBeVisible();
+  await phone.press('New folder');
+  await enterName(phone, name, 'Create');
+  await expect(row(phone, name)).toBeVisible();
+  await phone.press('Go to Library');
+}
+
+export async function hideFolder(phone: Phone, name: string) {
+  await phone.press(`Actions for ${name}`);
+  await tapOn(phone.page.getByRole('switch', { name: 'Visible', checked: true }));
+  await expect(row(phone, name)).toContainText('Hidden from the map');
+}
+
 /** Walks the open picker down from the top level. */
 export async function walkTo(phone: Phone, ...names: string[]) {
   await phone.press('Go to Library');
@@ -58,6 +74,9 @@ export const snackbar = (phone: Phone, text: string) => phone.page.getByRole('gr
 
 /** Waits until the offer has gone or has added its refusal. A tap before that would count as a double tap. */
 export async function undo(phone: Phone, text: string) {
+  const lines = snackbar(phone, text).getByRole('alert');
+  await lines.first().waitFor();
+  const lineCount = await lines.count();
   await tapOn(snackbar(phone, text).getByRole('button', { name: 'Undo' }));
-  await expect(snackbar(phone, text).getByRole('alert')).not.toHaveCount(1);
+  await expect(lines).not.toHaveCount(lineCount);
 }
