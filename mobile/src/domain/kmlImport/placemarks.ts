@@ -1,0 +1,169 @@
+import type { Point } from '@/types/measurement';
+import type { Part } from '@/types/shape';
+import { asLine, asRing, readCoordinates, readTrackPoint } from './coordinates';
+import { MAX_SHAPE_POINTS, tooManyPoints, tooTangled } from './refusals';
+import { isTangled } from './tangle';
+import type { XmlVisitor } from './xml';
+
+/** A Folder or an inner Document. Its name may follow its contents, so it is final only when the file ends. */
+export interface KmlFolder {
+  /** The same each time that the file is read. */
+  index: number;
+  name: string;
+  parent: KmlFolder | null;
+}
+
+export interface Placemark {
+  folder: KmlFolder | null;
+  name: string;
+  description: string;
+  /** Its `ExtendedData`. */
+  attributes: Map<string, string>;
+  polygons: Part[];
+  lines: Point[][];
+  hasPin: boolean;
+}
+
+/** Far more than the Library holds. Deeper folders count as the one around them. */
+const MAX_FOLDER_DEPTH = 64;
+
+const isContainer = (element?: string) => element === 'folder' || element === 'document';
+
+/** Fills `placemark` from the elements inside it. Rings and lines of too few points are left out. */
+function visitPlacemark(placemark: Placemark): XmlVisitor {
+  let key = '';
+  let pointCount = 0;
+  // Of the geometry that is open.
+  let points: Point[] = [];
+  let outer: Point[][] = [];
+  let inner: Point[][] = [];
+  let aboveGround = false;
+
+  function keep(run: Point[] | null, among: Point[][]) {
+    points = [];
+    if (!run) return;
+    pointCount += run.length;
+    if (pointCount > MAX_SHAPE_POINTS) throw tooManyPoints();
+    among.push(run);
+  }
+
+  function endGeometry() {
+    // A height above the ground, such as a drone's, says nothing of the height above the sea.
+    if (aboveGround) for (const point of [...outer, ...inner].flat()) point.elevM = null;
+    [points, outer, inner, aboveGround] = [[], [], [], false];
+  }
+
+  function endLine() {
+    keep(asLine(points), outer);
+    placemark.lines.push(...outer);
+    endGeometry();
+  }
+
+  return {
+    open(element, parent, nameAttribute) {
+      switch (element) {
+        case 'point':
+          placemark.hasPin = true;
+          return false;
+        case 'data':
+        case 'simpledata':
+          key = nameAttribute;
+          return element === 'simpledata';
+        case 'coordinates':
+          return parent === 'linearring' || parent === 'linestring';
+        default:
+          return element === 'coord' || element === 'value' || element === 'altitudemode';
+      }
+    },
+    close(element, parent, text) {
+      switch (element) {
+        case 'name':
+        case 'description':
+          if (parent === 'placemark') placemark[element] = text;
+          break;
+        case 'value':
+        case 'simpledata':
+          if (parent !== 'simplearraydata') placemark.attributes.set(key, text);
+          break;
+        case 'altitudemode':
+          aboveGround = text.includes('relative');
+          break;
+        case 'coordinates':
+          points = readCoordinates(text);
+          break;
+        case 'coord': {
+          const point = readTrackPoint(text);
+          if (point && points.push(point) > MAX_SHAPE_POINTS) throw tooManyPoints();
+          break;
+        }
+        case 'linearring':
+          if (parent === 'placemark' || parent === 'multigeometry') endLine();
+          else keep(asRing(points), parent === 'innerboundaryis' ? inner : outer);
+          break;
+        case 'linestring':
+        case 'track':
+          endLine();
+          break;
+        case 'polygon':
+          // KML allows one outer ring. Where there are more, a hole may lie in any, so each stores them all.
+          pointCount += outer.length > 1 ? (outer.length - 1) * inner.flat().length : 0;
+          if (pointCount > MAX_SHAPE_POINTS) throw tooManyPoints();
+          for (const outline of outer) placemark.polygons.push({ outline, cutouts: inner });
+          endGeometry();
+          break;
+        case 'point':
+          endGeometry();
+          break;
+        case 'placemark':
+          if (isTangled(placemark.polygons, pointCount)) throw tooTangled();
+      }
+    },
+  };
+}
+
+/** Free text, in which markup need not pair up. */
+const PROSE = new Set(['name', 'description', 'snippet', 'text']);
+
+/** Calls `onPlacemark` as each one ends, and `onPicture` for each GroundOverlay. */
+export function visitDocuments(onPlacemark: (placemark: Placemark) => void, onPicture: () => void): XmlVisitor {
+  /** For each container that is open, the folder that its contents go in. */
+  const folders: (KmlFolder | null)[] = [];
+  let folderCount = 0;
+  let inside: { placemark: Placemark; visitor: XmlVisitor } | null = null;
+
+  return {
+    open(element, parent, nameAttribute) {
+      if (PROSE.has(element)) return true;
+      if (inside) return inside.visitor.open(element, parent, nameAttribute);
+      const folder = folders.at(-1) ?? null;
+      if (element === 'placemark') {
+        const placemark = {
+          folder,
+          name: '',
+          description: '',
+          attributes: new Map(),
+          polygons: [],
+          lines: [],
+          hasPin: false,
+        };
+        inside = { placemark, visitor: visitPlacemark(placemark) };
+      } else if (isContainer(element)) {
+        const isFolder = folders.length === 0 ? element === 'folder' : folders.length < MAX_FOLDER_DEPTH;
+        folders.push(isFolder ? { index: folderCount++, name: '', parent: folder } : folder);
+      } else if (element === 'groundoverlay') onPicture();
+      return false;
+    },
+    close(element, parent, text) {
+      if (inside) {
+        inside.visitor.close(element, parent, text);
+        if (element !== 'placemark') return;
+        onPlacemark(inside.placemark);
+        inside = null;
+      } else if (isContainer(element)) folders.pop();
+      else if (element === 'name' && isContainer(parent)) {
+        const folder = folders.at(-1);
+        if (folder && folder !== folders.at(-2)) folder.name = text;
+      }
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import { MAX_LEVELS } from '@/domain/library/folderTree';
+import { formatArea, formatCount, formatLength, type Units } from '@/domain/units';
+import type { Figures } from '@/types/measurement';
+import type { Labels } from './labels';
+import type { LeftOut } from './readKml';
+
+export const emptyTotals = () => ({
+  areas: 0,
+  areaM2: 0,
+  distances: 0,
+  lengthM: 0,
+  crossed: 0,
+  shortened: 0,
+  garbled: 0,
+  tooDeep: 0,
+  noGround: 0,
+});
+
+type Totals = ReturnType<typeof emptyTotals>;
+
+export function addToTotals(totals: Totals, { name, notes, shortened }: Labels, figures: Figures): void {
+  if (figures.areaM2 === null) {
+    totals.distances++;
+    totals.lengthM += figures.lengthM;
+  } else {
+    totals.areas++;
+    totals.areaM2 += figures.areaM2;
+  }
+  if (figures.selfCrossing) totals.crossed++;
+  if (shortened) totals.shortened++;
+  if ((name + notes).includes('\ufffd')) totals.garbled++;
+}
+
+const listOf = (phrases: (string | 0)[]) => phrases.filter((phrase) => phrase !== 0);
+
+/** "42 areas, 1,180 ha; 2 pins left out", and then a line for each thing that did not come in as it was. */
+export function summaryLines(totals: Totals & LeftOut, units: Units): string[] {
+  const { areas, distances, crossed, shortened, garbled, tooDeep } = totals;
+  const { pins, tooFewPoints, linesInAreas, pictures, noGround } = totals;
+  const omitted = listOf([
+    pins && formatCount(pins, 'pin'),
+    pictures && formatCount(pictures, 'picture'),
+    tooFewPoints && `${formatCount(tooFewPoints, 'shape')} of too few points`,
+    noGround && `${formatCount(noGround, 'polygon')} with no area`,
+    linesInAreas && `${formatCount(linesInAreas, 'line')} grouped with an area`,
+  ]);
+  const headline = listOf([
+    areas && `${formatCount(areas, 'area')}, ${formatArea(totals.areaM2, units)}`,
+    distances && `${formatCount(distances, 'distance')}, ${formatLength(totals.lengthM, units)}`,
+    omitted.length && `${omitted.join(', ')} left out`,
+  ]);
+  return listOf([
+    headline.join('; '),
+    shortened && `The name or notes of ${formatCount(shortened, 'item')} were shortened to fit.`,
+    tooDeep && `Folders deeper than ${MAX_LEVELS} levels were merged into the one above.`,
+    garbled && `Some letters of ${formatCount(garbled, 'item')} could not be read. Ask for the file in UTF-8.`,
+    crossed && `In ${formatCount(crossed, 'area')} the outline crosses itself. The ground that it encloses is counted.`,
+  ]);
+}

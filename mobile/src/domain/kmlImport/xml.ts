@@ -1,0 +1,127 @@
+import { decodeXML } from 'entities';
+import { Tokenizer } from 'htmlparser2';
+import { damaged, MAX_TEXT_LENGTH, notKml, tooMuchText } from './refusals';
+
+/** Elements are known by their local name in lower case, whatever their prefix or namespace. */
+export interface XmlVisitor {
+  /** Returns true to be given the element's content as text, markup and all, when it closes. */
+  open(element: string, parent: string | undefined, nameAttribute: string): boolean;
+  close(element: string, parent: string | undefined, text: string): void;
+}
+
+/** Programs that write a fragment leave out `kml`. */
+const ROOTS = ['kml', 'document', 'folder', 'placemark'];
+/** Only a file that never closes its tags goes deeper, and it would fill the memory. */
+const MAX_DEPTH = 10_000;
+
+const ignore = () => {};
+
+/**
+ * Reads KML's XML a piece at a time. Tags must pair up, except inside text, where people type HTML without escaping
+ * it. Only XML's own five entities and numbered characters are decoded. It pairs the library's tokens itself, since
+ * the library's parser mends a damaged file without saying so.
+ */
+export function createXmlReader(visitor: XmlVisitor): { write(text: string): void; end(): void } {
+  /** The file from `unreadAt` on. The tokens before `readTo` are done with. */
+  let unread = '';
+  let unreadAt = 0;
+  let readTo = 0;
+
+  const path: string[] = [];
+  let started = false;
+  let tag = '';
+  let inName = false;
+  let nameAttribute = '';
+  /** Above 0 inside the element whose text is wanted: how many elements of its name are open. */
+  let textDepth = 0;
+  /** Its entities are not decoded yet. */
+  let text = '';
+
+  function token(start: number, end: number): string {
+    readTo = end;
+    return unread.slice(start - unreadAt, end - unreadAt);
+  }
+
+  function elementAt(start: number, end: number): string {
+    const name = token(start, end);
+    return name.slice(name.indexOf(':') + 1).toLowerCase();
+  }
+
+  function keep(piece: string) {
+    text += piece;
+    if (text.length > MAX_TEXT_LENGTH) throw tooMuchText();
+  }
+
+  function open() {
+    const parent = path[path.length - 1];
+    if (textDepth > 0) {
+      if (tag === parent) textDepth++;
+      return keep(`<${tag}>`);
+    }
+    if (path.length === 0 && !ROOTS.includes(tag)) throw started ? damaged() : notKml();
+    started = true;
+    if (visitor.open(tag, parent, nameAttribute)) textDepth = 1;
+    if (path.push(tag) > MAX_DEPTH) throw damaged();
+  }
+
+  function close(element: string) {
+    const pairs = element === path[path.length - 1];
+    if (textDepth > 0 && (!pairs || --textDepth > 0)) return keep(`</${element}>`);
+    if (!pairs) throw started ? damaged() : notKml();
+    path.pop();
+    visitor.close(element, path[path.length - 1], text && decodeXML(text));
+    text = '';
+  }
+
+  const tokenizer = new Tokenizer(
+    // Looking for entities would take it through the coordinates one character at a time.
+    { xmlMode: true, decodeEntities: false },
+    {
+      onopentagname(start, end) {
+        tag = elementAt(start, end);
+        nameAttribute = '';
+      },
+      onattribname(start, end) {
+        inName = token(start, end) === 'name';
+      },
+      onattribdata(start, end) {
+        if (inName) nameAttribute += token(start, end);
+      },
+      onopentagend: open,
+      onselfclosingtag() {
+        open();
+        close(tag);
+      },
+      onclosetag: (start, end) => close(elementAt(start, end)),
+      ontext(start, end) {
+        readTo = end;
+        if (textDepth > 0) keep(token(start, end));
+      },
+      oncdata(start, end, closingLength) {
+        if (textDepth === 0) return;
+        if (end - start > MAX_TEXT_LENGTH) throw tooMuchText();
+        keep(token(start, end - closingLength).replace(/&/g, '&amp;'));
+      },
+      onattribend: ignore,
+      onattribentity: ignore,
+      oncomment: ignore,
+      ondeclaration: ignore,
+      onend: ignore,
+      onprocessinginstruction: ignore,
+      ontextentity: ignore,
+    },
+  );
+
+  return {
+    write(piece) {
+      if (readTo > unreadAt) unread = unread.slice(readTo - unreadAt);
+      unreadAt = readTo;
+      unread += piece;
+      tokenizer.write(piece);
+    },
+    end() {
+      if (!started) throw notKml();
+      if (path.length > 0) throw damaged();
+    },
+  };
+}

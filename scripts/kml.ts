@@ -1,0 +1,29 @@
+// Reads KML and KMZ files as Import does: npm run -s kml -- FILE
+// It needs --conditions=import, since Node takes the app's code for CommonJS and the zip library has no such build.
+import { openAsBlob } from 'node:fs';
+import { foldersTo } from '@/domain/kmlImport/labels';
+import type { KmlRefusal } from '@/domain/kmlImport/refusals';
+import { summaryLines } from '@/domain/kmlImport/summary';
+import { surveyKml } from '@/domain/kmlImport/survey';
+import { blobSource } from '@/utils/blobSource';
+import { answerEach } from './answerEach';
+
+async function measurementsIn(file: string) {
+  const { measureAll } = await surveyKml(blobSource(await openAsBlob(file)));
+  const measurements: object[] = [];
+  const totals = await measureAll((shapes) => {
+    for (const { folder, name, notes, kind, measured } of shapes) {
+      const { areaM2, lengthM } = measured.figures;
+      measurements.push({ folders: foldersTo(folder), name, notes, kind, areaM2, lengthM });
+    }
+  });
+  const skipped = totals.pins + totals.tooFewPoints + totals.noGround;
+  return { measurements, skipped, summary: summaryLines(totals, 'metric') };
+}
+
+await answerEach('kml', '{"file": "farm.kmz"}', ({ file }: { file: string }) =>
+  measurementsIn(file).catch(({ reason, message }: KmlRefusal) => {
+    if (!reason) throw new Error(`${file}: ${message}`);
+    return { refusal: reason, message };
+  }),
+);
