@@ -2,8 +2,10 @@ import { truncateSync, writeFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { TILE_PX, worldX, worldY } from '@field-mapping/contract/mercator';
 import { expectAccessible } from './support/axe';
+import { openStored } from './support/detail';
 import { expect, test } from './support/fixtures';
 import { buildPdf, FRAME, lgiDict, utmSheet, importMap, importSheet, startImport, storedMaps } from './support/geoPdf';
+import { act, enterName, expectListed, row } from './support/library';
 import { drawAndSave, FARM, goTo, mapView, offset } from './support/map';
 import type { Phone, Place } from './support/phone';
 import { tapOn } from './support/tap';
@@ -25,6 +27,7 @@ const MARKED = [
 ].join('\n');
 
 const BLUE_MAP = buildPdf({ entries: utmSheet().iso, content: '0 0 1 rg 0 0 690 540 re f' });
+const GREEN_MAP = buildPdf({ entries: utmSheet().iso, content: '0 1 0 rg 0 0 690 540 re f' });
 /** A sheet of a thousand tiles, which takes long enough to be interrupted. */
 const LONG_MAP = buildPdf({ entries: `${utmSheet().iso} /UserUnit 6` });
 
@@ -50,9 +53,9 @@ async function baseMapPixel(phone: Phone, place: Place, zoom: number) {
     src: img.src,
   }));
   expect(width).toBe(TILE_PX);
-  const [column, row] = src.split('/').slice(-2).map(parseFloat);
+  const [column, line] = src.split('/').slice(-2).map(parseFloat);
   const side = 2 ** zoom;
-  return { x: x + (worldX(place.lon) * side - column) * TILE_PX, y: y + (worldY(place.lat) * side - row) * TILE_PX };
+  return { x: x + (worldX(place.lon) * side - column) * TILE_PX, y: y + (worldY(place.lat) * side - line) * TILE_PX };
 }
 
 async function expectMarkAt(phone: Phone, place: Place, zoom: number) {
@@ -148,8 +151,8 @@ test('each other file that cannot be imported has its own words', async ({ phone
   const named = (buffer: Buffer) => ({ name: 'Map.pdf', buffer });
   const files = [
     [huge, 'This file is larger than 200 MB'],
-    [named(Buffer.from('<html>404</html>')), 'This file is not a PDF'],
-    [named(Buffer.alloc(0)), 'This file is not a PDF'],
+    [named(Buffer.from('<html>404</html>')), 'This file is not a GeoPDF, a KML, a KMZ or a backup'],
+    [named(Buffer.alloc(0)), 'This file is not a GeoPDF, a KML, a KMZ or a backup'],
     [named(BLUE_MAP.subarray(0, 600)), 'This PDF is damaged or incomplete'],
     [named(buildPdf({ entries: `/LGIDict ${lgiDict({ projection, placing: '' })}` })), 'its datum, “XYZ”'],
   ] as const;
@@ -233,4 +236,117 @@ test('a deleted map comes back with Undo, and its files go when the offer ends',
   await expectOpacity(phone, 0, bareRed);
   await expect(phone.button('Undo')).toBeHidden({ timeout: 30_000 });
   await expectNothingKept(phone);
+});
+
+/** Waits until a patch of the screen at least 100 px square is of the one pure colour. */
+async function expectToSee(phone: Phone, colour: 'green' | 'blue') {
+  const isPure = (pixel) => pixel[colour] > 245 && pixel.red + pixel.green + pixel.blue < 270;
+  await expect.poll(async () => (await pixels(phone)).filter(isPure).length).toBeGreaterThan(10_000);
+}
+
+test('each map page is imported into a folder, and the other pages are named', async ({ phone }) => {
+  const east = { entries: utmSheet({ centre: offset(3000, 0) }).ogc, content: '0 1 0 rg 0 0 690 540 re f' };
+  const unplaced = {
+    entries: `/LGIDict ${lgiDict({ projection: '/ProjectionType (GEOGRAPHIC) /Datum (XYZ)', placing: '' })}`,
+  };
+  await startImport(phone, {
+    name: 'Atlas.pdf',
+    buffer: buildPdf({}, { entries: utmSheet().iso }, unplaced, east, {}),
+  });
+  await expect(importSheet(phone)).toContainText('2 maps imported', { timeout: 60_000 });
+  await expect(importSheet(phone)).toContainText('Pages 1, 5 left out. No map coordinates.');
+  await expect(importSheet(phone)).toContainText(/Page 3 left out.*“XYZ”/);
+  await phone.press('Close');
+  await expectListed(phone, ['Atlas', 'Atlas, page 2', 'Atlas, page 4']);
+  await tapOn(row(phone, 'Atlas, page 4'));
+  await expectToSee(phone, 'green');
+});
+
+test("a measurement's detail and its profile show the GeoPDF under it", async ({ phone, email }) => {
+  await importMap(phone, 'Soil', BLUE_MAP);
+  await openStored(phone, email, 'distance', [offset(-100, 0), offset(100, 0)]);
+  await expectToSee(phone, 'blue');
+  await phone.press('Elevation profile');
+  await expect(phone.text('No terrain data')).toBeVisible();
+  await expectToSee(phone, 'blue');
+});
+
+test('the map that is tapped in the Library shows, though it was faded out and covered', async ({ phone }) => {
+  await importMap(phone, 'Soil', BLUE_MAP);
+  await importMap(phone, 'Yield', GREEN_MAP);
+  await phone.openTab('Map');
+  await phone.press('Layers');
+  await phone.page.getByRole('slider', { name: 'Opacity of Soil' }).press('Home');
+  await phone.press('Close');
+  for (const [name, colour] of [
+    ['Soil', 'blue'],
+    ['Yield', 'green'],
+  ] as const) {
+    await phone.openTab('Library');
+    await tapOn(row(phone, name));
+    await expectToSee(phone, colour);
+  }
+});
+
+test('Layers leaves the map in sight, tells twins apart, and scrolls from a slider', async ({ phone }) => {
+  for (const count of [1, 2, 3, 4]) {
+    await startImport(phone, { name: 'Soil.pdf', buffer: BLUE_MAP });
+    await expect(row(phone, 'Soil')).toHaveCount(count, { timeout: 60_000 });
+  }
+  await tapOn(row(phone, 'Soil').first());
+  await phone.press('Layers');
+  await expect.soft(layerSwitch(phone, 'Soil (4)')).toBeAttached();
+  await expectToSee(phone, 'blue');
+
+  const slider = phone.page.getByRole('slider').nth(1);
+  const { x, y } = await slider.boundingBox();
+  const finger = await phone.context.newCDPSession(phone.page);
+  await finger.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: x + 40, y: y + 20 }] });
+  for (let step = 1; step <= 20; step++) {
+    await finger.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [{ x: x + 40 + step, y: y + 20 - 5 * step }],
+    });
+  }
+  await finger.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expect.poll(async () => (await slider.boundingBox()).y).toBeLessThan(y - 30);
+  await expect(slider).toHaveAttribute('aria-valuenow', '100');
+});
+
+test("an orthophoto's clear edge lets its neighbour show", async ({ phone }) => {
+  const data = Buffer.alloc(3 * 50 * 40, Buffer.from([0, 255, 0]));
+  const pictures = [{ width: 50, height: 40, data, alpha: Buffer.alloc(50 * 40).fill(255, 50 * 20) }];
+  await importMap(phone, 'Soil', BLUE_MAP);
+  await importMap(
+    phone,
+    'Flight',
+    buildPdf({ entries: utmSheet().iso, content: '500 0 0 400 40 110 cm /Im0 Do', pictures }),
+  );
+  await tapOn(row(phone, 'Flight'));
+  await expectToSee(phone, 'green');
+  await expectToSee(phone, 'blue');
+});
+
+test('a map whose files did not come to a new phone says so, and takes them back under its own name', async ({
+  phone,
+}) => {
+  await importMap(phone, 'Soil', BLUE_MAP);
+  await act(phone, 'Soil', 'Rename');
+  await enterName(phone, 'Clay', 'Save');
+  await expectListed(phone, ['Clay']);
+  await phone.page.evaluate(
+    `caches.keys().then((names) => caches.delete(names.find((name) => name.startsWith('geopdfs/'))))`,
+  );
+  await phone.page.reload();
+  await phone.openTab('Library');
+  const notice = phone.text('The files of “Clay” are not on this phone.');
+  await expect(notice).toBeVisible();
+
+  const [picker] = await Promise.all([phone.page.waitForEvent('filechooser'), phone.press('Import again')]);
+  await picker.setFiles({ name: 'Soil.pdf', mimeType: 'application/pdf', buffer: BLUE_MAP });
+  await expect(notice).toBeHidden({ timeout: 60_000 });
+  await expectListed(phone, ['Clay']);
+  await tapOn(row(phone, 'Clay'));
+  await expectToSee(phone, 'blue');
+  expect(await storedMaps(phone)).toHaveLength(1);
 });

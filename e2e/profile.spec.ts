@@ -152,3 +152,44 @@ withoutTerrain('with no terrain at all the profile says so, and draws no line', 
   await expect(pill(phone, 'Minimum')).toBeHidden();
   await expectAccessible(phone.page);
 });
+
+test("the line's start is flagged, and the map follows a mark that is out of view", async ({ phone, email }) => {
+  await openStored(phone, email, 'distance', OVER_THE_RIDGE);
+  await phone.press('Elevation profile');
+  await chart(phone).press('Home');
+  const start = phone.page.getByRole('img', { name: 'Start of the line' });
+  expect((await start.boundingBox()).x).toBeCloseTo((await highlight(phone).boundingBox()).x, -1);
+
+  await expect(async () => {
+    await mapView(phone).press('+');
+    await expect(start).toBeHidden({ timeout: 1000 });
+  }).toPass();
+  await expect(mapView(phone).locator('.leaflet-zoom-anim')).toHaveCount(0);
+  await chart(phone).press('End');
+  await expect(highlight(phone)).toBeInViewport({ ratio: 1 });
+});
+
+test('terrain that the operator adds is used without a restart', async ({ phone, email }) => {
+  await phone.page.route('**/tiles/info', async (route) => {
+    await route.fulfill({ json: { ...(await (await route.fetch()).json()), terrain: null } });
+  });
+  await openStored(phone, email, 'distance', OVER_THE_RIDGE);
+  await phone.press('Elevation profile');
+  await expect(phone.text('None is set up on the server')).toBeVisible();
+  await phone.page.unrouteAll({ behavior: 'wait' });
+  await phone.press('Try again');
+  await expect(curves(phone)).toHaveCount(1);
+});
+
+withoutTerrain('with no terrain a walk is profiled by its own heights, and says so', async ({ phone, email }) => {
+  const places = [500, 512, 508].map((elevM, index) => ({ ...offset(100 * index, 0), elevM, accuracyM: 3 }));
+  await openStored(phone, email, 'distance', places, { method: 'gps' });
+  await phone.press('Elevation profile');
+  await expect(phone.text('these are the walk’s GPS heights')).toBeVisible();
+  await expectFigures(phone, 'm', { Minimum: 500, Maximum: 512, 'Total ascent': 12, 'Total descent': 4 }, 0);
+});
+
+withoutTerrain('the Profile tool says that there is no terrain before a line is drawn', async ({ phone }) => {
+  await phone.press('Profile');
+  await expect(phone.text('No terrain is set up on the server')).toBeVisible();
+});

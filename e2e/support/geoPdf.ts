@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { createRequire } from 'node:module';
 import type { Phone } from './phone';
+import { tapOn } from './tap';
 
 export const { buildPdf, FRAME, lgiDict, utmSheet } = createRequire(import.meta.url)('../../mobile/test/geoPdfs');
 
@@ -8,7 +9,7 @@ export const { buildPdf, FRAME, lgiDict, utmSheet } = createRequire(import.meta.
 export async function startImport(phone: Phone, file: string | { name: string; buffer: Buffer }) {
   await phone.openTab('Library');
   const picker = phone.page.waitForEvent('filechooser');
-  await phone.press('Import a GeoPDF');
+  await tapOn(phone.button('Import').first());
   await (await picker).setFiles(typeof file === 'string' ? file : { ...file, mimeType: 'application/pdf' });
 }
 

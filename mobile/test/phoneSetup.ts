@@ -10,3 +10,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// Marks Node's Buffer as a polyfill. @exodus/bytes would otherwise take Expo's TextDecoder for Node's, as no phone does.
+Object.assign(Buffer, { TYPED_ARRAY_SUPPORT: true });

@@ -6,11 +6,13 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { writeAsStringAsync } from 'expo-file-system/legacy';
 import { Modal, Platform } from 'react-native';
+import { FARM_KML, zipOf } from '@test/kmlFiles';
 import { slide } from '@test/slider';
 import { watchStatements } from '@test/sqlite';
 import { LayersPanel } from '@/components/map/Layers/LayersPanel';
 import { SheetStack } from '@/components/modals/SheetStack';
 import { useOverlays } from '@/hooks/geopdf/useLayers';
+import { readLayers } from '@/services/geopdf/records';
 import { keepSwept } from '@/services/geopdf/sweep';
 import { read, storedChanges } from '@/services/storage/database';
 import { eraseAccountRecords } from '@/services/storage/library/accountRecords';
@@ -75,9 +77,9 @@ const hear = async () => {
   return mockPage.received.shift();
 };
 
-function pick({ folderId = null, ...asset } = {}) {
+function pick({ folderId = null, content = SOURCE, ...asset } = {}) {
   const file = new File(Paths.cache, `${randomUUID()}.pdf`);
-  file.write(SOURCE);
+  file.write(content);
   // The in-memory disk knows no such address, so only the call that streams it can copy it.
   const uri = Platform.OS === 'android' ? file.uri.replace('file://', 'content://') : file.uri;
   getDocumentAsync.mockResolvedValue({ assets: [{ uri, name: 'Soil.PDF', size: SOURCE.length, ...asset }] });
@@ -135,6 +137,27 @@ test('an import serves byte ranges, stores tiles, and gives the map their file t
   await waitFor(() => expect(result.current).toMatchObject([{ id, bounds: SHEET.bounds, maxZoom: 15, opacity: 1 }]));
   const tile = result.current[0].source.replace('{z}', 15).replace('{x}', 7).replace('{y}', 9);
   expect(await new File(tile).text()).toBe('a tile');
+});
+
+test.each([
+  ['a KMZ', zipOf({ 'doc.kml': FARM_KML })],
+  ['a KML in Latin-1', Buffer.from(FARM_KML.replace('UTF-8', 'ISO-8859-1'), 'latin1')],
+  ['a KML in UTF-16', Buffer.from(`\ufeff${FARM_KML}`, 'utf16le')],
+])("%s is read with the phone's own globals, and without the renderer", async (_, bytes) => {
+  pick({ content: new Uint8Array(bytes) });
+  await screen.findByText(/^2 areas, 5.91 ha/);
+  expect(await read((sql) => sql.all('SELECT name FROM nodes'))).toContainEqual({ name: 'Talhão 1' });
+  expect(mockPage.props).toBeUndefined();
+});
+
+test('a map whose files are gone takes them back when it is imported again', async () => {
+  const id = await finish(await begin());
+  maps.delete();
+  const layers = () => read((sql) => readLayers(sql, mockAccount));
+  expect(await layers()).toMatchObject([{ id, missing: true }]);
+  await finish(await begin());
+  expect(await layers()).toMatchObject([{ id, missing: false }]);
+  expect(await new File(maps, id, 'tiles', '15-7-9').text()).toBe('a tile');
 });
 
 test('the picker waits until the modal under it shows, and closing it closes the sheet', async () => {

@@ -1,7 +1,11 @@
 import { Sheet } from '@/components/modals/Sheet';
 import { AlertText } from '@/components/shared/AlertText';
 import { Button } from '@/components/shared/Button';
+import { ButtonRow } from '@/components/shared/ButtonRow';
+import { Notice } from '@/components/shared/Notice';
 import { Text } from '@/components/shared/Text';
+import { useShowOnMap } from '@/hooks/library/useShowOnMap';
+import { useAttempt } from '@/hooks/useAttempt';
 import type { ImportReport } from '@/types/import';
 
 interface Props {
@@ -10,14 +14,26 @@ interface Props {
   onClose(): void;
 }
 
-export function ReportSheet({ title, report: { lines }, onClose }: Props) {
+export function ReportSheet({ title, report: { lines, added }, onClose }: Props) {
+  const showOnMap = useShowOnMap();
+  const { attempt, failure } = useAttempt('That could not be shown. Try again.');
   const [headline = '', ...remarks] = lines;
   return (
-    <Sheet title={title} onClose={onClose} footer={<Button label="Close" onPress={onClose} />}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          <Button label="Close" look={added ? 'outline' : 'primary'} onPress={onClose} />
+          {added && <Button label="Show on map" onPress={() => attempt(() => showOnMap(added).then(onClose))} />}
+        </ButtonRow>
+      }
+    >
       <AlertText text={headline} bold />
       {remarks.map((remark) => (
         <Text key={remark}>{remark}</Text>
       ))}
+      {failure && <Notice text={failure} />}
     </Sheet>
   );
 }

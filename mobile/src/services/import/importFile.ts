@@ -1,16 +1,23 @@
 import { openBackup, REFUSALS } from '@/domain/backup/openBackup';
+import { HEADER_BYTES, startsAsPdf } from '@/domain/georeference/header';
 import type { Units } from '@/domain/units';
+import { startsAsZip } from '@/domain/zip';
 import { restoreBackup } from '@/services/backup/restoreBackup';
+import { titleOf } from '@/services/files/pickedFile';
 import { importGeoPdf, type GeoPdfOptions } from '@/services/geopdf/importGeoPdf';
 import type { ImportJob, ImportReport } from '@/types/import';
 import { Refusal } from '@/utils/refusal';
+import { importKml } from './importKml';
 
+/** Goes by the file's content, since messengers and cloud drives change names and types. */
 export async function importFile(
   job: ImportJob,
   options: GeoPdfOptions & { units: Units; backupOnly?: boolean },
 ): Promise<ImportReport> {
-  const backup = await openBackup(job.file);
+  const { file } = job;
+  const backup = await openBackup(file);
   if (backup) return { lines: await restoreBackup(job.account, backup, job.onProgress) };
   if (options.backupOnly) throw new Refusal(REFUSALS.foreign);
-  return importGeoPdf(job, options);
+  const isPdf = !(await startsAsZip(file)) && startsAsPdf(await file.read(0, HEADER_BYTES));
+  return isPdf ? importGeoPdf(job, options) : importKml(job, titleOf(file), options.units);
 }

@@ -1,0 +1,137 @@
+import fc from 'fast-check';
+import { FARM_KML, folder, kml, manyFields, placemark, polygon, squareTuples, tag, tuple } from '@test/kmlFiles';
+import { addMeasurement, addTree, dumpTables } from '@test/library';
+import { readWhole, sourceOf } from '@test/readKml';
+import { watchStatements } from '@test/sqlite';
+import { writeKml } from '@/domain/kml/document';
+import { MAX_LEVELS } from '@/domain/library/folderTree';
+import { read } from '@/services/storage/database';
+import { eraseAccountRecords } from '@/services/storage/library/accountRecords';
+import { readFiledMeasurements } from '@/services/storage/library/measurements';
+import { createFolder } from '@/services/storage/library/nodes';
+import { readUndoOffers, undoOperation } from '@/services/storage/library/undo';
+import { readParts } from '@/services/storage/shapes';
+import { importKml } from './importKml';
+
+const account = 'ana@farm.test';
+
+const bringIn = (file, job = {}) =>
+  importKml({ account, folderId: null, file: sourceOf(file), onProgress() {}, ...job }, 'Silva', 'metric');
+const measurementsIn = (id) => read((sql) => readFiledMeasurements(sql, account, [id]));
+const pathOf = ({ path, name }) => [...path.map((step) => step.name), name].join('/');
+const pathsAfter = async (file, job?) => (await measurementsIn((await bringIn(file, job)).added.id)).map(pathOf).sort();
+const field = (name, ...content) => placemark(name, ...content, polygon());
+
+afterEach(async () => {
+  watchStatements(undefined);
+  await eraseAccountRecords(account);
+});
+
+test("a file's folders go under one of its name, and one Undo takes all of it away", async () => {
+  await addTree(account, { 'silva/': { Old: {} } });
+  const before = await dumpTables(['nodes', 'measurements', 'shapes', 'points']);
+  const { lines, added } = await bringIn(FARM_KML);
+  expect(lines).toEqual(['2 areas, 5.91 ha; 1 distance, 250.0 m; 2 pins left out']);
+  const found = await measurementsIn(added.id);
+  expect(found.map(pathOf).sort()).toEqual([
+    'Silva (2)/Paddocks',
+    'Silva (2)/São João/2027/Talhão 1',
+    'Silva (2)/São João/Fence',
+  ]);
+  expect(found.map(({ method }) => method)).toEqual(Array(3).fill('imported'));
+
+  const offers = await read((sql) => readUndoOffers(sql, account));
+  expect(offers).toHaveLength(1);
+  await undoOperation(account, offers[0].id);
+  expect(await dumpTables(Object.keys(before))).toEqual(before);
+});
+
+test('one shape needs no folder, and folders of one name merge', async () => {
+  expect(await pathsAfter(kml(field('A')))).toEqual(['A']);
+  const twins = kml(folder('North', field('A')), folder('NORTH', field('B')), folder('', field('C')));
+  expect(await pathsAfter(twins)).toEqual(['Silva/C', 'Silva/North/A', 'Silva/North/B']);
+});
+
+test('what does not come in as it was is said', async () => {
+  const deep = Array(MAX_LEVELS + 3)
+    .fill('F')
+    .reduce((inside, name) => folder(name, inside), field('x'.repeat(99)));
+  const bowTie = polygon([tuple(0, 0), tuple(100, 100), tuple(100, 0), tuple(0, 100)].join(' '));
+  const flat = polygon([tuple(0, 0), tuple(0, 50), tuple(0, 100)].join(' '));
+  const { lines, added } = await bringIn(
+    Buffer.from(kml(deep, placemark('Pivô', bowTie), placemark('B', flat)), 'latin1'),
+  );
+  expect(lines).toEqual([
+    '2 areas, 1.50 ha; 1 polygon with no area left out',
+    'The name or notes of 1 item were shortened to fit.',
+    `Folders deeper than ${MAX_LEVELS} levels were merged into the one above.`,
+    'Some letters of 1 item could not be read. Ask for the file in UTF-8.',
+    'In 1 area the outline crosses itself. The ground that it encloses is counted.',
+  ]);
+  expect(Math.max(...(await measurementsIn(added.id)).map(({ path }) => path.length))).toBe(MAX_LEVELS);
+});
+
+test('the deepest folder takes the shapes themselves', async () => {
+  let folderId = null;
+  for (let level = 0; level < MAX_LEVELS; level++) folderId = await createFolder(account, folderId, 'F');
+  expect(await pathsAfter(FARM_KML, { folderId })).toEqual(
+    ['Fence', 'Paddocks', 'Talhão 1'].map((name) => 'F/'.repeat(MAX_LEVELS) + name),
+  );
+});
+
+test('Cancel or a full disk part of the way through changes nothing', async () => {
+  const [before, file] = [await dumpTables(), manyFields(200)];
+  function onProgress(share) {
+    if (share > 0.7) throw new Error('Cancelled');
+  }
+  await expect(bringIn(file, { onProgress })).rejects.toThrow('Cancelled');
+  let batches = 0;
+  watchStatements((sql) => {
+    if (sql.includes('INSERT INTO measurements') && ++batches === 3) throw new Error('disk is full');
+  });
+  await expect(bringIn(file)).rejects.toThrow('disk is full');
+  expect(await dumpTables()).toEqual(before);
+});
+
+test('our own export comes back with the same names, folders, notes and figures', async () => {
+  const overlapping = tag(
+    'MultiGeometry',
+    polygon(squareTuples(100), squareTuples(20, 90, 10)),
+    polygon(squareTuples(100, 50, 50)),
+  );
+  const bowTie = polygon([tuple(0, 0), tuple(90, 70), tuple(100, 0), tuple(0, 100)].join(' '));
+  const { shapes } = await readWhole(
+    FARM_KML.replace('<Folder>', `${placemark('', overlapping)}${placemark('', bowTie)}<Folder>`),
+  );
+  const unit = fc.constantFrom('a', 'ã', '🌾', '  ', '\n', '\t', '<b>', '&amp;', '&', ']]>', '"', 'Area: 2 ha');
+  const text = fc.string({ unit, maxLength: 6 });
+  const given = fc.record({ name: text, notes: text, shape: fc.constantFrom(...shapes), nested: fc.boolean() });
+  const essence = ({ notes, kind, figures, ...row }) => ({
+    path: pathOf(row),
+    notes,
+    kind,
+    size: figures.areaM2 ?? figures.lengthM,
+  });
+  const inOrder = (measurements) => measurements.map(essence).sort((a, b) => (a.path < b.path ? -1 : 1));
+
+  const roundTrip = fc.asyncProperty(text, fc.array(given, { minLength: 2, maxLength: 5 }), async (season, plots) => {
+    await eraseAccountRecords(account);
+    const farmId = await createFolder(account, null, 'Farm');
+    const seasonId = await createFolder(account, farmId, `S${season}`);
+    for (const [index, { name, notes, shape, nested }] of plots.entries())
+      await addMeasurement(account, { ...shape, name: index + name, notes, folderId: nested ? seasonId : farmId });
+    const measurements = await measurementsIn(farmId);
+    let file = '';
+    const partsOf = ({ shapeId }) => read((sql) => readParts(sql, shapeId));
+    await writeKml({ name: 'Farm', measurements, units: 'imperial', partsOf }, (piece) => (file += piece));
+
+    expect(inOrder(await measurementsIn((await bringIn(file)).added.id))).toEqual(
+      inOrder(measurements).map((sent) => ({
+        ...sent,
+        path: `Silva/${sent.path}`,
+        size: expect.closeTo(sent.size, 0),
+      })),
+    );
+  });
+  await fc.assert(roundTrip, { seed: 16, numRuns: 25 });
+});
