@@ -149,7 +149,7 @@ test.each([
   jest.setSystemTime(NOW_MS + 120 * MINUTE_MS);
   await pass(20_000);
   expect(calls).toHaveLength(2);
-  expectTexts('Updated 2 hours ago', 'Source: cache, fetched 2 hours ago');
+  expectTexts('Updated 2 hours ago', 'Source: cache of 2 hours ago');
 });
 
 test('marks each of 48 hours with its verdict, under the name of its day', async () => {

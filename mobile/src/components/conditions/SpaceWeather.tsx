@@ -24,7 +24,7 @@ export function SpaceWeather({ outlook, nowMs }: { outlook: Outlook; nowMs: numb
               lines={[
                 `${formatClock(newest.time)}–${formatClock(endMs)}, ${endMs > nowMs ? 'so far' : formatAgo(endMs, nowMs)}`,
                 kpCachedAt
-                  ? `Source: cache, fetched ${formatAgo(kpCachedAt, nowMs)}`
+                  ? `Source: cache of ${formatAgo(kpCachedAt, nowMs)}`
                   : `Source: ${sample ? 'sample' : 'NOAA'} ${newest.source}`,
               ]}
             />
