@@ -14,9 +14,16 @@ test('of two seasons of one field, the map marks the one asked for, and a tap of
   };
   await openLibraryWith(phone, email, { 'Silva/': seasons });
   await expand(phone, 'Silva', '2026');
-  await act(phone, 'Plot 12', 'Show on map');
-  await expect(phone.page.getByTestId('shown-label')).toHaveText('Plot 122.00 ha');
-  await expect(phone.page.getByTestId('saved-label')).toBeHidden();
+  for (const [row, size] of [
+    ['2026', '2.00 ha'],
+    ['2027', '3.00 ha'],
+    ['Plot 12', '2.00 ha'],
+  ]) {
+    await phone.openTab('Library');
+    await act(phone, row, 'Show on map');
+    await expect(phone.page.getByTestId('shown-label')).toHaveText(`Plot 12${size}`);
+    await expect(phone.page.getByTestId('saved-label')).toBeHidden();
+  }
 
   await tapOn(mapView(phone));
   const offered = phone.page.getByRole('dialog').getByRole('button', { name: 'Plot 12' });

@@ -1,5 +1,6 @@
 import type { Ref } from 'react';
 import type { Bounds, LatLon } from './geometry';
+import type { SavedOutline } from './library';
 
 /** The map's centre, and its zoom on the scale of 256 px Web Mercator tiles. */
 export interface Camera extends LatLon {
@@ -21,6 +22,11 @@ export interface ScreenPoint {
 
 /** `shown` is the saved shape that was asked for, a `bridge` was not walked, and a `stretch` is selected. */
 export type ShapeRole = 'saved' | 'shown' | 'draft' | 'bridge' | 'stretch';
+
+export interface MapOutline extends SavedOutline {
+  /** It, or a folder that holds it, is what the map was asked to show. */
+  shown: boolean;
+}
 
 export interface MapShape {
   id: string;

@@ -16,6 +16,7 @@ import { useShownMeasurement } from '@/hooks/map/useShownMeasurement';
 import { useSnapper } from '@/hooks/map/useSnapper';
 import { useMapCentre, useRememberCamera } from '@/hooks/useMapCentre';
 import { usePosition } from '@/hooks/usePosition';
+import { space, touchTarget } from '@/theme';
 import type { SavedOutline } from '@/types/library';
 import type { Camera, ScreenPoint, Viewport } from '@/types/map';
 import { acceptTap } from '@/utils/doubleTap';
@@ -76,7 +77,7 @@ function RestoredMap({ start, pinch }: { start: Camera; pinch: PinchWatch }) {
     if (tapsAdd) addAt(view, at);
     if (tool) return;
     const hits = outlinesAt(view, at, outlines);
-    if (hits.length > 1) setOverlapping(hits.sort((a, b) => Number(b.id === shownId) - Number(a.id === shownId)));
+    if (hits.length > 1) setOverlapping(hits.sort((a, b) => Number(b.shown) - Number(a.shown)));
     else if (hits[0]) open(hits[0].id);
     else unmark();
   }
@@ -93,16 +94,18 @@ function RestoredMap({ start, pinch }: { start: Camera; pinch: PinchWatch }) {
         movable
         placing={tapsAdd}
         {...{ start, fit, reveal, shapes }}
+        // A shape that is opened for editing keeps its corners clear of the buttons.
+        fitMarginPx={editable ? touchTarget - space.m : 0}
         overlays={useOverlays()}
         onTap={(place) => map && tap(map.viewport(), toScreen(map.viewport(), place))}
         onMove={follow.onMove}
         onSettle={settle}
       >
-        <Anchored>{focused && <SavedLabels outlines={outlines} shownId={shownId} />}</Anchored>
+        <Anchored>{focused && <SavedLabels outlines={outlines} />}</Anchored>
         {position && <Dot place={position} label="Your position" />}
-        {tapsAdd && <Crosshair snapper={follow.following ? null : snapper} />}
         {snapped && <SnapRing place={snapped} />}
         {editable && <Editor snapper={snapper} pinch={pinch} onMapTap={tap} onHold={follow.hold} />}
+        {tapsAdd && <Crosshair snapper={follow.following ? null : snapper} />}
         <Notices>
           {retry && (
             <MapNotice

@@ -5,20 +5,15 @@ import { useSettings } from '@/contexts/SettingsContext';
 import { labelsOf } from '@/domain/map/labels';
 import { formatSize } from '@/domain/units';
 import { colors, space } from '@/theme';
-import type { SavedOutline } from '@/types/library';
+import type { MapOutline } from '@/types/map';
 import { centredAt } from './Surface/centredAt';
 import { useSettledViewport } from './Surface/ViewportContext';
 
-interface Props {
-  outlines: SavedOutline[];
-  shownId?: string;
-}
-
 /** The names and sizes of the saved measurements that are large enough on screen to carry them. */
-export const SavedLabels = memo(function SavedLabels({ outlines, shownId }: Props) {
+export const SavedLabels = memo(function SavedLabels({ outlines }: { outlines: MapOutline[] }) {
   const { units } = useSettings().settings;
-  return labelsOf(useSettledViewport(), outlines, shownId).map(({ saved, withSize, width, height, ...at }) => {
-    const shown = saved.id === shownId;
+  return labelsOf(useSettledViewport(), outlines).map(({ saved, withSize, width, height, ...at }) => {
+    const { shown } = saved;
     const line = { size: 'caption', color: shown ? 'ink' : 'onDark', numberOfLines: 1, tight: true } as const;
     return (
       <View key={saved.id} style={centredAt(at, width, height)}>

@@ -5,7 +5,7 @@ import { distanceM } from '../geodesy/geodesic';
 import { sameRing } from '../geodesy/parts';
 import { distance, lerp } from '../plane';
 import { runsClockwise } from './keyhole';
-import { framesOverlap } from './labels';
+import { framesOverlap, type Frame } from './labels';
 import { middleOf, toScreen } from './viewport';
 
 /** The room that one length takes. */
@@ -14,7 +14,8 @@ const SHORTEST_LABELLED_PX = 60;
 /** Between an edge and its label, which leaves the midpoint's dot clear. */
 const LABEL_GAP_PX = 8;
 /** From the crosshair's middle to that of its length. */
-const LEAD_LABEL_PX = 32;
+const LEAD_LABEL_PX = 28;
+const COVERED_PX = { right: 56, bottom: 32 };
 
 /** The edge that leads to point `index` of a ring. An area's closing edge leads to the point after the last. */
 export interface Edge {
@@ -81,45 +82,47 @@ export interface LengthLabel extends ScreenPoint {
 
 type EdgeLabel = LengthLabel & { edge: Edge };
 
-const labelsOverlap = (a: ScreenPoint, b: ScreenPoint): boolean =>
-  Math.abs(a.x - b.x) < LENGTH_LABEL.width && Math.abs(a.y - b.y) < LENGTH_LABEL.height;
+const frameOf = ({ x, y }: ScreenPoint): Frame => ({ x, y, ...LENGTH_LABEL });
 
-const covers = (label: ScreenPoint, { x, y }: ScreenPoint): boolean =>
-  framesOverlap({ ...label, ...LENGTH_LABEL }, { x, y, width: LABEL_GAP_PX, height: LABEL_GAP_PX });
+/** Whether a label is whole in the part of the view that the buttons and the scale bar leave free. */
+function showsWhole(view: Size, { x, y, width, height }: Frame): boolean {
+  const fitsAcross = x >= width / 2 && x + width / 2 <= view.width - COVERED_PX.right;
+  return fitsAcross && y >= height / 2 && y + height / 2 <= view.height - COVERED_PX.bottom;
+}
 
-/** Beside the middle of what shows of an edge: outside its ring, or inside where there is no room outside. */
+/** Beside what shows of an edge: outside its ring and at its middle, as far as there is room. */
 function lengthLabelOf(
   view: Viewport,
   edge: Pick<Edge, 'from' | 'to' | 'clockwise'>,
-  isFree: (at: ScreenPoint) => boolean = () => true,
+  taken: Frame[],
 ): LengthLabel | null {
   const ends = clipped(view, toScreen(view, edge.from), toScreen(view, edge.to));
   const lengthPx = ends ? distance(...ends) : 0;
   if (!ends || lengthPx < SHORTEST_LABELLED_PX) return null;
 
   const [from, to] = ends;
-  const middle = lerp(from, to, 0.5);
   const left = { x: (to.y - from.y) / lengthPx, y: (from.x - to.x) / lengthPx };
   const [halfWidth, halfHeight] = [LENGTH_LABEL.width / 2, LENGTH_LABEL.height / 2];
   const outPx =
     (Math.abs(left.x) * halfWidth + Math.abs(left.y) * halfHeight + LABEL_GAP_PX) * (edge.clockwise ? 1 : -1);
-  const at = [outPx, -outPx]
-    .map((px) => ({ x: middle.x + left.x * px, y: middle.y + left.y * px }))
-    .filter(isFree)
-    .find(
-      ({ x, y }) => x >= halfWidth && x <= view.width - halfWidth && y >= halfHeight && y <= view.height - halfHeight,
-    );
+  const isFree = (frame: Frame) => showsWhole(view, frame) && !taken.some((other) => framesOverlap(other, frame));
+  const at = [0.5, 0.25, 0.75]
+    .map((share) => lerp(from, to, share))
+    .flatMap(({ x, y }) => [outPx, -outPx].map((px) => ({ x: x + left.x * px, y: y + left.y * px })))
+    .find((place) => isFree(frameOf(place)));
   return at ? { ...at, lengthM: distanceM(edge.from, edge.to) } : null;
 }
 
-/** A label for each edge that has room for one, with none over another or over one of `dots`. */
+/** A label for each edge that has room for one, with none over another, one of `dots` or the crosshair's own. */
 export function lengthLabelsOf(view: Viewport, edges: Edge[], dots: ScreenPoint[]): EdgeLabel[] {
   const labels: EdgeLabel[] = [];
+  const taken = dots.map(({ x, y }): Frame => ({ x, y, width: LABEL_GAP_PX, height: LABEL_GAP_PX }));
+  taken.push({ ...frameOf(middleOf(view)), height: 2 * LEAD_LABEL_PX + LENGTH_LABEL.height });
   for (const edge of edges) {
-    const isFree = (at: ScreenPoint) =>
-      !labels.some((other) => labelsOverlap(other, at)) && !dots.some((dot) => covers(at, dot));
-    const label = lengthLabelOf(view, edge, isFree);
-    if (label) labels.push({ ...label, edge });
+    const label = lengthLabelOf(view, edge, taken);
+    if (!label) continue;
+    labels.push({ ...label, edge });
+    taken.push(frameOf(label));
   }
   return labels;
 }
@@ -136,8 +139,11 @@ export function lengthLabelsDuring(
   const replaced = own.filter(({ edge }) => replaces(drag, edge.index, points.length));
   const clockwise = own[0]?.edge.clockwise ?? false;
   const band = rubberBand(drag, points, closed);
-  const moving = band.slice(1).flatMap((to, index) => lengthLabelOf(view, { from: band[index]!, to, clockwise }) ?? []);
-  const stays = (label: EdgeLabel) => !replaced.includes(label) && !moving.some((other) => labelsOverlap(other, label));
+  const moving = band
+    .slice(1)
+    .flatMap((to, index) => lengthLabelOf(view, { from: band[index]!, to, clockwise }, []) ?? []);
+  const stays = (label: EdgeLabel) =>
+    !replaced.includes(label) && !moving.some((other) => framesOverlap(frameOf(other), frameOf(label)));
   return [...atRest.filter(stays), ...moving];
 }
 

@@ -10,7 +10,7 @@ const REACH_PX = 20;
  * What a tap may mean: the lines under the finger and then the areas around it, smallest first. Where there are none,
  * the areas whose edge is within reach.
  */
-export function outlinesAt(view: Viewport, at: ScreenPoint, outlines: SavedOutline[]): SavedOutline[] {
+export function outlinesAt<T extends SavedOutline>(view: Viewport, at: ScreenPoint, outlines: T[]): T[] {
   const passesNear = ({ kind, outline }: SavedOutline) =>
     outline.lines.some((places) => {
       const line = places.map((place) => toScreen(view, place));

@@ -2,17 +2,19 @@ import { box, savedAt, VIEW } from '@test/mapScenes';
 import { outlinesAt } from './hitTest';
 import { labelsOf } from './labels';
 
-test('the size is added where there is room, and a speck has no label', () => {
+const showing = (outlines, id) => outlines.map((saved) => ({ ...saved, shown: saved.id === id }));
+
+test('the size is added where there is room, and a speck has no label unless it was asked for', () => {
   const outlines = [box(20, 20, 200, 200), box(300, 20, 340, 200), box(20, 400, 50, 430)].map((ring, index) =>
     savedAt(`${index}`, 'area', [ring]),
   );
   expect(labelsOf(VIEW, outlines).map(({ withSize }) => withSize)).toEqual([true, false]);
-  expect(labelsOf(VIEW, outlines, '2')).toHaveLength(3);
+  expect(labelsOf(VIEW, showing(outlines, '2'))).toHaveLength(3);
 });
 
 test.each(['2026', '2027'])('of two seasons of one field, the label is that of %s when it was asked for', (id) => {
   const seasons = ['2026', '2027'].map((name) => savedAt(name, 'area', [box(100, 100, 300, 300)]));
-  expect(labelsOf(VIEW, seasons, id).map(({ saved }) => saved.id)).toEqual([id]);
+  expect(labelsOf(VIEW, showing(seasons, id)).map(({ saved }) => saved.id)).toEqual([id]);
 });
 
 test('a field around a pond is labelled on its own ground', () => {

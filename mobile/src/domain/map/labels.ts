@@ -1,15 +1,15 @@
 import type { SavedOutline } from '@/types/library';
-import type { ScreenPoint, Size, Viewport } from '@/types/map';
+import type { MapOutline, ScreenPoint, Size, Viewport } from '@/types/map';
 import { lerp } from '../plane';
 import { spansAt } from './spans';
 import { centreOf, diagonalPx, isInView, toScreen } from './viewport';
 
 const LEAST_DIAGONAL_PX = 80;
-const NARROWEST_PX = 56;
+const NARROWEST_PX = 64;
 const WIDEST_PX = 140;
 const LINE_PX = 18;
 /** A shape with less room than this across carries its name alone. */
-const ROOM_FOR_SIZE_PX = 64;
+const ROOM_FOR_SIZE_PX = 72;
 /** The rows tried for an area's label, as shares of its height. */
 const ROWS = [0.5, 0.25, 0.75];
 
@@ -20,7 +20,7 @@ export const framesOverlap = (a: Frame, b: Frame): boolean =>
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2;
 
 interface Label extends Frame {
-  saved: SavedOutline;
+  saved: MapOutline;
   withSize: boolean;
 }
 
@@ -48,16 +48,22 @@ function lineAnchor(view: Viewport, { bounds, outline }: SavedOutline): Anchor {
   return { ...lerp(toScreen(view, before), toScreen(view, after), 0.5), roomPx: diagonalPx(view, bounds) * 0.8 };
 }
 
-/** Where names go: on shapes that have room for one, and never over each other. The shape `shownId` always has its own. */
-export function labelsOf(view: Viewport, outlines: SavedOutline[], shownId?: string): Label[] {
-  const shown = outlines.filter(({ id }) => id === shownId);
-  const large = outlines.filter(({ id, bounds }) => id !== shownId && diagonalPx(view, bounds) >= LEAST_DIAGONAL_PX);
+/** Where names go: on shapes that have room for one, and never over each other. Those asked for come first. */
+export function labelsOf(view: Viewport, outlines: MapOutline[]): Label[] {
+  const shown = outlines.filter((saved) => saved.shown);
   const labels: Label[] = [];
-  for (const saved of [...shown, ...large]) {
-    const { roomPx, ...at } = (saved.kind === 'area' ? areaAnchor : lineAnchor)(view, saved);
-    const width = saved.id === shownId ? WIDEST_PX : Math.max(NARROWEST_PX, Math.min(roomPx, WIDEST_PX));
+  for (const saved of new Set([...shown, ...outlines])) {
+    const sizePx = diagonalPx(view, saved.bounds);
+    const isSmall = sizePx < LEAST_DIAGONAL_PX;
+    const standsAlone = saved.shown && shown.length === 1;
+    if (isSmall && !standsAlone) continue;
+
+    const { x, y, roomPx } = (saved.kind === 'area' ? areaAnchor : lineAnchor)(view, saved);
+    const width = standsAlone ? WIDEST_PX : Math.max(NARROWEST_PX, Math.min(Math.floor(roomPx), WIDEST_PX));
     const withSize = width >= ROOM_FOR_SIZE_PX;
-    const label = { ...at, width: Math.floor(width), height: (withSize ? 2 : 1) * LINE_PX, saved, withSize };
+    const height = (withSize ? 2 : 1) * LINE_PX;
+    // A label would hide a small shape, so it stands above it.
+    const label = { x, y: isSmall ? y - (sizePx + height) / 2 : y, width, height, saved, withSize };
     if (isInView(view, label) && !labels.some((other) => framesOverlap(other, label))) labels.push(label);
   }
   return labels;

@@ -11,6 +11,8 @@ export interface CameraOptions {
   start?: Camera;
   /** Shown in full, and again whenever it is another object. */
   fit?: Bounds;
+  /** Left free on each side of `fit`, besides the usual margin. */
+  fitMarginPx?: number;
   /** Like `fit`, but a map that already shows all of it stays where it is. */
   reveal?: Bounds;
   /** Called on every frame of a pan. */
@@ -23,7 +25,10 @@ export interface MapControl extends MapHandle {
 }
 
 /** Follows a map's camera, and keeps it while the map itself is not mounted. */
-export function useMapCamera(size: Size, { start = WHOLE_WORLD, fit, reveal, onMove, onSettle }: CameraOptions) {
+export function useMapCamera(
+  size: Size,
+  { start = WHOLE_WORLD, fit, fitMarginPx = 0, reveal, onMove, onSettle }: CameraOptions,
+) {
   const [live, setLive] = useState(() => (fit ? cameraFor(fit, size) : start));
   const [settled, setSettled] = useState(live);
   const latest = useRef(live);
@@ -49,14 +54,15 @@ export function useMapCamera(size: Size, { start = WHOLE_WORLD, fit, reveal, onM
   const fitted = useRef({ fit, camera: live });
   useEffect(() => {
     if (!fit) return;
-    const view = control.viewport();
+    const whole = control.viewport();
+    const view = { ...whole, width: whole.width - 2 * fitMarginPx };
     const { camera } = fitted.current;
     // A footer that opens after the fit takes some of the map's height.
     const isCutOff = isCentredOn(view, camera) && view.zoom < camera.zoom + 0.25 && !showsAll(view, fit);
     if (fit === fitted.current.fit && !isCutOff) return;
     fitted.current = { fit, camera: cameraFor(fit, view) };
     control.moveTo(fitted.current.camera);
-  }, [fit, control]);
+  }, [fit, fitMarginPx, control]);
 
   const bringIntoView = useEffectEvent((bounds: Bounds) => {
     const view = control.viewport();

@@ -6,46 +6,56 @@ import { readOutlinesInView } from '@/services/storage/library/measurements';
 import { readPaths } from '@/services/storage/library/tree';
 import type { Bounds } from '@/types/geometry';
 import type { Outline, SavedOutline } from '@/types/library';
-import type { MapShape, Viewport } from '@/types/map';
+import type { MapOutline, MapShape, Viewport } from '@/types/map';
 import { useLibraryQuery } from '../library/useLibraryQuery';
 
 /** Where more lie in view, the widest are drawn and zooming in brings out the rest. */
 const MOST_IN_VIEW = 500;
 const MARGIN_PX = 100;
-const NONE: SavedOutline[] = [];
+const NONE: MapOutline[] = [];
 
-const drawings = new WeakMap<Outline, MapShape[]>();
+const drawings = { saved: new WeakMap<Outline, MapShape[]>(), shown: new WeakMap<Outline, MapShape[]>() };
 
 /** Handing the map the same objects again spares it drawing them anew after each pan. */
-function drawingOf({ id, kind, outline }: SavedOutline): MapShape[] {
-  const shapes = drawings.get(outline) ?? shapesOf({ id, kind, role: 'saved', ...outline });
-  drawings.set(outline, shapes);
+function drawingOf({ id, kind, outline, shown }: MapOutline): MapShape[] {
+  const role = shown ? 'shown' : 'saved';
+  const shapes = drawings[role].get(outline) ?? shapesOf({ id, kind, role, ...outline });
+  drawings[role].set(outline, shapes);
   return shapes;
 }
 
 /**
- * The saved measurements around the view that `showAround` was last given. `shownId` is highlighted, and `editedId` is
- * left out, since the draft stands in its place.
+ * The saved measurements around the view that `showAround` was last given. The measurement or folder `shownId` is
+ * highlighted. `editedId` is left out, since the draft stands in its place.
  */
 export function useSavedShapes({ shownId, editedId }: { shownId?: string; editedId?: string }) {
   const [bounds, setBounds] = useState<Bounds | null>(null);
   const known = useRef<Map<string, Outline>>(undefined);
   const query = useLibraryQuery(
-    ['outlines', bounds],
+    ['outlines', bounds, shownId],
     async (sql, account) => {
       const found = bounds ? await readOutlinesInView(sql, account, bounds, MOST_IN_VIEW, known.current) : NONE;
       known.current = new Map(found.map(({ shapeId, outline }) => [shapeId, outline]));
-      return found;
+      const pathTo = shownId
+        ? await readPaths(
+            sql,
+            account,
+            found.map(({ folderId }) => folderId),
+          )
+        : () => [];
+      return found.map((saved) => ({
+        ...saved,
+        shown: [saved, ...pathTo(saved.folderId)].some(({ id }) => id === shownId),
+      }));
     },
     // It waits while the map is not showing, so that work in the Library does not queue behind it.
     { enabled: useIsFocused(), steady: true, structuralSharing: false },
   );
   const outlines = useMemo(() => (query.data ?? NONE).filter(({ id }) => id !== editedId), [query.data, editedId]);
-  const shapes = useMemo(() => {
-    const shown = outlines.find(({ id }) => id === shownId);
-    const others = outlines.filter((saved) => saved !== shown).flatMap(drawingOf);
-    return shown ? [...others, ...shapesOf({ ...shown, ...shown.outline, role: 'shown' })] : others;
-  }, [outlines, shownId]);
+  const shapes = useMemo(
+    () => [...outlines].sort((a, b) => Number(a.shown) - Number(b.shown)).flatMap(drawingOf),
+    [outlines],
+  );
   return {
     outlines,
     shapes,

@@ -61,7 +61,7 @@ export function Crosshair({ snapper }: { snapper: Snapper | null }) {
   return (
     <>
       {lead && <ThinLine {...lead} />}
-      {lead && <Length {...lead.label} testID="next-length" />}
+      {lead && <Length {...lead.label} next />}
       {snap && <SnapRing place={snap.place} />}
       <View accessible role="img" aria-label="Crosshair" style={centredAt(middleOf(view), SIZE_PX)}>
         {CROSS}

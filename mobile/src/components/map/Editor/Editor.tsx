@@ -47,7 +47,7 @@ export function Editor(surroundings: Surroundings) {
     <>
       <Anchored>
         {lengths.map(({ x, y, lengthM }, index) => (
-          <Length key={index} {...{ x, y, lengthM }} testID="edge-length" />
+          <Length key={index} {...{ x, y, lengthM }} />
         ))}
         {handleViews}
       </Anchored>

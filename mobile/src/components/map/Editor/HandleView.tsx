@@ -1,4 +1,4 @@
-import { memo, useEffect, useMemo, useState } from 'react';
+import { memo, useEffect, useMemo, useState, type MouseEvent } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 import type { Handle } from '@/domain/map/handles';
@@ -9,9 +9,10 @@ import { centredAt } from '../Surface/centredAt';
 import { discs } from './discs';
 import type { Hold, TakeHold } from './useHolds';
 
+const IN_BROWSER = Platform.OS === 'web';
 const ACTIVATE = Platform.select({ android: [{ name: 'activate' }] });
 /** In a browser the library drops the move on which a pointer leaves the view, so a held view grows out of reach. */
-const HELD_PX = Platform.OS === 'web' ? 10_000 : touchTarget;
+const HELD_PX = IN_BROWSER ? 10_000 : touchTarget;
 
 interface Touch {
   absoluteX: number;
@@ -21,6 +22,7 @@ interface Touch {
 /** The touch in progress. It outlives the gesture, which is made anew if the handle moves meanwhile. */
 interface Touching {
   hold?: Hold;
+  dragged?: boolean;
   /** The map's top left corner in the window. */
   origin: ScreenPoint;
 }
@@ -46,14 +48,19 @@ function gestureFor(
       const down = { x: at.x + x - touchTarget / 2, y: at.y + y - touchTarget / 2 };
       touching.origin = { x: absoluteX - down.x, y: absoluteY - down.y };
       touching.hold = takeHold(down, pointerType === PointerType.TOUCH);
+      touching.dragged = false;
       setHeld(true);
     })
-    .onStart((touch) => touching.hold?.move(onMap(touch)))
+    .onStart((touch) => {
+      touching.dragged = true;
+      touching.hold?.move(onMap(touch));
+    })
     .onUpdate((touch) => touching.hold?.move(onMap(touch)))
     .onFinalize((_, lifted) => {
       touching.hold?.end(lifted);
       setHeld(false);
     });
+  if (IN_BROWSER) return drag;
   const tap = Gesture.Tap()
     .runOnJS(true)
     .withTestId(`tap ${name}`)
@@ -71,6 +78,7 @@ interface Props extends Pick<Handle, 'x' | 'y' | 'dot' | 'number'> {
 /** A dot with a thumb-sized target around it. It stays where it is during its drag, so that its gesture is left alone. */
 export const HandleView = memo(function HandleView({ x, y, dot, number, takeHold, unseen }: Props) {
   const name = dot === 'midpoint' ? `Midpoint after vertex ${number}` : `Vertex ${number}`;
+  const selected = dot === 'selected';
   const [touching] = useState<Touching>({ origin: { x: 0, y: 0 } });
   const [held, setHeld] = useState(false);
   const gesture = useMemo(
@@ -81,13 +89,20 @@ export const HandleView = memo(function HandleView({ x, y, dot, number, takeHold
   useEffect(() => () => touching.hold?.end(false), [touching]);
 
   const activate = () => takeHold({ x, y }, false).tap();
+  // A click goes either here or to the map, so none is lost. A new handle's gesture would be deaf for its first frame.
+  function onClick({ detail: clicks, clientX, clientY, currentTarget }: MouseEvent) {
+    if (clicks === 0) return activate();
+    const { left, top, width, height } = currentTarget.getBoundingClientRect();
+    const at = { x: x + clientX - left - width / 2, y: y + clientY - top - height / 2 };
+    if (!touching.dragged) takeHold(at, false).tap();
+  }
   return (
     <GestureDetector gesture={gesture}>
       <View
         accessible
         role="button"
         aria-label={name}
-        accessibilityState={{ selected: dot === 'selected' }}
+        {...(IN_BROWSER ? { onClick, 'aria-pressed': selected } : { 'aria-selected': selected })}
         // VoiceOver calls the first, and TalkBack the second.
         onAccessibilityTap={activate}
         accessibilityActions={ACTIVATE}

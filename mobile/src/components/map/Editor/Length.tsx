@@ -7,12 +7,18 @@ import { formatLength } from '@/domain/units';
 import { colors, space } from '@/theme';
 import { centredAt } from '../Surface/centredAt';
 
-export const Length = memo(function Length({ x, y, lengthM, testID }: LengthLabel & { testID: string }) {
+/** An edge's length. The `next` edge is not yet part of the shape, and is told apart by a plus sign. */
+export const Length = memo(function Length({ x, y, lengthM, next }: LengthLabel & { next?: boolean }) {
   const { units } = useSettings().settings;
   return (
     <View style={centredAt({ x, y }, 2 * LENGTH_LABEL.width, LENGTH_LABEL.height)}>
-      <Text size="caption" maxFontSizeMultiplier={1} testID={testID} style={styles.length}>
-        {formatLength(lengthM, units)}
+      <Text
+        size="caption"
+        maxFontSizeMultiplier={1}
+        testID={next ? 'next-length' : 'edge-length'}
+        style={[styles.length, next && styles.next]}
+      >
+        {`${next ? '+' : ''}${formatLength(lengthM, units)}`}
       </Text>
     </View>
   );
@@ -20,4 +26,5 @@ export const Length = memo(function Length({ x, y, lengthM, testID }: LengthLabe
 
 const styles = StyleSheet.create({
   length: { paddingHorizontal: space.xs, borderRadius: space.xs, backgroundColor: colors.surface },
+  next: { backgroundColor: colors.active },
 });

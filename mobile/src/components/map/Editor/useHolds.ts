@@ -74,6 +74,7 @@ export function useHolds(view: Viewport, handles: Handle[], surroundings: Surrou
         latest.current.actions.drag(shown);
       },
       tap() {
+        onHold(false);
         if (pinch.pinched()) return;
         if (!isOnDot(handle, down)) return onMapTap(view, down);
         if (!acceptTap(`${handle.dot} ${handle.number}`)) return;
