@@ -135,6 +135,7 @@ test('a bow tie counts both of its halves and marks the crossing', async ({ phon
 test('Cancel and a kill on the Save sheet keep the draft, and a double tap saves once', async ({ phone }) => {
   await draw(phone);
   await phone.press('Finish');
+  await phone.field('Name').clear();
   await phone.press('Save');
   await expect(phone.text('Enter a name')).toBeVisible();
   await phone.field('Name').fill('North');

@@ -103,9 +103,9 @@ function RestoredMap({ start, pinch }: { start: Camera; pinch: PinchWatch }) {
       >
         <Anchored>{focused && <SavedLabels outlines={outlines} />}</Anchored>
         {position && <Dot place={position} label="Your position" />}
+        {tapsAdd && <Crosshair snapper={follow.following ? null : snapper} />}
         {snapped && <SnapRing place={snapped} />}
         {editable && <Editor snapper={snapper} pinch={pinch} onMapTap={tap} onHold={follow.hold} />}
-        {tapsAdd && <Crosshair snapper={follow.following ? null : snapper} />}
         <Notices>
           {retry && (
             <MapNotice

@@ -14,7 +14,7 @@ const SHORTEST_LABELLED_PX = 60;
 /** Between an edge and its label, which leaves the midpoint's dot clear. */
 const LABEL_GAP_PX = 8;
 /** From the crosshair's middle to that of its length. */
-const LEAD_LABEL_PX = 28;
+const LEAD_LABEL_PX = 30;
 const COVERED_PX = { right: 56, bottom: 32 };
 
 /** The edge that leads to point `index` of a ring. An area's closing edge leads to the point after the last. */
