@@ -5,7 +5,7 @@ import { afterRestart } from '@/domain/draft/walk';
 import { Refusal } from '@/utils/refusal';
 import { createSerial } from '@/utils/serial';
 import { createSignal } from '@/utils/signal';
-import { read, write, type Sql } from '../storage/database';
+import { read, write, writeWithReserve, type Sql } from '../storage/database';
 import { readDraft, writeDraft } from '../storage/drafts';
 
 export interface DraftState {
@@ -105,7 +105,7 @@ export const swapDraft = (
     const { account, status } = state;
     if (!account || status !== 'ready') throw new Refusal('The measurement in progress could not be read.');
     const draft = worthStoring(state.draft);
-    stored = await write(['library'], async (sql) => {
+    stored = await writeWithReserve(['library'], async (sql) => {
       if (draft !== stored) await writeDraft(sql, account, draft, stored);
       return work(sql, account, draft);
     });
