@@ -94,7 +94,7 @@ function useTool(setDrag: (drag: Drag | null) => void) {
   );
 }
 
-function useShape(
+function useShownShape(
   { tool, kind, sketch }: { tool: Tool | null; kind: MeasurementKind; sketch: Sketch },
   dragging: DragEdit | null,
 ) {
@@ -123,7 +123,7 @@ function useShape(
 }
 
 const MapToolContext = createContext<ReturnType<typeof useTool> | null>(null);
-const ToolShapeContext = createContext<ReturnType<typeof useShape> | null>(null);
+const ToolShapeContext = createContext<ReturnType<typeof useShownShape> | null>(null);
 
 /** The Map tab's open tool, and the shape that it shows. */
 export function MapToolProvider({ children }: { children: ReactNode }) {
@@ -132,7 +132,7 @@ export function MapToolProvider({ children }: { children: ReactNode }) {
   const dragging = drag?.of === tool.sketch && tool.editable ? drag.edit : null;
   return (
     <MapToolContext value={tool}>
-      <ToolShapeContext value={useShape(tool, dragging)}>{children}</ToolShapeContext>
+      <ToolShapeContext value={useShownShape(tool, dragging)}>{children}</ToolShapeContext>
     </MapToolContext>
   );
 }

@@ -73,7 +73,7 @@ export function WalkReadout() {
   const { sketch, recording } = useMapTool();
   const { fix, weak } = useSignal();
   const accuracyM = fix?.accuracyM ?? null;
-  const firstStep = isCutting(sketch) ? 'Go to the edge of the cut-out, then Start' : 'Go to the first corner';
+  const firstStep = isCutting(sketch) ? 'Start at its edge, or draw it with Measure manual' : 'Go to the first corner';
   return (
     <Readout
       hint={recording ? 'Waiting for a good fix' : firstStep}

@@ -4,6 +4,7 @@ import { Icon } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
 import { useDraft } from '@/contexts/DraftContext';
 import { useMapTool } from '@/contexts/MapToolContext';
+import { isRecording } from '@/domain/draft/draft';
 import { quoted } from '@/domain/library/wording';
 import { useOnline } from '@/hooks/useOnline';
 import { colors, space, touchTarget } from '@/theme';
@@ -16,7 +17,11 @@ function Status() {
   if (!draft?.walk && !draft?.original) return <SaveFolder />;
   return (
     <Text size="detail" color="onDark" numberOfLines={1} tight>
-      {draft.walk ? <WalkClock walk={draft.walk} /> : `Editing ${quoted(draft.details.name ?? '')}`}
+      {draft.walk && (isRecording(draft) || !draft.original) ? (
+        <WalkClock walk={draft.walk} />
+      ) : (
+        `Editing ${quoted(draft.details.name ?? '')}`
+      )}
     </Text>
   );
 }
