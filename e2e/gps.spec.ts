@@ -13,7 +13,7 @@ const { lap, noisyTrack, straight } = createRequire(import.meta.url)('../mobile/
 const through = (...corners: number[][]) => route(corners, 10);
 
 /** The browser stamps each position with the present, so minutes of walking are handed over with their own times. */
-async function recordNoisily(phone: Phone, kind: string, corners: number[][]) {
+async function recordNoisily(phone: Phone, kind: string, corners: number[][], spoil = (fix, _index) => fix) {
   await phone.context.addInitScript(() => {
     navigator.geolocation.watchPosition = (listener) => Object.assign(window, { deliver: listener }) && 1;
   });
@@ -29,7 +29,7 @@ async function recordNoisily(phone: Phone, kind: string, corners: number[][]) {
         window['deliver']({ timestamp: t, coords });
       }
     },
-    noisyTrack(corners, { seed: 4, receiver: 'good', startMs: Date.now() }),
+    noisyTrack(corners, { seed: 4, receiver: 'good', startMs: Date.now() }).map(spoil),
   );
 }
 
@@ -201,4 +201,27 @@ test('signing out pauses a walk, which waits for its owner', async ({ phone, ema
   await phone.signIn(email);
   await expect(phone.button('Resume')).toBeEnabled();
   await expect(liveSize(phone)).toHaveText('100.0 m');
+});
+
+test('a wild stretch leaves the live figure and the saved one, and the Save sheet says so', async ({ phone }) => {
+  const wild = (fix, index) => (index >= 100 && index < 112 ? { ...fix, lat: fix.lat + 0.003 } : fix);
+  await recordNoisily(phone, 'Distance', straight(500), wild);
+  await expect(liveSize(phone)).toHaveText(/^(49|50)\d\.\d m$/);
+  expect(Math.abs((await sizeOnSaveSheet(phone)) - 500)).toBeLessThan(10);
+  await expect(phone.text('left out as impossible')).toBeVisible();
+});
+
+test('a walk whose location is withdrawn shows as interrupted, and resumes once it is allowed again', async ({
+  phone,
+}) => {
+  await start(phone, 'Distance');
+  await walk(phone, through([0, 0], [100, 0]));
+  await phone.allowLocation(false);
+  await expect(phone.button('Resume')).toBeDisabled();
+  await phone.allowLocation(true);
+  await expect(phone.text('Recording was interrupted')).toBeVisible();
+  await phone.press('Resume');
+  await expect(phone.button('Pause')).toBeVisible();
+  await walk(phone, through([100, 0], [200, 0]));
+  await expect(liveSize(phone)).toHaveText('200.0 m');
 });
