@@ -29,5 +29,5 @@ export function formatNotWalked({ bridgedM }: Figures, units: Units): string {
 
 export const describeSelection = ({ parts }: Sketch, selection: Selection): string =>
   selection.indexes.length === 1
-    ? 'Tap a second point to remove the stretch between'
+    ? 'Tap another to remove a stretch'
     : `${formatCount(countBetween(parts, selection), 'point')} in the stretch`;
