@@ -8,7 +8,7 @@ import { removeFolder, tempFolder } from './backend';
 import type { Phone } from './phone';
 
 const LIBRARY = ['nodes', 'measurements', 'operations', 'undo', 'lists', 'search'].map((name) => `library/${name}`);
-const MODULES = ['database', 'points', 'shapes', 'preferences', ...LIBRARY].map((name) => `@/services/storage/${name}`);
+const MODULES = ['database', 'shapes', 'preferences', ...LIBRARY].map((name) => `@/services/storage/${name}`);
 
 /** The exports of the storage modules and of `moreModules`, working on the SQLite file at `path`. */
 export function loadStorage(path = ':memory:', moreModules: string[] = []) {

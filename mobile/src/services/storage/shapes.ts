@@ -1,8 +1,11 @@
-// Whole shapes, saved or in draft. Each call takes a fixed number of statements for a batch of any size.
-import { unpackPoint, type PackedPoint } from '@/domain/packedPoint';
+// The points of saved shapes. They travel as JSON, many shapes to a statement.
+import { packPoint, unpackPoint, type PackedPoint } from '@/domain/packedPoint';
 import type { Part, Shape } from '@/types/shape';
+import { batches } from '@/utils/batches';
 import type { Sql } from './database';
-import { writePoints } from './points';
+
+/** Keeps the text that one statement is given to a few megabytes. */
+const POINTS_PER_STATEMENT = 50_000;
 
 /** Left to itself, SQLite writes 15 digits into JSON, and a number needs 17 to come back the same. */
 const NUMBERS = ['lat', 'lon', 'elev_m', 'accuracy_m']
@@ -34,21 +37,30 @@ export async function readParts(sql: Sql, shapeId: string): Promise<Part[]> {
   return (await readShapes(sql, [shapeId]))[0]!.parts;
 }
 
-/** For a draft. A saved shape's points go with its row. */
+/** For points that no saved shape owns. A saved shape's go with its row. */
 export async function freePoints(sql: Sql, shapeIds: string[]): Promise<void> {
   await sql.run('DELETE FROM points WHERE shape_id IN (SELECT value FROM json_each(?))', [JSON.stringify(shapeIds)]);
 }
 
-/** Stores each shape's points in place of all that its id held. */
+/** Stores the points of new shapes. */
 export async function writeShapes(sql: Sql, shapes: Shape[]): Promise<void> {
-  const ids = shapes.map(({ id }) => id);
-  const runs = shapes.flatMap(({ id, parts }) =>
+  const rings = shapes.flatMap(({ id, parts }) =>
     parts.flatMap(({ outline, cutouts }, part) =>
-      [outline, ...cutouts].map((points, ring) => ({ shapeId: id, part, ring, firstSeq: 0, points })),
+      [outline, ...cutouts].map((points, ring) => ({ id, part, ring, points })),
     ),
   );
-  await freePoints(sql, ids);
-  await writePoints(sql, runs);
+  for (const batch of batches(rings, POINTS_PER_STATEMENT, ({ points }) => points.length)) {
+    const packed = batch.map(({ id, part, ring, points }) => [id, part, ring, points.map(packPoint)]);
+    // Materialised, or SQLite would go through a ring's whole text again for each of its points.
+    await sql.run(
+      `WITH rings (shape_id, part, ring, packed) AS MATERIALIZED (
+         SELECT value ->> 0, value ->> 1, value ->> 2, value -> 3 FROM json_each(?))
+       INSERT INTO points
+       SELECT shape_id, part, ring, key, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5
+       FROM rings CROSS JOIN json_each(packed)`,
+      [JSON.stringify(packed)],
+    );
+  }
 }
 
 /** The points never leave SQLite. */
