@@ -1,4 +1,4 @@
-const LONGEST_FREEZE_MS = 100;
+import { createTimeSlicer } from './timeSlices';
 
 /** Counts some work as done. Rejects once the user has cancelled. */
 export type Advance = (work: number) => Promise<void>;
@@ -6,13 +6,10 @@ export type Advance = (work: number) => Promise<void>;
 /** Reports the share of `totalWork` that is done, from 0 to 1. `onProgress` cancels by throwing. */
 export function createProgress(totalWork: number, onProgress: (share: number) => void): Advance {
   let done = 0;
-  let restedAtMs = Date.now();
+  const rest = createTimeSlicer();
   return async (work) => {
     // A phone reads and writes files without ever waiting, so the screen has to be given its turn.
-    if (Date.now() - restedAtMs > LONGEST_FREEZE_MS) {
-      await new Promise((resolve) => setTimeout(resolve));
-      restedAtMs = Date.now();
-    }
+    await rest();
     done += work;
     onProgress(done < totalWork ? done / totalWork : 1);
   };

@@ -1,10 +1,11 @@
 // An account's records, in the form that a backup holds them.
 import { indexSchema, type BackupRecord, type BackupShape } from '@/domain/backup/format';
 import type { LocalRow } from '@/domain/backup/merge';
+import { groupByFolder, inFolderOrder } from '@/domain/folderGroups';
 import { packPoint } from '@/domain/packedPoint';
 import { outlineSchema } from '@/domain/shapeSchemas';
 import type { Sql } from '@/services/storage/database';
-import { readAllMeasurements } from '@/services/storage/library/measurements';
+import { readFiledMeasurements } from '@/services/storage/library/measurements';
 import { readLocalRows } from '@/services/storage/library/origins';
 import { idsOf, readPaths } from '@/services/storage/library/tree';
 import { readPreference } from '@/services/storage/preferences';
@@ -18,7 +19,8 @@ const { sortOrder: sortOrderSchema, geoPdfs: geoPdfsSchema } = indexSchema.shape
 /** Everything but the shapes and the files. Rows that have just been deleted are left out. */
 export async function readRecords(sql: Sql, account: string) {
   const rows = new Map<string, LocalRow>((await readLocalRows(sql, account)).map((row) => [row.id, row]));
-  const measurements = await readAllMeasurements(sql, account);
+  const topLevel = idsOf([...rows.values()].filter(({ folderId }) => folderId === null));
+  const measurements = inFolderOrder(groupByFolder(await readFiledMeasurements(sql, account, topLevel)));
   const folders = await sql.all<{ id: string; open: number; hidden: number }>(
     "SELECT id, open, hidden FROM nodes WHERE account = ? AND kind = 'folder' AND deleted_at IS NULL ORDER BY rowid",
     [account],
@@ -40,7 +42,7 @@ export async function readRecords(sql: Sql, account: string) {
   }
 
   return {
-    measurements: measurements.map((measurement) => ({ ...measurement, path: pathTo(measurement.folderId) })),
+    measurements,
     geoPdfIds: idsOf(geoPdfs),
     listed: {
       sortOrder: await readPreference(sql, account, 'sortOrder', sortOrderSchema),

@@ -1,9 +1,9 @@
-import { formatISO } from 'date-fns/formatISO';
 import { z } from 'zod';
 import { formatContents } from '@/domain/backup/wording';
 import { shareFile } from '@/services/share/shareFile';
 import { write, type Sql } from '@/services/storage/database';
 import { readPreference, writePreference } from '@/services/storage/preferences';
+import { formatIsoDate } from '@/utils/formatDate';
 import { writeBackup } from './writeBackup';
 
 const LAST_BACKUP = 'lastBackup';
@@ -12,8 +12,7 @@ const LAST_BACKUP = 'lastBackup';
 export const readLastBackup = (sql: Sql, account: string) =>
   readPreference(sql, account, LAST_BACKUP, z.iso.datetime());
 
-export const backupFileName = (): string =>
-  `field-mapping-backup-${formatISO(Date.now(), { representation: 'date' })}.zip`;
+export const backupFileName = (): string => `field-mapping-backup-${formatIsoDate(Date.now())}.zip`;
 
 /** Resolves, once the share sheet has closed, to words for what the backup holds. */
 export async function shareBackup(account: string, onProgress: (share: number) => void): Promise<string> {

@@ -22,13 +22,13 @@ const workOf = ({ figures }: Measurement) => shapeWork(figures);
 /** Each is one short read, so that a walk which is being recorded meanwhile is not held up. */
 const inBatches = (measurements: Filed[]) => batches(measurements, shapeWork({ pointCount: 5000 }), workOf);
 
-/** KML goes through one folder after another, so a folder's shapes are read a batch ahead. */
+/** The KML takes the measurements in this same order, so their points are read a batch at a time. */
 function createPartsReader(measurements: Filed[]) {
   const batchOf = new Map(inBatches(measurements).flatMap((batch) => batch.map(({ id }) => [id, batch])));
   let held = new Map<string, Part[]>();
-  return async ({ id, folderId, shapeId }: Measurement): Promise<Part[]> => {
+  return async ({ id, shapeId }: Measurement): Promise<Part[]> => {
     if (!held.has(shapeId)) {
-      const ids = batchOf.get(id)!.flatMap((other) => (other.folderId === folderId ? other.shapeId : []));
+      const ids = batchOf.get(id)!.map((other) => other.shapeId);
       held = new Map((await read((sql) => readShapes(sql, ids))).map((shape) => [shape.id, shape.parts]));
     }
     return held.get(shapeId)!;

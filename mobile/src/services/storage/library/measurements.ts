@@ -40,16 +40,6 @@ const unpack = (row: StoredMeasurement): Measurement => ({
   figures: figuresSchema.parse(JSON.parse(row.figures)),
 });
 
-/** Folder by folder, and by name within each. */
-export async function readAllMeasurements(sql: Sql, account: string): Promise<Measurement[]> {
-  const rows = await sql.all<StoredMeasurement>(
-    `SELECT ${MEASUREMENT} FROM nodes n ${WITH_SHAPE}
-     WHERE n.account = ? AND n.deleted_at IS NULL ORDER BY n.parent_id, n.sort_key, n.rowid`,
-    [account],
-  );
-  return rows.map(unpack);
-}
-
 /** `null` once it has been deleted. */
 export async function readMeasurement(sql: Sql, account: string, id: string): Promise<Measurement | null> {
   const row = await sql.first<StoredMeasurement>(
