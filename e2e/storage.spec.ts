@@ -1,0 +1,58 @@
+import { expect, test } from './support/fixtures';
+import { act, expectListed, snackbar } from './support/library';
+import { finishAndSave, liveSize } from './support/map';
+import type { Phone } from './support/phone';
+import { withStorage } from './support/storage';
+import { route, start, walk } from './support/walk';
+
+/** Leaves the site no more room than it uses now. */
+async function fillStorage({ context, page, url }: Phone) {
+  const origin = new URL(url).origin;
+  // While a file is open, the browser counts some room ahead for it.
+  await page.goto('/health');
+  const browser = await context.newCDPSession(await context.newPage());
+  const { usage } = await browser.send('Storage.getUsageAndQuota', { origin });
+  await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: usage });
+  await page.bringToFront();
+  await page.goto('/');
+}
+
+test('on full storage a walk opens, a failed save blames space, and deleting frees it', async ({ phone, email }) => {
+  await withStorage(phone, (storage) => storage.addTree(email, { 'Old walk': { pointCount: 40_000 } }));
+  await start(phone, 'Distance');
+  await walk(
+    phone,
+    route(
+      [
+        [0, 0],
+        [200, 0],
+      ],
+      10,
+    ),
+  );
+  await phone.press('Pause');
+  await expect(phone.button('Resume')).toBeVisible();
+  await expect(liveSize(phone)).toContainText('200.0 m');
+  await phone.openTab('Library');
+  await expectListed(phone, ['Old walk']);
+
+  await fillStorage(phone);
+  await expect(liveSize(phone)).toContainText('200.0 m');
+  await phone.openTab('Library');
+  await phone.press('New folder');
+  await phone.field('Name').fill('Silva');
+  await phone.press('Create');
+  await expect(phone.text('Space is short')).toBeVisible();
+  await phone.page.reload();
+
+  await phone.openTab('Library');
+  await act(phone, 'Old walk', 'Delete');
+  await expect(snackbar(phone, 'Deleted')).toBeVisible();
+  await expect(snackbar(phone, 'Deleted')).toBeHidden({ timeout: 30_000 });
+  await phone.openTab('Map');
+  await finishAndSave(phone, 'Track');
+  await phone.openTab('Library');
+  await expectListed(phone, ['Track']);
+  const { points } = await withStorage<any>(phone, (storage) => storage.dumpTables(['points']));
+  expect(points.length).toBeLessThan(30);
+});
