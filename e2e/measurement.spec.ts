@@ -1,7 +1,7 @@
 import { expectAccessible } from './support/axe';
-import { downloadKml, openDetail, openStored, pointRow, signedAreaM2 } from './support/detail';
+import { downloadKml, openDetail, openStored, pointRow, showPoints, signedAreaM2 } from './support/detail';
 import { expect, test } from './support/fixtures';
-import { drawAndSave, goTo, offset, pill, square } from './support/map';
+import { drawAndSave, expectPoints, goTo, mapView, offset, pill, square } from './support/map';
 import { withStorage } from './support/storage';
 import { tapOn } from './support/tap';
 
@@ -55,6 +55,9 @@ test("the detail states a walk's figures and heights, in either units", async ({
     'Folder Library',
   ];
   for (const name of facts) await expect(phone.page.getByRole('group', { name })).toBeVisible();
+  await expect(pointRow(phone, 1)).toBeHidden();
+  await showPoints(phone);
+  await expect(pointRow(phone, 4)).toBeInViewport();
   await expect(pointRow(phone, 1)).toHaveAccessibleName('Point 1, elevation 304.8 m');
   await expect(pointRow(phone, 4)).toHaveAccessibleName('Point 4, elevation Unknown');
   await expect(phone.text('crosses itself')).toBeHidden();
@@ -67,6 +70,7 @@ test("the detail states a walk's figures and heights, in either units", async ({
   await expect(phone.text(/^39\.54 ac ± 0\.\d\d ac$/)).toBeVisible();
   await expect(phone.text('1,722,226 ft²')).toBeVisible();
   await expect(pill(phone, 'Perimeter')).toHaveAccessibleName('Perimeter 5,249.3 ft');
+  await showPoints(phone);
   await expect(pointRow(phone, 1)).toHaveAccessibleName('Point 1, elevation 1,000.0 ft');
   expect((await downloadKml(phone)).placemarks[0].description).toMatch(/^Area: 39\.54 ac/);
 });
@@ -115,10 +119,75 @@ test('the detail renames, annotates, moves and deletes, and Undo brings the meas
 test('a long walk lists only the points in view, down to its last', async ({ phone, email }) => {
   const walk = Array.from({ length: 20_000 }, (_, index) => ({ ...offset(index * 2, 0), elevM: index / 10 }));
   await openStored(phone, email, 'distance', walk, { method: 'gps' });
+  await showPoints(phone);
   await pointRow(phone, 1).hover();
   await expect(async () => {
     await phone.page.mouse.wheel(0, 1e6);
     await expect(pointRow(phone, 20_000)).toHaveAccessibleName('Point 20,000, elevation 1,999.9 m', { timeout: 500 });
   }).toPass();
   expect(await phone.page.getByRole('group', { name: /^Point \d/ }).count()).toBeLessThan(200);
+});
+
+test('a mended field with a pond states gross, cut out and net, and lists each ring', async ({
+  phone,
+  email,
+}, info) => {
+  await phone.page.setViewportSize({ width: 360, height: 640 });
+  const pond = square(100, offset(50, 50)).map((place) => ({
+    ...place,
+    elevM: 1,
+    accuracyM: null,
+    t: null,
+    afterGap: false,
+  }));
+  await openStored(phone, email, 'area', square(400), { method: 'gpsEdited', cutouts: [pond] });
+  for (const name of ['Gross area 16.00 ha', 'Cut out 1.00 ha', 'Net area 15.00 ha', 'Method GPS, edited']) {
+    await expect(phone.page.getByRole('group', { name })).toBeVisible();
+  }
+  for (const name of ['Edit shape', 'Show on map', 'Share KML'])
+    await expect(phone.button(name)).toBeInViewport({ ratio: 1 });
+  await phone.page.screenshot({ path: info.outputPath('detail.png') });
+  await showPoints(phone);
+  await expect(phone.text('Cut-out 1')).toBeInViewport();
+  await expect(pointRow(phone, 4)).toHaveCount(2);
+  await phone.page.screenshot({ path: info.outputPath('points.png') });
+});
+
+test('long names and notes with no spaces do not widen the detail', async ({ phone, email }, info) => {
+  const [name, notes] = ['W'.repeat(80), 'x'.repeat(500)];
+  await withStorage(phone, (storage) =>
+    storage.addTree(email, { [`${'M'.repeat(80)}/`]: { [name]: { notes, method: 'imported' } } }),
+  );
+  await phone.openTab('Library');
+  await tapOn(phone.text('MMM'));
+  await openDetail(phone, name);
+  await expect(pill(phone, 'Method')).toHaveAccessibleName('Method Imported');
+  await expect(pill(phone, 'Folder')).toContainText('MMM');
+  await phone.page.screenshot({ path: info.outputPath('long.png') });
+  for (const text of ['WWW', 'MMM', 'xxx']) {
+    const right = await phone.text(text).evaluate((node) => node.getBoundingClientRect().left + node.scrollWidth);
+    expect(right).toBeLessThanOrEqual(390);
+  }
+});
+
+test('the detail leads to the map and to the editor, and refuses an edit while other work is open', async ({
+  phone,
+  email,
+}) => {
+  await openStored(phone, email, 'area', square(100));
+  await phone.press('Show on map');
+  await expect(mapView(phone)).toBeVisible();
+  await expect(phone.text('Plot A')).toBeInViewport();
+  await phone.press('Measure manual');
+  await phone.press('Add point');
+
+  await openDetail(phone, 'Plot A');
+  await phone.press('Edit shape');
+  await expect(phone.text('Another measurement is in progress')).toBeVisible();
+  await phone.press('Show on map');
+  await expectPoints(phone, 1);
+  await phone.press('Discard');
+  await openDetail(phone, 'Plot A');
+  await phone.press('Edit shape');
+  await expectPoints(phone, 4);
 });

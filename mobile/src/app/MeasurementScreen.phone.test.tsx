@@ -30,6 +30,7 @@ jest.mock('@/services/terrain/elevations', () => ({
 
 jest.useFakeTimers({ doNotFake: ['setImmediate'] });
 
+const Conditions = jest.fn(() => null);
 const Stack = createNativeStackNavigator();
 
 function open(id) {
@@ -40,6 +41,7 @@ function open(id) {
           <Stack.Navigator>
             <Stack.Screen name="Measurement" component={MeasurementScreen} initialParams={{ id }} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
+            <Stack.Screen name="FieldConditions" component={Conditions} />
           </Stack.Navigator>
         </NavigationContainer>
       </SettingsProvider>
@@ -90,6 +92,7 @@ test('a failed share says so, and can be tried again', async () => {
 
 test('hand-placed points without a height get one for good, and the others keep theirs', async () => {
   open(await storeMeasurement(ANA, 'distance', SQUARE.with(1, { ...SQUARE[1], elevM: 7 })));
+  await press('Points and elevations');
   await seeLabel('Point 4, elevation 502.0 m');
   await press('Share KML');
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
@@ -98,6 +101,7 @@ test('hand-placed points without a height get one for good, and the others keep 
 
 test("a walk's unknown heights are not made up from terrain", async () => {
   open(await storeMeasurement(ANA, 'distance', SQUARE, { method: 'gps' }));
+  await press('Points and elevations');
   await seeLabel('Point 1, elevation Unknown');
   await press('Share KML');
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
@@ -124,7 +128,23 @@ test.each([
   expect(screen.queryAllByText('1.00 ha')).toHaveLength(figuresShown);
   watchStatements(undefined);
   await press('Try again');
+  await press('Points and elevations');
   await seeLabel(/^Point 4, /);
+});
+
+test('Conditions are those in the middle of the field, also across the 180th meridian', async () => {
+  open(
+    await storeMeasurement(ANA, 'distance', [
+      { lat: -16, lon: 179.9 },
+      { lat: -17, lon: -179.7 },
+    ]),
+  );
+  await waitFor(() => expect(screen.getByLabelText('Conditions')).toBeEnabled());
+  await press('Conditions');
+  expect(Conditions.mock.lastCall[0].route.params).toEqual({
+    name: 'Plot A',
+    place: { lat: -16.5, lon: expect.closeTo(-179.9) },
+  });
 });
 
 test('a failed delete says so and leaves the measurement', async () => {

@@ -11,7 +11,7 @@ export function MeasurementScreen({ route, navigation }: NativeStackScreenProps<
   return (
     <Page title={measurement?.name ?? 'Measurement'} onBack={navigation.goBack}>
       {measurement ? (
-        <MeasurementDetail key={measurement.id} measurement={measurement} />
+        <MeasurementDetail key={measurement.shapeId} measurement={measurement} />
       ) : (
         <ReadStatus subject="this measurement" query={query} />
       )}

@@ -1,18 +1,30 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/shared/Button';
 import { ButtonRow } from '@/components/shared/ButtonRow';
 import { Notice } from '@/components/shared/Notice';
 import { BelowSnackbars } from '@/components/undo/BelowSnackbars';
+import { useShowOnMap } from '@/hooks/library/useShowOnMap';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useEditShape } from '@/hooks/useEditShape';
 import { useShare } from '@/hooks/useShare';
 import { colors, space } from '@/theme';
 import type { Measurement } from '@/types/measurement';
 
 /** Stays under the thumb while the page scrolls. */
 export function MainActions({ measurement }: { measurement: Measurement }) {
-  const navigation = useNavigation();
-  const { asKml, busy, failure } = useShare([measurement.id]);
+  const { id } = measurement;
+  const editShape = useEditShape();
+  const showOnMap = useShowOnMap();
+  const opening = useAttempt('Could not open it on the map. Try again.');
+  const sharing = useShare([id]);
+  const failure = opening.failure ?? sharing.failure;
+  const open = (action: () => Promise<void>) => () => opening.attempt(action);
+  function share() {
+    opening.clearFailure();
+    void sharing.asKml();
+  }
+
   // The snackbars count from the screen's edge, so the bar reaches under the home bar.
   const { bottom } = useSafeAreaInsets();
   return (
@@ -21,12 +33,14 @@ export function MainActions({ measurement }: { measurement: Measurement }) {
         <View style={[styles.bar, { paddingBottom: bottom + space.m }]}>
           {failure && <Notice text={failure} />}
           <ButtonRow>
+            <Button label="Edit shape" look="outlineLight" style={styles.button} onPress={open(() => editShape(id))} />
             <Button
-              label="Elevation profile"
+              label="Show on map"
               look="outlineLight"
-              onPress={() => navigation.navigate('Profile', { measurementId: measurement.id })}
+              style={styles.button}
+              onPress={open(() => showOnMap(measurement))}
             />
-            <Button label="Share KML" icon="share" look="light" disabled={busy} onPress={asKml} />
+            <Button label="Share KML" look="light" style={styles.button} disabled={sharing.busy} onPress={share} />
           </ButtonRow>
         </View>
       </BelowSnackbars>
@@ -36,4 +50,5 @@ export function MainActions({ measurement }: { measurement: Measurement }) {
 
 const styles = StyleSheet.create({
   bar: { gap: space.s, padding: space.m, borderTopWidth: 1, borderColor: colors.cardBorder },
+  button: { flexGrow: 1, paddingHorizontal: space.xs },
 });

@@ -1,22 +1,21 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { MapSurface } from '@/components/map/MapSurface';
 import { previewOf } from '@/domain/map/previewOf';
 import { useShapeParts } from '@/hooks/useShape';
 import { useCompletedParts } from '@/hooks/useTerrain';
-import { colors, radius } from '@/theme';
 import type { Measurement } from '@/types/measurement';
 import { EditActions, EditSheet, type Edit } from './EditActions';
 import { FactsCard } from './FactsCard';
+import { FieldLinks } from './FieldLinks';
 import { MainActions } from './MainActions';
 import { PointList } from './PointList';
+import { Preview } from './Preview';
 import { ReadStatus } from './ReadStatus';
 
 /** The stored figures and the actions do not wait for the points. */
 export function MeasurementDetail({ measurement }: { measurement: Measurement }) {
-  const { id, shapeId, kind, method } = measurement;
+  const { id, name, shapeId, kind, method } = measurement;
   const stored = useShapeParts(shapeId);
-  const points = useCompletedParts(shapeId, stored.data)?.[0]?.outline;
+  const parts = useCompletedParts(shapeId, stored.data);
   const preview = useMemo(
     () => stored.data?.[0] && previewOf({ kind, method }, stored.data),
     [kind, method, stored.data],
@@ -24,9 +23,10 @@ export function MeasurementDetail({ measurement }: { measurement: Measurement })
   const [edit, setEdit] = useState<Edit | null>(null);
   return (
     <>
-      <PointList points={points} status={<ReadStatus subject="the points" query={stored} />}>
-        <View style={styles.preview}>{preview && <MapSurface {...preview} />}</View>
+      <PointList parts={parts}>
+        <Preview preview={preview} status={<ReadStatus subject="the points" query={stored} />} />
         <FactsCard measurement={measurement} crossed={!!preview?.crossings.length} />
+        <FieldLinks id={id} name={name} bounds={preview?.fit} />
         <EditActions id={id} onEdit={setEdit} />
       </PointList>
       <MainActions measurement={measurement} />
@@ -35,13 +35,3 @@ export function MeasurementDetail({ measurement }: { measurement: Measurement })
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  preview: {
-    height: 220,
-    overflow: 'hidden',
-    pointerEvents: 'none',
-    borderRadius: radius,
-    backgroundColor: colors.card,
-  },
-});

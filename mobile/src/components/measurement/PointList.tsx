@@ -1,24 +1,47 @@
-import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useMemo, useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Control } from '@/components/shared/Control';
+import { Icon } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
 import { formatNumber, formatShortLength, type Units } from '@/domain/units';
 import { useSnackbarsHeight } from '@/hooks/useScreenSpace';
-import { colors, space } from '@/theme';
+import { colors, space, touchTarget } from '@/theme';
 import type { Point } from '@/types/measurement';
+import type { Part } from '@/types/shape';
 
 interface Props {
-  points: Point[] | undefined;
-  /** Shown until there are points. */
-  status: ReactElement;
+  parts: Part[] | undefined;
   /** Scrolls with the list, above it. */
   children: ReactNode;
 }
 
+const TITLE = 'Points and elevations';
 const ROW_HEIGHT = 36;
 
-const PointRow = memo(function PointRow(props: { point: Point; index: number; units: Units; height: number }) {
-  const { point, index, units, height } = props;
+/** A point with its place in its ring, or the title of a ring. */
+type Row = { point: Point; index: number } | string;
+
+function rowsOf(parts: Part[]): Row[] {
+  const rings = parts.flatMap(({ outline, cutouts }, part) => [
+    { title: parts.length > 1 ? `Part ${part + 1}` : 'Outline', points: outline },
+    ...cutouts.map((points, cutout) => ({ title: `Cut-out ${cutout + 1}`, points })),
+  ]);
+  const rows = rings.flatMap(({ title, points }) => [title, ...points.map((point, index) => ({ point, index }))]);
+  return rings.length > 1 ? rows : rows.slice(1);
+}
+
+const PointRow = memo(function PointRow({ row, units, height }: { row: Row; units: Units; height: number }) {
+  if (typeof row === 'string') {
+    return (
+      <View style={[styles.row, { height }]}>
+        <Text role="heading" size="detail" bold color="onDarkMuted">
+          {row}
+        </Text>
+      </View>
+    );
+  }
+  const { point, index } = row;
   const number = formatNumber(index + 1);
   const elevation = point.elevM === null ? 'Unknown' : formatShortLength(point.elevM, units, 1);
   return (
@@ -31,7 +54,7 @@ const PointRow = memo(function PointRow(props: { point: Point; index: number; un
       <Text size="detail" color="onDark" style={styles.number}>
         {number}
       </Text>
-      <Text size="caption" color="onDarkMuted" numberOfLines={2} style={styles.place}>
+      <Text size="caption" color="onDarkMuted" numberOfLines={2} style={styles.fill}>
         {point.lat.toFixed(6)}, {point.lon.toFixed(6)}
       </Text>
       <Text size="detail" color="onDark">
@@ -41,30 +64,48 @@ const PointRow = memo(function PointRow(props: { point: Point; index: number; un
   );
 });
 
-/** Each point with its elevation. Rows have one height, so that any of 100,000 is reached without measuring the rest. */
-export function PointList({ points, status, children }: Props) {
+/**
+ * Each point with its elevation, folded away until asked for. Rows have one height, so that any of 100,000 is reached
+ * without measuring the rest.
+ */
+export function PointList({ parts, children }: Props) {
   const { units } = useSettings().settings;
   const screen = useWindowDimensions();
   const height = Math.ceil(ROW_HEIGHT * Math.max(1, screen.fontScale));
   const [headerHeight, setHeaderHeight] = useState(0);
+  const [open, setOpen] = useState(false);
+  const rows = useMemo(() => (open && parts ? rowsOf(parts) : []), [open, parts]);
+
+  // The rows unfold below the screen's edge, so they are brought into view once they are there.
+  const list = useRef<FlatList<Row>>(null);
+  const wasOpen = useRef(false);
+  function revealRows() {
+    if (open && !wasOpen.current) list.current?.scrollToOffset({ offset: headerHeight - touchTarget });
+    wasOpen.current = open;
+  }
+
   return (
     <FlatList
-      data={points}
-      renderItem={({ item, index }) => <PointRow point={item} index={index} units={units} height={height} />}
+      ref={list}
+      data={rows}
+      renderItem={({ item }) => <PointRow row={item} units={units} height={height} />}
       getItemLayout={(_, index) => ({ length: height, offset: headerHeight + height * index, index })}
+      onContentSizeChange={revealRows}
       windowSize={5}
       // With less than a screenful, a fling to the end leaves the last rows blank.
       maxToRenderPerBatch={Math.ceil(screen.height / height)}
       // The header holds a map, which Android must not detach.
       removeClippedSubviews={false}
       contentContainerStyle={{ paddingHorizontal: space.m, paddingBottom: useSnackbarsHeight() + space.m }}
-      ListEmptyComponent={status}
       ListHeaderComponent={
         <View style={styles.header} onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
           {children}
-          <Text role="heading" bold color="onDark" style={styles.heading}>
-            Elevation of each point
-          </Text>
+          <Control aria-label={TITLE} aria-expanded={open} onPress={() => setOpen(!open)} style={styles.fold}>
+            <Text bold color="onDark" style={styles.fill}>
+              {TITLE}
+            </Text>
+            <Icon name={open ? 'expand-less' : 'expand-more'} color="onDark" />
+          </Control>
         </View>
       }
     />
@@ -73,8 +114,8 @@ export function PointList({ points, status, children }: Props) {
 
 const styles = StyleSheet.create({
   header: { gap: space.m },
-  heading: { paddingVertical: space.s },
+  fold: { minHeight: touchTarget, flexDirection: 'row', alignItems: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.s, borderTopWidth: 1, borderColor: colors.cardBorder },
   number: { minWidth: 52 },
-  place: { flex: 1 },
+  fill: { flex: 1 },
 });
