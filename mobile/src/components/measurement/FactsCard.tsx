@@ -60,5 +60,6 @@ export function FactsCard({ measurement, crossed }: { measurement: Measurement; 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', columnGap: space.m },
   wraps: { flexWrap: 'wrap' },
-  value: { flexShrink: 1, textAlign: 'right' },
+  // In a browser, a text is otherwise at least as wide as its longest word.
+  value: { flex: 1, minWidth: 0, textAlign: 'right' },
 });

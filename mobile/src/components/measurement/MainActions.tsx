@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/shared/Button';
-import { ButtonRow } from '@/components/shared/ButtonRow';
 import { Notice } from '@/components/shared/Notice';
 import { BelowSnackbars } from '@/components/undo/BelowSnackbars';
 import { useShowOnMap } from '@/hooks/library/useShowOnMap';
@@ -32,7 +31,7 @@ export function MainActions({ measurement }: { measurement: Measurement }) {
       <BelowSnackbars>
         <View style={[styles.bar, { paddingBottom: bottom + space.m }]}>
           {failure && <Notice text={failure} />}
-          <ButtonRow>
+          <View style={styles.row}>
             <Button label="Edit shape" look="outlineLight" style={styles.button} onPress={open(() => editShape(id))} />
             <Button
               label="Show on map"
@@ -41,7 +40,7 @@ export function MainActions({ measurement }: { measurement: Measurement }) {
               onPress={open(() => showOnMap(measurement))}
             />
             <Button label="Share KML" look="light" style={styles.button} disabled={sharing.busy} onPress={share} />
-          </ButtonRow>
+          </View>
         </View>
       </BelowSnackbars>
     </View>
@@ -50,5 +49,7 @@ export function MainActions({ measurement }: { measurement: Measurement }) {
 
 const styles = StyleSheet.create({
   bar: { gap: space.s, padding: space.m, borderTopWidth: 1, borderColor: colors.cardBorder },
-  button: { flexGrow: 1, paddingHorizontal: space.xs },
+  row: { flexDirection: 'row', gap: space.s },
+  // Each is as wide as its words need, so that all three keep to one line on a small phone.
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs },
 });

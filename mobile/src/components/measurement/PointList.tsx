@@ -19,7 +19,7 @@ interface Props {
 const TITLE = 'Points and elevations';
 const ROW_HEIGHT = 36;
 
-/** A point with its place in its ring, or the title of a ring. */
+/** A point, numbered through the whole shape as the editor's handles are, or the title of a ring. */
 type Row = { point: Point; index: number } | string;
 
 function rowsOf(parts: Part[]): Row[] {
@@ -27,7 +27,8 @@ function rowsOf(parts: Part[]): Row[] {
     { title: parts.length > 1 ? `Part ${part + 1}` : 'Outline', points: outline },
     ...cutouts.map((points, cutout) => ({ title: `Cut-out ${cutout + 1}`, points })),
   ]);
-  const rows = rings.flatMap(({ title, points }) => [title, ...points.map((point, index) => ({ point, index }))]);
+  let index = 0;
+  const rows = rings.flatMap(({ title, points }) => [title, ...points.map((point) => ({ point, index: index++ }))]);
   return rings.length > 1 ? rows : rows.slice(1);
 }
 

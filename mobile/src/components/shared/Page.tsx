@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   bar: { minHeight: touchTarget + space.s, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
   indented: { paddingLeft: space.l },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });
