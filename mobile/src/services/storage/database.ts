@@ -41,6 +41,9 @@ async function setUp(db: SQLiteDatabase): Promise<void> {
   await db.execAsync(
     'PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',
   );
+  // A browser has no WAL. It would take another file for each journal, and count room for all of them.
+  const log = await db.getFirstAsync<{ journal_mode: string }>('PRAGMA journal_mode');
+  if (log?.journal_mode === 'delete') await db.execAsync('PRAGMA journal_mode = TRUNCATE');
   const version = (await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
   if (version > migrations.length) throw new Refusal('These records were saved by a newer version. Update the app.');
   for (const [index, migration] of migrations.entries()) {

@@ -47,7 +47,7 @@ test('on a full disk a save says that space is short, and a deletion and its pur
   logMb = 0.1;
   await start();
   await add();
-  expect(reservedMb()).toBe(7);
+  expect(reservedMb()).toBe(4);
   diskMb = 100;
   await start();
   expect(reservedMb()).toBe(8);

@@ -9,14 +9,15 @@ export interface ReserveFiles {
   resize(name: string, sizeBytes: number): Promise<void>;
 }
 
-export class SpaceShort extends Refusal {
+class SpaceShort extends Refusal {
   constructor() {
     super('Space is short on this device. Free some space, such as by deleting a GeoPDF, and try again.');
   }
 }
 
-const BLOCK_BYTES = 2 ** 20;
-const BLOCKS = ['1', '2', '3', '4', '5', '6', '7', '8'];
+const RESERVE_BYTES = 8 * 2 ** 20;
+/** With less room than this, the storage counts as full. */
+const LEAST_BYTES = 2 ** 20;
 
 let files: ReserveFiles | undefined;
 const inTurn = createSerial();
@@ -25,28 +26,19 @@ const inTurn = createSerial();
 const onFiles = <T>(work: (files: ReserveFiles) => Promise<T>) =>
   inTurn(async () => files && work(files)).catch(() => undefined);
 
-const takeBlock = ({ resize }: ReserveFiles, name: string): Promise<boolean> =>
-  resize(name, BLOCK_BYTES).then(
-    () => true,
-    () => resize(name, 0).then(() => false),
-  );
-
-/** Tried out with a file, since in a browser SQLite reports full storage as it does any other fault. */
-async function isFull(reserve: ReserveFiles): Promise<boolean> {
-  const fitted = await takeBlock(reserve, 'trial').catch(() => false);
-  if (fitted) await reserve.resize('trial', 0);
-  return !fitted;
+/** Tried out with a file, since a browser does not tell how much room is left. */
+async function fits({ resize }: ReserveFiles, sizeBytes: number): Promise<boolean> {
+  const [{ status }] = await Promise.allSettled([resize('trial', sizeBytes)]);
+  await resize('trial', 0);
+  return status === 'fulfilled';
 }
 
-/** Takes the blocks that fit, but leaves room for one more, so that work can go on. */
+/** Takes at most half of the room that there is, so that work can go on in the rest. */
 async function fill(reserve: ReserveFiles): Promise<void> {
-  let lastTaken: string | undefined;
-  for (const name of BLOCKS) {
-    if ((await reserve.sizeOf(name)) === BLOCK_BYTES) continue;
-    if (!(await takeBlock(reserve, name))) break;
-    lastTaken = name;
+  const heldBytes = await reserve.sizeOf('space');
+  for (let sizeBytes = RESERVE_BYTES; sizeBytes > heldBytes && sizeBytes >= LEAST_BYTES; sizeBytes /= 2) {
+    if (await fits(reserve, 2 * sizeBytes - heldBytes)) return reserve.resize('space', sizeBytes);
   }
-  if (lastTaken && (await isFull(reserve))) await reserve.resize(lastTaken, 0);
 }
 
 export function keepReserve(given: ReserveFiles): Promise<void> {
@@ -56,7 +48,9 @@ export function keepReserve(given: ReserveFiles): Promise<void> {
 
 /** Rejects with `SpaceShort` if that explains the failure, and otherwise with the failure itself. */
 export async function blameSpace(error: unknown): Promise<never> {
-  throw !(error instanceof Refusal) && (await onFiles(isFull)) ? new SpaceShort() : error;
+  if (error instanceof Refusal) throw error;
+  const saysFull = String(error).includes('disk is full');
+  throw (await onFiles(async (reserve) => saysFull || !(await fits(reserve, LEAST_BYTES)))) ? new SpaceShort() : error;
 }
 
 /** If `work` fails for want of space, runs it again in the space that was set aside. */
@@ -66,7 +60,7 @@ export async function withReserve<T>(work: () => Promise<T>): Promise<T> {
   } catch (error) {
     // Any fault may be for want of space: a large deletion can need more than the trial file did.
     if (!files || (error instanceof Refusal && !(error instanceof SpaceShort))) throw error;
-    await onFiles(({ resize }) => Promise.all(BLOCKS.map((name) => resize(name, 0))));
+    await onFiles(({ resize }) => resize('space', 0));
     return work().finally(() => onFiles(fill));
   }
 }
