@@ -1,5 +1,5 @@
 import { expectAccessible } from './support/axe';
-import { downloadKml, openDetail, openStored, pointRow } from './support/detail';
+import { downloadKml, openDetail, openStored, pointRow, showPoints } from './support/detail';
 import { expect, test as withoutTerrain } from './support/fixtures';
 import { drawAndSave, goTo, mapView, offset, pill, square, tapPlaces } from './support/map';
 import type { Phone } from './support/phone';
@@ -105,6 +105,7 @@ test('terrain that was read once works offline after a restart', async ({ phone 
   await phone.setOffline(true);
   await phone.restart();
   await openDetail(phone, 'Plot A');
+  await showPoints(phone);
   await expect(pointRow(phone, 1)).toHaveAccessibleName(/elevation 5(89|90)\.\d m$/);
   await phone.press('Elevation profile');
   await expect(pill(phone, 'Total ascent')).toHaveAccessibleName(online);
@@ -114,6 +115,7 @@ test('terrain that was read once works offline after a restart', async ({ phone 
 test('a line saved offline gets its heights and its profile once terrain is in reach', async ({ phone, email }) => {
   await phone.setOffline(true);
   await openStored(phone, email, 'distance', OVER_THE_RIDGE);
+  await showPoints(phone);
   await expect(pointRow(phone, 1)).toHaveAccessibleName('Point 1, elevation Unknown');
   await phone.press('Elevation profile');
   await expect(phone.text(/No terrain data for this line.*could not be downloaded/)).toBeVisible();
@@ -125,6 +127,7 @@ test('a line saved offline gets its heights and its profile once terrain is in r
 
   await phone.page.goto('/');
   await openDetail(phone, 'Plot A');
+  await showPoints(phone);
   await expect(pointRow(phone, 1)).toHaveAccessibleName('Point 1, elevation 560.0 m');
   const [line] = (await downloadKml(phone)).placemarks[0].paths;
   expect(line.map(([, , heightM]) => heightM)).toEqual([expect.closeTo(560, 1), expect.closeTo(590, 1)]);

@@ -2,7 +2,7 @@
 import { execFileSync, spawnSync } from 'node:child_process';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { downloadKml, openStored, pointRow } from './support/detail';
+import { downloadKml, openStored, pointRow, showPoints } from './support/detail';
 import { expect } from './support/fixtures';
 import type { Phone, Place } from './support/phone';
 import { withTerrain } from './support/terrain';
@@ -12,6 +12,7 @@ const CASES = resolve('../shared/cases/tiles');
 /** The heights that the app gives to hand-placed vertices, as it exports them. */
 async function heightsInApp(phone: Phone, account: string, places: Place[]): Promise<number[]> {
   await openStored(phone, account, 'distance', places);
+  await showPoints(phone);
   await expect(pointRow(phone, 1)).toHaveAccessibleName(/ m$/);
   return (await downloadKml(phone)).placemarks[0].paths[0].map(([, , heightM]) => heightM);
 }
