@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState, BackHandler, Keyboard, Modal, Platform } from 'react-native';
+import { AccessibilityInfo, AppState, BackHandler, Keyboard, Modal, Platform, ScrollView } from 'react-native';
 import { addTree, dumpTables } from '@test/library';
 import { watchStatements } from '@test/sqlite';
 import { UndoSnackbars } from '@/components/undo/UndoSnackbars';
@@ -152,6 +152,34 @@ test('a crowded level of the picker can be filtered', async () => {
   fireEvent.changeText(screen.getByLabelText('Find a folder'), 'ze');
   await press('Zé, 0 items', 'Move here');
   expect(screen.getByText('Moved “Client 1” to “Zé”')).toBeOnTheScreen();
+});
+
+test('ticks reach a screen reader, which also hears of those out of sight', async () => {
+  await openLibrary({ 'Silva/': { a: {}, b: {} } });
+  await press(/^Silva/, 'Actions for Silva', 'Select');
+  await settle();
+  expect(screen.getAllByRole('button', { selected: true })).toHaveLength(3);
+  fireEvent.press(screen.getByText('a'));
+  await settle();
+  expect(screen.getByRole('button', { selected: true })).toHaveTextContent(/^b/);
+  await press('Collapse Silva');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('1 of these is out of sight');
+});
+
+test('the list scrolls to a hit once the phone has measured its row', async () => {
+  await openLibrary(Object.fromEntries(Array.from({ length: 40 }, (_, n) => [`Plot ${n}`, {}])));
+  fireEvent.changeText(screen.getByLabelText('Search'), 'plot 30');
+  await settle();
+  await press('Actions for Plot 30', 'Go to its folder');
+  await settle();
+  const list = screen.UNSAFE_getByType(ScrollView);
+  fireEvent(list, 'contentSizeChange', 360, 2560);
+  await pass(200);
+  fireEvent(screen.getByText('Plot 30'), 'layout', {
+    nativeEvent: { layout: { x: 0, y: 1920, width: 360, height: 64 } },
+  });
+  await pass(200);
+  expect(list.instance.scrollTo.mock.calls).toEqual([[{ y: 1920 - 96, animated: false }]]);
 });
 
 if (Platform.OS === 'android') {

@@ -145,10 +145,11 @@ const OPERATIONS = {
     const sheet = { id: randomUUID(), folderId: folder.id, name: 'Soils', kind: 'geopdf', size: 0 };
     const added = [folder, sheet];
     if (!model.tree.after({ added }).isSound()) return;
-    await app.write([], async (sql) => {
-      await app.insertNodes(sql, ANA, [{ ...folder, open: true }, sheet]);
-      await app.offerRemoval(sql, ANA, 'Imported', [folder.id]);
-    });
+    await app.write([], (sql) => app.insertNodes(sql, ANA, [{ ...folder, open: true }, sheet]));
+    const field = { folderId: folder.id, name: 'Field' };
+    const id = await app.addMeasurement(ANA, { ...field, ...figuresOf(size), method: 'imported' });
+    added.push({ id, ...field, ...shapeOf(size) });
+    await app.write([], (sql) => app.offerRemoval(sql, ANA, 'Imported', [folder.id]));
     return { added };
   },
 };
