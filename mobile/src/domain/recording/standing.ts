@@ -1,3 +1,4 @@
+import { distance, type XY } from '@/domain/plane';
 import type { HeldFix } from './heldFix';
 
 /** Drift alone moves a smoothed path by up to this many times its usual change of velocity, */
@@ -11,6 +12,8 @@ const SURE_SPEED = 2.5;
 const SURE_WAY = 2;
 /** The receiver has drifted during a stand, so the next point waits for up to this much of the way on. */
 const SETTING_OFF_S = 12;
+const FROZEN_MS = 10_000;
+const HOP_PER_ACCURACY = 1.5;
 
 /** How a heavily smoothed copy of the track moves, from one fix to the next. */
 export interface Motion {
@@ -42,4 +45,17 @@ export function findStands(fixes: HeldFix[], { intervalS, accuracyM, wobbleM, al
     first = end;
   }
   return standing;
+}
+
+/** Some phones freeze the position while they stand, and now and then correct it by a hop. This marks such hops. */
+export function findFrozenHops(fixes: HeldFix[], places: XY[]): boolean[] {
+  let arrival = 0;
+  let hopped = false;
+  return fixes.map(({ accuracyM }, i) => {
+    const stepM = distance(places[arrival]!, places[i]!);
+    if (stepM === 0) return hopped;
+    hopped = fixes[i - 1]!.t - fixes[arrival]!.t >= FROZEN_MS && stepM < HOP_PER_ACCURACY * accuracyM;
+    arrival = i;
+    return hopped;
+  });
 }

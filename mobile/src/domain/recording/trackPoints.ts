@@ -5,6 +5,7 @@ import type { Point } from '@/types/measurement';
 import { isSilence, type HeldFix } from './heldFix';
 import { LEAST_STEP_M, spacePoints } from './pointSpacing';
 import { smoothPath } from './smoothPath';
+import { findFrozenHops } from './standing';
 import { median } from './statistics';
 import { screenFixes, type Screening } from './wildFixes';
 
@@ -45,6 +46,7 @@ export function trackPoints(all: HeldFix[], settled: number, last: LatLon | null
     return lost && distance(places[i - 1]!, places[i]!) > LEAST_GAP_M;
   });
   const { path, standing } = smoothPath(fixes, places, endsGap, intervalS);
+  const hopping = findFrozenHops(fixes, places);
 
   let from = last && plane.project(last);
   /** Adds the points of a stretch with no gap in it. */
@@ -52,7 +54,7 @@ export function trackPoints(all: HeldFix[], settled: number, last: LatLon | null
     let afterGap = endsGap[first]!;
     const stepsM = fixes.slice(first, end).map(({ accuracyM }, k) => {
       const atEnd = first + k === end - 1 || (k === 0 && afterGap);
-      if (atEnd || !standing[first + k]) return LEAST_STEP_M;
+      if (atEnd || !(standing[first + k] || hopping[first + k])) return LEAST_STEP_M;
       return Math.max(LEAST_STEP_M, Math.min(DRIFT_PER_ACCURACY * accuracyM, MOST_DRIFT_M));
     });
     for (const k of spacePoints(path.slice(first, end), stepsM, from)) {
