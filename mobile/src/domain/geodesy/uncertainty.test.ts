@@ -1,8 +1,10 @@
-import { lap, noisyTrack, repeated } from '@test/tracks';
+import { byHand, lap, noisyTrack, repeated } from '@test/tracks';
 import { replay } from '@/domain/recording/fixWindow';
+import { cornerOf } from '@/domain/recording/goodFix';
 import { measure } from './measure';
 import { onePart } from './parts';
 import { planeAt } from './stereographic';
+import { createAreaError } from './uncertainty';
 
 const figuresOf = (route, options) => measure('area', onePart(replay(noisyTrack(route, options)))).figures;
 
@@ -18,7 +20,9 @@ test('the running sums equal the sum over all pairs of points', () => {
     return { x: scale * (after.y - before.y), y: scale * (before.x - after.x), s: Date.parse(t) / 1000 };
   });
   const variance = levers
-    .flatMap((a) => levers.map((b) => (a.x * b.x + a.y * b.y) * Math.exp(-Math.abs(a.s - b.s) / 100)))
+    .flatMap((a) =>
+      levers.map((b) => (a.x * b.x + a.y * b.y) * (a === b ? 1 : 0.98 * Math.exp(-Math.abs(a.s - b.s) / 100))),
+    )
     .reduce((sum, term) => sum + term);
   expect(measure('area', onePart(points)).figures.areaUncertaintyM2).toBeCloseTo(1.96 * Math.sqrt(variance), 1);
 });
@@ -54,3 +58,60 @@ test.each([10, 20, 100])(
     expect(areaUncertaintyM2).toBeLessThan(7);
   },
 );
+
+describe('it covers about 95 % of errors', () => {
+  const CORNERS = lap(60).slice(0, 4);
+  const walked = (route, options) => replay(noisyTrack(route, options));
+  const added = (seed, apartS) =>
+    noisyTrack(CORNERS, { seed, speedMs: 60 / apartS })
+      .filter((_, s) => s % apartS === 0)
+      .map(cornerOf);
+  const POND = lap(20).map(([x, y]) => [x + 20, y + 20]);
+
+  test.each([
+    [
+      'of a walk completed by hand',
+      3600,
+      (seed) => onePart([...walked(CORNERS.slice(0, 3), { seed }), ...byHand([CORNERS[3]])]),
+    ],
+    [
+      'of a walk with a stretch removed',
+      3600,
+      (seed) => onePart(walked(lap(60), { seed, speedMs: 3 }).toSpliced(22, 16)),
+    ],
+    [
+      'of a walk with a point moved by hand',
+      3600,
+      (seed) => onePart(walked(lap(60), { seed, speedMs: 3 }).with(20, byHand([CORNERS[1]])[0])),
+    ],
+    ['of positions added four minutes apart', 3600, (seed) => onePart(added(seed, 240))],
+    ['of positions added a minute apart', 3600, (seed) => onePart(added(seed, 60))],
+    ['of a small plot, driven', 256, (seed) => onePart(walked(lap(16), { seed, speedMs: 5 }))],
+    [
+      'of a field with a walked pond',
+      3200,
+      (seed) => onePart(walked(lap(60), { seed, speedMs: 3 }), [walked(POND, { seed: seed + 500 })]),
+    ],
+  ])('%s', (_, trueM2, partsOf) => {
+    const shares = Array.from({ length: 100 }, (__, seed) => {
+      const { areaM2, areaUncertaintyM2 } = measure('area', partsOf(seed)).figures;
+      return Math.abs(areaM2 - trueM2) / areaUncertaintyM2;
+    });
+    expect(shares.filter((share) => share <= 1).length).toBeGreaterThanOrEqual(90);
+    expect(shares.filter((share) => share > 0.5).length).toBeGreaterThanOrEqual(12);
+  });
+});
+
+test('a shape placed wholly by hand has none', () => {
+  expect(measure('area', onePart(byHand(lap(60)))).figures.areaUncertaintyM2).toBeNull();
+});
+
+test('points added to a copy leave the original as it was', () => {
+  const points = replay(noisyTrack(lap(30)));
+  const [whole, half] = [createAreaError(), createAreaError()];
+  points.forEach(whole.add);
+  points.slice(0, 20).forEach(half.add);
+  const [beforeM2, copy] = [half.sigmaM2(), half.copy()];
+  points.slice(20).forEach(copy.add);
+  expect([half.sigmaM2(), copy.sigmaM2()]).toEqual([beforeM2, whole.sigmaM2()]);
+});

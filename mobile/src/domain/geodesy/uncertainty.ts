@@ -6,6 +6,8 @@ import { planeAt, type Plane } from './stereographic';
 const ACCURACY_IN_SIGMAS = 1.51;
 /** A receiver's error drifts (a Gauss–Markov process): two fixes Δt apart share exp(−Δt / this) of it. */
 const MEMORY_MS = 100_000;
+/** Drift makes up this share of the error's variance. The rest is jitter, which no two points share. */
+const DRIFT_SHARE = 0.98;
 
 interface Reading extends XY {
   /** 0 for a point placed by hand, which is taken to be where it was meant. */
@@ -81,7 +83,7 @@ function areaErrorFrom(start: Sums): AreaError {
     const { fromFirst, fromLast } = sums;
     const early = correlation(sums.head[0]!, inner);
     const late = correlation(inner, after);
-    sums.varianceM4 += dot(gradient, gradient) + 2 * (x * fromLast.x + y * fromLast.y);
+    sums.varianceM4 += dot(gradient, gradient) + 2 * DRIFT_SHARE * (x * fromLast.x + y * fromLast.y);
     sums.cutM2 += cutAtM2(before, inner, after);
     sums.fromFirst = { x: fromFirst.x + early * x, y: fromFirst.y + early * y };
     sums.fromLast = { x: late * (fromLast.x + x), y: late * (fromLast.y + y) };
@@ -123,7 +125,7 @@ function areaErrorFrom(start: Sums): AreaError {
         dot(walkedHead, sums.fromFirst) +
         dot(walkedTail, sums.fromLast) +
         correlation(first, last) * dot(walkedHead, walkedTail);
-      const varianceM4 = sums.varianceM4 + dot(head, head) + dot(tail, tail) + 2 * covarianceM4;
+      const varianceM4 = sums.varianceM4 + dot(head, head) + dot(tail, tail) + 2 * DRIFT_SHARE * covarianceM4;
       return Math.sqrt(Math.max(0, varianceM4) + sums.cutM2 ** 2);
     },
   };
