@@ -12,6 +12,3 @@ export function fixOf({ coords, timestamp }: LocationObject, datum: HeightDatum 
   const elevM = altitude !== null && datum === 'ellipsoid' ? aboveSeaLevelM(lat, lon, altitude) : altitude;
   return { t: Math.round(timestamp), lat, lon, elevM, accuracyM, speedMs };
 }
-
-/** Every fix is handed on as it is received. */
-export const fixesDelivered = (): Promise<void> => Promise.resolve();
