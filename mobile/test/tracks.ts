@@ -57,7 +57,7 @@ export const lobed = (radiusM: number, corners = 200): Route =>
     return [outM * Math.cos(angle), outM * Math.sin(angle)];
   });
 
-function normalsFrom(seed: number): () => number {
+export function normalsFrom(seed: number): () => number {
   let state = (Math.imul(seed + 1, 0x9e3779b1) >>> 1) % 2147483646 || 1;
   const uniform = () => (state = (state * 48271) % 2147483647) / 2147483647;
   return () => Math.sqrt(-2 * Math.log(uniform())) * Math.cos(2 * Math.PI * uniform());

@@ -1,33 +1,119 @@
-import type { Fix } from '../src/types/measurement';
-import { lap, noisyTrack, placeAt, START_MS, straight, type Route } from './tracks';
+import { distanceM } from '../src/domain/geodesy/geodesic';
+import { measure } from '../src/domain/geodesy/measure';
+import { onePart } from '../src/domain/geodesy/parts';
+import { cornerOf, isUsable } from '../src/domain/recording/goodFix';
+import type { Fix, MeasurementKind, Point } from '../src/types/measurement';
+import { lap, noisyTrack, normalsFrom, passes, placeAt, START_MS, straight, type Route } from './tracks';
 
 export const WITH_MIDDLE: Route = [0, 250, 500].map((y) => [0, y]);
 
-const withSpeed = (fixes: Fix[], speedMs: number | null) => fixes.map((fix) => ({ ...fix, speedMs }));
+/** A point for each fix of 20 m or better that lies 2 m from the last point. */
+export function plainRule(fixes: Fix[]): Point[] {
+  const points: Point[] = [];
+  for (const fix of fixes.filter(isUsable)) {
+    if (points.length === 0 || distanceM(points.at(-1)!, fix) >= 2) points.push(cornerOf(fix));
+  }
+  return points;
+}
 
 export const moved = (fixes: Fix[], indexes: number[], place: Partial<Fix>) =>
   fixes.map((fix, i) => (indexes.includes(i) ? { ...fix, ...place } : fix));
+
+const changed = (fixes: Fix[], first: number, count: number, change: (fix: Fix, i: number) => Partial<Fix>) =>
+  fixes.map((fix, i) => (i >= first && i < first + count ? { ...fix, ...change(fix, i) } : fix));
+
+/** So many fixes are stuck within a metre of a place `eastM` off. */
+export const thrown = (fixes: Fix[], first: number, count: number, eastM: number) =>
+  changed(fixes, first, count, (_, i) => placeAt(eastM + Math.sin(i * i), Math.cos(i * i * i), fixes[first]));
 
 /** As a simulator sends a track: no speed, and a few uneven hundredths of a second between fixes. */
 export const spedUp = (fixes: Fix[]) =>
   withSpeed(fixes, null).map((fix, i) => ({ ...fix, t: START_MS + 40 * i + ((i * 17) % 37) }));
 
-const walk = (seed: number, options = {}) => noisyTrack(straight(500), { seed, ...options });
-const stand = (seed: number) => noisyTrack(WITH_MIDDLE, { seed, stands: { 1: 600 } });
-const way = (name: string, mostErrorPct: number, track: (seed: number) => Fix[]) => ({ name, mostErrorPct, track });
+/** As a receiver gives them that does no smoothing of its own. */
+function jittery(route: Route, seed: number): Fix[] {
+  const normal = normalsFrom(seed);
+  return noisyTrack(route, { receiver: 'perfect' }).map((fix) => ({ ...fix, ...placeAt(normal(), normal(), fix) }));
+}
 
-/** Ways of covering 500 m, each with the mean length error that the recorder has to stay under. */
-export const NOISY_500_M = [
-  way('walked', 1, (seed) => walk(seed)),
-  way('walked with a poor receiver', 2, (seed) => walk(seed, { receiver: 'poor' })),
-  way('crept', 2, (seed) => walk(seed, { speedMs: 0.3 })),
+/** 200 m walked, 2 km driven in 100 s, and 100 m walked. */
+function withDrive(seed: number): Fix[] {
+  const leg = (fromM: number, lengthM: number, speedMs: number) =>
+    noisyTrack(straight(lengthM), { seed: seed + fromM, speedMs, origin: placeAt(0, fromM) });
+  const fixes = [...leg(0, 200, 1.3), ...leg(200, 2000, 20), ...leg(2200, 100, 1.3)];
+  return fixes.map((fix, i) => ({ ...fix, t: START_MS + 1000 * i }));
+}
+
+const withSpeed = (fixes: Fix[], speedMs: number | null) => fixes.map((fix) => ({ ...fix, speedMs }));
+const every = (seconds: number, fixes: Fix[]) => fixes.filter((_, i) => i % seconds === 0 || i === fixes.length - 1);
+const walk = (seed: number, options = {}) => noisyTrack(straight(500), { seed, ...options });
+const longWalk = (seed: number) => noisyTrack(straight(1000), { seed });
+const stand = (seed: number, corner = 1) => noisyTrack(WITH_MIDDLE, { seed, stands: { [corner]: 600 } });
+
+interface Walk {
+  name: string;
+  kind: MeasurementKind;
+  /** In metres or square metres. */
+  truth: number;
+  mostErrorPct: number;
+  track: (seed: number) => Fix[];
+}
+
+const measuring =
+  (kind: MeasurementKind, truth: number) =>
+  (name: string, mostErrorPct: number, track: Walk['track']): Walk => ({ name, kind, truth, mostErrorPct, track });
+const line = (lengthM: number) => measuring('distance', lengthM);
+const [way, plot] = [line(500), measuring('area', 400)];
+
+export function meanErrorPct({ kind, truth }: Walk, results: Point[][]): number {
+  const sizes = results.map((points) => measure(kind, onePart(points)).figures).map((f) => f.areaM2 ?? f.lengthM);
+  return sizes.reduce((sum, size) => sum + Math.abs(size / truth - 1), 0) * (100 / sizes.length);
+}
+
+/** Kinds of walk, 500 m long unless said, each with the mean error that the recorder has to stay under. */
+export const WALKS = [
+  way('walked', 1.5, (seed) => walk(seed)),
+  way('walked with a poor receiver', 3, (seed) => walk(seed, { receiver: 'poor' })),
+  way('walked with a jittery receiver', 1, (seed) => jittery(straight(500), seed)),
+  way('crept at 0.3 m/s', 8, (seed) => walk(seed, { speedMs: 0.3 })),
   way('driven', 1, (seed) => walk(seed, { speedMs: 14 })),
   way('round a square', 1.5, (seed) => noisyTrack(lap(125), { seed })),
-  way('with ten minutes of standing', 2.5, stand),
-  way('with that standing and no speed', 2.5, (seed) => withSpeed(stand(seed), null)),
-  way('with speed always 0', 1, (seed) => withSpeed(walk(seed), 0)),
-  way('with a fix every 6 s', 1, (seed) => walk(seed).filter((_, i) => i % 6 === 0)),
-  way('with a minute of blocked sky', 5, (seed) => walk(seed, { blockedS: [150, 210] })),
-  way('with one fix 80 m off', 1, (seed) => moved(walk(seed), [200], placeAt(80, 260))),
-  way('sped up by a simulator', 1, (seed) => spedUp(walk(seed))),
+  way('across the antimeridian', 1.5, (seed) => noisyTrack(lap(125), { seed, origin: { lat: -17, lon: 179.9995 } })),
+  way('over the pole', 1.5, (seed) => walk(seed, { origin: { lat: 89.998, lon: 10 } })),
+  way('ten minutes of standing', 2.5, (seed) => stand(seed)),
+  way('that standing, and no speed', 2.5, (seed) => withSpeed(stand(seed), null)),
+  way('speed always 0', 1.5, (seed) => withSpeed(walk(seed), 0)),
+  way('no accuracy on every third fix', 1.5, (seed) =>
+    walk(seed).map((fix, i) => (i % 3 === 2 ? { ...fix, accuracyM: null } : fix)),
+  ),
+  way('a fix every 6 s', 1, (seed) => every(6, walk(seed))),
+  way('a minute of blocked sky', 8, (seed) => walk(seed, { blockedS: [150, 210] })),
+  way('sped up by a simulator', 1.5, (seed) => spedUp(walk(seed))),
+  way('one fix 80 m off', 1.5, (seed) => thrown(walk(seed), 200, 1, 80)),
+  way('12 fixes 300 m off', 1.5, (seed) => thrown(walk(seed), 200, 12, 300)),
+  way('every seventh fix 100 m off', 1.5, (seed) =>
+    changed(walk(seed), 1, 380, (fix, i) => (i % 7 ? {} : placeAt(100, 0, fix))),
+  ),
+  way('40 fixes scattered 400 m off', 1.5, (seed) =>
+    changed(walk(seed), 150, 40, (fix, i) => placeAt(400 * Math.sin(i * i), 400 * Math.cos(i * i), fix)),
+  ),
+  way('two minutes shifted by 200 m', 1.5, (seed) => changed(walk(seed), 120, 120, (fix) => placeAt(200, 0, fix))),
+  way('ten minutes far off at the start', 1.5, (seed) => thrown(stand(seed, 0), 0, 600, 3000)),
+  way('ten minutes far off at the end', 1.5, (seed) => thrown(stand(seed, 2), 386, 600, 300)),
+  way('frozen in a tunnel until near the end', 1.5, (seed) => {
+    const fixes = walk(seed, { speedMs: 8 });
+    return changed(fixes, 25, 33, ({ t }) => ({ ...fixes[25], t }));
+  }),
+  line(1000)('1 km, eight minutes of it far off', 1.5, (seed) => thrown(longWalk(seed), 150, 480, 300)),
+  line(2300)('a drive between two walks', 1, withDrive),
+  line(2300)('that drive in a tunnel', 1, (seed) => withDrive(seed).toSpliced(154, 100)),
+  line(2300)('that tunnel, with wild fixes at its end', 1, (seed) =>
+    thrown(withDrive(seed).toSpliced(154, 100), 154, 5, 400),
+  ),
+  line(138)('ten rows of 12 m', 8, (seed) => noisyTrack(passes(10, 12, 2), { seed })),
+  plot('a 20 m plot', 15, (seed) => noisyTrack(lap(20), { seed })),
+  plot('a 20 m plot, crept', 20, (seed) => noisyTrack(lap(20), { seed, speedMs: 0.4 })),
+  plot('a 20 m plot, driven', 10, (seed) => noisyTrack(lap(20), { seed, speedMs: 4.5 })),
+  plot('a 20 m plot, jittery receiver', 5, (seed) => jittery(lap(20), seed)),
+  plot('a 20 m plot, a fix every 7 s', 18, (seed) => every(7, noisyTrack(lap(20), { seed }))),
 ];

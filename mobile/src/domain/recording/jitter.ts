@@ -1,5 +1,5 @@
 import { cross, distance, type XY } from '@/domain/plane';
-import { medianInterval } from './statistics';
+import { medianLowerBound } from './statistics';
 
 /** Noise does not put this share of the fixes within a millimetre of a straight line or an even curve. */
 const EXACT_SHARE = 0.1;
@@ -24,5 +24,5 @@ export function measureJitterM(places: XY[]): number {
     }
     bendBeforeM = bendM;
   }
-  return exact >= EXACT_SHARE * offsetsM.length ? 0 : medianInterval(offsetsM).least;
+  return exact >= EXACT_SHARE * offsetsM.length ? 0 : medianLowerBound(offsetsM);
 }

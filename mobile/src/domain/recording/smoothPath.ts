@@ -18,11 +18,15 @@ const MOST_STIFFNESS = 300;
 /** A bend that strains the spline by more than this many times the jitter is a corner, and is let go. */
 const CORNER_JITTERS = 5;
 const CORNER_PASSES = 2;
+/** An accuracy is the radius that holds 68 % of errors, which is this many times their median. */
+const ACCURACY_PER_MEDIAN = 1.28;
 
 export interface SmoothPath {
   /** Where the user was at each fix. It is `places` itself when they show no jitter. */
   path: XY[];
   standing: boolean[];
+  /** The part of the fixes' accuracy that was jitter, and has been averaged out. */
+  removedM: number;
 }
 
 /**
@@ -33,7 +37,7 @@ export interface SmoothPath {
 export function smoothPath(fixes: HeldFix[], places: XY[], afterGap: boolean[], intervalS: number): SmoothPath {
   const shownM = measureJitterM(places);
   const accuracyM = median(fixes.map((fix) => fix.accuracyM));
-  if (shownM === 0 || shownM > TURNS_PER_ACCURACY * accuracyM) return { path: places, standing: [] };
+  if (shownM === 0 || shownM > TURNS_PER_ACCURACY * accuracyM) return { path: places, standing: [], removedM: 0 };
   const jitterM = Math.min(shownM, MOST_JITTER_PER_ACCURACY * accuracyM);
 
   // Time runs in ticks of the receiver's interval. No step counts as less, since a simulator's clock is uneven.
@@ -70,5 +74,6 @@ export function smoothPath(fixes: HeldFix[], places: XY[], afterGap: boolean[], 
     });
     path = fit(eased);
   }
-  return { path, standing };
+  const removedM = ACCURACY_PER_MEDIAN * median(path.map((place, i) => distance(place, places[i]!)));
+  return { path, standing, removedM };
 }

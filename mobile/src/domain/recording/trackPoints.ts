@@ -45,7 +45,7 @@ export function trackPoints(all: HeldFix[], settled: number, last: LatLon | null
       jumps.includes(believed[i]!);
     return lost && distance(places[i - 1]!, places[i]!) > LEAST_GAP_M;
   });
-  const { path, standing } = smoothPath(fixes, places, endsGap, intervalS);
+  const { path, standing, removedM } = smoothPath(fixes, places, endsGap, intervalS);
   const hopping = findFrozenHops(fixes, places);
 
   let from = last && plane.project(last);
@@ -61,8 +61,9 @@ export function trackPoints(all: HeldFix[], settled: number, last: LatLon | null
       const fix = fixes[first + k]!;
       from = path[first + k]!;
       const { lat, lon } = path === places ? fix : plane.unproject(from);
-      const { elevM, accuracyM } = fix;
-      track.points.push({ lat, lon, elevM, accuracyM, t: new Date(fix.t).toISOString(), afterGap });
+      // Variances subtract. Smoothing cannot remove drift, so at least half of the claimed error stays.
+      const accuracyM = Math.sqrt(Math.max(fix.accuracyM ** 2 - removedM ** 2, (fix.accuracyM / 2) ** 2));
+      track.points.push({ lat, lon, elevM: fix.elevM, accuracyM, t: new Date(fix.t).toISOString(), afterGap });
       track.sources.push(believed[first + k]!);
       afterGap = false;
     }

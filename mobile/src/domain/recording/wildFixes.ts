@@ -1,6 +1,6 @@
 import { distanceM } from '@/domain/geodesy/geodesic';
 import { isSilence, type HeldFix } from './heldFix';
-import { median, medianInterval } from './statistics';
+import { median, orderStatistic } from './statistics';
 
 const ACCELERATION_MS2 = 2;
 /** No one measures faster than this. A track that does comes from a simulator, whose clock says nothing. */
@@ -8,6 +8,8 @@ const TOP_SPEED_MS = 60;
 /** A step up to this many times the usual one is possible whatever the clock says. */
 const IN_SCALE = 3;
 const IN_SIMULATED_SCALE = 10;
+const STRIDE_QUANTILE = 0.6;
+const LONGEST_STRIDE_M = 20_000;
 /** The pace at a step is the median speed of this many steps on each side. */
 const PACE_STEPS = 3;
 /** A track that travels on for this many fixes after a jump is believed, however long the jump. */
@@ -39,11 +41,16 @@ const slackM = (a: HeldFix, b: HeldFix): number => 1.5 * (a.accuracyM + b.accura
 
 const travels = (fixes: HeldFix[]): boolean => fixes.some((fix) => distanceM(fixes[0]!, fix) > slackM(fixes[0]!, fix));
 
+/** The usual step: a little over the median, and among a few, as from corner to corner, the longest. */
+function strideOf(lengthsM: number[]): number {
+  const moves = lengthsM.filter((lengthM) => lengthM > 0 && lengthM < LONGEST_STRIDE_M);
+  return orderStatistic(moves, Math.min(STRIDE_QUANTILE * moves.length + 1, moves.length - 1));
+}
+
 /** The steps between fixes. Step `i` leads to `fixes[i]`. */
 function stepsOf(fixes: HeldFix[], intervalS: number) {
   const lengthsM = fixes.map((fix, i) => (i === 0 ? 0 : distanceM(fixes[i - 1]!, fix)));
-  const moves = lengthsM.filter((lengthM) => lengthM > 0);
-  const strideM = medianInterval(moves).most;
+  const strideM = strideOf(lengthsM);
   const inScaleM = strideM * (strideM > TOP_SPEED_MS * intervalS ? IN_SIMULATED_SCALE : IN_SCALE);
   const beyondSlackM = (i: number) => lengthsM[i]! - slackM(fixes[i - 1]!, fixes[i]!);
 
@@ -72,17 +79,21 @@ export function screenFixes(fixes: HeldFix[], trusted: number, intervalS: number
   for (let i = 1; i < fixes.length; i++) {
     const silent = isSilence(fixes[i]!.elapsedS, intervalS);
     const strides = intervalS > 0 ? Math.max(1, (fixes[i]!.t - fixes[i - 1]!.t) / 1000 / intervalS) : 1;
-    wayM.push(wayM[i - 1]! + (silent ? reachM(i) : strides * strideM));
+    wayM.push(wayM[i - 1]! + (silent || strideM === 0 ? reachM(i) : strides * strideM));
     if (i < trusted) continue;
     const fast = tooFast(i);
     inDoubt ||= fast;
     if (silent || (fast && impossible(i))) starts.push(i);
   }
 
+  /** How much of the way between two fixes the user cannot have covered unseen: while fixes were frozen or skipped. */
   function jumpM(from: number, to: number): number {
-    if (to === from + 1) return impossible(to) ? lengthsM[to]! : 0;
-    const [a, b] = [fixes[from]!, fixes[to]!];
-    return Math.max(0, distanceM(a, b) - slackM(a, b) - (wayM[to]! - wayM[from]!));
+    const skips = to > from + 1;
+    if (!skips && !impossible(to)) return 0;
+    let frozenFrom = from;
+    while (frozenFrom > 0 && lengthsM[frozenFrom] === 0) frozenFrom--;
+    const unseenM = wayM[skips ? to : from]! - wayM[frozenFrom]!;
+    return Math.max(0, distanceM(fixes[from]!, fixes[to]!) - unseenM - (skips ? slackM(fixes[from]!, fixes[to]!) : 0));
   }
 
   const pieces: Piece[] = [];
@@ -109,7 +120,9 @@ export function screenFixes(fixes: HeldFix[], trusted: number, intervalS: number
   let piece: Piece | null = pieces.reduce((best, other) => (other.score >= best.score ? other : best));
   for (; piece; piece = piece.previous) {
     for (let i = piece.last; i >= piece.first; i--) believed.push(i);
-    if (piece.previous && jumpM(piece.previous.last, piece.first) > 0) jumps.push(piece.first);
+    const { first, previous } = piece;
+    if (previous && (previous.last === first - 1 ? impossible(first) : jumpM(previous.last, first) > 0))
+      jumps.push(first);
   }
   return { believed: believed.reverse(), jumps, inDoubt };
 }

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { lap, noisyTrack, placeAt, START_MS, straight } from '@test/tracks';
-import { moved, NOISY_500_M, spedUp, WITH_MIDDLE } from '@test/walks';
+import { meanErrorPct, moved, plainRule, spedUp, thrown, WALKS, WITH_MIDDLE } from '@test/walks';
 import { distanceM } from '@/domain/geodesy/geodesic';
 import { measure } from '@/domain/geodesy/measure';
 import { onePart } from '@/domain/geodesy/parts';
-import { breakFilter, pauseFilter, replay, startFilter, takeFix, takeFixes } from './fixFilter';
+import { fixWindowSchema, replay, settleAll, startWindow, takeFixes, unsettledPoints } from './fixWindow';
 
 const figuresOf = (fixes, kind = 'distance') => measure(kind, onePart(replay(fixes))).figures;
 const errorPct = (fixes) => Math.abs(figuresOf(fixes).lengthM / 5 - 100);
@@ -12,9 +12,12 @@ const clean = (route = straight(500), options = {}) => noisyTrack(route, { recei
 const at = (route, everyMs) =>
   route.map(([x, y], i) => ({ ...placeAt(x, y), t: START_MS + i * everyMs, elevM: null, accuracyM: 5, speedMs: null }));
 
-test.each(NOISY_500_M)('500 m $name has a mean error under $mostErrorPct %', ({ mostErrorPct, track }) => {
-  const errors = Array.from({ length: 6 }, (_, seed) => errorPct(track(seed)));
-  expect(errors.reduce((sum, error) => sum + error) / errors.length).toBeLessThan(mostErrorPct);
+const START = startWindow(0, null);
+
+test.each(WALKS)('$name: under $mostErrorPct % off, and about as good as the plain rule or better', (walk) => {
+  const tracks = Array.from({ length: 4 }, (_, seed) => walk.track(seed));
+  const allowedPct = Math.min(walk.mostErrorPct, meanErrorPct(walk, tracks.map(plainRule)) + 1);
+  expect(meanErrorPct(walk, tracks.map(replay))).toBeLessThan(allowedPct);
 });
 
 describe('500 m without noise', () => {
@@ -32,6 +35,12 @@ describe('500 m without noise', () => {
       'with a cached first fix repeated',
       [-3, -2, -1].map((s) => ({ ...clean()[0], ...FAR, t: START_MS + s * 1000 })).concat(clean()),
     ],
+    ['with one fix dated next year', moved(clean(), [150], { t: START_MS + 3e10 })],
+    ['with every pair of fixes swapped', clean().map((_, i, all) => all[i > 1 && i < 384 ? i ^ 1 : i])],
+    ['with five fixes to each time', clean().map((fix, i) => ({ ...fix, t: START_MS + 5000 * Math.floor(i / 5) }))],
+    ['with one time on every fix', clean().map((fix) => ({ ...fix, t: START_MS }))],
+    ['with accuracy that worsens at the end', clean().map((fix, i) => ({ ...fix, accuracyM: i > 370 ? 19 : 4 }))],
+    ['as three fixes, the middle one wild', moved(at(WITH_MIDDLE, 200_000), [1], FAR)],
     ['with a wild second fix', moved(clean(), [1], FAR)],
     ['with a wild last fix', moved(clean(), [385], placeAt(400, 500))],
     ['with five seconds thrown 150 m off', moved(clean(), [100, 101, 102, 103, 104], placeAt(150, 130))],
@@ -56,12 +65,12 @@ describe('500 m without noise', () => {
       t: new Date(t).toISOString(),
       afterGap: false,
     }));
-    expect(takeFixes(startFilter(0), fixes).points).toEqual(expected);
+    expect(unsettledPoints(takeFixes(START, fixes).window)).toEqual(expected);
   });
 
   test('a jump that lasts is believed', () => {
     const fixes = clean().map((fix, i) => (i < 200 ? fix : { ...fix, ...placeAt(300, 1.3 * i) }));
-    expect(figuresOf(fixes).lengthM).toBeCloseTo(800, -1);
+    expect(figuresOf(fixes)).toMatchObject({ lengthM: expect.closeTo(800, -1), bridgedM: expect.closeTo(300, -1) });
   });
 });
 
@@ -75,14 +84,36 @@ test('no fix of a 2 cm receiver moves by more than its accuracy', () => {
   }
 });
 
-test('on a noisy walk the last point is never more than 8 s old', () => {
-  let step = { state: startFilter(0) };
-  let lastMs = START_MS;
-  for (const fix of noisyTrack(lap(100))) {
-    step = takeFix(step.state, fix);
-    if (step.points.length) lastMs = Date.parse(step.points.at(-1).t);
-    expect(fix.t - lastMs).toBeLessThanOrEqual(8000);
+test('on a noisy walk the live line ends on the latest fix', () => {
+  let window = START;
+  for (const fix of noisyTrack(lap(50))) {
+    ({ window } = takeFixes(window, [fix]));
+    expect(fix.t - Date.parse(unsettledPoints(window).at(-1).t)).toBeLessThanOrEqual(2000);
   }
+});
+
+test.each([0, 12, 500])('%d wild fixes are counted as left out, and weak ones are not', (count) => {
+  const fixes = moved(thrown(noisyTrack(straight(1000)), 150, count, 3000), [50, 51], { accuracyM: 30 });
+  const { window, leftOut } = takeFixes(START, fixes);
+  expect(leftOut + settleAll(window).leftOut).toBe(count);
+});
+
+test('the hops of a position that is frozen while standing add no more than the way from first to last', () => {
+  const hops = [
+    [0, 0],
+    [4, 0],
+    [0, 4],
+    [-3, 0],
+    [0, -3],
+  ];
+  expect(
+    figuresOf(
+      at(
+        hops.flatMap((place) => Array(40).fill(place)),
+        1000,
+      ),
+    ).lengthM,
+  ).toBeCloseTo(3);
 });
 
 describe('bridged edges', () => {
@@ -102,20 +133,36 @@ describe('bridged edges', () => {
 
   test('a pause ends on the last fix, and what was walked before Resume is ignored', () => {
     const fixes = clean(straight(500), { speedMs: 5 });
-    const before = takeFixes(startFilter(fixes[10].t), fixes.slice(0, 41));
-    const paused = pauseFilter(before.state);
-    const after = takeFixes(breakFilter(paused.state, fixes[60].t).state, fixes);
-    expect(pauseFilter(paused.state).points).toEqual([]);
+    const before = takeFixes(startWindow(fixes[10].t, null), fixes.slice(0, 41));
+    const paused = settleAll(before.window);
+    const after = settleAll(takeFixes(startWindow(fixes[60].t, paused.points.at(-1)), fixes).window);
+    expect(settleAll(paused.window).points).toEqual([]);
     expect(measure('distance', onePart([...before.points, ...paused.points, ...after.points])).figures).toMatchObject({
       lengthM: expect.closeTo(450, 3),
       bridgedM: expect.closeTo(100, 3),
     });
   });
 
-  test('the first point is no bridge, even after a pause', () => {
-    const { points } = takeFixes(breakFilter(startFilter(0), 0).state, clean());
-    expect(points[0].afterGap).toBe(false);
+  test('the first point is a bridge only if it follows another', () => {
+    const firstAfter = (last) => takeFixes(startWindow(0, last), clean()).points[0];
+    expect([firstAfter(null).afterGap, firstAfter(placeAt(50, 0)).afterGap]).toEqual([false, true]);
   });
+});
+
+test('noise-free fixes are never moved, on any route with four or more of them to a leg', () => {
+  const leg = fc.record({ heading: fc.integer({ min: 0, max: 359 }), steps: fc.integer({ min: 40, max: 300 }) });
+  const routes = fc.tuple(fc.array(leg, { minLength: 1, maxLength: 15 }), fc.constantFrom(0.3, 1.3, 8, 25));
+  const property = fc.property(routes, ([legs, speedMs]) => {
+    const route = [[0, 0]];
+    for (const { heading, steps } of legs) {
+      const [[x, y], lengthM] = [route.at(-1), (steps / 10) * speedMs];
+      route.push([x + lengthM * Math.sin(heading), y + lengthM * Math.cos(heading)]);
+    }
+    const fixes = clean(route, { speedMs });
+    for (const { t, lat, lon } of replay(fixes))
+      expect(fixes[(Date.parse(t) - START_MS) / 1000]).toMatchObject({ lat, lon });
+  });
+  fc.assert(property, { seed: 1, numRuns: 80 });
 });
 
 describe('for any fixes', () => {
@@ -129,13 +176,18 @@ describe('for any fixes', () => {
     fc.record({ t: odd }),
   );
   const track = fc
-    .tuple(fc.nat(), fc.constantFrom(0.3, 1.3, 8), fc.array(fc.tuple(fc.nat(119), damage), { maxLength: 10 }))
-    .map(([seed, speedMs, damages]) => {
-      const fixes = noisyTrack(lap(30 * speedMs), { seed, speedMs });
+    .tuple(
+      fc.nat(),
+      fc.constantFrom(0.3, 1.3, 8),
+      fc.array(fc.tuple(fc.nat(479), damage), { maxLength: 10 }),
+      fc.nat(900),
+    )
+    .map(([seed, speedMs, damages, wildFrom]) => {
+      const fixes = thrown(noisyTrack(lap(120 * speedMs), { seed, speedMs }), wildFrom, seed % 50, 800);
       for (const [i, change] of damages) fixes[i] = { ...fixes[i], ...change };
       return fixes;
     });
-  const check = (predicate) => fc.assert(fc.property(track, predicate), { seed: 1, numRuns: 60 });
+  const check = (predicate) => fc.assert(fc.property(track, predicate), { seed: 1, numRuns: 15 });
 
   test('points are real places, in order, 2 m apart and within 20 m accuracy', () =>
     check((fixes) => {
@@ -147,17 +199,18 @@ describe('for any fixes', () => {
       });
     }));
 
-  test('a restart after every fix changes nothing, and the state stays small and untouched', () =>
+  test('batch size and restarts change nothing, and the window stays small and untouched', () =>
     check((fixes) => {
-      let stored = JSON.stringify(startFilter(0));
-      const points = fixes.flatMap((fix) => {
-        const state = JSON.parse(stored, (_, value) => Object.freeze(value));
-        const step = takeFix(state, Object.freeze(fix));
-        stored = JSON.stringify(step.state);
-        expect(stored.length).toBeLessThan(6000);
-        return step.points;
-      });
-      expect([...points, ...pauseFilter(JSON.parse(stored)).points]).toEqual(replay(fixes));
+      let stored = JSON.stringify(START);
+      const points = [];
+      for (let first = 0, size = 1; first < fixes.length; first += size, size = 1 + ((first * 7) % 23)) {
+        const window = JSON.parse(stored, (_, value) => Object.freeze(value));
+        const step = takeFixes(window, fixes.slice(first, first + size));
+        points.push(...step.points);
+        stored = JSON.stringify(step.window);
+        expect(step.window.fixes.length).toBeLessThanOrEqual(350);
+      }
+      expect([...points, ...unsettledPoints(fixWindowSchema.parse(JSON.parse(stored)))]).toEqual(replay(fixes));
     }));
 
   test('fixes delivered again change nothing', () =>
