@@ -104,7 +104,7 @@ test.describe('a photograph too large to decode at once lies where the page puts
   test('as many pictures', async ({ freshPhone: { page } }) => {
     const pictures = squares.map((square) => ({
       ...{ width: SQUARE_PX, height: SQUARE_PX, filter: 'FlateDecode' },
-      data: deflateSync(Buffer.alloc(3 * SQUARE_PX ** 2, Buffer.from(colourOf(square)))),
+      data: deflateSync(Buffer.alloc(3 * SQUARE_PX ** 2, Buffer.from(colourOf(square).slice(0, 3)))),
     }));
     // Off the page, these take the file past 50 million pixels. Decoding one would refuse the file.
     const unseen = Array(3).fill({ width: 4000, height: 4000, data: Buffer.from('undecodable'), filter: 'DCTDecode' });

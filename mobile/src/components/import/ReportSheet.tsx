@@ -29,9 +29,11 @@ export function ReportSheet({ title, report: { lines, added }, onClose }: Props)
         </ButtonRow>
       }
     >
-      <AlertText text={headline} bold />
+      <AlertText text={headline} size="heading" />
       {remarks.map((remark) => (
-        <Text key={remark}>{remark}</Text>
+        <Text key={remark} size="detail">
+          {remark}
+        </Text>
       ))}
       {failure && <Notice text={failure} />}
     </Sheet>
