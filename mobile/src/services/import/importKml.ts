@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { createFolderPlan } from '@/domain/kmlImport/folderPlan';
 import { summaryLines } from '@/domain/kmlImport/summary';
 import { surveyKml, type MeasuredShape } from '@/domain/kmlImport/survey';
@@ -7,6 +6,7 @@ import { quoted } from '@/domain/library/wording';
 import { summaryOf } from '@/domain/shapeSummary';
 import type { Units } from '@/domain/units';
 import { write, type Sql } from '@/services/storage/database';
+import { createIdSeries } from '@/services/storage/idSeries';
 import { freeFolderName, insertNodes, type NewNode } from '@/services/storage/library/nodes';
 import { offerRemoval } from '@/services/storage/library/offers';
 import { attachMeasurements, sizeOf } from '@/services/storage/library/shapeRows';
@@ -18,9 +18,9 @@ import { createProgress } from '@/utils/progress';
 /** The part of the progress bar that the first reading fills. */
 const SURVEY_SHARE = 0.15;
 
-function nodeOf({ kind, parts, name, notes, measured }: MeasuredShape, folderId: string | null) {
-  const shape = summaryOf({ id: randomUUID(), kind, method: 'imported', parts }, measured);
-  return { id: randomUUID(), kind, name, notes, folderId, parts, shape, ...sizeOf(shape) };
+function nodeOf({ kind, parts, name, notes, measured }: MeasuredShape, folderId: string | null, newId: () => string) {
+  const shape = summaryOf({ id: newId(), kind, method: 'imported', parts }, measured);
+  return { id: newId(), kind, name, notes, folderId, parts, shape, ...sizeOf(shape) };
 }
 
 async function store(sql: Sql, account: string, folders: NewNode[], measurements: ReturnType<typeof nodeOf>[]) {
@@ -39,13 +39,14 @@ export async function importKml(job: ImportJob, title: string, units: Units): Pr
   return write(['library'], async (sql) => {
     const path = await readPath(sql, account, job.folderId);
     const top = { id: endOf(path), room: MAX_LEVELS - path.length };
-    const plan = createFolderPlan(top, shapeCount > 1 ? title : '', randomUUID);
+    const newId = createIdSeries();
+    const plan = createFolderPlan(top, shapeCount > 1 ? title : '', newId);
     const outermost: NonNullable<ImportReport['added']>[] = [];
 
     const totals = await measureAll(async (shapes, share) => {
       await advance((1 - SURVEY_SHARE) * share);
       if (shapes.length === 0) return;
-      const measurements = shapes.map((shape) => nodeOf(shape, plan.idOf(shape.folder)));
+      const measurements = shapes.map((shape) => nodeOf(shape, plan.idOf(shape.folder), newId));
       const folders = plan.pending.splice(0).map((folder) => ({ ...folder, kind: 'folder' as const }));
       // Only the outermost folder can meet one of its name.
       if (folders[0]?.folderId === top.id)
