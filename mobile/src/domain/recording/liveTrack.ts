@@ -10,9 +10,9 @@ export const MAX_LINE_POINTS = 1000;
 const THINNED_POINTS = 800;
 /** The rings that the walk does not add to share this many. */
 const FIXED_POINTS = 500;
-/** The shape is traced again when the open ring's signed area has moved by this share of the area, */
-const RETRACE_SWEEP = 0.01;
-/** but only once the ring has grown by the first share, which keeps the cost flat, and anyhow by the second. */
+/** The shape is traced again when the open ring's signed area has changed by this share of the shape's area. */
+const RETRACE_SWEEP = 0.007;
+/** The shares by which the open ring's point count grows between two traces. The least keeps the cost per point flat. */
 const RETRACE_GROWTH = { least: 0.003, most: 0.02 };
 
 export interface LiveSnapshot extends Measured {
@@ -70,7 +70,8 @@ export function createLiveTrack(kind: MeasurementKind, parts: Part[], open: Ring
     const sweptM2 = traced ? woundM2(tally) - woundM2(traced.tally) : 0;
     if (traced) {
       const { pointCount } = tally.sums();
-      const hasMoved = Math.abs(sweptM2) > RETRACE_SWEEP * Math.max(traced.netM2, woundM2(tally));
+      // From the third lap on, the ground hardly changes, so it is traced less and less often.
+      const hasMoved = Math.abs(sweptM2) > RETRACE_SWEEP * Math.max(traced.netM2, woundM2(tally) / 2);
       const interval = Math.floor(pointCount * (hasMoved ? RETRACE_GROWTH.least : RETRACE_GROWTH.most));
       if (Math.abs(pointCount - traced.tally.sums().pointCount) < interval) return traced;
     }
