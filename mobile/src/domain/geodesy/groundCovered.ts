@@ -25,7 +25,7 @@ interface Source {
   pause(): Promise<void>;
 }
 
-const startsWithin = (a: Bounds, b: Bounds): boolean => (a.west - b.west + 360) % 360 < b.east - b.west;
+const startsWithin = (a: Bounds, b: Bounds): boolean => (a.west < b.west ? a.west + 360 : a.west) < b.east;
 const shareLongitudes = (a: Bounds, b: Bounds): boolean => startsWithin(a, b) || startsWithin(b, a);
 
 /**
