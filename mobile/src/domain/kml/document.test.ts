@@ -1,5 +1,6 @@
 import { readPlacemarks, signedAreaM2 } from '@test/kml';
 import { kmlOf, measurementOf } from '@test/measurements';
+import { box } from '@test/rings';
 import { byHand, lap, straight } from '@test/tracks';
 import fc from 'fast-check';
 
@@ -184,4 +185,15 @@ test('folders nest, each written once, in the order of their names', async () =>
     'Silva/b',
   ]);
   expect(kml.match(/<Folder>/g)).toHaveLength(4);
+});
+
+test('a field with a pond states its gross, cut-out and net area, and has the pond as a hole', async () => {
+  const field = measurementOf('area', byHand(SQUARE), { cutouts: [byHand(box(20, 20, 60, 70))] });
+  const [{ description, paths }] = readPlacemarks(await kmlOf([field]));
+  expect(description).toContain('Gross area: 1.00 ha<br>Cut out: 0.20 ha<br>Net area: 0.80 ha<br>Perimeter: 400.0 m');
+  expect(description).not.toContain('cross or touch');
+  expect(paths.map((ring) => [ring.length, Math.round(signedAreaM2([ring]))])).toEqual([
+    [5, 10_000],
+    [5, -2000],
+  ]);
 });
