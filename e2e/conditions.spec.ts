@@ -1,7 +1,8 @@
 import { ismrRow, writeStation } from '../server/conditions/test/ismr';
 import { expectAccessible } from './support/axe';
+import { openStored } from './support/detail';
 import { expect, test as withStandIns } from './support/fixtures';
-import { FARM, goTo } from './support/map';
+import { FARM, goTo, square } from './support/map';
 import { startBackendWithNoaa } from './support/noaa';
 import { PASSWORD, Phone } from './support/phone';
 
@@ -115,6 +116,17 @@ test('the position gives its own weather and S4, judged by limits that the user 
   await phone.press(/^Save/);
   await phone.openTab('Conditions');
   await expect(summary(phone)).toContainText(/No-go.*Wind 8.0 m\/s is over your 7.5 m\/s limit/);
+});
+
+test("a measurement's detail leads to the conditions at that field", async ({ phone, email, sources }) => {
+  sources.noaa.weather = ({ lat }) => ({ eastwardMs: lat < 0 ? 15 : 3 });
+  await goTo(phone);
+  await openStored(phone, email, 'area', square(200, { lat: -15.83, lon: -47.91 }));
+  await phone.press('Conditions');
+  await expect(phone.page.getByRole('heading', { name: 'Conditions at Plot A' })).toBeVisible();
+  await expect(phone.text('15.83° S, 47.91° W')).toBeVisible();
+  await expect(summary(phone)).toContainText(/No-go.*Wind 15.0 m\/s/);
+  await expectAccessible(phone.page);
 });
 
 test('S4 from an hourly gzipped file counts, and shows its age', async ({ phone, sources }) => {
