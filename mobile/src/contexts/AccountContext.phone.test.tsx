@@ -36,6 +36,8 @@ jest.mock('expo-secure-store/build/ExpoSecureStore', () => ({
 jest.mock('@/services/share/shareFile', () => ({ emptyOutbox: jest.fn() }));
 jest.mock('@/services/tiles/baseTileCache', () => ({ eraseBaseTiles: jest.fn() }));
 jest.mock('@/components/shared/Icon', () => ({ Icon: () => null }));
+jest.mock('@/components/settings/BackupSection', () => ({ BackupSection: () => null }));
+jest.mock('react-native-webview', () => ({}));
 configure({ asyncUtilTimeout: 15_000 });
 
 const ANA = 'ana@farm.test';
