@@ -27,14 +27,22 @@ export async function tapOn(target: Locator) {
   await target.click();
 }
 
-/** Two taps at the middle of `target`, whatever lies there by the second. They carry their own times, as a screen's do. */
-export async function doubleTapOn(target: Locator, gapMs = 200, pointer: 'touch' | 'mouse' = 'touch') {
+/**
+ * Two taps at the middle of `target`, whatever lies there by the second. They carry their own times, as a screen's do,
+ * so they are `gapMs` apart however long `between` takes.
+ */
+export async function doubleTapOn(
+  target: Locator,
+  gapMs = 200,
+  pointer: 'touch' | 'mouse' = 'touch',
+  between = () => target.page().waitForTimeout(gapMs),
+) {
   const page = target.page();
   const place = await centreOf(target);
   await pauseBeforeTap(page, place);
   const cdp = await page.context().newCDPSession(page);
-  const startMs = Date.now();
-  for (const timestamp of [startMs / 1000, (startMs + gapMs) / 1000]) {
+  async function tapAt(timeMs: number) {
+    const timestamp = timeMs / 1000;
     if (pointer === 'touch') {
       await cdp.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [place], timestamp });
       await cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
@@ -42,7 +50,12 @@ export async function doubleTapOn(target: Locator, gapMs = 200, pointer: 'touch'
       for (const type of ['mousePressed', 'mouseReleased'] as const)
         await cdp.send('Input.dispatchMouseEvent', { type, ...place, button: 'left', clickCount: 1, timestamp });
     }
-    await page.waitForTimeout(gapMs);
   }
+
+  const startMs = Date.now();
+  await tapAt(startMs);
+  await between();
+  await tapAt(startMs + gapMs);
+  await page.waitForTimeout(gapMs);
   await cdp.detach();
 }
