@@ -28,9 +28,11 @@ export function Sheet({ title, onClose, keepsOpen, footer, scrolls = true, child
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
         {!keepsOpen && <Control aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />}
         <View style={[styles.sheet, { paddingBottom: insets.bottom + space.l }]}>
-          <Text role="heading" size="heading" numberOfLines={3} style={styles.title}>
-            {title}
-          </Text>
+          <View style={styles.title}>
+            <Text role="heading" size="heading" numberOfLines={3}>
+              {title}
+            </Text>
+          </View>
           {scrolls ? (
             <FormScroll style={styles.content}>{children}</FormScroll>
           ) : (

@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { colors, fonts, fontSizes, maxTextScale } from '@/theme';
 
 interface Props extends TextProps {
@@ -19,6 +19,15 @@ export function Text({
 }: Props) {
   const look = { fontFamily: bold ? fonts.bold : fonts.regular, fontSize: fontSizes[size], color: colors[color] };
   return (
-    <NativeText maxFontSizeMultiplier={tight ? maxTextScale.bar : maxTextScale.page} style={[look, style]} {...rest} />
+    <NativeText
+      maxFontSizeMultiplier={tight ? maxTextScale.bar : maxTextScale.page}
+      style={[styles.text, look, style]}
+      {...rest}
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  // A phone's defaults. A browser would let one long word widen its row, and squeeze the text beside it.
+  text: { minWidth: 0, flexShrink: 0 },
+});
