@@ -4,12 +4,12 @@ import globals from 'globals';
 
 const TESTS = ['**/*.test.{ts,tsx}', 'mobile/test/**'];
 
-/** Imports run one way: screens → components → hooks and contexts → services → api → domain. */
+/** Imports run one way: screens → components → hooks → contexts → services → api → domain. */
 const MAY_NOT_IMPORT = {
   app: ['services', 'api'],
   components: ['app', 'services', 'api'],
   hooks: ['app', 'components', 'api'],
-  contexts: ['app', 'components', 'api'],
+  contexts: ['app', 'components', 'hooks', 'api'],
   services: ['app', 'components', 'hooks', 'contexts'],
   api: ['app', 'components', 'hooks', 'contexts', 'services'],
   domain: ['app', 'components', 'hooks', 'contexts', 'services', 'api', 'theme'],
