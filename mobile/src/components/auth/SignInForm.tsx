@@ -83,7 +83,7 @@ export function SignInForm({ account, onSignedIn }: Props) {
       />
       {failure && <Notice text={failure} />}
       <Button label={label} disabled={busy} onPress={submit} />
-      <Control role="link" disabled={busy} onPress={switchEntry} style={styles.link}>
+      <Control role="link" aria-label={ENTRIES[other].label} disabled={busy} onPress={switchEntry} style={styles.link}>
         <Text style={styles.underlined}>{ENTRIES[other].label}</Text>
       </Control>
     </View>

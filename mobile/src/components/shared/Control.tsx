@@ -15,7 +15,7 @@ interface Props extends Omit<PressableProps, 'onPress' | 'style'> {
  * second half of a double tap, unless the first was on it too and its name and state are still the same.
  */
 export function Control({ onPress, style, pressedStyle, ...rest }: Props) {
-  const meaning = [useId(), rest['aria-label'], rest['aria-checked'], rest['aria-expanded'], rest['aria-selected']];
+  const meaning = [useId(), ...Object.entries(rest).filter(([prop]) => prop.startsWith('aria-'))];
   return (
     <Pressable
       role="button"
