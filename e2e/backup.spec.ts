@@ -102,7 +102,20 @@ test('a backup made from the deletion sheet brings records and settings to the n
   await expect(row(phone, 'North')).toContainText('10.00 ac');
 });
 
+/** Keeps the first statement with these words from SQLite, until the page's `goOn()` is called. */
+const holdBefore = ({ page }: Phone, words: string) =>
+  page.evaluate(`{
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message) {
+      if (!message.data?.source?.includes('${words}')) return postMessage.call(this, message);
+      Worker.prototype.postMessage = postMessage;
+      window.goOn = () => this.postMessage(message);
+    };
+    window.goOn = null;
+  }`);
+
 test('a cut-off file, another kind of file, Cancel and a kill each change nothing', async ({ phone, email }) => {
+  // More than SQLite's cache holds, so that the kill finds the database file half written.
   await withStorage(phone, (storage) =>
     storage.fillLibrary(email, { measurements: 300, folders: 10, pointCount: 300 }),
   );
@@ -119,12 +132,15 @@ test('a cut-off file, another kind of file, Cancel and a kill each change nothin
   await pickBackup(phone, BLUE_MAP);
   await closeReport(phone, 'This file is not a Field Mapping backup');
 
-  const slowly = await phone.context.newCDPSession(phone.page);
-  await slowly.send('Emulation.setCPUThrottlingRate', { rate: 6 });
-  for (const stop of [() => phone.button('Cancel').dispatchEvent('click'), () => phone.restart()]) {
+  const cancel = () => phone.press('Cancel').then(() => phone.page.evaluate('window.goOn()'));
+  for (const [statement, stop] of [
+    ['INSERT INTO points', cancel],
+    ['COMMIT', () => phone.restart()],
+  ] as const) {
     await phone.openTab('Settings');
+    await holdBefore(phone, statement);
     await pickBackup(phone, file);
-    await phone.page.waitForFunction(`document.querySelector('[role=progressbar]')?.ariaValueNow > 25`);
+    await phone.page.waitForFunction('!!window.goOn', null, { timeout: 90_000 });
     await stop();
     await phone.openTab('Library');
     await expect.poll(async () => (await storedMaps(phone)).length).toBe(1);
@@ -135,6 +151,8 @@ test('a cut-off file, another kind of file, Cancel and a kill each change nothin
   await closeReport(phone, 'Added 10 folders, 300 measurements, 1 GeoPDF');
   await phone.openTab('Library');
   await expectListed(phone, ['Client 1', 'Soil']);
+  const check = await withStorage(phone, (storage) => storage.read((sql) => sql.all('PRAGMA integrity_check')));
+  expect(check).toEqual([{ integrity_check: 'ok' }]);
 });
 
 test('the browser is asked to keep the records', async ({ phone }) => {
