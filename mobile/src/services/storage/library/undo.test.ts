@@ -1,11 +1,12 @@
 import { addMeasurement, addTree, dumpTables } from '@test/library';
-import { read } from '../database';
+import { read, write } from '../database';
 import { eraseAccountRecords } from './accountRecords';
 import { duplicateNodes } from './duplicate';
 import { saveNotes } from './measurements';
 import { readPath } from './tree';
 import { createFolder } from './nodes';
 import { deleteNodes, moveNodes, renameNode } from './operations';
+import { purgeRows } from './takeBack';
 import { expireOperation, purged, readUndoOffers, undoOperation } from './undo';
 
 const ANA = 'ana@farm.test';
@@ -111,6 +112,17 @@ test('the purge comes when no offer needs the rows, and takes their points', asy
 
   await addMeasurement(ANA, { name: 'late', folderId: ids['2026'] });
   expect(await livePaths()).toEqual(['Silva', 'Silva/late']);
+});
+
+test('a row whose folder an older version purged returns to the nearest folder left', async () => {
+  const ids = await addTree(ANA, { 'Silva/': { '2026/': { p: { areaM2: 7 } } } });
+  await deleteNodes(ANA, [ids.p]);
+  await deleteNodes(ANA, [ids['2026']]);
+  const [, { id }] = await offers();
+  await write([], (sql) => purgeRows(sql, id));
+  await expire(1);
+  expect(await undo(0)).toEqual(['“p” went to “Silva”: its folder is gone.']);
+  expect((await dumpTables()).nodes.map((node) => node.area_m2)).toEqual([7, 7]);
 });
 
 test('undoing a duplicate keeps what was saved or noted in the copy since', async () => {

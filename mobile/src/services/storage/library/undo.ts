@@ -23,6 +23,8 @@ async function takeBack(sql: Sql, account: string, operation: Operation): Promis
     case 'edit':
       await undoEdit(sql, account, operation.id, operation.steps[0]!);
       return [];
+    case 'discard':
+      throw new Error('A discard is undone through the draft store, which holds the open draft.');
     default:
       return returnRows(sql, account, operation);
   }
