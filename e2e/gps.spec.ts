@@ -225,3 +225,12 @@ test('a walk whose location is withdrawn shows as interrupted, and resumes once 
   await walk(phone, through([100, 0], [200, 0]));
   await expect(liveSize(phone)).toHaveText('200.0 m');
 });
+
+test('two laps show an estimate, which is within 1 % of the exact figure at Pause', async ({ phone }) => {
+  await recordNoisily(phone, 'Area', [...lap(400), ...lap(400)]);
+  await expect(liveSize(phone)).toHaveText(/^≈ 16\.\d\d ha$/);
+  const estimate = parseFloat((await liveSize(phone).innerText()).slice(2));
+  await phone.press('Pause');
+  await expect(liveSize(phone)).toHaveText(/^16\.\d\d ha$/);
+  expect(Math.abs(estimate / parseFloat(await liveSize(phone).innerText()) - 1)).toBeLessThan(0.01);
+});
