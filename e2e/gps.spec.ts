@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import { expectAccessible } from './support/axe';
+import { showPoints } from './support/detail';
 import { expect, test } from './support/fixtures';
 import { drawAndSave, expectPoints, FARM, finishAndSave, goTo, liveSize, offset, pill } from './support/map';
 import type { Phone } from './support/phone';
@@ -48,6 +49,7 @@ test('acceptance check 4: a 500 m track measures 500 m, with an elevation for ea
   await phone.press('Save');
   await phone.openTab('Library');
   await tapOn(phone.text('Track'));
+  await showPoints(phone);
   await expect.poll(() => phone.text(/^5\d\d\.\d m$/).count()).toBeGreaterThan(5);
 });
 

@@ -12,8 +12,10 @@ import { SaveFrame, type SaveProps } from './SaveFrame';
 export function SaveSheet(props: SaveProps) {
   const { draft, result } = props;
   const { describe } = useDraft().actions;
-  const defaults = useSaveDefaults(result.kind).data;
+  const { data: defaults, isPending } = useSaveDefaults(result.kind);
   const [tried, setTried] = useState(false);
+  // A name that arrived after the field was touched would run into the typed one.
+  if (isPending) return null;
   const details: SaveDetails = {
     name: defaults?.name ?? '',
     folderId: defaults?.folderId ?? null,
