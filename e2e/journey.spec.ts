@@ -165,6 +165,7 @@ for (const viewport of [
         await phone.press('Back');
         await phone.press('Back');
         await phone.press('Actions for Silva');
+        await phone.press('Share');
         expect((await downloadKml(phone)).placemarks).toHaveLength(11);
       });
     });
