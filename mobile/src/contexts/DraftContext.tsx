@@ -2,7 +2,7 @@ import { createContext, useEffect, useMemo, useSyncExternalStore, type ReactNode
 import { beforeSignOut } from '@/services/auth/signOutTasks';
 import * as drafts from '@/services/measuring/drafts';
 import {
-  draftState,
+  shownDraftState,
   releaseDraft,
   storeDraft,
   UNLOADED,
@@ -34,7 +34,7 @@ const DraftContext = createContext<(DraftState & { actions: ReturnType<typeof ac
 /** Shows the screens the signed-in account's measurement in progress, which the draft store owns. */
 export function DraftProvider({ children }: { children: ReactNode }) {
   const account = useAccount();
-  const state = useSyncExternalStore(watchDraft, draftState);
+  const state = useSyncExternalStore(watchDraft, shownDraftState);
   const actions = useMemo(() => actionsFor(account), [account]);
 
   useEffect(() => beforeSignOut(drafts.putDraftAway), []);

@@ -1,5 +1,5 @@
-// The one owner of the open draft, for the screens and the location task alike. A change shows at once and is stored
-// right after. One that cannot be stored stays in memory, and goes with the next write.
+// The one owner of the open draft, for the screens and the location task alike. Each change is stored at once.
+// One that cannot be stored stays in memory, and goes with the next write.
 import { isBlank, isRecording, type Draft } from '@/domain/draft/draft';
 import { afterRestart } from '@/domain/draft/walk';
 import { Refusal } from '@/utils/refusal';
@@ -20,6 +20,8 @@ export interface DraftState {
 export const UNLOADED: DraftState = { account: null, status: 'loading', draft: null, unstored: false };
 
 let state = UNLOADED;
+/** What the screens see. It lags only by the fixes that are being stored. */
+let shown = UNLOADED;
 /** The draft as the database has it. */
 let stored: Draft | null = null;
 /** How many loads and swaps are under way. A change waits for them, or it would be made to the wrong draft. */
@@ -28,11 +30,17 @@ const inTurn = createSerial();
 const changes = createSignal();
 
 export const draftState = (): DraftState => state;
+export const shownDraftState = (): DraftState => shown;
 export const watchDraft = changes.subscribe;
+
+function show(next: DraftState): void {
+  shown = next;
+  changes.emit();
+}
 
 function publish(change: Partial<DraftState>): void {
   state = { ...state, ...change };
-  changes.emit();
+  show(state);
 }
 
 function exclusively<T>(work: () => Promise<T>): Promise<T> {
@@ -45,6 +53,7 @@ const worthStoring = (draft: Draft | null) => (draft && !isBlank(draft) ? draft 
 /** Stores all that has changed by its turn, so a burst leaves no backlog for a kill to take. Never rejects. */
 export const storeDraft = (): Promise<void> =>
   inTurn(async () => {
+    const [taken, shownBefore] = [state, shown];
     const { account } = state;
     const draft = worthStoring(state.draft);
     if (account && draft !== stored) {
@@ -55,10 +64,17 @@ export const storeDraft = (): Promise<void> =>
     }
     const unstored = draft !== stored;
     if (unstored !== state.unstored) publish({ unstored });
+    else if (shown === shownBefore) show(taken);
   });
 
+/** An edit shows at once, to keep up with the finger. A fix shows once stored, so a kill takes none that was seen. */
+type Showing = 'atOnce' | 'onceStored';
+
 /** Opens, changes or drops the draft. Resolves once the write has been tried. */
-export async function setDraft(change: (draft: Draft | null) => Draft | null): Promise<void> {
+export async function setDraft(
+  change: (draft: Draft | null) => Draft | null,
+  showing: Showing = 'atOnce',
+): Promise<void> {
   while (swapping > 0) await inTurn(async () => undefined);
   if (state.status !== 'ready') return;
   const before = state.draft;
@@ -66,12 +82,13 @@ export async function setDraft(change: (draft: Draft | null) => Draft | null): P
   if (draft === before) return;
   // A measurement dates from its first point or its Start, however long its tool was open before.
   if (before && isBlank(before) && draft?.id === before.id) draft = { ...draft, createdAt: new Date().toISOString() };
-  publish({ draft });
+  state = { ...state, draft };
+  if (showing === 'atOnce') show(state);
   await storeDraft();
 }
 
-export const changeDraft = (change: (draft: Draft) => Draft): Promise<void> =>
-  setDraft((draft) => draft && change(draft));
+export const changeDraft = (change: (draft: Draft) => Draft, showing?: Showing): Promise<void> =>
+  setDraft((draft) => draft && change(draft), showing);
 
 /** Reads the account's draft, unless it is here already. That needs no write, so it works on a full disk. */
 export const loadDraft = (account: string): Promise<void> =>

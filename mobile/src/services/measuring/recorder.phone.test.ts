@@ -116,6 +116,21 @@ test('fixes that arrive during a write are all in the next one', async () => {
   expect((await finish()).points).toEqual(expected);
 });
 
+test('the screens see a fix only once it is stored', async () => {
+  const seenMs = () => app.shownDraftState().draft.walk.window.seenMs;
+  await deliver(FIXES.slice(0, 1));
+  const seenAtCommit = [];
+  let next;
+  watchStatements((sql) => {
+    if (sql !== 'COMMIT') return;
+    seenAtCommit.push(seenMs());
+    next ??= app.recordFixes([FIXES[2]]);
+  });
+  await deliver([FIXES[1]]);
+  await next;
+  expect([...seenAtCommit, seenMs()]).toEqual(FIXES.slice(0, 3).map(({ t }) => t));
+});
+
 test('the points that are kept at Finish are those that were measured, though fixes go on arriving', async () => {
   await deliver(FIXES.slice(0, 100));
   watchStatements((sql) => sql.startsWith('INSERT INTO draft_steps') && app.recordFixes(FIXES.slice(100)));

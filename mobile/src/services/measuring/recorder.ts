@@ -34,7 +34,7 @@ export async function recordFixes(fixes: Fix[]): Promise<void> {
   }
   const batch = waiting;
   waiting = [];
-  await changeDraft((draft) => withFixes(draft, batch, Date.now()));
+  await changeDraft((draft) => withFixes(draft, batch, Date.now()), 'onceStored');
   if (!recording()) await Promise.all([storeDraft(), stopIdleTask()]);
 }
 
