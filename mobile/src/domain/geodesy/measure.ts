@@ -21,7 +21,7 @@ export interface TalliedRing {
   enclosure: Enclosure | null;
 }
 
-export function traceRing(kind: MeasurementKind, points: Point[]): TalliedRing & { ground: Ground } {
+function traceRing(kind: MeasurementKind, points: Point[]): TalliedRing & { ground: Ground } {
   const tally = tallyOf(kind, points);
   if (kind === 'distance') return { tally, enclosure: null, ground: NO_GROUND };
   const enclosure = enclose(points, tally.meanAccuracyM());
