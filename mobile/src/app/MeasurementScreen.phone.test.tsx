@@ -18,7 +18,8 @@ const ANA = 'ana@farm.test';
 const SQUARE = byHand(lap(100).slice(0, 4));
 
 jest.mock('@/contexts/AccountContext', () => ({ useAccount: () => 'ana@farm.test' }));
-jest.mock('@/hooks/useTileInfo', () => ({ useTileInfo: () => null }));
+jest.mock('@/hooks/useTileInfo', () => ({ useTileInfo: () => null, useRefreshTileInfo: jest.fn() }));
+jest.mock('@/components/map/Surface/Pin', () => ({ Pin: 'Pin' }));
 jest.mock('@/components/map/MapSurface', () => ({ MapSurface: 'MapSurface' }));
 jest.mock('@expo/vector-icons/MaterialIcons', () => 'Icon');
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -41,7 +42,7 @@ function open(id) {
           <Stack.Navigator>
             <Stack.Screen name="Measurement" component={MeasurementScreen} initialParams={{ id }} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
-            <Stack.Screen name="FieldConditions" component={Conditions} />
+            <Stack.Screen name="FieldConditions">{Conditions}</Stack.Screen>
           </Stack.Navigator>
         </NavigationContainer>
       </SettingsProvider>
@@ -100,7 +101,8 @@ test('hand-placed points without a height get one for good, and the others keep 
 });
 
 test("a walk's unknown heights are not made up from terrain", async () => {
-  open(await storeMeasurement(ANA, 'distance', SQUARE, { method: 'gps' }));
+  const walk = SQUARE.map((point, second) => ({ ...point, t: new Date(1000 * second).toISOString() }));
+  open(await storeMeasurement(ANA, 'distance', walk, { method: 'gps' }));
   await press('Points and elevations');
   await seeLabel('Point 1, elevation Unknown');
   await press('Share KML');
@@ -165,7 +167,7 @@ test("a tap, a drag and a screen reader's swipe on the profile each mark a place
   // The curve then runs from x = 64 to x = 264.
   fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 292 } } });
   await new Promise(setImmediate);
-  const marks = () => screen.UNSAFE_getAllByType('MapSurface').at(-1).props.marks;
+  const marks = () => screen.UNSAFE_getAllByProps({ label: 'Highlighted point' }).map(({ props }) => props.place);
 
   act(() => fireGestureHandler(getByGestureTestId('chart-tap'), [{ x: 164 }, { x: 164 }, { x: 164 }]));
   await see('At 50.0 m: elevation 510.0 m');

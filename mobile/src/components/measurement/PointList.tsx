@@ -114,7 +114,7 @@ export function PointList({ parts, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.m },
+  header: { gap: space.s },
   fold: { minHeight: touchTarget, flexDirection: 'row', alignItems: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.s, borderTopWidth: 1, borderColor: colors.cardBorder },
   number: { minWidth: 52 },
