@@ -53,14 +53,16 @@ async function press(name, role = 'button') {
 
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
-/** Gives every view the size that the phone would. */
+/** Gives each view the size that the phone would as it mounts, until the map is there. */
 async function layOut() {
   await screen.findByRole('button', { name: 'Measure manual', disabled: false });
   const layout = { x: 0, y: 0, width: 390, height: 600 };
-  for (const view of screen.root.findAll(({ type, props }) => type === 'View' && props.onLayout)) {
-    await act(async () => view.props.onLayout({ nativeEvent: { layout }, persist() {} }));
+  while (!screen.queryByRole('button', { name: 'Recentre' })) {
+    for (const view of screen.root.findAll(({ type, props }) => type === 'View' && props.onLayout)) {
+      await act(async () => view.props.onLayout({ nativeEvent: { layout }, persist() {} }));
+    }
+    await act(() => new Promise((resolve) => setTimeout(resolve, 20)));
   }
-  await screen.findByRole('button', { name: 'Recentre' });
 }
 
 async function save(name) {
@@ -87,8 +89,10 @@ test('a drawn area and a walk that the app was closed on are saved and listed', 
     [0.000904, 0.000898],
     [0, 0.000898],
   ]) {
-    const nativeEvent = { action: 'press', coordinate: { latitude, longitude } };
-    await act(async () => screen.UNSAFE_getByType('NativeMap').props.onPress({ nativeEvent }));
+    await press('Go to coordinates');
+    await type('Coordinates', `${latitude.toFixed(6)}, ${longitude.toFixed(6)}`);
+    await press('Go');
+    await press('Add point');
   }
   await save('Plot A');
 
