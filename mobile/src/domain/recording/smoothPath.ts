@@ -13,10 +13,10 @@ const MOST_JITTER_PER_ACCURACY = 0.07;
 const PILOT_STIFFNESS = 30;
 const SPEED_SIDE_S = 8;
 /** Jitter adds length by the square of its share of a step, so the stiffness is this times that square. */
-const STIFFNESS = 3000;
+const STIFFNESS = 6000;
 const MOST_STIFFNESS = 300;
 /** A bend that strains the spline by more than this many times the jitter is a corner, and is let go. */
-const CORNER_JITTERS = 5;
+const CORNER_JITTERS = 6;
 const CORNER_PASSES = 2;
 /** An accuracy is the radius that holds 68 % of errors, which is this many times their median. */
 const ACCURACY_PER_MEDIAN = 1.28;
