@@ -1,7 +1,7 @@
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { importSheet, startImport } from './support/geoPdf';
-import { FARM_KML, kml, manyFields, PIN, placemark, tag, zipOf } from './support/kmlFiles';
+import { FARM_KML, kml, line, manyFields, PIN, placemark, squareTuples, tag, zipOf } from './support/kmlFiles';
 import { expand, expectListed, row } from './support/library';
 import { mapView } from './support/map';
 import type { Phone } from './support/phone';
@@ -66,4 +66,14 @@ test('a KML that is refused, cancelled or killed leaves nothing', async ({ phone
     await phone.openTab('Library');
     await expectEmpty(phone);
   }
+});
+
+test('a boundary that was drawn as a path is switched to an area', async ({ phone }) => {
+  await pick(phone, 'Silva.kml', kml(placemark('Boundary', line(squareTuples(200)))));
+  await expect(outcome(phone)).toHaveText('1 distance, 800.0 m');
+  await phone.press('Close');
+  await tapOn(row(phone, 'Boundary'));
+  for (const button of ['Edit shape', 'Area', 'Finish', 'Save']) await phone.press(button);
+  await phone.openTab('Library');
+  await expect(row(phone, 'Boundary')).toContainText('4.00 ha · Imported');
 });

@@ -1,5 +1,5 @@
 import { createRequire } from 'node:module';
 
-export const { FARM_KML, kml, manyFields, PIN, placemark, tag, zipOf } = createRequire(import.meta.url)(
-  '../../mobile/test/kmlFiles',
-);
+export const { FARM_KML, kml, line, manyFields, PIN, placemark, squareTuples, tag, zipOf } = createRequire(
+  import.meta.url,
+)('../../mobile/test/kmlFiles');
