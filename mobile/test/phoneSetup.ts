@@ -12,4 +12,5 @@ jest.mock(
 );
 
 // Marks Node's Buffer as a polyfill. @exodus/bytes would otherwise take Expo's TextDecoder for Node's, as no phone does.
-Object.assign(Buffer, { TYPED_ARRAY_SUPPORT: true });
+// Buffer itself is left alone, since the tests that run under plain Node share it.
+globalThis.Buffer = new Proxy(Buffer, { get: (real, key) => key === 'TYPED_ARRAY_SUPPORT' || real[key] });
