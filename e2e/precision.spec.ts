@@ -187,6 +187,15 @@ test('a drag that the system interrupts is taken back, on the map and in the fig
   await expectAt(vertex(phone, 3), corner);
 });
 
+test('the wheel zooms in on the corner under the mouse, and the keyboard selects it', async ({ phone }) => {
+  await draw(phone, square(200));
+  await vertex(phone, 1).hover();
+  await phone.page.mouse.wheel(0, -120);
+  await expect(mark(phone, 'Scale 200 m')).toBeHidden();
+  await vertex(phone, 1).press('Enter');
+  await expect(phone.button('Remove vertex')).toBeVisible();
+});
+
 test('one fix takes the map from the world view to the user', async ({ freshPhone: phone }) => {
   await phone.standAt(FARM);
   await phone.signUp();

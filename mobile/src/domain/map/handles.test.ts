@@ -63,9 +63,9 @@ describe('lengths', () => {
   const lengths = (labels) => labels.map(({ lengthM }) => lengthM);
   const between = (from, to) => distanceM(points[from], points[to]);
 
-  test('stand outside each edge that has room', () => {
+  test('stand outside each edge that has room, or inside where the buttons would hide them', () => {
     expect(lengths(atRest)).toEqual([between(0, 1), between(1, 2), between(2, 3), between(4, 0)]);
-    expect(atRest.filter(({ x, y }) => x > 95 && x < 300 && y > 100 && y < 400)).toEqual([]);
+    expect(lengths(atRest.filter(({ x, y }) => x > 95 && x < 300 && y > 100 && y < 400))).toEqual([between(1, 2)]);
   });
 
   test('follow a dragged first point on both of its sides', () => {

@@ -3,7 +3,7 @@ import type { Viewport } from '@/types/map';
 import { bordersOf } from '../geodesy/ring';
 import { toScreen } from './viewport';
 
-export interface Span {
+interface Span {
   left: number;
   right: number;
 }

@@ -67,6 +67,20 @@ export function MapCanvas(props: MapCanvasProps) {
     return () => void tiles.remove();
   }, [base, movable]);
 
+  // Handles lie above the map, not in it, and a corner is just where one turns the wheel to zoom in.
+  useEffect(() => {
+    const container = element.current;
+    const surface = container?.parentElement;
+    function passOn(event: WheelEvent) {
+      if (container?.contains(event.target as Node)) return;
+      const { clientX, clientY, deltaY, deltaMode } = event;
+      const copy = new WheelEvent('wheel', { clientX, clientY, deltaY, deltaMode, cancelable: true });
+      if (!container?.dispatchEvent(copy)) event.preventDefault();
+    }
+    surface?.addEventListener('wheel', passOn);
+    return () => surface?.removeEventListener('wheel', passOn);
+  }, []);
+
   useImperativeHandle(ref, () => ({
     moveTo: ({ lat, lon, zoom }) => scene.current?.map.setView([lat, lon], zoom, { animate: false }),
   }));
