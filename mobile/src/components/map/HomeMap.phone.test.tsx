@@ -14,6 +14,7 @@ import { MapToolProvider, useMapTool, useToolShape } from '@/contexts/MapToolCon
 import { onePart } from '@/domain/geodesy/parts';
 import { LIFT_PX } from '@/domain/map/carry';
 import { toScreen } from '@/domain/map/viewport';
+import { read } from '@/services/storage/database';
 import { colors } from '@/theme';
 import { HomeMap } from './HomeMap';
 
@@ -262,4 +263,17 @@ test("a tap, a drag and the crosshair all snap to a neighbour's own points", asy
   expect(impactAsync).toHaveBeenCalledTimes(1);
   await pointer.end();
   expect(corners()[2]).toMatchObject(first);
+});
+
+test('taps that come before a new neighbour has been read still snap to it, in their order', async () => {
+  await open([]);
+  let release;
+  const busy = new Promise((done) => (release = done));
+  const saved = addMeasurement(mockAccount, { name: 'Neighbour', parts: onePart(pointsAt(SQUARE)) });
+  void read(() => busy);
+  await settle(() => saved);
+  await tapMap([104, 97], [20, 250], [96, 403]);
+  await settle(release);
+  await screen.findByLabelText('Vertex 3');
+  expect(pixels()).toEqual([SQUARE[0], [20, 250], SQUARE[3]]);
 });

@@ -54,9 +54,12 @@ function RestoredMap({ start, pinch }: { start: Camera; pinch: PinchWatch }) {
   const { tool, editable, tapsAdd } = useMapTool();
   const { draft } = useDraft();
   const { fit, reveal, shownId, show, unmark } = useShownMeasurement(tool !== null);
-  const { outlines, shapes, retry, showAround } = useSavedShapes({ shownId, editedId: draft?.original?.id });
+  const { outlines, freshOutlines, shapes, retry, showAround } = useSavedShapes({
+    shownId,
+    editedId: draft?.original?.id,
+  });
   const snapper = useSnapper(outlines);
-  const { addAt, snapped } = useAddByTap(snapper);
+  const { addAt, snapped } = useAddByTap(freshOutlines);
   const rememberCamera = useRememberCamera();
   const position = usePosition(focused);
   const follow = useFollowPosition(map, position, isRecording(draft) ? 'inView' : tapsAdd ? 'centred' : 'loose');

@@ -14,6 +14,8 @@ const MOST_IN_VIEW = 500;
 const MARGIN_PX = 100;
 const NONE: MapOutline[] = [];
 
+const without = (leftOutId?: string, outlines = NONE) => outlines.filter(({ id }) => id !== leftOutId);
+
 const drawings = { saved: new WeakMap<Outline, MapShape[]>(), shown: new WeakMap<Outline, MapShape[]>() };
 
 /** Handing the map the same objects again spares it drawing them anew after each pan. */
@@ -51,7 +53,7 @@ export function useSavedShapes({ shownId, editedId }: { shownId?: string; edited
     // It waits while the map is not showing, so that work in the Library does not queue behind it.
     { enabled: useIsFocused(), steady: true, structuralSharing: false },
   );
-  const outlines = useMemo(() => (query.data ?? NONE).filter(({ id }) => id !== editedId), [query.data, editedId]);
+  const outlines = useMemo(() => without(editedId, query.data), [query.data, editedId]);
   const shapes = useMemo(
     () => [...outlines].sort((a, b) => Number(a.shown) - Number(b.shown)).flatMap(drawingOf),
     [outlines],
@@ -59,6 +61,9 @@ export function useSavedShapes({ shownId, editedId }: { shownId?: string; edited
   return {
     outlines,
     shapes,
+    /** Just after a pan or a Save, `outlines` are still the earlier ones. This waits for the read in progress. */
+    freshOutlines: async () =>
+      query.isFetching ? without(editedId, (await query.refetch({ cancelRefetch: false })).data) : outlines,
     retry: query.isError ? () => void query.refetch() : undefined,
     showAround: (view: Viewport) => setBounds(boundsInView(view, MARGIN_PX)),
   };

@@ -4,5 +4,7 @@ import { read } from '@/services/storage/database';
 import { readShapes } from '@/services/storage/shapes';
 import type { SavedOutline } from '@/types/library';
 
-export const useSnapper = (outlines: SavedOutline[]) =>
-  useMemo(() => createSnapper(outlines, (ids) => read((sql) => readShapes(sql, ids))), [outlines]);
+export const snapperOf = (outlines: SavedOutline[]) =>
+  createSnapper(outlines, (ids) => read((sql) => readShapes(sql, ids)));
+
+export const useSnapper = (outlines: SavedOutline[]) => useMemo(() => snapperOf(outlines), [outlines]);
