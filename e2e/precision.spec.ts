@@ -196,6 +196,19 @@ test('the wheel zooms in on the corner under the mouse, and the keyboard selects
   await expect(phone.button('Remove vertex')).toBeVisible();
 });
 
+test('the map follows the user from corner to corner for Add my position', async ({ phone }) => {
+  await draw(phone, []);
+  for (const [index, corner] of [FARM, offset(600, 0), offset(600, 500), offset(0, 500)].entries()) {
+    await phone.standAt(corner);
+    if (index > 0) await expect.poll(async () => (await lengths(phone, 'next'))[0] ?? 0).toBeGreaterThan(490);
+    await expectAt(mark(phone, 'Your position'), await centreOf(mark(phone, 'Crosshair')));
+    await phone.press('Add my position');
+    await expectPoints(phone, index + 1);
+  }
+  await expect(liveSize(phone)).toHaveText('30.00 ha');
+  await expect(phone.text(/± 0\.\d+ ha/)).toBeVisible();
+});
+
 test('one fix takes the map from the world view to the user', async ({ freshPhone: phone }) => {
   await phone.standAt(FARM);
   await phone.signUp();

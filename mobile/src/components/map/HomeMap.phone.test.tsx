@@ -1,7 +1,6 @@
 // The editor over a native map, with the real draft and database. Touches arrive as each library's native side sends them.
 import { addMeasurement } from '@test/library';
 import { box, pointsAt, VIEW } from '@test/mapScenes';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { useEffect } from 'react';
@@ -11,6 +10,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { DraftProvider, useDraft } from '@/contexts/DraftContext';
 import { MapAimProvider, useMapAim } from '@/contexts/MapAimContext';
 import { MapToolProvider, useMapTool, useToolShape } from '@/contexts/MapToolContext';
+import { QueryProvider } from '@/contexts/QueryProvider';
 import { onePart } from '@/domain/geodesy/parts';
 import { LIFT_PX } from '@/domain/map/carry';
 import { toScreen } from '@/domain/map/viewport';
@@ -117,7 +117,7 @@ async function open(drawn = SQUARE, neighbour = null) {
   if (neighbour) await addMeasurement(mockAccount, { name: 'Neighbour', parts: onePart(pointsAt(neighbour)) });
   View.prototype.measure.mockImplementation((give) => give(0, 0, VIEW.width, VIEW.height, 0, TOP));
   render(
-    <QueryClientProvider client={new QueryClient()}>
+    <QueryProvider>
       <DraftProvider>
         <MapToolProvider>
           <MapAimProvider>
@@ -126,7 +126,7 @@ async function open(drawn = SQUARE, neighbour = null) {
           </MapAimProvider>
         </MapToolProvider>
       </DraftProvider>
-    </QueryClientProvider>,
+    </QueryProvider>,
   );
   await settle(() =>
     screen.UNSAFE_root.find(({ props }) => props.onLayout).props.onLayout({ nativeEvent: { layout: VIEW } }),

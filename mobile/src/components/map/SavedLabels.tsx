@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
-import { labelsOf } from '@/domain/map/labels';
+import { labelsOf, nameParts } from '@/domain/map/labels';
 import { formatSize } from '@/domain/units';
 import { colors, space } from '@/theme';
 import type { MapOutline } from '@/types/map';
@@ -14,13 +14,21 @@ export const SavedLabels = memo(function SavedLabels({ outlines }: { outlines: M
   const { units } = useSettings().settings;
   return labelsOf(useSettledViewport(), outlines).map(({ saved, withSize, width, height, ...at }) => {
     const { shown } = saved;
+    const [start, end] = nameParts(saved.name, width);
     const line = { size: 'caption', color: shown ? 'ink' : 'onDark', numberOfLines: 1, tight: true } as const;
     return (
       <View key={saved.id} style={centredAt(at, width, height)}>
         <View testID={shown ? 'shown-label' : 'saved-label'} style={[styles.label, shown && styles.shown]}>
-          <Text {...line} bold>
-            {saved.name}
-          </Text>
+          <View style={styles.name}>
+            <Text {...line} bold style={styles.start}>
+              {start}
+            </Text>
+            {!!end && (
+              <Text {...line} numberOfLines={undefined} bold style={styles.end}>
+                {end}
+              </Text>
+            )}
+          </View>
           {withSize && <Text {...line}>{formatSize(saved, units)}</Text>}
         </View>
       </View>
@@ -36,5 +44,8 @@ const styles = StyleSheet.create({
     borderRadius: space.xs,
     backgroundColor: colors.ink,
   },
+  name: { maxWidth: '100%', flexDirection: 'row' },
+  start: { flexShrink: 1 },
+  end: { flexShrink: 0 },
   shown: { backgroundColor: colors.warning },
 });

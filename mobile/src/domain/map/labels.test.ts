@@ -1,6 +1,6 @@
 import { box, savedAt, VIEW } from '@test/mapScenes';
 import { outlinesAt } from './hitTest';
-import { labelsOf } from './labels';
+import { labelsOf, nameParts } from './labels';
 
 const showing = (outlines, id) => outlines.map((saved) => ({ ...saved, shown: saved.id === id }));
 
@@ -21,3 +21,12 @@ test('a field around a pond is labelled on its own ground', () => {
   const field = savedAt('field', 'area', [box(50, 100, 350, 500), box(100, 240, 300, 360)]);
   expect(outlinesAt(VIEW, labelsOf(VIEW, [field])[0], [field])).toEqual([field]);
 });
+
+test.each([
+  ['Paddock 12', ['Paddock', ' 12']],
+  ['Talhão_Norte_07', ['Talhão_Norte_', '07']],
+  ['Behind the farmhouse', ['Behind the farmhouse', '']],
+  ['Plot 2', ['Plot 2', '']],
+])('a narrow label keeps what tells %s from its neighbours', (name, parts) =>
+  expect(nameParts(name, 64)).toEqual(parts),
+);

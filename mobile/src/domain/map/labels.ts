@@ -10,6 +10,8 @@ const WIDEST_PX = 140;
 const LINE_PX = 18;
 /** A shape with less room than this across carries its name alone. */
 const ROOM_FOR_SIZE_PX = 72;
+/** A wide letter of a name. */
+const LETTER_PX = 8;
 /** The rows tried for an area's label, as shares of its height. */
 const ROWS = [0.5, 0.25, 0.75];
 
@@ -22,6 +24,12 @@ export const framesOverlap = (a: Frame, b: Frame): boolean =>
 interface Label extends Frame {
   saved: MapOutline;
   withSize: boolean;
+}
+
+/** A name that may not fit, as a start that can be cut short and an end that is kept: "Paddock" and " 12". */
+export function nameParts(name: string, widthPx: number): [start: string, end: string] {
+  const end = name.length * LETTER_PX > widthPx ? (/( \S{1,4}|\d{1,4})$/.exec(name)?.[0] ?? '') : '';
+  return [name.slice(0, name.length - end.length), end];
 }
 
 type Anchor = ScreenPoint & { roomPx: number };

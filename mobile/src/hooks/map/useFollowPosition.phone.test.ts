@@ -1,4 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
+import { toScreen } from '@/domain/map/viewport';
 import { useFollowPosition } from './useFollowPosition';
 
 jest.mock('../useLocationAccess', () => ({ useLocationAccess: () => ({ access: 'granted' }) }));
@@ -69,4 +70,13 @@ test('the map stays still under a finger that holds a point', () => {
   result.current.hold(false);
   give({ position: { ...there } });
   expect(camera().lat).toBe(there.lat);
+});
+
+test('a walker going east never gets under the buttons', () => {
+  const { camera, give } = follow(WORLD);
+  for (let step = 0; step < 50; step++) {
+    const position = { lat: 47, lon: 8 + step * 0.0002 };
+    give({ position, keeping: 'inView' });
+    expect(toScreen({ ...camera(), width: 390, height: 600 }, position).x).toBeLessThan(390 - 56 - 22);
+  }
 });

@@ -6,7 +6,8 @@ import { useLocationAccess } from '../useLocationAccess';
 import type { MapControl } from './useMapCamera';
 
 const FIELD_ZOOM = 16;
-const EDGE_PX = 48;
+/** A walker this near the edge would go under the buttons or a notice. */
+const EDGE_PX = 88;
 /** After this, a late fix no longer takes the map away from wherever the user has put it. */
 const PATIENCE_MS = 10_000;
 
