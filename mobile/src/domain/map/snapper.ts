@@ -13,6 +13,8 @@ const READ_AHEAD_PX = 96;
 /** Kept for as long as the map holds the shape's simplified copy. */
 const targets = new WeakMap<Outline, SnapTarget>();
 
+const NOTHING_TO_READ = Promise.resolve();
+
 interface Neighbourhood {
   centre: LatLon;
   zoom: number;
@@ -48,7 +50,7 @@ export function createSnapper(outlines: SavedOutline[], readShapes: (ids: string
       centre: toPlace(view, at),
       zoom: view.zoom,
       targets: known(),
-      read: Promise.resolve(),
+      read: NOTHING_TO_READ,
     };
     if (unread.length > 0) {
       // If they cannot be read, the point goes where the finger is, and shows no ring.

@@ -33,7 +33,7 @@ function drawingOf({ id, kind, outline, shown }: MapOutline): MapShape[] {
 export function useSavedShapes({ shownId, editedId }: { shownId?: string; editedId?: string }) {
   const [bounds, setBounds] = useState<Bounds | null>(null);
   const known = useRef<Map<string, Outline>>(undefined);
-  const query = useLibraryQuery(
+  const { data, isFetching, isError, refetch } = useLibraryQuery(
     ['outlines', bounds, shownId],
     async (sql, account) => {
       const found = bounds ? await readOutlinesInView(sql, account, bounds, MOST_IN_VIEW, known.current) : NONE;
@@ -53,7 +53,7 @@ export function useSavedShapes({ shownId, editedId }: { shownId?: string; edited
     // It waits while the map is not showing, so that work in the Library does not queue behind it.
     { enabled: useIsFocused(), steady: true, structuralSharing: false },
   );
-  const outlines = useMemo(() => without(editedId, query.data), [query.data, editedId]);
+  const outlines = useMemo(() => without(editedId, data), [data, editedId]);
   const shapes = useMemo(
     () => [...outlines].sort((a, b) => Number(a.shown) - Number(b.shown)).flatMap(drawingOf),
     [outlines],
@@ -63,8 +63,8 @@ export function useSavedShapes({ shownId, editedId }: { shownId?: string; edited
     shapes,
     /** Just after a pan or a Save, `outlines` are still the earlier ones. This waits for the read in progress. */
     freshOutlines: async () =>
-      query.isFetching ? without(editedId, (await query.refetch({ cancelRefetch: false })).data) : outlines,
-    retry: query.isError ? () => void query.refetch() : undefined,
+      isFetching ? without(editedId, (await refetch({ cancelRefetch: false })).data) : outlines,
+    retry: isError ? () => void refetch() : undefined,
     showAround: (view: Viewport) => setBounds(boundsInView(view, MARGIN_PX)),
   };
 }
