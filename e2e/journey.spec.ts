@@ -1,13 +1,17 @@
 // A new user's first day, as one run. A picture of each step is left in test-results/.
+import { createRequire } from 'node:module';
 import { expectAccessible } from './support/axe';
+import { downloadBackup } from './support/backup';
 import { downloadKml, openDetail } from './support/detail';
 import { expect } from './support/fixtures';
-import { buildPdf, importMap, utmSheet } from './support/geoPdf';
+import { buildPdf, importMap, startImport, utmSheet } from './support/geoPdf';
 import { act, enterName, expand, expectListed, hold, row, snackbar, undo, walkTo } from './support/library';
 import { expectPoints, finishAndSave, goTo, offset, pill, square, tapPlaces } from './support/map';
 import { withTerrain, writeRidge } from './support/terrain';
 import { route, start, walk } from './support/walk';
 import { tapOn } from './support/tap';
+
+const { FARM_KML } = createRequire(import.meta.url)('../mobile/test/kmlFiles');
 
 const test = withTerrain(writeRidge);
 
@@ -15,6 +19,8 @@ const PADDOCKS = Array.from({ length: 10 }, (_, index) => ({
   name: `Paddock ${index + 1}`,
   corners: square(100, offset((index % 4) * 110 - 230, 110 - Math.floor(index / 4) * 110)),
 }));
+
+const POND = offset(100, 50);
 
 const KEYBOARD_PX = 300;
 
@@ -27,7 +33,9 @@ for (const viewport of [
   test.describe(`${viewport.width} x ${viewport.height}`, () => {
     test.use({ viewport });
 
-    test('walk, draw, file, undo, import, check the weather and share', async ({ freshPhone: phone }, info) => {
+    test('walk, mend, draw, file, undo, import, check the weather, share and back up', async ({
+      freshPhone: phone,
+    }, info) => {
       test.slow();
       let steps = 0;
       async function look(name) {
@@ -38,6 +46,7 @@ for (const viewport of [
       await expect(phone.button('Sign in')).toBeVisible();
       await look('sign-in');
       await phone.signUp();
+      await expect(phone.text('No imagery yet')).toBeVisible();
       await look('first map');
 
       await test.step('walk a boundary of 200 m by 100 m, with a pause and a kill', async () => {
@@ -76,7 +85,26 @@ for (const viewport of [
         await phone.press('Choose');
         await phone.press('Save');
         await expect(phone.button('Save')).toBeHidden();
+        await expect(phone.page.getByTestId('shown-label')).toContainText('Boundary');
         await look('saved');
+      });
+
+      await test.step('cut a pond out of it', async () => {
+        await phone.press('Dismiss notice');
+        await goTo(phone, POND);
+        await tapPlaces(phone, [offset(160, 50)], POND);
+        await phone.press('Edit shape');
+        await expect(phone.button('Cut out')).toBeEnabled();
+        await look('editing');
+        await phone.press('Cut out');
+        await tapPlaces(phone, square(70, POND), POND);
+        await look('cutting out');
+        await phone.press('Done');
+        await phone.press('Finish');
+        await expect(pill(phone, 'After')).toHaveAccessibleName(/^After 1\.[5-9]\d ha/);
+        await look('before and after');
+        await phone.press('Save');
+        await tapOn(snackbar(phone, 'Changed the shape').getByRole('button', { name: 'Dismiss' }));
       });
 
       await test.step('draw ten paddocks, which name themselves after the first', async () => {
@@ -138,7 +166,7 @@ for (const viewport of [
         await phone.press('Layers');
         await expect(phone.page.getByRole('switch', { name: 'Soils' })).toBeChecked();
         await look('layers');
-        await phone.page.keyboard.press('Escape');
+        await phone.press('Close');
         await look('sheet');
       });
 
@@ -166,7 +194,19 @@ for (const viewport of [
         await phone.press('Back');
         await phone.press('Actions for Silva');
         await phone.press('Share');
+        await look('share');
         expect((await downloadKml(phone)).placemarks).toHaveLength(11);
+      });
+
+      await test.step('import a client’s boundaries, and back up', async () => {
+        await startImport(phone, { name: 'Costa.kml', buffer: Buffer.from(FARM_KML) });
+        await expect(phone.text('5.91 ha').last()).toBeVisible();
+        await look('imported');
+        await phone.press('Show on map');
+        await phone.openTab('Settings');
+        await downloadBackup(phone);
+        await expect(phone.text('14 measurements, 1 GeoPDF')).toBeVisible();
+        await look('backed up');
       });
     });
   });
