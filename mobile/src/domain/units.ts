@@ -19,16 +19,19 @@ export const AREA_UNITS = {
 /** The unit of speed, and its size in m/s. */
 export const SPEED_UNITS = { metric: { name: 'm/s', size: 1 }, imperial: { name: 'mph', size: 0.44704 } } as const;
 
+/** Always with the digits 0 to 9. Hermes on iOS ignores `numberingSystem`, so there a locale with others gets English. */
+function createNumberFormat(decimals: number): Intl.NumberFormat {
+  const options = { numberingSystem: 'latn', minimumFractionDigits: decimals, maximumFractionDigits: decimals };
+  const local = new Intl.NumberFormat(undefined, options);
+  return local.format(1).includes('1') ? local : new Intl.NumberFormat('en', options);
+}
+
 /** By the number of decimals. Making a format costs far more than using one. */
 const numberFormats: Intl.NumberFormat[] = [];
 
 /** As the device's locale writes numbers: 202,600.5 in English and 202.600,5 in Brazil. For people, not for files. */
 export function formatNumber(value: number, decimals = 0): string {
-  const format = (numberFormats[decimals] ??= new Intl.NumberFormat(undefined, {
-    numberingSystem: 'latn',
-    minimumFractionDigits: decimals,
-    maximumFractionDigits: decimals,
-  }));
+  const format = (numberFormats[decimals] ??= createNumberFormat(decimals));
   // Rounded here, since platforms round halves differently. Adding 0 turns -0 into 0.
   return format.format(Number(value.toFixed(decimals)) + 0);
 }
