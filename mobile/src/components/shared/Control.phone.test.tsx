@@ -23,9 +23,13 @@ beforeEach(() => {
   render(<Panel onUndo={onUndo} />);
 });
 
-function tap(label, timestamp, pageX = 100) {
+function touch(timestamp, pageX = 100) {
   const nativeEvent = { pageX, pageY: 500, timestamp };
   expect(screen.getByTestId('window').props.onStartShouldSetResponderCapture({ nativeEvent })).toBe(false);
+}
+
+function tap(label, timestamp, pageX) {
+  touch(timestamp, pageX);
   fireEvent.press(screen.getByLabelText(label));
 }
 
@@ -48,4 +52,30 @@ test('a screen reader’s actions, which come with no touch, always count', () =
   tap('Pause', 1000);
   fireEvent.press(screen.getByLabelText('Resume'));
   expect(screen.queryByLabelText('Resume')).toBeNull();
+});
+
+describe('a second touch that nothing has taken for a tap', () => {
+  beforeEach(() => {
+    jest.useFakeTimers();
+    tap('Pause', 1000);
+    touch(1200);
+  });
+  afterEach(() => jest.useRealTimers());
+
+  function resumesAfter(waitMs) {
+    jest.advanceTimersByTime(waitMs);
+    fireEvent.press(screen.getByLabelText('Resume'));
+    return screen.queryByLabelText('Resume') === null;
+  }
+
+  test.each(['touchEnd', 'touchCancel'])('does not swallow a screen reader’s action long after its %s', (ending) => {
+    fireEvent(screen.getByTestId('window'), ending);
+    expect(resumesAfter(3000)).toBe(true);
+  });
+
+  test('is still ignored if a busy app hears late of its end, and a native view later of its tap', () => {
+    jest.advanceTimersByTime(3000);
+    fireEvent(screen.getByTestId('window'), 'touchEnd');
+    expect(resumesAfter(450)).toBe(false);
+  });
 });
