@@ -1,13 +1,14 @@
 // What the header and the footer do only on a phone.
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Platform, Text } from 'react-native';
 import { DraftProvider } from '@/contexts/DraftContext';
 import { MapAimProvider, useOfferAim } from '@/contexts/MapAimContext';
-import { MapToolProvider } from '@/contexts/MapToolContext';
+import { MapToolProvider, useMapTool } from '@/contexts/MapToolContext';
 import { editDraft, openTool } from '@/services/measuring/drafts';
 import { draftState } from '@/services/measuring/draftStore';
 import { LeaveButton } from '../Header/LeaveButton';
 import { AddPointButton } from './AddPointButton';
+import { SelectionButtons } from './SelectionButtons';
 
 const mockPhone = { account: '', signal: { fix: null, weak: false } };
 jest.mock('expo-task-manager', () => ({}));
@@ -23,6 +24,12 @@ function FollowingMap() {
   return null;
 }
 
+function FirstVertex() {
+  const { selection, sketch, actions } = useMapTool();
+  if (selection) return <SelectionButtons selection={selection} />;
+  return <Text onPress={() => actions.tapVertex({ ring: sketch.open, index: 0 })}>Vertex 1</Text>;
+}
+
 async function openDrawing(signal) {
   Object.assign(mockPhone, { account: `${Math.random()}@farm.test`, signal });
   render(
@@ -32,6 +39,7 @@ async function openDrawing(signal) {
           <LeaveButton />
           <FollowingMap />
           <AddPointButton />
+          <FirstVertex />
         </MapAimProvider>
       </MapToolProvider>
     </DraftProvider>,
@@ -50,7 +58,7 @@ test.each([
   expect(draftState().draft.sketch.parts[0].outline).toMatchObject(points);
 });
 
-test('Android’s back button closes an unused tool, and never discards a draft', async () => {
+test('Android’s back button closes an unused tool, deselects a point, and never discards a draft', async () => {
   const listeners = new Set();
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
     listeners.add(listener);
@@ -63,6 +71,8 @@ test('Android’s back button closes an unused tool, and never discards a draft'
 
   await act(() => openTool('manual'));
   await act(() => editDraft({ type: 'addCorner', point: { ...FIX, t: null, afterGap: false } }));
+  fireEvent.press(screen.getByText('Vertex 1'));
   await goBack();
+  expect(screen.queryByRole('button', { name: 'Deselect' }) === null).toBe(Platform.OS === 'android');
   expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
 });

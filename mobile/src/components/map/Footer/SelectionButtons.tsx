@@ -1,6 +1,7 @@
 import { IconButton } from '@/components/shared/IconButton';
 import { useMapTool } from '@/contexts/MapToolContext';
 import { countBetween, type Selection } from '@/domain/draft/selection';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { FooterButton, FooterRow } from './FooterRow';
 
 /** What can be done with one selected point, or with the stretch between two. */
@@ -10,9 +11,11 @@ export function SelectionButtons({ selection }: { selection: Selection }) {
     actions: { edit, select },
   } = useMapTool();
   const { ring, indexes, outer } = selection;
+  const deselect = () => select(null);
+  useAndroidBack(deselect);
   return (
     <FooterRow>
-      <IconButton icon="arrow-back" label="Deselect" onPress={() => select(null)} />
+      <IconButton icon="arrow-back" label="Deselect" onPress={deselect} />
       {indexes.length === 1 ? (
         <>
           <FooterButton label="Remove vertex" onPress={() => edit({ type: 'remove', ring, index: indexes[0]! })} />
