@@ -1,4 +1,5 @@
 import { Question } from '@/components/modals/Question';
+import { SheetStack } from '@/components/modals/SheetStack';
 import { useDraft } from '@/contexts/DraftContext';
 import { isBlank } from '@/domain/draft/draft';
 import { choicesFor } from '@/domain/draft/finish';
@@ -27,18 +28,23 @@ export function FinishButton() {
         disabled={draft.tool === 'gps' && isBlank(draft)}
         onPress={() => finish()}
       />
-      {result?.problem && (
-        <Question
-          title={result.problem.message}
-          text="A walk that doubles back on itself, or goes round a very narrow strip, encloses too little to be trusted."
-          answers={[
-            ...(draft.tool === 'gps' ? [{ label: 'Go on recording', onPress: goOn }] : []),
-            ...choicesFor(result).map((kind) => ({ ...KEEP_AS[kind], onPress: () => finish(kind) })),
-          ]}
-          onCancel={cancel}
-        />
+      {result && (
+        <SheetStack>
+          {result.problem ? (
+            <Question
+              title={result.problem.message}
+              text="A walk that doubles back on itself, or goes round a very narrow strip, encloses too little to be trusted."
+              answers={[
+                ...(draft.tool === 'gps' ? [{ label: 'Go on recording', onPress: goOn }] : []),
+                ...choicesFor(result).map((kind) => ({ ...KEEP_AS[kind], onPress: () => finish(kind) })),
+              ]}
+              onCancel={cancel}
+            />
+          ) : (
+            <Save draft={draft} result={result} onCancel={cancel} />
+          )}
+        </SheetStack>
       )}
-      {result && !result.problem && <Save draft={draft} result={result} onCancel={cancel} />}
     </>
   );
 }
