@@ -14,14 +14,15 @@ export function emptyOutbox(): void {
 export async function shareFile({ name, mimeType, uti, compose }: OutgoingFile): Promise<void> {
   emptyOutbox();
   // A new address each time, so that an app which was given one export can never read a later one of the same name.
-  const file = new File(outbox(), randomUUID(), name);
+  const folder = new Directory(outbox(), randomUUID());
+  const file = new File(folder, name);
   file.create({ intermediates: true });
   const handle = file.open();
   try {
     await compose((piece) => handle.writeBytes(typeof piece === 'string' ? new TextEncoder().encode(piece) : piece));
   } catch (error) {
-    // Half a file may be what filled the disk.
-    emptyOutbox();
+    // Half a file may be what filled the disk. The outbox may hold a later share by now.
+    if (folder.exists) folder.delete();
     throw error;
   } finally {
     handle.close();

@@ -124,6 +124,18 @@ describe('a vertex that was saved with no height', () => {
     ]);
   });
 
+  test('is waited for by a cancelled share, whose end leaves the next share its file', async () => {
+    const cancelling = new AbortController();
+    elevationsAt.mockImplementationOnce(async () => {
+      cancelling.abort();
+      await share(await addMeasurement(ANA, { name: 'Next' }));
+      return [null];
+    });
+    const request = { account: ANA, ids: [await folderOf('manual')], units: 'metric', signal: cancelling.signal };
+    await expect(shareKml(request)).rejects.toThrow('called off');
+    expect(sharedPlacemarks()).toMatchObject([{ name: 'Next' }]);
+  });
+
   test('holds up a share once, for 4 s, when the connection stalls', async () => {
     const folder = await folderOf('manual', 'manual');
     jest.useFakeTimers({ advanceTimers: true, doNotFake: ['setImmediate', 'nextTick'] });
