@@ -1,9 +1,16 @@
 import { randomUUID } from 'expo-crypto';
 import type { DocumentPickerAsset } from 'expo-document-picker';
-import { File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { copyAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import type { ByteSource } from '@/types/files';
+
+const inbox = () => new Directory(Paths.cache, 'inbox');
+
+/** Removes the copy, which may be a whole backup, that a killed import left. Call it only before any import begins. */
+export async function emptyInbox(): Promise<void> {
+  if (inbox().exists) inbox().delete();
+}
 
 export function releaseCopy(uri: string): void {
   const copy = new File(uri);
@@ -12,11 +19,12 @@ export function releaseCopy(uri: string): void {
 
 /** iOS hands over a temporary copy. Android hands over the user's own file, which may be a stream with no ranges. */
 export async function takeCopy({ uri }: DocumentPickerAsset): Promise<string> {
-  if (Platform.OS === 'ios') return uri;
-  const to = new File(Paths.cache, `picked-${randomUUID()}`).uri;
+  const to = new File(inbox(), randomUUID()).uri;
   try {
+    inbox().create({ idempotent: true });
+    if (Platform.OS === 'ios') await new File(uri).move(new File(to));
     // `File.copy` takes a provider's stream, as from a network share or an archive, for an empty file.
-    await copyAsync({ from: uri, to });
+    else await copyAsync({ from: uri, to });
     return to;
   } catch (error) {
     releaseCopy(to);

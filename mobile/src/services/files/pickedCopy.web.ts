@@ -5,6 +5,8 @@ import { blobSource } from '@/utils/blobSource';
 /** A browser reads the user's own file by range, through the address that the picker made for it. */
 export const takeCopy = async ({ uri }: DocumentPickerAsset): Promise<string> => uri;
 
+export async function emptyInbox(): Promise<void> {}
+
 export const releaseCopy = (uri: string): void => URL.revokeObjectURL(uri);
 
 export const dropPicked = ({ uri }: DocumentPickerAsset): void => releaseCopy(uri);
