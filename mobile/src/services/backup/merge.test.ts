@@ -6,7 +6,7 @@ import { read } from '@/services/storage/database';
 import { saveNotes } from '@/services/storage/library/measurements';
 import { createFolder } from '@/services/storage/library/nodes';
 import { deleteNodes, moveNodes, renameNode } from '@/services/storage/library/operations';
-import { undoOperation } from '@/services/storage/library/undo';
+import { readUndoOffers, undoOperation } from '@/services/storage/library/undo';
 import { readSettings, writeSettings } from '@/services/storage/settings';
 
 jest.mock('@/services/geopdf/files', () => require('@test/memoryMaps'));
@@ -26,6 +26,9 @@ const idOf = async (account, name) =>
   (await read((sql) => sql.first('SELECT id FROM nodes WHERE account = ? AND name = ?', [account, name]))).id;
 const deletions = (account) =>
   read((sql) => sql.all("SELECT id FROM operations WHERE account = ? AND kind = 'delete'", [account]));
+async function undoAll(account) {
+  for (const { id } of await read((sql) => readUndoOffers(sql, account))) await undoOperation(account, id);
+}
 const later = () => new Promise((resolve) => setTimeout(resolve, 3));
 
 let phone, tablet, ids, file;
@@ -91,6 +94,34 @@ test('what was just deleted comes back once, and its Undo is no longer offered',
   await deleteNodes(phone, [ids.Silva]);
   await restore(phone, file);
   expect([await everythingOf(phone), await deletions(phone)]).toEqual([before, []]);
+});
+
+test('the Undo of a move does not give a twin to what was then deleted and restored', async () => {
+  const before = await everythingOf(phone);
+  await moveNodes(phone, [ids.North], ids.Silva);
+  await deleteNodes(phone, [ids.Silva]);
+  expect(await restore(phone, file)).toEqual(['Added 2 folders, 2 measurements']);
+  await undoAll(phone);
+  expect(await everythingOf(phone)).toEqual(before);
+});
+
+test('a new plot that was deleted before its client returns to the restored client', async () => {
+  await deleteNodes(phone, [await addMeasurement(phone, { name: 'New', areaM2: 3, folderId: ids.Silva })]);
+  await deleteNodes(phone, [ids.Silva]);
+  await restore(phone, file);
+  await undoAll(phone);
+  expect((await listed(phone)).filter((line) => !line.includes('/'))).toEqual(['Silva 123']);
+});
+
+test('a later version from the backup ends the offers to undo an edit or a rename of that row', async () => {
+  await editMeasurement(phone, ids.North, { areaM2: 90 });
+  await renameNode(phone, ids.North, 'Top');
+  await restore(tablet, await backUp(phone));
+  await later();
+  await editMeasurement(tablet, await idOf(tablet, 'Top'), { areaM2: 80 });
+  await restore(phone, await backUp(tablet));
+  await undoAll(phone);
+  expect(await everythingOf(phone)).toEqual(await everythingOf(tablet));
 });
 
 test('an Undo that holds more than the backup stays, and the twins that it makes are all backed up', async () => {

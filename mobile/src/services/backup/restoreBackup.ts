@@ -8,8 +8,9 @@ import { listStoredMaps, moveStoredMap } from '@/services/geopdf/files';
 import { whileImporting } from '@/services/geopdf/sweep';
 import { read, storedChanges, write, type Sql } from '@/services/storage/database';
 import { readLocalRows } from '@/services/storage/library/origins';
-import { expireOperation } from '@/services/storage/library/undo';
+import { expireOperation, undoHeldDeletions } from '@/services/storage/library/undo';
 import { adoptSettings } from '@/services/storage/settings';
+import { batches } from '@/utils/batches';
 import { createProgress, type Advance } from '@/utils/progress';
 import { sumOf } from '@/utils/sumOf';
 import { writeMapFile } from './mapFiles';
@@ -33,13 +34,21 @@ async function findWantedMaps({ geoPdfFiles }: Backup, { geoPdfs }: MergePlan) {
     .filter(({ id, files }) => files.length > 0 && !stored.has(id));
 }
 
+/** Storing a tile in a browser is mostly waiting. */
+const FILES_AT_ONCE = 16;
+
 async function unzipMap(id: string, files: ZipEntry[], advance: Advance): Promise<void> {
-  for (const file of files) {
+  async function unzip(file: ZipEntry) {
     await advance(FILE_WORK);
     await writeMapFile(id, {
       ...file,
       read: (take) => file.read((bytes) => advance(bytes.length).then(() => take(bytes))),
     });
+  }
+  for (const batch of batches(files, FILES_AT_ONCE)) {
+    const writes = batch.map(unzip);
+    // A failure waits for the rest, or they would land after the sweep.
+    await Promise.all(writes).finally(() => Promise.allSettled(writes));
   }
 }
 
@@ -63,7 +72,8 @@ export async function restoreBackup(
     const plan = await write([], async (sql) => {
       // Planned afresh, since unzipping may have taken minutes.
       const fresh = await makePlan(sql);
-      await storeRecords(sql, account, backup, fresh, advance);
+      const undone = await undoHeldDeletions(sql, account, fresh.redundantUndos);
+      await storeRecords(sql, account, backup, undone ? await makePlan(sql) : fresh, advance);
       onProgress(1);
       return fresh;
     });

@@ -8,6 +8,7 @@ import { unpackPoint } from '@/domain/packedPoint';
 import { insertGeoPdfRow } from '@/services/geopdf/records';
 import type { Sql } from '@/services/storage/database';
 import { insertNodes, nameColumns } from '@/services/storage/library/nodes';
+import { withdrawChanges } from '@/services/storage/library/offers';
 import { writeOrigins } from '@/services/storage/library/origins';
 import { attachMeasurements, sizeOf } from '@/services/storage/library/shapeRows';
 import { countOut } from '@/services/storage/library/totals';
@@ -16,6 +17,9 @@ import { adoptPreference } from '@/services/storage/preferences';
 import { writeShapes } from '@/services/storage/shapes';
 import type { Advance } from '@/utils/progress';
 import { sumOf } from '@/utils/sumOf';
+
+const outdatedOf = (rows: { id: string; outcome: string }[]) =>
+  idsOf(rows.filter(({ outcome }) => outcome === 'update'));
 
 const unpackShape = ({ parts, ...summary }: BackupShape) => ({
   ...summary,
@@ -34,7 +38,7 @@ async function storeMeasurements(sql: Sql, account: string, planned: MergePlan['
   });
   if (rows.length === 0) return;
   // An updated measurement is made anew, under its own id and in its own folder.
-  const outdated = idsOf(rows.filter(({ outcome }) => outcome === 'update'));
+  const outdated = outdatedOf(rows);
   await countOut(sql, outdated);
   await sql.run('DELETE FROM nodes WHERE id IN (SELECT value FROM json_each(?))', [JSON.stringify(outdated)]);
   await insertNodes(sql, account, rows);
@@ -73,5 +77,6 @@ export async function storeRecords(sql: Sql, account: string, backup: Backup, pl
     await advance(sumOf(planned, shapeWork));
   });
   await storeGeoPdfs(sql, account, plan.geoPdfs);
+  await withdrawChanges(sql, outdatedOf([...plan.measurements, ...plan.geoPdfs]));
   if (backup.index.sortOrder) await adoptPreference(sql, account, 'sortOrder', backup.index.sortOrder);
 }
