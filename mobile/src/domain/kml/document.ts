@@ -3,6 +3,7 @@ import { factsOf } from '@/domain/measurementFacts';
 import { formatHeadline, formatNumber, formatSmallArea, type Units } from '@/domain/units';
 import type { Measurement } from '@/types/measurement';
 import type { Part } from '@/types/shape';
+import { sumOf } from '@/utils/sumOf';
 import { extendedData, SCHEMA } from './dataFields';
 import { kmlGeometry, type Vertex } from './geometry';
 import { escapeDescription, escapeMarkup } from './text';
@@ -19,10 +20,10 @@ const nameTag = (name: string) => `<name>${escapeMarkup(name)}</name>`;
 const REPLACED = 'The recorded lines cross or touch, so this shape is the ground that the area counts.';
 
 /** KML has no way to write that a height is unknown. */
-function unknownHeights(points: Vertex[]): string {
-  const count = points.filter(({ elevM }) => typeof elevM !== 'number').length;
+function unknownHeights(paths: Vertex[][]): string {
+  const count = sumOf(paths, (path) => path.filter(({ elevM }) => typeof elevM !== 'number').length);
   if (count === 0) return '';
-  if (count === points.length) return 'No heights are known: 0 stands in for them.';
+  if (count === sumOf(paths, ({ length }) => length)) return 'No heights are known: 0 stands in for them.';
   return `The height of ${formatNumber(count)} of the points is not known: 0 stands in for it.`;
 }
 
@@ -35,7 +36,7 @@ function placemark(measurement: Filed, parts: Part[], units: Units): string {
   const paragraphs = [
     [size, ...factsOf(measurement, units).map(({ label, value }) => `${label}: ${value}`)].join('\n'),
     geometry.asRecorded ? '' : REPLACED,
-    unknownHeights(geometry.paths.flat()),
+    unknownHeights(geometry.paths),
     notes,
   ];
   const description = `<description>${escapeDescription(paragraphs.filter(Boolean).join('\n\n'))}</description>`;

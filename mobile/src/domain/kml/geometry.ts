@@ -19,7 +19,7 @@ const ON_GROUND = '<tessellate>1</tessellate><altitudeMode>clampToGround</altitu
 const DECIMALS = 12;
 
 const tuple = ({ lat, lon, elevM }: Vertex) =>
-  `${lonNear(lon).toFixed(DECIMALS)},${lat.toFixed(DECIMALS)},${elevM?.toFixed(2) ?? 0}`;
+  `${lonNear(lon).toFixed(DECIMALS)},${lat.toFixed(DECIMALS)},${Math.round((elevM ?? 0) * 100) / 100}`;
 
 /** Joined a run at a time, so that a long walk's many small texts are freed young. */
 const RUN = 1000;
@@ -42,12 +42,25 @@ function linearRing(vertices: Vertex[], reversed: boolean): string {
   return `<LinearRing>${coordinates(reversed ? closed.reverse() : closed)}</LinearRing>`;
 }
 
+/** By the shoelace formula in degrees, as a GIS judges it. Round a pole, the direction of travel decides. */
+function isClockwise(ring: LatLon[]): boolean {
+  const first = ring[0]!;
+  let last = ring.at(-1)!;
+  let beneath = 0;
+  let eastwardDeg = 0;
+  ring.forEach((next) => {
+    const stepDeg = lonNear(next.lon - last.lon);
+    beneath += stepDeg * (last.lat + next.lat - 2 * first.lat);
+    eastwardDeg += stepDeg;
+    last = next;
+  });
+  return Math.abs(eastwardDeg) > 180 ? eastwardDeg * first.lat < 0 : beneath > 0;
+}
+
 /** The outer ring runs anticlockwise, and holes clockwise. */
-function polygon({ outer, holes }: Patch, outerAreaM2 = ringOf(outer).signedAreaM2): string {
-  const inner = holes.map(
-    (hole) => `<innerBoundaryIs>${linearRing(hole, ringOf(hole).signedAreaM2 > 0)}</innerBoundaryIs>`,
-  );
-  return `<Polygon>${ON_GROUND}<outerBoundaryIs>${linearRing(outer, outerAreaM2 < 0)}</outerBoundaryIs>${inner.join('')}</Polygon>`;
+function polygon({ outer, holes }: Patch): string {
+  const inner = holes.map((hole) => `<innerBoundaryIs>${linearRing(hole, !isClockwise(hole))}</innerBoundaryIs>`);
+  return `<Polygon>${ON_GROUND}<outerBoundaryIs>${linearRing(outer, isClockwise(outer))}</outerBoundaryIs>${inner.join('')}</Polygon>`;
 }
 
 const lineString = (vertices: Vertex[]) => `<LineString>${ON_GROUND}${coordinates(vertices)}</LineString>`;
@@ -69,9 +82,9 @@ export function kmlGeometry({ kind, figures }: Measurement, parts: Part[]): Geom
 
   if (rings.length === 1) {
     const outer = rings[0]!;
-    const { signedAreaM2 } = ringOf(outer);
-    if (!figures.selfCrossing || Math.abs(Math.abs(signedAreaM2) - figures.areaM2) <= AREA_TOLERANCE * figures.areaM2)
-      return { xml: polygon({ outer, holes: [] }, signedAreaM2), paths: rings, asRecorded: true };
+    const offM2 = figures.selfCrossing ? Math.abs(ringOf(outer).signedAreaM2) - figures.areaM2 : 0;
+    if (Math.abs(offM2) <= AREA_TOLERANCE * figures.areaM2)
+      return { xml: polygon({ outer, holes: [] }), paths: rings, asRecorded: true };
   }
   const ground = validOnFlatMap(measure(kind, parts).ground);
   const paths = ground.flatMap(bordersOf);
