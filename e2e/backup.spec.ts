@@ -25,6 +25,8 @@ async function colourInTheMap({ page }: Phone) {
   return [...(await sharp(picture).removeAlpha().raw().toBuffer())].map((value) => Math.round(value / 255));
 }
 
+const filesOf = async (phone: Phone) => (await storedMaps(phone)).map((names) => names.sort());
+
 const valuesOf = (phone: Phone, account: string) =>
   withStorage(phone, (storage) => storage.storedValues(account), ['@test/storedValues']);
 
@@ -67,7 +69,7 @@ test('a second browser restores a backup, and shows the same totals, shapes and 
   await pickBackup(newPhone, file.path);
   await closeReport(newPhone, 'Added 10 folders, 13 measurements, 1 GeoPDF');
   await expect(newPhone.page.getByTestId('library-row')).toHaveText(rows);
-  expect(await storedMaps(newPhone)).toEqual(await storedMaps(phone));
+  expect(await filesOf(newPhone)).toEqual(await filesOf(phone));
   await act(newPhone, 'Soil', 'Show on map');
   await expect.poll(() => colourInTheMap(newPhone)).toEqual([0, 0, 1]);
 
