@@ -6,7 +6,7 @@ export const TILE_LIFE_S = 24 * 3600;
 const MAX_BYTES = 64 * 2 ** 20;
 const ENTRY_BYTES = 512;
 
-export interface TileCache<T> {
+interface TileCache<T> {
   read(tile: TileId): Promise<T>;
   has(tile: TileId): boolean;
 }

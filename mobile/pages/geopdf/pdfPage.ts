@@ -41,7 +41,7 @@ const OPTIONS = {
   verbosity: 0,
 };
 
-export interface OpenPage {
+interface OpenPage {
   page: PDFPageProxy;
   /** Its own, since only ending a worker frees its memory at once. */
   worker: Worker;

@@ -14,7 +14,7 @@ import { useProvided } from './useProvided';
 
 export type { Entry };
 
-export type Session =
+type Session =
   | { status: 'loading' }
   /** The device's database could not be opened, so nobody can say who is signed in. */
   | { status: 'unreadable'; error: unknown }

@@ -12,7 +12,7 @@ const ROWS_SOUTHWARDS = 0;
 const ROWS_NORTHWARDS = 64;
 const UNIT_HOUR = 1;
 
-export interface GribField {
+interface GribField {
   /** Discipline, category and number, as in "0.2.22". */
   parameter: string;
   /** Surface type and value, as in "103:10". */

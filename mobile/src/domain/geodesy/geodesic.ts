@@ -23,7 +23,7 @@ export function radiiAt(sinLat: number): { northM: number; eastM: number } {
   return { northM: (eastM * (1 - E2)) / w2, eastM };
 }
 
-export interface Edge {
+interface Edge {
   lengthM: number;
   /** Between the edge and the equator; positive for an eastward edge in the north. */
   beneathM2: number;

@@ -35,7 +35,7 @@ interface Sums {
   fromLast: XY;
 }
 
-export interface AreaError {
+interface AreaError {
   add(point: Point): void;
   /** One that starts from the same points, and that further points can be added to without changing this one. */
   copy(): AreaError;

@@ -2,7 +2,7 @@ import { identityKey } from '@/domain/library/keys';
 import { isShortened, nameIn } from './labels';
 import type { KmlFolder } from './placemarks';
 
-export interface NewFolder {
+interface NewFolder {
   id: string;
   name: string;
   folderId: string | null;

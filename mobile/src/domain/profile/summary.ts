@@ -10,7 +10,7 @@ export interface ProfileSample {
   elevM: number | null;
 }
 
-export type KnownSample = ProfileSample & { elevM: number };
+type KnownSample = ProfileSample & { elevM: number };
 
 export interface ProfileSummary {
   minM: number;

@@ -2,7 +2,7 @@ import type { Fix, Point } from '@/types/measurement';
 
 const WORST_ACCURACY_M = 20;
 
-export interface GoodFix extends Fix {
+interface GoodFix extends Fix {
   accuracyM: number;
 }
 

@@ -21,7 +21,7 @@ const CORNER_PASSES = 2;
 /** An accuracy is the radius that holds 68 % of errors, which is this many times their median. */
 const ACCURACY_PER_MEDIAN = 1.28;
 
-export interface SmoothPath {
+interface SmoothPath {
   /** Where the user was at each fix. It is `places` itself when they show no jitter. */
   path: XY[];
   standing: boolean[];

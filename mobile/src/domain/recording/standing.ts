@@ -16,7 +16,7 @@ const FROZEN_MS = 10_000;
 const HOP_PER_ACCURACY = 1.5;
 
 /** How a heavily smoothed copy of the track moves, from one fix to the next. */
-export interface Motion {
+interface Motion {
   intervalS: number;
   /** The median accuracy. */
   accuracyM: number;

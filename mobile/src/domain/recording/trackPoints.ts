@@ -17,7 +17,7 @@ const LOST_FIXES = 10;
 /** A gap over which the user moved less than this hid nothing: some phones fall silent when standing. */
 const LEAST_GAP_M = 10;
 
-export interface TrackPoints extends Screening {
+interface TrackPoints extends Screening {
   points: Point[];
   /** The index of each point's fix. */
   sources: number[];

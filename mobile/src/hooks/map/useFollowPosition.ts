@@ -12,7 +12,7 @@ const EDGE_PX = 88;
 const PATIENCE_MS = 10_000;
 
 /** Where the map keeps a user who moves: under the crosshair, anywhere in view, or nowhere in particular. */
-export type Keeping = 'centred' | 'inView' | 'loose';
+type Keeping = 'centred' | 'inView' | 'loose';
 
 /** Brings the user into view at Recentre, at Start and from the world map, and keeps them there until they pan away. */
 export function useFollowPosition(map: MapControl | null, position: LatLon | null, keeping: Keeping) {

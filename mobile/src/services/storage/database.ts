@@ -10,7 +10,7 @@ import type { Sql } from './sql';
 export type { Sql };
 
 /** What a write can outdate, and the first part of the query keys that show it. */
-export type Topic = 'library' | 'settings';
+type Topic = 'library' | 'settings';
 
 export const storedChanges = createSignal<Topic>();
 
