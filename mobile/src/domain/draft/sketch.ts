@@ -67,7 +67,8 @@ const inverseOf = (parts: Part[], { ring, index, count, points }: Splice): Splic
 
 function spliced(parts: Part[], { ring, index, count, points }: Splice): Part[] {
   const before = ringAt(parts, ring);
-  return withRing(parts, ring, before.slice(0, index).concat(points, before.slice(index + count)));
+  const head = index === before.length ? before : before.slice(0, index);
+  return withRing(parts, ring, head.concat(points, before.slice(index + count)));
 }
 
 export const withStep = ({ parts, steps }: Sketch, step: Step): Sketch => ({
