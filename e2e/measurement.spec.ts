@@ -35,7 +35,7 @@ test("the detail states a walk's figures and heights, in either units", async ({
   const facts = [
     'Perimeter 1.60 km',
     'Points 4',
-    'Bridged gaps 400.0 m',
+    'Not walked 400.0 m',
     'Method GPS',
     'Created 6 Jan 2027',
     'Folder Library',

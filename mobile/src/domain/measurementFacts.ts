@@ -27,7 +27,7 @@ export function factsOf({ figures, method, createdAt }: Measurement, units: Unit
     ...cutoutFacts(figures, units),
     { label: 'Perimeter', value: length(perimeterM) },
     { label: 'Points', value: formatNumber(pointCount) },
-    { label: 'Bridged gaps', value: length(bridgedM) },
+    { label: 'Not walked', value: length(bridgedM) },
     { label: 'Closing edge', value: method === 'gps' || method === 'gpsEdited' ? length(closingM) : '' },
     { label: 'Method', value: METHOD_NAMES[method] },
     { label: 'Created', value: formatDate(createdAt) },

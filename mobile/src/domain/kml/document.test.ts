@@ -133,7 +133,7 @@ describe('text', () => {
     const figures = { ...measurementOf('area', points).figures, areaUncertaintyM2: 1800 };
     const { description } = await exported('area', points, { figures, method: 'gps' });
     expect(description).toMatch(
-      /^Area: 1.00 ha ± 0.18 ha .*Bridged gaps: 100.0 m<br>Closing edge: 100.0 m<br>Method: GPS/,
+      /^Area: 1.00 ha ± 0.18 ha .*Not walked: 100.0 m<br>Closing edge: 100.0 m<br>Method: GPS/,
     );
   });
 
