@@ -81,15 +81,17 @@ function nextCutout({ parts }: Sketch, part: number): RingRef {
   return { part, ring: free + 1 };
 }
 
-/** In a shape of several parts, the cut-out goes to the first part that it takes ground from. */
+/** In a shape of several parts, each part that the cut-out takes ground from gets a copy of it. */
 function withCutoutClosed(sketch: Sketch): Sketch {
   const { parts, open } = sketch;
   const points = openRing(sketch);
   const candidates =
     parts.length > 1 ? parts.map((_, part) => (part === open.part ? open : nextCutout(sketch, part))) : [];
-  const home = candidates.find((ring) => cutoutRemoves(withRing(parts, ring, points), ring) !== 'nothing') ?? open;
-  const moving = home === open ? [] : [emptying(sketch, open), { ring: home, index: 0, count: 0, points }];
-  return withSplices(sketch, moving, 'ring', { part: home.part, ring: 0 });
+  const homes = candidates.filter((ring) => cutoutRemoves(withRing(parts, ring, points), ring) !== 'nothing');
+  const copies = homes.filter((ring) => ring !== open).map((ring) => ({ ring, index: 0, count: 0, points }));
+  const stays = homes.length === 0 || homes.includes(open);
+  const outline = { part: (homes[0] ?? open).part, ring: 0 };
+  return withSplices(sketch, stays ? copies : [emptying(sketch, open), ...copies], 'ring', outline);
 }
 
 /** Returns the same sketch if the edit changes nothing. */

@@ -26,9 +26,10 @@ test.each([
   [[], null],
   [square(20, 500), expect.stringContaining('removes nothing')],
   [square(300, -100), expect.stringContaining('removes the whole area')],
-])('Done closes cut-out %#, and says if it removes nothing or everything', (places, message) => {
+])('Done and Finish close cut-out %#, and say if it removes nothing or everything', (places, message) => {
   const { draft, report } = cutoutDone(cutting(FIELD, places), 0);
   expect([isCutting(draft.sketch), report]).toEqual([false, message]);
+  expect(resultOf(cutting(FIELD, places)).cutoutWarning).toEqual(message);
 });
 
 test('a cut-out of two points stays open at Done and at Finish', () => {
@@ -44,12 +45,16 @@ test('Finish closes an open cut-out and refuses an area with nothing left, and a
   expect(resultOf(cutting(FIELD, square(300, -100))).problem.reason).toBe('allCutOut');
 });
 
-test('in a shape of two parts, a cut-out goes to the part that it lies in', () => {
+test.each([
+  ['the part that it lies in', square(20, 210), 19_600],
+  ['both if it lies across them', square(140, 80), 19_200],
+])('in a shape of two parts, a cut-out takes ground from %s', (_, places, areaM2) => {
   const parts = [...onePart(square(100)), ...onePart(square(100, 200))];
   const copy = draftToEdit('draft', { kind: 'area', method: 'imported' }, parts);
-  const { draft, report } = cutoutDone(cutting(copy, square(20, 210)), 0);
+  const { draft, report } = cutoutDone(cutting(copy, places), 0);
   expect(report).toBeNull();
-  expect(resultOf(draft)).toMatchObject({ method: 'imported', figures: { areaM2: expect.closeTo(19_600, 0) } });
+  expect(resultOf(draft)).toMatchObject({ method: 'imported', figures: { areaM2: expect.closeTo(areaM2, 0) } });
+  expect(resultOf(after(draft, { type: 'undo' }, { type: 'clear' })).figures.areaM2).toBeCloseTo(20_000, 0);
 });
 
 test('a walk that makes no area goes on recording, and can be kept as a distance', () => {

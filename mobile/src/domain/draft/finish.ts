@@ -1,13 +1,13 @@
 // The rules of Done and Finish.
 import type { MeasurementKind, MeasurementMethod } from '@/types/measurement';
-import type { Part, Shape } from '@/types/shape';
+import type { Part, RingRef, Shape } from '@/types/shape';
 import { cutoutRemoves } from '../geodesy/cutouts';
 import type { Measured } from '../geodesy/measure';
-import { ringsOf } from '../geodesy/parts';
+import { ringAt, ringsOf } from '../geodesy/parts';
 import { finishProblem, LEAST_POINTS, tooFewPoints, type FinishProblem } from '../recording/finishProblem';
 import { withEdit, type Draft } from './draft';
 import { countedParts, shapeAtRest } from './liveShape';
-import { isCutting, openRing } from './sketch';
+import { isCutting, openRing, type Sketch } from './sketch';
 import { paused } from './walk';
 
 /** A draft's shape and exact figures at Finish, which are the ones that get saved. */
@@ -18,6 +18,8 @@ export interface Finished extends Shape, Measured {
   leftOut: boolean;
   /** The draft has cut-outs, which a distance does not keep. */
   dropsCutouts: boolean;
+  /** What Done would have said of a cut-out that was still open. */
+  cutoutWarning: string | null;
   problem: FinishProblem | null;
 }
 
@@ -36,6 +38,12 @@ const CUTOUT_MESSAGES = {
   some: null,
 };
 
+/** About the cut-out that was `open` until the sketch's last step, which may have given it to another part. */
+function cutoutMessage({ parts, steps }: Sketch, open: RingRef): string | null {
+  const ring = steps.at(-1)!.splices.at(-1)?.ring ?? open;
+  return ringAt(parts, ring).length > 0 ? CUTOUT_MESSAGES[cutoutRemoves(parts, ring)] : null;
+}
+
 /** Pauses the walk and closes the open cut-out, unless it is too short. Reports what the user should be told. */
 export function cutoutDone(before: Draft, nowMs: number): Outcome<string | null> {
   if (!isCutting(before.sketch)) return { draft: before, report: null };
@@ -43,9 +51,7 @@ export function cutoutDone(before: Draft, nowMs: number): Outcome<string | null>
   const { length } = openRing(stopped.sketch);
   if (length > 0 && length < LEAST_POINTS.area) return { draft: before, report: tooFewPoints('area').message };
   const draft = withEdit(stopped, { type: 'done' });
-  const movedTo = draft.sketch.steps.at(-1)!.splices.at(-1)?.ring;
-  const report = length > 0 ? CUTOUT_MESSAGES[cutoutRemoves(draft.sketch.parts, movedTo ?? before.sketch.open)] : null;
-  return { draft, report };
+  return { draft, report: cutoutMessage(draft.sketch, before.sketch.open) };
 }
 
 function methodOf({ sketch, original }: Draft, parts: Part[]): MeasurementMethod {
@@ -70,7 +76,9 @@ export function finished(before: Draft, nowMs: number, keepAs?: KeepAs): Outcome
   const leftOut = !!draft.walk?.leftOut;
   const dropsCutouts =
     kind === 'distance' && countedParts('area', draft.sketch.parts).some(({ cutouts }) => cutouts.length > 0);
-  const report = { id: draft.id, kind, method, parts, figures, ground, crossings, leftOut, dropsCutouts, problem };
+  const cutoutWarning = isCutting(before.sketch) ? cutoutMessage(draft.sketch, before.sketch.open) : null;
+  const shape = { id: draft.id, kind, method, parts, figures, ground, crossings };
+  const report = { ...shape, leftOut, dropsCutouts, cutoutWarning, problem };
   return { draft: problem ? before : draft, report };
 }
 

@@ -24,6 +24,7 @@ export function SaveSummary({ result }: { result: Finished }) {
       {result.leftOut && (
         <Notice text="A stretch of GPS positions was left out as impossible. Check the line on the map." />
       )}
+      {!!result.cutoutWarning && <Notice text={result.cutoutWarning} />}
       {result.dropsCutouts && <Notice text="A distance is saved without the cut-outs." />}
       {closingM !== null && (
         <Notice text={`The walk ends ${formatLength(closingM, units)} from its start. A straight edge closes it.`} />
