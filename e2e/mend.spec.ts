@@ -15,8 +15,9 @@ import {
   tapPlaces,
 } from './support/map';
 import type { Phone } from './support/phone';
+import { pointerOf } from './support/pointer';
 import { withStorage } from './support/storage';
-import { tapOn } from './support/tap';
+import { centreOf, tapOn } from './support/tap';
 import { route, start, walk } from './support/walk';
 
 test.use({ viewport: { width: 360, height: 640 } });
@@ -212,6 +213,21 @@ test('Edit shape works on a copy, shows the old and the new figure, and Undo swa
   await expect(phone.text(`${after} · Manual`)).toHaveCount(1);
   await undo(phone, 'Changed the shape of “North”');
   await expect(phone.text(`${before} · Manual`)).toHaveCount(1);
+});
+
+test('a corner that is let go only after Finish is in the figure that is saved', async ({ phone }) => {
+  await draw(phone);
+  const finger = await pointerOf(phone, 'touch');
+  await finger.drag(await centreOf(phone.button('Vertex 1')), 90, 0);
+  await expectSize(phone, 7.86);
+  await phone.button('Finish').dispatchEvent('click');
+  await expect(phone.button('Save')).toBeVisible();
+  await finger.up();
+  const size = await liveSize(phone).innerText();
+  await expect(phone.text(`Save ${size}`)).toBeVisible();
+  await phone.press('Save');
+  await phone.openTab('Library');
+  await expect(phone.text(`${size} · Manual`)).toBeVisible();
 });
 
 test('Edit shape waits for another draft, and an edit outlives the deletion of its measurement', async ({ phone }) => {

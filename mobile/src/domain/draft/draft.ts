@@ -35,7 +35,7 @@ export interface Draft {
   /** What the user has entered on the Save sheet. */
   details: Partial<SaveDetails>;
   /** The saved measurement whose shape this is a copy of, as it was then. */
-  original: Pick<Measurement, 'id' | 'kind' | 'method'> | null;
+  original: Pick<Measurement, 'id' | 'shapeId' | 'kind' | 'method'> | null;
 }
 
 export const newDraft = (head: Pick<Draft, 'id' | 'kind' | 'tool' | 'createdAt'>): Draft => ({
@@ -48,12 +48,12 @@ export const newDraft = (head: Pick<Draft, 'id' | 'kind' | 'tool' | 'createdAt'>
 
 /** The copy carries the details too, so that it can still be saved if the measurement is deleted meanwhile. */
 export function draftToEdit(draftId: string, measurement: Measurement, parts: Part[]): Draft {
-  const { id, kind, method, name, notes, folderId, createdAt } = measurement;
+  const { id, shapeId, kind, method, name, notes, folderId, createdAt } = measurement;
   return {
     ...newDraft({ id: draftId, kind, tool: 'manual', createdAt }),
     sketch: sketchOf(parts),
     details: { name, notes, folderId },
-    original: { id, kind, method },
+    original: { id, shapeId, kind, method },
   };
 }
 

@@ -14,6 +14,8 @@ import { paused } from './walk';
 export interface Finished extends Shape, Measured {
   kind: MeasurementKind;
   method: MeasurementMethod;
+  /** What was measured. The result holds only for as long as the draft has this very sketch. */
+  sketch: Sketch;
   /** Some fixes were left out as impossible. */
   leftOut: boolean;
   /** The draft has cut-outs, which a distance does not keep. */
@@ -78,7 +80,7 @@ export function finished(before: Draft, nowMs: number, keepAs?: KeepAs): Outcome
     kind === 'distance' && countedParts('area', draft.sketch.parts).some(({ cutouts }) => cutouts.length > 0);
   const cutoutWarning = isCutting(before.sketch) ? cutoutMessage(draft.sketch, before.sketch.open) : null;
   const shape = { id: draft.id, kind, method, parts, figures, ground, crossings };
-  const report = { ...shape, leftOut, dropsCutouts, cutoutWarning, problem };
+  const report = { ...shape, sketch: draft.sketch, leftOut, dropsCutouts, cutoutWarning, problem };
   return { draft: problem ? before : draft, report };
 }
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useDraft } from '@/contexts/DraftContext';
 import { useMapTool } from '@/contexts/MapToolContext';
 import { choicesFor, type Finished, type KeepAs } from '@/domain/draft/finish';
@@ -19,6 +19,13 @@ export function useFinish() {
       say(objection);
       setResult(objection ? null : next);
     }, 'The measurement could not be finished. Nothing is lost: try again.');
+
+  // A finger that was still down at Finish moves its point when it lifts, behind the Save sheet.
+  const outdated = !!result && !result.problem && result.id === draft?.id && result.sketch !== draft.sketch;
+  const finishAgain = useEffectEvent(() => void finish());
+  useEffect(() => {
+    if (outdated) finishAgain();
+  }, [outdated, result]);
 
   function goOn() {
     cancel();

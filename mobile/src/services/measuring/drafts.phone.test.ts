@@ -117,6 +117,13 @@ test('a failed save keeps the draft, and saving twice files it once, with the he
   expect(outline).toEqual(SQUARE.map((point) => ({ ...point, elevM: 612 })));
 });
 
+test('figures from before the last edit are never saved', async () => {
+  const result = await app.finishDraft();
+  await app.editDraft(REMOVAL);
+  await expect(app.saveDraft(result, DETAILS)).rejects.toThrow('The shape has changed');
+  expect((await saved(await save())).figures.pointCount).toBe(3);
+});
+
 describe('Discard', () => {
   test('is undone after a kill, with the name and the undo steps', async () => {
     await app.describeDraft({ name: 'Fence' });
@@ -173,6 +180,14 @@ describe('Edit shape', () => {
     await app.editDraft({ type: 'undo' });
     await save();
     expect([draft(), await saved(before.id), await offers()]).toEqual([null, before, []]);
+  });
+
+  test('saves the shape that it shows, if Undo has swapped the saved one meanwhile', async () => {
+    await save();
+    await app.editShape(before.id);
+    await app.undoOperation(account, (await offers())[0].id);
+    await save();
+    expect((await saved(before.id)).figures.pointCount).toBe(3);
   });
 
   test('is saved as a new measurement if its own was deleted, and that one still comes back whole', async () => {

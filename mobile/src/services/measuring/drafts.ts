@@ -69,9 +69,11 @@ export const finishDraft = (keepAs?: KeepAs) => endWalkBy((draft, nowMs) => fini
 export const saveDraft = (result: Finished, details: SaveDetails): Promise<void> =>
   swapDraft(async (sql, account, draft) => {
     if (draft?.id !== result.id) return draft;
+    if (draft.sketch !== result.sketch) throw new Refusal('The shape has changed. Check it, and save again.');
     const { id, createdAt, original } = draft;
     await deleteDraft(sql, id);
-    if (original && !holdsWork(draft) && (await readMeasurement(sql, account, original.id))) return null;
+    const saved = original && (await readMeasurement(sql, account, original.id));
+    if (saved && saved.shapeId === original.shapeId && !holdsWork(draft)) return null;
 
     await writeShapes(sql, [{ id, parts: withFoundHeights(result.parts) }]);
     const shape = summaryOf(result, result);

@@ -14,7 +14,9 @@ export const headSchema = z.object({
   tool: z.enum(['gps', 'manual']),
   createdAt: z.string(),
   details: z.object({ name: z.string(), notes: z.string(), folderId: z.string().nullable() }).partial(),
-  original: z.object({ id: z.string(), kind, method: z.enum(['gps', 'gpsEdited', 'manual', 'imported']) }).nullable(),
+  original: z
+    .object({ id: z.string(), shapeId: z.string(), kind, method: z.enum(['gps', 'gpsEdited', 'manual', 'imported']) })
+    .nullable(),
 }) satisfies z.ZodType<Omit<Draft, 'id' | 'sketch' | 'walk'>>;
 
 export const walkSchema = z.object({
