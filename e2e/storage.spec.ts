@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { act, enterName, expectListed, snackbar } from './support/library';
-import { finishAndSave, liveSize } from './support/map';
+import { draw, finishAndSave, liveSize } from './support/map';
 import type { Phone } from './support/phone';
 import { withStorage } from './support/storage';
 import { route, start, walk } from './support/walk';
@@ -76,4 +76,21 @@ test('on full storage a walk opens, a failed save blames space, and deleting fre
   await expectListed(phone, [...folders, 'Track']);
   const { points } = await withStorage<any>(phone, (storage) => storage.dumpTables(['points']));
   expect(points.length).toBeLessThan(50);
+});
+
+test('on full storage a drawing that could not be stored is discarded, brought back and saved', async ({ phone }) => {
+  await draw(phone);
+  await phone.openTab('Library');
+  await expect(phone.text('No maps or measurements yet')).toBeVisible();
+  await fillStorage(phone);
+  await phone.press('Undo vertex');
+  await expect(phone.text('could not be stored')).toBeVisible();
+  const size = await liveSize(phone).innerText();
+  await phone.press('Discard');
+  await expect(liveSize(phone)).toBeHidden();
+  await phone.press('Undo');
+  await finishAndSave(phone, 'North');
+  await phone.page.reload();
+  await phone.openTab('Library');
+  await expect(phone.text(`${size} · Manual`)).toBeVisible();
 });
