@@ -12,6 +12,9 @@ export const EVERY_SECOND = {
 
 export const WATCH_DATUM: HeightDatum = Platform.OS === 'ios' ? 'seaLevel' : 'ellipsoid';
 
+/** A position older than this is not where the user stands now. */
+export const FRESH_MS = 5000;
+
 /** Phones report 0 or less for a figure that they do not have, and a height of 0 along with it. */
 export function withUnknownsNull({ coords, timestamp }: Location.LocationObject): Location.LocationObject {
   // Android 7 gives no vertical accuracy at all.
@@ -27,9 +30,12 @@ export function withUnknownsNull({ coords, timestamp }: Location.LocationObject)
   };
 }
 
-/** `onEnded` is called when the watch will deliver no more, as on iOS once access is withdrawn. */
+/**
+ * `listener` gets `null` from a device that reports a lost signal; a phone only falls silent.
+ * `onEnded` is called when the watch will deliver no more, as on iOS once access is withdrawn.
+ */
 export const watchDevice = (
-  listener: (location: Location.LocationObject) => void,
+  listener: (location: Location.LocationObject | null) => void,
   onEnded: () => void,
 ): Promise<{ remove(): void }> =>
   Location.watchPositionAsync(EVERY_SECOND, (location) => listener(withUnknownsNull(location)), onEnded);

@@ -2,13 +2,11 @@ import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import type { Fix } from '@/types/measurement';
 import { createSignal } from '@/utils/signal';
-import { EVERY_SECOND, WATCH_DATUM, withUnknownsNull } from './device';
+import { EVERY_SECOND, FRESH_MS, WATCH_DATUM, withUnknownsNull } from './device';
 import { fixOf } from './fixes';
 import { receiverNowMs } from './receiverClock';
 
 const TASK = 'record-fixes';
-/** A position older than this is not where the user stands now. */
-const FRESH_MS = 5000;
 /** The longest that Pause and Finish wait for a position, and again for the fixes that lead up to it. */
 const FLUSH_WAIT_MS = 700;
 

@@ -1,5 +1,5 @@
 import { defineFixTask, isFixTaskRunning, startFixTask, stopFixTask } from './fixTask.web';
-import { watchFixes } from './watch';
+import { currentFix, watchFixes } from './watch';
 
 jest.mock('./device', () => jest.requireActual('./device.web'));
 jest.mock('expo-location', () => ({}));
@@ -28,6 +28,10 @@ test('in the browser, a recording starts where the user stands and gets every fi
   report(2, 6000);
   await stopFixTask();
   report(3, 7000);
+  Date.now.mockReturnValue(600_000);
+  expect(currentFix().lat).toBe(3);
+  geolocation.watchPosition.mock.lastCall[1]({ code: 2, PERMISSION_DENIED: 1 });
+  expect(currentFix()).toBeNull();
   stopDot();
   await settled();
 

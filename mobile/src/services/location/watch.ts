@@ -1,19 +1,23 @@
 import type { LocationObject } from 'expo-location';
 import type { Fix } from '@/types/measurement';
 import { allowsPosition, checkAccess } from './access';
-import { WATCH_DATUM, watchDevice } from './device';
+import { FRESH_MS, WATCH_DATUM, watchDevice } from './device';
 import { fixOf } from './fixes';
-import { noteFixTime } from './receiverClock';
+import { noteFixTime, receiverNowMs } from './receiverClock';
 
 const RETRY_MS = 1000;
 
 const listeners = new Set<(location: LocationObject) => void>();
 let latest: LocationObject | null = null;
+/** The phone's clock when `latest` came. */
+let heardAtMs = 0;
 let stopWatch: (() => void) | undefined;
 
-function deliver(location: LocationObject): void {
-  noteFixTime(location.timestamp);
+function deliver(location: LocationObject | null): void {
   latest = location;
+  if (!location) return;
+  heardAtMs = Date.now();
+  noteFixTime(location.timestamp);
   listeners.forEach((listener) => listener(location));
 }
 
@@ -58,4 +62,11 @@ export function watchFixes(onFix: (fix: Fix) => void, { heights = false } = {}):
   return () => {
     if (listeners.delete(listener) && listeners.size === 0) stopWatch?.();
   };
+}
+
+/** Where the user stands, by a watch that is running. `null` if its latest fix was taken, or came, too long ago. */
+export function currentFix(): Fix | null {
+  if (!latest) return null;
+  const ageMs = Math.max(receiverNowMs() - latest.timestamp, Date.now() - heardAtMs);
+  return ageMs <= FRESH_MS ? fixOf(latest, WATCH_DATUM) : null;
 }
