@@ -1,7 +1,7 @@
 // What is stated about a saved measurement, in the same words on its screen and in its KML.
 import type { Figures, Measurement } from '@/types/measurement';
 import { formatDate } from '@/utils/formatDate';
-import { formatArea, formatLength, formatNumber, type Units } from './units';
+import { formatArea, formatAreaDifference, formatLength, formatNumber, type Units } from './units';
 
 export interface Fact {
   label: string;
@@ -14,7 +14,7 @@ function cutoutFacts({ areaM2, grossAreaM2 }: Figures, units: Units): Fact[] {
   if (areaM2 === null || grossAreaM2 === null || areaM2 === grossAreaM2) return [];
   return [
     { label: 'Gross area', value: formatArea(grossAreaM2, units) },
-    { label: 'Cut out', value: formatArea(grossAreaM2 - areaM2, units) },
+    { label: 'Cut out', value: formatAreaDifference(grossAreaM2, areaM2, units) },
     { label: 'Net area', value: formatArea(areaM2, units) },
   ];
 }

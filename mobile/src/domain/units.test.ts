@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { formatArea, formatDuration, formatHeadline, formatLength, formatNumber } from './units';
+import { formatArea, formatAreaDifference, formatDuration, formatHeadline, formatLength, formatNumber } from './units';
 
 const walked = (areaM2, areaUncertaintyM2) => ({ areaM2, areaUncertaintyM2, lengthM: 0 });
 
@@ -7,6 +7,8 @@ test.each([
   [formatArea(124_000, 'metric'), '12.40 ha'],
   [formatArea(124_000, 'imperial'), '30.64 ac'],
   [formatArea(312, 'metric'), '0.0312 ha'],
+  [formatAreaDifference(74_940, 64_766, 'metric'), '1.01 ha'],
+  [formatAreaDifference(74_940, 74_628, 'metric'), '0.0312 ha'],
   [formatLength(999.94, 'metric'), '999.9 m'],
   [formatLength(999.96, 'metric'), '1.00 km'],
   [formatLength(100, 'imperial'), '328.1 ft'],

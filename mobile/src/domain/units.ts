@@ -71,6 +71,14 @@ export function formatArea(areaM2: number, units: Units): string {
   return `${formatNumber(areaM2 / sizeM2, areaDecimals(areaM2 / sizeM2))} ${name}`;
 }
 
+/** The difference of two areas after rounding each, so that gross, cut out and net add up as they are shown. */
+export function formatAreaDifference(largerM2: number, smallerM2: number, units: Units): string {
+  const { name, sizeM2 } = AREA_UNITS[units];
+  const decimals = areaDecimals((largerM2 - smallerM2) / sizeM2);
+  const shown = (areaM2: number) => Number((areaM2 / sizeM2).toFixed(decimals));
+  return `${formatNumber(shown(largerM2) - shown(smallerM2), decimals)} ${name}`;
+}
+
 /** "± 0.18 ha", with the decimals of its area, and never 0. Nothing if it is not known. */
 function formatUncertainty({ areaM2, areaUncertaintyM2 }: Figures, units: Units): string {
   if (!areaM2 || !areaUncertaintyM2) return '';

@@ -2,6 +2,7 @@ import type { Figures } from '@/types/measurement';
 import type { LiveSnapshot } from '../recording/liveTrack';
 import {
   formatArea,
+  formatAreaDifference,
   formatCount,
   formatLength,
   formatShortLength,
@@ -18,7 +19,7 @@ export const formatLiveSize = ({ figures, approximate }: LiveSnapshot, units: Un
 /** "20.26 ha gross − 1.86 ha cut out", or nothing. */
 export const formatCutOut = ({ areaM2, grossAreaM2 }: Figures, units: Units): string =>
   areaM2 !== null && grossAreaM2 !== null && grossAreaM2 > areaM2
-    ? `${formatArea(grossAreaM2, units)} gross − ${formatArea(grossAreaM2 - areaM2, units)} cut out`
+    ? `${formatArea(grossAreaM2, units)} gross − ${formatAreaDifference(grossAreaM2, areaM2, units)} cut out`
     : '';
 
 /** "54 m not walked", or nothing. */
