@@ -5,35 +5,17 @@ import { writeKml } from '@/domain/kml/document';
 import type { Units } from '@/domain/units';
 import { writeZip, type ZipOutput } from '@/domain/zipWriter';
 import { read } from '@/services/storage/database';
+import { createPartsReader, inShortReads } from '@/services/storage/partsReader';
 import { readChosenSettings } from '@/services/storage/settings';
-import { readShapes } from '@/services/storage/shapes';
 import type { NamedFile } from '@/types/files';
 import type { Measurement } from '@/types/measurement';
 import { DEFAULT_SETTINGS } from '@/types/settings';
-import type { Part } from '@/types/shape';
-import { batches } from '@/utils/batches';
 import { createProgress, type Advance } from '@/utils/progress';
 import { sumOf } from '@/utils/sumOf';
 import { listMapFiles } from './mapFiles';
 import { readBackupShapes, readRecords } from './readRecords';
 
 const workOf = ({ figures }: Measurement) => shapeWork(figures);
-
-/** Each is one short read, so that a walk which is being recorded meanwhile is not held up. */
-const inBatches = (measurements: Filed[]) => batches(measurements, shapeWork({ pointCount: 5000 }), workOf);
-
-/** The KML takes the measurements in this same order, so their points are read a batch at a time. */
-function createPartsReader(measurements: Filed[]) {
-  const batchOf = new Map(inBatches(measurements).flatMap((batch) => batch.map(({ id }) => [id, batch])));
-  let held = new Map<string, Part[]>();
-  return async ({ id, shapeId }: Measurement): Promise<Part[]> => {
-    if (!held.has(shapeId)) {
-      const ids = batchOf.get(id)!.map((other) => other.shapeId);
-      held = new Map((await read((sql) => readShapes(sql, ids))).map((shape) => [shape.id, shape.parts]));
-    }
-    return held.get(shapeId)!;
-  };
-}
 
 const addKml = (zip: ZipOutput, measurements: Filed[], units: Units, advance: Advance) =>
   zip.addText(KML_PATH, async (write) => {
@@ -84,7 +66,7 @@ export async function writeBackup(
   await writeZip(output, async (zip) => {
     const addJson = (path: string, value: object) => zip.addText(path, (write) => write(JSON.stringify(value)));
     await addJson(INDEX_PATH, index);
-    for (const [number, batch] of inBatches(measurements).entries()) {
+    for (const [number, batch] of inShortReads(measurements).entries()) {
       await addJson(shapesPath(number), await read((sql) => readBackupShapes(sql, batch)));
       await advance(sumOf(batch, workOf));
     }

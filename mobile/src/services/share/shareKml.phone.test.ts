@@ -147,7 +147,7 @@ describe('a vertex that was saved with no height', () => {
 });
 
 test('a failed read never sends half a file', async () => {
-  const ids = await addTree(ANA, { 'Costa/': { One: {}, Two: {} } });
+  const ids = await addTree(ANA, { 'Costa/': { One: { pointCount: 3000 }, Two: { pointCount: 3000 } } });
   let reads = 0;
   watchStatements((sql) => {
     if (sql.includes('FROM points') && ++reads === 2) throw new Error('disk I/O error');

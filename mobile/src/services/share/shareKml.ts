@@ -1,11 +1,10 @@
 import { fileNameOf } from '@/domain/fileName';
+import { groupByFolder, inFolderOrder } from '@/domain/folderGroups';
 import { writeKml } from '@/domain/kml/document';
-import { read } from '@/services/storage/database';
-import { readParts } from '@/services/storage/shapes';
+import { createPartsReader } from '@/services/storage/partsReader';
 import { completeHeights } from '@/services/terrain/completeHeights';
 import type { Measurement } from '@/types/measurement';
 import type { Part, Shape } from '@/types/shape';
-import { Refusal } from '@/utils/refusal';
 import { createTimeSlicer } from '@/utils/timeSlices';
 import { readChosenRows, type ShareRequest } from './chosenRows';
 import { shareFile } from './shareFile';
@@ -22,14 +21,14 @@ const withHeights = (shape: Shape) =>
       .finally(() => clearTimeout(timer));
   });
 
-/** A read of its own for each measurement, so that a long export never holds up a recording. */
-function createPartsReader(signal?: AbortSignal) {
+/** Reads each measurement's points, with the heights that they still lack. */
+function createHeightsReader(measurements: Measurement[], signal?: AbortSignal) {
+  const readParts = createPartsReader(measurements);
   const pause = createTimeSlicer(signal);
   let stalled = false;
-  return async ({ shapeId }: Measurement): Promise<Part[]> => {
-    const parts = await read((sql) => readParts(sql, shapeId));
-    if (!parts[0]) throw new Refusal('A measurement was deleted while the file was being made.');
-    const completed = stalled ? null : await withHeights({ id: shapeId, parts });
+  return async (measurement: Measurement): Promise<Part[]> => {
+    const parts = await readParts(measurement);
+    const completed = stalled ? null : await withHeights({ id: measurement.shapeId, parts });
     stalled = !completed;
     await pause();
     return completed ?? parts;
@@ -39,10 +38,11 @@ function createPartsReader(signal?: AbortSignal) {
 export async function shareKml(request: ShareRequest): Promise<void> {
   const { units, signal } = request;
   const chosen = await readChosenRows(request);
+  const partsOf = createHeightsReader(inFolderOrder(groupByFolder(chosen.measurements, chosen.level)), signal);
   await shareFile({
     name: fileNameOf(chosen.name, 'kml'),
     mimeType: 'application/vnd.google-earth.kml+xml',
     uti: 'com.google.earth.kml',
-    compose: (append) => writeKml({ ...chosen, units, partsOf: createPartsReader(signal) }, append),
+    compose: (append) => writeKml({ ...chosen, units, partsOf }, append),
   });
 }
