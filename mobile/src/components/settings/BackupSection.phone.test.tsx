@@ -107,13 +107,13 @@ test('a backup that fills the disk says so, and leaves no file', async () => {
   disk.onceUnderWay = fillDisk;
   await start(ANA, 'Back up');
   await screen.findByText(/free space/);
-  expect([outbox.exists, shareAsync.mock.calls]).toEqual([false, []]);
+  expect([outbox.list(), shareAsync.mock.calls]).toEqual([[], []]);
 });
 
 test('Cancel stops a backup, and leaves no file', async () => {
   disk.onceUnderWay = () => screen.queryAllByText('Cancel').forEach((button) => fireEvent.press(button));
   await start(ANA, 'Back up');
-  await waitFor(() => expect([disk.written > MB, outbox.exists]).toEqual([true, false]));
+  await waitFor(() => expect([disk.written > MB, outbox.list()]).toEqual([true, []]));
   expect(disk.written).toBeLessThan(4 * MB);
   expect(shareAsync).not.toHaveBeenCalled();
 });
