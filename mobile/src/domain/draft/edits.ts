@@ -3,6 +3,7 @@ import type { LatLon } from '@/types/geometry';
 import type { Point } from '@/types/measurement';
 import type { RingRef } from '@/types/shape';
 import { cutoutRemoves } from '../geodesy/cutouts';
+import { samePlace } from '../geodesy/geodesic';
 import { ringAt, sameRing, withRing } from '../geodesy/parts';
 import { LEAST_POINTS } from '../recording/finishProblem';
 import { endsOf, type Selection, type Vertex } from './selection';
@@ -56,8 +57,7 @@ const emptying = ({ parts }: Sketch, ring: RingRef): Splice => ({
 
 /** A second press with the map unmoved would hide one point under another. */
 function withAdded(sketch: Sketch, source: Step['source'], point: Point): Sketch {
-  const last = openRing(sketch).at(-1);
-  return last?.lat === point.lat && last.lon === point.lon ? sketch : withPoints(sketch, source, [point]);
+  return samePlace(openRing(sketch).at(-1), point) ? sketch : withPoints(sketch, source, [point]);
 }
 
 /** Removes runs of points, the last run first. A closed cut-out goes whole once it is too short to enclose ground. */

@@ -63,3 +63,5 @@ export function pointAlong(a: LatLon, b: LatLon, alongM: number): LatLon {
   const { lat2, lon2 } = WGS84.InverseLine(a.lat, a.lon, b.lat, b.lon).Position(alongM);
   return { lat: lat2!, lon: lon2! };
 }
+
+export const samePlace = (a?: LatLon, b?: LatLon): boolean => !!a && !!b && a.lat === b.lat && a.lon === b.lon;

@@ -1,4 +1,5 @@
 import type { PdfStream } from '@libpdf/core';
+import { sumOf } from '@/utils/sumOf';
 import type { PdfValue } from './pdfValue';
 import { pixelCount } from './picture';
 import { PdfRefusal } from './refusals';
@@ -58,6 +59,6 @@ const isStencil = (picture: PdfValue) => picture.stream!.getBool('ImageMask')?.v
 
 /** Line work is made to be read on white. An orthophoto is not, and paper under its clear edge would hide its neighbour. */
 export function needsPaper({ drawn, pictures }: PageContent): boolean {
-  const maskedPixels = pictures.filter(hasMask).reduce((sum, picture) => sum + pixelCount(picture), 0);
+  const maskedPixels = sumOf(pictures.filter(hasMask), pixelCount);
   return (drawn || pictures.some(isStencil)) && maskedPixels < PHOTOGRAPH_PIXELS;
 }

@@ -1,5 +1,6 @@
 import { lonNear } from '@field-mapping/contract/mercator';
 import type { Point } from '@/types/measurement';
+import { samePlace } from '../geodesy/geodesic';
 import { badCoordinates, MAX_SHAPE_POINTS, tooManyPoints } from './refusals';
 
 /** A tuple is at most five words, as in "1 , 2 , 3", and a ring repeats its first. */
@@ -40,8 +41,6 @@ export function readTrackPoint(text: string): Point | null {
     .join();
   return tuple ? pointOf(tuple) : null;
 }
-
-const samePlace = (a: Point, b: Point) => a.lat === b.lat && a.lon === b.lon;
 
 /** Without repeated points, or `null` if fewer than two are left. */
 export function asLine(points: Point[]): Point[] | null {

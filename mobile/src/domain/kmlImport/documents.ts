@@ -2,6 +2,7 @@ import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { getEncoding } from 'encoding-sniffer/sniffer';
 import { bytesSource, openZip, startsAsZip, type ZipEntry } from '@/domain/zip';
 import type { ByteSource } from '@/types/files';
+import { sumOf } from '@/utils/sumOf';
 import { MAX_KML_BYTES, notKml, tooManyBytes } from './refusals';
 
 type KmlDocument = Omit<ZipEntry, 'name'>;
@@ -15,8 +16,7 @@ const DECLARATION_BYTES = 80;
 const named = (entries: ZipEntry[], ending: RegExp) =>
   entries.filter(({ name }) => ending.test(name) && !/(^|[\\/])(\._|__MACOSX[\\/])/.test(name));
 
-export const totalBytes = (documents: KmlDocument[]): number =>
-  documents.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+export const totalBytes = (documents: KmlDocument[]): number => sumOf(documents, ({ sizeBytes }) => sizeBytes);
 
 export function checkSize(documents: KmlDocument[]): void {
   if (totalBytes(documents) > MAX_KML_BYTES) throw tooManyBytes();

@@ -1,6 +1,7 @@
 import { lonNear } from '@field-mapping/contract/mercator';
 import type { Bounds, LatLon } from '@/types/geometry';
 import type { ScreenPoint, Viewport } from '@/types/map';
+import { samePlace } from '../geodesy/geodesic';
 import { distance, distanceToSegment } from '../plane';
 import { onScreen } from './stripTree';
 
@@ -18,8 +19,6 @@ export interface Snap {
   to: 'corner' | 'edge';
   offPx: number;
 }
-
-export const samePlace = (a?: LatLon, b?: LatLon): boolean => !!a && !!b && a.lat === b.lat && a.lon === b.lon;
 
 /** Whether a moving point has just caught on something. Sliding along an edge is nothing new. */
 export const isNewSnap = (snap: Snap | null, before: Snap | null): boolean =>

@@ -3,6 +3,7 @@
 import { lonNear, worldX, worldY } from '@field-mapping/contract/mercator';
 import type { LatLon } from '@/types/geometry';
 import type { ScreenPoint, Viewport } from '@/types/map';
+import { sumOf } from '@/utils/sumOf';
 import { distance, distanceToSegment, type XY } from '../plane';
 import { toScreen, worldPx } from './viewport';
 
@@ -89,6 +90,6 @@ export function onScreen(view: Viewport, line: LatLon[]) {
 
 /** Shares `total` points out among lines by their length. */
 export function budgetsFor(lines: LatLon[][], total: number): (line: LatLon[]) => number {
-  const count = lines.reduce((sum, { length }) => sum + length, 0);
+  const count = sumOf(lines, ({ length }) => length);
   return ({ length }) => Math.max(32, Math.ceil((total * length) / count));
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useMapTool } from '@/contexts/MapToolContext';
 import { ringAt } from '@/domain/geodesy/parts';
-import { samePlace } from '@/domain/map/snap';
+import { samePlace } from '@/domain/geodesy/geodesic';
 import { toPlace } from '@/domain/map/viewport';
 import type { LatLon } from '@/types/geometry';
 import type { SavedOutline } from '@/types/library';

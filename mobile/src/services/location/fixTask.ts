@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import type { Fix } from '@/types/measurement';
+import { inTime } from '@/utils/inTime';
 import { createSignal } from '@/utils/signal';
 import { EVERY_SECOND, FRESH_MS, WATCH_DATUM, withUnknownsNull } from './device';
 import { fixOf } from './fixes';
@@ -52,14 +53,6 @@ export const startFixTask = (): Promise<void> =>
 /** Whether the task is registered. That outlives a kill, so it does not prove that fixes have kept coming. */
 export const isFixTaskRunning = (): Promise<boolean> => Location.hasStartedLocationUpdatesAsync(TASK);
 
-/** `null` if the answer fails or is late. */
-function inTime<T>(answer: Promise<T>): Promise<T | null> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(null), FLUSH_WAIT_MS);
-    void answer.then(resolve, () => resolve(null)).finally(() => clearTimeout(timer));
-  });
-}
-
 async function freshFix(): Promise<Fix | null> {
   const location = await Location.getLastKnownPositionAsync();
   const fresh = location && receiverNowMs() - location.timestamp <= FRESH_MS;
@@ -71,13 +64,13 @@ async function freshFix(): Promise<Fix | null> {
  * this gives the queue a moment to reach the phone's latest position, and else hands on that position itself.
  */
 export async function flushFixes(): Promise<void> {
-  const fix = await inTime(freshFix());
+  const fix = await inTime(freshFix(), FLUSH_WAIT_MS);
   if (!fix || deliveredMs >= fix.t) return;
   let unsubscribe!: () => void;
   const caughtUp = new Promise<true>((resolve) => {
     unsubscribe = deliveries.subscribe(() => deliveredMs >= fix.t && resolve(true));
   });
-  if (!(await inTime(caughtUp))) await handle([fix]);
+  if (!(await inTime(caughtUp, FLUSH_WAIT_MS))) await handle([fix]);
   unsubscribe();
 }
 

@@ -4,22 +4,14 @@ import { writeKml } from '@/domain/kml/document';
 import { createPartsReader } from '@/services/storage/partsReader';
 import { completeHeights } from '@/services/terrain/completeHeights';
 import type { Measurement } from '@/types/measurement';
-import type { Part, Shape } from '@/types/shape';
+import type { Part } from '@/types/shape';
+import { inTime } from '@/utils/inTime';
 import { createTimeSlicer } from '@/utils/timeSlices';
 import { readChosenRows, type ShareRequest } from './chosenRows';
 import { shareFile } from './shareFile';
 
 /** A connection that stalls for this long is not waited on again, since sharing needs none. */
 const TERRAIN_WAIT_MS = 4000;
-
-/** `null` if the terrain has not answered in time. */
-const withHeights = (shape: Shape) =>
-  new Promise<Part[] | null>((resolve) => {
-    const timer = setTimeout(() => resolve(null), TERRAIN_WAIT_MS);
-    void completeHeights(shape)
-      .then(resolve)
-      .finally(() => clearTimeout(timer));
-  });
 
 /** Reads each measurement's points, with the heights that they still lack. */
 function createHeightsReader(measurements: Measurement[], signal?: AbortSignal) {
@@ -28,7 +20,9 @@ function createHeightsReader(measurements: Measurement[], signal?: AbortSignal) 
   let stalled = false;
   return async (measurement: Measurement): Promise<Part[]> => {
     const parts = await readParts(measurement);
-    const completed = stalled ? null : await withHeights({ id: measurement.shapeId, parts });
+    const completed = stalled
+      ? null
+      : await inTime(completeHeights({ id: measurement.shapeId, parts }), TERRAIN_WAIT_MS);
     stalled = !completed;
     await pause();
     return completed ?? parts;

@@ -2,6 +2,7 @@
 import type { Placed } from '@/domain/library/folderTree';
 import type { Census } from '@/domain/library/wording';
 import type { NodeKind, PathStep } from '@/types/library';
+import { sumOf } from '@/utils/sumOf';
 import type { Sql } from '../database';
 
 export const PLACED = 'n.id, n.name, n.kind, n.parent_id AS folderId';
@@ -90,7 +91,7 @@ export async function readContents(sql: Sql, account: string, outermost: Placed[
   );
   return {
     census: Object.fromEntries(kinds.map(({ kind, count }) => [kind, count])) as Census,
-    count: kinds.reduce((sum, { count }) => sum + count, 0),
+    count: sumOf(kinds, ({ count }) => count),
     areaM2: kinds.find(({ kind }) => kind === 'area')?.areaM2 ?? 0,
   };
 }
