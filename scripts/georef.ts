@@ -1,13 +1,13 @@
 // Places points of GeoPDFs on WGS84, through the transform that the overlay uses: npm run -s georef -- FILE
 import { readFile } from 'node:fs/promises';
-import type { Xy } from '@/domain/plane';
+import type { Pair } from '@/domain/plane';
 import { readSheets } from '@/domain/georeference/readSheet';
 import type { PdfRefusal } from '@/domain/georeference/refusals';
 import { answerEach } from './answerEach';
 
 interface Question {
   file: string;
-  at?: Xy[];
+  at?: Pair[];
 }
 
 async function answer({ file, at = [] }: Question) {

@@ -13,7 +13,7 @@ import {
   sizeOf,
   type Affine,
   type Box,
-  type Xy,
+  type Pair,
 } from '@/domain/plane';
 import type { Sheet } from '@/domain/georeference/readSheet';
 
@@ -76,7 +76,7 @@ export const markedCopy = (sheet: Sheet): Promise<Uint8Array> =>
 export const pictureOfMark = (height: number): number => height - FIRST_MARK;
 
 /** The pixels of a picture that lie in `region` of the page. `placings` take its unit square to the page. */
-function pixelsIn(region: Box, [width, height]: Xy, placings: Affine[]): Box | null {
+function pixelsIn(region: Box, [width, height]: Pair, placings: Affine[]): Box | null {
   const shown = placings.flatMap((placing) => {
     const inSquare = cornersOf(region).map((corner) => applyAffine(invertAffine(placing), corner));
     const pixels = boxOf(inSquare.map(([u, v]) => [u * width, (1 - v) * height]));

@@ -6,7 +6,7 @@ import { getDocument, PDFWorker, type PDFPageProxy } from 'pdfjs-dist/legacy/bui
 import workerSource from 'script:./worker.ts';
 import { needsPaper } from '@/domain/georeference/pageContent';
 import type { Sheet } from '@/domain/georeference/readSheet';
-import { cornersOf, sizeOf, type Affine, type Box, type Xy } from '@/domain/plane';
+import { cornersOf, sizeOf, type Affine, type Box, type Pair } from '@/domain/plane';
 import { PdfRefusal } from '@/domain/georeference/refusals';
 import { decodeBase64 } from '@/utils/base64';
 import { createCanvas } from './canvas';
@@ -67,7 +67,7 @@ export function closePage({ page, worker }: OpenPage): void {
   document.fonts.clear();
 }
 
-function keepInside(context: CanvasRenderingContext2D, ring: Xy[]): void {
+function keepInside(context: CanvasRenderingContext2D, ring: Pair[]): void {
   context.beginPath();
   ring.forEach((point) => context.lineTo(...point));
   context.globalCompositeOperation = 'destination-in';

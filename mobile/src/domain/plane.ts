@@ -30,7 +30,8 @@ export function distanceToSegment(p: XY, a: XY, b: XY): number {
   return along >= squared ? distance(p, b) : Math.abs(cross(a, b, p)) / Math.sqrt(squared);
 }
 
-export type Xy = [x: number, y: number];
+/** A point as PDF files and proj4 write it. */
+export type Pair = [x: number, y: number];
 
 export interface Box {
   minX: number;
@@ -42,21 +43,21 @@ export interface Box {
 /** As in PDF and canvas: x' = a x + c y + e, y' = b x + d y + f. */
 export type Affine = [a: number, b: number, c: number, d: number, e: number, f: number];
 
-export const applyAffine = ([a, b, c, d, e, f]: Affine, [x, y]: Xy): Xy => [a * x + c * y + e, b * x + d * y + f];
+export const applyAffine = ([a, b, c, d, e, f]: Affine, [x, y]: Pair): Pair => [a * x + c * y + e, b * x + d * y + f];
 
 export function invertAffine([a, b, c, d, e, f]: Affine): Affine {
   const det = a * d - b * c;
   return [d / det, -b / det, -c / det, a / det, (c * f - d * e) / det, (b * e - a * f) / det];
 }
 
-export const gap = (p: Xy, q: Xy): number => Math.hypot(p[0] - q[0], p[1] - q[1]);
+export const gap = (p: Pair, q: Pair): number => Math.hypot(p[0] - q[0], p[1] - q[1]);
 
-export const isFinitePoint = ([x, y]: Xy): boolean => Number.isFinite(x) && Number.isFinite(y);
+export const isFinitePoint = ([x, y]: Pair): boolean => Number.isFinite(x) && Number.isFinite(y);
 
-export const pairsOf = (values: number[]): Xy[] =>
+export const pairsOf = (values: number[]): Pair[] =>
   Array.from({ length: Math.floor(values.length / 2) }, (_, i) => [values[2 * i]!, values[2 * i + 1]!]);
 
-export function boxOf(points: Xy[]): Box {
+export function boxOf(points: Pair[]): Box {
   const box = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
   for (const [x, y] of points) {
     box.minX = Math.min(box.minX, x);
@@ -82,14 +83,14 @@ export const grown = ({ minX, minY, maxX, maxY }: Box, margin: number): Box => (
   maxY: Math.ceil(maxY) + margin,
 });
 
-export const sizeOf = (box: Box): Xy => [box.maxX - box.minX, box.maxY - box.minY];
+export const sizeOf = (box: Box): Pair => [box.maxX - box.minX, box.maxY - box.minY];
 
 export const areaOf = (box: Box): number => (box.maxX - box.minX) * (box.maxY - box.minY);
 
-export const centreOf = (box: Box): Xy => [(box.minX + box.maxX) / 2, (box.minY + box.maxY) / 2];
+export const centreOf = (box: Box): Pair => [(box.minX + box.maxX) / 2, (box.minY + box.maxY) / 2];
 
 /** With y upwards, as on a page: top left, top right, bottom right, bottom left. */
-export const cornersOf = ({ minX, minY, maxX, maxY }: Box): Xy[] => [
+export const cornersOf = ({ minX, minY, maxX, maxY }: Box): Pair[] => [
   [minX, maxY],
   [maxX, maxY],
   [maxX, minY],
@@ -97,8 +98,11 @@ export const cornersOf = ({ minX, minY, maxX, maxY }: Box): Xy[] => [
 ];
 
 /** The ring's corners and points between them, `steps` to an edge. */
-export const alongRing = (ring: Xy[], steps: number): Xy[] =>
+export const alongRing = (ring: Pair[], steps: number): Pair[] =>
   ring.flatMap(([x, y], i) => {
     const [nextX, nextY] = ring[(i + 1) % ring.length]!;
-    return Array.from({ length: steps }, (_, k): Xy => [x + ((nextX - x) * k) / steps, y + ((nextY - y) * k) / steps]);
+    return Array.from({ length: steps }, (_, k): Pair => [
+      x + ((nextX - x) * k) / steps,
+      y + ((nextY - y) * k) / steps,
+    ]);
   });

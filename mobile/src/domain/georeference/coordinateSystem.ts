@@ -1,7 +1,7 @@
 import { RADIANS } from '@field-mapping/contract/mercator';
 import proj4 from 'proj4';
 import { axesOf, type Datum } from './datum';
-import type { Xy } from '@/domain/plane';
+import type { Pair } from '@/domain/plane';
 
 /** The two spheres in use: as wide as the equator, and as large as the Earth's surface. */
 export const EQUATORIAL = 1;
@@ -18,10 +18,10 @@ export interface CoordinateSystem {
   /** One unit of the grid: metres if it is projected, degrees if not. */
   unit: number;
   /** From the system's own longitude and latitude, which may be in grads from Paris, to degrees from Greenwich. */
-  toDegrees(lonLat: Xy): Xy;
+  toDegrees(lonLat: Pair): Pair;
   /** From degrees from Greenwich on the map's own datum. NaN outside the projection. */
-  project(lonLat: Xy): Xy;
-  unproject(grid: Xy): Xy;
+  project(lonLat: Pair): Pair;
+  unproject(grid: Pair): Pair;
 }
 
 interface Angles {
@@ -32,7 +32,7 @@ interface Angles {
 const GREENWICH_DEGREES: Angles = { unitDeg: 1, primeMeridianDeg: 0 };
 
 export function geographicSystem(datum: Datum, { unitDeg, primeMeridianDeg } = GREENWICH_DEGREES): CoordinateSystem {
-  const toDegrees = ([lon, lat]: Xy): Xy => [lon * unitDeg + primeMeridianDeg, lat * unitDeg];
+  const toDegrees = ([lon, lat]: Pair): Pair => [lon * unitDeg + primeMeridianDeg, lat * unitDeg];
   return {
     datum,
     geographic: true,
@@ -65,7 +65,7 @@ interface Grid {
 }
 
 /** Outside their domain proj4's methods return `null`, or a number, or nothing. */
-const scaled = (point: { x?: number; y?: number } | null, factor: number): Xy => [
+const scaled = (point: { x?: number; y?: number } | null, factor: number): Pair => [
   (point?.x ?? NaN) * factor,
   (point?.y ?? NaN) * factor,
 ];

@@ -1,7 +1,7 @@
 import { lonNear } from '@field-mapping/contract/mercator';
 import proj4 from 'proj4';
 import { geographicCodesOf } from './catalogue';
-import type { Xy } from '@/domain/plane';
+import type { Pair } from '@/domain/plane';
 import { PdfRefusal } from './refusals';
 import { regionalShift } from './regionalShifts';
 
@@ -20,8 +20,8 @@ export interface Datum {
 
 /** Longitude and latitude in degrees: `forward` from the map's datum to WGS84, and `inverse` back. */
 interface Shift {
-  forward(lonLat: Xy): Xy;
-  inverse(lonLat: Xy): Xy;
+  forward(lonLat: Pair): Pair;
+  inverse(lonLat: Pair): Pair;
 }
 
 const NO_SHIFT: Shift = { forward: (lonLat) => lonLat, inverse: (lonLat) => lonLat };
@@ -32,7 +32,7 @@ export const axesOf = ({ semiMajorM, inverseFlattening }: Datum) => ({
   b: inverseFlattening ? semiMajorM * (1 - 1 / inverseFlattening) : semiMajorM,
 });
 
-function listedShift(code: number, [lon, lat]: Xy): string | undefined {
+function listedShift(code: number, [lon, lat]: Pair): string | undefined {
   const regional = regionalShift(code, lonNear(lon), lat);
   if (regional) return `+towgs84=${regional}`;
   return [`+datum=EPSG_${code}`, `+datum=ESRI_${code}`].find(
@@ -40,7 +40,7 @@ function listedShift(code: number, [lon, lat]: Xy): string | undefined {
   );
 }
 
-function shiftTerms(datum: Datum, near: Xy): string | undefined {
+function shiftTerms(datum: Datum, near: Pair): string | undefined {
   // Some programs write zeros where they know no shift.
   if (datum.toWgs84?.some((term) => term !== 0)) return `+towgs84=${datum.toWgs84.join(',')}`;
   const codes = [datum.code ?? [], geographicCodesOf(datum.names, datum.semiMajorM)].flat();
@@ -48,7 +48,7 @@ function shiftTerms(datum: Datum, near: Xy): string | undefined {
 }
 
 /** The shift for a map at `near`. proj4 alone would silently skip one that it does not know. */
-export function shiftToWgs84(datum: Datum, near: Xy): Shift {
+export function shiftToWgs84(datum: Datum, near: Pair): Shift {
   const terms = shiftTerms(datum, near);
   const { a, b } = axesOf(datum);
   if (terms) return proj4(`+proj=longlat +a=${a} +b=${b} ${terms}`, 'WGS84');

@@ -1,16 +1,16 @@
-import { applyAffine, boxOf, centreOf, gap, invertAffine, sizeOf, type Affine, type Xy } from '@/domain/plane';
+import { applyAffine, boxOf, centreOf, gap, invertAffine, sizeOf, type Affine, type Pair } from '@/domain/plane';
 import { PdfRefusal } from './refusals';
 
 /** A place on the page, and the same place on the map's grid. */
 export interface ControlPoint {
-  page: Xy;
-  grid: Xy;
+  page: Pair;
+  grid: Pair;
 }
 
 /** Between the page's default user space and the map's grid. */
 export interface PageFit {
-  toGrid(page: Xy): Xy;
-  toPage(grid: Xy): Xy;
+  toGrid(page: Pair): Pair;
+  toPage(grid: Pair): Pair;
 }
 
 /** Misfits, as shares of the control points' diagonal: what a scanned sheet may have, and what no real sheet has. */
@@ -37,7 +37,7 @@ function solve(rows: number[][]): number[] {
 }
 
 /** Grid coordinates run to millions, so both sides are brought to about ±1 before they are squared. */
-function normaliser(points: Xy[]): Affine {
+function normaliser(points: Pair[]): Affine {
   const box = boxOf(points);
   const [[x, y], scale] = [centreOf(box), 2 / Math.max(...sizeOf(box))];
   return [scale, 0, 0, scale, -x * scale, -y * scale];

@@ -1,6 +1,6 @@
 import type { CoordinateSystem } from './coordinateSystem';
 import type { PageFit } from './fit';
-import type { Xy } from '@/domain/plane';
+import type { Pair } from '@/domain/plane';
 
 export interface Georeference {
   system: CoordinateSystem;
@@ -10,7 +10,7 @@ export interface Georeference {
 /** A map on a page, in either encoding. */
 export interface Frame {
   /** In the page's default user space. */
-  outline: Xy[];
+  outline: Pair[];
   /** Called only for the frame that is chosen, so that an inset which we could not place refuses nothing. */
   georeference(): Georeference;
 }

@@ -4,7 +4,7 @@ import type { CoordinateSystem } from './coordinateSystem';
 import { fitControlPoints } from './fit';
 import { roundingOf, type Frame, type Georeference } from './frame';
 import type { PdfValue } from './pdfValue';
-import { boxOf, pairsOf, sizeOf, type Xy } from '@/domain/plane';
+import { boxOf, pairsOf, sizeOf, type Pair } from '@/domain/plane';
 import { PdfRefusal } from './refusals';
 import { datumOfWkt, systemOfWkt } from './wkt';
 
@@ -23,11 +23,11 @@ function systemOf(gcs: PdfValue): CoordinateSystem {
 }
 
 /** Twice the area that the first three points span, positive if they turn anticlockwise. */
-const turn = ([a, b, c]: Xy[]) => (a && b && c ? (b[0] - a[0]) * (c[1] - a[1]) - (b[1] - a[1]) * (c[0] - a[0]) : 0);
+const turn = ([a, b, c]: Pair[]) => (a && b && c ? (b[0] - a[0]) * (c[1] - a[1]) - (b[1] - a[1]) * (c[0] - a[0]) : 0);
 
 /** /GPTS are latitude first, on the map's own datum. */
-function gridPoints(system: CoordinateSystem, gpts: number[], onPage: Xy[]): Xy[] {
-  const points = pairsOf(gpts).map(([lat, lon]): Xy => [lon, lat]);
+function gridPoints(system: CoordinateSystem, gpts: number[], onPage: Pair[]): Pair[] {
+  const points = pairsOf(gpts).map(([lat, lon]): Pair => [lon, lat]);
   const areAngles = gpts.every((value) => Math.abs(value) <= GRADS_IN_A_CIRCLE);
   // Some programs write northings and eastings here instead.
   if (!system.geographic && !areAngles) return points;
@@ -48,7 +48,7 @@ function frameOf(viewport: PdfValue, pageCorners: number[]): Frame {
   // The box may run from top to bottom, and the unit square then runs with it.
   const [x0 = 0, y0 = 0, x1 = 0, y1 = 0] = given(viewport.at('BBox'), 1, pageCorners);
   const onPage = (unitPoints: number[]) =>
-    pairsOf(unitPoints).map(([u, v]): Xy => [x0 + u * (x1 - x0), y0 + v * (y1 - y0)]);
+    pairsOf(unitPoints).map(([u, v]): Pair => [x0 + u * (x1 - x0), y0 + v * (y1 - y0)]);
   const bounds = given(measure.at('Bounds'), 6, UNIT_SQUARE);
 
   function georeference(): Georeference {

@@ -4,11 +4,11 @@ import { affineFit, fitControlPoints, type ControlPoint, type PageFit } from './
 import { roundingOf, type Frame } from './frame';
 import { ogcSystem } from './ogcProjection';
 import type { PdfValue } from './pdfValue';
-import { boxOf, cornersOf, pairsOf, type Affine, type Xy } from '@/domain/plane';
+import { boxOf, cornersOf, pairsOf, type Affine, type Pair } from '@/domain/plane';
 
 /** Two points fix a sheet that is to scale, or one in degrees that has north at the top. */
 function thirdPoint({ geographic }: CoordinateSystem, first: ControlPoint, second: ControlPoint): ControlPoint {
-  const beside = ([x0, y0]: Xy, [x1, y1]: Xy): Xy => (geographic ? [x0, y1] : [x0 - (y1 - y0), y0 + (x1 - x0)]);
+  const beside = ([x0, y0]: Pair, [x1, y1]: Pair): Pair => (geographic ? [x0, y1] : [x0 - (y1 - y0), y0 + (x1 - x0)]);
   return { page: beside(first.page, second.page), grid: beside(first.grid, second.grid) };
 }
 

@@ -1,6 +1,6 @@
 import { PdfNumber, PdfStream } from '@libpdf/core';
 import type { PdfValue } from './pdfValue';
-import { sizeOf, type Box, type Xy } from '@/domain/plane';
+import { sizeOf, type Box, type Pair } from '@/domain/plane';
 
 /** The compressed bytes that are inflated in one go. */
 const CHUNK_BYTES = 16_384;
@@ -13,7 +13,7 @@ const CHANNELS: Record<string, number> = {
   DeviceCMYK: 4,
 };
 
-export const pictureSize = (picture: PdfValue): Xy => [
+export const pictureSize = (picture: PdfValue): Pair => [
   picture.at('Width').number ?? 0,
   picture.at('Height').number ?? 0,
 ];

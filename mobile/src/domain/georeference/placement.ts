@@ -13,19 +13,19 @@ import {
   overlap,
   sizeOf,
   type Box,
-  type Xy,
+  type Pair,
 } from '@/domain/plane';
 import { PdfRefusal } from './refusals';
 
 /** Ties a page's default user space to WGS84, through the map's own projection and datum. */
 export interface Placement {
   /** The map frame, which can reach past what the page shows. */
-  outline: Xy[];
+  outline: Pair[];
   /** Around the part of the frame that the page shows. */
   box: Box;
   bounds: Bounds;
-  toWgs84(page: Xy): LatLon;
-  toPage(place: LatLon): Xy;
+  toWgs84(page: Pair): LatLon;
+  toPage(place: LatLon): Pair;
 }
 
 /** How far a point may land from itself after the trip to WGS84 and back, as a share of the frame's diagonal. */
@@ -33,7 +33,7 @@ const ROUND_TRIP_SHARE = 1e-4;
 const EDGE_POINTS = 128;
 
 /** Points along the shown frame, a hair inside it, since a map of the world has the antimeridian on both sides. */
-function edgeOf(outline: Xy[], box: Box): Xy[] {
+function edgeOf(outline: Pair[], box: Box): Pair[] {
   const [middleX, middleY] = centreOf(box);
   const inside = (value: number, least: number, most: number, middle: number) =>
     middle + (Math.min(most, Math.max(least, value)) - middle) * (1 - 1e-9);
@@ -70,15 +70,15 @@ export function placeFrame({ outline, georeference }: Frame, pageBox: Box): Plac
   const shift = shiftToWgs84(system.datum, centre);
 
   /** proj4 throws on what is no place, which here is only a point outside the projection. */
-  const shifted = (direction: keyof typeof shift, [lon, lat]: Xy): Xy =>
+  const shifted = (direction: keyof typeof shift, [lon, lat]: Pair): Pair =>
     Number.isFinite(lon) && Math.abs(lat) <= 90.001 ? shift[direction]([lonNear(lon), lat]) : [NaN, NaN];
 
-  function toWgs84(page: Xy): LatLon {
+  function toWgs84(page: Pair): LatLon {
     const [lon, lat] = shifted('forward', system.unproject(fit.toGrid(page)));
     return { lat, lon: lonNear(lon) };
   }
 
-  function toPage(place: LatLon): Xy {
+  function toPage(place: LatLon): Pair {
     const [lon, lat] = shifted('inverse', [place.lon, place.lat]);
     return fit.toPage(system.project([lonNear(lon, centre[0]), lat]));
   }

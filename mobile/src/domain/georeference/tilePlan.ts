@@ -2,7 +2,7 @@ import { latAt, lonAt, lonNear, MAX_ZOOM, TILE_PX, worldX, worldY } from '@field
 import { MIN_ZOOM } from '@/domain/map/viewport';
 import type { PlacedSheet } from '@/types/geoPdf';
 import { MAX_TILES } from './limits';
-import { areaOf, centreOf, cornersOf, gap, sizeOf, type Box, type Xy } from '@/domain/plane';
+import { areaOf, centreOf, cornersOf, gap, sizeOf, type Box, type Pair } from '@/domain/plane';
 import type { Sheet } from './readSheet';
 
 /** Text and lines are drawn at about this resolution or up to twice it, which makes 4 pt print legible. */
@@ -19,7 +19,7 @@ export interface TilePlan extends PlacedSheet {
   /** The pixels that a unit of the page is drawn with. */
   pagePxPerUnit: number;
   /** From pixels at `maxZoom`, counted from the world's top left. */
-  toPage(worldPx: Xy): Xy;
+  toPage(worldPx: Pair): Pair;
 }
 
 function wantedPxPerUnit({ placement: { box }, content, unitIn }: Sheet): number {
@@ -32,7 +32,7 @@ function worldPerUnit({ placement: { box, toWgs84 } }: Sheet): number[] {
   const [x, y] = centreOf(box);
   const step = Math.min(...sizeOf(box)) / 100;
   const centre = toWgs84([x, y]);
-  const inWorld = (page: Xy): Xy => {
+  const inWorld = (page: Pair): Pair => {
     const { lat, lon } = toWgs84(page);
     return [worldX(lonNear(lon, centre.lon)), worldY(lat)];
   };

@@ -14,7 +14,7 @@ import {
   sizeOf,
   type Affine,
   type Box,
-  type Xy,
+  type Pair,
 } from '@/domain/plane';
 import { PdfRefusal } from './refusals';
 import type { TilePlan } from './tilePlan';
@@ -52,12 +52,12 @@ export const pageToPixels = ({ pagePxPerUnit }: TilePlan): Affine => [pagePxPerU
 
 type SourcedCell = Cell & { source: Box };
 
-function cellsOf(toSource: (tilePx: Xy) => Xy, frame: Box, x = 0, y = 0, sizePx = TILE_PX): SourcedCell[] {
+function cellsOf(toSource: (tilePx: Pair) => Pair, frame: Box, x = 0, y = 0, sizePx = TILE_PX): SourcedCell[] {
   const square = { minX: x, minY: y, maxX: x + sizePx, maxY: y + sizePx };
   const samples = [...cornersOf(square), centreOf(square)];
   const sources = samples.map(toSource);
-  const [bottomLeft, bottomRight, , topLeft] = sources as [Xy, Xy, Xy, Xy];
-  const slope = (from: Xy, to: Xy): Xy => [(to[0] - from[0]) / sizePx, (to[1] - from[1]) / sizePx];
+  const [bottomLeft, bottomRight, , topLeft] = sources as [Pair, Pair, Pair, Pair];
+  const slope = (from: Pair, to: Pair): Pair => [(to[0] - from[0]) / sizePx, (to[1] - from[1]) / sizePx];
   const [[a, b], [c, d]] = [slope(bottomLeft, bottomRight), slope(topLeft, bottomLeft)];
   const toTile = invertAffine([a, b, c, d, topLeft[0] - a * x - c * y, topLeft[1] - b * x - d * y]);
 
@@ -73,7 +73,7 @@ function cellsOf(toSource: (tilePx: Xy) => Xy, frame: Box, x = 0, y = 0, sizePx 
 
 function halves(range: Box): Box[] {
   const [width, height] = sizeOf(range);
-  const [x, y] = centreOf(range).map(Math.floor) as Xy;
+  const [x, y] = centreOf(range).map(Math.floor) as Pair;
   return width >= height
     ? [
         { ...range, maxX: x },
@@ -93,7 +93,7 @@ export function planPieces(plan: TilePlan, frameBox: Box): Piece[] {
   const all = [];
   for (let y = plan.tiles.minY; y < plan.tiles.maxY; y++) {
     for (let x = plan.tiles.minX; x < plan.tiles.maxX; x++) {
-      const toSource = ([px, py]: Xy) => applyAffine(toPixels, plan.toPage([x * TILE_PX + px, y * TILE_PX + py]));
+      const toSource = ([px, py]: Pair) => applyAffine(toPixels, plan.toPage([x * TILE_PX + px, y * TILE_PX + py]));
       all.push({ x, y, cells: cellsOf(toSource, frame) });
     }
   }
