@@ -17,7 +17,7 @@ async function measurementsIn(file: string) {
       measurements.push({ folders: foldersTo(folder), name, notes, kind, areaM2, lengthM });
     }
   });
-  const skipped = totals.pins + totals.tooFewPoints + totals.noGround;
+  const skipped = totals.pins + totals.tooFewPoints + totals.noGround + totals.worldSized;
   return { measurements, skipped, summary: summaryLines(totals, 'metric') };
 }
 

@@ -3,6 +3,7 @@ import type { Figures, MeasurementKind, Point } from '@/types/measurement';
 import type { Part } from '@/types/shape';
 import { sumOf } from '@/utils/sumOf';
 import { enclose, type Enclosure } from './enclosure';
+import { distanceM } from './geodesic';
 import { difference, NO_GROUND, union, type Ground } from './overlay';
 import { mapRings, ringsOf, type PartOf } from './parts';
 import { LEAST_AREA_M2, tallyOf, type RingSums, type Tally } from './tally';
@@ -70,4 +71,15 @@ export function figuresOf(
 export function measure(kind: MeasurementKind, parts: Part[]): Measured {
   const { rings, net, gross, crossings } = traceShape(kind, parts);
   return { figures: figuresOf(kind, rings, net.areaM2, gross.areaM2), ground: net.patches, crossings };
+}
+
+const QUARTER_MERIDIAN_M = 10_000_000;
+
+/**
+ * Whether an area's outline leaves the hemisphere around its first point. Its figures may then mean nothing, since
+ * each edge is taken the short way round, and the smaller side of a ring as its inside.
+ */
+export function isWorldSized(parts: Part[], { perimeterM }: Figures): boolean {
+  if ((perimeterM ?? 0) < 2 * QUARTER_MERIDIAN_M) return false;
+  return parts.some(({ outline }) => outline.some((point) => distanceM(outline[0]!, point) > QUARTER_MERIDIAN_M));
 }

@@ -14,6 +14,7 @@ export const emptyTotals = () => ({
   garbled: 0,
   tooDeep: 0,
   noGround: 0,
+  worldSized: 0,
 });
 
 type Totals = ReturnType<typeof emptyTotals>;
@@ -36,12 +37,13 @@ const listOf = (phrases: (string | 0)[]) => phrases.filter((phrase) => phrase !=
 /** "42 areas, 1,180 ha; 2 pins left out", and then a line for each thing that did not come in as it was. */
 export function summaryLines(totals: Totals & LeftOut, units: Units): string[] {
   const { areas, distances, crossed, shortened, garbled, tooDeep } = totals;
-  const { pins, tooFewPoints, linesInAreas, pictures, noGround } = totals;
+  const { pins, tooFewPoints, linesInAreas, pictures, noGround, worldSized } = totals;
   const omitted = listOf([
     pins && formatCount(pins, 'pin'),
     pictures && formatCount(pictures, 'picture'),
     tooFewPoints && `${formatCount(tooFewPoints, 'shape')} of too few points`,
     noGround && `${formatCount(noGround, 'polygon')} with no area`,
+    worldSized && formatCount(worldSized, 'world-sized polygon'),
     linesInAreas && `${formatCount(linesInAreas, 'line')} grouped with an area`,
   ]);
   const headline = listOf([

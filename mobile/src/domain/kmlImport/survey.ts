@@ -1,4 +1,4 @@
-import { measure, type Measured } from '@/domain/geodesy/measure';
+import { isWorldSized, measure, type Measured } from '@/domain/geodesy/measure';
 import type { ByteSource } from '@/types/files';
 import { labelsOf, type Labels } from './labels';
 import type { KmlFolder } from './placemarks';
@@ -29,7 +29,8 @@ export async function surveyKml(source: ByteSource, onPiece?: (share: number) =>
         const { kind, parts } = shape;
         const measured = measure(kind, parts);
         const folder = shape.folder && folders.get(shape.folder.index)!;
-        if (measured.figures.areaM2 === 0) totals.noGround++;
+        if (isWorldSized(parts, measured.figures)) totals.worldSized++;
+        else if (measured.figures.areaM2 === 0) totals.noGround++;
         else kept.push({ folder, kind, parts, measured, ...labelsOf(shape) });
       }
       for (const shape of kept) addToTotals(totals, shape, shape.measured.figures);

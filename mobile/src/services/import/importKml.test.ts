@@ -71,6 +71,21 @@ test('what does not come in as it was is said', async () => {
   expect(Math.max(...(await measurementsIn(added.id)).map(({ path }) => path.length))).toBe(MAX_LEVELS);
 });
 
+test.each([
+  ['to the poles', '-180,-90 180,-90 180,90 -180,90'],
+  ['short of the edges', '-179,-85 179,-85 179,85 -179,85'],
+  ['in short edges', '-180,0 -180,-80 -90,-80 0,-80 90,-80 180,-80 180,0 180,80 90,80 0,80 -90,80 -180,80'],
+])('a mask that shades the world around a farm, %s, adds no hectares', async (_, world) => {
+  const mask = placemark('Mask', polygon(world, squareTuples(100)));
+  const { lines } = await bringIn(kml(mask, placemark('Field', polygon())));
+  expect(lines).toEqual(['1 area, 1.00 ha; 1 world-sized polygon left out']);
+});
+
+test('a polygon around a continent is still measured', async () => {
+  const { lines } = await bringIn(kml(placemark('South America', polygon('-82,-56 -34,-56 -34,13 -82,13'))));
+  expect(lines).toEqual([expect.stringMatching(/^1 area, 3,\d{3},\d{3},\d{3}[.\d]* ha$/)]);
+});
+
 test('the deepest folder takes the shapes themselves', async () => {
   let folderId = null;
   for (let level = 0; level < MAX_LEVELS; level++) folderId = await createFolder(account, folderId, 'F');
