@@ -5,6 +5,8 @@ import { expect, test as withStandIns } from './support/fixtures';
 import { FARM, goTo, square } from './support/map';
 import { startBackendWithNoaa } from './support/noaa';
 import { PASSWORD, Phone } from './support/phone';
+import { beside, pointerOf } from './support/pointer';
+import { centreOf } from './support/tap';
 
 const HOUR_MS = 3_600_000;
 
@@ -99,6 +101,15 @@ test('acceptance check 12: the animation steps hourly, in full screen too', asyn
   const { width } = await slider(phone).boundingBox();
   await slider(phone).click({ position: { x: width - 1, y: 24 } });
   await expect(phone.text('In 47 h')).toBeVisible();
+});
+
+test('Play works straight after a flick of the time slider', async ({ phone }) => {
+  await openAnimation(phone);
+  const finger = await pointerOf(phone, 'touch');
+  const play = await centreOf(phone.button('Play'));
+  await finger.flick(beside(await centreOf(slider(phone)), -60, 0), 120, 0);
+  await finger.tap(play);
+  await expect(phone.button('Pause')).toBeVisible();
 });
 
 test('the position gives its own weather and S4, judged by limits that the user set', async ({ phone, sources }) => {

@@ -93,6 +93,19 @@ for (const kind of ['touch', 'mouse'] as const) {
     await expectPoints(phone, 11);
   });
 
+  test(`${kind}: a tap that slides by a few pixels adds its point, and a short pan adds none`, async ({ phone }) => {
+    await draw(phone, []);
+    const pointer = await pointerOf(phone, kind);
+    const spot = await pixelOf(phone, offset(-200, -100));
+    await pointer.drag(spot, 4, 2, 2);
+    await pointer.up();
+    await expectPoints(phone, 1);
+    const before = await centreOf(vertex(phone, 1));
+    await pointer.pan(beside(spot, 150, 0), 20, 0);
+    await expectAt(vertex(phone, 1), beside(before, 20, 0));
+    await expectPoints(phone, 1);
+  });
+
   test(`${kind}: Add point puts a point under the crosshair, at the length that it showed`, async ({ phone }) => {
     await draw(phone, []);
     const pointer = await pointerOf(phone, kind);
@@ -186,6 +199,19 @@ test('a drag that the system interrupts is taken back, on the map and in the fig
   await finger.cancel();
   await expect(liveSize(phone)).toHaveText(size);
   await expectAt(vertex(phone, 3), corner);
+});
+
+test('a tap straight after a flick counts, on the map and on a button', async ({ phone }) => {
+  await draw(phone, square(200));
+  const finger = await pointerOf(phone, 'touch');
+  const [spot, undo] = [await pixelOf(phone, offset(-230, 0)), await centreOf(phone.button('Undo vertex'))];
+  await finger.flick(await centreOf(vertex(phone, 3)), 20, 120);
+  await finger.tap(spot);
+  await expectPoints(phone, 5);
+
+  await finger.flick(await pixelOf(phone, FARM), 120, 0);
+  await finger.tap(undo);
+  await expectPoints(phone, 4);
 });
 
 test('the wheel zooms in on the corner under the mouse, and the keyboard selects it', async ({ phone }) => {

@@ -41,6 +41,17 @@ export async function pointerOf({ context, page }: Phone, kind: 'touch' | 'mouse
       await down(at);
       await up();
     },
+    /** A finger that lifts while it still moves. Its events carry their times, so a busy machine does not slow it. */
+    async flick(from: Pixel, dx: number, dy: number) {
+      const [frames, frameS] = [5, 0.016];
+      const startS = Date.now() / 1000 - frames * frameS;
+      const touchIn = (frame: number, type, ...touchPoints: Pixel[]) =>
+        cdp.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: startS + frame * frameS });
+      await touchIn(0, 'touchStart', from);
+      for (let frame = 1; frame <= frames; frame++)
+        await touchIn(frame, 'touchMove', beside(from, (dx * frame) / frames, (dy * frame) / frames));
+      await touchIn(frames, 'touchEnd');
+    },
     /** Rests before it lifts, so that the map does not glide on. */
     async pan(from: Pixel, dx: number, dy: number) {
       await drag(from, dx, dy, 20);

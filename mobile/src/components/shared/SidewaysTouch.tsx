@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import { space } from '@/theme';
+import { DragDetector } from './DragDetector';
 
 interface Props {
   /** Tests find its gestures as "NAME-drag" and "NAME-tap". */
@@ -23,8 +24,8 @@ export function SidewaysTouch({ name, onTouch, children }: Props) {
     return Gesture.Race(drag.onStart(report).onUpdate(report), tap.onStart(report));
   }, [name, onTouch]);
   return (
-    <GestureDetector gesture={touch} touchAction="pan-y">
+    <DragDetector gesture={touch} touchAction="pan-y">
       {children}
-    </GestureDetector>
+    </DragDetector>
   );
 }

@@ -3,7 +3,7 @@ import 'leaflet/dist/leaflet.css';
 import './tiles.css';
 import { useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { lonNear, MAX_ZOOM } from '@field-mapping/contract/mercator';
-import { MIN_ZOOM } from '@/domain/map/viewport';
+import { MIN_ZOOM, TAP_SLOP_PX } from '@/domain/map/viewport';
 import type { LatLon } from '@/types/geometry';
 import type { MapCanvasProps, MapShape } from '@/types/map';
 import { overlayLayer, reconcile, shapeLayer } from './leafletLayers';
@@ -15,6 +15,9 @@ interface Scene {
   shapes: Map<MapShape, L.Layer>;
   overlays: Map<string, L.GridLayer>;
 }
+
+// By default a click that slides by 3 px pans the map and adds no point. A map has no option of its own for this.
+L.Draggable.mergeOptions({ clickTolerance: TAP_SLOP_PX });
 
 const placeOf = ({ lat, lng }: L.LatLng): LatLon => ({ lat, lon: lonNear(lng) });
 

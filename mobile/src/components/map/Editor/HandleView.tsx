@@ -1,6 +1,7 @@
 import { memo, useEffect, useMemo, useState, type MouseEvent } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
+import { Gesture, PointerType } from 'react-native-gesture-handler';
+import { DragDetector } from '@/components/shared/DragDetector';
 import type { Handle } from '@/domain/map/handles';
 import { TAP_SLOP_PX } from '@/domain/map/viewport';
 import { touchTarget } from '@/theme';
@@ -97,7 +98,7 @@ export const HandleView = memo(function HandleView({ x, y, dot, number, takeHold
     if (!touching.dragged) takeHold(at, false).tap();
   }
   return (
-    <GestureDetector gesture={gesture}>
+    <DragDetector gesture={gesture}>
       <View
         accessible
         role="button"
@@ -111,7 +112,7 @@ export const HandleView = memo(function HandleView({ x, y, dot, number, takeHold
       >
         {!unseen && <View style={discs[dot]} />}
       </View>
-    </GestureDetector>
+    </DragDetector>
   );
 });
 

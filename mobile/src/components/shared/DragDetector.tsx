@@ -1,0 +1,1 @@
+export { GestureDetector as DragDetector } from 'react-native-gesture-handler';
