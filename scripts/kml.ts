@@ -1,15 +1,15 @@
 // Reads KML and KMZ files as Import does: npm run -s kml -- FILE
 // It needs --conditions=import, since Node takes the app's code for CommonJS and the zip library has no such build.
 import { openAsBlob } from 'node:fs';
-import { foldersTo } from '@/domain/kmlImport/labels';
-import type { KmlRefusal } from '@/domain/kmlImport/refusals';
-import { summaryLines } from '@/domain/kmlImport/summary';
-import { surveyKml } from '@/domain/kmlImport/survey';
+import { foldersTo } from '@/domain/boundaries/labels';
+import type { BoundaryRefusal } from '@/domain/boundaries/refusals';
+import { summaryLines } from '@/domain/boundaries/summary';
+import { surveyBoundaries } from '@/domain/boundaries/survey';
 import { blobSource } from '@/utils/blobSource';
 import { answerEach } from './answerEach';
 
 async function measurementsIn(file: string) {
-  const { measureAll } = await surveyKml(blobSource(await openAsBlob(file)));
+  const { measureAll } = await surveyBoundaries(blobSource(await openAsBlob(file)));
   const measurements: object[] = [];
   const totals = await measureAll((shapes) => {
     for (const { folder, name, notes, kind, measured } of shapes) {
@@ -22,7 +22,7 @@ async function measurementsIn(file: string) {
 }
 
 await answerEach('kml', '{"file": "farm.kmz"}', ({ file }: { file: string }) =>
-  measurementsIn(file).catch(({ reason, message }: KmlRefusal) => {
+  measurementsIn(file).catch(({ reason, message }: BoundaryRefusal) => {
     if (!reason) throw new Error(`${file}: ${message}`);
     return { refusal: reason, message };
   }),

@@ -54,3 +54,14 @@ export async function openZip(source: ByteSource): Promise<ZipEntry[]> {
       read: (onChunk) => readEntry(entry, onChunk),
     }));
 }
+
+/** An entry, whole and in memory. The caller checks its size first. */
+export async function unzipped(entry: ZipEntry): Promise<ByteSource> {
+  const bytes = new Uint8Array(entry.sizeBytes);
+  let length = 0;
+  await entry.read((chunk) => {
+    bytes.set(chunk, length);
+    length += chunk.length;
+  });
+  return bytesSource(bytes);
+}

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { FARM_KML, folder, kml, manyFields, placemark, polygon, squareTuples, tag, tuple } from '@test/kmlFiles';
 import { addMeasurement, addTree, dumpTables } from '@test/library';
-import { readWhole, sourceOf } from '@test/readKml';
+import { readWhole, sourceOf } from '@test/readBoundaries';
 import { watchStatements } from '@test/sqlite';
 import { writeKml } from '@/domain/kml/document';
 import { MAX_LEVELS } from '@/domain/library/folderTree';

@@ -1,6 +1,6 @@
-import { createFolderPlan } from '@/domain/kmlImport/folderPlan';
-import { summaryLines } from '@/domain/kmlImport/summary';
-import { surveyKml, type MeasuredShape } from '@/domain/kmlImport/survey';
+import { createFolderPlan } from '@/domain/boundaries/folderPlan';
+import { summaryLines } from '@/domain/boundaries/summary';
+import { surveyBoundaries, type MeasuredShape } from '@/domain/boundaries/survey';
 import { endOf, MAX_LEVELS } from '@/domain/library/folderTree';
 import { quoted } from '@/domain/library/wording';
 import { summaryOf } from '@/domain/shapeSummary';
@@ -34,7 +34,7 @@ async function store(sql: Sql, account: string, folders: NewNode[], measurements
 export async function importKml(job: ImportJob, title: string, units: Units): Promise<ImportReport> {
   const { account, onProgress } = job;
   const advance = createProgress(1, onProgress);
-  const { shapeCount, measureAll } = await surveyKml(job.file, (share) => advance(SURVEY_SHARE * share));
+  const { shapeCount, measureAll } = await surveyBoundaries(job.file, (share) => advance(SURVEY_SHARE * share));
 
   return write(['library'], async (sql) => {
     const path = await readPath(sql, account, job.folderId);

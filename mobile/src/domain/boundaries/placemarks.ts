@@ -1,20 +1,13 @@
 import type { Point } from '@/types/measurement';
 import type { Part } from '@/types/shape';
 import { asLine, asRing, readCoordinates, readTrackPoint } from './coordinates';
+import type { FileFolder } from './feature';
 import { MAX_SHAPE_POINTS, tooManyPoints, tooTangled } from './refusals';
 import { isTangled } from './tangle';
 import type { XmlVisitor } from './xml';
 
-/** A Folder or an inner Document. Its name may follow its contents, so it is final only when the file ends. */
-export interface KmlFolder {
-  /** The same each time that the file is read. */
-  index: number;
-  name: string;
-  parent: KmlFolder | null;
-}
-
 export interface Placemark {
-  folder: KmlFolder | null;
+  folder: FileFolder | null;
   name: string;
   description: string;
   /** Its `ExtendedData`. */
@@ -127,7 +120,7 @@ const PROSE = new Set(['name', 'description', 'snippet', 'text']);
 /** Calls `onPlacemark` as each one ends, and `onPicture` for each GroundOverlay. */
 export function visitDocuments(onPlacemark: (placemark: Placemark) => void, onPicture: () => void): XmlVisitor {
   /** For each container that is open, the folder that its contents go in. */
-  const folders: (KmlFolder | null)[] = [];
+  const folders: (FileFolder | null)[] = [];
   let folderCount = 0;
   let inside: { placemark: Placemark; visitor: XmlVisitor } | null = null;
 

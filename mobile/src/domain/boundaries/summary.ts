@@ -2,7 +2,7 @@ import { MAX_LEVELS } from '@/domain/library/folderTree';
 import { formatArea, formatCount, formatLength, type Units } from '@/domain/units';
 import type { Figures } from '@/types/measurement';
 import type { Labels } from './labels';
-import type { LeftOut } from './readKml';
+import type { LeftOut } from './read';
 
 export const emptyTotals = () => ({
   areas: 0,

@@ -1,6 +1,6 @@
 import { identityKey } from '@/domain/library/keys';
 import { isShortened, nameIn } from './labels';
-import type { KmlFolder } from './placemarks';
+import type { FileFolder } from './feature';
 
 interface NewFolder {
   id: string;
@@ -20,14 +20,14 @@ interface Place {
  * to the one around it.
  */
 export function createFolderPlan(top: Place, wrapperName: string, newId: () => string) {
-  const places = new Map<KmlFolder, Place>();
+  const places = new Map<FileFolder, Place>();
   const byName = new Map<string, Place>();
   const plan = {
     /** Not stored yet, parents first. */
     pending: [] as NewFolder[],
     shortened: 0,
     tooDeep: 0,
-    idOf: (folder: KmlFolder | null) => placeOf(folder).id,
+    idOf: (folder: FileFolder | null) => placeOf(folder).id,
   };
 
   function placeIn(around: Place, text: string): Place {
@@ -44,7 +44,7 @@ export function createFolderPlan(top: Place, wrapperName: string, newId: () => s
     return byName.get(key)!;
   }
 
-  function placeOf(folder: KmlFolder | null): Place {
+  function placeOf(folder: FileFolder | null): Place {
     if (!folder) return root;
     if (!places.has(folder)) places.set(folder, placeIn(placeOf(folder.parent), folder.name));
     return places.get(folder)!;

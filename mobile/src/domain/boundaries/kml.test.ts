@@ -13,15 +13,15 @@ import {
   tuple,
   zipOf,
 } from '@test/kmlFiles';
-import { readWhole } from '@test/readKml';
-import { KmlRefusal } from './refusals';
+import { readWhole } from '@test/readBoundaries';
+import { BoundaryRefusal } from './refusals';
 
 const only = async (...content) => (await readWhole(kml(tag('Placemark', ...content)))).shapes[0];
 const about = (size) => expect.closeTo(size, -0.5);
 const refusalOf = (file) =>
   readWhole(file).then(
     () => null,
-    (error) => (error instanceof KmlRefusal ? error.reason : error),
+    (error) => (error instanceof BoundaryRefusal ? error.reason : error),
   );
 
 test('folders, holes, parts and lines come in, and pins are counted', async () => {
@@ -191,7 +191,7 @@ describe('damaged files', () => {
     await check(corrupted(KMZ), (file) =>
       readWhole(file).then(
         (result) => expect(result).toEqual(whole),
-        (error) => expect(error).toBeInstanceOf(KmlRefusal),
+        (error) => expect(error).toBeInstanceOf(BoundaryRefusal),
       ),
     );
   });
@@ -201,7 +201,7 @@ describe('damaged files', () => {
     check(corrupted(KML), (file) =>
       readWhole(file).then(
         ({ shapes }) => expect(shapes).toHaveLength(3),
-        (error) => expect(error).toBeInstanceOf(KmlRefusal),
+        (error) => expect(error).toBeInstanceOf(BoundaryRefusal),
       ),
     ));
 });

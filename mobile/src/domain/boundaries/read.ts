@@ -7,7 +7,7 @@ import { visitDocuments, type Placemark } from './placemarks';
 import { damaged, MAX_SHAPES, noShapes, tooManyShapes } from './refusals';
 import { createXmlReader } from './xml';
 
-export interface KmlShape extends Pick<Placemark, 'folder' | 'name' | 'description' | 'attributes'> {
+export interface FileShape extends Pick<Placemark, 'folder' | 'name' | 'description' | 'attributes'> {
   /** Its place among the file's shapes, from 1. */
   number: number;
   kind: MeasurementKind;
@@ -25,13 +25,13 @@ export interface LeftOut {
 }
 
 /** Takes the shapes that one piece of the file completes, and that piece's share of the file. */
-export type OnShapes<Shape = KmlShape> = (shapes: Shape[], share: number) => void | Promise<void>;
+export type OnShapes<Shape = FileShape> = (shapes: Shape[], share: number) => void | Promise<void>;
 
 async function readShapes(source: ByteSource, onShapes: OnShapes): Promise<LeftOut> {
   const documents = await documentsIn(source);
   checkSize(documents);
   const leftOut = { pins: 0, tooFewPoints: 0, linesInAreas: 0, pictures: 0 };
-  const shapes: KmlShape[] = [];
+  const shapes: FileShape[] = [];
   let number = 0;
 
   function take({ polygons, lines, hasPin, ...labels }: Placemark) {
@@ -60,8 +60,8 @@ async function readShapes(source: ByteSource, onShapes: OnShapes): Promise<LeftO
 }
 
 /**
- * Streams the shapes of a KML or KMZ, holding only a few at a time. It can throw a `KmlRefusal` up to the last byte,
+ * Streams the shapes of a KML or KMZ, holding only a few at a time. It can throw a `BoundaryRefusal` up to the last byte,
  * so nothing that it gave may be kept until it resolves.
  */
-export const readKml = (source: ByteSource, onShapes: OnShapes): Promise<LeftOut> =>
+export const readBoundaries = (source: ByteSource, onShapes: OnShapes): Promise<LeftOut> =>
   readShapes(source, onShapes).catch((error) => Promise.reject(error instanceof DamagedZip ? damaged() : error));

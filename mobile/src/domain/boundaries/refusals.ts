@@ -12,7 +12,7 @@ export const MAX_TEXT_LENGTH = MAX_TEXT_MB * 2 ** 20;
 type Reason = 'not_kml' | 'damaged' | 'no_shapes' | 'bad_coordinates' | 'too_large';
 
 /** Why nothing of a file is imported. */
-export class KmlRefusal extends Refusal {
+export class BoundaryRefusal extends Refusal {
   readonly reason: Reason;
 
   constructor(reason: Reason, message: string) {
@@ -21,46 +21,49 @@ export class KmlRefusal extends Refusal {
   }
 }
 
-export const notKml = () => new KmlRefusal('not_kml', 'This file is not a GeoPDF, a KML, a KMZ or a backup');
+export const notKml = () => new BoundaryRefusal('not_kml', 'This file is not a GeoPDF, a KML, a KMZ or a backup');
 
 export const damaged = () =>
-  new KmlRefusal('damaged', 'This file is damaged or incomplete. Get a new copy and try again.');
+  new BoundaryRefusal('damaged', 'This file is damaged or incomplete. Get a new copy and try again.');
 
 export const noShapes = () =>
-  new KmlRefusal(
+  new BoundaryRefusal(
     'no_shapes',
     'This file holds no areas or lines. Pins, pictures and links to other files are not imported.',
   );
 
 export const badCoordinates = (tuple: string) =>
-  new KmlRefusal(
+  new BoundaryRefusal(
     'bad_coordinates',
     `The coordinates “${tuple.slice(0, 60)}” are not a longitude and a latitude. Export the file again in degrees (WGS84), with decimal points.`,
   );
 
 export const tooManyBytes = () =>
-  new KmlRefusal('too_large', `A KML can be at most ${MAX_KML_MB} MB unzipped. Split this file and import each piece.`);
+  new BoundaryRefusal(
+    'too_large',
+    `A KML can be at most ${MAX_KML_MB} MB unzipped. Split this file and import each piece.`,
+  );
 
 export const tooManyShapes = () =>
-  new KmlRefusal(
+  new BoundaryRefusal(
     'too_large',
     `This file has more than ${formatNumber(MAX_SHAPES)} shapes. Split it and import each piece.`,
   );
 
 export const tooManyPoints = () =>
-  new KmlRefusal(
+  new BoundaryRefusal(
     'too_large',
     `A shape in this file has more than ${formatNumber(MAX_SHAPE_POINTS)} points. Simplify it and try again.`,
   );
 
 export const tooMuchText = () =>
-  new KmlRefusal(
+  new BoundaryRefusal(
     'too_large',
     `A shape in this file takes more than ${MAX_TEXT_MB} MB. Keep it to ${formatNumber(MAX_SHAPE_POINTS)} points and a short description.`,
   );
 
 export const tooTangled = () =>
-  new KmlRefusal(
+  new BoundaryRefusal(
     'too_large',
     'An outline in this file crosses itself too often to be measured. Check the order of its points.',
   );

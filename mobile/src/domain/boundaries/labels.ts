@@ -1,8 +1,8 @@
 import { NOTES_KEY } from '@/domain/kml/text';
 import { cleanName, cleanNotes, fitName, fitNotes, nameProblem } from '@/domain/library/names';
-import type { KmlFolder } from './placemarks';
+import type { FileFolder } from './feature';
 import { plainText } from './plainText';
-import type { KmlShape } from './readKml';
+import type { FileShape } from './read';
 
 /** The likelier first: "name" before "field_name", and that before "farm_name". */
 const NAME_KEYS = [/^(name|nome|nombre)$/i, /field.?name/i, /name|nome|nombre/i];
@@ -23,7 +23,7 @@ export const isShortened = (text: string): boolean => {
   return fitName(whole) !== whole;
 };
 
-function givenName({ name, attributes }: KmlShape): string {
+function givenName({ name, attributes }: FileShape): string {
   if (nameIn(name)) return name;
   const candidates = NAME_KEYS.flatMap((pattern) => [...attributes].filter(([key]) => pattern.test(key)));
   return candidates.find(([, value]) => nameIn(value))?.[1] ?? '';
@@ -36,7 +36,7 @@ export interface Labels {
   shortened: boolean;
 }
 
-export function labelsOf(shape: KmlShape): Labels {
+export function labelsOf(shape: FileShape): Labels {
   const given = givenName(shape);
   const described = shape.attributes.get(NOTES_KEY) ?? plainText(shape.description.slice(0, HTML_READ));
   const wholeNotes = cleanNotes(described.trim().slice(0, TEXT_READ));
@@ -49,5 +49,5 @@ export function labelsOf(shape: KmlShape): Labels {
 }
 
 /** The names of the folders around a shape, outermost first. */
-export const foldersTo = (folder: KmlFolder | null): string[] =>
+export const foldersTo = (folder: FileFolder | null): string[] =>
   folder ? [...foldersTo(folder.parent), nameIn(folder.name)].filter(Boolean) : [];

@@ -1,21 +1,21 @@
 import { isWorldSized, measure, type Measured } from '@/domain/geodesy/measure';
 import type { ByteSource } from '@/types/files';
 import { labelsOf, type Labels } from './labels';
-import type { KmlFolder } from './placemarks';
-import { readKml, type KmlShape, type OnShapes } from './readKml';
+import type { FileFolder } from './feature';
+import { readBoundaries, type FileShape, type OnShapes } from './read';
 import { noShapes } from './refusals';
 import { addToTotals, emptyTotals } from './summary';
 
-export type MeasuredShape = Pick<KmlShape, 'folder' | 'kind' | 'parts'> & Labels & { measured: Measured };
+export type MeasuredShape = Pick<FileShape, 'folder' | 'kind' | 'parts'> & Labels & { measured: Measured };
 
 /**
  * Reads a file through without measuring, so that a bad one is refused quickly and every folder has its name.
  * `measureAll` then reads it again, and hands over its measured shapes a few at a time.
  */
-export async function surveyKml(source: ByteSource, onPiece?: (share: number) => Promise<void>) {
-  const folders = new Map<number, KmlFolder>();
+export async function surveyBoundaries(source: ByteSource, onPiece?: (share: number) => Promise<void>) {
+  const folders = new Map<number, FileFolder>();
   let shapeCount = 0;
-  const leftOut = await readKml(source, (shapes, share) => {
+  const leftOut = await readBoundaries(source, (shapes, share) => {
     for (const { folder } of shapes) if (folder) folders.set(folder.index, folder);
     shapeCount += shapes.length;
     return onPiece?.(share);
@@ -23,7 +23,7 @@ export async function surveyKml(source: ByteSource, onPiece?: (share: number) =>
 
   async function measureAll(onShapes: OnShapes<MeasuredShape>) {
     const totals = { ...emptyTotals(), ...leftOut };
-    await readKml(source, (shapes, share) => {
+    await readBoundaries(source, (shapes, share) => {
       const kept: MeasuredShape[] = [];
       for (const shape of shapes) {
         const { kind, parts } = shape;

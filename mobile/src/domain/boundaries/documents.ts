@@ -1,6 +1,6 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { getEncoding } from 'encoding-sniffer/sniffer';
-import { bytesSource, openZip, startsAsZip, type ZipEntry } from '@/domain/zip';
+import { openZip, startsAsZip, unzipped, type ZipEntry } from '@/domain/zip';
 import type { ByteSource } from '@/types/files';
 import { sumOf } from '@/utils/sumOf';
 import { MAX_KML_BYTES, notKml, tooManyBytes } from './refusals';
@@ -20,16 +20,6 @@ export const totalBytes = (documents: KmlDocument[]): number => sumOf(documents,
 
 export function checkSize(documents: KmlDocument[]): void {
   if (totalBytes(documents) > MAX_KML_BYTES) throw tooManyBytes();
-}
-
-async function unzipped(entry: ZipEntry): Promise<ByteSource> {
-  const bytes = new Uint8Array(entry.sizeBytes);
-  let length = 0;
-  await entry.read((chunk) => {
-    bytes.set(chunk, length);
-    length += chunk.length;
-  });
-  return bytesSource(bytes);
 }
 
 /** The file itself, or each KML in a zip and in the KMZs that the zip holds. Links between them are not followed. */
