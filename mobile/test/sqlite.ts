@@ -1,4 +1,7 @@
 // Real SQLite, in memory, behind the expo-sqlite calls that the app makes.
+import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { Database } from 'node-sqlite3-wasm';
 
 /** Kept outside the module registry, so that the data outlives `jest.resetModules()` as a file outlives a restart. */
@@ -13,6 +16,20 @@ export function watchStatements(listener) {
 export function switchDatabase(path = ':memory:') {
   shared.database.close();
   return (shared.database = new Database(path));
+}
+
+/** Goes back to an empty database in memory. */
+export function closeCopy() {
+  switchDatabase();
+  if (shared.folder) rmSync(shared.folder, { recursive: true, force: true });
+}
+
+/** Makes a fresh copy of a file the app's database, and returns it. Modules loaded after `jest.resetModules()` migrate it. */
+export function openCopyOf(path) {
+  closeCopy();
+  shared.folder = mkdtempSync(join(tmpdir(), 'field-mapping-'));
+  copyFileSync(path, join(shared.folder, 'copy.db'));
+  return switchDatabase(join(shared.folder, 'copy.db'));
 }
 
 const call = (method) => async (sql, params) => {

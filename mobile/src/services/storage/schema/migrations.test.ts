@@ -1,5 +1,5 @@
-import { watchStatements } from '@test/sqlite';
-import { closeVersion1, openVersion1, version1 } from '@test/version1';
+import { closeCopy, watchStatements } from '@test/sqlite';
+import { openVersion1, version1 } from '@test/version1';
 
 jest.mock('@/services/geopdf/files', () => require('@test/memoryMaps'));
 
@@ -20,7 +20,7 @@ beforeEach(() => {
   app = startApp();
 });
 afterEach(() => watchStatements(undefined));
-afterAll(closeVersion1);
+afterAll(closeCopy);
 
 const offers = () => app.read((sql) => app.readUndoOffers(sql, ANA));
 
@@ -97,7 +97,7 @@ test('a failure at any statement leaves the old database as it was, and the next
   }
   watchStatements(undefined);
   expect(await offers()).toHaveLength(3);
-  expect(database.get('PRAGMA user_version')).toEqual({ user_version: 2 });
+  expect(database.get('PRAGMA user_version')).toEqual({ user_version: 3 });
 });
 
 test('records from a newer version are refused and left alone', async () => {

@@ -1,4 +1,5 @@
-import { closeVersion1, openVersion1, version1 } from '@test/version1';
+import { closeCopy } from '@test/sqlite';
+import { openVersion1, version1 } from '@test/version1';
 import { withEdit } from '@/domain/draft/draft';
 import { finished } from '@/domain/draft/finish';
 import { canUndo, openRing } from '@/domain/draft/sketch';
@@ -7,7 +8,7 @@ import { read } from '../../database';
 import { readDraft } from '../../drafts';
 
 beforeAll(() => void openVersion1());
-afterAll(closeVersion1);
+afterAll(closeCopy);
 
 const draftsOf = async (account) => [version1.accounts[account].draft, await read((sql) => readDraft(sql, account))];
 

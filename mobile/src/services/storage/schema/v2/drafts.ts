@@ -1,15 +1,24 @@
-import { FIRST_OUTLINE, type Splice, type Step } from '@/domain/draft/sketch';
-import { settleAll } from '@/domain/recording/fixWindow';
-import { windowFromVersion1 } from '@/domain/recording/version1Filter';
-import type { Point } from '@/types/measurement';
-import { packStep } from '../../draftSchemas';
-import { freePoints, readParts } from '../../shapes';
 import type { Sql } from '../../sql';
+import { convertWalk } from './walk';
 
 /** Undo rewrites a walk's last step, so steps are kept about as short as the recorder makes them. */
 const POINTS_PER_STEP = 200;
+const OUTLINE = { part: 0, ring: 0 };
 
-type OldSplice = Omit<Splice, 'ring'>;
+interface Point {
+  lat: number;
+  lon: number;
+  elevM: number | null;
+  accuracyM: number | null;
+  t: string | null;
+  afterGap: boolean | number;
+}
+
+interface Splice {
+  index: number;
+  count: number;
+  points: Point[];
+}
 
 interface OldDraft {
   account: string;
@@ -20,36 +29,35 @@ interface OldDraft {
   created_at: string;
 }
 
-const stepOf = (source: Step['source'], splice: OldSplice): Step => ({
-  source,
-  open: FIRST_OUTLINE,
-  splices: [{ ...splice, ring: FIRST_OUTLINE }],
-});
+function stepOf(source: 'hand' | 'walk', { index, count, points }: Splice) {
+  const packed = points.map((p) => [p.lat, p.lon, p.elevM, p.accuracyM, p.t, Number(p.afterGap)]);
+  return { source, open: OUTLINE, splices: [{ ring: OUTLINE, index, count, points: packed }] };
+}
 
 /** Version 1 kept a drawing's points and the splices that undo it. Undoing them all shows the steps that made it. */
-async function convertDrawing(sql: Sql, id: string, points: Point[]) {
-  const rows = await sql.all<{ splice: string }>(
-    'SELECT splice FROM draft_undo_steps WHERE draft_id = ? ORDER BY seq DESC',
-    [id],
-  );
-  const steps = rows.map((row) => {
-    const undo: OldSplice = JSON.parse(row.splice);
+function drawnSteps([...points]: Point[], newestFirst: { splice: string }[]) {
+  const steps = newestFirst.map((row) => {
+    const undo: Splice = JSON.parse(row.splice);
     const added = points.splice(undo.index, undo.count, ...undo.points);
     return stepOf('hand', { index: undo.index, count: undo.points.length, points: added });
   });
-  return { walk: null, steps: steps.reverse() };
+  return steps.reverse();
 }
 
-function convertWalk(json: string, storedPoints: Point[]) {
-  const { state, filter, recordedMs, heardAtMs } = JSON.parse(json);
-  const held = windowFromVersion1(filter);
-  const { window, points: settled } = state === 'recording' ? { window: held, points: [] } : settleAll(held);
-  const points = storedPoints.concat(settled);
-  const steps: Step[] = [];
-  for (let index = 0; index < points.length; index += POINTS_PER_STEP) {
-    steps.push(stepOf('walk', { index, count: 0, points: points.slice(index, index + POINTS_PER_STEP) }));
+const walkedSteps = (points: Point[]) =>
+  Array.from({ length: Math.ceil(points.length / POINTS_PER_STEP) }, (_, step) => {
+    const index = step * POINTS_PER_STEP;
+    return stepOf('walk', { index, count: 0, points: points.slice(index, index + POINTS_PER_STEP) });
+  });
+
+/** A draft that cannot be converted keeps its points, and gets a walk that the app will report as unreadable. */
+function convert({ walk }: OldDraft, points: Point[], undoSteps: { splice: string }[]) {
+  try {
+    if (walk) return { walk: convertWalk(walk), steps: walkedSteps(points) };
+    return { walk: null, steps: drawnSteps(points, undoSteps) };
+  } catch {
+    return { walk: { unreadable: walk }, steps: walkedSteps(points) };
   }
-  return { walk: { state: state === 'full' ? 'paused' : state, window, leftOut: 0, recordedMs, heardAtMs }, steps };
 }
 
 /** Turns each draft into a list of steps, so that the points table holds saved shapes alone. */
@@ -73,8 +81,16 @@ export async function drafts(sql: Sql): Promise<void> {
     )`);
   for (const old of await sql.all<OldDraft>('SELECT * FROM old_drafts')) {
     const { id, account } = old;
-    const points = (await readParts(sql, id))[0]?.outline ?? [];
-    const { walk, steps } = old.walk ? convertWalk(old.walk, points) : await convertDrawing(sql, id, points);
+    const points = await sql.all<Point>(
+      `SELECT lat, lon, elev_m AS elevM, accuracy_m AS accuracyM, t, after_gap AS afterGap
+       FROM points WHERE shape_id = ? ORDER BY seq`,
+      [id],
+    );
+    const undoSteps = await sql.all<{ splice: string }>(
+      'SELECT splice FROM draft_undo_steps WHERE draft_id = ? ORDER BY seq DESC',
+      [id],
+    );
+    const { walk, steps } = convert(old, points, undoSteps);
     const head = JSON.stringify({
       kind: old.kind,
       tool: old.method,
@@ -82,12 +98,9 @@ export async function drafts(sql: Sql): Promise<void> {
       details: {},
       original: null,
     });
-    await freePoints(sql, [id]);
+    await sql.run('DELETE FROM points WHERE shape_id = ?', [id]);
     await sql.run('INSERT INTO drafts VALUES (?, ?, NULL, ?, ?)', [id, account, head, JSON.stringify(walk)]);
-    await sql.run('INSERT INTO draft_steps SELECT ?, key, value FROM json_each(?)', [
-      id,
-      JSON.stringify(steps.map(packStep)),
-    ]);
+    await sql.run('INSERT INTO draft_steps SELECT ?, key, value FROM json_each(?)', [id, JSON.stringify(steps)]);
   }
   await sql.exec('DROP TABLE draft_undo_steps; DROP TABLE old_drafts');
 }

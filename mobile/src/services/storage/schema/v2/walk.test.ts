@@ -2,8 +2,10 @@ import { noisyTrack, placeAt } from '@test/tracks';
 import stored from '@test/version1/filters.json';
 import { measure } from '@/domain/geodesy/measure';
 import { onePart } from '@/domain/geodesy/parts';
-import { takeFixes, unsettledPoints } from './fixWindow';
-import { windowFromVersion1 } from './version1Filter';
+import { takeFixes, unsettledPoints } from '@/domain/recording/fixWindow';
+import { convertWalk } from './walk';
+
+const windowFromVersion1 = (filter) => convertWalk(JSON.stringify({ state: 'recording', filter })).window;
 
 // Version 0.1.1 wrote each of the stored filters part of the way along this walk, with the length of its points so far.
 const FIXES = noisyTrack(
