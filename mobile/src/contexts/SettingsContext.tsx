@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { createContext, useMemo, type ReactNode } from 'react';
 import { readSettings, writeSettings } from '@/services/storage/settings';
-import { DEFAULT_SETTINGS, type Settings } from '@/types/settings';
+import { DEFAULT_SETTINGS, type ChosenSettings, type Settings } from '@/types/settings';
 import { useAccount } from './AccountContext';
 import { useProvided } from './useProvided';
 
@@ -10,7 +10,7 @@ interface SettingsAccess {
   /** The stored settings could not be read, so `settings` holds the defaults. */
   unreadable: boolean;
   /** Takes effect once it is stored, and rejects when it could not be. */
-  update(change: Partial<Settings>): Promise<void>;
+  update(change: ChosenSettings): Promise<void>;
 }
 
 const SettingsContext = createContext<SettingsAccess | null>(null);

@@ -1,10 +1,12 @@
 import { z } from 'zod';
-import type { Settings } from '@/types/settings';
+import type { ChosenSettings } from '@/types/settings';
+import { areaUnitSchema } from './areaUnit';
 
 const threshold = z.number().nonnegative();
 
 export const settingsSchema = z.object({
   units: z.enum(['metric', 'imperial']),
+  areaUnit: areaUnitSchema,
   maxWindMs: threshold,
   maxGustMs: threshold,
   maxPrecipPct: threshold,
@@ -12,4 +14,4 @@ export const settingsSchema = z.object({
   kpNoGo: threshold,
   s4Caution: threshold,
   s4NoGo: threshold,
-}) satisfies z.ZodType<Settings>;
+}) satisfies z.ZodType<Required<ChosenSettings>>;

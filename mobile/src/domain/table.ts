@@ -7,7 +7,16 @@ import { sumOf } from '@/utils/sumOf';
 import { groupByFolder, inFolderOrder, type Filed } from './folderGroups';
 import { formatPath } from './library/wording';
 import { METHOD_NAMES } from './measurementFacts';
-import { AREA_UNITS, decimalMark, LENGTH_UNITS, type Units } from './units';
+import {
+  AREA_UNITS,
+  areaUnitOf,
+  decimalMark,
+  formatUnitSize,
+  isCustom,
+  LENGTH_UNITS,
+  systemOf,
+  type Units,
+} from './units';
 
 /** Without it, Excel reads UTF-8 as the system's old code page. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -43,14 +52,17 @@ function createScale(unit: string, size: number, decimals: number) {
 
 /** The file, a piece at a time. `coveredM2` gets a row under the total, unless it is `null`. */
 export function* tableOf(measurements: Filed[], units: Units, coveredM2: number | null): Generator<string> {
-  const area = createScale(AREA_UNITS[units].name, AREA_UNITS[units].sizeM2, 4);
-  const length = createScale(LENGTH_UNITS[units].short.name, LENGTH_UNITS[units].short.sizeM, 1);
+  const [unit, { short }] = [areaUnitOf(units), LENGTH_UNITS[systemOf(units)]];
+  const area = createScale(unit.name, unit.sizeM2, 4);
+  const hectares = createScale(AREA_UNITS.metric.name, AREA_UNITS.metric.sizeM2, 4);
+  const length = createScale(short.name, short.sizeM, 1);
   const net = area.column('Net area', ({ areaM2 }) => area.steps(areaM2));
   const columns: Column[] = [
     { heading: 'Folder', cellOf: ({ path }) => asText(formatPath(path)) },
     { heading: 'Name', cellOf: ({ name }) => asText(name) },
     { heading: 'Kind', cellOf: ({ kind }) => KIND_NAMES[kind] },
     net,
+    ...(isCustom(unit) ? [hectares.column('Net area', ({ areaM2 }) => hectares.steps(areaM2))] : []),
     area.column('Gross area', ({ grossAreaM2 }) => area.steps(grossAreaM2)),
     area.column('Cut out', ({ areaM2, grossAreaM2 }) =>
       areaM2 === null ? null : area.steps(grossAreaM2)! - area.steps(areaM2)!,
@@ -77,4 +89,5 @@ export function* tableOf(measurements: Filed[], units: Units, coveredM2: number 
   if (coveredM2 !== null) {
     yield footer('Ground covered', (column) => (column === net ? area.print(area.steps(coveredM2)) : ''));
   }
+  if (isCustom(unit)) yield footer(formatUnitSize(unit), () => '');
 }

@@ -1,5 +1,5 @@
 import type { Thresholds } from '@/types/settings';
-import { formatTrimmed, SPEED_UNITS, type Units } from './units';
+import { formatTrimmed, SPEED_UNITS, type UnitSystem } from './units';
 
 export type ThresholdName = keyof Thresholds;
 
@@ -14,7 +14,7 @@ interface Scale {
   most: number;
 }
 
-const SPEED: Record<Units, Scale> = {
+const SPEED: Record<UnitSystem, Scale> = {
   metric: { unit: SPEED_UNITS.metric.name, factor: SPEED_UNITS.metric.size, most: 50 },
   imperial: { unit: SPEED_UNITS.imperial.name, factor: SPEED_UNITS.imperial.size, most: 112 },
 };
@@ -23,7 +23,7 @@ const inAnyUnits = (most: number, unit = '') => ({
   imperial: { unit, factor: 1, most },
 });
 
-const THRESHOLDS: Record<ThresholdName, { title: string; scales: Record<Units, Scale> }> = {
+const THRESHOLDS: Record<ThresholdName, { title: string; scales: Record<UnitSystem, Scale> }> = {
   maxWindMs: { title: 'Max wind', scales: SPEED },
   maxGustMs: { title: 'Max gust', scales: SPEED },
   maxPrecipPct: { title: 'Max precipitation', scales: inAnyUnits(100, '%') },
@@ -38,12 +38,12 @@ const LEVELS = [
   ['s4Caution', 's4NoGo'],
 ] as const;
 
-export function thresholdLabel(name: ThresholdName, units: Units): string {
+export function thresholdLabel(name: ThresholdName, units: UnitSystem): string {
   const { title, scales } = THRESHOLDS[name];
   return scales[units].unit ? `${title} (${scales[units].unit})` : title;
 }
 
-export const thresholdText = (name: ThresholdName, value: number, units: Units): string =>
+export const thresholdText = (name: ThresholdName, value: number, units: UnitSystem): string =>
   formatTrimmed(value / THRESHOLDS[name].scales[units].factor, 2);
 
 /** The value in stored units. No threshold reaches a thousand, so a comma can only be the decimal mark. */
@@ -58,7 +58,7 @@ function parse(text: string, { unit, factor, most }: Scale): number | null {
 export function applyTyped(
   stored: Thresholds,
   typed: TypedThresholds,
-  units: Units,
+  units: UnitSystem,
 ): { thresholds: Thresholds | null; problems: TypedThresholds } {
   const thresholds = {} as Thresholds;
   const problems: TypedThresholds = {};

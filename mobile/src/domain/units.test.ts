@@ -7,6 +7,8 @@ test.each([
   [formatArea(124_000, 'metric'), '12.40 ha'],
   [formatArea(124_000, 'imperial'), '30.64 ac'],
   [formatArea(312, 'metric'), '0.0312 ha'],
+  [formatArea(124_000, { system: 'imperial', area: { name: 'rai', sizeM2: 1600 } }), '77.50 rai'],
+  [formatLength(100, { system: 'metric', area: { name: 'ac', sizeM2: 4046.8564224 } }), '100.0 m'],
   [formatAreaDifference(74_940, 64_766, 'metric'), '1.01 ha'],
   [formatAreaDifference(74_940, 74_628, 'metric'), '0.0312 ha'],
   [formatLength(999.94, 'metric'), '999.9 m'],

@@ -1,8 +1,16 @@
 import type { Figures } from '@/types/measurement';
 
-export type Units = 'metric' | 'imperial';
+export type UnitSystem = 'metric' | 'imperial';
 
-const FOOT_M = 0.3048;
+export interface AreaUnit {
+  name: string;
+  sizeM2: number;
+}
+
+/** A system alone measures areas in its own unit, until the user chooses one apart from it. */
+export type Units = UnitSystem | { system: UnitSystem; area: AreaUnit };
+
+export const FOOT_M = 0.3048;
 const MILE_M = 1609.344;
 
 /** The short and the long unit of length, in metres. */
@@ -15,6 +23,13 @@ export const AREA_UNITS = {
   metric: { name: 'ha', sizeM2: 10_000 },
   imperial: { name: 'ac', sizeM2: 4046.8564224 },
 } as const;
+
+export const systemOf = (units: Units): UnitSystem => (typeof units === 'string' ? units : units.system);
+
+export const areaUnitOf = (units: Units): AreaUnit => (typeof units === 'string' ? AREA_UNITS[units] : units.area);
+
+/** Whether the user named it, so that a reader of a shared file cannot know its size. */
+export const isCustom = ({ name }: AreaUnit): boolean => Object.values(AREA_UNITS).every((unit) => unit.name !== name);
 
 /** The unit of speed, and its size in m/s. */
 export const SPEED_UNITS = { metric: { name: 'm/s', size: 1 }, imperial: { name: 'mph', size: 0.44704 } } as const;
@@ -50,7 +65,7 @@ export const formatCount = (count: number, noun: string): string =>
 
 /** "412.6 m" or "1.32 km". */
 export function formatLength(lengthM: number, units: Units): string {
-  const { short, long } = LENGTH_UNITS[units];
+  const { short, long } = LENGTH_UNITS[systemOf(units)];
   return lengthM < long.sizeM - 0.05 * short.sizeM
     ? `${formatNumber(lengthM / short.sizeM, 1)} ${short.name}`
     : `${formatNumber(lengthM / long.sizeM, 2)} ${long.name}`;
@@ -58,7 +73,7 @@ export function formatLength(lengthM: number, units: Units): string {
 
 /** A height or an accuracy, in whole metres or feet unless `decimals` says otherwise. */
 export function formatShortLength(lengthM: number, units: Units, decimals = 0): string {
-  const { short } = LENGTH_UNITS[units];
+  const { short } = LENGTH_UNITS[systemOf(units)];
   return `${formatNumber(lengthM / short.sizeM, decimals)} ${short.name}`;
 }
 
@@ -67,13 +82,16 @@ const areaDecimals = (value: number) => (value > 0 && value < 0.095 ? 4 : 2);
 
 /** "12.40 ha" or "30.64 ac". */
 export function formatArea(areaM2: number, units: Units): string {
-  const { name, sizeM2 } = AREA_UNITS[units];
+  const { name, sizeM2 } = areaUnitOf(units);
   return `${formatNumber(areaM2 / sizeM2, areaDecimals(areaM2 / sizeM2))} ${name}`;
 }
 
+/** "1 alqueire = 24,200 m²". */
+export const formatUnitSize = ({ name, sizeM2 }: AreaUnit): string => `1 ${name} = ${formatTrimmed(sizeM2, 6)} m²`;
+
 /** The difference of two areas after rounding each, so that gross, cut out and net add up as they are shown. */
 export function formatAreaDifference(largerM2: number, smallerM2: number, units: Units): string {
-  const { name, sizeM2 } = AREA_UNITS[units];
+  const { name, sizeM2 } = areaUnitOf(units);
   const decimals = areaDecimals((largerM2 - smallerM2) / sizeM2);
   const shown = (areaM2: number) => Number((areaM2 / sizeM2).toFixed(decimals));
   return `${formatNumber(shown(largerM2) - shown(smallerM2), decimals)} ${name}`;
@@ -82,14 +100,14 @@ export function formatAreaDifference(largerM2: number, smallerM2: number, units:
 /** "± 0.18 ha", with the decimals of its area, and never 0. Nothing if it is not known. */
 function formatUncertainty({ areaM2, areaUncertaintyM2 }: Figures, units: Units): string {
   if (!areaM2 || !areaUncertaintyM2) return '';
-  const { name, sizeM2 } = AREA_UNITS[units];
+  const { name, sizeM2 } = areaUnitOf(units);
   const decimals = areaDecimals(areaM2 / sizeM2);
   return `± ${formatNumber(Math.max(areaUncertaintyM2 / sizeM2, 10 ** -decimals), decimals)} ${name}`;
 }
 
 /** "124,000 m²" or "1,334,725 ft²". */
 export const formatSmallArea = (areaM2: number, units: Units): string =>
-  units === 'metric' ? `${formatNumber(areaM2)} m²` : `${formatNumber(areaM2 / FOOT_M ** 2)} ft²`;
+  systemOf(units) === 'metric' ? `${formatNumber(areaM2)} m²` : `${formatNumber(areaM2 / FOOT_M ** 2)} ft²`;
 
 /** The one figure that stands for a measurement wherever it is shown. */
 export const formatSize = ({ areaM2, lengthM }: Pick<Figures, 'areaM2' | 'lengthM'>, units: Units): string =>
@@ -106,7 +124,7 @@ export const formatAreaDetail = (figures: Figures, units: Units): string =>
     : [formatUncertainty(figures, units), formatSmallArea(figures.areaM2, units)].filter(Boolean).join(' · ');
 
 export const formatTemperature = (tempC: number, units: Units): string =>
-  units === 'metric' ? `${formatNumber(tempC)} °C` : `${formatNumber(tempC * 1.8 + 32)} °F`;
+  systemOf(units) === 'metric' ? `${formatNumber(tempC)} °C` : `${formatNumber(tempC * 1.8 + 32)} °F`;
 
 /** "18:42" or "1:18:42". */
 export function formatDuration(durationMs: number): string {

@@ -1,4 +1,4 @@
-import type { Units } from '@/domain/units';
+import type { AreaUnit, Units, UnitSystem } from '@/domain/units';
 
 /** The limits that the flight summary and the GNSS risk are judged by. */
 export interface Thresholds {
@@ -15,6 +15,9 @@ export interface Settings extends Thresholds {
   units: Units;
 }
 
+/** What is stored and backed up: only what the user chose. */
+export type ChosenSettings = Partial<Thresholds & { units: UnitSystem; areaUnit: AreaUnit }>;
+
 export const DEFAULT_SETTINGS: Settings = {
   units: 'metric',
   maxWindMs: 10,
@@ -25,3 +28,8 @@ export const DEFAULT_SETTINGS: Settings = {
   s4Caution: 0.4,
   s4NoGo: 0.7,
 };
+
+export function settingsOf({ areaUnit, ...chosen }: ChosenSettings): Settings {
+  const system = chosen.units ?? 'metric';
+  return { ...DEFAULT_SETTINGS, ...chosen, units: areaUnit ? { system, area: areaUnit } : system };
+}

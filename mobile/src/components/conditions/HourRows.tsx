@@ -4,7 +4,7 @@ import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
 import type { Flight } from '@/domain/flight/assess';
 import { hourFigures } from '@/domain/flight/hourFigures';
-import { SPEED_UNITS } from '@/domain/units';
+import { SPEED_UNITS, systemOf } from '@/domain/units';
 import { colors, space } from '@/theme';
 import { formatClock } from '@/utils/formatDate';
 import { spoken } from './Figure';
@@ -13,8 +13,8 @@ import { FLIGHTS } from './levels';
 /** A day's name over the column labels, which would otherwise have scrolled out of sight. */
 export function DayHeading({ day }: { day: string }) {
   const { settings } = useSettings();
-  const speed = SPEED_UNITS[settings.units].name;
-  const units = [speed, speed, '', '%', '%', settings.units === 'metric' ? '°C' : '°F'];
+  const speed = SPEED_UNITS[systemOf(settings.units)].name;
+  const units = [speed, speed, '', '%', '%', systemOf(settings.units) === 'metric' ? '°C' : '°F'];
   return (
     <View style={[styles.row, styles.heading]}>
       <Text role="heading" size="detail" bold color="onDark" style={styles.when}>

@@ -2,7 +2,7 @@ import { FRAME_BANDS, type WeatherLayer } from '@field-mapping/contract/conditio
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
-import { formatTrimmed, SPEED_UNITS } from '@/domain/units';
+import { formatTrimmed, SPEED_UNITS, systemOf } from '@/domain/units';
 import { space } from '@/theme';
 import { FRAME_OPACITY } from '@/types/weatherPage';
 
@@ -10,7 +10,7 @@ const RAIN_UNITS = { metric: { name: 'mm/h', size: 1 }, imperial: { name: 'in/h'
 
 /** Each colour, over the value that it starts at. */
 export function Legend({ layer }: { layer: WeatherLayer }) {
-  const { name, size } = (layer === 'rain' ? RAIN_UNITS : SPEED_UNITS)[useSettings().settings.units];
+  const { name, size } = (layer === 'rain' ? RAIN_UNITS : SPEED_UNITS)[systemOf(useSettings().settings.units)];
   const bands = FRAME_BANDS[layer].map(({ from, color }) => ({
     color,
     start: formatTrimmed(+(from / size).toPrecision(2), 4),

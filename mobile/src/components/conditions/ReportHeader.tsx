@@ -3,7 +3,7 @@ import { IconButton } from '@/components/shared/IconButton';
 import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
 import { SAME_PLACE_M } from '@/domain/flight/snapshot';
-import { formatNumber, LENGTH_UNITS } from '@/domain/units';
+import { formatNumber, LENGTH_UNITS, systemOf } from '@/domain/units';
 import type { PlaceConditions } from '@/hooks/conditions/useConditions';
 import type { LatLon } from '@/types/geometry';
 import { formatAgo } from '@/utils/formatDate';
@@ -14,7 +14,7 @@ const formatPlace = ({ lat, lon }: LatLon) =>
 /** The place, and when and how far from it the figures below were fetched. */
 export function ReportHeader({ place, conditions }: { place: LatLon; conditions: PlaceConditions }) {
   const { outlook, filling, refreshing, refresh, nowMs } = conditions;
-  const { name, sizeM } = LENGTH_UNITS[useSettings().settings.units].long;
+  const { name, sizeM } = LENGTH_UNITS[systemOf(useSettings().settings.units)].long;
   return (
     <View style={styles.row}>
       <View style={styles.grow}>

@@ -13,7 +13,7 @@ import {
   type ThresholdName,
   type TypedThresholds,
 } from '@/domain/thresholds';
-import type { Units } from '@/domain/units';
+import { systemOf, type UnitSystem } from '@/domain/units';
 import { useAttempt } from '@/hooks/useAttempt';
 import { Section } from './Section';
 
@@ -28,9 +28,9 @@ export function ThresholdsSection() {
   const { settings, update } = useSettings();
   const { attempt, failure } = useAttempt('The thresholds could not be saved. Try again.');
   // Unsaved text keeps the units it was typed in, so that 15 m/s never turns into 15 mph.
-  const [edit, setEdit] = useState<{ typed: TypedThresholds; units: Units } | null>(null);
+  const [edit, setEdit] = useState<{ typed: TypedThresholds; units: UnitSystem } | null>(null);
   const [submitted, setSubmitted] = useState(false);
-  const { typed, units } = edit ?? { typed: {}, units: settings.units };
+  const { typed, units } = edit ?? { typed: {}, units: systemOf(settings.units) };
   const { thresholds, problems } = applyTyped(settings, typed, units);
 
   function change(name: ThresholdName, text: string) {

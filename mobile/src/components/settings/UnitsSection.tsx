@@ -1,7 +1,9 @@
 import { Choice } from '@/components/shared/Choice';
 import { Notice } from '@/components/shared/Notice';
 import { useSettings } from '@/contexts/SettingsContext';
+import { systemOf } from '@/domain/units';
 import { useAttempt } from '@/hooks/useAttempt';
+import { AreaUnitChoice } from './AreaUnitChoice';
 import { Section } from './Section';
 
 export function UnitsSection() {
@@ -17,9 +19,10 @@ export function UnitsSection() {
       )}
       <Choice
         options={{ metric: 'Metric', imperial: 'Imperial' }}
-        value={settings.units}
+        value={systemOf(settings.units)}
         onChange={(units) => void attempt(() => update({ units }))}
       />
+      <AreaUnitChoice onChoose={(areaUnit) => attempt(() => update({ areaUnit }))} />
       {failure && <Notice text={failure} />}
     </Section>
   );

@@ -8,6 +8,7 @@ import {
   formatShortLength,
   formatSize,
   LENGTH_UNITS,
+  systemOf,
   type Units,
 } from '../units';
 import { countBetween, type Selection } from './selection';
@@ -24,7 +25,7 @@ export const formatCutOut = ({ areaM2, grossAreaM2 }: Figures, units: Units): st
 
 /** "54 m not walked", or nothing. */
 export function formatNotWalked({ bridgedM }: Figures, units: Units): string {
-  const format = bridgedM < LENGTH_UNITS[units].long.sizeM ? formatShortLength : formatLength;
+  const format = bridgedM < LENGTH_UNITS[systemOf(units)].long.sizeM ? formatShortLength : formatLength;
   return bridgedM < 1 ? '' : `${format(bridgedM, units)} not walked`;
 }
 

@@ -1,4 +1,4 @@
-import { formatNumber, formatTrimmed, SPEED_UNITS } from '@/domain/units';
+import { formatNumber, formatTrimmed, SPEED_UNITS, systemOf } from '@/domain/units';
 import type { Settings } from '@/types/settings';
 
 const MAX_DECIMALS = 6;
@@ -17,7 +17,7 @@ export interface Reading {
 
 /** Weather breaks a limit by passing it; Kp and S4 by reaching it. */
 function scaleOf(gauge: Gauge, settings: Settings) {
-  const speed = { ...SPEED_UNITS[settings.units], decimals: 1, byReaching: false };
+  const speed = { ...SPEED_UNITS[systemOf(settings.units)], decimals: 1, byReaching: false };
   const index = { name: '', size: 1, decimals: 2, byReaching: true };
   const scales = {
     windMs: { ...speed, limits: { nogo: settings.maxWindMs } },

@@ -1,7 +1,16 @@
 import { groupByFolder, type Filed, type FolderGroup } from '@/domain/folderGroups';
 import { factsOf } from '@/domain/measurementFacts';
-import { formatHeadline, formatNumber, formatSmallArea, type Units } from '@/domain/units';
-import type { Measurement } from '@/types/measurement';
+import {
+  areaUnitOf,
+  formatArea,
+  formatHeadline,
+  formatNumber,
+  formatSmallArea,
+  formatUnitSize,
+  isCustom,
+  type Units,
+} from '@/domain/units';
+import type { Figures, Measurement } from '@/types/measurement';
 import type { Part } from '@/types/shape';
 import { sumOf } from '@/utils/sumOf';
 import { extendedData, SCHEMA } from './dataFields';
@@ -27,14 +36,21 @@ function unknownHeights(paths: Vertex[][]): string {
   return `The height of ${formatNumber(count)} of the points is not known: 0 stands in for it.`;
 }
 
+function sizeLine(figures: Figures, units: Units): string {
+  const [headline, unit] = [formatHeadline(figures, units), areaUnitOf(units)];
+  if (figures.areaM2 === null) return `Length: ${headline}`;
+  return isCustom(unit)
+    ? `Area: ${headline} (${formatArea(figures.areaM2, 'metric')}; ${formatUnitSize(unit)})`
+    : `Area: ${headline} (${formatSmallArea(figures.areaM2, units)})`;
+}
+
 function placemark(measurement: Filed, parts: Part[], units: Units): string {
   const { name, notes, figures } = measurement;
   const geometry = kmlGeometry(measurement, parts);
-  const headline = formatHeadline(figures, units);
-  const size =
-    figures.areaM2 === null ? `Length: ${headline}` : `Area: ${headline} (${formatSmallArea(figures.areaM2, units)})`;
   const paragraphs = [
-    [size, ...factsOf(measurement, units).map(({ label, value }) => `${label}: ${value}`)].join('\n'),
+    [sizeLine(figures, units), ...factsOf(measurement, units).map(({ label, value }) => `${label}: ${value}`)].join(
+      '\n',
+    ),
     geometry.asRecorded ? '' : REPLACED,
     unknownHeights(geometry.paths),
     notes,

@@ -2,7 +2,7 @@ import { latAt, lonAt, lonNear, metresPerPixel, TILE_PX, worldX, worldY } from '
 import type { Bounds, LatLon } from '@/types/geometry';
 import type { Camera, ScreenPoint, Size, Viewport } from '@/types/map';
 import { distance } from '../plane';
-import { formatNumber, LENGTH_UNITS, type Units } from '../units';
+import { formatNumber, LENGTH_UNITS, systemOf, type Units } from '../units';
 
 export const MIN_ZOOM = 2;
 const CLOSEST_FIT_ZOOM = 19;
@@ -95,7 +95,7 @@ export function cameraFor(bounds: Bounds, { width, height }: Size): Camera {
 /** The longest round length that fits in `maxWidthPx` at the camera's latitude. */
 export function scaleBar(camera: Camera, units: Units, maxWidthPx: number): { label: string; widthPx: number } {
   const pixelM = metresPerPixel(camera.lat, camera.zoom);
-  const { short, long } = LENGTH_UNITS[units];
+  const { short, long } = LENGTH_UNITS[systemOf(units)];
   const unit = pixelM * maxWidthPx >= long.sizeM ? long : short;
   const most = (pixelM * maxWidthPx) / unit.sizeM;
   const decade = 10 ** Math.floor(Math.log10(most));

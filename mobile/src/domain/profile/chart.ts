@@ -1,4 +1,4 @@
-import { formatNumber, LENGTH_UNITS, type Units } from '@/domain/units';
+import { formatNumber, LENGTH_UNITS, systemOf, type Units } from '@/domain/units';
 import type { ScreenPoint } from '@/types/map';
 import { distanceAxis, heightAxis, type Axis } from './axis';
 import { unbrokenRuns, type ProfileSample, type ProfileSummary } from './summary';
@@ -41,7 +41,7 @@ export function layOutChart(
   units: Units,
   plot: Plot,
 ): ChartLayout {
-  const { short, long } = LENGTH_UNITS[units];
+  const { short, long } = LENGTH_UNITS[systemOf(units)];
   const lengthM = samples[samples.length - 1]!.distM;
   const alongUnit = lengthM < long.sizeM ? short : long;
   const heights = heightAxis(minM / short.sizeM, maxM / short.sizeM, LEAST_HEIGHT_SPAN_M / short.sizeM);

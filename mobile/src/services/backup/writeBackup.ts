@@ -9,7 +9,7 @@ import { createPartsReader, inShortReads } from '@/services/storage/partsReader'
 import { readChosenSettings } from '@/services/storage/settings';
 import type { NamedFile } from '@/types/files';
 import type { Measurement } from '@/types/measurement';
-import { DEFAULT_SETTINGS } from '@/types/settings';
+import { settingsOf } from '@/types/settings';
 import { createProgress, type Advance } from '@/utils/progress';
 import { sumOf } from '@/utils/sumOf';
 import { listMapFiles } from './mapFiles';
@@ -70,7 +70,7 @@ export async function writeBackup(
       await addJson(shapesPath(number), await read((sql) => readBackupShapes(sql, batch)));
       await advance(sumOf(batch, workOf));
     }
-    await addKml(zip, measurements, index.settings.units ?? DEFAULT_SETTINGS.units, advance);
+    await addKml(zip, measurements, settingsOf(index.settings).units, advance);
     for (const [position, files] of mapFiles.entries())
       await addFiles(zip, `${GEOPDFS_FOLDER}/${position}`, files, advance);
   });
