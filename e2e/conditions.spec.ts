@@ -133,6 +133,7 @@ test("a measurement's detail leads to the conditions at that field", async ({ ph
   sources.noaa.weather = ({ lat }) => ({ eastwardMs: lat < 0 ? 15 : 3 });
   await goTo(phone);
   await openStored(phone, email, 'area', square(200, { lat: -15.83, lon: -47.91 }));
+  await phone.press('More');
   await phone.press('Conditions');
   await expect(phone.page.getByRole('heading', { name: 'Conditions at Plot A' })).toBeVisible();
   await expect(phone.text('15.83° S, 47.91° W')).toBeVisible();

@@ -123,6 +123,7 @@ for (const pointer of ['touch', 'mouse'] as const) {
         'Edit notes': 'Save',
         Move: 'Move here',
       })) {
+        if (action !== 'Edit name') await twice('More', action);
         await twice(action, leadsTo);
         await twice('Cancel', 'Back');
       }

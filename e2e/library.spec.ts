@@ -227,9 +227,11 @@ test('the Save sheet says that its folder is hidden, and can unhide it', async (
 test('Measurement detail edits the notes, moves and deletes', async ({ phone, email }) => {
   await openLibraryWith(phone, email, { 'Silva/': {}, 'Plot 1': {} });
   await tapOn(row(phone, 'Plot 1'));
+  await phone.press('More');
   await phone.press('Edit notes');
   await phone.field('Notes').fill('Drainage to check');
   await phone.press('Save');
+  await phone.press('More');
   await phone.press('Move');
   await walkTo(phone, 'Silva');
   await phone.press('Move here');

@@ -21,7 +21,8 @@ export async function openStored(phone: Phone, account: string, kind: string, pl
   await openDetail(phone, 'Plot A');
 }
 
-export const showPoints = (phone: Phone) => phone.press('Points and elevations');
+export const showPoints = (phone: Phone) =>
+  phone.page.getByRole('heading', { name: 'Points and elevations' }).evaluate((title) => title.scrollIntoView());
 
 export const pointRow = (phone: Phone, number: number) =>
   phone.page.getByRole('group', { name: `Point ${number.toLocaleString('en')}, ` });

@@ -93,7 +93,6 @@ test('a failed share says so, and can be tried again', async () => {
 
 test('hand-placed points without a height get one for good, and the others keep theirs', async () => {
   open(await storeMeasurement(ANA, 'distance', SQUARE.with(1, { ...SQUARE[1], elevM: 7 })));
-  await press('Points and elevations');
   await seeLabel('Point 4, elevation 502.0 m');
   await press('Share KML');
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
@@ -103,7 +102,6 @@ test('hand-placed points without a height get one for good, and the others keep 
 test("a walk's unknown heights are not made up from terrain", async () => {
   const walk = SQUARE.map((point, second) => ({ ...point, t: new Date(1000 * second).toISOString() }));
   open(await storeMeasurement(ANA, 'distance', walk, { method: 'gps' }));
-  await press('Points and elevations');
   await seeLabel('Point 1, elevation Unknown');
   await press('Share KML');
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
@@ -130,7 +128,6 @@ test.each([
   expect(screen.queryAllByText('1.00 ha')).toHaveLength(figuresShown);
   watchStatements(undefined);
   await press('Try again');
-  await press('Points and elevations');
   await seeLabel(/^Point 4, /);
 });
 
@@ -141,6 +138,7 @@ test('Conditions are those in the middle of the field, also across the 180th mer
       { lat: -17, lon: -179.7 },
     ]),
   );
+  await press('More');
   await waitFor(() => expect(screen.getByLabelText('Conditions')).toBeEnabled());
   await press('Conditions');
   expect(Conditions.mock.lastCall[0].route.params).toEqual({

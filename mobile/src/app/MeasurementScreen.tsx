@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { MeasurementDetail } from '@/components/measurement/MeasurementDetail';
+import { MoreMenu } from '@/components/measurement/MoreMenu';
 import { ReadStatus } from '@/components/measurement/ReadStatus';
 import { Page } from '@/components/shared/Page';
 import { useMeasurement } from '@/hooks/library/useMeasurements';
@@ -9,7 +10,11 @@ export function MeasurementScreen({ route, navigation }: NativeStackScreenProps<
   const query = useMeasurement(route.params.id);
   const measurement = query.isError ? undefined : query.data;
   return (
-    <Page title={measurement?.name ?? 'Measurement'} onBack={navigation.goBack}>
+    <Page
+      title={measurement?.name ?? 'Measurement'}
+      onBack={navigation.goBack}
+      actions={measurement && <MoreMenu measurement={measurement} />}
+    >
       {measurement ? (
         <MeasurementDetail key={measurement.shapeId} measurement={measurement} />
       ) : (

@@ -1,5 +1,6 @@
 import { createContext, useEffect, useImperativeHandle, useMemo, useRef, useState, type ReactNode } from 'react';
 import type { Bounds, LatLon } from '@/types/geometry';
+import type { Viewport } from '@/types/map';
 import { useProvided } from './useProvided';
 
 interface MapCommands {
@@ -7,13 +8,22 @@ interface MapCommands {
   centre(): LatLon | null;
   /** Fits the map to `bounds`, and highlights the measurement `id`. */
   show(target: { bounds: Bounds; id?: string }): void;
+  /** Centres the map on a place that the user typed. */
+  goTo(place: LatLon): void;
+  /** What the map shows now. `null` until it has a size. */
+  viewport(): Viewport | null;
 }
 
 function useAimValue() {
   const map = useRef<MapCommands>(null);
   const [following, setFollowing] = useState(false);
   const commands = useMemo<MapCommands>(
-    () => ({ centre: () => map.current?.centre() ?? null, show: (target) => map.current?.show(target) }),
+    () => ({
+      centre: () => map.current?.centre() ?? null,
+      show: (target) => map.current?.show(target),
+      goTo: (place) => map.current?.goTo(place),
+      viewport: () => map.current?.viewport() ?? null,
+    }),
     [],
   );
   return useMemo(() => ({ aim: { ...commands, following }, map, setFollowing }), [commands, following]);

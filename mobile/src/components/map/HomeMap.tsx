@@ -27,7 +27,6 @@ import { SnapRing } from './Editor/SnapRing';
 import { AccessNotice } from './Notices/AccessNotice';
 import { MapNotice } from './Notices/MapNotice';
 import { Notices } from './Notices/Notices';
-import { GoToButton } from './Rail/GoToButton';
 import { Rail } from './Rail/Rail';
 import { SavedLabels } from './SavedLabels';
 import { Anchored } from './Surface/Anchored';
@@ -68,7 +67,7 @@ function RestoredMap({ start, pinch }: { start: Camera; pinch: PinchWatch }) {
     const view = map?.viewport();
     return view ? (snapper.snap(view, middleOf(view))?.place ?? { lat: view.lat, lon: view.lon }) : null;
   }
-  useOfferAim({ centre, show }, follow.following);
+  useOfferAim({ centre, show, goTo: follow.goTo, viewport: () => map?.viewport() ?? null }, follow.following);
 
   function open(id: string) {
     setOverlapping(null);
@@ -104,23 +103,23 @@ function RestoredMap({ start, pinch }: { start: Camera; pinch: PinchWatch }) {
         onMove={follow.onMove}
         onSettle={settle}
       >
-        <Anchored>{focused && <SavedLabels outlines={outlines} />}</Anchored>
+        <Anchored>{focused && <SavedLabels outlines={outlines} position={position} crosshair={tapsAdd} />}</Anchored>
         {position && <Dot place={position} label="Your position" />}
         {tapsAdd && <Crosshair snapper={follow.following ? null : snapper} />}
         {snapped && <SnapRing place={snapped} />}
         {editable && <Editor snapper={snapper} pinch={pinch} onMapTap={tap} onHold={follow.hold} />}
-        <Notices>
-          {retry && (
-            <MapNotice
-              topic="savedShapes"
-              text="Saved measurements could not be read."
-              action={{ label: 'Try again', onPress: retry }}
-            />
-          )}
-          {(tool === 'gps' || follow.waiting) && <AccessNotice locating={follow.waiting} />}
-        </Notices>
-        <Rail onRecentre={follow.recentre} />
-        <GoToButton onGo={follow.goTo} />
+        <Rail onRecentre={follow.recentre}>
+          <Notices>
+            {retry && (
+              <MapNotice
+                topic="savedShapes"
+                text="Saved measurements could not be read."
+                action={{ label: 'Try again', onPress: retry }}
+              />
+            )}
+            {(tool === 'gps' || follow.waiting) && <AccessNotice locating={follow.waiting} />}
+          </Notices>
+        </Rail>
       </ToolSurface>
       {overlapping && <OverlapSheet outlines={overlapping} onChoose={open} onClose={() => setOverlapping(null)} />}
     </>

@@ -1,23 +1,40 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
-import { labelsOf, nameParts } from '@/domain/map/labels';
+import { clearOf, labelsOf, nameParts } from '@/domain/map/labels';
+import { middleOf, toScreen } from '@/domain/map/viewport';
 import { formatSize } from '@/domain/units';
 import { colors, space } from '@/theme';
+import type { LatLon } from '@/types/geometry';
 import type { MapOutline } from '@/types/map';
 import { centredAt } from './Surface/centredAt';
 import { useSettledViewport } from './Surface/ViewportContext';
 
+interface Props {
+  outlines: MapOutline[];
+  /** The user's, which labels keep clear of, as they do of the crosshair. */
+  position: LatLon | null;
+  crosshair: boolean;
+}
+
+const MARK = { width: 32, height: 32 };
+
 /** The names and sizes of the saved measurements that are large enough on screen to carry them. */
-export const SavedLabels = memo(function SavedLabels({ outlines }: { outlines: MapOutline[] }) {
+export const SavedLabels = memo(function SavedLabels({ outlines, position, crosshair }: Props) {
   const { units } = useSettings().settings;
-  return labelsOf(useSettledViewport(), outlines).map(({ saved, withSize, width, height, ...at }) => {
+  const view = useSettledViewport();
+  const labels = useMemo(() => labelsOf(view, outlines), [view, outlines]);
+  const marks = [crosshair && middleOf(view), position && toScreen(view, position)].flatMap((at) =>
+    at ? [{ ...at, ...MARK }] : [],
+  );
+  return labels.map((label) => {
+    const { saved, withSize, width, height } = label;
     const { shown } = saved;
     const [start, end] = nameParts(saved.name, width);
     const line = { size: 'caption', color: shown ? 'ink' : 'onDark', numberOfLines: 1, tight: true } as const;
     return (
-      <View key={saved.id} style={centredAt(at, width, height)}>
+      <View key={saved.id} style={centredAt(clearOf(label, marks), width, height)}>
         <View testID={shown ? 'shown-label' : 'saved-label'} style={[styles.label, shown && styles.shown]}>
           <View style={styles.name}>
             <Text {...line} bold style={styles.start}>

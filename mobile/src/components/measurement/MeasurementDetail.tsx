@@ -1,11 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
+import { RenameSheet } from '@/components/library/editSheets';
+import { Button } from '@/components/shared/Button';
+import { ButtonRow } from '@/components/shared/ButtonRow';
+import { Notice } from '@/components/shared/Notice';
 import { previewOf } from '@/domain/map/previewOf';
+import { useLibraryActions } from '@/hooks/library/useLibraryActions';
+import { useAttempt } from '@/hooks/useAttempt';
 import { useShapeParts } from '@/hooks/useShape';
 import { useCompletedParts } from '@/hooks/useTerrain';
 import type { Measurement } from '@/types/measurement';
-import { EditActions, EditSheet, type Edit } from './EditActions';
 import { FactsCard } from './FactsCard';
-import { FieldLinks } from './FieldLinks';
 import { MainActions } from './MainActions';
 import { PointList } from './PointList';
 import { Preview } from './Preview';
@@ -13,25 +18,43 @@ import { ReadStatus } from './ReadStatus';
 
 /** The stored figures and the actions do not wait for the points. */
 export function MeasurementDetail({ measurement }: { measurement: Measurement }) {
-  const { id, name, shapeId, kind, method } = measurement;
+  const { id, shapeId, kind, method } = measurement;
+  const navigation = useNavigation();
   const stored = useShapeParts(shapeId);
   const parts = useCompletedParts(shapeId, stored.data);
   const preview = useMemo(
     () => stored.data?.[0] && previewOf({ kind, method }, stored.data),
     [kind, method, stored.data],
   );
-  const [edit, setEdit] = useState<Edit | null>(null);
+  const [renaming, setRenaming] = useState(false);
+  const { remove } = useLibraryActions();
+  const { attempt, failure } = useAttempt('Could not delete. Try again.');
+
+  async function deleteAndLeave() {
+    await remove([id]);
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   return (
     <>
       <PointList parts={parts}>
         <Preview preview={preview} status={<ReadStatus subject="the points" query={stored} />} />
         <FactsCard measurement={measurement} crossed={!!preview?.crossings.length} />
-        <FieldLinks id={id} name={name} bounds={preview?.fit} />
-        <EditActions id={id} onEdit={setEdit} />
+        <Button
+          label="Elevation profile"
+          icon="show-chart"
+          look="outlineLight"
+          onPress={() => navigation.navigate('Profile', { measurementId: id })}
+        />
+        <ButtonRow>
+          <Button label="Edit name" icon="edit" look="outlineLight" onPress={() => setRenaming(true)} />
+          <Button label="Delete" icon="delete" look="outlineLight" onPress={() => attempt(deleteAndLeave)} />
+        </ButtonRow>
+        {failure && <Notice text={failure} />}
       </PointList>
       <MainActions measurement={measurement} />
       {/* Outside the list, which would otherwise take the sheet's taps and scrolling for its own. */}
-      {edit && <EditSheet edit={edit} measurement={measurement} onClose={() => setEdit(null)} />}
+      {renaming && <RenameSheet node={measurement} title="Edit name" onClose={() => setRenaming(false)} />}
     </>
   );
 }

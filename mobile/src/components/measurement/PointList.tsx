@@ -1,12 +1,10 @@
-import { memo, useMemo, useRef, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Control } from '@/components/shared/Control';
-import { Icon } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
 import { formatNumber, formatShortLength, type Units } from '@/domain/units';
 import { useSnackbarsHeight } from '@/hooks/useScreenSpace';
-import { colors, space, touchTarget } from '@/theme';
+import { colors, space } from '@/theme';
 import type { Point } from '@/types/measurement';
 import type { Part } from '@/types/shape';
 
@@ -16,7 +14,6 @@ interface Props {
   children: ReactNode;
 }
 
-const TITLE = 'Points and elevations';
 const ROW_HEIGHT = 36;
 
 /** A point, numbered through the whole shape as the editor's handles are, or the title of a ring. */
@@ -65,33 +62,19 @@ const PointRow = memo(function PointRow({ row, units, height }: { row: Row; unit
   );
 });
 
-/**
- * Each point with its elevation, folded away until asked for. Rows have one height, so that any of 100,000 is reached
- * without measuring the rest.
- */
+/** Each point with its elevation. Rows have one height, so that any of 100,000 is reached without measuring the rest. */
 export function PointList({ parts, children }: Props) {
   const { units } = useSettings().settings;
   const screen = useWindowDimensions();
   const height = Math.ceil(ROW_HEIGHT * Math.max(1, screen.fontScale));
   const [headerHeight, setHeaderHeight] = useState(0);
-  const [open, setOpen] = useState(false);
-  const rows = useMemo(() => (open && parts ? rowsOf(parts) : []), [open, parts]);
-
-  // The rows unfold below the screen's edge, so they are brought into view once they are there.
-  const list = useRef<FlatList<Row>>(null);
-  const wasOpen = useRef(false);
-  function revealRows() {
-    if (open && !wasOpen.current) list.current?.scrollToOffset({ offset: headerHeight - touchTarget });
-    wasOpen.current = open;
-  }
+  const rows = useMemo(() => rowsOf(parts ?? []), [parts]);
 
   return (
     <FlatList
-      ref={list}
       data={rows}
       renderItem={({ item }) => <PointRow row={item} units={units} height={height} />}
       getItemLayout={(_, index) => ({ length: height, offset: headerHeight + height * index, index })}
-      onContentSizeChange={revealRows}
       windowSize={5}
       // With less than a screenful, a fling to the end leaves the last rows blank.
       maxToRenderPerBatch={Math.ceil(screen.height / height)}
@@ -101,12 +84,9 @@ export function PointList({ parts, children }: Props) {
       ListHeaderComponent={
         <View style={styles.header} onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
           {children}
-          <Control aria-label={TITLE} aria-expanded={open} onPress={() => setOpen(!open)} style={styles.fold}>
-            <Text bold color="onDark" style={styles.fill}>
-              {TITLE}
-            </Text>
-            <Icon name={open ? 'expand-less' : 'expand-more'} color="onDark" />
-          </Control>
+          <Text role="heading" bold color="onDark" style={styles.title}>
+            Points and elevations
+          </Text>
         </View>
       }
     />
@@ -115,7 +95,7 @@ export function PointList({ parts, children }: Props) {
 
 const styles = StyleSheet.create({
   header: { gap: space.s },
-  fold: { minHeight: touchTarget, flexDirection: 'row', alignItems: 'center' },
+  title: { paddingVertical: space.s },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.s, borderTopWidth: 1, borderColor: colors.cardBorder },
   number: { minWidth: 52 },
   fill: { flex: 1 },

@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
+import { RunningWalk } from '@/components/map/Header/WalkClock';
 import { BelowSnackbars } from '@/components/undo/BelowSnackbars';
 import { colors, space, touchTarget } from '@/theme';
 import type { TabRoutes } from '@/types/navigation';
@@ -17,6 +18,7 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <BelowSnackbars>
+      {state.routes[state.index]?.name !== 'Map' && <RunningWalk />}
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         {state.routes.map(({ key, name, params }, index) => {
           const selected = index === state.index;

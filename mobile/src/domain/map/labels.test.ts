@@ -1,6 +1,6 @@
 import { box, savedAt, VIEW } from '@test/mapScenes';
 import { outlinesAt } from './hitTest';
-import { labelsOf, nameParts } from './labels';
+import { clearOf, labelsOf, nameParts } from './labels';
 
 const showing = (outlines, id) => outlines.map((saved) => ({ ...saved, shown: saved.id === id }));
 
@@ -20,6 +20,14 @@ test.each(['2026', '2027'])('of two seasons of one field, the label is that of %
 test('a field around a pond is labelled on its own ground', () => {
   const field = savedAt('field', 'area', [box(50, 100, 350, 500), box(100, 240, 300, 360)]);
   expect(outlinesAt(VIEW, labelsOf(VIEW, [field])[0], [field])).toEqual([field]);
+});
+
+test('a label steps aside from the crosshair and the position, to the nearer side that is free', () => {
+  const label = { x: 200, y: 300, width: 100, height: 36 };
+  const mark = (x, y) => ({ x, y, width: 32, height: 32 });
+  expect(clearOf(label, [mark(300, 300)])).toEqual(label);
+  expect(clearOf(label, [mark(200, 295)]).y).toBe(330);
+  expect(clearOf(label, [mark(200, 295), mark(180, 340)]).y).toBe(260);
 });
 
 test.each([

@@ -26,6 +26,13 @@ interface Label extends Frame {
   withSize: boolean;
 }
 
+/** The label where it is, or else moved up or down by the least that takes it clear of all `marks`. */
+export function clearOf(label: Frame, marks: Frame[]): Frame {
+  const rows = marks.flatMap(({ y, height }) => [-1, 1].map((side) => y + side * ((height + label.height) / 2 + 1)));
+  const nearestFirst = [label.y, ...rows].sort((a, b) => Math.abs(a - label.y) - Math.abs(b - label.y));
+  return nearestFirst.map((y) => ({ ...label, y })).find((moved) => !marks.some((mark) => framesOverlap(mark, moved)))!;
+}
+
 /** A name that may not fit, as a start that can be cut short and an end that is kept: "Paddock" and " 12". */
 export function nameParts(name: string, widthPx: number): [start: string, end: string] {
   const end = name.length * LETTER_PX > widthPx ? (/( \S{1,4}|\d{1,4})$/.exec(name)?.[0] ?? '') : '';

@@ -8,6 +8,7 @@ import { isRecording } from '@/domain/draft/draft';
 import { quoted } from '@/domain/library/wording';
 import { useOnline } from '@/hooks/useOnline';
 import { colors, space, touchTarget } from '@/theme';
+import { GoToButton } from './GoToButton';
 import { LeaveButton } from './LeaveButton';
 import { SaveFolder } from './SaveFolder';
 import { WalkClock } from './WalkClock';
@@ -39,6 +40,7 @@ export function StatusStrip() {
         <View accessible role="img" aria-label={online ? 'Online' : 'Offline'}>
           <Icon name={online ? 'wifi' : 'wifi-off'} color={online ? 'onDark' : 'warning'} size={20} />
         </View>
+        <GoToButton />
         {tool && <LeaveButton />}
       </View>
     </SafeAreaView>
@@ -47,6 +49,6 @@ export function StatusStrip() {
 
 const styles = StyleSheet.create({
   strip: { backgroundColor: colors.page },
-  row: { minHeight: touchTarget, flexDirection: 'row', alignItems: 'center', gap: space.s, paddingHorizontal: space.m },
-  status: { flex: 1 },
+  row: { minHeight: touchTarget, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.m },
+  status: { flex: 1, paddingRight: space.s },
 });

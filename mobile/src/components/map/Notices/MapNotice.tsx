@@ -2,7 +2,6 @@ import { createContext, useLayoutEffect, useMemo, useState, type ComponentProps,
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/shared/Notice';
 import { useProvided } from '@/contexts/useProvided';
-import { space, touchTarget } from '@/theme';
 
 /** What a notice on the map can be about, most pressing first. */
 const TOPICS = [
@@ -59,13 +58,4 @@ export function MapNotice({ topic, dismissAs, ...notice }: Props) {
   return wanted && shown === topic && <Notice onDismiss={dismiss} {...notice} />;
 }
 
-const styles = StyleSheet.create({
-  slot: {
-    position: 'absolute',
-    top: space.s,
-    left: space.s,
-    right: touchTarget + space.l,
-    alignItems: 'flex-start',
-    pointerEvents: 'box-none',
-  },
-});
+const styles = StyleSheet.create({ slot: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' } });

@@ -1,10 +1,12 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/shared/IconButton';
 import { useDraft } from '@/contexts/DraftContext';
 import { useMapTool, useToolShape } from '@/contexts/MapToolContext';
 import { canUndo, isCutting, openRing, pointCountOf } from '@/domain/draft/sketch';
 import { useToolAttempt } from '@/hooks/map/useToolAttempt';
-import { space } from '@/theme';
+import { space, touchTarget } from '@/theme';
+import { useSettledViewport } from '../Surface/ViewportContext';
 
 /** A walk pauses first, since the way to the cut-out belongs to neither ring. */
 function CutOutButton() {
@@ -29,37 +31,66 @@ function CutOutButton() {
   );
 }
 
-/** The buttons down the map's right side. */
-export function Rail({ onRecentre }: { onRecentre(): void }) {
-  const { tool, sketch, editable, actions } = useMapTool();
+const STEP_PX = touchTarget + space.s;
+
+/**
+ * At most five buttons down the map's right side, with `children` in the room to their left. On a map too low for one
+ * column, they go on in a second.
+ */
+export function Rail({ onRecentre, children }: { onRecentre(): void; children: ReactNode }) {
+  const { tool, sketch, editable, layersOpen, actions } = useMapTool();
   const clearable = isCutting(sketch) ? openRing(sketch).length : pointCountOf(sketch);
+  // Layers takes the place of the tool's footer, and of its buttons too.
+  const measuring = tool !== null && !layersOpen;
+  const buttons = [
+    <IconButton key="recentre" look="raised" icon="my-location" label="Recentre" onPress={onRecentre} />,
+    measuring && (
+      <IconButton
+        key="undo"
+        look="raised"
+        icon="undo"
+        label="Undo vertex"
+        disabled={!editable || !canUndo(sketch)}
+        onPress={() => actions.edit({ type: 'undo' })}
+      />
+    ),
+    measuring && (
+      <IconButton
+        key="clear"
+        look="raised"
+        icon="delete-sweep"
+        captioned
+        label="Clear"
+        disabled={!editable || clearable === 0}
+        onPress={() => actions.edit({ type: 'clear' })}
+      />
+    ),
+    measuring && tool !== 'profile' && <CutOutButton key="cutOut" />,
+  ].filter(Boolean);
+
+  const rows = Math.max(1, Math.floor((useSettledViewport().height - space.s) / STEP_PX));
+  // A wrapping column does not widen by itself, in Yoga or in a browser.
+  const size = {
+    width: Math.ceil(buttons.length / rows) * STEP_PX - space.s,
+    height: Math.min(buttons.length, rows) * STEP_PX,
+  };
   return (
-    <View style={styles.rail}>
-      <IconButton look="raised" icon="my-location" label="Recentre" onPress={onRecentre} />
-      {tool && (
-        <>
-          <IconButton
-            look="raised"
-            icon="undo"
-            label="Undo vertex"
-            disabled={!editable || !canUndo(sketch)}
-            onPress={() => actions.edit({ type: 'undo' })}
-          />
-          <IconButton
-            look="raised"
-            icon="delete-sweep"
-            captioned
-            label="Clear"
-            disabled={!editable || clearable === 0}
-            onPress={() => actions.edit({ type: 'clear' })}
-          />
-          {tool !== 'profile' && <CutOutButton />}
-        </>
-      )}
+    <View style={styles.top}>
+      {children}
+      <View style={[styles.rail, size]}>{buttons}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  rail: { position: 'absolute', top: space.s, right: space.s, gap: space.s, pointerEvents: 'box-none' },
+  top: {
+    position: 'absolute',
+    top: space.s,
+    left: space.s,
+    right: space.s,
+    flexDirection: 'row',
+    gap: space.s,
+    pointerEvents: 'box-none',
+  },
+  rail: { flexWrap: 'wrap-reverse', gap: space.s, pointerEvents: 'box-none' },
 });

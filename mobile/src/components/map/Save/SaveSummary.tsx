@@ -13,6 +13,7 @@ export function SaveSummary({ result }: { result: Finished }) {
   const cutOut = formatCutOut(figures, units);
   const facts = [
     formatAreaDetail(figures, units),
+    figures.perimeterM !== null && `Perimeter ${formatLength(figures.perimeterM, units)}`,
     formatCount(figures.pointCount, 'point'),
     formatNotWalked(figures, units),
     crossings.length > 0 && 'crosses itself',

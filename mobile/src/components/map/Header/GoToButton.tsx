@@ -1,24 +1,23 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { TextSheet } from '@/components/library/TextSheet';
 import { IconButton } from '@/components/shared/IconButton';
+import { useMapAim } from '@/contexts/MapAimContext';
 import { readCoordinates } from '@/domain/coordinates/readCoordinates';
-import { space } from '@/theme';
-import type { LatLon } from '@/types/geometry';
 import { Refusal } from '@/utils/refusal';
 
-export function GoToButton({ onGo }: { onGo(place: LatLon): void }) {
+export function GoToButton() {
+  const { goTo } = useMapAim();
   const [asking, setAsking] = useState(false);
 
   async function go(text: string) {
     const reading = readCoordinates(text);
     if ('problem' in reading) throw new Refusal(reading.problem);
-    onGo(reading.place);
+    goTo(reading.place);
   }
 
   return (
-    <View style={styles.aboveAttribution}>
-      <IconButton look="raised" icon="pin-drop" label="Go to coordinates" onPress={() => setAsking(true)} />
+    <>
+      <IconButton look="onDark" icon="pin-drop" label="Go to coordinates" onPress={() => setAsking(true)} />
       {asking && (
         <TextSheet
           title="Go to coordinates"
@@ -29,10 +28,6 @@ export function GoToButton({ onGo }: { onGo(place: LatLon): void }) {
           onClose={() => setAsking(false)}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  aboveAttribution: { position: 'absolute', right: space.s, bottom: space.xl + space.s },
-});

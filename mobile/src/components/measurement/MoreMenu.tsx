@@ -1,0 +1,50 @@
+import { lonNear } from '@field-mapping/contract/mercator';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { NotesSheet } from '@/components/library/editSheets';
+import { MenuItem } from '@/components/library/MenuItem';
+import { MoveSheet } from '@/components/library/MoveSheet';
+import { Sheet } from '@/components/modals/Sheet';
+import { SheetStack } from '@/components/modals/SheetStack';
+import { IconButton } from '@/components/shared/IconButton';
+import { boundsOf } from '@/domain/geodesy/bounds';
+import { quoted } from '@/domain/library/wording';
+import { useShapeParts } from '@/hooks/useShape';
+import type { Measurement } from '@/types/measurement';
+
+/** The detail's rarer actions, behind one button of its title bar. */
+export function MoreMenu({ measurement }: { measurement: Measurement }) {
+  const { id, name, folderId, shapeId } = measurement;
+  const navigation = useNavigation();
+  const parts = useShapeParts(shapeId).data ?? [];
+  const [open, setOpen] = useState<'menu' | 'notes' | 'folder' | null>(null);
+  const close = () => setOpen(null);
+
+  function showConditions() {
+    const { north, south, east, west } = boundsOf(parts.flatMap(({ outline }) => outline));
+    close();
+    navigation.navigate('FieldConditions', {
+      name,
+      place: { lat: (north + south) / 2, lon: lonNear((east + west) / 2) },
+    });
+  }
+
+  return (
+    <>
+      <IconButton icon="more-vert" label="More" look="onDark" onPress={() => setOpen('menu')} />
+      {open && (
+        <SheetStack>
+          {open === 'menu' && (
+            <Sheet title={name} onClose={close}>
+              <MenuItem icon="air" label="Conditions" disabled={parts.length === 0} onPress={showConditions} />
+              <MenuItem icon="notes" label="Edit notes" onPress={() => setOpen('notes')} />
+              <MenuItem icon="drive-file-move" label="Move" onPress={() => setOpen('folder')} />
+            </Sheet>
+          )}
+          {open === 'notes' && <NotesSheet measurement={measurement} onClose={close} />}
+          {open === 'folder' && <MoveSheet ids={[id]} subject={quoted(name)} folderIds={[folderId]} onClose={close} />}
+        </SheetStack>
+      )}
+    </>
+  );
+}
