@@ -15,6 +15,7 @@ Settings, from the environment:
   DATA_DIR               The folder for accounts and the weather cache (./data)
   TRUST_PROXY            The addresses of reverse proxies (this machine)
   BASEMAP, TERRAIN       An MBTiles file or an XYZ template; each takes _ATTRIBUTION and _MAX_ZOOM too
+  KEEP_XYZ               BASEMAP, TERRAIN or both: the templates whose licence lets devices keep areas offline
   SWPC_URL, NOMADS_URL   Where Kp and the weather come from (NOAA)
   ISMR_DIR               The folder of ISMR files, for S4
   STAND_INS=1            Sample conditions in place of NOAA's`;

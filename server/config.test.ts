@@ -22,6 +22,7 @@ test('a wrong setting is named, and a secret in it is not repeated', async (t) =
     PORT: ['http', '-1', '65536', '80.5'],
     DATA_DIR: [text, join(text, 'below')],
     TRUST_PROXY: ['yes', '10.0.0.0/33'],
+    KEEP_XYZ: ['1', 'BASEMAP,weather'],
     BASEMAP: [
       missing,
       folder,

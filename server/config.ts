@@ -26,6 +26,8 @@ const webAddress = z
   .url({ protocol: /^https?$/, error: 'must be an http or https address' })
   .transform((url) => url.replace(/\/+$/, ''));
 
+const itemsOf = (list: string) => list.split(/[\s,]+/).filter(Boolean);
+
 const path = z.string().transform((text) => resolve(text));
 
 function isAddressRange(text: string): boolean {
@@ -39,7 +41,7 @@ const environmentSchema = z.object({
   DATA_DIR: path.prefault('data'),
   TRUST_PROXY: z
     .string()
-    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .transform(itemsOf)
     .refine((list) => list.every(isAddressRange), 'must list addresses or ranges, such as 10.0.0.5,172.16.0.0/12')
     .prefault('127.0.0.0/8,::1'),
   BASEMAP: z.string().optional(),
@@ -48,6 +50,12 @@ const environmentSchema = z.object({
   TERRAIN: z.string().optional(),
   TERRAIN_ATTRIBUTION: z.string().optional(),
   TERRAIN_MAX_ZOOM: wholeNumber(24).optional(),
+  KEEP_XYZ: z
+    .string()
+    .toUpperCase()
+    .transform(itemsOf)
+    .pipe(z.array(z.enum(['BASEMAP', 'TERRAIN'], 'must be BASEMAP, TERRAIN or BASEMAP,TERRAIN')))
+    .default([]),
   SWPC_URL: webAddress.default('https://services.swpc.noaa.gov'),
   NOMADS_URL: webAddress.default('https://nomads.ncep.noaa.gov'),
   ISMR_DIR: path
@@ -62,6 +70,8 @@ export interface LayerConfig {
   source: string;
   attribution?: string;
   maxZoom?: number;
+  /** The operator says that a tile server's licence allows bulk downloads. */
+  licensedForBulk: boolean;
 }
 
 export type Config = ReturnType<typeof readConfig>;
@@ -76,7 +86,9 @@ export function readConfig(environment: NodeJS.ProcessEnv) {
 
   const layer = (name: 'BASEMAP' | 'TERRAIN'): LayerConfig | undefined => {
     const source = env[name];
-    return source ? { source, attribution: env[`${name}_ATTRIBUTION`], maxZoom: env[`${name}_MAX_ZOOM`] } : undefined;
+    if (!source) return undefined;
+    const licensedForBulk = env.KEEP_XYZ.includes(name);
+    return { source, attribution: env[`${name}_ATTRIBUTION`], maxZoom: env[`${name}_MAX_ZOOM`], licensedForBulk };
   };
   return {
     port: env.PORT,

@@ -59,7 +59,9 @@ export async function accountRoutes(app: FastifyInstance, { accounts }: { accoun
     return reply.code(204).send();
   });
 
-  app.post('/account/deletion', async (request): Promise<DeletionReply> => {
+  app.post('/account/deletion', async (request, reply): Promise<DeletionReply> => {
+    // Cached imagery tells where the user has worked, and a page has no other way to empty the browser's cache.
+    reply.header('clear-site-data', '"cache"');
     const { id = randomUUID() } = deletionBodySchema.parse(request.body ?? {});
     const userId = await accounts.userIdOf(tokenOf(request));
     if (userId) await accounts.erase(userId, id);

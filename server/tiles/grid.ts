@@ -1,11 +1,7 @@
 import { TILE_PX } from '@field-mapping/contract/mercator';
+import type { TileId } from '@field-mapping/contract/tiles';
 
-/** A Web Mercator tile, with rows counted from the north. */
-export interface TileId {
-  z: number;
-  x: number;
-  y: number;
-}
+export { keyOf, type TileId } from '@field-mapping/contract/tiles';
 
 export interface Box {
   left: number;
@@ -13,8 +9,6 @@ export interface Box {
   right: number;
   bottom: number;
 }
-
-export const keyOf = ({ z, x, y }: TileId): string => `${z}/${x}/${y}`;
 
 export const ancestorAt = (zoom: number, { z, x, y }: TileId): TileId => ({
   z: zoom,

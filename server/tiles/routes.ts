@@ -1,13 +1,15 @@
-import { MAX_ZOOM } from '@field-mapping/contract/mercator';
-import type { TileInfo } from '@field-mapping/contract/tiles';
+import { MAX_ZOOM, TILE_PX } from '@field-mapping/contract/mercator';
+import { MAX_PACK_TILES, packParts, type Extent, type TileInfo, type TileLayer } from '@field-mapping/contract/tiles';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
 import { crc32 } from 'node:zlib';
+import { z } from 'zod';
 import { usingSetting, type Config, type LayerConfig } from '../config';
 import { HttpError, spend } from '../http';
 import { baseTile } from './base';
 import { cacheTiles, TILE_LIFE_S } from './cache';
 import { breakOffFailures } from './breakOffFailures';
-import type { TileId } from './grid';
+import { createBulkQueue } from './bulkQueue';
+import { keyOf, type TileId } from './grid';
 import type { Picture, SourceTile } from './picture';
 import { openSource, revisionOf } from './sources/open';
 import type { TileSource } from './sources/source';
@@ -15,11 +17,11 @@ import { checkTerrain, terrainTile } from './terrain';
 import { prepareWorld, WORLD_CREDIT } from './world/draw';
 
 interface Layer {
-  path: string;
+  path: TileLayer;
   setting: string;
   usualMaxZoom: number;
   servedMaxZoom: number;
-  hooks?: RouteShorthandOptions;
+  hooks?: Pick<RouteShorthandOptions, 'onSend'>;
   check?(sample: SourceTile): Promise<void>;
   make(source: TileSource | undefined, tile: TileId): Promise<Picture | null>;
 }
@@ -44,10 +46,21 @@ const TERRAIN: Layer = {
 /** Tiles a minute for one address, counting only those that are not in the cache. */
 const NEW_TILES = { remote: 2000, local: 20_000 };
 
+/** Tiles of bulk downloads that are made at once, for all devices together. A tile server's are mostly waiting. */
+const BULK_WIDTH = { remote: 4, local: 1 };
+
+const packQuerySchema = z.object({
+  v: z.string('v must be the revision'),
+  tiles: z
+    .string('tiles must list z/x/y, with commas between')
+    .transform((list) => list.split(','))
+    .pipe(z.array(z.string()).max(MAX_PACK_TILES, `A pack holds at most ${MAX_PACK_TILES} tiles`)),
+});
+
 const noSuchTile = () => new HttpError(404, 'No such tile');
 
-function parseTile(params: Record<keyof TileId, string>, maxZoom: number): TileId {
-  const match = /^(\d+)\/(\d+)\/(\d+)(?:\.png)?$/.exec(`${params.z}/${params.x}/${params.y}`);
+function parseTile(key: string, maxZoom: number): TileId {
+  const match = /^(\d+)\/(\d+)\/(\d+)(?:\.png)?$/.exec(key);
   const [z = NaN, x = NaN, y = NaN] = match?.slice(1).map(Number) ?? [];
   if (!(z <= maxZoom && x < 2 ** z && y < 2 ** z)) throw noSuchTile();
   return { z, x, y };
@@ -61,50 +74,71 @@ function sendTile({ bytes, format }: Picture, request: FastifyRequest, reply: Fa
   return reply.type(`image/${format}`).send(bytes);
 }
 
-async function serveLayer(app: FastifyInstance, layer: Layer, config?: LayerConfig): Promise<TileSource | undefined> {
+async function serveLayer(app: FastifyInstance, layer: Layer, config?: LayerConfig) {
   const source = await usingSetting(layer.setting, async () => {
     const opened = config && (await openSource(config, layer.usualMaxZoom));
     if (opened?.sample) await layer.check?.(opened.sample);
     return opened;
   });
   app.addHook('onClose', async () => source?.close?.());
+  const revision = revisionOf(source);
+  const keepable = !!source && (!source.remote || !!config?.licensedForBulk);
+  const kind = source?.remote ? 'remote' : 'local';
 
-  const tiles = cacheTiles((tile) => layer.make(source, tile));
-  const limit = app.createRateLimit({ max: NEW_TILES[source?.remote ? 'remote' : 'local'], timeWindow: '1 minute' });
-  app.get(`/tiles/${layer.path}/:z/:x/:y`, layer.hooks ?? {}, async (request, reply) => {
-    const tile = parseTile(request.params as Record<keyof TileId, string>, layer.servedMaxZoom);
-    if (!tiles.has(tile)) await spend(limit, request, reply);
-    // A failure is never papered over with the drawn world, which devices would keep in place of the imagery.
-    const picture = await tiles.read(tile).catch((error: Error) => {
+  // A failure is never papered over with the drawn world, which devices would keep in place of the imagery.
+  const make = (tile: TileId) =>
+    layer.make(source, tile).catch((error: Error) => {
       throw new HttpError(502, `${layer.setting}: ${error.message}`);
     });
+  const tiles = cacheTiles(make);
+  const limit = app.createRateLimit({ max: NEW_TILES[kind], timeWindow: '1 minute' });
+  const bulk = createBulkQueue<Picture | null>(BULK_WIDTH[kind]);
+
+  app.get<{ Params: TileId }>(`/tiles/${layer.path}/:z/:x/:y`, layer.hooks ?? {}, async (request, reply) => {
+    bulk.giveWay();
+    const tile = parseTile(keyOf(request.params), layer.servedMaxZoom);
+    if (!tiles.has(tile)) await spend(limit, request, reply);
+    const picture = await tiles.read(tile);
     if (!picture) throw noSuchTile();
     return sendTile(picture, request, reply);
   });
-  return source;
+
+  // Packs pass by the maps' cache and their limit, since a team can share one address.
+  app.get(`/tiles/${layer.path}/pack`, async (request, reply) => {
+    const query = packQuerySchema.parse(request.query);
+    if (!keepable) throw new HttpError(403, 'These tiles may not be downloaded in bulk');
+    if (query.v !== revision) throw new HttpError(409, 'The source has changed');
+    const wanted = query.tiles.map((key) => parseTile(key, layer.servedMaxZoom));
+    const isAwaited = () => !reply.sent && !request.socket.destroyed;
+    const pictures = await Promise.all(wanted.map((tile) => bulk.push(async () => (isAwaited() ? make(tile) : null))));
+    const pack = Buffer.concat(packParts(pictures.map((picture) => picture?.bytes ?? null)));
+    return reply.header('cache-control', 'no-store').type('application/octet-stream').send(pack);
+  });
+  return { source, revision, keepable };
+}
+
+const extentOf = ({ minZoom, maxZoom, bounds }: TileSource): Extent => ({ minZoom, maxZoom, bounds });
+
+/** Base tiles are 256 px, so a source's larger ones hold the detail of deeper zooms. */
+function imageryExtent(source: TileSource): Extent {
+  const deeperLevels = Math.max(0, Math.ceil(Math.log2((source.sample?.sidePx ?? TILE_PX) / TILE_PX)));
+  return { ...extentOf(source), maxZoom: Math.min(MAX_ZOOM, source.maxZoom + deeperLevels) };
 }
 
 /** These routes take no token, since the phones' map sends no headers. */
 export async function tileRoutes(app: FastifyInstance, config: Pick<Config, 'basemap' | 'terrain'>): Promise<void> {
-  const base = await serveLayer(app, BASE, config.basemap);
-  const terrain = await serveLayer(app, TERRAIN, config.terrain);
+  const { source: imagery, ...base } = await serveLayer(app, BASE, config.basemap);
+  const { source: heights, ...terrain } = await serveLayer(app, TERRAIN, config.terrain);
   // A tile server covers the world, so the atlas may never be needed.
-  if (!base?.remote) app.addHook('onListen', async () => void setImmediate(prepareWorld));
+  if (!imagery?.remote) app.addHook('onListen', async () => void setImmediate(prepareWorld));
   const info: TileInfo = {
     base: {
-      attribution: [base?.attribution, WORLD_CREDIT].filter(Boolean).join(' · '),
-      revision: revisionOf(base),
-      imagery: !!base,
+      ...base,
+      attribution: [imagery?.attribution, WORLD_CREDIT].filter(Boolean).join(' · '),
+      imagery: !!imagery,
+      extent: imagery && imageryExtent(imagery),
     },
-    terrain: terrain
-      ? {
-          attribution: terrain.attribution,
-          revision: revisionOf(terrain),
-          minZoom: terrain.minZoom,
-          maxZoom: terrain.maxZoom,
-          bounds: terrain.bounds,
-        }
-      : null,
+    terrain: heights ? { ...terrain, ...extentOf(heights), attribution: heights.attribution } : null,
   };
   app.get('/tiles/info', (_, reply) => reply.header('cache-control', 'no-cache').send(info));
 }

@@ -1,5 +1,5 @@
 import { decode } from 'fast-png';
-import { fetchTerrainTile } from '@/api/terrain';
+import { fetchTerrainTile } from '@/api/tiles';
 import type { TerrainTile } from '@/domain/terrain/terrarium';
 import { emptyTileStore, readStoredTile, storeTile } from './tileStore';
 

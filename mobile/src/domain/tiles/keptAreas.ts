@@ -1,0 +1,119 @@
+// Areas whose imagery and terrain a device keeps for use with no signal.
+import { extentSchema, TILE_LAYERS, type Extent, type TileInfo, type TileLayer } from '@field-mapping/contract/tiles';
+import { z } from 'zod';
+import { MIN_ZOOM } from '@/domain/map/viewport';
+import { formatNumber } from '@/domain/units';
+import type { Bounds } from '@/types/geometry';
+import { Refusal } from '@/utils/refusal';
+import { clipBounds, tileCount } from './pyramid';
+
+export const MAX_AREA_BYTES = 2e9;
+/** Left free for the records, however much room an area needs. */
+export const SPARE_BYTES = 50e6;
+const DISK_BLOCK_BYTES = 4096;
+
+const tileSetSchema = extentSchema.extend({
+  id: z.string(),
+  layer: z.enum(TILE_LAYERS),
+  revision: z.string(),
+  attribution: z.string(),
+  /** The mean of a sample. */
+  tileBytes: z.number(),
+  /** How many of its tiles, in the pyramid's order, are stored, and the room that they take. */
+  storedCount: z.int(),
+  storedBytes: z.number(),
+});
+/** One layer of an area, from one source. */
+export type TileSet = z.infer<typeof tileSetSchema>;
+
+const areaSchema = z.object({
+  id: z.string(),
+  account: z.string(),
+  name: z.string(),
+  bounds: extentSchema.shape.bounds,
+  /** Whole sets. They go on serving during a refresh. */
+  kept: z.array(tileSetSchema),
+  keptAt: z.string().nullable(),
+  /** Sets that are being downloaded. */
+  coming: z.array(tileSetSchema),
+  /** Why the last download was given up. */
+  problem: z.string().nullable(),
+});
+export type KeptArea = z.infer<typeof areaSchema>;
+
+/** The device's areas, and the sets whose files have yet to be deleted. */
+export const keptListSchema = z.object({ areas: z.array(areaSchema), dropped: z.array(tileSetSchema) });
+export type KeptList = z.infer<typeof keptListSchema>;
+
+/** Sets from one source share a folder, so a tile of overlapping areas is one file. */
+export const folderOf = ({ layer, revision }: Pick<TileSet, 'layer' | 'revision'>): string => `${layer}-${revision}`;
+
+export const setsOf = (areas: KeptArea[]): TileSet[] => areas.flatMap(({ kept, coming }) => [...kept, ...coming]);
+
+/** The whole sets of a layer, the latest first. */
+export const keptSets = (areas: KeptArea[], layer: TileLayer): TileSet[] =>
+  [...areas]
+    .sort((a, b) => ((a.keptAt ?? '') < (b.keptAt ?? '') ? 1 : -1))
+    .flatMap(({ kept }) => kept.filter((set) => set.layer === layer));
+
+/** Puts `areas` in the list's place, and notes the sets that are lost by that. */
+export function withAreas(list: KeptList, areas: KeptArea[]): KeptList {
+  const held = new Set(setsOf(areas).map(({ id }) => id));
+  return { areas, dropped: [...list.dropped, ...setsOf(list.areas).filter(({ id }) => !held.has(id))] };
+}
+
+/** The area once its download is whole. A layer that the backend no longer offers stays as it was. */
+export function completed(area: KeptArea, keptAt: string): KeptArea {
+  const unreplaced = area.kept.filter(({ layer }) => !area.coming.some((set) => set.layer === layer));
+  return { ...area, kept: [...area.coming, ...unreplaced], coming: [], keptAt };
+}
+
+export const diskBytes = (fileBytes: number): number => Math.ceil(fileBytes / DISK_BLOCK_BYTES) * DISK_BLOCK_BYTES;
+
+const total = (sets: TileSet[], valueOf: (set: TileSet) => number) => sets.reduce((sum, set) => sum + valueOf(set), 0);
+
+export const expectedBytes = (sets: TileSet[]): number => total(sets, (set) => tileCount(set) * set.tileBytes);
+
+export const storedBytes = (sets: TileSet[]): number => total(sets, (set) => set.storedBytes);
+
+export const percentStored = (sets: TileSet[]): number =>
+  Math.floor((100 * total(sets, (set) => set.storedCount)) / total(sets, tileCount));
+
+/** In the decimal units that a phone's settings use. */
+export function formatBytes(bytes: number): string {
+  const [size, unit] = bytes >= 1e12 ? [1e12, 'TB'] : bytes >= 1e9 ? [1e9, 'GB'] : [1e6, 'MB'];
+  return `${formatNumber(Math.max(0.1, bytes / size), bytes < 10 * size ? 1 : 0)} ${unit}`;
+}
+
+export function refuseTooLarge(bytes: number, freeBytes: number): void {
+  const roomBytes = Math.max(0, freeBytes - SPARE_BYTES);
+  const need = `This area would take about ${formatBytes(bytes)}`;
+  if (bytes > MAX_AREA_BYTES) {
+    throw new Refusal(`${need}, and the limit is ${formatBytes(MAX_AREA_BYTES)}. Zoom in, and keep it in parts.`);
+  }
+  if (bytes > roomBytes) {
+    throw new Refusal(`${need}, and this device has room for ${formatBytes(roomBytes)}. Zoom in, or free some space.`);
+  }
+}
+
+export type OfferedSet = Extent & Pick<TileSet, 'layer' | 'revision' | 'attribution'>;
+
+/** What the backend lets a device keep within `view`, and a sentence for each layer that is left out. */
+export function offerFor({ base, terrain }: TileInfo, view: Bounds): { sets: OfferedSet[]; leftOut: string[] } {
+  if (!base.imagery && !terrain) throw new Refusal('Your server has no imagery and no terrain to keep.');
+  // Zoomed out, the backend draws the world around its imagery, and that helps to find the area.
+  const imagery = base.imagery ? { ...base, ...base.extent, minZoom: MIN_ZOOM } : null;
+  const outcomes = TILE_LAYERS.map((layer): OfferedSet | string => {
+    const [source, noun] = layer === 'base' ? [imagery, 'imagery'] : [terrain, 'terrain'];
+    if (!source) return `Your server has no ${noun}.`;
+    const { keepable, revision, attribution, minZoom, maxZoom } = source;
+    if (!keepable || maxZoom === undefined) return `Your server does not allow its ${noun} to be kept.`;
+    const bounds = source.bounds && clipBounds(view, source.bounds);
+    if (!bounds) return `Your server has no ${noun} here.`;
+    return { layer, revision, attribution, bounds, minZoom: Math.min(minZoom, maxZoom), maxZoom };
+  });
+  const sets = outcomes.filter((outcome) => typeof outcome !== 'string');
+  const leftOut = outcomes.filter((outcome) => typeof outcome === 'string').reverse();
+  if (sets.length === 0) throw new Refusal(leftOut.join(' '));
+  return { sets, leftOut };
+}
