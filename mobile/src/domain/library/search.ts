@@ -6,18 +6,66 @@ const MAX_WORDS = 12;
 /** How much of a note is shown before the word that was found in it. */
 const LEAD_LENGTH = 16;
 
-export const searchWords = (text: string): string[] => [...new Set(searchKey(text).split(' '))].slice(0, MAX_WORDS);
+/** A word with the number that belongs to it, or either one alone. */
+export interface Term {
+  word: string;
+  number: string;
+  /** Typed with no space between, as in "plot37". */
+  joined: boolean;
+}
 
-/** A number counts only as a whole: "2" is not in "12" or "2026". The syntax suits both GLOB and RegExp. */
-const asWholeNumber = (word: string, escaped: string) =>
-  (/^\d/.test(word) ? '[^0-9]' : '') + escaped + (/\d$/.test(word) ? '[^0-9]' : '');
+/** A season's folder can stand anywhere above a field, so a year belongs to no word. */
+const YEAR = /^(19|20)\d\d$/;
 
-/** SQLite's GLOB pattern for a text that holds `word`. The text must have a space at each end. */
-export const globFor = (word: string): string => `*${asWholeNumber(word, word.replace(/[*?[]/g, '[$&]'))}*`;
+export function searchTerms(text: string): Term[] {
+  const terms: Term[] = [];
+  for (const typed of searchKey(text).split(' ').slice(0, MAX_WORDS)) {
+    const [, word = '', number = ''] = /^(\D*)(.*)$/.exec(typed)!;
+    const before = terms.at(-1);
+    if (!word && before && !before.number && !YEAR.test(number)) before.number = number;
+    else terms.push({ word, number, joined: !!word && !!number });
+  }
+  return terms;
+}
 
+export const searchWords = (text: string): string[] =>
+  searchTerms(text).flatMap(({ word, number }) => [word, number].filter(Boolean));
+
+/** One way to match, as GLOB patterns for SQLite. The text must have a space at each end. */
+export interface Match {
+  fits: string;
+  unless?: string;
+}
+
+const NO_DIGIT = '[^0-9]';
+/** A space, a digit or a punctuation mark. */
+const NO_LETTER = '[ -@[-`]';
+const SEPARATOR = '[ -/:-@_]';
+
+const literal = (text: string) => text.replace(/[*?[]/g, '[$&]');
+
+/**
+ * The ways in which a text can hold a term. A word matches inside a longer one, unless it must be `atWordStart`.
+ * A number matches whole, so that "2" is not in "12" or "2026", unless it is `unfinished`.
+ */
+export function matchesOf(term: Term, { atWordStart = false, unfinished = false } = {}): Match[] {
+  const word = `*${atWordStart || term.joined ? NO_LETTER : ''}${literal(term.word)}`;
+  const number = `${literal(term.number)}${!unfinished && /\d$/.test(term.number) ? NO_DIGIT : ''}*`;
+  if (!term.number) return [{ fits: `${word}*` }];
+  if (!term.word) return [{ fits: `*${NO_DIGIT}${number}` }];
+  const adjacent = [{ fits: word + number }, { fits: word + SEPARATOR + number }];
+  // "north 2" also finds "North plot 2", but not "North 40 block 2".
+  const further = { fits: `${word}*${NO_DIGIT}${number}`, unless: `${word}*[0-9]*${NO_DIGIT}${number}` };
+  return term.joined ? adjacent : [...adjacent, further];
+}
+
+export const asWholeWord = (word: string): Match => ({ fits: `*${NO_LETTER}${literal(word)}${NO_LETTER}*` });
+
+/** Where a word, or a whole number, begins in a search key. */
 function positionIn(key: string, word: string): number {
-  const position = ` ${key} `.search(asWholeNumber(word, word.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')));
-  return position < 0 || /^\d/.test(word) ? position : position - 1;
+  if (!/^\d/.test(word)) return key.indexOf(word);
+  const escaped = word.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+  return ` ${key} `.search(NO_DIGIT + escaped + (/\d$/.test(word) ? NO_DIGIT : ''));
 }
 
 /** Which of `letters` became the character at `position` of their search key, by binary search. */

@@ -99,6 +99,25 @@ test('hits are ranked by where the words are, and a number counts as a whole', a
   ]);
 });
 
+test('a number belongs to the word before it, however the two are spaced', async () => {
+  const plots = { 'Plot 1': {}, 'Plot 2': {}, 'Plot 20': {}, 'Plot 37': {}, 'Wet plot': { notes: '2 gates' } };
+  await addTree(ANA, { 'Farm 1/': plots, 'Farm 2/': { 'Season 2026/': plots } });
+  expect(await search('plot 2')).toEqual(['Plot 2', 'Plot 2']);
+  expect(await search('farm 2')).toEqual(['Farm 2']);
+  for (const typed of ['farm 2 plot 37', 'farm2 plot37', 'plot 37 2026', 'far 2 pl 037'])
+    expect(await search(typed)).toEqual(['Plot 37']);
+
+  await addTree(ANA, { Lot7: {}, 'Lot no. 7': {}, 'Lot 7 (7)': {}, 'Lot 12 block 7': {}, 'Area 1': {}, 'A-1': {} });
+  expect((await search('lot 7')).sort()).toEqual(['Lot 7 (7)', 'Lot no. 7', 'Lot7']);
+  expect(await search('a1')).toEqual(['A-1']);
+});
+
+test('what is still being typed matches as a prefix, after whole words', async () => {
+  await addTree(ANA, { 'Big northam': {}, 'Old north': {}, 'Plot 37': {}, 'Plot 137': {}, '2026/': {} });
+  expect(await search('north')).toEqual(['Old north', 'Big northam']);
+  expect([await search('plot 3'), await search('202'), await search('plot 7')]).toEqual([['Plot 37'], ['2026'], []]);
+});
+
 test("a row's position counts the contents of the open folders above it", async () => {
   const ids = await addTree(ANA, { 'A/': { a: {}, b: {} }, 'B/': { c: {} }, d: {}, e: {} });
   await setFolderOpen(ANA, ids.A, true);
