@@ -2,15 +2,13 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Control } from '@/components/shared/Control';
 import { Icon } from '@/components/shared/Icon';
-import { Notice } from '@/components/shared/Notice';
 import { Text } from '@/components/shared/Text';
 import { endOf } from '@/domain/library/folderTree';
-import { formatPath, quoted } from '@/domain/library/wording';
+import { formatPath } from '@/domain/library/wording';
 import { useFolderPath } from '@/hooks/library/useFolders';
-import { useLibraryActions } from '@/hooks/library/useLibraryActions';
-import { useAttempt } from '@/hooks/useAttempt';
 import { colors, fieldBox, space } from '@/theme';
 import { FolderPicker } from './FolderPicker';
+import { HiddenNotice } from './HiddenNotice';
 
 interface Props {
   value: string | null;
@@ -25,10 +23,6 @@ export function FolderField({ value, fellBack, onChange }: Props) {
   const { data: path, isError } = useFolderPath(value);
   const shown = path ? formatPath(path) : isError ? 'Could not read the folders' : '';
   const gone = fellBack || (path && endOf(path) !== value);
-  const hiders = path?.filter((folder) => folder.hidden) ?? [];
-  const { setHidden } = useLibraryActions();
-  const { attempt, failure } = useAttempt('Could not unhide the folder. Try again.');
-  const unhide = () => attempt(() => Promise.all(hiders.map(({ id }) => setHidden(id, false))));
 
   function pick() {
     Keyboard.dismiss();
@@ -58,13 +52,7 @@ export function FolderField({ value, fellBack, onChange }: Props) {
           The last folder was deleted. This is the nearest one left.
         </Text>
       )}
-      {hiders[0] && (
-        <Notice
-          icon="visibility-off"
-          text={failure ?? `The map will not show it: ${quoted(hiders[0].name)} is hidden.`}
-          action={{ label: 'Unhide', onPress: unhide }}
-        />
-      )}
+      <HiddenNotice path={path} />
       {picking && (
         <FolderPicker
           title="Choose a folder"

@@ -17,6 +17,7 @@ import { colors, space } from '@/theme';
 import type { FolderPath } from '@/types/library';
 import { Breadcrumbs } from './Breadcrumbs';
 import { NewFolderSheet } from './editSheets';
+import { HiddenNotice } from './HiddenNotice';
 import { MenuItem } from './MenuItem';
 
 /** Past this many at one level, typing is quicker than scrolling. */
@@ -51,6 +52,7 @@ export function FolderPicker(props: Props) {
   const isBarred = (path: FolderPath) => path.some(({ id }) => barred.has(id));
   const unusable = !level || isBarred(level.path);
   const folders = level?.folders ?? [];
+  const isHidden = (folder: { hidden: boolean }) => [folder, ...(level?.path ?? [])].some(({ hidden }) => hidden);
   const wanted = searchKey(filter);
   const shortcuts =
     folderId === startAt && !wanted ? recent.filter((path) => !isBarred(path) && endOf(path) !== startAt) : [];
@@ -91,33 +93,40 @@ export function FolderPicker(props: Props) {
       {folders.length > MANY_FOLDERS && (
         <Field label="Find a folder" value={filter} onChangeText={setFilter} autoCorrect={false} />
       )}
-      <FlatList
-        key={here?.id}
-        data={wanted ? folders.filter(({ name }) => searchKey(name).includes(wanted)) : folders}
-        style={styles.list}
-        keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={
-          <>
-            {shortcuts.map((path) => (
-              <MenuItem key={endOf(path)} icon="history" label={formatPath(path)} onPress={() => go(endOf(path))} />
-            ))}
-          </>
-        }
-        ListHeaderComponentStyle={shortcuts.length > 0 && styles.shortcuts}
-        ListEmptyComponent={
-          level && <Text color="inkMuted">{wanted ? 'No folder here matches' : 'No folders in here'}</Text>
-        }
-        renderItem={({ item }) => (
-          <MenuItem
-            icon="folder"
-            label={item.name}
-            detail={barred.has(item.id) ? 'Being moved' : formatCount(item.itemCount, 'item')}
-            trailingIcon="chevron-right"
-            disabled={unusable || barred.has(item.id)}
-            onPress={() => go(item.id)}
-          />
-        )}
-      />
+      {/* A fixed height, so that nothing moves under the thumb from one level to the next. */}
+      <View style={styles.level}>
+        <FlatList
+          key={here?.id}
+          data={wanted ? folders.filter(({ name }) => searchKey(name).includes(wanted)) : folders}
+          keyboardShouldPersistTaps="handled"
+          ListHeaderComponent={
+            <>
+              {shortcuts.map((path) => (
+                <MenuItem key={endOf(path)} icon="history" label={formatPath(path)} onPress={() => go(endOf(path))} />
+              ))}
+            </>
+          }
+          ListHeaderComponentStyle={shortcuts.length > 0 && styles.shortcuts}
+          ListEmptyComponent={
+            level && <Text color="inkMuted">{wanted ? 'No folder here matches' : 'No folders in here'}</Text>
+          }
+          renderItem={({ item }) => (
+            <MenuItem
+              icon={isHidden(item) ? 'visibility-off' : 'folder'}
+              label={item.name}
+              detail={
+                barred.has(item.id)
+                  ? 'Being moved'
+                  : formatCount(item.itemCount, 'item') + (isHidden(item) ? ', hidden' : '')
+              }
+              trailingIcon="chevron-right"
+              disabled={unusable || barred.has(item.id)}
+              onPress={() => go(item.id)}
+            />
+          )}
+        />
+        <HiddenNotice path={level?.path} />
+      </View>
       {isError && <Notice text="Could not read the folders." action={{ label: 'Try again', onPress: refetch }} />}
       {failure && <Notice text={failure} />}
       {creating && <NewFolderSheet parent={here} onCreated={go} onClose={() => setCreating(false)} />}
@@ -129,6 +138,5 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: space.s, marginVertical: -space.s },
   path: { flex: 1 },
   shortcuts: { marginBottom: space.xs, borderBottomWidth: 1, borderColor: colors.rule },
-  // A fixed height, so that nothing moves under the thumb from one level to the next.
-  list: { height: 312, flexGrow: 0, flexShrink: 1 },
+  level: { height: 312, flexShrink: 1 },
 });

@@ -23,7 +23,13 @@ export function OpenSheet({ sheet, browser, onSheet }: Props) {
     case 'rename':
       return <RenameSheet node={sheet.node} onClose={close} />;
     case 'newFolder':
-      return <NewFolderSheet parent={sheet.parent} onClose={close} />;
+      return (
+        <NewFolderSheet
+          parent={sheet.parent}
+          onCreated={(id) => browser.goToRow({ id, folderId: sheet.parent?.id ?? null })}
+          onClose={close}
+        />
+      );
     case 'move':
       return <MoveSheet {...sheet} onMoved={browser.clearSelection} onClose={close} />;
     case 'share':

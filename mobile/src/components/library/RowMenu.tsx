@@ -23,6 +23,7 @@ export function RowMenu({ row, browser, onSheet }: Props) {
   const { id, name, folderId } = row;
   const isFolder = row.kind === 'folder';
   const empty = row.itemCount === 0;
+  const hidden = [...row.path, row].some((folder) => folder.hidden);
   const close = () => onSheet(null);
   const closing = (action: (row: LibraryRow) => void) => () => {
     close();
@@ -33,11 +34,11 @@ export function RowMenu({ row, browser, onSheet }: Props) {
   const open: Item = { icon: 'folder-open', label: 'Open', onPress: closing(() => browser.goTo(id)) };
   const goToFolder: Item = { icon: 'folder', label: 'Go to its folder', onPress: closing(browser.goToRow) };
   const visible: Item = {
-    icon: row.hidden ? 'visibility-off' : 'visibility',
+    icon: hidden ? 'visibility-off' : 'visibility',
     label: 'Visible',
     role: 'switch',
-    checked: !row.hidden,
-    trailingIcon: row.hidden ? 'toggle-off' : 'toggle-on',
+    checked: !hidden,
+    trailingIcon: hidden ? 'toggle-off' : 'toggle-on',
     onPress: closing(browser.toggleHidden),
   };
   const items: (Item | false)[] = [

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useUndo } from '@/contexts/UndoContext';
 import { endOf } from '@/domain/library/folderTree';
 import { searchKey } from '@/domain/library/keys';
-import { rangeOf } from '@/domain/library/selection';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { openTool } from '@/services/measuring/drafts';
 import type { LibraryRow } from '@/types/library';
@@ -24,6 +24,7 @@ interface Place {
 export function useLibraryBrowser() {
   const navigation = useNavigation();
   const actions = useLibraryActions();
+  const { clearRemarks } = useUndo();
   const goToMap = useShowOnMap();
   const [{ typed, folderId, target }, setPlace] = useState<Place>({ typed: '', folderId: null });
   const list = useLibraryList({ search: searchKey(typed), folderId }, target);
@@ -64,7 +65,7 @@ export function useLibraryBrowser() {
     clearSelection,
     toggleOpen,
     showOnMap,
-    goToRow(row: LibraryRow) {
+    goToRow(row: Pick<LibraryRow, 'id' | 'folderId'>) {
       const go = (position: number) =>
         setPlace({ typed: '', folderId: row.folderId, target: { id: row.id, position } });
       run(actions.positionOf(row).then(go));
@@ -86,7 +87,12 @@ export function useLibraryBrowser() {
           .finally(() => setDuplicating(false)),
       );
     },
-    toggleHidden: (row: LibraryRow) => run(actions.setHidden(row.id, !row.hidden)),
+    toggleHidden(row: LibraryRow) {
+      // One of them may say that this folder is visible again.
+      clearRemarks();
+      const folders = [...row.path, row];
+      run(folders.some(({ hidden }) => hidden) ? actions.unhide(folders) : actions.hide(row.id));
+    },
     selectAll() {
       const lastPicked = rows.find(({ id }) => id === lastPickedId.current);
       run(ticks.addAll(lastPicked ? lastPicked.folderId : endOf(path)));
@@ -95,7 +101,7 @@ export function useLibraryBrowser() {
     hold(row: LibraryRow) {
       Keyboard.dismiss();
       tick();
-      run(ticks.add(selection ? rangeOf(rows, lastPickedId.current, row) : [row.id]));
+      run(ticks.addRange(rows, selection ? lastPickedId.current : undefined, row));
       lastPickedId.current = row.id;
     },
     tap(row: LibraryRow) {

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useAccount } from '@/contexts/AccountContext';
+import { isTicked, rangeOf } from '@/domain/library/selection';
 import { read, type Sql } from '@/services/storage/database';
 import { readChildIds } from '@/services/storage/library/lists';
 import { searchIds } from '@/services/storage/library/search';
@@ -16,6 +17,7 @@ type Ids = ReadonlySet<string>;
 export function useSelection(listing: Listing) {
   const account = useAccount();
   const ids = useRef<Ids>(new Set());
+  const unticked = useRef<LibraryRow[]>([]);
   const [{ version, empty }, setState] = useState({ version: 0, empty: true });
   const { data } = useLibraryQuery(
     ['rows', 'selection', version, listing],
@@ -28,6 +30,7 @@ export function useSelection(listing: Listing) {
     read(async (sql) => {
       ids.current = new Set(await next(sql, ids.current));
       const cleared = ids.current.size === 0;
+      if (cleared) unticked.current = [];
       setState((last) => ({ version: last.version + 1, empty: cleared }));
     });
 
@@ -38,8 +41,14 @@ export function useSelection(listing: Listing) {
       setState((last) => ({ ...last, empty: true }));
       return change(() => []);
     },
-    add: (more: string[]) => change((_, ticked) => [...ticked, ...more]),
-    toggle: (row: LibraryRow) => change((sql, ticked) => toggleTick(sql, account, ticked, row)),
+    addRange: (rows: LibraryRow[], fromId: string | undefined, to: LibraryRow) =>
+      change((_, ticked) => [...ticked, ...rangeOf(rows, fromId, to, unticked.current)]),
+    toggle: (row: LibraryRow) =>
+      change((sql, ticked) => {
+        const others = unticked.current.filter(({ id }) => id !== row.id);
+        unticked.current = isTicked(ticked, row) ? [...others, row] : others;
+        return toggleTick(sql, account, ticked, row);
+      }),
     /** Every hit of the search or, without one, every row of `folderId`. */
     addAll: (folderId: string | null) =>
       change(async (sql, ticked) => [

@@ -85,12 +85,13 @@ export async function readPosition(sql: Sql, account: string, row: Pick<LibraryR
 }
 
 export async function readSubfolders(sql: Sql, account: string, folderId: string | null) {
-  return sql.all<Pick<LibraryRow, 'id' | 'name' | 'itemCount'>>(
-    `SELECT id, name, item_count AS itemCount FROM (SELECT rowid AS row, * FROM nodes)
+  const folders = await sql.all<Pick<StoredRow, 'id' | 'name' | 'itemCount' | 'hidden'>>(
+    `SELECT id, name, hidden, item_count AS itemCount FROM (SELECT rowid AS row, * FROM nodes)
      WHERE parent_id IS ? AND account = ? AND is_item = 0 AND deleted_at IS NULL
      ORDER BY ${await readOrder(sql, account)}`,
     [folderId, account],
   );
+  return folders.map((folder) => ({ ...folder, hidden: !!folder.hidden }));
 }
 
 export async function readChildIds(sql: Sql, account: string, folderId: string | null): Promise<string[]> {
