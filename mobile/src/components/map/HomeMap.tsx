@@ -29,6 +29,7 @@ import { MapNotice } from './Notices/MapNotice';
 import { Notices } from './Notices/Notices';
 import { Rail } from './Rail/Rail';
 import { SavedLabels } from './SavedLabels';
+import { SmallShapes } from './SmallShapes';
 import { Anchored } from './Surface/Anchored';
 import { Dot } from './Surface/Dot';
 import { OverlapSheet } from './Surface/OverlapSheet';
@@ -53,7 +54,7 @@ function RestoredMap({ start, pinch }: { start: Camera; pinch: PinchWatch }) {
   const { tool, editable, tapsAdd } = useMapTool();
   const { draft } = useDraft();
   const { fit, reveal, shownId, show, unmark } = useShownMeasurement(tool !== null);
-  const { outlines, freshOutlines, shapes, retry, showAround } = useSavedShapes({
+  const { outlines, freshOutlines, shapes, small, retry, showAround } = useSavedShapes({
     shownId,
     editedId: draft?.original?.id,
   });
@@ -103,6 +104,7 @@ function RestoredMap({ start, pinch }: { start: Camera; pinch: PinchWatch }) {
         onMove={follow.onMove}
         onSettle={settle}
       >
+        {focused && small && <SmallShapes {...small} />}
         <Anchored>{focused && <SavedLabels outlines={outlines} position={position} crosshair={tapsAdd} />}</Anchored>
         {position && <Dot place={position} label="Your position" />}
         {tapsAdd && <Crosshair snapper={follow.following ? null : snapper} />}

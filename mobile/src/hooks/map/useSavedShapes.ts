@@ -1,17 +1,23 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useRef, useState } from 'react';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+import { useAccount } from '@/contexts/AccountContext';
 import { shapesOf } from '@/domain/map/shapesOf';
-import { boundsInView } from '@/domain/map/viewport';
-import { readOutlinesInView } from '@/services/storage/library/measurements';
-import { readPaths } from '@/services/storage/library/tree';
+import { boundsInView, diagonalPx, isInView, toPlace, toScreen } from '@/domain/map/viewport';
+import { read } from '@/services/storage/database';
+import { readOutlinesInView } from '@/services/storage/library/outlines';
+import { parentsOf, readPaths } from '@/services/storage/library/tree';
 import type { Bounds } from '@/types/geometry';
 import type { Outline, SavedOutline } from '@/types/library';
 import type { MapOutline, MapShape, Viewport } from '@/types/map';
 import { useLibraryQuery } from '../library/useLibraryQuery';
 
-/** Where more lie in view, the widest are drawn and zooming in brings out the rest. */
-const MOST_IN_VIEW = 500;
-const MARGIN_PX = 100;
+/** The map itself draws this many: those that were asked for, and then the widest. */
+const MOST_IN_MAP = 200;
+/** Under this size across, a shape looks no different from its box. */
+const SPECK_PX = 6;
+/** A shape just beyond the edge can still be snapped to. */
+const MARGIN_PX = 32;
 const NONE: MapOutline[] = [];
 
 const without = (leftOutId?: string, outlines = NONE) => outlines.filter(({ id }) => id !== leftOutId);
@@ -26,46 +32,63 @@ function drawingOf({ id, kind, outline, shown }: MapOutline): MapShape[] {
   return shapes;
 }
 
+/** Half a view further on each side is read too, so that most pans read and work out nothing. */
+const surroundings = (view: Viewport): Viewport => ({ ...view, width: view.width * 2, height: view.height * 2 });
+
+function stillServes(around: Viewport, view: Viewport): boolean {
+  const corners = [
+    { x: -MARGIN_PX, y: -MARGIN_PX },
+    { x: view.width + MARGIN_PX, y: view.height + MARGIN_PX },
+  ];
+  return (
+    view.zoom < around.zoom + 1 && corners.every((corner) => isInView(around, toScreen(around, toPlace(view, corner))))
+  );
+}
+
 /**
  * The saved measurements around the view that `showAround` was last given. The measurement or folder `shownId` is
  * highlighted. `editedId` is left out, since the draft stands in its place.
  */
 export function useSavedShapes({ shownId, editedId }: { shownId?: string; editedId?: string }) {
-  const [bounds, setBounds] = useState<Bounds | null>(null);
-  const known = useRef<Map<string, Outline>>(undefined);
-  const { data, isFetching, isError, refetch } = useLibraryQuery(
-    ['outlines', bounds, shownId],
-    async (sql, account) => {
-      const found = bounds ? await readOutlinesInView(sql, account, bounds, MOST_IN_VIEW, known.current) : NONE;
-      known.current = new Map(found.map(({ shapeId, outline }) => [shapeId, outline]));
-      const pathTo = shownId
-        ? await readPaths(
-            sql,
-            account,
-            found.map(({ folderId }) => folderId),
-          )
-        : () => [];
-      return found.map((saved) => ({
-        ...saved,
-        shown: [saved, ...pathTo(saved.folderId)].some(({ id }) => id === shownId),
-      }));
+  const account = useAccount();
+  const [around, setAround] = useState<Viewport | null>(null);
+  const [known] = useState(() => new Map<string, Outline>());
+  const { data, isFetching, isError, refetch } = useQuery({
+    queryKey: ['library', account, 'outlines', around, shownId],
+    async queryFn() {
+      if (!around) return null;
+      const isSpeck = (bounds: Bounds) => diagonalPx(around, bounds) < SPECK_PX;
+      const found = await readOutlinesInView(account, boundsInView(around), isSpeck, known);
+      const pathTo = shownId ? await read((sql) => readPaths(sql, account, parentsOf(found))) : () => [];
+      const isShown = (saved: SavedOutline) => [saved, ...pathTo(saved.folderId)].some(({ id }) => id === shownId);
+      return { around, outlines: found.map((saved) => ({ ...saved, shown: isShown(saved) })) };
     },
     // It waits while the map is not showing, so that work in the Library does not queue behind it.
-    { enabled: useIsFocused(), steady: true, structuralSharing: false },
-  );
-  const outlines = useMemo(() => without(editedId, data), [data, editedId]);
-  const shapes = useMemo(
-    () => [...outlines].sort((a, b) => Number(a.shown) - Number(b.shown)).flatMap(drawingOf),
-    [outlines],
-  );
+    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+    structuralSharing: false,
+  });
+  const outlines = useMemo(() => without(editedId, data?.outlines), [data, editedId]);
+  const [shapes, small] = useMemo(() => {
+    const ranked = [...outlines.filter(({ shown }) => shown), ...outlines.filter(({ shown }) => !shown)];
+    const [first, rest] = [ranked.slice(0, MOST_IN_MAP), ranked.slice(MOST_IN_MAP)];
+    return [
+      first.sort((a, b) => Number(a.shown) - Number(b.shown)).flatMap(drawingOf),
+      data && rest.length > 0 ? { around: data.around, shapes: rest.flatMap(drawingOf) } : null,
+    ];
+  }, [outlines, data]);
   return {
     outlines,
+    /** For the map itself. */
     shapes,
+    /** For `SmallShapes`, if there are more. */
+    small,
     /** Just after a pan or a Save, `outlines` are still the earlier ones. This waits for the read in progress. */
     freshOutlines: async () =>
-      isFetching ? without(editedId, (await refetch({ cancelRefetch: false })).data) : outlines,
+      isFetching ? without(editedId, (await refetch({ cancelRefetch: false })).data?.outlines) : outlines,
     retry: isError ? () => void refetch() : undefined,
-    showAround: (view: Viewport) => setBounds(boundsInView(view, MARGIN_PX)),
+    showAround: (view: Viewport) => setAround((last) => (last && stillServes(last, view) ? last : surroundings(view))),
   };
 }
 

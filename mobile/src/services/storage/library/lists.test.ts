@@ -2,7 +2,8 @@ import { addMeasurement, addTree, dumpTables, fillLibrary } from '@test/library'
 import { read } from '../database';
 import { countAccountRecords, eraseAccountRecords } from './accountRecords';
 import { readRecentDestinations } from './destinations';
-import { readFiledMeasurements, readMeasurement, readOutlinesInView, saveNotes } from './measurements';
+import { readFiledMeasurements, readMeasurement, saveNotes } from './measurements';
+import { readOutlinesInView } from './outlines';
 import { readChildIds, readPosition, readSubfolders, readTreeRows, saveSortOrder } from './lists';
 import { createFolder, setFolderHidden, setFolderOpen } from './nodes';
 import { deleteNodes, moveNodes, renameNode } from './operations';
@@ -21,8 +22,7 @@ const tree = async (limit = 100, folderId = null) =>
   (await read((sql) => readTreeRows(sql, ANA, folderId, limit))).map((row) => ' '.repeat(row.level) + row.name);
 const everywhere = (search) => ({ search, folderId: null });
 const search = async (text) => names(await read((sql) => searchRows(sql, ANA, everywhere(text), 100)));
-const onMap = async (view = WORLD, limit = 100) =>
-  names(await read((sql) => readOutlinesInView(sql, ANA, view, limit))).sort();
+const onMap = async (view = WORLD) => names(await readOutlinesInView(ANA, view)).sort();
 
 test('an open folder is followed by what it holds, and a limit cuts the same list short', async () => {
   const ids = await addTree(ANA, {
@@ -141,7 +141,7 @@ test('the map shows what is in view and in no hidden folder, across the antimeri
   });
   expect(await onMap({ north: 2, south: 0, west: 0, east: 2 })).toEqual(['deep']);
   expect(await onMap({ north: 0, south: -20, west: 179, east: 181 })).toEqual(['east', 'west']);
-  expect(await onMap(WORLD, 1)).toEqual(['east']);
+  expect((await readOutlinesInView(ANA, WORLD))[0].name).toBe('east');
   const fiji = await showOnMap(ANA, { id: ids.Fiji, folderId: null });
   expect([fiji.west, fiji.east]).toEqual([expect.closeTo(179.5, 1), expect.closeTo(180.5, 1)]);
 
@@ -156,11 +156,18 @@ test('an outline that the map already has is kept, under the latest name', async
   const ids = await addTree(ANA, { old: {}, fresh: { radiusDeg: 0.0005 } });
   const outline = { lines: [], ground: null };
   await renameNode(ANA, ids.old, 'renamed');
-  const [{ shapeId }] = await read((sql) => readOutlinesInView(sql, ANA, WORLD, 1));
-  const [old, fresh] = await read((sql) => readOutlinesInView(sql, ANA, WORLD, 9, new Map([[shapeId, outline]])));
+  const [{ shapeId }] = await readOutlinesInView(ANA, WORLD);
+  const [old, fresh] = await readOutlinesInView(ANA, WORLD, () => false, new Map([[shapeId, outline]]));
   expect(old.name).toBe('renamed');
   expect(old.outline).toBe(outline);
   expect(fresh.outline.lines[0]).toHaveLength(4);
+});
+
+test('every field in view is read, and a speck gets its box for an outline', async () => {
+  await fillLibrary(ANA, { measurements: 600 });
+  const outlines = await readOutlinesInView(ANA, WORLD, ({ east, west }) => east - west < 0.002);
+  const pointCounts = outlines.map(({ outline }) => outline.lines[0].length);
+  expect([pointCounts.length, pointCounts[0], pointCounts.at(-1)]).toEqual([600, 8, 4]);
 });
 
 test('the next save is offered the last folder, or the nearest one left, and the next free name', async () => {

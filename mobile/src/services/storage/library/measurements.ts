@@ -2,9 +2,8 @@ import type { Filed } from '@/domain/folderGroups';
 import { endOf } from '@/domain/library/folderTree';
 import { searchKey } from '@/domain/library/keys';
 import { validNotes } from '@/domain/library/names';
-import { figuresSchema, outlineSchema } from '@/domain/shapeSchemas';
-import type { Bounds } from '@/types/geometry';
-import type { FolderPath, Outline, SavedOutline } from '@/types/library';
+import { figuresSchema } from '@/domain/shapeSchemas';
+import type { FolderPath } from '@/types/library';
 import type { Measurement } from '@/types/measurement';
 import type { ShapeSummary } from '@/types/shape';
 import { Refusal } from '@/utils/refusal';
@@ -59,37 +58,6 @@ export async function readFiledMeasurements(sql: Sql, account: string, outermost
   );
   const pathTo = await readPaths(sql, account, parentsOf(rows));
   return rows.map((row) => ({ ...unpack(row), path: pathTo(row.folderId) }));
-}
-
-/**
- * The measurements that the map shows within `view`: the `limit` widest, where there are more.
- * A shape's outline never changes, so those in `known`, by the shape's id, are not read again.
- */
-export async function readOutlinesInView(
-  sql: Sql,
-  account: string,
-  view: Bounds,
-  limit: number,
-  known = new Map<string, Outline>(),
-): Promise<SavedOutline[]> {
-  const rows = await sql.all<Omit<SavedOutline, 'bounds' | 'outline'> & Bounds & { outline: string }>(
-    `SELECT name, kind, measurement_id AS id, s.id AS shapeId, folderId, areaM2, lengthM, north, south, east, west,
-       iif(s.id IN (SELECT value FROM json_each(?7)), '', outline) AS outline
-     FROM (
-       SELECT s.rowid AS row, n.name, n.parent_id AS folderId,
-         iif(n.kind = 'area', n.area_m2, NULL) AS areaM2, n.length_m AS lengthM
-       FROM shapes s INDEXED BY shapes_by_place CROSS JOIN nodes_on_map n ON n.id = s.measurement_id
-       WHERE replaced_by IS NULL AND n.account = ?1 AND south <= ?2 AND north >= ?3 AND (
-         west <= ?4 AND east >= ?5 OR west + 360 <= ?4 AND east + 360 >= ?5 OR west - 360 <= ?4 AND east - 360 >= ?5)
-       ORDER BY north - south + east - west DESC LIMIT ?6
-     ) CROSS JOIN shapes s ON s.rowid = row`,
-    [account, view.north, view.south, view.east, view.west, limit, JSON.stringify([...known.keys()])],
-  );
-  return rows.map(({ north, south, east, west, outline, ...row }) => ({
-    ...row,
-    bounds: { north, south, east, west },
-    outline: known.get(row.shapeId) ?? outlineSchema.parse(JSON.parse(outline)),
-  }));
 }
 
 export function saveNotes(account: string, id: string, typed: string): Promise<void> {

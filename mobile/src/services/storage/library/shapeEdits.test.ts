@@ -2,7 +2,8 @@ import { addTree, dumpTables, editMeasurement } from '@test/library';
 import { read } from '../database';
 import { eraseAccountRecords } from './accountRecords';
 import { readTreeRows } from './lists';
-import { readMeasurement, readOutlinesInView } from './measurements';
+import { readMeasurement } from './measurements';
+import { readOutlinesInView } from './outlines';
 import { deleteNodes } from './operations';
 import { expireOperation, readUndoOffers, undoOperation } from './undo';
 
@@ -27,7 +28,7 @@ test('an edit changes the kind, figures, totals and map, and keeps the name, not
   await editMeasurement(ANA, ids.Plot, LINE);
   expect(await plot()).toMatchObject({ name, notes, folderId, createdAt, kind: 'distance', method: 'gpsEdited' });
   expect(await read((sql) => readTreeRows(sql, ANA, null, 1))).toMatchObject([{ areaM2: 0, lengthM: 700 }]);
-  const onMap = await read((sql) => readOutlinesInView(sql, ANA, WORLD, 9));
+  const onMap = await readOutlinesInView(ANA, WORLD);
   expect(onMap.map(({ bounds }) => Math.round(bounds.north))).toEqual([10]);
 });
 

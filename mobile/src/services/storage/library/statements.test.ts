@@ -4,7 +4,8 @@ import { read } from '../database';
 import { eraseAccountRecords } from './accountRecords';
 import { duplicateNodes } from './duplicate';
 import { readSubfolders, readTreeRows, saveSortOrder } from './lists';
-import { readOutlinesInView, saveNotes } from './measurements';
+import { saveNotes } from './measurements';
+import { readOutlinesInView } from './outlines';
 import { createFolder, setFolderHidden, setFolderOpen } from './nodes';
 import { deleteNodes, moveNodes, renameNode } from './operations';
 import { searchRows } from './search';
@@ -104,7 +105,7 @@ test('lists, totals, search and outlines read no points', async () => {
     await read((sql) => readTreeRows(sql, ANA, null, 100));
     await read((sql) => readSubfolders(sql, ANA, null));
     await read((sql) => searchRows(sql, ANA, { search: 'plot', folderId: null }, 100));
-    await read((sql) => readOutlinesInView(sql, ANA, { north: 90, south: -90, west: -180, east: 180 }, 100));
+    await readOutlinesInView(ANA, { north: 90, south: -90, west: -180, east: 180 });
     await move(library);
     await remove(library);
   });
