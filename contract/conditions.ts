@@ -9,6 +9,9 @@ export const S4_WINDOW_MS = 15 * 60_000;
 /** Networks publish each hour's file some time after that hour, so a station's newest data may be this old. */
 export const S4_MAX_DELAY_MS = 2 * HOUR_MS;
 
+/** Slower wind has no direction worth giving. */
+export const CALM_MS = 0.5;
+
 /** Whole hours since 1970. */
 export const hourAt = (timeMs: number): number => Math.floor(timeMs / HOUR_MS);
 
@@ -16,6 +19,8 @@ export const hourAt = (timeMs: number): number => Math.floor(timeMs / HOUR_MS);
 export const kpAgeMs = ({ time }: { time: string }, nowMs: number): number => nowMs - Date.parse(time) - KP_INTERVAL_MS;
 
 const time = z.iso.datetime();
+/** Set on a forecast whose successor is due and could not be fetched yet: when it was itself published. */
+const issuedAt = time.optional();
 const figure = z.number().nullable();
 const queryNumber = (range: z.ZodNumber) => z.string().trim().min(1).transform(Number).pipe(range);
 
@@ -34,6 +39,7 @@ const weatherHour = z.object({
   windDeg: figure,
   precipPct: figure,
   cloudPct: figure,
+  issuedAt,
 });
 export type WeatherHour = z.infer<typeof weatherHour>;
 
@@ -76,9 +82,14 @@ export const frameReply = z.object({
   image: z.string().startsWith('data:image/png;base64,'),
   /** Latitude, longitude and where the wind blows from. None on the rain layer, or in calm air. */
   arrows: z.array(z.tuple([z.number(), z.number(), z.number()])),
+  issuedAt,
   sample: z.boolean(),
 });
 export type Frame = z.infer<typeof frameReply>;
+
+/** The body of the 503 for a frame that cannot be had, which tells it from a proxy's own 503. */
+export const frameRefusal = z.object({ reason: z.enum(['noForecast', 'tooManyRegions']) });
+export type FrameRefusal = z.infer<typeof frameRefusal>['reason'];
 
 /** The status of a frame that is still downloading. */
 export const FRAME_PENDING = 202;

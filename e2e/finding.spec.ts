@@ -88,6 +88,7 @@ test.describe('on a Brazilian phone', () => {
     expect(placemarks[0].paths[0][0][1]).toBeCloseTo(47.02, 2);
     await phone.press('Back');
     await phone.openTab('Settings');
+    await phone.press('Kp and S4 limits');
     await expect(phone.field('S4 caution')).toHaveValue('0,4');
   });
 });

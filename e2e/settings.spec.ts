@@ -5,6 +5,8 @@ import { drawAndSave, goTo } from './support/map';
 test('thresholds start at their defaults, take a comma, and refuse caution above no-go', async ({ phone }) => {
   await phone.openTab('Settings');
   const values = () => phone.page.getByRole('textbox').evaluateAll((fields) => fields.map(({ value }) => value));
+  await expect.poll(values).toEqual(['10', '12', '40']);
+  await phone.press('Kp and S4 limits');
   await expect.poll(values).toEqual(['10', '12', '40', '5', '7', '0.4', '0.7']);
 
   await phone.field('S4 caution').fill('0,8');
@@ -21,6 +23,7 @@ test('thresholds start at their defaults, take a comma, and refuse caution above
   await expect(phone.text('Thresholds saved.')).toBeVisible();
   await phone.page.reload();
   await phone.openTab('Settings');
+  await phone.press('Kp and S4 limits');
   await expect(phone.field('Max wind (mph)')).toBeVisible();
   expect(await values()).toEqual(['17.9', '26.84', '40', '5', '7', '0.5', '0.7']);
 });

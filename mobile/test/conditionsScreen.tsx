@@ -10,13 +10,13 @@ export async function pass(ms = 0, steps = 8) {
   for (let step = 0; step < steps; step++) await act(() => jest.advanceTimersByTimeAsync(Math.max(1, ms / steps)));
 }
 
-/** Answers the signed-in calls with `answer(params)`: a reply, a status, or undefined for no connection. */
+/** Answers the signed-in calls with `answer(params)`: a reply, a status, a refusal's `{reason}`, or undefined for no connection. */
 export function backendAnswers(answer) {
   const calls = [];
   api.defaults.adapter = async (config) => {
     calls.push(config.params);
     const data = await answer(config.params);
-    const response = data && { config, data, status: typeof data === 'number' ? data : 200 };
+    const response = data && { config, data, status: typeof data === 'number' ? data : data.reason ? 503 : 200 };
     if (!response || response.status >= 400) throw new AxiosError('Failed', undefined, config, undefined, response);
     return response;
   };

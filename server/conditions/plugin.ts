@@ -14,6 +14,10 @@ import { standInSources } from './standIns';
 import { weatherAt } from './weather';
 
 const PLACE_RULE = 'Give lat (-90 to 90) and lon (-180 to 180) in degrees';
+const REFUSALS = {
+  noForecast: 'There is no forecast for this hour',
+  tooManyRegions: 'This account has asked about too many regions in the last hour',
+};
 
 interface Options {
   dataDir: string;
@@ -66,7 +70,7 @@ export async function conditionsPlugin(app: FastifyInstance, options: Options): 
 
     const frame = await frameAt(sources.forecast, request.userId, query, query.layer, query.hour);
     if (frame === 'pending') return reply.code(FRAME_PENDING).send({ message: 'This hour is still downloading' });
-    if (frame === 'unavailable') return reply.code(503).send({ message: 'There is no forecast for this hour' });
+    if (typeof frame === 'string') return reply.code(503).send({ message: REFUSALS[frame], reason: frame });
     return { ...frame, sample } satisfies Frame;
   });
 }

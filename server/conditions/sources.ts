@@ -8,18 +8,24 @@ export type Quantity = 'tempK' | 'eastwardMs' | 'northwardMs' | 'gustMs' | 'rain
 /** One hour of one region. */
 export type HourGrids = Partial<Record<Quantity, Grid>>;
 
+export interface HeldHour {
+  grids: HourGrids;
+  /** Set while a newer forecast is due. */
+  issuedAt?: string;
+}
+
 /** Hours are whole hours since 1970. */
 export interface Forecast {
   /**
    * Those of `hours` that are at hand, after a wait of a few seconds at most for the `awaited` ones.
-   * An hour stays the same object while it is unchanged and in memory. `filling`: some of `hours` are on their way.
+   * An hour's grids stay the same object while they are unchanged and in memory. `filling`: some of `hours` are on their way.
    */
   read(
     userId: string,
     region: Region,
     hours: number[],
     awaited: number[],
-  ): Promise<{ held: (HourGrids | undefined)[]; filling: boolean; tooManyRegions?: boolean }>;
+  ): Promise<{ held: (HeldHour | undefined)[]; filling: boolean; tooManyRegions?: boolean }>;
 }
 
 /** Resolves to values in any order, or rejects. */

@@ -40,11 +40,11 @@ export async function weatherAt(forecast: Forecast, userId: string, place: Place
   const firstHour = hourAt(Date.now()) - 1;
   const hours = Array.from({ length: FORECAST_HOURS + 2 }, (_, index) => firstHour + index);
   const { held, ...progress } = await forecast.read(userId, regionAround(place), hours, hours.slice(0, 3));
-  const wet = held.map((grids) => wetShare(grids?.rainMmS, place));
+  const wet = held.map((hour) => wetShare(hour?.grids.rainMmS, place));
 
   const weather: WeatherHour[] = [];
   for (let index = 1; index <= FORECAST_HOURS; index++) {
-    const grids = held[index];
+    const { grids, issuedAt } = held[index] ?? {};
     if (!grids) continue;
     const here = (grid?: Grid) => valueAt(grid, place.lat, place.lon);
     const wind = windAt(grids, place.lat, place.lon);
@@ -56,6 +56,7 @@ export async function weatherAt(forecast: Forecast, userId: string, place: Place
       windDeg: rounded(wind.fromDeg, 0),
       precipPct: rounded(((wet[index - 1]! + wet[index]! + wet[index + 1]!) * 100) / 3, 0),
       cloudPct: rounded(here(grids.cloudPct), 0),
+      issuedAt,
     });
   }
   return { weather, ...progress };

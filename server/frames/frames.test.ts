@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { FRAME_BANDS, frameReply } from '@field-mapping/contract/conditions';
 import { worldY } from '@field-mapping/contract/mercator';
 import sharp from 'sharp';
-import { FARM, NOW_HOUR, setUp } from '../conditions/test/setup';
+import { FARM, MANY_REGIONS, NOW_HOUR, setUp } from '../conditions/test/setup';
 
 /** The colour at a place, or null where the picture is clear. */
 async function colours({ image, bounds: { north, south, east, west } }) {
@@ -54,8 +54,18 @@ test('tells an hour that is coming from one that cannot be had, and never draws 
   const { noaa, get } = await setUp(t);
   noaa.without = ['rainMmH'];
   noaa.faults.gfs = ({ hour }) => hour > NOW_HOUR + 1 && 'hang';
-  assert.equal((await get('/weather/frames', { ...FARM, hour: 0 })).statusCode, 503);
+  const missing = await get('/weather/frames', { ...FARM, hour: 0 });
+  assert.deepEqual([missing.statusCode, missing.json().reason], [503, 'noForecast']);
   assert.equal((await get('/weather/frames', { ...FARM, hour: 30, layer: 'wind' })).statusCode, 202);
+});
+
+test('names the limit on regions as the reason for a missing frame', async (t) => {
+  const { noaa, get } = await setUp(t);
+  noaa.faults.gfs = 404;
+  const replies = await Promise.all(
+    MANY_REGIONS.slice(0, 13).map((place) => get('/weather/frames', { ...place, hour: 0 })),
+  );
+  assert.equal(replies.filter((reply) => reply.json().reason === 'tooManyRegions').length, 1);
 });
 
 test('refuses an hour or a layer that does not exist', async (t) => {

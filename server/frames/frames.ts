@@ -1,4 +1,11 @@
-import { HOUR_MS, hourAt, type Frame, type Place, type WeatherLayer } from '@field-mapping/contract/conditions';
+import {
+  HOUR_MS,
+  hourAt,
+  type Frame,
+  type FrameRefusal,
+  type Place,
+  type WeatherLayer,
+} from '@field-mapping/contract/conditions';
 import { regionAround } from '../conditions/gfs/region';
 import type { Forecast, HourGrids } from '../conditions/sources';
 import { render, type Picture } from './render';
@@ -12,15 +19,15 @@ export async function frameAt(
   place: Place,
   layer: WeatherLayer,
   hoursAhead: number,
-): Promise<Omit<Frame, 'sample'> | 'pending' | 'unavailable'> {
+): Promise<Omit<Frame, 'sample'> | 'pending' | FrameRefusal> {
   const region = regionAround(place);
   const hour = hourAt(Date.now()) + hoursAhead;
-  const { held, filling } = await forecast.read(userId, region, [hour], [hour]);
-  const [grids] = held;
-  if (!grids) return filling ? 'pending' : 'unavailable';
+  const { held, filling, tooManyRegions } = await forecast.read(userId, region, [hour], [hour]);
+  const { grids, issuedAt } = held[0] ?? {};
+  if (!grids) return filling ? 'pending' : tooManyRegions ? 'tooManyRegions' : 'noForecast';
 
   const pictures = drawn.get(grids) ?? {};
   drawn.set(grids, pictures);
   const picture = await (pictures[layer] ??= render(grids, layer, region));
-  return picture ? { time: new Date(hour * HOUR_MS).toISOString(), layer, ...picture } : 'unavailable';
+  return picture ? { time: new Date(hour * HOUR_MS).toISOString(), layer, issuedAt, ...picture } : 'noForecast';
 }

@@ -1,4 +1,4 @@
-import { FRAME_BANDS, type Frame, type WeatherLayer } from '@field-mapping/contract/conditions';
+import { CALM_MS, FRAME_BANDS, type Frame, type WeatherLayer } from '@field-mapping/contract/conditions';
 import { latAt, MAX_LAT, worldX, worldY } from '@field-mapping/contract/mercator';
 import sharp from 'sharp';
 import type { Region } from '../conditions/gfs/region';
@@ -9,7 +9,6 @@ import { windAt } from '../conditions/weather';
 const WIDTH_PX = 640;
 /** Towards the poles the pixels grow taller instead of more. */
 const MAX_HEIGHT_PX = 1024;
-const CALM_MS = 0.5;
 
 export type Picture = Pick<Frame, 'bounds' | 'image' | 'arrows'>;
 

@@ -156,15 +156,26 @@ test('marks each of 48 hours with its verdict, under the name of its day', async
   const reply = conditions({ kp: 8 });
   reply.weather[30].gustMs = 13;
   reply.weather[47].precipPct = 60;
-  reply.weather.splice(5, 1);
+  reply.weather.splice(7, 1);
   backendAnswers(() => reply);
   await show(<ConditionsScreen />);
 
   const verdicts = screen.getAllByLabelText(/^\d\d:\d\d\. /).map(({ props }) => props['aria-label'].split('. ')[1]);
   expect(verdicts).toEqual(
-    Object.assign(Array(48).fill('Go'), { 0: 'No-go', 5: 'Caution', 30: 'No-go', 47: 'Caution' }),
+    Object.assign(Array(48).fill('Go').fill('No-go', 0, 6), { 7: 'Caution', 30: 'No-go', 47: 'Caution' }),
   );
+  expectTexts(/^Kp 8.00 counts until \d\d:\d\d\. Later hours are weather only/, /^From Kp alone/);
   expectTexts(...new Set(reply.weather.map(({ time }) => formatDay(time))));
+});
+
+test("an old forecast shows the data's age, calm air has no direction, and with S4 the risk is not Kp's alone", async () => {
+  backendAnswers(() =>
+    conditions({ issuedAt: new Date(NOW_MS - 14 * 60 * MINUTE_MS).toISOString(), windMs: 0.2, s4: 0.1 }),
+  );
+  await show(<ConditionsScreen />);
+  expectTexts('Updated 14 hours ago');
+  expect(screen.getByLabelText('Wind from Calm')).toBeOnTheScreen();
+  expect([verdict(), screen.queryAllByText('Go'), screen.queryByText(/Kp alone/)]).toEqual(['Caution', [], null]);
 });
 
 test('says why a place has no weather when the account has asked about too many', async () => {
@@ -185,7 +196,7 @@ test('the conditions that version 0.1.1 stored open offline', async () => {
 test.each([
   ['no answer', undefined, 'No connection.'],
   ['a failure', 500, 'The server could not give the conditions.'],
-  ["a hotspot's page", '<html>', 'The server could not give the conditions.'],
+  ["a hotspot's page", '<html>', /Wi-Fi may be waiting/],
 ])('explains %s, and tries again by itself', async (_, answer, words) => {
   const calls = backendAnswers(() => (calls.length === 1 ? answer : conditions()));
   await show(<ConditionsScreen />);

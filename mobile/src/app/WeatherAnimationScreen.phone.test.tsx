@@ -109,7 +109,7 @@ test("a screen reader's swipe moves the time by an hour", async () => {
 });
 
 test('takes the last picture away while an hour downloads, and for one that cannot be had', async () => {
-  const statuses = { 20: 202, 30: 503 };
+  const statuses = { 20: 202, 30: { reason: 'noForecast' } };
   await open((asked) => statuses[asked.hour] ?? frame(asked));
   await slideTo(20);
   expect(screen.getByText('Loading…')).toBeOnTheScreen();
@@ -125,6 +125,16 @@ test('takes the last picture away while an hour downloads, and for one that cann
   expect(lastSent()).toBeNull();
 });
 
+test.each([
+  [502, /^The server could not/],
+  [503, /^The server could not/],
+  ['<html>', /Wi-Fi may be waiting/],
+  [{ reason: 'tooManyRegions' }, /many distant places/],
+])('gives the true reason when the answer is %j', async (answer, words) => {
+  await open(() => answer);
+  expect(screen.getByText(words)).toBeOnTheScreen();
+});
+
 test('on a slow link, rain is not left on show under the label of wind', async () => {
   await open((asked) => (asked.layer === 'rain' ? frame(asked) : new Promise(() => undefined)));
   fireEvent(screen.UNSAFE_getByProps({ selectedIndex: 0 }), 'change', { nativeEvent: { selectedSegmentIndex: 1 } });
@@ -134,7 +144,7 @@ test('on a slow link, rain is not left on show under the label of wind', async (
 });
 
 test('plays on past hours that have no forecast', async () => {
-  await open((asked) => ([1, 2].includes(asked.hour) ? 503 : frame(asked)));
+  await open((asked) => ([1, 2].includes(asked.hour) ? { reason: 'noForecast' } : frame(asked)));
   press('Play');
   pageDraws();
   await pass(4000, 40);
@@ -146,6 +156,9 @@ test('goes full screen and back without reloading the page', async () => {
   await open();
   press('Full screen');
   expect(screen.queryByText('Weather animation')).toBeNull();
+  fireEvent(screen.UNSAFE_getByProps({ selectedIndex: 0 }), 'change', { nativeEvent: { selectedSegmentIndex: 1 } });
+  await pass();
+  expect(lastSent().layer).toBe('wind');
   if (Platform.OS === 'android') act(() => void listen.mock.calls.at(-1)[1]());
   else press('Exit full screen');
   expect(screen.getByText('Weather animation')).toBeOnTheScreen();

@@ -26,7 +26,7 @@ const inAnyUnits = (most: number, unit = '') => ({
 const THRESHOLDS: Record<ThresholdName, { title: string; scales: Record<UnitSystem, Scale> }> = {
   maxWindMs: { title: 'Max wind', scales: SPEED },
   maxGustMs: { title: 'Max gust', scales: SPEED },
-  maxPrecipPct: { title: 'Max precipitation', scales: inAnyUnits(100, '%') },
+  maxPrecipPct: { title: 'Max rain chance', scales: inAnyUnits(100, '%') },
   kpCaution: { title: 'Kp caution', scales: inAnyUnits(9) },
   kpNoGo: { title: 'Kp no-go', scales: inAnyUnits(9) },
   s4Caution: { title: 'S4 caution', scales: inAnyUnits(1.5) },

@@ -70,6 +70,15 @@ test('the previous cycle serves until the new one is published, which then repla
   await until(() => readdirSync(join(dataDir, 'gfs')).length === 50);
 });
 
+test('with NOMADS down for 11 hours, the hours and frames still held say when they were published', async (t) => {
+  const { noaa, filled, get, advance } = await setUp(t);
+  assert.ok((await filled()).weather.every(({ issuedAt }) => issuedAt === undefined));
+  noaa.faults.gfs = 500;
+  advance(11 * HOUR_MS);
+  const hours = [...(await filled()).weather, (await get('/weather/frames', { ...FARM, hour: 0 })).json()];
+  assert.deepEqual([...new Set(hours.map(({ issuedAt }) => issuedAt))], ['2030-03-14T09:35:00.000Z']);
+});
+
 for (const fault of [500, 404, 302, 'html', 'short', 'dropped']) {
   test(`gives Kp and no weather, backs off and recovers when NOMADS answers with: ${fault}`, async (t) => {
     const { noaa, filled, conditions, asked, advance, dataDir } = await setUp(t);

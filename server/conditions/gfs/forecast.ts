@@ -1,11 +1,11 @@
 import { LRUCache } from 'lru-cache';
 import { HttpFailure } from '../../download';
 import { downloadFromNoaa } from '../noaa';
-import type { Forecast, Warn } from '../sources';
+import type { Forecast, HeldHour, Warn } from '../sources';
 import { within } from '../within';
 import { Demand } from './demand';
 import { Limiter, type Claim } from './limiter';
-import { filterUrl } from './nomads';
+import { filterUrl, issuedAtIfOld } from './nomads';
 import { RegionPlan, type Job } from './plan';
 import type { Region } from './region';
 import type { HourStore } from './store';
@@ -39,7 +39,7 @@ export class GfsForecast implements Forecast {
 
   async read(userId: string, region: Region, hours: number[], awaited: number[]) {
     const plan = this.planFor(region);
-    const readHeld = () => Promise.all(hours.map((hour) => this.store.read(region.id, hour)));
+    const readHeld = () => Promise.all(hours.map((hour) => this.readHour(region.id, hour)));
     const isFilling = () => hours.some((hour) => this.isComing(plan, hour));
     if (isFilling()) {
       if (!this.demand.add(userId, region.id, Date.now()))
@@ -57,6 +57,12 @@ export class GfsForecast implements Forecast {
   /** Resolves once the downloads under way have ended, as they do at once after `closing`. */
   async settled(): Promise<void> {
     await Promise.all(this.downloads.keys());
+  }
+
+  private async readHour(regionId: string, hour: number): Promise<HeldHour | undefined> {
+    const issuedAt = issuedAtIfOld(this.store.cycleOf(regionId, hour), Date.now());
+    const grids = await this.store.read(regionId, hour);
+    return grids && { grids, issuedAt };
   }
 
   /** A plan that was pushed out in the middle of a download is taken back, or that hour would be asked for twice. */

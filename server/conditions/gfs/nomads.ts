@@ -14,6 +14,12 @@ export function usableCycles(nowMs: number): [number, number, number] {
   return [newest, newest - CYCLE_HOURS, newest - 2 * CYCLE_HOURS];
 }
 
+/** When a cycle was published, if a newer one is due by now. */
+export const issuedAtIfOld = (cycle: number | undefined, nowMs: number): string | undefined =>
+  cycle !== undefined && cycle < usableCycles(nowMs)[0]
+    ? new Date(cycle * HOUR_MS + PUBLISHED_AFTER_MS).toISOString()
+    : undefined;
+
 const FILTER = [
   ...['TMP', 'UGRD', 'VGRD', 'GUST', 'PRATE', 'TCDC'].map((name) => `var_${name}=on`),
   ...['2_m_above_ground', '10_m_above_ground', 'surface', 'entire_atmosphere'].map((name) => `lev_${name}=on`),

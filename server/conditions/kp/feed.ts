@@ -42,15 +42,15 @@ export function createKpFeed(
   }
 
   async function refresh() {
-    renewed = false;
     const primary = await read('primary');
     const fallback = isFresh(primary.at(-1)) ? [] : await read('fallback');
     // Both are stale from the end of each interval until NOAA publishes it, and then the primary stays.
     const best = newestTime(fallback) > newestTime(primary) ? fallback : primary;
-    if (best.length === 0 || newestTime(best) < newestTime(kp)) return;
-    kp = best;
-    renewed = true;
-    renewedAt = new Date().toISOString();
+    const behind = newestTime(best) < newestTime(kp);
+    if (!behind) kp = best;
+    // The fallback is often one interval behind. It has not failed, and the value held is still the latest.
+    renewed = best.length > 0 && (!behind || isFresh(kp.at(-1)));
+    if (renewed) renewedAt = new Date().toISOString();
   }
 
   return async () => {
@@ -63,6 +63,8 @@ export function createKpFeed(
       );
     }
     await patience;
-    return { kp, kpCachedAt: renewed ? undefined : renewedAt, filling };
+    // A slow primary is no failure yet, since the fallback has still to be asked.
+    const live = renewed && (!filling || isFresh(kp.at(-1)));
+    return { kp, kpCachedAt: live ? undefined : renewedAt, filling };
   };
 }

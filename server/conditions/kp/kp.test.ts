@@ -95,8 +95,18 @@ test('does not wait out a stalled primary while the values held are current', as
   await conditions();
   noaa.faults.primary = 'hang';
   advance(60_000);
-  const { kp, filling } = await conditions();
-  assert.deepEqual([kp.at(-1), filling, asked('fallback').length], [PRIMARY, true, 0]);
+  const { kp, kpCachedAt, filling } = await conditions();
+  assert.deepEqual([kp.at(-1), kpCachedAt, filling, asked('fallback').length], [PRIMARY, undefined, true, 0]);
+});
+
+test('a fallback that is one interval behind does not turn a current value into the cache', async (t) => {
+  const { noaa, conditions, advance } = await setUp(t);
+  await conditions();
+  noaa.faults.primary = 500;
+  noaa.newestKpMs.fallback = Date.parse(PRIMARY.time) - 3 * HOUR_MS;
+  advance(60_000);
+  const { kp, kpCachedAt } = await conditions();
+  assert.deepEqual([kp.at(-1), kpCachedAt], [PRIMARY, undefined]);
 });
 
 test('leaves out values dated in the future', async (t) => {

@@ -1,4 +1,3 @@
-import { hourAt } from '@field-mapping/contract/conditions';
 import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator } from 'react-native';
 import { Button } from '@/components/shared/Button';
@@ -17,6 +16,9 @@ import { SpaceWeather } from './SpaceWeather';
 import { StatusCard } from './StatusCard';
 import { WeatherNow } from './WeatherNow';
 
+/** A forecast is published on a whole five minutes, so the table finds it too old when the summary does. */
+const TABLE_TICK_MS = 5 * 60_000;
+
 /** All that is known of one place, kept fresh while `active`. */
 export function Report({ place, active }: { place: LatLon; active: boolean }) {
   const navigation = useNavigation();
@@ -27,16 +29,13 @@ export function Report({ place, active }: { place: LatLon; active: boolean }) {
   return (
     <>
       <ReportHeader place={place} conditions={conditions} />
-      <FailureNotice failure={failure} noData="The server could not give the conditions." onRetry={refresh} />
-      {tooManyRegions && (
-        <Notice text="You have asked about many distant places. New weather for this one can take up to an hour." />
-      )}
+      <FailureNotice failure={tooManyRegions ? 'tooManyRegions' : failure} onRetry={refresh} />
       {unreadable && <Notice text="Your limits could not be read, so the usual ones are used." />}
       {outlook?.sample && <Notice icon="science" text="Sample data" />}
 
       {outlook && assessment ? (
         <>
-          <StatusCard {...assessment} />
+          <StatusCard {...assessment} kpAlone={outlook.s4 === null && outlook.kp.length > 0} />
           <WeatherNow hour={outlook.hours[0]?.weather} />
           <Button
             label="Animated map"
@@ -45,7 +44,7 @@ export function Report({ place, active }: { place: LatLon; active: boolean }) {
             onPress={() => navigation.navigate('WeatherAnimation', place)}
           />
           <SpaceWeather outlook={outlook} nowMs={nowMs} />
-          <HourTable outlook={outlook} currentHour={hourAt(nowMs)} flightNow={assessment.flight} />
+          <HourTable outlook={outlook} nowMs={nowMs - (nowMs % TABLE_TICK_MS)} flightNow={assessment.flight} />
         </>
       ) : loading ? (
         <ActivityIndicator accessible accessibilityLabel="Loading the conditions" size="large" color={colors.onDark} />

@@ -6,7 +6,7 @@ import { colors, radius, space } from '@/theme';
 import { FLIGHTS, RISKS } from './levels';
 
 /** The flight summary with its reasons, and the GNSS risk badge. */
-export function StatusCard({ flight, gnssRisk, reasons }: Assessment) {
+export function StatusCard({ flight, gnssRisk, reasons, kpAlone }: Assessment & { kpAlone: boolean }) {
   const { icon, fill, ink, word } = FLIGHTS[flight];
   const risk = RISKS[gnssRisk];
   return (
@@ -38,6 +38,11 @@ export function StatusCard({ flight, gnssRisk, reasons }: Assessment) {
           </Text>
         </View>
       </View>
+      {kpAlone && (
+        <Text size="detail" style={styles.basis}>
+          From Kp alone: local scintillation is not measured here.
+        </Text>
+      )}
     </View>
   );
 }
@@ -48,5 +53,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
   grow: { flexGrow: 1 },
   risk: { paddingHorizontal: space.m, paddingVertical: space.s, backgroundColor: colors.surface },
+  basis: { paddingHorizontal: space.m, paddingBottom: space.s, backgroundColor: colors.surface },
   badge: { paddingHorizontal: space.m, paddingVertical: space.xs, borderRadius: radius },
 });

@@ -10,6 +10,7 @@ import { usePlayback } from '@/hooks/conditions/usePlayback';
 import { useTileInfo } from '@/hooks/useTileInfo';
 import { colors, space } from '@/theme';
 import type { LatLon } from '@/types/geometry';
+import { formatAgo } from '@/utils/formatDate';
 import { FailureNotice } from './FailureNotice';
 import { Legend } from './Legend';
 import { Timeline } from './Timeline';
@@ -34,7 +35,8 @@ export function WeatherPlayer({ place, fullScreen, onFullScreen }: Props) {
       <View style={styles.player}>
         <WeatherMap place={place} frame={frame} onDrawn={playback.setDrawn} />
         <View style={[styles.notices, fullScreen && { marginTop: insets.top }]}>
-          <FailureNotice failure={failure} noData="There is no forecast for this hour." onRetry={playback.retry} />
+          <FailureNotice failure={failure} onRetry={playback.retry} />
+          {frame?.issuedAt && <Notice text={`This forecast is from ${formatAgo(frame.issuedAt, playback.nowMs)}.`} />}
           {drawn?.sample && <Notice icon="science" text="Sample data" />}
         </View>
         {!!attribution && (
@@ -44,7 +46,7 @@ export function WeatherPlayer({ place, fullScreen, onFullScreen }: Props) {
         )}
       </View>
       <View style={[styles.controls, fullScreen && { paddingBottom: insets.bottom }]}>
-        {!fullScreen && <Choice<WeatherLayer> options={LAYERS} value={layer} onChange={setLayer} />}
+        <Choice<WeatherLayer> options={LAYERS} value={layer} onChange={setLayer} />
         <Legend layer={layer} />
         <Timeline playback={playback}>
           <IconButton

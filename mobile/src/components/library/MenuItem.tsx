@@ -13,6 +13,7 @@ interface Props {
   disabled?: boolean;
   role?: 'button' | 'radio' | 'switch';
   checked?: boolean;
+  expanded?: boolean;
   style?: StyleProp<ViewStyle>;
   onPress(): void;
 }
@@ -27,6 +28,7 @@ export function MenuItem({
   disabled,
   role = 'button',
   checked,
+  expanded,
   style,
   onPress,
 }: Props) {
@@ -35,6 +37,7 @@ export function MenuItem({
       role={role}
       aria-label={detail ? `${label}, ${detail}` : label}
       aria-checked={checked}
+      aria-expanded={expanded}
       disabled={disabled}
       onPress={onPress}
       style={[styles.item, style]}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { MenuItem } from '@/components/library/MenuItem';
 import { Button } from '@/components/shared/Button';
 import { ButtonRow } from '@/components/shared/ButtonRow';
 import { Field } from '@/components/shared/Field';
@@ -17,9 +18,9 @@ import { systemOf, type UnitSystem } from '@/domain/units';
 import { useAttempt } from '@/hooks/useAttempt';
 import { Section } from './Section';
 
-const ROWS: ThresholdName[][] = [
-  ['maxWindMs', 'maxGustMs'],
-  ['maxPrecipPct'],
+const WEATHER_ROWS: ThresholdName[][] = [['maxWindMs', 'maxGustMs'], ['maxPrecipPct']];
+/** Few pilots change these, so they are folded away. */
+const SPACE_ROWS: ThresholdName[][] = [
   ['kpCaution', 'kpNoGo'],
   ['s4Caution', 's4NoGo'],
 ];
@@ -30,6 +31,7 @@ export function ThresholdsSection() {
   // Unsaved text keeps the units it was typed in, so that 15 m/s never turns into 15 mph.
   const [edit, setEdit] = useState<{ typed: TypedThresholds; units: UnitSystem } | null>(null);
   const [submitted, setSubmitted] = useState(false);
+  const [unfolded, setUnfolded] = useState(false);
   const { typed, units } = edit ?? { typed: {}, units: systemOf(settings.units) };
   const { thresholds, problems } = applyTyped(settings, typed, units);
 
@@ -40,6 +42,7 @@ export function ThresholdsSection() {
 
   function save() {
     setSubmitted(true);
+    if (SPACE_ROWS.flat().some((name) => problems[name])) setUnfolded(true);
     if (!thresholds) return;
     Keyboard.dismiss();
     void attempt(() => update(thresholds).then(() => setEdit(null)));
@@ -50,24 +53,35 @@ export function ThresholdsSection() {
     return submitted && !thresholds ? 'Not saved: correct the marked fields above.' : 'Not saved yet.';
   }
 
+  const fields = (rows: ThresholdName[][]) =>
+    rows.map((names) => (
+      <ButtonRow key={names[0]}>
+        {names.map((name) => (
+          <Field
+            key={name}
+            label={thresholdLabel(name, units)}
+            value={typed[name] ?? thresholdText(name, settings[name], units)}
+            error={submitted ? problems[name] : null}
+            onChangeText={(text) => change(name, text)}
+            onSubmitEditing={save}
+            inputMode="decimal"
+            selectTextOnFocus
+          />
+        ))}
+      </ButtonRow>
+    ));
+
   return (
     <Section title="Flight thresholds">
-      {ROWS.map((names) => (
-        <ButtonRow key={names[0]}>
-          {names.map((name) => (
-            <Field
-              key={name}
-              label={thresholdLabel(name, units)}
-              value={typed[name] ?? thresholdText(name, settings[name], units)}
-              error={submitted ? problems[name] : null}
-              onChangeText={(text) => change(name, text)}
-              onSubmitEditing={save}
-              inputMode="decimal"
-              selectTextOnFocus
-            />
-          ))}
-        </ButtonRow>
-      ))}
+      {fields(WEATHER_ROWS)}
+      <MenuItem
+        icon="satellite-alt"
+        label="Kp and S4 limits"
+        trailingIcon={unfolded ? 'expand-less' : 'expand-more'}
+        expanded={unfolded}
+        onPress={() => setUnfolded(!unfolded)}
+      />
+      {unfolded && fields(SPACE_ROWS)}
       {failure && <Notice text={failure} />}
       <Text role="status" size="detail" color="inkMuted">
         {status()}

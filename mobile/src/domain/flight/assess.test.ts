@@ -1,7 +1,7 @@
 import { conditions, FARM, NOW_MS } from '@test/conditions';
 import fc from 'fast-check';
 import { DEFAULT_SETTINGS } from '@/types/settings';
-import { assess } from './assess';
+import { assess, assessHour } from './assess';
 import { outlookAt } from './outlook';
 import { readingOf } from './readings';
 import { withReply } from './snapshot';
@@ -65,6 +65,28 @@ test('judges the hour that matches the clock, and has none past the forecast', (
   const at = (hours) => assess(outlookOf(reply, NOW_MS + hours * HOUR_MS), DEFAULT_SETTINGS, NOW_MS + hours * HOUR_MS);
   expect([1, 2, 3].map((hours) => at(hours).flight)).toEqual(['go', 'nogo', 'go']);
   expect(at(48).reasons).toContain('Wind, gust and rain chance are missing');
+});
+
+test.each([
+  [{ kp: 7 }, 'nogo nogo nogo nogo nogo go'],
+  [{ kp: 5 }, 'caution caution caution caution caution go'],
+  [{ s4: 0.8 }, 'nogo go go go go go'],
+])('%j counts in the later hours for which it is current', (values, expected) => {
+  const outlook = outlookOf(conditions(values), NOW_MS);
+  expect([1, 2, 3, 4, 5, 6].map((ahead) => assessHour(outlook, ahead, DEFAULT_SETTINGS, NOW_MS)).join(' ')).toBe(
+    expected,
+  );
+});
+
+test('a forecast that could not be renewed has its own age, and gives no Go after 9 h', () => {
+  const aged = (hours) => ({ issuedAt: new Date(NOW_MS - hours * HOUR_MS).toISOString() });
+  expect([6, 8.9, 9].map((hours) => judge(aged(hours)).flight)).toEqual(['go', 'go', 'caution']);
+  expect(judge({ ...aged(14), windMs: 15 }).flight).toBe('nogo');
+  const outlook = outlookOf(conditions(aged(14)), NOW_MS);
+  expect([outlook.fetchedAtMs, assessHour(outlook, 20, DEFAULT_SETTINGS, NOW_MS)]).toEqual([
+    NOW_MS - 14 * HOUR_MS,
+    'caution',
+  ]);
 });
 
 test('a value takes more decimals where rounding would put it on its limit', () => {

@@ -1,9 +1,18 @@
-import { HOUR_MS, kpAgeMs, type WeatherHour } from '@field-mapping/contract/conditions';
+import {
+  HOUR_MS,
+  hourAt,
+  KP_INTERVAL_MS,
+  kpAgeMs,
+  S4_MAX_DELAY_MS,
+  type WeatherHour,
+} from '@field-mapping/contract/conditions';
 import type { Settings } from '@/types/settings';
 import type { Outlook } from './outlook';
 import { readingOf, type Gauge } from './readings';
 
 const KP_TOO_OLD_MS = 6 * HOUR_MS;
+/** The next forecast is due after 6 h, and may be somewhat late. */
+const FORECAST_TOO_OLD_MS = 9 * HOUR_MS;
 const WEATHER_GAUGES = ['windMs', 'gustMs', 'precipPct'] as const;
 
 export type Flight = 'go' | 'caution' | 'nogo';
@@ -41,7 +50,7 @@ function check(gauge: Gauge, value: number | null, settings: Settings): Finding[
   return broken ? [{ verdict: broken.verdict, reason: `${name} ${text} ${breaks(broken.limit)}` }] : [];
 }
 
-function checkWeather({ hours, far }: Outlook, hoursAhead: number, settings: Settings): Finding[] {
+function checkWeather({ hours, far }: Outlook, hoursAhead: number, settings: Settings, nowMs: number): Finding[] {
   const hour = hours[hoursAhead];
   if (!hour) return missing('Wind, gust and rain chance are missing');
   const findingsOf = (weather: WeatherHour) =>
@@ -49,6 +58,10 @@ function checkWeather({ hours, far }: Outlook, hoursAhead: number, settings: Set
 
   const findings = findingsOf(hour.weather);
   if (far) return [...findings, ...missing('The saved weather is from too far away')];
+  const { issuedAt } = hour.weather;
+  if (issuedAt && nowMs - Date.parse(issuedAt) >= FORECAST_TOO_OLD_MS) {
+    return [...findings, ...missing('A current forecast is missing: the last is over 9 h old')];
+  }
   const disputed =
     findings.length === 0 && hour.rivals.flatMap(findingsOf).some(({ verdict }) => verdict !== 'missing');
   return disputed ? [{ verdict: 'caution', reason: 'Another forecast saved nearby is over your limits' }] : findings;
@@ -76,7 +89,7 @@ const RISK_BY_WORST = { nogo: 'high', caution: 'moderate', missing: 'unknown', n
 /** What is missing or too old can only make the answer worse: an old storm still counts, an old calm does not. */
 export function assess(outlook: Outlook, settings: Settings, nowMs: number): Assessment {
   const space = checkSpace(outlook, settings, nowMs);
-  const findings = [...checkWeather(outlook, 0, settings), ...space];
+  const findings = [...checkWeather(outlook, 0, settings, nowMs), ...space];
   return {
     flight: FLIGHT_BY_WORST[worstOf(findings)],
     gnssRisk: RISK_BY_WORST[worstOf(space)],
@@ -84,6 +97,25 @@ export function assess(outlook: Outlook, settings: Settings, nowMs: number): Ass
   };
 }
 
-/** A later hour is judged on its weather alone, since there is no forecast of Kp or S4. */
-export const assessHour = (outlook: Outlook, hoursAhead: number, settings: Settings): Flight =>
-  FLIGHT_BY_WORST[worstOf(checkWeather(outlook, hoursAhead, settings))];
+/** The newest Kp and S4, each with the first hour in which it is too old to count. There is no forecast of either. */
+export function spaceReadings({ kp, s4, s4Origin }: Outlook) {
+  const newest = kp.at(-1);
+  const lasting = (gauge: Gauge, value: number, time: string, forMs: number) => ({
+    gauge,
+    name: WORDS[gauge].name,
+    value,
+    endHour: Math.ceil((Date.parse(time) + forMs) / HOUR_MS),
+  });
+  return [
+    ...(newest ? [lasting('kp', newest.value, newest.time, KP_INTERVAL_MS + KP_TOO_OLD_MS)] : []),
+    ...(s4 !== null && s4Origin ? [lasting('s4', s4, s4Origin.time, S4_MAX_DELAY_MS)] : []),
+  ];
+}
+
+/** A later hour is judged on its weather, and on Kp and S4 for as long as they are current. */
+export function assessHour(outlook: Outlook, hoursAhead: number, settings: Settings, nowMs: number): Flight {
+  const space = spaceReadings(outlook)
+    .filter(({ endHour }) => hourAt(nowMs) + hoursAhead < endHour)
+    .flatMap(({ gauge, value }) => check(gauge, value, settings));
+  return FLIGHT_BY_WORST[worstOf([...checkWeather(outlook, hoursAhead, settings, nowMs), ...space])];
+}

@@ -1,4 +1,4 @@
-import type { WeatherHour } from '@field-mapping/contract/conditions';
+import { CALM_MS, type WeatherHour } from '@field-mapping/contract/conditions';
 import { formatTemperature } from '@/domain/units';
 import type { Settings } from '@/types/settings';
 import { readingOf, type Reading } from './readings';
@@ -23,6 +23,7 @@ export function hourFigures(hour: WeatherHour | undefined, settings: Settings) {
     figure('Wind', 'Wind', hour?.windMs, (value) => readingOf('windMs', value, settings)),
     figure('Gusts', 'Gusts', hour?.gustMs, (value) => readingOf('gustMs', value, settings)),
     figure('Wind from', 'From', hour?.windDeg, (value) => {
+      if ((hour?.windMs ?? Infinity) < CALM_MS) return plain('Calm');
       const point = COMPASS[Math.round(value / 45) % COMPASS.length]!;
       return plain(point, `${point} ${value}°`);
     }),

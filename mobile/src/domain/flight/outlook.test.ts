@@ -129,7 +129,7 @@ describe('over any run of replies, places, outages and restarts', () => {
           const { low, go } = forbidden(heard, km, nowMs);
           if (low) expect(gnssRisk).not.toBe('low');
           if (low || go(0)) expect(flight).not.toBe('go');
-          if (go(24)) expect(assessHour(outlook, 24, DEFAULT_SETTINGS)).not.toBe('go');
+          if (go(24)) expect(assessHour(outlook, 24, DEFAULT_SETTINGS, nowMs)).not.toBe('go');
           if (flight === 'go') goes++;
         }
       }),

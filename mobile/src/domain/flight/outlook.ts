@@ -7,7 +7,10 @@ import { FRESH_MS, hourOf, isSamePlace, SAME_PLACE_M, WEATHER_FIGURES, type Snap
 /** The forecast's 0.25° at the equator. Cells narrow towards the poles. */
 const CELL_WIDTH_M = 27_800;
 
-/** When figures were fetched and how far from the place: of several, the oldest and the furthest. */
+/**
+ * When figures were fetched and how far from the place: of several, the oldest and the furthest. A forecast that the
+ * backend could not renew counts from when it was published.
+ */
 interface Origin {
   fetchedAtMs: number;
   awayM: number;
@@ -61,7 +64,10 @@ export function outlookAt(snapshots: Snapshot[], place: LatLon, currentHour: num
 
   const candidates = Array.from({ length: FORECAST_HOURS }, (): HeldHour[] => []);
   for (const { weather: hours, fetchedAtMs, awayM } of used) {
-    for (const weather of hours) candidates[hourOf(weather) - currentHour]?.push({ weather, fetchedAtMs, awayM });
+    for (const weather of hours) {
+      const dataMs = weather.issuedAt ? Math.min(fetchedAtMs, Date.parse(weather.issuedAt)) : fetchedAtMs;
+      candidates[hourOf(weather) - currentHour]?.push({ weather, fetchedAtMs: dataMs, awayM });
+    }
   }
   const hours = candidates.map(bestHour);
 

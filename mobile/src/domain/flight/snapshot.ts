@@ -86,7 +86,7 @@ export function refreshInMs(snapshots: Snapshot[], place: LatLon, nowMs: number)
   if (!last) return 0;
   const { kp, kpCachedAt } = snapshots[0]!;
   const hour = last.weather.find((each) => hourOf(each) === hourAt(nowMs));
-  const lacking = kp.length === 0 || kpCachedAt || !hour || Object.values(hour).includes(null);
+  const lacking = kp.length === 0 || kpCachedAt || !hour || hour.issuedAt || Object.values(hour).includes(null);
   const lifeMs = last.filling ? 3000 : lacking ? MINUTE_MS : FRESH_MS;
   const fetchedAtMs = Date.parse(last.fetchedAt);
   // A clock that was set back makes a snapshot's age unknown.

@@ -20,7 +20,7 @@ export function usePlayback(place: LatLon, layer: WeatherLayer) {
   const [drawn, setDrawn] = useState<Frame | null>(null);
   const { data: frame, error, refetch } = useQuery(frameOptions(place, layer, hour, nowMs));
   const failure = !frame && error ? failureOf(error) : null;
-  const missing = failure === 'noData';
+  const missing = failure === 'noForecast';
 
   useEffect(() => {
     if (!frame && !missing) return;
@@ -47,6 +47,7 @@ export function usePlayback(place: LatLon, layer: WeatherLayer) {
     drawn,
     setDrawn,
     failure,
+    nowMs,
     retry: () => void refetch(),
   };
 }
