@@ -4,13 +4,17 @@ import { NON_ZERO } from './crossings';
 import { edgesMeet } from './edges';
 import { canEnclose, onGrid } from './grid';
 import { marksOf } from './marks';
-import { sizeOf } from './ring';
+import { patchSize } from './ring';
 import { patchesOf, trace } from './tracer';
 
 /** A walk's noise draws loops and slivers up to about this many times its accuracy wide. */
 const BLUR_PER_ACCURACY = 2;
 /** The corners that its points cut draw them this wide, however good the receiver. */
 const LEAST_BLUR_M = 1;
+
+/** The width up to which a loop or a sliver is only noise. `accuracyM` is 0 for points placed by hand. */
+export const blurAt = (accuracyM: number): number =>
+  accuracyM === 0 ? 0 : Math.max(BLUR_PER_ACCURACY * accuracyM, LEAST_BLUR_M);
 
 /** What a ring that crosses itself encloses. */
 export interface Enclosure {
@@ -31,10 +35,10 @@ export function enclose(places: LatLon[], accuracyM: number): Enclosure | null {
   const grid = onGrid([places]);
   if (!edgesMeet(grid.rings.filter(canEnclose))) return null;
 
-  const blurM = accuracyM === 0 ? 0 : Math.max(BLUR_PER_ACCURACY * accuracyM, LEAST_BLUR_M);
+  const blurM = blurAt(accuracyM);
   const { polygons, rings, crossings, leastWidth } = trace(() => grid.rings, NON_ZERO);
   const patches = patchesOf(polygons, grid);
-  const sizes = patches.map(sizeOf);
+  const sizes = patches.map(patchSize);
   return {
     areaM2: sumOf(sizes, ({ areaM2 }) => areaM2),
     sliverM2: sumOf(sizes, ({ areaM2, widthM }) => (widthM < blurM ? areaM2 : 0)),

@@ -4,7 +4,7 @@ import { distanceM, pointAlong } from './geodesic';
 import { planeAt } from './stereographic';
 
 /** Whole numbers up to this size multiply without rounding, so whether two edges touch is never in doubt. */
-const GRID_REACH = 2 ** 24;
+export const GRID_REACH = 2 ** 24;
 /** A geodesic up to this long is as good as straight in the plane. */
 const STRAIGHT_DEG = 0.25;
 const STRAIGHT_M = 50_000;
@@ -21,6 +21,8 @@ export interface Grid {
   rings: Vertex[][];
   unitM: number;
   placeAt(point: XY): LatLon;
+  /** Not rounded. */
+  vertexAt(place: LatLon): Vertex;
 }
 
 export function withLongEdgesSplit(places: LatLon[]): LatLon[] {
@@ -36,7 +38,7 @@ export function withLongEdgesSplit(places: LatLon[]): LatLon[] {
   return split;
 }
 
-const differsFromNext = ({ x, y }: XY, i: number, ring: XY[]): boolean => {
+export const differsFromNext = ({ x, y }: XY, i: number, ring: XY[]): boolean => {
   const next = ring[i + 1] ?? ring[0]!;
   return x !== next.x || y !== next.y;
 };
@@ -56,6 +58,10 @@ export function onGrid(rings: LatLon[][], plane = planeAt(rings[0]![0]!), leastR
     ),
     unitM,
     placeAt: ({ x, y }) => plane.unproject({ x: x * unitM, y: y * unitM }),
+    vertexAt(place) {
+      const { x, y } = plane.project(place);
+      return { x: x / unitM, y: y / unitM, place };
+    },
   };
 }
 

@@ -51,7 +51,7 @@ export function ringOf(places: LatLon[]): Ring {
 export const bordersOf = ({ outer, holes }: Patch): LatLon[][] => [outer, ...holes];
 
 /** A patch's area and mean width. Its holes must run against its outer ring, so that the signed sum takes them out. */
-export function sizeOf(patch: Patch): { areaM2: number; widthM: number } {
+export function patchSize(patch: Patch): { areaM2: number; widthM: number } {
   const rings = bordersOf(patch).map(ringOf);
   const areaM2 = Math.abs(sumOf(rings, ({ signedAreaM2 }) => signedAreaM2));
   return { areaM2, widthM: (2 * areaM2) / sumOf(rings, ({ lengthM, closingM }) => lengthM + closingM) };

@@ -40,3 +40,18 @@ export function planeAt(origin: LatLon): Plane {
     },
   };
 }
+
+/** The plane at `origin`, turned so that the way from `from` to `to` runs up the y axis. */
+export function planeAlong(origin: LatLon, from: LatLon, to: LatLon): Plane {
+  const { project, unproject } = planeAt(origin);
+  const [a, b] = [project(from), project(to)];
+  const turn = Math.atan2(b.x - a.x, b.y - a.y);
+  const [sin, cos] = [Math.sin(turn), Math.cos(turn)];
+  return {
+    project(place) {
+      const { x, y } = project(place);
+      return { x: x * cos - y * sin, y: x * sin + y * cos };
+    },
+    unproject: ({ x, y }) => unproject({ x: x * cos + y * sin, y: y * cos - x * sin }),
+  };
+}

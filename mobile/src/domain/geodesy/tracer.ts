@@ -20,7 +20,7 @@ export function trace(ringsFor: (perturbation: number) => Vertex[][], fills: Fil
     // A narrower loop than this was made by rounding and perturbing.
     const leastWidth = 2 * size;
     if (borders)
-      return { polygons: nested(borders.loops, leastWidth), rings, crossings: borders.crossings, leastWidth };
+      return { polygons: nested(borders.loops, leastWidth), rings, crossings: borders.crossings, size, leastWidth };
   }
   throw new Error('The borders of an outline did not join up');
 }

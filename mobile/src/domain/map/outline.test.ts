@@ -1,7 +1,7 @@
 import { box, partsByHand } from '@test/rings';
 import { lobed } from '@test/tracks';
 import { measure } from '../geodesy/measure';
-import { sizeOf } from '../geodesy/ring';
+import { patchSize } from '../geodesy/ring';
 import { outlineOf } from './outline';
 
 test('the map’s copy of a long shape is short, and keeps each part, its holes and its area', () => {
@@ -11,5 +11,5 @@ test('the map’s copy of a long shape is short, and keeps each part, its holes 
 
   expect(lines.map((line) => line.length <= 600)).toEqual([true, true, true]);
   expect(ground.map(({ holes }) => holes.length)).toEqual([1, 0]);
-  expect((sizeOf(ground[0]).areaM2 + sizeOf(ground[1]).areaM2) / measured.figures.areaM2).toBeCloseTo(1, 3);
+  expect((patchSize(ground[0]).areaM2 + patchSize(ground[1]).areaM2) / measured.figures.areaM2).toBeCloseTo(1, 3);
 });

@@ -1,0 +1,132 @@
+// Moves an outline sideways: every edge is shifted, the corners are joined, and the positive winding rule drops the
+// loops that this draws (Chen and McMains's raw offset curve).
+import { cross, distance, type XY } from '@/domain/plane';
+import type { LatLon } from '@/types/geometry';
+import type { Point } from '@/types/measurement';
+import type { Part } from '@/types/shape';
+import { sumOf } from '@/utils/sumOf';
+import { POSITIVE, type Crossing } from '../geodesy/crossings';
+import { cutoutRemoves } from '../geodesy/cutouts';
+import { canEnclose, onGrid, type Vertex } from '../geodesy/grid';
+import { onePart } from '../geodesy/parts';
+import { patchSize, ringOf } from '../geodesy/ring';
+import { planeAt } from '../geodesy/stereographic';
+import { trace } from '../geodesy/tracer';
+import { blurOf, createPartMaker, netGround } from './ground';
+
+/** The sharpest turn that keeps its corner, which then lies three times the distance out. A sharper one is cut off. */
+const MITRE_LIMIT = 2 * Math.acos(1 / 3);
+/** Jitter is rounded, in steps of up to this turn. */
+const ROUNDING_STEP = Math.PI / 4;
+/** A bend back by less than this is a straight side with rounded coordinates. */
+const STRAIGHT = 0.02;
+/** A crumb or a pocket smaller than this is dropped, however exact the points. */
+const LEAST_PATCH_M2 = 0.1;
+
+/** The ring with each edge moved `by` to its right. A new vertex has the place of the one that it was moved from. */
+function rawOffset(ring: Vertex[], by: number): Vertex[] {
+  const count = ring.length;
+  const reach = Math.abs(by);
+  const lengths = ring.map((a, k) => distance(a, ring[(k + 1) % count]!));
+  const headings = ring.map((a, k) => Math.atan2(ring[(k + 1) % count]!.y - a.y, ring[(k + 1) % count]!.x - a.x));
+  // Positive where the moved edges part, and negative where they overlap.
+  const turns = ring.map((vertex, k) => {
+    const [before, after] = [ring[(k + count - 1) % count]!, ring[(k + 1) % count]!];
+    const dot = (vertex.x - before.x) * (after.x - vertex.x) + (vertex.y - before.y) * (after.y - vertex.y);
+    return Math.atan2(Math.sign(by) * cross(before, vertex, after), dot);
+  });
+
+  const moved: Vertex[] = [];
+  ring.forEach((vertex, k) => {
+    const [last, next] = [(k + count - 1) % count, (k + 1) % count];
+    const turn = turns[k]!;
+    const add = (turned: number, scale: number) => {
+      const heading = headings[last]! + Math.sign(by) * turned;
+      const [x, y] = [vertex.x + scale * by * Math.sin(heading), vertex.y - scale * by * Math.cos(heading)];
+      moved.push({ x, y, place: vertex.place });
+    };
+    const overlap = reach * Math.max(Math.sin(-turn), Math.tan(-turn / 2));
+    if (turn < 0 && 2 * overlap > Math.min(lengths[last]!, lengths[k]!)) {
+      // The edges are too short to meet. A detour through the vertex keeps the winding numbers right.
+      add(0, 1);
+      add(0, 0);
+      add(turn, 1);
+      return;
+    }
+    const isJitter =
+      Math.max(lengths[last]!, lengths[k]!) < 2 * reach && Math.min(turns[last]!, turns[next]!) < -STRAIGHT;
+    const steps = Math.max(1, Math.ceil(turn / (isJitter ? ROUNDING_STEP : MITRE_LIMIT)));
+    for (let step = 0.5; step < steps; step++) add((turn * step) / steps, 1 / Math.cos(turn / steps / 2));
+  });
+  return moved;
+}
+
+/** The point that a vertex of the result was moved from. */
+const sourceOf = (vertex: Vertex): LatLon => vertex.place ?? sourceOf((vertex as Crossing).leftward.b);
+
+/** The parts that one outline makes once it has moved. They run its way and start where it starts. */
+function movedOutline(outline: Point[], byM: number): Part[] {
+  const blurM = blurOf(onePart(outline));
+  const isNoise = (ring: LatLon[]) => patchSize({ outer: ring, holes: [] }).widthM < blurM;
+  const borders = netGround(onePart(outline)).patches.flatMap(({ outer, holes }) => [
+    outer,
+    ...holes.filter((hole) => !isNoise(hole)),
+  ]);
+  if (borders.length === 0) return [];
+
+  const grid = onGrid(borders, planeAt(outline[0]!), 5 * Math.abs(byM));
+  const rings = grid.rings.filter(canEnclose).map((ring) => rawOffset(ring, byM / grid.unitM));
+  const order = new Map<LatLon, number>(outline.map((point, k) => [point, k]));
+  const isClockwise = ringOf(outline).signedAreaM2 < 0;
+
+  function pointsOf(loop: XY[]): Point[] {
+    const run = isClockwise ? [...loop].reverse() : loop;
+    const ranks = run.map((vertex) => order.get(sourceOf(vertex)));
+    const start = ranks.reduce<number>(
+      (best, rank, k) => ((rank ?? Infinity) < (ranks[best] ?? Infinity) ? k : best),
+      0,
+    );
+    return run.map((_, step) => {
+      const k = (start + step) % run.length;
+      const { elevM = null, accuracyM = null, t = null, afterGap = false } = outline[ranks[k] ?? -1] ?? {};
+      const { lat, lon } = grid.placeAt(run[k]!);
+      return { lat, lon, elevM, accuracyM, t, afterGap: afterGap && ranks[k] !== ranks.at(k - 1) };
+    });
+  }
+
+  const leastArea = Math.max(LEAST_PATCH_M2, blurM ** 2) / grid.unitM ** 2;
+  const isLarge = (loop: XY[]) =>
+    Math.abs(loop.reduce((sum, a, k) => sum + cross(loop[0]!, a, loop[k + 1] ?? a), 0)) / 2 >= leastArea;
+  // The largest comes first, and stays even if it is no larger than the noise.
+  return trace(() => rings, POSITIVE)
+    .polygons.filter(({ outer }, k) => k === 0 || isLarge(outer))
+    .map(({ outer, holes }) => ({ outline: pointsOf(outer), cutouts: holes.filter(isLarge).map(pointsOf) }));
+}
+
+/** Parts that share a border or overlap, as one. Otherwise they stay as they are. */
+function fused(parts: Part[]): Part[] {
+  if (parts.length < 2) return parts;
+  const { patches } = netGround(parts);
+  const apart = sumOf(parts, (part) => netGround([part]).patches.length);
+  return patches.length < apart ? createPartMaker(parts)(patches) : parts;
+}
+
+/** Each cut-out goes to the parts that it takes ground from. One that takes none stays with the first. */
+function withCutouts(parts: Part[], cutouts: Point[][]): Part[] {
+  const takesFrom = ({ outline }: Part, cutout: Point[]) =>
+    parts.length === 1 || cutoutRemoves(onePart(outline, [cutout]), { part: 0, ring: 1 }) !== 'nothing';
+  const owners = cutouts.map((cutout) => parts.filter((part) => takesFrom(part, cutout)));
+  return parts.map((part, index) => ({
+    outline: part.outline,
+    cutouts: cutouts.filter((_, k) => (owners[k]![0] ? owners[k]!.includes(part) : index === 0)).concat(part.cutouts),
+  }));
+}
+
+/**
+ * The shape with its outlines moved `byM` outwards, or inwards if that is negative. Cut-outs stay where they are, and
+ * points keep their height and accuracy. No parts if nothing is left.
+ */
+export const offsetShape = (parts: Part[], byM: number): Part[] =>
+  byM === 0
+    ? parts
+    : fused(fused(parts).flatMap(({ outline, cutouts }) => withCutouts(movedOutline(outline, byM), cutouts)));
