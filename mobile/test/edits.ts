@@ -1,7 +1,18 @@
 import fc from 'fast-check';
 import { byHand } from './tracks';
 
-const RARE = ['insert', 'move', 'remove', 'removeBetween', 'removeRing', 'cutOut', 'done', 'clear', 'undo'];
+const RARE = [
+  'insert',
+  'move',
+  'remove',
+  'removeAfter',
+  'removeBetween',
+  'removeRing',
+  'cutOut',
+  'done',
+  'clear',
+  'undo',
+];
 const TYPES = [...RARE, ...RARE.map(() => 'add')];
 
 /** Any edit, as a function of the sketch, so that it names points that are there. */

@@ -1,10 +1,9 @@
 import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { isRecording, type MeasuringTool } from '@/domain/draft/draft';
-import { draggedPoint, edited, type DragEdit, type Edit } from '@/domain/draft/edits';
-import { createShapeFollower, shapeAtRest } from '@/domain/draft/liveShape';
+import { isMending, isRecording, type MeasuringTool } from '@/domain/draft/draft';
+import { edited, type DragEdit, type Edit } from '@/domain/draft/edits';
+import { createDragFollower, createShapeFollower, shapeAtRest } from '@/domain/draft/liveShape';
 import { stretchOf, withTapped, type Selection, type Vertex } from '@/domain/draft/selection';
 import { EMPTY_SKETCH, type Sketch } from '@/domain/draft/sketch';
-import { startDrag } from '@/domain/geodesy/drag';
 import { draftWanted, editDraft } from '@/services/measuring/drafts';
 import type { MeasurementKind } from '@/types/measurement';
 import { useDraft } from './DraftContext';
@@ -44,6 +43,7 @@ function useTool(setDrag: (drag: Drag | null) => void) {
   const kind = profiling ? 'distance' : (draft?.kind ?? 'area');
   const sketch = profiling ? line : (draft?.sketch ?? EMPTY_SKETCH);
   const recording = tool === 'gps' && isRecording(draft);
+  const mending = !profiling && !!draft && isMending(draft);
   const selection = chosen?.of === sketch && !recording ? chosen.selection : null;
 
   const actions = useMemo(
@@ -66,7 +66,7 @@ function useTool(setDrag: (drag: Drag | null) => void) {
       edit(edit: Edit) {
         setDrag(null);
         say(null);
-        if (profiling) setLine((before) => edited(before, edit));
+        if (profiling) setLine((before) => edited(before, edit, 'distance'));
         else void editDraft(edit);
       },
     }),
@@ -83,6 +83,8 @@ function useTool(setDrag: (drag: Drag | null) => void) {
       recording,
       /** The points have handles. */
       editable: tool !== null && !recording,
+      /** New points go into the shape where they fit, and a tap near a point selects it. */
+      mending,
       tapsAdd: tool === 'manual' || tool === 'profile',
       selection,
       stretch: selection ? stretchOf(kind, sketch.parts, selection) : [],
@@ -90,7 +92,7 @@ function useTool(setDrag: (drag: Drag | null) => void) {
       layersOpen,
       actions,
     }),
-    [tool, kind, sketch, recording, selection, message, layersOpen, actions],
+    [tool, kind, sketch, recording, mending, selection, message, layersOpen, actions],
   );
 }
 
@@ -105,20 +107,18 @@ function useShownShape(
 
   const { type, index = 0, ring: { part, ring } = sketch.open } = dragging ?? {};
   const moveTo = useMemo(
-    () =>
-      type &&
-      startDrag(kind, sketch.parts, { ring: { part, ring }, index, inserts: type === 'insert' }, atRest.figures),
-    [kind, sketch, atRest, type, part, ring, index],
+    () => type && createDragFollower(kind, sketch, { type, ring: { part, ring }, index }),
+    [kind, sketch, type, part, ring, index],
   );
   return useMemo(
     () => ({
-      shape: dragging && moveTo ? moveTo(draggedPoint(sketch, dragging)) : atRest,
+      shape: dragging && moveTo ? moveTo(dragging) : atRest,
       /** The edit that the finger would make if it lifted now. */
       dragging,
       /** The draft, which stays in view under the Profile tool. */
       behind: tool === 'profile' ? ofDraft : null,
     }),
-    [tool, sketch, atRest, ofDraft, dragging, moveTo],
+    [tool, atRest, ofDraft, dragging, moveTo],
   );
 }
 

@@ -66,8 +66,12 @@ export const isBlank = ({ sketch, walk }: Draft): boolean => sketch.steps.length
 export const holdsWork = (draft: Draft): boolean =>
   canUndo(draft.sketch) || isRecording(draft) || draft.kind !== (draft.original ?? draft).kind;
 
+/** Whether new points go into the shape where they fit, as in Edit shape and a paused walk, and not onto its end. */
+export const isMending = ({ tool, original, sketch }: Draft): boolean =>
+  tool === 'gps' || (!!original && !isCutting(sketch) && !sketch.steps.some(({ source }) => source === 'clear'));
+
 /** A recording walk takes no edits. An Undo that opens a cut-out again makes the draft an area again. */
 export function withEdit(draft: Draft, edit: Edit): Draft {
-  const sketch = isRecording(draft) ? draft.sketch : edited(draft.sketch, edit);
+  const sketch = isRecording(draft) ? draft.sketch : edited(draft.sketch, edit, draft.kind, isMending(draft));
   return sketch === draft.sketch ? draft : { ...draft, sketch, kind: isCutting(sketch) ? 'area' : draft.kind };
 }

@@ -1,51 +1,78 @@
 // What each thing that the user does by hand makes of a sketch.
 import type { LatLon } from '@/types/geometry';
-import type { Point } from '@/types/measurement';
-import type { RingRef } from '@/types/shape';
-import { cutoutRemoves } from '../geodesy/cutouts';
+import type { MeasurementKind, Point } from '@/types/measurement';
+import type { Part, RingRef } from '@/types/shape';
 import { samePlace } from '../geodesy/geodesic';
-import { ringAt, sameRing, withRing } from '../geodesy/parts';
+import { ringAt, sameRing } from '../geodesy/parts';
 import { LEAST_POINTS } from '../recording/finishProblem';
-import { endsOf, type Selection, type Vertex } from './selection';
+import { waysBeside, type WayFinder } from './following';
+import { insertionOf } from './mending';
+import { countIn, runsBetween, type Run, type Selection, type Vertex } from './selection';
+import { nextCutout, sharerOf } from './sharedCutouts';
 import {
+  drawnCount,
   FIRST_OUTLINE,
   isCutting,
   openRing,
   ringRefsOf,
+  spliced,
+  splicesBetween,
   undone,
   vertexAt,
-  withPoints,
   withStep,
   type Sketch,
   type Splice,
   type Step,
 } from './sketch';
 
+/** What is known of the map around a point that is being placed. */
+export interface Surroundings {
+  /** A thumb's reach on the ground. */
+  reachM?: number;
+  /** Lets the point's edges follow a saved outline that runs close to them. */
+  findWay?: WayFinder;
+}
+
 /** An inserted point goes before `index`. */
-export interface DragEdit extends Vertex {
+export interface DragEdit extends Vertex, Surroundings {
   type: 'move' | 'insert';
   place: LatLon;
 }
 
 export type Edit =
   | DragEdit
-  | { type: 'add'; place: LatLon }
+  | ({ type: 'add'; place: LatLon } & Surroundings)
   /** A position from the receiver, with its accuracy and height. */
   | { type: 'addCorner'; point: Point }
-  | ({ type: 'remove' } & Vertex)
+  | { type: 'addAll'; places: LatLon[] }
+  /** Puts corners into the edge that leads to point `index`. */
+  | ({ type: 'follow'; corners: LatLon[] } & Vertex)
+  | ({ type: 'remove' | 'removeAfter' } & Vertex)
   | { type: 'removeBetween'; selection: Selection }
   | { type: 'removeRing'; ring: RingRef }
+  /** Swaps the whole shape for another, as one step. */
+  | { type: 'reshape'; parts: Part[] }
   | { type: 'cutOut' | 'done' | 'clear' | 'undo' };
 
 /** A point that is put on an edge that was not walked leaves that edge as one not walked. */
-export const draggedPoint = ({ parts }: Sketch, { ring, index, place }: DragEdit): Point => ({
-  ...vertexAt(place),
+const fitted = ({ parts }: Sketch, { ring, index }: Vertex, point: Point): Point => ({
+  ...point,
   afterGap: ringAt(parts, ring)[index]?.afterGap ?? false,
 });
+
+export const draggedPoint = (sketch: Sketch, edit: DragEdit): Point => fitted(sketch, edit, vertexAt(edit.place));
 
 function withSplices(sketch: Sketch, all: Splice[], source: Step['source'] = 'hand', open = sketch.open): Sketch {
   const splices = all.filter(({ count, points }) => count > 0 || points.length > 0);
   return splices.length > 0 || !sameRing(open, sketch.open) ? withStep(sketch, { source, splices, open }) : sketch;
+}
+
+/** Changes one ring. A closed cut-out's copies change with it. */
+function withRingEdit(sketch: Sketch, splices: Splice[], source?: Step['source']): Sketch {
+  const { parts, open } = sketch;
+  const { ring } = splices[0]!;
+  const share = sameRing(ring, open) ? null : sharerOf(sketch, ring);
+  return withSplices(sketch, share ? splicesBetween(parts, share(splices.reduce(spliced, parts))) : splices, source);
 }
 
 const emptying = ({ parts }: Sketch, ring: RingRef): Splice => ({
@@ -55,79 +82,106 @@ const emptying = ({ parts }: Sketch, ring: RingRef): Splice => ({
   points: [],
 });
 
-/** A second press with the map unmoved would hide one point under another. */
-function withAdded(sketch: Sketch, source: Step['source'], point: Point): Sketch {
-  return samePlace(openRing(sketch).at(-1), point) ? sketch : withPoints(sketch, source, [point]);
+function appending(sketch: Sketch, points: Point[]): Splice {
+  const index = drawnCount(sketch);
+  return { ring: sketch.open, index, count: openRing(sketch).length - index, points };
 }
 
-/** Removes runs of points, the last run first. A closed cut-out goes whole once it is too short to enclose ground. */
-function without(sketch: Sketch, ring: RingRef, runs: [from: number, to: number][]): Sketch {
+function withCorners(sketch: Sketch, { ring, index, corners }: Vertex & { corners: LatLon[] }): Sketch {
+  const closes = sameRing(ring, sketch.open) && index === openRing(sketch).length;
+  const points = corners.map((corner) => fitted(sketch, { ring, index }, vertexAt(corner)));
+  return withRingEdit(sketch, [{ ring, index, count: 0, points }], closes ? 'closing' : 'hand');
+}
+
+/** Places one point. Each of its edges that then follows a neighbour is a step of its own, which one Undo takes back. */
+function withPlaced(sketch: Sketch, kind: MeasurementKind, splice: Splice, { findWay }: Surroundings): Sketch {
+  const placed = withRingEdit(sketch, [splice]);
+  const ways = findWay ? waysBeside(placed, kind, splice, findWay).filter(({ isClose }) => isClose) : [];
+  let shift = 0;
+  return ways.reduce((before, way) => {
+    const index = way.index + shift;
+    shift += way.corners.length;
+    return withCorners(before, { ...way, index });
+  }, placed);
+}
+
+/** Where a new point goes, or `null` if it would hide the point next to it, as after a second press with the map unmoved. */
+function adding(sketch: Sketch, point: Point, insertion: Vertex | null): Splice | null {
+  const splice = insertion
+    ? { ...insertion, count: 0, points: [fitted(sketch, insertion, point)] }
+    : appending(sketch, [point]);
+  const points = ringAt(sketch.parts, splice.ring);
+  const beside = [points[splice.index - 1], insertion ? points[splice.index % points.length] : undefined];
+  return beside.some((other) => samePlace(other, point)) ? null : splice;
+}
+
+/**
+ * Removes runs of points, the last run first. The edge that is left counts as not walked if one of those that it
+ * replaces did, or if it `cutsAcross` a walk. A closed cut-out goes whole once it is too short to enclose ground.
+ */
+function without(sketch: Sketch, ring: RingRef, runs: Run[], cutsAcross = false): Sketch {
   const points = ringAt(sketch.parts, ring);
-  const left = runs.reduce((count, [from, to]) => count - (to - from), points.length);
   const isClosedCutout = ring.ring > 0 && !sameRing(ring, sketch.open);
-  if (isClosedCutout && left < LEAST_POINTS.area) return withSplices(sketch, [emptying(sketch, ring)]);
+  if (isClosedCutout && points.length - countIn(runs) < LEAST_POINTS.area)
+    return withRingEdit(sketch, [emptying(sketch, ring)]);
 
   const splices = runs.map(([from, to]): Splice => {
     const next = points[to];
-    const spansGap = from > 0 && next && points.slice(from, to).some(({ afterGap }) => afterGap);
-    const marked = spansGap ? [{ ...next, afterGap: true }] : [];
+    const leavesGap = points.slice(from, to).some(({ afterGap, t }) => afterGap || (cutsAcross && t !== null));
+    const marked = from > 0 && next && leavesGap ? [{ ...next, afterGap: true }] : [];
     return { ring, index: from, count: to - from + marked.length, points: marked };
   });
-  return withSplices(sketch, splices);
+  return withRingEdit(sketch, splices);
 }
 
-function nextCutout({ parts }: Sketch, part: number): RingRef {
-  const free = [...parts[part]!.cutouts, []].findIndex(({ length }) => length === 0);
-  return { part, ring: free + 1 };
+const closedParts = new WeakMap<Sketch, Part[]>();
+
+/** The parts as they will be once the open cut-out is closed. */
+export function partsWhenDone(sketch: Sketch): Part[] {
+  if (!closedParts.has(sketch)) closedParts.set(sketch, sharerOf(sketch, sketch.open)?.(sketch.parts) ?? sketch.parts);
+  return closedParts.get(sketch)!;
 }
 
-/** In a shape of several parts, each part that the cut-out takes ground from gets a copy of it. */
-function withCutoutClosed(sketch: Sketch): Sketch {
+/** Returns the same sketch if the edit changes nothing. While `mending`, a new point goes where it fits best. */
+export function edited(sketch: Sketch, edit: Edit, kind: MeasurementKind = 'area', mending = false): Sketch {
   const { parts, open } = sketch;
-  const points = openRing(sketch);
-  const candidates =
-    parts.length > 1 ? parts.map((_, part) => (part === open.part ? open : nextCutout(sketch, part))) : [];
-  const homes = candidates.filter((ring) => cutoutRemoves(withRing(parts, ring, points), ring) !== 'nothing');
-  const copies = homes.filter((ring) => ring !== open).map((ring) => ({ ring, index: 0, count: 0, points }));
-  const stays = homes.length === 0 || homes.includes(open);
-  const outline = { part: (homes[0] ?? open).part, ring: 0 };
-  return withSplices(sketch, stays ? copies : [emptying(sketch, open), ...copies], 'ring', outline);
-}
-
-/** Returns the same sketch if the edit changes nothing. */
-export function edited(sketch: Sketch, edit: Edit): Sketch {
+  const insertion = (place: LatLon, reachM = 0) => (mending ? insertionOf(sketch, kind, place, reachM) : null);
   switch (edit.type) {
-    case 'add':
-      return withAdded(sketch, 'hand', vertexAt(edit.place));
-    case 'addCorner':
-      return withAdded(sketch, 'corner', edit.point);
+    case 'add': {
+      const splice = adding(sketch, vertexAt(edit.place), insertion(edit.place, edit.reachM));
+      return splice ? withPlaced(sketch, kind, splice, edit) : sketch;
+    }
+    case 'addCorner': {
+      const splice = adding(sketch, edit.point, insertion(edit.point, edit.point.accuracyM ?? 0));
+      return splice ? withRingEdit(sketch, [splice], 'corner') : sketch;
+    }
+    case 'addAll':
+      return withSplices(sketch, [appending(sketch, edit.places.map(vertexAt))]);
     case 'insert':
     case 'move': {
       const { ring, index } = edit;
-      return withSplices(sketch, [
-        { ring, index, count: edit.type === 'move' ? 1 : 0, points: [draggedPoint(sketch, edit)] },
-      ]);
+      const count = edit.type === 'move' ? 1 : 0;
+      return withPlaced(sketch, kind, { ring, index, count, points: [draggedPoint(sketch, edit)] }, edit);
     }
+    case 'follow':
+      return withCorners(sketch, edit);
     case 'remove':
       return without(sketch, edit.ring, [[edit.index, edit.index + 1]]);
-    case 'removeBetween': {
-      const { ring, outer } = edit.selection;
-      const { from, to } = endsOf(edit.selection);
-      if (!outer) return without(sketch, ring, [[from + 1, to]]);
-      return without(sketch, ring, [
-        [to + 1, ringAt(sketch.parts, ring).length],
-        [0, from],
-      ]);
-    }
+    case 'removeAfter':
+      return without(sketch, edit.ring, [[edit.index + 1, ringAt(parts, edit.ring).length]]);
+    case 'removeBetween':
+      return without(sketch, edit.selection.ring, runsBetween(parts, edit.selection), true);
     case 'removeRing':
-      return withSplices(sketch, [emptying(sketch, edit.ring)]);
+      return withRingEdit(sketch, [emptying(sketch, edit.ring)]);
+    case 'reshape':
+      return withSplices(sketch, splicesBetween(parts, edit.parts), 'hand', FIRST_OUTLINE);
     case 'cutOut':
-      return isCutting(sketch) ? sketch : withSplices(sketch, [], 'ring', nextCutout(sketch, sketch.open.part));
+      return isCutting(sketch) ? sketch : withSplices(sketch, [], 'ring', nextCutout(parts, open.part));
     case 'done':
-      return isCutting(sketch) ? withCutoutClosed(sketch) : sketch;
+      return withSplices(sketch, splicesBetween(parts, partsWhenDone(sketch)), 'ring', { part: open.part, ring: 0 });
     case 'clear': {
-      if (isCutting(sketch)) return withSplices(sketch, [emptying(sketch, sketch.open)]);
-      const everyRing = ringRefsOf(sketch.parts).map((ring) => emptying(sketch, ring));
+      if (isCutting(sketch)) return withSplices(sketch, [emptying(sketch, open)]);
+      const everyRing = ringRefsOf(parts).map((ring) => emptying(sketch, ring));
       return withSplices(sketch, everyRing, 'clear', FIRST_OUTLINE);
     }
     case 'undo':

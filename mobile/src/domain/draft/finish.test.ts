@@ -1,3 +1,4 @@
+import { box } from '@test/rings';
 import { byHand, lap, noisyTrack, START_MS, straight } from '@test/tracks';
 import { onePart } from '../geodesy/parts';
 import { draftToEdit, newDraft, withEdit } from './draft';
@@ -30,6 +31,14 @@ test.each([
   const { draft, report } = cutoutDone(cutting(FIELD, places), 0);
   expect([isCutting(draft.sketch), report]).toEqual([false, message]);
   expect(resultOf(cutting(FIELD, places)).cutoutWarning).toEqual(message);
+});
+
+test('a pond that is walked before the boundary has come round it is judged only at Finish', () => {
+  const twoSides = { ...paused(walking(lap(100).slice(0, 3)), START_MS), tool: 'manual' };
+  const pond = byHand(box(10, 70, 30, 90));
+  const { draft, report } = cutoutDone(cutting(twoSides, pond), 0);
+  expect([report, resultOf(draft).cutoutWarning]).toEqual([null, expect.stringContaining('removes nothing')]);
+  expect(resultOf(after(draft, taps(byHand([[0, 100]])))).cutoutWarning).toBeNull();
 });
 
 test('a cut-out of two points stays open at Done and at Finish', () => {

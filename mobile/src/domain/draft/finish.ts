@@ -3,11 +3,11 @@ import type { MeasurementKind, MeasurementMethod } from '@/types/measurement';
 import type { Part, RingRef, Shape } from '@/types/shape';
 import { cutoutRemoves } from '../geodesy/cutouts';
 import type { Measured } from '../geodesy/measure';
-import { ringAt, ringsOf } from '../geodesy/parts';
+import { ringAt, ringsOf, sameRing } from '../geodesy/parts';
 import { finishProblem, LEAST_POINTS, tooFewPoints, type FinishProblem } from '../recording/finishProblem';
 import { withEdit, type Draft } from './draft';
 import { countedParts, shapeAtRest } from './liveShape';
-import { isCutting, openRing, type Sketch } from './sketch';
+import { isCutting, openRing, ringRefsOf, type Sketch } from './sketch';
 import { paused } from './walk';
 
 /** A draft's shape and exact figures at Finish, which are the ones that get saved. */
@@ -20,7 +20,7 @@ export interface Finished extends Shape, Measured {
   leftOut: boolean;
   /** The draft has cut-outs, which a distance does not keep. */
   dropsCutouts: boolean;
-  /** What Done would have said of a cut-out that was still open. */
+  /** About a cut-out that removes nothing. */
   cutoutWarning: string | null;
   problem: FinishProblem | null;
 }
@@ -37,13 +37,26 @@ export interface Outcome<T> {
 const CUTOUT_MESSAGES = {
   nothing: 'This cut-out removes nothing. Drag it into the area, or remove it.',
   everything: 'This cut-out removes the whole area. Make it smaller, or remove it.',
-  some: null,
 };
 
-/** About the cut-out that was `open` until the sketch's last step, which may have given it to another part. */
-function cutoutMessage({ parts, steps }: Sketch, open: RingRef): string | null {
-  const ring = steps.at(-1)!.splices.at(-1)?.ring ?? open;
-  return ringAt(parts, ring).length > 0 ? CUTOUT_MESSAGES[cutoutRemoves(parts, ring)] : null;
+/** What is wrong with the cut-outs `refs`, if anything. */
+function cutoutMessage(parts: Part[], refs: RingRef[]): string | null {
+  if (refs.length === 0) return null;
+  const holes = new Set(shapeAtRest('area', parts).ground.flatMap(({ holes }) => holes.flat()));
+  for (const ref of refs) {
+    const points = ringAt(parts, ref);
+    // One that borders a hole in the ground needs no closer look.
+    const removes =
+      points.length === 0 || points.some((point) => holes.has(point)) ? 'some' : cutoutRemoves(parts, ref);
+    if (removes === 'nothing' || (removes === 'everything' && parts.length === 1)) return CUTOUT_MESSAGES[removes];
+  }
+  return null;
+}
+
+/** The cut-outs that the user has drawn, walked or changed in this draft. */
+function touchedCutouts({ parts, steps }: Sketch): RingRef[] {
+  const touched = steps.flatMap(({ source, splices }) => (source === 'copy' ? [] : splices));
+  return ringRefsOf(parts).filter((ref) => ref.ring > 0 && touched.some(({ ring }) => sameRing(ring, ref)));
 }
 
 /** Pauses the walk and closes the open cut-out, unless it is too short. Reports what the user should be told. */
@@ -53,7 +66,10 @@ export function cutoutDone(before: Draft, nowMs: number): Outcome<string | null>
   const { length } = openRing(stopped.sketch);
   if (length > 0 && length < LEAST_POINTS.area) return { draft: before, report: tooFewPoints('area').message };
   const draft = withEdit(stopped, { type: 'done' });
-  return { draft, report: cutoutMessage(draft.sketch, before.sketch.open) };
+  const { parts } = draft.sketch;
+  // A pond may be walked before the boundary has come round it. Finish looks at it again.
+  const isUnfinished = longClosingM({ parts, figures: shapeAtRest('area', parts).figures }) !== null;
+  return { draft, report: isUnfinished ? null : cutoutMessage(parts, [before.sketch.open]) };
 }
 
 function methodOf({ sketch, original }: Draft, parts: Part[]): MeasurementMethod {
@@ -78,7 +94,7 @@ export function finished(before: Draft, nowMs: number, keepAs?: KeepAs): Outcome
   const leftOut = !!draft.walk?.leftOut;
   const dropsCutouts =
     kind === 'distance' && countedParts('area', draft.sketch.parts).some(({ cutouts }) => cutouts.length > 0);
-  const cutoutWarning = isCutting(before.sketch) ? cutoutMessage(draft.sketch, before.sketch.open) : null;
+  const cutoutWarning = kind === 'area' ? cutoutMessage(draft.sketch.parts, touchedCutouts(draft.sketch)) : null;
   const shape = { id: draft.id, kind, method, parts, figures, ground, crossings };
   const report = { ...shape, sketch: draft.sketch, leftOut, dropsCutouts, cutoutWarning, problem };
   return { draft: problem ? before : draft, report };
@@ -92,7 +108,10 @@ export function choicesFor({ method, problem }: Finished): KeepAs[] {
 }
 
 /** Three corners of a square give half its area, so a walk that ends far from its start is pointed out. */
-export function longClosingM({ parts, figures: { closingM, perimeterM } }: Finished): number | null {
+export function longClosingM({
+  parts,
+  figures: { closingM, perimeterM },
+}: Pick<Finished, 'parts' | 'figures'>): number | null {
   const endsWalking = !!parts[0]?.outline.at(-1)?.t;
   return endsWalking && closingM !== null && perimeterM !== null && closingM > perimeterM / 10 ? closingM : null;
 }

@@ -1,11 +1,16 @@
 // The figures that the map shows for a shape in progress.
 import type { MeasurementKind } from '@/types/measurement';
-import type { Part } from '@/types/shape';
+import type { Part, RingRef } from '@/types/shape';
+import { startDrag } from '../geodesy/drag';
 import { measure } from '../geodesy/measure';
+import { sameRing } from '../geodesy/parts';
 import { unsettledPoints } from '../recording/fixWindow';
 import { createLiveTrack, type LiveSnapshot, type LiveTrack } from '../recording/liveTrack';
 import type { Draft } from './draft';
-import type { Step } from './sketch';
+import { draggedPoint, partsWhenDone, type DragEdit } from './edits';
+import type { Vertex } from './selection';
+import { sharerOf } from './sharedCutouts';
+import type { Sketch, Step } from './sketch';
 
 /** The rings that count and are saved: none that is empty, and no cut-out of a distance. */
 export const countedParts = (kind: MeasurementKind, parts: Part[]): Part[] =>
@@ -29,6 +34,35 @@ export function shapeAtRest(kind: MeasurementKind, parts: Part[]): LiveSnapshot 
   return shape;
 }
 
+/** The figures that Finish would save now. */
+export const shapeOfSketch = (kind: MeasurementKind, sketch: Sketch): LiveSnapshot =>
+  shapeAtRest(kind, partsWhenDone(sketch));
+
+/**
+ * Corrects the estimates made while the ring `changing` is dragged or walked, which see a cut-out in its own part only.
+ * It measures their thinned copy again, with the cut-out in every part that it lies across.
+ */
+function withSharedCutouts(sketch: Sketch, changing: RingRef): (live: LiveSnapshot) => LiveSnapshot {
+  const refs = sameRing(changing, sketch.open) ? [changing] : [changing, sketch.open];
+  const sharers = refs.flatMap((ref) => sharerOf(sketch, ref) ?? []);
+  return (live) => {
+    const { grossAreaM2 } = live.figures;
+    if (sharers.length === 0 || grossAreaM2 === null) return live;
+    const parts = sharers.reduce((changed, share) => share(changed), live.parts);
+    const { figures, ground } = shapeAtRest('area', parts);
+    const areaM2 = Math.max(0, grossAreaM2 - figures.grossAreaM2! + figures.areaM2!);
+    return { ...live, ground, figures: { ...live.figures, areaM2 } };
+  };
+}
+
+/** The figures for each place that the finger takes a point to, from the edit that began the drag. */
+export function createDragFollower(kind: MeasurementKind, sketch: Sketch, grip: Vertex & Pick<DragEdit, 'type'>) {
+  const before = shapeAtRest(kind, sketch.parts).figures;
+  const moveTo = startDrag(kind, sketch.parts, { ...grip, inserts: grip.type === 'insert' }, before);
+  const corrected = withSharedCutouts(sketch, grip.ring);
+  return (edit: DragEdit): LiveSnapshot => corrected(moveTo(draggedPoint(sketch, edit)));
+}
+
 /** The steps that lead from `before` to `after`, or `null` unless walking is all that happened. */
 function walkedSince(before: Draft, after: Draft): Step[] | null {
   const known = before.sketch.steps;
@@ -43,11 +77,11 @@ export function createShapeFollower(): (draft: Draft) => LiveSnapshot {
   let last: { draft: Draft; track: LiveTrack } | null = null;
   return (draft) => {
     const { kind, sketch, walk } = draft;
-    if (walk?.state !== 'recording') return shapeAtRest(kind, sketch.parts);
+    if (walk?.state !== 'recording') return shapeOfSketch(kind, sketch);
     const walked = last && walkedSince(last.draft, draft);
     const track = last && walked ? last.track : createLiveTrack(kind, sketch.parts, sketch.open);
     for (const { splices } of walked ?? []) splices[0]!.points.forEach(track.add);
     last = { draft, track };
-    return track.snapshot(unsettledPoints(walk.window));
+    return withSharedCutouts(sketch, sketch.open)(track.snapshot(unsettledPoints(walk.window)));
   };
 }

@@ -3,7 +3,7 @@ import type { LatLon } from '@/types/geometry';
 import type { Point } from '@/types/measurement';
 import type { Part, RingRef } from '@/types/shape';
 import { sumOf } from '@/utils/sumOf';
-import { onePart, ringAt, ringsOf, withRing } from '../geodesy/parts';
+import { findRing, onePart, ringAt, ringsOf, sameRing, withRing } from '../geodesy/parts';
 
 /** In one ring, `count` points from `index` on give way to `points`. */
 export interface Splice {
@@ -15,9 +15,10 @@ export interface Splice {
 
 /**
  * `copy` brings in the saved shape that is being edited, and cannot be undone. `trimmedWalk` is a walk that Undo has
- * shortened. `corner` is one position added by a tap. `ring` only opens or closes a cut-out.
+ * shortened. `corner` is one position added by a tap. `ring` only opens or closes a cut-out. `closing` bends the
+ * open ring's closing edge along a neighbour, until the next point is added.
  */
-export const STEP_SOURCES = ['copy', 'walk', 'trimmedWalk', 'corner', 'hand', 'ring', 'clear'] as const;
+export const STEP_SOURCES = ['copy', 'walk', 'trimmedWalk', 'corner', 'hand', 'closing', 'ring', 'clear'] as const;
 
 export interface Step {
   source: (typeof STEP_SOURCES)[number];
@@ -33,6 +34,8 @@ export interface Sketch {
   open: RingRef;
   steps: (Step & { inverse: Splice[] })[];
 }
+
+const RECENT_STEPS = 12;
 
 export const FIRST_OUTLINE: RingRef = { part: 0, ring: 0 };
 
@@ -58,6 +61,29 @@ export const canUndo = ({ steps }: Sketch): boolean => (steps.at(-1)?.source ?? 
 export const ringRefsOf = (parts: Part[]): RingRef[] =>
   parts.flatMap(({ outline, cutouts }, part) => [outline, ...cutouts].map((_, ring) => ({ part, ring })));
 
+/** How many points of the open ring the next one comes after: all but those that only bend its closing edge. */
+export function drawnCount(sketch: Sketch): number {
+  const points = openRing(sketch);
+  const closing = sketch.steps.findLast(({ source, open }) => source === 'closing' && sameRing(open, sketch.open));
+  const bends = closing?.splices[0]!.points ?? [];
+  const count = points.length - bends.length;
+  return bends.every((bend, index) => bend === points[count + index]) ? count : points.length;
+}
+
+/** The points that the last few steps placed one at a time, latest first. */
+export const latelyPlaced = ({ steps }: Sketch): Point[] =>
+  steps
+    .slice(-RECENT_STEPS)
+    .reverse()
+    .flatMap(({ source, splices }) => (source === 'hand' || source === 'corner' ? splices : []))
+    .flatMap(({ points }) => (points.length === 1 ? points : []));
+
+/** Replaces each ring that differs. */
+export const splicesBetween = (before: Part[], after: Part[]): Splice[] =>
+  [...ringRefsOf(after), ...ringRefsOf(before).filter((ring) => !findRing(after, ring))]
+    .map((ring) => ({ ring, index: 0, count: ringAt(before, ring).length, points: ringAt(after, ring) }))
+    .filter(({ ring, points }) => points !== ringAt(before, ring));
+
 const inverseOf = (parts: Part[], { ring, index, count, points }: Splice): Splice => ({
   ring,
   index,
@@ -65,7 +91,7 @@ const inverseOf = (parts: Part[], { ring, index, count, points }: Splice): Splic
   points: ringAt(parts, ring).slice(index, index + count),
 });
 
-function spliced(parts: Part[], { ring, index, count, points }: Splice): Part[] {
+export function spliced(parts: Part[], { ring, index, count, points }: Splice): Part[] {
   const before = ringAt(parts, ring);
   const head = index === before.length ? before : before.slice(0, index);
   return withRing(parts, ring, head.concat(points, before.slice(index + count)));
@@ -104,8 +130,7 @@ export function replaySteps(stored: Step[]): Sketch {
 }
 
 export function sketchOf(parts: Part[]): Sketch {
-  const splices = ringRefsOf(parts).map((ring) => ({ ring, index: 0, count: 0, points: ringAt(parts, ring) }));
-  return withStep(EMPTY_SKETCH, { source: 'copy', splices, open: FIRST_OUTLINE });
+  return withStep(EMPTY_SKETCH, { source: 'copy', splices: splicesBetween([], parts), open: FIRST_OUTLINE });
 }
 
 function withoutLastStep({ parts, steps }: Sketch): Sketch {

@@ -13,7 +13,7 @@ import {
 } from '@/domain/draft/draft';
 import type { Edit } from '@/domain/draft/edits';
 import { cutoutDone, finished, type Finished, type KeepAs } from '@/domain/draft/finish';
-import { isCutting } from '@/domain/draft/sketch';
+import { isCutting, latelyPlaced } from '@/domain/draft/sketch';
 import { summaryOf } from '@/domain/shapeSummary';
 import type { MeasurementKind } from '@/types/measurement';
 import { Refusal } from '@/utils/refusal';
@@ -53,7 +53,8 @@ export function chooseKind(kind: MeasurementKind): Promise<void> {
 export const editDraft = (edit: Edit): Promise<void> =>
   changeDraft((before) => {
     const draft = withEdit(before, edit);
-    if (draft !== before && 'place' in edit) void heightOf(draft.sketch.steps.at(-1)!.splices[0]!.points[0]!);
+    const [placed] = latelyPlaced(draft.sketch);
+    if (placed && 'place' in edit) void heightOf(placed);
     return draft;
   });
 

@@ -1,0 +1,52 @@
+// Finds where a walk came back to its start, for a user who forgot Finish and drove home, or went round again.
+import type { Point } from '@/types/measurement';
+import { planeAt } from '../geodesy/stereographic';
+import { cross, distance, distanceToSegment, type XY } from '../plane';
+
+/** A walk is back when it is nearer to its start than this share of the way walked. */
+const BACK_SHARE = 0.04;
+/** A return this near is taken before any earlier one that is not. */
+const SURELY_BACK_M = 15;
+
+const START = { x: 0, y: 0 };
+
+/** The point nearest to the start, on the first pass within `mostM` of it that has gone round some ground. */
+function firstReturn(path: XY[], accuracyM: number, mostM: number): { index: number; reachM: number } | null {
+  let [walkedM, twiceAreaM2] = [0, 0];
+  for (let index = 1; index < path.length; index++) {
+    const [from, to] = [path[index - 1]!, path[index]!];
+    walkedM += distance(from, to);
+    twiceAreaM2 += cross(START, from, to);
+    const reachM = Math.max(accuracyM, Math.min(BACK_SHARE * walkedM, mostM));
+    // Standing still, or going out and back, draws loops no wider than the noise.
+    const isLoop = Math.abs(twiceAreaM2) / walkedM > 2 * accuracyM;
+    if (!isLoop || distanceToSegment(START, from, to) > reachM) continue;
+
+    let nearest = index - 1;
+    for (let next = index; next < path.length; next++) {
+      if (distance(START, path[next]!) < distance(START, path[nearest]!)) nearest = next;
+      if (distance(START, path[next]!) > reachM) break;
+    }
+    return { index: nearest, reachM };
+  }
+  return null;
+}
+
+function findClosure(points: Point[]): number | null {
+  const first = points[0];
+  if (!first?.t) return null;
+  const path = points.map(planeAt(first).project);
+  const accuracyM = first.accuracyM ?? 1;
+  const back = firstReturn(path, accuracyM, SURELY_BACK_M) ?? firstReturn(path, accuracyM, Infinity);
+  if (!back) return null;
+  const wentOn = path.some((at, index) => index > back.index && distance(START, at) > 2 * back.reachM);
+  return wentOn && points.at(-1)!.t ? back.index : null;
+}
+
+const closures = new WeakMap<Point[], number | null>();
+
+/** The index of the point at which a walked ring closed, if it then went on. */
+export function closureOf(points: Point[]): number | null {
+  if (!closures.has(points)) closures.set(points, findClosure(points));
+  return closures.get(points)!;
+}
