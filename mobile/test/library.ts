@@ -17,7 +17,7 @@ function ring({ lat, lon, radiusDeg, pointCount }) {
 }
 
 /** `areaM2` and `lengthM` stand in for the ring's own figures, so that a test's sums are plain to see. */
-async function storeRing(sql, given) {
+export async function storeRing(sql, given) {
   const kind = given.kind ?? (given.lengthM ? 'distance' : 'area');
   const outline = ring({ lat: -22.7, lon: -47.6, radiusDeg: 0.001, pointCount: 4, ...given });
   const shape = {

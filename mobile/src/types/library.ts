@@ -84,12 +84,17 @@ export interface Step {
   updatedAt?: string;
   /** The shape that an edit made. */
   newShapeId?: string;
+  /** It was added in the place of another row. */
+  standsIn?: boolean;
 }
 
 export interface Operation {
   id: number;
-  /** `add` is a duplication or an import, `edit` changes a shape, and `discard` sets a draft aside. */
-  kind: 'delete' | 'move' | 'rename' | 'edit' | 'add' | 'discard';
+  /**
+   * `add` is a duplication, `edit` changes a shape, and `discard` sets a draft aside. `change` may do several things, as
+   * an import or a split does. `staging` holds the rows of a change that is being prepared, and has no Undo.
+   */
+  kind: 'delete' | 'move' | 'rename' | 'edit' | 'add' | 'discard' | 'change' | 'staging';
   summary: string;
   steps: Step[];
   /** Its own offer is over. It is kept for an earlier operation's Undo. */

@@ -1,6 +1,6 @@
 // Which later operations an Undo must take back with it. Two operations can be undone in either order unless one
 // changes something that the other changes or relies on (Bernstein's conditions).
-import type { Operation } from '@/types/library';
+import type { Operation, Step } from '@/types/library';
 import { foldersAbove, slotOf, type Placed } from './folderTree';
 
 /** A row as it is now, with the operations that added it and deleted it. */
@@ -18,35 +18,37 @@ interface Footprint {
 /** Rewinds the operations on a copy of `rows`, so that each is seen in the tree that it found and the one that it left. */
 function footprintsOf(operations: Operation[], rows: TrackedRow[]): Footprint[] {
   const tree = new Map<string, Placed>(rows.map((row) => [row.id, row]));
-  return [...operations].reverse().map(({ id, kind, steps }) => {
+  return [...operations].reverse().map(({ id, steps }) => {
     const addedOrDeleted = rows.filter((row) => row.addedBy === id || row.deletedBy === id);
     const changes = new Set(addedOrDeleted.map((row) => `existence ${row.id}`));
     const reliesOn = new Set<string>();
 
-    function note(row: Placed) {
+    function note(row: Placed, { folderId, name, newShapeId }: Step) {
+      const moved = folderId !== undefined;
       const above = foldersAbove(tree, row);
       [row, ...above].forEach((needed) => reliesOn.add(`existence ${needed.id}`));
-      if (kind === 'move') changes.add(`place ${row.id}`);
-      if (kind === 'rename' || kind === 'edit') changes.add(`content ${row.id}`);
+      if (moved) changes.add(`place ${row.id}`);
+      if (name || newShapeId) changes.add(`content ${row.id}`);
       if (row.kind !== 'folder') return;
       changes.add(`name ${slotOf(row)}`);
       // Where those folders lie decides whether this one nests too deep, or inside itself.
-      if (kind !== 'rename') above.forEach((folder) => reliesOn.add(`place ${folder.id}`));
+      if (moved || !name) above.forEach((folder) => reliesOn.add(`place ${folder.id}`));
     }
 
-    const states = steps.flatMap(({ id: rowId, folderId, name }) => {
-      const after = tree.get(rowId);
+    const states = steps.flatMap((step) => {
+      const { folderId, name } = step;
+      const after = tree.get(step.id);
       if (!after) return [];
       const before = {
         ...after,
         name: name ?? after.name,
         folderId: folderId === undefined ? after.folderId : folderId,
       };
-      return { after, before };
+      return { step, after, before };
     });
-    states.forEach(({ after }) => note(after));
+    states.forEach(({ after, step }) => note(after, step));
     states.forEach(({ before }) => tree.set(before.id, before));
-    states.forEach(({ before }) => note(before));
+    states.forEach(({ before, step }) => note(before, step));
     return { id, changes, reliesOn };
   });
 }

@@ -8,6 +8,9 @@ export const MAX_LEVELS = 20;
 const DEPTH_RULE = `nest at most ${MAX_LEVELS} levels deep`;
 export const TOO_DEEP = `Folders ${DEPTH_RULE}.`;
 
+/** Holds the versions of records that are not filed, outside every client's total. It is known by its name and place. */
+export const OTHER_VERSIONS = { kind: 'folder', name: 'Other versions', folderId: null, hidden: true } as const;
+
 export interface Placed extends NamedNode {
   kind: NodeKind;
   folderId: string | null;
@@ -49,7 +52,8 @@ function nameRegister(folders: Placed[], arrivals: Placed[]) {
   const holdersOf = (row: Placed) => holders.get(slotOf(row)) ?? [];
   const claim = (row: Placed) => void holders.set(slotOf(row), [...holdersOf(row), row.id]);
   const destinations = new Set(arrivals.map((row) => row.folderId));
-  folders.filter((folder) => destinations.has(folder.folderId)).forEach(claim);
+  const arriving = new Set(arrivals.map((row) => row.id));
+  folders.filter(({ id, folderId }) => destinations.has(folderId) && !arriving.has(id)).forEach(claim);
   return { claim, rivalOf: (row: Placed) => holdersOf(row).find((id) => id !== row.id) };
 }
 

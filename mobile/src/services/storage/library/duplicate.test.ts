@@ -5,6 +5,7 @@ import { eraseAccountRecords } from './accountRecords';
 import { duplicateNodes } from './duplicate';
 import { readTreeRows } from './lists';
 import { readMeasurement } from './measurements';
+import { setFolderHidden } from './nodes';
 
 const ANA = 'ana@farm.test';
 afterEach(() => eraseAccountRecords(ANA));
@@ -53,4 +54,11 @@ test("an account cannot duplicate another's rows", async () => {
   const before = await dumpTables();
   await duplicateNodes('ben@farm.test', [id]);
   expect(await dumpTables()).toEqual(before);
+});
+
+test('the copy of a hidden folder is hidden', async () => {
+  const ids = await addTree(ANA, { '2026/': { Plot: {} } });
+  await setFolderHidden(ANA, ids[2026], true);
+  await duplicateNodes(ANA, [ids[2026]]);
+  expect((await rows()).map(({ hidden }) => hidden)).toEqual([true, true]);
 });

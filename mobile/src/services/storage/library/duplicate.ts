@@ -38,7 +38,7 @@ export function duplicateNodes(account: string, ids: string[]): Promise<void> {
 
     const originals = await sql.all<NewNode>(
       `WITH RECURSIVE ${SUBTREE}
-       SELECT ${PLACED}, ifnull(notes, '') AS notes, created_at AS createdAt,
+       SELECT ${PLACED}, ifnull(notes, '') AS notes, created_at AS createdAt, hidden,
          iif(n.is_item, area_m2, 0) AS areaM2, iif(n.is_item, length_m, 0) AS lengthM
        FROM subtree CROSS JOIN nodes n ON n.rowid = row LEFT JOIN measurements m ON m.id = n.id WHERE kind <> 'geopdf'`,
       [account, JSON.stringify(idsOf(rows))],

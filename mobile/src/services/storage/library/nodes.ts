@@ -29,9 +29,10 @@ export const nameColumns = (name: string): string[] => [name, identityKey(name),
 
 /**
  * Adds rows in two statements, at a cost that follows their number alone. Each goes into a live folder or into one
- * of `nodes`. The caller keeps to the depth limit, and gives folders side by side different names.
+ * of `nodes`. The caller keeps to the depth limit, and gives folders side by side different names. With a
+ * `stagingId` they are only staged: see changes.ts.
  */
-export async function insertNodes(sql: Sql, account: string, nodes: NewNode[]): Promise<void> {
+export async function insertNodes(sql: Sql, account: string, nodes: NewNode[], stagingId?: number): Promise<void> {
   const now = new Date().toISOString();
   const rows = nodes.map((node) => {
     const { id, folderId, kind, notes = '', areaM2 = 0, lengthM = 0, createdAt = now, updatedAt = createdAt } = node;
@@ -39,13 +40,13 @@ export async function insertNodes(sql: Sql, account: string, nodes: NewNode[]): 
     return [id, folderId, kind, ...texts, areaM2, lengthM, !!node.open, !!node.hidden, createdAt, updatedAt];
   });
   await sql.run(
-    `INSERT INTO nodes (account, item_count, id, parent_id, kind, name, name_key, sort_key, search_key, notes_key,
+    `INSERT INTO nodes (account, deleted_by, deleted_at, item_count, id, parent_id, kind, name, name_key, sort_key, search_key, notes_key,
        area_m2, length_m, open, hidden, created_at, updated_at)
-     SELECT ?, value ->> 2 <> 'folder', ${Array.from({ length: 14 }, (_, index) => `value ->> ${index}`).join(', ')}
+     SELECT ?, ?, ?, value ->> 2 <> 'folder', ${Array.from({ length: 14 }, (_, index) => `value ->> ${index}`).join(', ')}
      FROM json_each(?)`,
-    [account, JSON.stringify(rows)],
+    [account, stagingId ?? null, stagingId ? now : null, JSON.stringify(rows)],
   );
-  await countIn(sql, idsOf(nodes));
+  if (!stagingId) await countIn(sql, idsOf(nodes));
 }
 
 /** Adds a row to its folder or, if that is gone, to the nearest one left. Returns the path to where it went. */

@@ -12,6 +12,7 @@ const stepsSchema: z.ZodType<Step[]> = z.array(
     name: z.string().optional(),
     newShapeId: z.string().optional(),
     updatedAt: z.string().optional(),
+    standsIn: z.boolean().optional(),
   }),
 );
 
@@ -70,7 +71,7 @@ function readTrackedRows(sql: Sql, account: string, operations: Operation[]): Pr
 /** The operations, oldest first. Each comes with the later ones that its Undo takes back too, newest first. */
 export async function readHistory(sql: Sql, account: string): Promise<(Operation & { later: Operation[] })[]> {
   const rows = await sql.all<Omit<Operation, 'steps' | 'ended'> & { steps: string; ended: number }>(
-    'SELECT id, kind, summary, steps, ended FROM operations WHERE account = ? ORDER BY id',
+    "SELECT id, kind, summary, steps, ended FROM operations WHERE account = ? AND kind <> 'staging' ORDER BY id",
     [account],
   );
   const operations = rows.map((row) => ({

@@ -23,6 +23,16 @@ export async function readLocalRows(sql: Sql, account: string): Promise<LocalRow
   });
 }
 
+/** All the ids that backups know these rows by. */
+export async function readOrigins(sql: Sql, rowIds: string[]): Promise<string[]> {
+  const rows = await sql.all<{ id: string }>(
+    `SELECT DISTINCT known.value AS id FROM json_each(?) chosen LEFT JOIN origins o ON o.id = chosen.value
+     CROSS JOIN json_each(ifnull(o.ids, json_array(chosen.value))) known`,
+    [JSON.stringify(rowIds)],
+  );
+  return rows.map(({ id }) => id);
+}
+
 export async function writeOrigins(sql: Sql, rows: Pick<LocalRow, 'id' | 'ids' | 'updatedAt'>[]): Promise<void> {
   await sql.run('INSERT OR REPLACE INTO origins SELECT value ->> 0, value -> 1, value ->> 2 FROM json_each(?)', [
     JSON.stringify(rows.map(({ id, ids, updatedAt }) => [id, ids, updatedAt])),

@@ -1,47 +1,18 @@
 // What an Undo does to the tree. The later operations that it depends on have been undone already, so only work that
 // has no Undo can stand in its way. What the user should be told about that is returned.
-import { endOf, planReturn, type Placed } from '@/domain/library/folderTree';
-import { formatRows } from '@/domain/library/wording';
-import type { Operation } from '@/types/library';
+import { randomUUID } from 'expo-crypto';
+import { endOf, OTHER_VERSIONS, planReturn, type Placed } from '@/domain/library/folderTree';
+import { identityKey } from '@/domain/library/keys';
+import { formatRows, quoted } from '@/domain/library/wording';
+import type { Operation, Step } from '@/types/library';
 import type { Sql } from '../database';
-import { nameColumns } from './nodes';
+import { insertNodes } from './nodes';
+import { lift, setDown } from './refile';
+import { undoEdit } from './shapeEdits';
 import { countIn, countOut } from './totals';
-import { idsOf, parentsOf, PLACED, readFoldersAround, readOutermost, readPaths } from './tree';
+import { idsOf, parentsOf, PLACED, readFoldersAround, readPaths } from './tree';
 
-/** Gives deleted, moved or renamed rows their places and names back. */
-export async function returnRows(sql: Sql, account: string, operation: Operation): Promise<string[]> {
-  const steps = new Map(operation.steps.map((step) => [step.id, step]));
-  const rows = await sql.all<Placed>(
-    `SELECT ${PLACED} FROM json_each(?1) CROSS JOIN nodes n ON n.id = value AND ifnull(n.deleted_by, ?2) = ?2`,
-    [JSON.stringify([...steps.keys()]), operation.id],
-  );
-
-  const wanted = rows.map((row) => ({ ...row, ...steps.get(row.id) }));
-  const pathTo = await readPaths(sql, account, parentsOf(wanted));
-  const returning = wanted.map((row) => {
-    const folderId = endOf(pathTo(row.folderId));
-    return { ...row, folderId, homeGone: folderId !== row.folderId };
-  });
-  // An item that goes straight home cannot nest too deep or find its name taken.
-  const doubtful = returning.filter((row) => row.kind === 'folder' || row.homeGone);
-  const { placed, remarks } = planReturn(await readFoldersAround(sql, account, doubtful), returning);
-
-  const changed = placed.flatMap(({ id, folderId, name }, index) =>
-    folderId === rows[index]?.folderId && name === rows[index]?.name
-      ? []
-      : [[id, folderId, steps.get(id)?.updatedAt, ...nameColumns(name)]],
-  );
-  if (operation.kind !== 'delete') await countOut(sql, idsOf(rows));
-  await sql.run(
-    `UPDATE nodes SET (parent_id, updated_at, name, name_key, sort_key, search_key) =
-       (value ->> 1, ifnull(value ->> 2, updated_at), value ->> 3, value ->> 4, value ->> 5, value ->> 6)
-     FROM json_each(?) WHERE nodes.id = value ->> 0`,
-    [JSON.stringify(changed)],
-  );
-  await sql.run('UPDATE nodes SET deleted_at = NULL, deleted_by = NULL WHERE deleted_by = ?', [operation.id]);
-  await countIn(sql, idsOf(rows));
-  return remarks;
-}
+type Touched = Placed & { deleted: number };
 
 /** Removes for good the rows that an operation deleted. Their shapes go by cascade. Returns their number. */
 export async function purgeRows(sql: Sql, operationId: number): Promise<number> {
@@ -52,25 +23,93 @@ export async function purgeRows(sql: Sql, operationId: number): Promise<number> 
   return (await sql.run('DELETE FROM nodes WHERE deleted_by = ?', [operationId])).changes;
 }
 
-/** Removes duplicated or imported rows, but no folder that has come to hold other work. */
-export async function removeAdded(sql: Sql, account: string, { id, steps }: Operation): Promise<string[]> {
+/** Removes the rows that an operation added, but no folder that holds other work which is not `leaving`. */
+async function removeAdded(sql: Sql, operationId: number, leaving: Placed[]): Promise<Set<string>> {
   const removed = await sql.all<{ id: string }>(
     `WITH RECURSIVE added AS (SELECT id FROM nodes WHERE added_by = ?1),
        holders (id) AS (
-         SELECT added.id FROM added CROSS JOIN nodes n ON n.parent_id = added.id WHERE n.id NOT IN added
+         SELECT added.id FROM added CROSS JOIN nodes n ON n.parent_id = added.id
+         WHERE n.id NOT IN added AND n.id NOT IN (SELECT value FROM json_each(?2))
          UNION
          SELECT parent_id FROM holders CROSS JOIN nodes USING (id) WHERE parent_id IS NOT NULL
        )
      SELECT id FROM added WHERE id NOT IN holders`,
-    [id],
+    [operationId, JSON.stringify(idsOf(leaving))],
   );
-  await countOut(sql, idsOf(removed));
-  await sql.run('UPDATE nodes SET deleted_at = ?, deleted_by = ? WHERE id IN (SELECT value FROM json_each(?))', [
-    new Date().toISOString(),
-    id,
-    JSON.stringify(idsOf(removed)),
+  const ids = idsOf(removed);
+  if (ids.length === 0) return new Set();
+  await countOut(sql, ids);
+  const chosen = 'nodes WHERE id IN (SELECT value FROM json_each(?))';
+  await sql.run(`INSERT INTO purged_folders SELECT id, account, parent_id FROM ${chosen} AND NOT is_item`, [
+    JSON.stringify(ids),
   ]);
-  await purgeRows(sql, id);
-  const kept = await readOutermost(sql, account, idsOf(steps));
-  return kept.length > 0 ? [`Kept ${formatRows(kept)}, because of what you saved or noted there since.`] : [];
+  await sql.run(`DELETE FROM ${chosen}`, [JSON.stringify(ids)]);
+  return new Set(ids);
+}
+
+/** Gives rows the places and names of their steps or, where those are not to be had, the nearest. */
+async function putBack(sql: Sql, account: string, rows: Touched[], steps: Map<string, Step>): Promise<string[]> {
+  const wanted = rows.map((row) => ({ ...row, ...steps.get(row.id) }));
+  const pathTo = await readPaths(sql, account, parentsOf(wanted));
+  const returning = wanted.map((row) => {
+    const folderId = endOf(pathTo(row.folderId));
+    return { ...row, folderId, homeGone: folderId !== row.folderId };
+  });
+  // An item that goes straight home cannot nest too deep or find its name taken.
+  const doubtful = returning.filter((row) => row.kind === 'folder' || row.homeGone);
+  const { placed, remarks } = planReturn(await readFoldersAround(sql, account, doubtful), returning);
+  const isAsDeleted = ({ folderId, name }: Placed, row: Touched) =>
+    row.deleted && folderId === row.folderId && name === row.name;
+  await setDown(
+    sql,
+    placed.filter((row, index) => !isAsDeleted(row, rows[index]!)),
+  );
+  return remarks;
+}
+
+async function moveToOtherVersions(sql: Sql, account: string, rows: Placed[]): Promise<void> {
+  const existing = await sql.first<{ id: string }>(
+    'SELECT id FROM nodes WHERE account = ? AND parent_id IS NULL AND is_item = 0 AND name_key = ? AND deleted_at IS NULL',
+    [account, identityKey(OTHER_VERSIONS.name)],
+  );
+  const folderId = existing?.id ?? randomUUID();
+  if (!existing) await insertNodes(sql, account, [{ ...OTHER_VERSIONS, id: folderId }]);
+  await lift(sql, rows);
+  await setDown(
+    sql,
+    rows.map((row) => ({ ...row, folderId })),
+  );
+  await countIn(sql, idsOf(rows));
+}
+
+/** Takes back all that an operation added, deleted, moved, renamed and reshaped. The caller ends the operation. */
+export async function takeBack(sql: Sql, account: string, operation: Operation): Promise<string[]> {
+  if (operation.kind === 'discard')
+    throw new Error('A discard is undone by the draft store, which holds the open draft.');
+  for (const step of operation.steps) if (step.newShapeId) await undoEdit(sql, account, operation.id, step);
+
+  const steps = new Map(operation.steps.flatMap((step) => (step.newShapeId ? [] : [[step.id, step] as const])));
+  const rows = await sql.all<Touched>(
+    `SELECT ${PLACED}, deleted_by IS NOT NULL AS deleted
+     FROM json_each(?1) CROSS JOIN nodes n ON n.id = value AND ifnull(n.deleted_by, ?2) = ?2`,
+    [JSON.stringify([...steps.keys()]), operation.id],
+  );
+  const wasRefiled = ({ id }: Placed) => steps.get(id)!.folderId !== undefined || steps.get(id)!.name !== undefined;
+  const refiled = rows.filter(wasRefiled);
+  const returning = rows.filter((row) => row.deleted || wasRefiled(row));
+
+  await lift(sql, refiled);
+  const removedIds = await removeAdded(sql, operation.id, refiled);
+  const remarks = await putBack(sql, account, returning, steps);
+  await sql.run('UPDATE nodes SET deleted_at = NULL, deleted_by = NULL WHERE deleted_by = ?', [operation.id]);
+  await countIn(sql, idsOf(returning));
+
+  const kept = rows.filter((row) => !row.deleted && !wasRefiled(row) && !removedIds.has(row.id));
+  if (kept.length > 0) remarks.push(`Kept ${formatRows(kept)}, because of what you saved or noted there since.`);
+  const twins = kept.filter(({ id }) => steps.get(id)!.standsIn);
+  if (twins.length > 0) {
+    await moveToOtherVersions(sql, account, twins);
+    remarks.push(`${formatRows(twins)} went to ${quoted(OTHER_VERSIONS.name)}, so that no ground is counted twice.`);
+  }
+  return remarks;
 }

@@ -2,8 +2,7 @@ import type { Operation, UndoOffer } from '@/types/library';
 import { createSignal } from '@/utils/signal';
 import { write, writeWithReserve, type Sql } from '../database';
 import { readHistory } from './offers';
-import { undoEdit } from './shapeEdits';
-import { purgeRows, removeAdded, returnRows } from './takeBack';
+import { purgeRows, takeBack } from './takeBack';
 
 /** Fires once rows are gone for good, so that their files can be freed. */
 export const purged = createSignal();
@@ -13,21 +12,6 @@ export async function readUndoOffers(sql: Sql, account: string): Promise<UndoOff
   return (await readHistory(sql, account))
     .filter(({ ended }) => !ended)
     .map(({ id, kind, summary, later }) => ({ id, kind, summary, alsoUndoes: later.map((other) => other.summary) }));
-}
-
-/** Returns what the user should be told about rows that could not return as they were. */
-async function takeBack(sql: Sql, account: string, operation: Operation): Promise<string[]> {
-  switch (operation.kind) {
-    case 'add':
-      return removeAdded(sql, account, operation);
-    case 'edit':
-      await undoEdit(sql, account, operation.id, operation.steps[0]!);
-      return [];
-    case 'discard':
-      throw new Error('A discard is undone through the draft store, which holds the open draft.');
-    default:
-      return returnRows(sql, account, operation);
-  }
 }
 
 /** `operations` are newest first. */
@@ -63,7 +47,7 @@ export async function undoOperation(account: string, operationId: number): Promi
     remarks.push(...(await takeAllBack(sql, account, operations)));
     return operations;
   });
-  if (takenBack.some(({ kind }) => kind === 'add')) purged.emit();
+  if (takenBack.some(({ kind }) => kind === 'add' || kind === 'change')) purged.emit();
   return remarks;
 }
 
