@@ -64,7 +64,7 @@ async function select(gestures) {
   for (const { target, hold } of listed.length > 0 ? gestures : []) {
     const row = pick(listed, target);
     if (hold && last) {
-      ids = new Set([...ids, ...app.rangeOf(listed, last.id, row)]);
+      ids = new Set([...ids, ...app.rangeOf(listed, last.id, row, [])]);
       const [top, bottom] = [listed.indexOf(last), listed.indexOf(row)].sort((a, b) => a - b);
       const covered = idsOf([...listed.slice(top, bottom), ...tree.within([listed[bottom].id])]);
       const endsInside = idsOf(tree.above(listed[bottom]));
