@@ -30,5 +30,8 @@ export const useScreenCovered = (): boolean => covers.useTotal() > 0;
 /** The bars that the snackbars stay above, in pixels. */
 export const { useShare: useClaimBottomBar, useTotal: useBottomBarsHeight } = createTally();
 
+/** The buttons and panels at the right, which the snackbars stay to the left of. */
+export const { useShare: useClaimSideBar, useTotal: useSideBarsWidth } = createTally();
+
 /** The snackbars themselves, so that a list can scroll its last row clear of them. */
 export const { useShare: useClaimSnackbarSpace, useTotal: useSnackbarsHeight } = createTally();

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/shared/IconButton';
@@ -5,6 +6,7 @@ import { useDraft } from '@/contexts/DraftContext';
 import { useMapTool, useToolShape } from '@/contexts/MapToolContext';
 import { canUndo, isCutting, openRing, pointCountOf } from '@/domain/draft/sketch';
 import { useToolAttempt } from '@/hooks/map/useToolAttempt';
+import { useClaimSideBar } from '@/hooks/useScreenSpace';
 import { space, touchTarget } from '@/theme';
 import { useSettledViewport } from '../Surface/ViewportContext';
 
@@ -74,6 +76,7 @@ export function Rail({ onRecentre, children }: { onRecentre(): void; children: R
     width: Math.ceil(buttons.length / rows) * STEP_PX - space.s,
     height: Math.min(buttons.length, rows) * STEP_PX,
   };
+  useClaimSideBar(useIsFocused() ? size.width : 0);
   return (
     <View style={styles.top}>
       {children}
