@@ -151,8 +151,8 @@ test('each other file that cannot be imported has its own words', async ({ phone
   const named = (buffer: Buffer) => ({ name: 'Map.pdf', buffer });
   const files = [
     [huge, 'This file is larger than 200 MB'],
-    [named(Buffer.from('<html>404</html>')), 'This file is not a GeoPDF, a KML, a KMZ or a backup'],
-    [named(Buffer.alloc(0)), 'This file is not a GeoPDF, a KML, a KMZ or a backup'],
+    [named(Buffer.from('<html>404</html>')), 'This file is not a GeoPDF, KML, KMZ, zipped shapefile'],
+    [named(Buffer.alloc(0)), 'This file is not a GeoPDF, KML, KMZ, zipped shapefile'],
     [named(BLUE_MAP.subarray(0, 600)), 'This PDF is damaged or incomplete'],
     [named(buildPdf({ entries: `/LGIDict ${lgiDict({ projection, placing: '' })}` })), 'its datum, “XYZ”'],
   ] as const;

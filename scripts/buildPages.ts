@@ -1,14 +1,17 @@
-// Bundles each mobile/pages/NAME/main.ts into one self-contained mobile/generated/NAME.html, for <EmbeddedPage>.
+// Bundles each mobile/pages/NAME/main.ts into one self-contained mobile/generated/NAME.html, for <EmbeddedPage>,
+// and packs the catalogue of coordinate systems beside them.
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { dirname, join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { deflateSync } from 'node:zlib';
 import { build, type Plugin } from 'esbuild';
 import { PAGE_BROKEN } from '@/types/embeddedPage';
 
 const SCRIPT = fileURLToPath(import.meta.url);
 const MOBILE = join(dirname(SCRIPT), '..', 'mobile');
+const GENERATED = join(MOBILE, 'generated');
 
 /** The two kinds of import that mobile/pages/inlined.d.ts declares. */
 const inlined: Plugin = {
@@ -36,22 +39,27 @@ const inlined: Plugin = {
   },
 };
 
-/** Esri's lists of coordinate systems are 15 MB, of which domain/georeference/catalogue.ts reads a third. */
-const trimmedCatalogue: Plugin = {
-  name: 'trimmed catalogue',
+const CATALOGUE_LISTS = { pe_list_geogcs: 'GeographicCoordinateSystems', pe_list_projcs: 'ProjectedCoordinateSystems' };
+/** What domain/georeference/catalogue.ts reads. */
+const CATALOGUE_FIELDS = ['wkid', 'latestWkid', 'description', 'deprecated', 'wkt'];
+
+/** Esri's lists of coordinate systems are 15 MB. The app and the pages take modules of 0.4 MB that unpack themselves. */
+async function packCatalogue(): Promise<void> {
+  for (const [name, list] of Object.entries(CATALOGUE_LISTS)) {
+    const entries = createRequire(SCRIPT)(`@esri/proj-codes/${name}.json`);
+    const packed = deflateSync(JSON.stringify(entries, [list, ...CATALOGUE_FIELDS]), { level: 9 }).toString('base64');
+    const bytes = `require('@exodus/bytes/base64.js').fromBase64('${packed}')`;
+    const text = `require('@exodus/bytes/utf8.js').utf8toString(require('pako').inflate(${bytes}))`;
+    await generate(`${name}.js`, `module.exports = JSON.parse(${text});\n`);
+  }
+}
+
+/** mobile/metro.config.js does the same for the app. */
+const packedCatalogue: Plugin = {
+  name: 'packed catalogue',
   setup(bundler) {
-    const kept = [
-      'GeographicCoordinateSystems',
-      'ProjectedCoordinateSystems',
-      'wkid',
-      'latestWkid',
-      'description',
-      'deprecated',
-      'wkt',
-    ];
-    bundler.onLoad({ filter: /pe_list_\w+\.json$/ }, async ({ path }) => ({
-      loader: 'json',
-      contents: JSON.stringify(JSON.parse(await readFile(path, 'utf8')), kept),
+    bundler.onResolve({ filter: /^@esri\/proj-codes\// }, ({ path }) => ({
+      path: join(GENERATED, `${basename(path, '.json')}.js`),
     }));
   },
 };
@@ -67,7 +75,7 @@ async function bundle(entry: string): Promise<{ js: string; css: string }> {
     target: ['safari16.4', 'chrome110'],
     tsconfig: join(MOBILE, 'tsconfig.json'),
     loader: { '.png': 'dataurl' },
-    plugins: [inlined, trimmedCatalogue],
+    plugins: [inlined, packedCatalogue],
     logLevel: 'error',
   });
   const text = (extension: string) => outputFiles.find((file) => file.path.endsWith(extension))?.text ?? '';
@@ -98,15 +106,19 @@ const html = (name: string, { js, css }: { js: string; css: string }) => `<!doct
 <body><script>${ALARM}</script><script>${js.replaceAll('<!--', '\\x3C!--')}</script></body>
 </html>`;
 
+/** Renamed into place, so that a test or a bundler running alongside never reads half a file. */
+async function generate(name: string, content: string): Promise<void> {
+  const path = join(GENERATED, name);
+  await writeFile(`${path}.${process.pid}`, content);
+  await rename(`${path}.${process.pid}`, path);
+}
+
 export async function buildPages(): Promise<void> {
-  await mkdir(join(MOBILE, 'generated'), { recursive: true });
+  await mkdir(GENERATED, { recursive: true });
+  await packCatalogue();
   for (const name of await readdir(join(MOBILE, 'pages'))) {
     const entry = join(MOBILE, 'pages', name, 'main.ts');
-    if (!existsSync(entry)) continue;
-    // Renamed into place, so that a test or a bundler running alongside never reads half a page.
-    const page = join(MOBILE, 'generated', `${name}.html`);
-    await writeFile(`${page}.${process.pid}`, html(name, await bundle(entry)));
-    await rename(`${page}.${process.pid}`, page);
+    if (existsSync(entry)) await generate(`${name}.html`, html(name, await bundle(entry)));
   }
 }
 

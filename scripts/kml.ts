@@ -1,10 +1,11 @@
-// Reads KML and KMZ files as Import does: npm run -s kml -- FILE
+// Reads files of boundaries as Import does: npm run -s kml -- FILE
 // It needs --conditions=import, since Node takes the app's code for CommonJS and the zip library has no such build.
 import { openAsBlob } from 'node:fs';
 import { foldersTo } from '@/domain/boundaries/labels';
 import type { BoundaryRefusal } from '@/domain/boundaries/refusals';
 import { summaryLines } from '@/domain/boundaries/summary';
 import { surveyBoundaries } from '@/domain/boundaries/survey';
+import { boundsOf } from '@/domain/geodesy/bounds';
 import { blobSource } from '@/utils/blobSource';
 import { answerEach } from './answerEach';
 
@@ -12,9 +13,11 @@ async function measurementsIn(file: string) {
   const { measureAll } = await surveyBoundaries(blobSource(await openAsBlob(file)));
   const measurements: object[] = [];
   const totals = await measureAll((shapes) => {
-    for (const { folder, name, notes, kind, measured } of shapes) {
+    for (const { folder, name, notes, kind, parts, measured } of shapes) {
       const { areaM2, lengthM } = measured.figures;
-      measurements.push({ folders: foldersTo(folder), name, notes, kind, areaM2, lengthM });
+      const { south, west, north, east } = boundsOf(parts.flatMap(({ outline }) => outline));
+      const bounds = [south, west, north, east];
+      measurements.push({ folders: foldersTo(folder), name, notes, kind, areaM2, lengthM, bounds });
     }
   });
   const skipped = totals.pins + totals.tooFewPoints + totals.noGround + totals.worldSized;

@@ -1,11 +1,9 @@
-import { NOTES_KEY } from '@/domain/kml/text';
 import { cleanName, cleanNotes, fitName, fitNotes, nameProblem } from '@/domain/library/names';
+import type { MeasurementKind } from '@/types/measurement';
+import { sortAttributes } from './attributes';
 import type { FileFolder } from './feature';
 import { plainText } from './plainText';
 import type { FileShape } from './read';
-
-/** The likelier first: "name" before "field_name", and that before "farm_name". */
-const NAME_KEYS = [/^(name|nome|nombre)$/i, /field.?name/i, /name|nome|nombre/i];
 
 /** More than any name or notes that fit. What follows it is not worth cleaning. */
 const TEXT_READ = 5000;
@@ -23,28 +21,47 @@ export const isShortened = (text: string): boolean => {
   return fitName(whole) !== whole;
 };
 
-function givenName({ name, attributes }: FileShape): string {
-  if (nameIn(name)) return name;
-  const candidates = NAME_KEYS.flatMap((pattern) => [...attributes].filter(([key]) => pattern.test(key)));
-  return candidates.find(([, value]) => nameIn(value))?.[1] ?? '';
-}
-
-/** A name and notes that the Library accepts, and whether either had to be cut to fit. */
+/** A name and notes that the Library accepts. */
 export interface Labels {
   name: string;
   notes: string;
+  /** Whether the name or the description had to be cut to fit. */
   shortened: boolean;
+  attributesCut: boolean;
 }
 
-export function labelsOf(shape: FileShape): Labels {
-  const given = givenName(shape);
-  const described = shape.attributes.get(NOTES_KEY) ?? plainText(shape.description.slice(0, HTML_READ));
-  const wholeNotes = cleanNotes(described.trim().slice(0, TEXT_READ));
-  const notes = fitNotes(wholeNotes);
+/** A longer line goes last, so that it crowds out no short one. */
+const SHORT_LINE = 100;
+
+/** "key: value" lines, but none that the description already has, as Google's My Maps and ArcGIS write it. */
+function linesOf(attributes: [string, string][], description: string): string[] {
+  const said = new Set(description.replaceAll(': ', ' ').split('\n'));
+  const lines = attributes
+    .map(([key, value]) => `${key}: ${value.trim().slice(0, TEXT_READ)}`)
+    .filter((line) => !description || !said.has(line.replaceAll(': ', ' ')));
+  return [...lines.filter(({ length }) => length <= SHORT_LINE), ...lines.filter(({ length }) => length > SHORT_LINE)];
+}
+
+const readNotes = (text: string) => cleanNotes(text.trim().slice(0, TEXT_READ));
+
+/** `nameKeys` are the attributes that may name a shape with no name of its own, the best first. */
+export function labelsOf(shape: FileShape, kind: MeasurementKind, nameKeys: string[]): Labels {
+  const { exportedNotes, description = '', others } = sortAttributes(shape.attributes);
+  const values = new Map(others);
+  const given = [shape.name, ...nameKeys.map((key) => values.get(key))].find((text) => text && nameIn(text)) ?? '';
+  const name = nameIn(given);
+
+  const described = readNotes(exportedNotes ?? plainText((shape.description || description).slice(0, HTML_READ)));
+  const besidesName = others.filter(([key, value]) => value.trim() !== name || !nameKeys.includes(key));
+  const whole = readNotes([described, ...linesOf(besidesName, described)].join('\n'));
+  const notes = fitNotes(whole);
+  const attributesCut = notes !== whole && whole !== described;
   return {
-    name: nameIn(given) || `${shape.kind === 'area' ? 'Area' : 'Distance'} ${shape.number}`,
-    notes,
-    shortened: isShortened(given) || notes !== wholeNotes,
+    name: name || `${kind === 'area' ? 'Area' : 'Distance'} ${shape.number}`,
+    // Half of a figure must not pass for the whole.
+    notes: attributesCut ? `${[...notes].slice(0, -1).join('')}…` : notes,
+    shortened: isShortened(given) || !notes.startsWith(described),
+    attributesCut,
   };
 }
 

@@ -1,67 +1,66 @@
-import { DamagedZip } from '@/domain/zip';
-import type { ByteSource } from '@/types/files';
-import type { MeasurementKind } from '@/types/measurement';
-import type { Part } from '@/types/shape';
-import { checkSize, documentsIn, readText, totalBytes } from './documents';
-import { visitDocuments, type Placemark } from './placemarks';
-import { damaged, MAX_SHAPES, noShapes, tooManyShapes } from './refusals';
-import { createXmlReader } from './xml';
+import { sumOf } from '@/utils/sumOf';
+import type { Feature, FileFolder, Geometry, Listener } from './feature';
+import { fileNameOf, type Layer } from './layers';
+import { BoundaryRefusal, MAX_SHAPES, tooManyShapes, unknownFormat } from './refusals';
 
-export interface FileShape extends Pick<Placemark, 'folder' | 'name' | 'description' | 'attributes'> {
+export interface FileShape extends Feature {
   /** Its place among the file's shapes, from 1. */
   number: number;
-  kind: MeasurementKind;
-  parts: Part[];
+  layer: Layer;
+  folder: FileFolder | null;
+  geometry: () => Geometry;
 }
 
-/** Counts of what gave no measurement. */
+/** What gave no shape. */
 export interface LeftOut {
   pins: number;
-  /** Placemarks with no geometry, or one of too few points. */
+  /** Features with no geometry, or one of too few points. */
   tooFewPoints: number;
-  /** Lines that share a Placemark with an area. */
-  linesInAreas: number;
   pictures: number;
+  /** To files that the zip does not hold. */
+  links: number;
+  /** Their paths in the zip. */
+  otherFiles: string[];
 }
 
 /** Takes the shapes that one piece of the file completes, and that piece's share of the file. */
 export type OnShapes<Shape = FileShape> = (shapes: Shape[], share: number) => void | Promise<void>;
 
-async function readShapes(source: ByteSource, onShapes: OnShapes): Promise<LeftOut> {
-  const documents = await documentsIn(source);
-  checkSize(documents);
-  const leftOut = { pins: 0, tooFewPoints: 0, linesInAreas: 0, pictures: 0 };
+/**
+ * Streams the layers' shapes, holding only a few at a time. It can throw a `BoundaryRefusal` up to the last byte, so
+ * nothing that it gave may be kept until it resolves.
+ */
+export async function readLayers(layers: Layer[], onShapes: OnShapes): Promise<LeftOut> {
+  const leftOut: LeftOut = { pins: 0, tooFewPoints: 0, pictures: 0, links: 0, otherFiles: [] };
+  const sizeBytes = sumOf(layers, (layer) => layer.sizeBytes);
+  const fileNames = new Set(layers.map(({ path }) => fileNameOf(path)));
   const shapes: FileShape[] = [];
   let number = 0;
 
-  function take({ polygons, lines, hasPin, ...labels }: Placemark) {
-    if (polygons.length > 0) {
-      leftOut.linesInAreas += lines.length;
-      shapes.push({ ...labels, number: ++number, kind: 'area', parts: polygons });
-    } else if (lines.length > 0) {
-      const parts = lines.map((outline) => ({ outline, cutouts: [] }));
-      shapes.push({ ...labels, number: ++number, kind: 'distance', parts });
-    } else leftOut[hasPin ? 'pins' : 'tooFewPoints']++;
-    if (number > MAX_SHAPES) throw tooManyShapes();
+  function listenerTo(layer: Layer): Listener {
+    const own = layer.folderName ? { index: 0, name: layer.folderName, hidden: false, parent: null } : null;
+    return {
+      onFeature(feature) {
+        const { geometry, folder = own } = feature;
+        if (geometry) shapes.push({ ...feature, geometry, folder, layer, number: ++number });
+        else leftOut[feature.isPin ? 'pins' : 'tooFewPoints']++;
+        if (number > MAX_SHAPES) throw tooManyShapes();
+      },
+      onPicture: () => void leftOut.pictures++,
+      onLink(address) {
+        if (address.includes('://') || !fileNames.has(fileNameOf(address))) leftOut.links++;
+      },
+      onPiece: async (share) => onShapes(shapes.splice(0), (share * layer.sizeBytes) / sizeBytes),
+    };
   }
 
-  const visitor = visitDocuments(take, () => leftOut.pictures++);
-  const sizeBytes = totalBytes(documents);
-  for (const document of documents) {
-    const xml = createXmlReader(visitor);
-    await readText(document, async (text, byteCount) => {
-      xml.write(text);
-      await onShapes(shapes.splice(0), byteCount / sizeBytes);
+  for (const layer of layers) {
+    await layer.read(listenerTo(layer)).catch((error) => {
+      // A zip's .json may be a machine's settings.
+      if (!(error instanceof BoundaryRefusal && error.reason === 'not_kml')) throw error;
+      leftOut.otherFiles.push(layer.path);
     });
-    xml.end();
   }
-  if (number === 0) throw noShapes();
+  if (leftOut.otherFiles.length === layers.length) throw unknownFormat();
   return leftOut;
 }
-
-/**
- * Streams the shapes of a KML or KMZ, holding only a few at a time. It can throw a `BoundaryRefusal` up to the last byte,
- * so nothing that it gave may be kept until it resolves.
- */
-export const readBoundaries = (source: ByteSource, onShapes: OnShapes): Promise<LeftOut> =>
-  readShapes(source, onShapes).catch((error) => Promise.reject(error instanceof DamagedZip ? damaged() : error));

@@ -1,8 +1,8 @@
 import { formatNumber } from '@/domain/units';
 import { Refusal } from '@/utils/refusal';
 
-const MAX_KML_MB = 100;
-export const MAX_KML_BYTES = MAX_KML_MB * 2 ** 20;
+const MAX_FILE_MB = 100;
+export const MAX_FILE_BYTES = MAX_FILE_MB * 2 ** 20;
 export const MAX_SHAPES = 50_000;
 export const MAX_SHAPE_POINTS = 100_000;
 const MAX_TEXT_MB = 16;
@@ -21,7 +21,14 @@ export class BoundaryRefusal extends Refusal {
   }
 }
 
-export const notKml = () => new BoundaryRefusal('not_kml', 'This file is not a GeoPDF, a KML, a KMZ or a backup');
+export const unknownFormat = () =>
+  new BoundaryRefusal('not_kml', 'This file is not a GeoPDF, KML, KMZ, zipped shapefile, GeoJSON, GPX or backup');
+
+export const loneShapefilePart = () =>
+  new BoundaryRefusal(
+    'not_kml',
+    'This is only part of a shapefile. Zip the .shp, .shx, .dbf and .prj files of the same name together, and import the zip.',
+  );
 
 export const damaged = () =>
   new BoundaryRefusal('damaged', 'This file is damaged or incomplete. Get a new copy and try again.');
@@ -38,10 +45,20 @@ export const badCoordinates = (tuple: string) =>
     `The coordinates “${tuple.slice(0, 60)}” are not a longitude and a latitude. Export the file again in degrees (WGS84), with decimal points.`,
   );
 
+/** `missing` is what would have named the grid. */
+export const unnamedGrid = (missing: string) =>
+  new BoundaryRefusal(
+    'bad_coordinates',
+    `The coordinates are not degrees, and there is no ${missing} to say which grid they are in. Ask for the file with it, or in degrees (WGS84).`,
+  );
+
+export const cannotPlace = (cause: string) =>
+  new BoundaryRefusal('bad_coordinates', `This file cannot be placed: ${cause}. Ask for it in degrees (WGS84).`);
+
 export const tooManyBytes = () =>
   new BoundaryRefusal(
     'too_large',
-    `A KML can be at most ${MAX_KML_MB} MB unzipped. Split this file and import each piece.`,
+    `A file of boundaries can be at most ${MAX_FILE_MB} MB unzipped. Split this file and import each piece.`,
   );
 
 export const tooManyShapes = () =>

@@ -1,39 +1,72 @@
 import { isWorldSized, measure, type Measured } from '@/domain/geodesy/measure';
+import { DamagedZip } from '@/domain/zip';
 import type { ByteSource } from '@/types/files';
-import { labelsOf, type Labels } from './labels';
+import type { MeasurementKind } from '@/types/measurement';
+import type { Part } from '@/types/shape';
 import type { FileFolder } from './feature';
-import { readBoundaries, type FileShape, type OnShapes } from './read';
-import { noShapes } from './refusals';
-import { addToTotals, emptyTotals } from './summary';
+import { labelsOf, type Labels } from './labels';
+import { layersIn } from './layers';
+import { createNamer } from './naming';
+import { readLayers, type FileShape, type OnShapes } from './read';
+import { damaged, noShapes, tooTangled } from './refusals';
+import { addToTotals, emptyTotals, type Totals } from './summary';
+import { isTangled } from './tangle';
 
-export type MeasuredShape = Pick<FileShape, 'folder' | 'kind' | 'parts'> & Labels & { measured: Measured };
+export interface MeasuredShape extends Labels {
+  folder: FileFolder | null;
+  kind: MeasurementKind;
+  parts: Part[];
+  measured: Measured;
+}
 
-/**
- * Reads a file through without measuring, so that a bad one is refused quickly and every folder has its name.
- * `measureAll` then reads it again, and hands over its measured shapes a few at a time.
- */
-export async function surveyBoundaries(source: ByteSource, onPiece?: (share: number) => Promise<void>) {
-  const folders = new Map<number, FileFolder>();
+/** `null`, and counted in `totals`, if it gives no measurement. */
+function measureShape(shape: FileShape, totals: Totals) {
+  const { polygons, lines } = shape.geometry();
+  const kind: MeasurementKind = polygons.length > 0 ? 'area' : 'distance';
+  const parts = kind === 'area' ? polygons : lines.map((outline) => ({ outline, cutouts: [] }));
+  if (kind === 'area') totals.linesInAreas += lines.length;
+  if (isTangled(polygons)) throw tooTangled();
+  const measured = parts.length > 0 ? measure(kind, parts) : null;
+  if (!measured) totals.tooFewPoints++;
+  else if (isWorldSized(parts, measured.figures)) totals.worldSized++;
+  else if (measured.figures.areaM2 === 0) totals.noGround++;
+  else return { kind, parts, measured };
+  return null;
+}
+
+const isHidden = (folder: FileFolder | null): boolean => !!folder && (folder.hidden || isHidden(folder.parent));
+
+async function survey(source: ByteSource, onPiece?: (share: number) => Promise<void>) {
+  const { layers, otherFiles } = await layersIn(source);
+  const learnt = new Map(
+    layers.map((layer) => [layer, { folders: new Map<number, FileFolder>(), namer: createNamer() }]),
+  );
   let shapeCount = 0;
-  const leftOut = await readBoundaries(source, (shapes, share) => {
-    for (const { folder } of shapes) if (folder) folders.set(folder.index, folder);
+  const leftOut = await readLayers(layers, (shapes, share) => {
+    for (const { layer, folder, attributes } of shapes) {
+      const { folders, namer } = learnt.get(layer)!;
+      if (folder) folders.set(folder.index, folder);
+      namer.see(attributes);
+    }
     shapeCount += shapes.length;
     return onPiece?.(share);
   });
+  if (shapeCount === 0) throw noShapes();
 
-  async function measureAll(onShapes: OnShapes<MeasuredShape>) {
-    const totals = { ...emptyTotals(), ...leftOut };
-    await readBoundaries(source, (shapes, share) => {
+  async function measureAll(onShapes: OnShapes<MeasuredShape>): Promise<Totals> {
+    const totals = { ...emptyTotals(), ...leftOut, otherFiles: [...otherFiles, ...leftOut.otherFiles] };
+    await readLayers(layers, (shapes, share) => {
       const kept: MeasuredShape[] = [];
       for (const shape of shapes) {
-        const { kind, parts } = shape;
-        const measured = measure(kind, parts);
+        const found = measureShape(shape, totals);
+        if (!found) continue;
+        const { folders, namer } = learnt.get(shape.layer)!;
         const folder = shape.folder && folders.get(shape.folder.index)!;
-        if (isWorldSized(parts, measured.figures)) totals.worldSized++;
-        else if (measured.figures.areaM2 === 0) totals.noGround++;
-        else kept.push({ folder, kind, parts, measured, ...labelsOf(shape) });
+        const labels = labelsOf(shape, found.kind, namer.ranked());
+        kept.push({ folder, ...found, ...labels });
+        addToTotals(totals, labels, found.measured.figures);
+        if (shape.hidden || isHidden(folder)) totals.hidden++;
       }
-      for (const shape of kept) addToTotals(totals, shape, shape.measured.figures);
       return onShapes(kept, share);
     });
     if (totals.areas + totals.distances === 0) throw noShapes();
@@ -42,3 +75,11 @@ export async function surveyBoundaries(source: ByteSource, onPiece?: (share: num
 
   return { shapeCount, measureAll };
 }
+
+/**
+ * Reads a KML, KMZ, zipped shapefile, GeoJSON or GPX through without measuring, so that a bad one is refused quickly,
+ * every folder has its name, and the attribute that names the shapes is known. `measureAll` then reads it again, and
+ * hands over its measured shapes a few at a time. Either can throw a `BoundaryRefusal`.
+ */
+export const surveyBoundaries: typeof survey = (source, onPiece) =>
+  survey(source, onPiece).catch((error) => Promise.reject(error instanceof DamagedZip ? damaged() : error));

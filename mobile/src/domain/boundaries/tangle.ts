@@ -1,6 +1,7 @@
 import { ringsOf } from '@/domain/geodesy/parts';
 import type { LatLon } from '@/types/geometry';
 import type { Part } from '@/types/shape';
+import { sumOf } from '@/utils/sumOf';
 
 /** A field has about 2. Crossings, and so the time to measure, grow with the square of it. */
 const MAX_EDGES_ACROSS = 1000;
@@ -21,8 +22,8 @@ function edgesAcross(rings: LatLon[][], axis: keyof LatLon): number {
 }
 
 /** True of thousands of points joined in the wrong order, which would keep a phone measuring for hours. */
-export function isTangled(polygons: Part[], pointCount: number): boolean {
-  if (pointCount <= MAX_EDGES_ACROSS) return false;
+export function isTangled(polygons: Part[]): boolean {
   const rings = ringsOf('area', polygons);
+  if (sumOf(rings, ({ length }) => length) <= MAX_EDGES_ACROSS) return false;
   return edgesAcross(rings, 'lon') > MAX_EDGES_ACROSS && edgesAcross(rings, 'lat') > MAX_EDGES_ACROSS;
 }

@@ -1,37 +1,48 @@
 import { decodeXML } from 'entities';
 import { Tokenizer } from 'htmlparser2';
-import { damaged, MAX_TEXT_LENGTH, notKml, tooMuchText } from './refusals';
+import { damaged, MAX_TEXT_LENGTH, unknownFormat, tooMuchText } from './refusals';
+
+export interface TextReader {
+  write(text: string): void;
+  end(): void;
+}
+
+/** The only ones that are read. Their entities are not decoded. */
+export type XmlAttributes = Record<'name' | 'href' | 'lat' | 'lon', string>;
+
+const noAttributes = (): XmlAttributes => ({ name: '', href: '', lat: '', lon: '' });
+const NO_ATTRIBUTES = noAttributes();
 
 /** Elements are known by their local name in lower case, whatever their prefix or namespace. */
 export interface XmlVisitor {
   /** Returns true to be given the element's content as text, markup and all, when it closes. */
-  open(element: string, parent: string | undefined, nameAttribute: string): boolean;
+  open(element: string, parent: string | undefined, attributes: XmlAttributes): boolean;
   close(element: string, parent: string | undefined, text: string): void;
 }
 
-/** Programs that write a fragment leave out `kml`. */
-const ROOTS = ['kml', 'document', 'folder', 'placemark'];
 /** Only a file that never closes its tags goes deeper, and it would fill the memory. */
 const MAX_DEPTH = 10_000;
 
 const ignore = () => {};
 
 /**
- * Reads KML's XML a piece at a time. Tags must pair up, except inside text, where people type HTML without escaping
+ * Reads XML a piece at a time, for the visitor that its root element calls for.
+ * Tags must pair up, except inside text, where people type HTML without escaping
  * it. Only XML's own five entities and numbered characters are decoded. It pairs the library's tokens itself, since
  * the library's parser mends a damaged file without saying so.
  */
-export function createXmlReader(visitor: XmlVisitor): { write(text: string): void; end(): void } {
+export function createXmlReader(visitorOf: (root: string) => XmlVisitor): TextReader {
   /** The file from `unreadAt` on. The tokens before `readTo` are done with. */
   let unread = '';
   let unreadAt = 0;
   let readTo = 0;
 
   const path: string[] = [];
-  let started = false;
+  let visitor: XmlVisitor | undefined;
+  let root = '';
   let tag = '';
-  let inName = false;
-  let nameAttribute = '';
+  let attribute = '';
+  let attributes = NO_ATTRIBUTES;
   /** Above 0 inside the element whose text is wanted: how many elements of its name are open. */
   let textDepth = 0;
   /** Its entities are not decoded yet. */
@@ -56,18 +67,19 @@ export function createXmlReader(visitor: XmlVisitor): { write(text: string): voi
     const parent = path[path.length - 1];
     if (textDepth > 0) {
       if (tag === parent) textDepth++;
-      return keep(`<${tag}>`);
+      return keep(attributes.href ? `<${tag} href="${attributes.href}">` : `<${tag}>`);
     }
-    if (path.length === 0 && !ROOTS.includes(tag)) throw started ? damaged() : notKml();
-    started = true;
-    if (visitor.open(tag, parent, nameAttribute)) textDepth = 1;
+    visitor ??= visitorOf((root = tag));
+    if (path.length === 0 && tag !== root) throw damaged();
+    if (visitor.open(tag, parent, attributes)) textDepth = 1;
     if (path.push(tag) > MAX_DEPTH) throw damaged();
   }
 
   function close(element: string) {
     const pairs = element === path[path.length - 1];
     if (textDepth > 0 && (!pairs || --textDepth > 0)) return keep(`</${element}>`);
-    if (!pairs) throw started ? damaged() : notKml();
+    if (!visitor) throw unknownFormat();
+    if (!pairs) throw damaged();
     path.pop();
     visitor.close(element, path[path.length - 1], text && decodeXML(text));
     text = '';
@@ -79,13 +91,15 @@ export function createXmlReader(visitor: XmlVisitor): { write(text: string): voi
     {
       onopentagname(start, end) {
         tag = elementAt(start, end);
-        nameAttribute = '';
+        attributes = NO_ATTRIBUTES;
       },
       onattribname(start, end) {
-        inName = token(start, end) === 'name';
+        attribute = token(start, end);
       },
       onattribdata(start, end) {
-        if (inName) nameAttribute += token(start, end);
+        if (!Object.hasOwn(attributes, attribute)) return;
+        if (attributes === NO_ATTRIBUTES) attributes = noAttributes();
+        attributes[attribute as keyof XmlAttributes] += token(start, end);
       },
       onopentagend: open,
       onselfclosingtag() {
@@ -120,7 +134,7 @@ export function createXmlReader(visitor: XmlVisitor): { write(text: string): voi
       tokenizer.write(piece);
     },
     end() {
-      if (!started) throw notKml();
+      if (!visitor) throw unknownFormat();
       if (path.length > 0) throw damaged();
     },
   };

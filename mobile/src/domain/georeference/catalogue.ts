@@ -1,6 +1,4 @@
 // EPSG's and Esri's coordinate systems, as Esri publishes them.
-import geographicList from '@esri/proj-codes/pe_list_geogcs.json';
-import projectedList from '@esri/proj-codes/pe_list_projcs.json';
 
 /** scripts/buildPages.ts keeps only these fields. */
 interface Entry {
@@ -11,19 +9,20 @@ interface Entry {
   wkt: string;
 }
 
-const geographic: Entry[] = geographicList.GeographicCoordinateSystems;
-const projected: Entry[] = projectedList.ProjectedCoordinateSystems;
+// The app holds each list compressed (see scripts/buildPages.ts), and `require` unpacks it when it is first needed.
+const geographic = (): Entry[] => require('@esri/proj-codes/pe_list_geogcs.json').GeographicCoordinateSystems;
+const projected = (): Entry[] => require('@esri/proj-codes/pe_list_projcs.json').ProjectedCoordinateSystems;
 
 export function wktOfCode(code: number): string | undefined {
   // The code that Web Mercator had before EPSG took it in.
   if (code === 900913) return wktOfCode(3857);
   const hasCode = (entry: Entry) => entry.wkid === code || entry.latestWkid === code;
-  return (projected.find(hasCode) ?? geographic.find(hasCode))?.wkt;
+  return (geographic().find(hasCode) ?? projected().find(hasCode))?.wkt;
 }
 
 export function wktOfStatePlane(year: 1927 | 1983, fipsZone: number): string | undefined {
   const name = new RegExp(`^PROJCS\\["NAD_${year}_StatePlane_\\w+_FIPS_0*${Math.round(fipsZone)}"`);
-  return projected.find((entry) => name.test(entry.wkt))?.wkt;
+  return projected().find((entry) => name.test(entry.wkt))?.wkt;
 }
 
 const wordsOf = (name: string) =>
@@ -50,7 +49,7 @@ const initials = (name: string) =>
     .join('');
 
 function codesOfSpelling(wanted: string, semiMajorM: number): number[] {
-  const named = geographic.filter(({ description, wkt }) => {
+  const named = geographic().filter(({ description, wkt }) => {
     const [, system = '', , datum = '', , , ellipsoid = ''] = wkt.split('"');
     const sameEllipsoid = Math.abs(Number(ellipsoid.split(',')[1]) - semiMajorM) < 1;
     return sameEllipsoid && [description, system, datum].some((known) => spelling(known) === wanted);
@@ -81,7 +80,7 @@ export function wktsOfName(name: string): string[] {
     const plain = description.replace(UNIT_SUFFIX, '');
     return [plain, system, `${base} ${plain}`].some((known) => spelling(known) === wanted);
   }
-  return projected
+  return projected()
     .filter((entry) => entry.latestWkid < FIRST_CODE_PAST_EPSG && entry.deprecated === 'no' && isNamed(entry))
     .map((entry) => entry.wkt);
 }

@@ -26,9 +26,13 @@ export class PdfRefusal extends Refusal {
   readonly reason: keyof typeof MESSAGES;
   /** The words for one page of a file whose other pages are imported. */
   readonly ofPage: string;
+  /** In quotation marks. */
+  readonly subject: string;
 
   constructor(reason: keyof typeof MESSAGES, subject = 'unnamed') {
-    super(MESSAGES[reason](`“${subject.slice(0, 80)}”`));
+    const quoted = `“${subject.slice(0, 80)}”`;
+    super(MESSAGES[reason](quoted));
+    this.subject = quoted;
     this.reason = reason;
     this.ofPage = OF_PAGE[reason] ?? this.message;
   }

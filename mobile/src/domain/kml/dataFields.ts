@@ -21,6 +21,8 @@ const FIELDS: Field[] = [
   },
 ];
 
+export const EXPORTED_FIELDS = FIELDS.map(({ name }) => name);
+
 const declared = FIELDS.map(({ name, type }) => `<SimpleField name="${name}" type="${type}"/>`);
 
 /** Without their types, a GIS reads the figures as text and cannot sum them. */

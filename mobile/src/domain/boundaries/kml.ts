@@ -1,29 +1,21 @@
+import { decodeXML } from 'entities';
 import type { Point } from '@/types/measurement';
-import type { Part } from '@/types/shape';
-import { asLine, asRing, readCoordinates, readTrackPoint } from './coordinates';
-import type { FileFolder } from './feature';
-import { MAX_SHAPE_POINTS, tooManyPoints, tooTangled } from './refusals';
-import { isTangled } from './tangle';
+import { readCoordinates, readTrackPoint } from './kmlCoordinates';
+import type { Feature, FileFolder, Geometry, Listener } from './feature';
+import { asLine, asRing } from './points';
+import { MAX_SHAPE_POINTS, tooManyPoints } from './refusals';
 import type { XmlVisitor } from './xml';
-
-export interface Placemark {
-  folder: FileFolder | null;
-  name: string;
-  description: string;
-  /** Its `ExtendedData`. */
-  attributes: Map<string, string>;
-  polygons: Part[];
-  lines: Point[][];
-  hasPin: boolean;
-}
 
 /** Far more than the Library holds. Deeper folders count as the one around them. */
 const MAX_FOLDER_DEPTH = 64;
 
 const isContainer = (element?: string) => element === 'folder' || element === 'document';
 
+const isOff = (visibility: string) => /^\s*(0|false)\s*$/.test(visibility);
+
 /** Fills `placemark` from the elements inside it. Rings and lines of too few points are left out. */
-function visitPlacemark(placemark: Placemark): XmlVisitor {
+function visitPlacemark(placemark: Feature): XmlVisitor {
+  const geometry: Geometry = { polygons: [], lines: [] };
   let key = '';
   let pointCount = 0;
   // Of the geometry that is open.
@@ -48,19 +40,19 @@ function visitPlacemark(placemark: Placemark): XmlVisitor {
 
   function endLine() {
     keep(asLine(points), outer);
-    placemark.lines.push(...outer);
+    geometry.lines.push(...outer);
     endGeometry();
   }
 
   return {
-    open(element, parent, nameAttribute) {
+    open(element, parent, attributes) {
       switch (element) {
         case 'point':
-          placemark.hasPin = true;
+          placemark.isPin = true;
           return false;
         case 'data':
         case 'simpledata':
-          key = nameAttribute;
+          key = decodeXML(attributes.name);
           return element === 'simpledata';
         case 'coordinates':
           return parent === 'linearring' || parent === 'linestring';
@@ -73,6 +65,9 @@ function visitPlacemark(placemark: Placemark): XmlVisitor {
         case 'name':
         case 'description':
           if (parent === 'placemark') placemark[element] = text;
+          break;
+        case 'visibility':
+          placemark.hidden = isOff(text);
           break;
         case 'value':
         case 'simpledata':
@@ -101,14 +96,14 @@ function visitPlacemark(placemark: Placemark): XmlVisitor {
           // KML allows one outer ring. Where there are more, a hole may lie in any, so each stores them all.
           pointCount += outer.length > 1 ? (outer.length - 1) * inner.flat().length : 0;
           if (pointCount > MAX_SHAPE_POINTS) throw tooManyPoints();
-          for (const outline of outer) placemark.polygons.push({ outline, cutouts: inner });
+          for (const outline of outer) geometry.polygons.push({ outline, cutouts: inner });
           endGeometry();
           break;
         case 'point':
           endGeometry();
           break;
         case 'placemark':
-          if (isTangled(placemark.polygons, pointCount)) throw tooTangled();
+          if (geometry.polygons.length + geometry.lines.length > 0) placemark.geometry = () => geometry;
       }
     },
   };
@@ -117,45 +112,39 @@ function visitPlacemark(placemark: Placemark): XmlVisitor {
 /** Free text, in which markup need not pair up. */
 const PROSE = new Set(['name', 'description', 'snippet', 'text']);
 
-/** Calls `onPlacemark` as each one ends, and `onPicture` for each GroundOverlay. */
-export function visitDocuments(onPlacemark: (placemark: Placemark) => void, onPicture: () => void): XmlVisitor {
+export function visitKml({ onFeature, onPicture, onLink }: Listener): XmlVisitor {
   /** For each container that is open, the folder that its contents go in. */
   const folders: (FileFolder | null)[] = [];
   let folderCount = 0;
-  let inside: { placemark: Placemark; visitor: XmlVisitor } | null = null;
+  let inside: { placemark: Feature; visitor: XmlVisitor } | null = null;
 
   return {
-    open(element, parent, nameAttribute) {
-      if (PROSE.has(element)) return true;
-      if (inside) return inside.visitor.open(element, parent, nameAttribute);
+    open(element, parent, attributes) {
+      if (PROSE.has(element) || element === 'visibility') return true;
+      if (inside) return inside.visitor.open(element, parent, attributes);
       const folder = folders.at(-1) ?? null;
       if (element === 'placemark') {
-        const placemark = {
-          folder,
-          name: '',
-          description: '',
-          attributes: new Map(),
-          polygons: [],
-          lines: [],
-          hasPin: false,
-        };
+        const placemark = { folder, attributes: new Map(), isPin: false, geometry: null };
         inside = { placemark, visitor: visitPlacemark(placemark) };
       } else if (isContainer(element)) {
         const isFolder = folders.length === 0 ? element === 'folder' : folders.length < MAX_FOLDER_DEPTH;
-        folders.push(isFolder ? { index: folderCount++, name: '', parent: folder } : folder);
+        folders.push(isFolder ? { index: folderCount++, name: '', hidden: false, parent: folder } : folder);
       } else if (element === 'groundoverlay') onPicture();
-      return false;
+      return element === 'href' && (parent === 'link' || parent === 'url');
     },
     close(element, parent, text) {
       if (inside) {
         inside.visitor.close(element, parent, text);
         if (element !== 'placemark') return;
-        onPlacemark(inside.placemark);
+        onFeature(inside.placemark);
         inside = null;
       } else if (isContainer(element)) folders.pop();
-      else if (element === 'name' && isContainer(parent)) {
+      else if (element === 'href' && text) onLink(text.trim());
+      else if (isContainer(parent)) {
         const folder = folders.at(-1);
-        if (folder && folder !== folders.at(-2)) folder.name = text;
+        if (!folder || folder === folders.at(-2)) return;
+        if (element === 'name') folder.name = text;
+        else if (element === 'visibility') folder.hidden = isOff(text);
       }
     },
   };
