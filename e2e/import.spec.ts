@@ -20,7 +20,9 @@ test("a client's KMZ comes in under any name, with nothing fetched, and leads to
     `<![CDATA[<img src="${phone.url}/linked.png">Soy]]>`,
   );
   await pick(phone, 'Silva.pdf', zipOf({ 'doc.kml': file }));
-  await expect(outcome(phone)).toHaveText('2 areas, 5.91 ha; 1 distance, 250.0 m; 2 pins left out');
+  await expect(outcome(phone)).toHaveText(
+    '2 areas, 5.91 ha; 1 distance, 250.0 m; 2 pins, 1 link to other files left out',
+  );
   await expectAccessible(phone.page);
   await phone.press('Show on map');
   await expect(mapView(phone)).toBeVisible();

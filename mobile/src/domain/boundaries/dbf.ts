@@ -49,7 +49,8 @@ function sampleOf(rows: Uint8Array): Uint8Array {
 }
 
 /** Without trailing zeros and round-off. A number that is unknown is written as stars. */
-const decimalOf = (text: string) => (Number.isFinite(Number(text || NaN)) ? String(Number(Number(text).toPrecision(15))) : '');
+const decimalOf = (text: string) =>
+  Number.isFinite(Number(text || NaN)) ? String(Number(Number(text).toPrecision(15))) : '';
 
 /** By the column's type. Other types are binary, or point into a memo file. */
 const READINGS: Record<string, (text: string) => string> = {

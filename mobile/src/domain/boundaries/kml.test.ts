@@ -153,7 +153,7 @@ test('an entity that the file declares stays as it is written', async () => {
 test.each([
   ['an empty file', '', 'not_kml'],
   ['a web page', '<!DOCTYPE html><html></html>', 'not_kml'],
-  ['a zip of other files', zipOf({ 'a.shp': 'shape' }), 'not_kml'],
+  ['a zip of other files', zipOf({ 'a.txt': 'text' }), 'not_kml'],
   ['pins alone', kml(placemark('Well', PIN)), 'no_shapes'],
   ['grid metres', kml(placemark('A', line('510000,8032000 510400,8032000'))), 'bad_coordinates'],
   ['decimal commas', kml(placemark('A', line('-50,8,-17,8 -50,7,-17,7'))), 'bad_coordinates'],
