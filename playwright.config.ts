@@ -3,6 +3,8 @@ import { defineConfig } from '@playwright/test';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  // A test spends much of its time waiting, as a person would, so half the cores would leave the rest idle.
+  workers: '100%',
   forbidOnly: !!process.env.CI,
   // A test that passes only on its second try is listed as flaky.
   retries: process.env.CI ? 1 : 0,
