@@ -9,6 +9,11 @@ export interface TileId {
 
 export const keyOf = ({ z, x, y }: TileId): string => `${z}/${x}/${y}`;
 
+export function tileOf(key: string): TileId {
+  const [z = NaN, x = NaN, y = NaN] = key.split('/').map(Number);
+  return { z, x, y };
+}
+
 export const TILE_LAYERS = ['terrain', 'base'] as const;
 export type TileLayer = (typeof TILE_LAYERS)[number];
 

@@ -2,6 +2,7 @@
 import {
   AndroidConfig,
   withAndroidManifest,
+  withAppDelegate,
   withDangerousMod,
   withInfoPlist,
   XML,
@@ -10,7 +11,7 @@ import {
 
 type Rule = { domain: string; path: string; requireFlags?: string };
 
-/** Android takes only what is listed, so the token and the caches stay behind. */
+/** Android takes only what is listed, so the token, the caches and kept tiles stay behind. */
 const RECORDS: Rule[] = [
   { domain: 'file', path: 'SQLite/field-mapping.db' },
   // The latest changes are still in the database's log.
@@ -51,8 +52,28 @@ const withRuleFiles: ConfigPlugin = (base) =>
     },
   ]);
 
+const LAUNCH_END = 'return super.application(application, didFinishLaunchingWithOptions: launchOptions)';
+
+/** iOS takes a folder out of its backup only by a mark on it, and expo-file-system has no call that sets one. */
+const MARK_KEPT_TILES = `var keptTiles = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+      .appendingPathComponent("kept-tiles", isDirectory: true)
+    var notBackedUp = URLResourceValues()
+    notBackedUp.isExcludedFromBackup = true
+    try? FileManager.default.createDirectory(at: keptTiles, withIntermediateDirectories: true)
+    try? keptTiles.setResourceValues(notBackedUp)
+
+    `;
+
+const withoutKeptTiles: ConfigPlugin = (base) =>
+  withAppDelegate(base, (config) => {
+    const unmarked = config.modResults.contents.replace(MARK_KEPT_TILES, '');
+    if (!unmarked.includes(LAUNCH_END)) throw new Error('AppDelegate.swift has changed: update withSystemBackup.ts');
+    config.modResults.contents = unmarked.replace(LAUNCH_END, MARK_KEPT_TILES + LAUNCH_END);
+    return config;
+  });
+
 const withSystemBackup: ConfigPlugin = (base) => {
-  const android = withAndroidManifest(withRuleFiles(base), (config) => {
+  const android = withAndroidManifest(withRuleFiles(withoutKeptTiles(base)), (config) => {
     Object.assign(AndroidConfig.Manifest.getMainApplicationOrThrow(config.modResults).$, {
       'android:dataExtractionRules': '@xml/data_extraction_rules',
       'android:fullBackupContent': '@xml/backup_rules',

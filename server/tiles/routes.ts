@@ -1,5 +1,12 @@
 import { MAX_ZOOM, TILE_PX } from '@field-mapping/contract/mercator';
-import { MAX_PACK_TILES, packParts, type Extent, type TileInfo, type TileLayer } from '@field-mapping/contract/tiles';
+import {
+  MAX_PACK_TILES,
+  packParts,
+  tileOf,
+  type Extent,
+  type TileInfo,
+  type TileLayer,
+} from '@field-mapping/contract/tiles';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
 import { crc32 } from 'node:zlib';
 import { z } from 'zod';
@@ -60,8 +67,7 @@ const packQuerySchema = z.object({
 const noSuchTile = () => new HttpError(404, 'No such tile');
 
 function parseTile(key: string, maxZoom: number): TileId {
-  const match = /^(\d+)\/(\d+)\/(\d+)(?:\.png)?$/.exec(key);
-  const [z = NaN, x = NaN, y = NaN] = match?.slice(1).map(Number) ?? [];
+  const { z, x, y } = tileOf(/^(\d+\/\d+\/\d+)(?:\.png)?$/.exec(key)?.[1] ?? '');
   if (!(z <= maxZoom && x < 2 ** z && y < 2 ** z)) throw noSuchTile();
   return { z, x, y };
 }

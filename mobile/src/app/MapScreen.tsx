@@ -5,6 +5,7 @@ import { Toolbar } from '@/components/map/Header/Toolbar';
 import { HomeMap } from '@/components/map/HomeMap';
 import { MapAimProvider } from '@/contexts/MapAimContext';
 import { MapToolProvider, useMapTool } from '@/contexts/MapToolContext';
+import { useKeeping } from '@/hooks/map/useKeptAreas';
 import { colors } from '@/theme';
 
 function FooterPlace({ sideways }: { sideways: boolean }) {
@@ -20,6 +21,7 @@ function FooterPlace({ sideways }: { sideways: boolean }) {
 export function MapScreen() {
   const { width, height } = useWindowDimensions();
   const sideways = height < 480 && width > 500;
+  useKeeping();
   return (
     <MapToolProvider>
       <MapAimProvider>

@@ -1,3 +1,4 @@
+import type { TileId } from '@field-mapping/contract/tiles';
 import type { Ref } from 'react';
 import type { Bounds, LatLon } from './geometry';
 import type { SavedOutline } from './library';
@@ -47,6 +48,11 @@ export interface TileOverlay {
   source: string | ((z: number, x: number, y: number) => Promise<Blob | undefined>);
 }
 
+export interface TileFile {
+  tile: TileId;
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
 export interface BaseTiles {
   /** An XYZ template on our backend. */
   url: string;
@@ -54,6 +60,8 @@ export interface BaseTiles {
   revision: string;
   /** Where a phone's map keeps the tiles that it has shown. */
   cacheFolder?: string;
+  /** The picture that a phone's map repeats where it has no tile. */
+  gridFile?: string;
 }
 
 export interface MapHandle {

@@ -8,6 +8,7 @@ import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
 import { colors, space } from '@/theme';
 import type { LibraryRow, NodeKind } from '@/types/library';
+import { nameLines } from '@/domain/georeference/pages';
 import { describeRow } from './describeRow';
 import { RowCaptions } from './RowCaptions';
 
@@ -62,7 +63,7 @@ function Row({ row, ticked, isHit, isTarget, onGesture }: Props) {
       >
         <Icon name={selecting ? TICKS[`${ticked}`] : icon} color="onDark" />
         <View style={styles.words}>
-          <Text testID="name" bold color="onDark" numberOfLines={2}>
+          <Text testID="name" bold color="onDark" numberOfLines={nameLines(row.name)}>
             {row.name}
           </Text>
           <Text size="detail" color="onDarkMuted">

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useImperativeHandle, useMemo, useState, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useBaseTiles } from '@/hooks/map/useBaseTiles';
+import { useOverKeptImagery } from '@/hooks/map/useKeptAreas';
 import { useMapCamera, type CameraOptions, type MapControl } from '@/hooks/map/useMapCamera';
 import { colors } from '@/theme';
 import type { LatLon } from '@/types/geometry';
@@ -46,13 +47,13 @@ function SizedMap({
   size,
   base,
   shapes,
-  overlays = NONE,
   movable = false,
   placing = false,
   onTap = ignore,
   ...props
 }: Props & { size: Size; base: BaseTiles }) {
   const { live, settled, control, canvas } = useMapCamera(size, props);
+  const overlays = useOverKeptImagery(props.overlays ?? NONE);
   // Android's map restores stale children when it returns to the window, so it is mounted only while it shows.
   const focused = useIsFocused();
   useImperativeHandle(ref, () => control, [control]);

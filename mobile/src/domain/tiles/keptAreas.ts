@@ -5,6 +5,7 @@ import { MIN_ZOOM } from '@/domain/map/viewport';
 import { formatNumber } from '@/domain/units';
 import type { Bounds } from '@/types/geometry';
 import { Refusal } from '@/utils/refusal';
+import { sumOf } from '@/utils/sumOf';
 import { clipBounds, tileCount } from './pyramid';
 
 export const MAX_AREA_BYTES = 2e9;
@@ -56,6 +57,27 @@ export const keptSets = (areas: KeptArea[], layer: TileLayer): TileSet[] =>
     .sort((a, b) => ((a.keptAt ?? '') < (b.keptAt ?? '') ? 1 : -1))
     .flatMap(({ kept }) => kept.filter((set) => set.layer === layer));
 
+/** A map layer for each source of kept imagery, from the bottom up. Its id changes when it needs drawing anew. */
+export function keptLayers(areas: KeptArea[]) {
+  const whole = keptSets(areas, 'base');
+  const sets = [...whole, ...areas.flatMap(({ coming }) => coming.filter(({ layer }) => layer === 'base'))];
+  return [...new Set(sets.map(folderOf))].reverse().map((folder) => {
+    const own = sets.filter((set) => folderOf(set) === folder);
+    const edges = (side: keyof Bounds) => own.map(({ bounds }) => bounds[side]);
+    return {
+      id: own.map((set) => (whole.includes(set) ? set.id : `${set.id} so far`)).join(),
+      folder,
+      maxZoom: own[0]!.maxZoom,
+      bounds: {
+        north: Math.max(...edges('north')),
+        south: Math.min(...edges('south')),
+        east: Math.max(...edges('east')),
+        west: Math.min(...edges('west')),
+      },
+    };
+  });
+}
+
 /** Puts `areas` in the list's place, and notes the sets that are lost by that. */
 export function withAreas(list: KeptList, areas: KeptArea[]): KeptList {
   const held = new Set(setsOf(areas).map(({ id }) => id));
@@ -70,14 +92,20 @@ export function completed(area: KeptArea, keptAt: string): KeptArea {
 
 export const diskBytes = (fileBytes: number): number => Math.ceil(fileBytes / DISK_BLOCK_BYTES) * DISK_BLOCK_BYTES;
 
-const total = (sets: TileSet[], valueOf: (set: TileSet) => number) => sets.reduce((sum, set) => sum + valueOf(set), 0);
+export const expectedBytes = (sets: TileSet[]): number => sumOf(sets, (set) => tileCount(set) * set.tileBytes);
 
-export const expectedBytes = (sets: TileSet[]): number => total(sets, (set) => tileCount(set) * set.tileBytes);
-
-export const storedBytes = (sets: TileSet[]): number => total(sets, (set) => set.storedBytes);
+export const storedBytes = (sets: TileSet[]): number => sumOf(sets, (set) => set.storedBytes);
 
 export const percentStored = (sets: TileSet[]): number =>
-  Math.floor((100 * total(sets, (set) => set.storedCount)) / total(sets, tileCount));
+  Math.floor((100 * sumOf(sets, (set) => set.storedCount)) / sumOf(sets, tileCount));
+
+const NOUNS = { base: 'imagery', terrain: 'terrain' };
+
+export const formatLayers = (sets: TileSet[]): string =>
+  sets
+    .map(({ layer }) => NOUNS[layer])
+    .sort()
+    .join(' and ');
 
 /** In the decimal units that a phone's settings use. */
 export function formatBytes(bytes: number): string {
@@ -104,7 +132,7 @@ export function offerFor({ base, terrain }: TileInfo, view: Bounds): { sets: Off
   // Zoomed out, the backend draws the world around its imagery, and that helps to find the area.
   const imagery = base.imagery ? { ...base, ...base.extent, minZoom: MIN_ZOOM } : null;
   const outcomes = TILE_LAYERS.map((layer): OfferedSet | string => {
-    const [source, noun] = layer === 'base' ? [imagery, 'imagery'] : [terrain, 'terrain'];
+    const [source, noun] = [layer === 'base' ? imagery : terrain, NOUNS[layer]];
     if (!source) return `Your server has no ${noun}.`;
     const { keepable, revision, attribution, minZoom, maxZoom } = source;
     if (!keepable || maxZoom === undefined) return `Your server does not allow its ${noun} to be kept.`;

@@ -2,6 +2,7 @@
 import { lonNear, worldX, worldY } from '@field-mapping/contract/mercator';
 import type { Extent, TileId } from '@field-mapping/contract/tiles';
 import type { Bounds, LatLon } from '@/types/geometry';
+import { sumOf } from '@/utils/sumOf';
 
 const cellOf = (world: number, z: number) => Math.floor(world * 2 ** z);
 const rowOf = (lat: number, z: number) => Math.max(0, Math.min(2 ** z - 1, cellOf(worldY(lat), z)));
@@ -22,8 +23,7 @@ function levelOf({ north, south, east, west }: Bounds, z: number) {
 const levelsOf = ({ bounds, minZoom, maxZoom }: Extent) =>
   Array.from({ length: maxZoom - minZoom + 1 }, (_, index) => levelOf(bounds, minZoom + index));
 
-export const tileCount = (extent: Extent): number =>
-  levelsOf(extent).reduce((count, { columns, rows }) => count + columns * rows, 0);
+export const tileCount = (extent: Extent): number => sumOf(levelsOf(extent), ({ columns, rows }) => columns * rows);
 
 /** Up to `count` tiles, starting at number `first`. */
 export function tilesFrom(extent: Extent, first: number, count: number): TileId[] {
@@ -36,6 +36,14 @@ export function tilesFrom(extent: Extent, first: number, count: number): TileId[
     index -= columns * rows;
   }
   return tiles;
+}
+
+/** Up to `count` tiles from all over the pyramid. Steps by the golden ratio keep them off any one column. */
+export function spreadTiles(extent: Extent, count: number): TileId[] {
+  const all = tileCount(extent);
+  if (all <= count) return tilesFrom(extent, 0, all);
+  const shares = Array.from({ length: count }, (_, index) => ((index + 1) * 0.618034) % 1);
+  return shares.flatMap((share) => tilesFrom(extent, Math.floor(share * all), 1));
 }
 
 export function holdsTile({ bounds, minZoom, maxZoom }: Extent, { z, x, y }: TileId): boolean {

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useAccount } from '@/contexts/AccountContext';
 import { useLibraryQuery } from '@/hooks/library/useLibraryQuery';
@@ -8,10 +9,14 @@ import type { TileOverlay } from '@/types/map';
 /** The account's GeoPDFs, from the top down. */
 export const useLayers = () => useLibraryQuery(['layers'], readLayers);
 
-/** Switches a GeoPDF on or off, or sets its opacity. */
+/** Switches a GeoPDF on or off, or sets its opacity. The call ends once the layers have been read again. */
 export function useChangeLayer(): (id: string, change: LayerChange) => Promise<void> {
   const account = useAccount();
-  return (id, change) => changeLayer(account, id, change);
+  const client = useQueryClient();
+  return async (id, change) => {
+    await changeLayer(account, id, change);
+    await client.refetchQueries({ queryKey: ['library', account, 'layers'] }, { cancelRefetch: false });
+  };
 }
 
 /** What the map draws, from the bottom up. */

@@ -9,6 +9,7 @@ import { eraseAccountValues } from '@/services/storage/accountValues';
 import { eraseAccountRecords } from '@/services/storage/library/accountRecords';
 import { eraseTerrainTiles } from '@/services/terrain/tiles';
 import { eraseBaseTiles } from '@/services/tiles/baseTileCache';
+import { eraseKeptAreas } from '@/services/tiles/keeping';
 import { createSerial } from '@/utils/serial';
 import { editDeletions, isUnfinished, readDeletions, type DeletionRequest } from './deletionRequests';
 import { readSecret, writeSecret } from './vault';
@@ -34,7 +35,7 @@ async function erase({ id, account }: DeletionRequest): Promise<void> {
   await eraseAccountRecords(account);
   await eraseAccountValues(account);
   emptyOutbox();
-  await Promise.all([eraseBaseTiles(), eraseTerrainTiles()]);
+  await Promise.all([eraseKeptAreas(account), eraseBaseTiles(), eraseTerrainTiles()]);
   await record(id, { erasing: false });
 }
 

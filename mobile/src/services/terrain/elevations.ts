@@ -1,14 +1,17 @@
 import { readHeights } from '@/domain/terrain/heights';
+import { keptSets } from '@/domain/tiles/keptAreas';
+import { holdsPlace } from '@/domain/tiles/pyramid';
+import { readKeptAreas } from '@/services/tiles/keptList';
 import { fetchTileInfo, rememberedTileInfo } from '@/services/tiles/tileInfo';
 import type { LatLon } from '@/types/geometry';
 import type { TerrainReading } from '@/types/terrain';
-import { loadTile } from './tiles';
+import { loadKeptTile, loadTile } from './tiles';
 
 /** After this many failed tiles, the rest come from the device alone, so that a dead connection is not waited on for each. */
 const FAILURES_ALLOWED = 4;
 
-/** Heights above sea level from the terrain tiles. Never rejects. */
-export async function readTerrain(places: LatLon[]): Promise<TerrainReading> {
+/** From the backend's present terrain, or the cache of it. */
+async function readServed(places: LatLon[]): Promise<TerrainReading> {
   const info = await rememberedTileInfo()
     .then((remembered) => remembered ?? fetchTileInfo())
     .catch(() => null);
@@ -25,6 +28,30 @@ export async function readTerrain(places: LatLon[]): Promise<TerrainReading> {
   });
   if (!heightsM.includes(null)) return { heightsM, gapCause: null };
   return { heightsM, gapCause: failed.size > 0 ? 'unreachable' : 'notCovered' };
+}
+
+/**
+ * Heights above sea level from the terrain tiles. Never rejects. A kept area answers for its own ground alone: its
+ * coarse tiles reach farther, but would give rough heights there.
+ */
+export async function readTerrain(places: LatLon[]): Promise<TerrainReading> {
+  const heightsM: (number | null)[] = places.map(() => null);
+  const placesAt = (indexes: number[]) => indexes.map((index) => places[index]!);
+  const note = (indexes: number[], found: (number | null)[]) =>
+    indexes.forEach((index, order) => (heightsM[index] = found[order] ?? null));
+
+  let rest = places.map((_, index) => index);
+  for (const set of keptSets(await readKeptAreas().catch(() => []), 'terrain')) {
+    const held = new Set(rest.filter((index) => holdsPlace(set, places[index]!)));
+    rest = rest.filter((index) => !held.has(index));
+    note([...held], await readHeights(placesAt([...held]), set, (key) => loadKeptTile(key, set).catch(() => null)));
+  }
+  if (rest.length === places.length) return readServed(places);
+
+  const served = rest.length > 0 ? await readServed(placesAt(rest)) : null;
+  note(rest, served?.heightsM ?? []);
+  if (!heightsM.includes(null)) return { heightsM, gapCause: null };
+  return { heightsM, gapCause: served?.gapCause === 'unreachable' ? 'unreachable' : 'notCovered' };
 }
 
 /** Each place's height in metres, or `null` where it is unknown. Never rejects. */

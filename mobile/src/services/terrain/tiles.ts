@@ -1,6 +1,9 @@
+import { tileOf } from '@field-mapping/contract/tiles';
 import { decode } from 'fast-png';
 import { fetchTerrainTile } from '@/api/tiles';
 import type { TerrainTile } from '@/domain/terrain/terrarium';
+import { folderOf, type TileSet } from '@/domain/tiles/keptAreas';
+import { readKeptTile } from '@/services/tiles/keptFiles';
 import { emptyTileStore, readStoredTile, storeTile } from './tileStore';
 
 const TILES_IN_MEMORY = 24;
@@ -30,12 +33,10 @@ async function load(key: string, revision: string, mayDownload: () => boolean): 
   return tile;
 }
 
-/** From memory, the device or the backend, in that order. `null` where the terrain has no tile; rejects when none could be had. */
-export function loadTile(key: string, revision: string, mayDownload: () => boolean): Promise<TerrainTile | null> {
-  const id = `${revision}/${key}`;
+function remembered(id: string, read: () => Promise<TerrainTile | null>): Promise<TerrainTile | null> {
   const tile =
     recent.get(id) ??
-    load(key, revision, mayDownload).catch((error: unknown) => {
+    read().catch((error: unknown) => {
       recent.delete(id);
       throw error;
     });
@@ -45,7 +46,15 @@ export function loadTile(key: string, revision: string, mayDownload: () => boole
   return tile;
 }
 
-/** Which tiles are kept tells where their reader has worked. A download under way ends first, so that it is erased too. */
+/** From memory, the device or the backend, in that order. `null` where the terrain has no tile; rejects when none could be had. */
+export const loadTile = (key: string, revision: string, mayDownload: () => boolean): Promise<TerrainTile | null> =>
+  remembered(`${revision}/${key}`, () => load(key, revision, mayDownload));
+
+/** From a kept area alone. */
+export const loadKeptTile = (key: string, set: TileSet): Promise<TerrainTile | null> =>
+  remembered(`${set.id}/${key}`, () => readKeptTile(folderOf(set), tileOf(key)).then((png) => png && decodeTile(png)));
+
+/** Which tiles are cached tells where their reader has worked. A download under way ends first, so that it is erased too. */
 export async function eraseTerrainTiles(): Promise<void> {
   await Promise.allSettled(recent.values());
   recent.clear();

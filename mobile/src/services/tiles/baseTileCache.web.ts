@@ -1,4 +1,7 @@
-// The browser keeps tiles in its own HTTP cache, which a page can neither name nor erase.
+// The browser keeps the tiles that it has shown in its HTTP cache, which the backend's reply to a deletion empties.
+
+/** The browser's map draws its grid itself. */
+export const gridFile = (): undefined => undefined;
 
 export const baseTileFolder = (): undefined => undefined;
 

@@ -6,7 +6,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { deleteAsync } from 'expo-file-system/legacy';
 import { uriOf } from '@/services/geopdf/files';
 import { tileName } from '@/services/geopdf/paths';
-import type { TileOverlay } from '@/types/map';
+import type { TileFile, TileOverlay } from '@/types/map';
 
 const folderUri = (folder: string) => uriOf(`kept-tiles/${folder}`);
 const tileUri = (folder: string, { z, x, y }: TileId) => `${folderUri(folder)}/${tileName(z, x, y)}`;
@@ -27,9 +27,9 @@ export async function readKeptTile(folder: string, tile: TileId): Promise<Uint8A
 }
 
 /** Each file gets its name once it is whole, so that half a tile is never read. */
-export async function writeKeptTiles(folder: string, tiles: [TileId, Uint8Array<ArrayBuffer>][]): Promise<void> {
+export async function writeKeptTiles(folder: string, files: TileFile[]): Promise<void> {
   new Directory(folderUri(folder)).create({ intermediates: true, idempotent: true });
-  for (const [tile, bytes] of tiles) {
+  for (const { tile, bytes } of files) {
     const partial = new File(`${folderUri(folder)}/partial`);
     partial.write(bytes);
     await partial.move(new File(tileUri(folder, tile)), { overwrite: true });

@@ -1,6 +1,6 @@
 // The browser has no documents folder. Each folder of kept tiles is a cache, as that of a GeoPDF is.
 import { keyOf, type TileId } from '@field-mapping/contract/tiles';
-import type { TileOverlay } from '@/types/map';
+import type { TileFile, TileOverlay } from '@/types/map';
 
 const cacheOf = (folder: string) => `kept-tiles/${folder}`;
 const addressOf = (tile: TileId) => `/kept/${keyOf(tile)}`;
@@ -24,9 +24,9 @@ export async function readKeptTile(folder: string, tile: TileId): Promise<Uint8A
   return blob ? new Uint8Array(await blob.arrayBuffer()) : null;
 }
 
-export async function writeKeptTiles(folder: string, tiles: [TileId, Uint8Array<ArrayBuffer>][]): Promise<void> {
+export async function writeKeptTiles(folder: string, files: TileFile[]): Promise<void> {
   const cache = await caches.open(cacheOf(folder));
-  const writes = tiles.map(([tile, bytes]) => cache.put(addressOf(tile), new Response(bytes)));
+  const writes = files.map(({ tile, bytes }) => cache.put(addressOf(tile), new Response(bytes)));
   // After one has failed, the others must not land behind the back of whoever cleans up.
   await Promise.allSettled(writes);
   await Promise.all(writes);

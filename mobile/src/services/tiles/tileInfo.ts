@@ -12,6 +12,6 @@ export function rememberedTileInfo(): Promise<TileInfo | null> {
 /** Asks the backend and remembers its answer. Rejects offline. */
 export async function fetchTileInfo(): Promise<TileInfo> {
   const info = tileInfoSchema.parse((await publicApi.get('/tiles/info')).data);
-  await writeDeviceValue(KEY, info);
+  if (JSON.stringify(info) !== JSON.stringify(await rememberedTileInfo())) await writeDeviceValue(KEY, info);
   return info;
 }

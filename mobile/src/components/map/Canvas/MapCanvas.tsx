@@ -39,6 +39,16 @@ export const MapCanvas = memo(function MapCanvas(props: MapCanvasProps) {
         showsCompass={false}
         toolbarEnabled={false}
       >
+        {base.gridFile && (
+          // An address with no {z}, {x} or {y} gives every tile the same picture.
+          <UrlTile
+            {...TILES}
+            urlTemplate={base.gridFile}
+            maximumNativeZ={TILES.maximumZ}
+            shouldReplaceMapContent
+            zIndex={BASE_Z_INDEX - 1}
+          />
+        )}
         <UrlTile
           {...TILES}
           key={base.revision}
@@ -46,7 +56,8 @@ export const MapCanvas = memo(function MapCanvas(props: MapCanvasProps) {
           maximumNativeZ={MAX_ZOOM}
           tileCachePath={base.cacheFolder}
           tileCacheMaxAge={TILE_MAX_AGE_S}
-          shouldReplaceMapContent
+          // iOS draws nothing below a layer that replaces its map.
+          shouldReplaceMapContent={!base.gridFile}
           zIndex={BASE_Z_INDEX}
         />
         {overlays.map(

@@ -19,6 +19,9 @@ interface Scene {
 // By default a click that slides by 3 px pans the map and adds no point. A map has no option of its own for this.
 L.Draggable.mergeOptions({ clickTolerance: TAP_SLOP_PX });
 
+const RETRY_MS = 10_000;
+const GRID_PX = 64;
+
 const placeOf = ({ lat, lng }: L.LatLng): LatLon => ({ lat, lon: lonNear(lng) });
 
 // Not memoised: React 19.2 leaves the effect events of a memo component at their first values.
@@ -33,6 +36,8 @@ export function MapCanvas(props: MapCanvasProps) {
   const moved = useEffectEvent((map: L.Map, settled: boolean) => {
     // Not getCenter(): Leaflet rounds its origin to a pixel, and the handles must sit on what it draws.
     const centre = map.containerPointToLatLng(map.getSize().divideBy(2));
+    const { x, y } = map.getPixelBounds().getTopLeft();
+    map.getContainer().style.backgroundPosition = `${-x % GRID_PX}px ${-y % GRID_PX}px`;
     props.onCamera({ ...placeOf(centre), zoom: map.getZoom() }, settled);
     if (settled) setNearLon(Math.round(centre.lng / 180) * 180);
   });
@@ -67,6 +72,8 @@ export function MapCanvas(props: MapCanvasProps) {
   useLayoutEffect(() => {
     if (!scene.current) return;
     const tiles = L.tileLayer(base.url, { maxZoom: MAX_ZOOM, zIndex: 0 }).addTo(scene.current.map);
+    // Leaflet never asks again for a tile that failed, so the map would stay bare after the signal is back.
+    tiles.on('tileerror', ({ tile }) => setTimeout(() => tile.isConnected && (tile.src = String(tile.src)), RETRY_MS));
     return () => void tiles.remove();
   }, [base, movable]);
 
@@ -122,4 +129,14 @@ export function MapCanvas(props: MapCanvasProps) {
   return <div ref={element} role="application" aria-label="Map view" style={FILL} />;
 }
 
-const FILL = { position: 'absolute', inset: 0, zIndex: 0, background: 'transparent' } as const;
+const gridLines = (towards: string) => `linear-gradient(to ${towards}, #B9C2C7 1px, transparent 1px)`;
+
+/** The grid shows where there is no tile. */
+const FILL = {
+  position: 'absolute',
+  inset: 0,
+  zIndex: 0,
+  backgroundColor: 'transparent',
+  backgroundImage: `${gridLines('right')}, ${gridLines('bottom')}`,
+  backgroundSize: `${GRID_PX}px ${GRID_PX}px`,
+} as const;

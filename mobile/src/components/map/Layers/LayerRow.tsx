@@ -5,22 +5,25 @@ import { Icon } from '@/components/shared/Icon';
 import { Slider } from '@/components/shared/Slider';
 import { Text } from '@/components/shared/Text';
 import type { LabelledLayer } from '@/domain/georeference/layerLabels';
+import { nameLines } from '@/domain/georeference/pages';
 import { formatPath } from '@/domain/library/wording';
 import { colors, space, touchTarget } from '@/theme';
 import { formatDate } from '@/utils/formatDate';
 
 interface Props {
   layer: LabelledLayer;
-  onChange(change: { visible: boolean } | { opacity: number }): void;
+  onChange(change: { visible: boolean } | { opacity: number }): Promise<void>;
 }
 
 export function LayerRow({ layer, onChange }: Props) {
   // The stored value trails the finger, and would pull the thumb back if the slider followed it.
-  const [percent, setPercent] = useState(Math.round(layer.opacity * 100));
+  const [unstored, setUnstored] = useState<number | null>(null);
+  const percent = unstored ?? Math.round(layer.opacity * 100);
 
-  function fade(value: number) {
-    setPercent(value);
-    onChange({ opacity: value / 100 });
+  async function fade(value: number) {
+    setUnstored(value);
+    await onChange({ opacity: value / 100 });
+    setUnstored((latest) => (latest === value ? null : latest));
   }
 
   return (
@@ -34,9 +37,7 @@ export function LayerRow({ layer, onChange }: Props) {
       >
         <Icon name={layer.visible ? 'check-box' : 'check-box-outline-blank'} />
         <View style={styles.grows}>
-          <Text bold numberOfLines={2}>
-            {layer.label}
-          </Text>
+          <Text bold numberOfLines={nameLines(layer.label)}>{layer.label}</Text>
           <Text size="detail" color="inkMuted" numberOfLines={2}>
             {formatPath(layer.path.slice(-2))} · {formatDate(layer.createdAt)}
           </Text>

@@ -1,11 +1,29 @@
+import { useMapTool } from '@/contexts/MapToolContext';
+import { keptSets } from '@/domain/tiles/keptAreas';
+import { holdsPlace, tileAt } from '@/domain/tiles/pyramid';
 import { useOverlays } from '@/hooks/geopdf/useLayers';
+import { useKeptAreas } from '@/hooks/map/useKeptAreas';
 import { useImageryHint } from '@/hooks/useImageryHint';
+import { useImageryOutOfReach } from '@/hooks/useTileInfo';
+import { useSettledViewport } from '../Surface/ViewportContext';
 import { MapNotice } from './MapNotice';
 
-/** Explains a map that is only a grid, until the user dismisses it or brings a map of their own. */
+/** Explains a map that is only a grid, unless the user has brought a map of their own. */
 export function ImageryNotice() {
+  const { tool } = useMapTool();
   const { due, dismiss } = useImageryHint();
-  if (useOverlays().length > 0 || !due) return null;
+  const view = useSettledViewport();
+  const overlays = useOverlays();
+  const { data: kept = [] } = useKeptAreas((areas) => keptSets(areas, 'base'));
+  const covered = [...kept, ...overlays].some((each) => holdsPlace({ ...each, minZoom: 0 }, view));
+  const outOfReach = useImageryOutOfReach(covered ? null : tileAt(view, Math.round(view.zoom)));
+
+  if (outOfReach) {
+    return (
+      <MapNotice topic="imagery" icon="cloud-off" dismissAs="no imagery" text="Offline, and no imagery is kept here." />
+    );
+  }
+  if (!due || tool || covered || overlays.length > 0) return null;
   return (
     <MapNotice
       topic="imagery"

@@ -47,7 +47,7 @@ export function Notices({ children }: { children: ReactNode }) {
           text="The outline crosses itself. The shaded ground counts."
         />
       )}
-      {!tool && <ImageryNotice />}
+      <ImageryNotice />
     </NoticeSlot>
   );
 }

@@ -3,6 +3,8 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
 import { scaleBar } from '@/domain/map/viewport';
+import { keptSets } from '@/domain/tiles/keptAreas';
+import { useKeptAreas } from '@/hooks/map/useKeptAreas';
 import { useTileInfo } from '@/hooks/useTileInfo';
 import { colors, space } from '@/theme';
 import { useLiveViewport } from './ViewportContext';
@@ -19,9 +21,11 @@ function ScaleBar() {
   );
 }
 
-/** The scale bar and the base map's attribution. */
+/** The scale bar and the credits of the base map and of kept imagery, which may be from an earlier source. */
 export const Legend = memo(function Legend() {
-  const attribution = useTileInfo()?.base.attribution;
+  const { data: kept = [] } = useKeptAreas((areas) => keptSets(areas, 'base').map((set) => set.attribution));
+  const credits = [...kept, useTileInfo()?.base.attribution ?? ''].flatMap((line) => line.split(' · '));
+  const attribution = [...new Set(credits.filter(Boolean))].join(' · ');
   return (
     <View style={styles.legend}>
       <ScaleBar />
