@@ -16,6 +16,7 @@ import { readLayers } from '@/services/geopdf/records';
 import { keepSwept } from '@/services/geopdf/sweep';
 import { read, storedChanges } from '@/services/storage/database';
 import { eraseAccountRecords } from '@/services/storage/library/accountRecords';
+import { showOnMap } from '@/services/storage/library/showOnMap';
 import { createFolder, setFolderHidden } from '@/services/storage/library/nodes';
 import { deleteNodes } from '@/services/storage/library/operations';
 import { expireOperation, readUndoOffers } from '@/services/storage/library/undo';
@@ -26,6 +27,7 @@ const mockPage = { props: undefined, received: [] };
 
 jest.mock('@/contexts/AccountContext', () => ({ useAccount: () => mockAccount }));
 jest.mock('@/contexts/SettingsContext', () => ({ useSettings: () => ({ settings: { units: 'metric' } }) }));
+jest.mock('@/contexts/MapAimContext', () => ({ useMapAim: () => ({}) }));
 jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true, useNavigation: () => ({}) }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-asset', () => ({
@@ -268,6 +270,16 @@ test("Layers sets what the map draws, which leaves out hidden folders and other 
   await expectOpacities([]);
   fireEvent.press(await screen.findByRole('switch', { name: 'Soil', checked: false }));
   await expectOpacities([0.35]);
+
+  // Show on map brings back a folder of maps that are off or too faint, and the open panel follows.
+  await slide('Opacity of Soil', 0);
+  await expectOpacities([0]);
+  fireEvent.press(screen.getByRole('switch', { name: 'Soil', checked: true }));
+  await expectOpacities([]);
+  await act(() => showOnMap(mockAccount, { id: folderId }));
+  await expectOpacities([1]);
+  await waitFor(() => expect(slider).toHaveAccessibilityValue({ text: '100 %' }));
+
   await act(() => setFolderHidden(mockAccount, folderId, true));
   await expectOpacities([]);
   await screen.findByText('Not shown while its folder is hidden');

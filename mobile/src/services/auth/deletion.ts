@@ -32,10 +32,12 @@ function record(id: string, change: Partial<DeletionRequest>): Promise<void> {
 }
 
 async function erase({ id, account }: DeletionRequest): Promise<void> {
+  // First, since erasing the records also empties the database's log, which holds the areas' names.
+  await eraseKeptAreas(account);
   await eraseAccountRecords(account);
   await eraseAccountValues(account);
   emptyOutbox();
-  await Promise.all([eraseKeptAreas(account), eraseBaseTiles(), eraseTerrainTiles()]);
+  await Promise.all([eraseBaseTiles(), eraseTerrainTiles()]);
   await record(id, { erasing: false });
 }
 

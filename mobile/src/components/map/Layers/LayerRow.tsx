@@ -37,7 +37,9 @@ export function LayerRow({ layer, onChange }: Props) {
       >
         <Icon name={layer.visible ? 'check-box' : 'check-box-outline-blank'} />
         <View style={styles.grows}>
-          <Text bold numberOfLines={nameLines(layer.label)}>{layer.label}</Text>
+          <Text bold numberOfLines={nameLines(layer.label)}>
+            {layer.label}
+          </Text>
           <Text size="detail" color="inkMuted" numberOfLines={2}>
             {formatPath(layer.path.slice(-2))} · {formatDate(layer.createdAt)}
           </Text>
