@@ -75,10 +75,15 @@ test("the map's Profile tool leads to the profile of the drawn line, in imperial
   await expect(phone.text(/^At [\d.]+ ft: elevation 1,9[\d.]+ ft$/)).toBeVisible();
 });
 
-test("an area's profile runs round its closed outline", async ({ phone, email }) => {
+test("an area's profile runs round its closed outline, and marks the highest ground inside", async ({
+  phone,
+  email,
+}) => {
   await openStored(phone, email, 'area', square(200));
   await phone.press('Elevation profile');
   await expectFigures(phone, 'm', { Length: 800, 'Total ascent': 20, 'Total descent': 20 }, 0.8);
+  await expectFigures(phone, 'm', { 'Lowest inside': 590, 'Highest inside': 600 });
+  await expect(phone.page.getByRole('img', { name: 'Highest ground' })).toBeInViewport();
 });
 
 test('missing terrain leaves a gap, and nothing is summed across it', async ({ phone, email }) => {
@@ -188,7 +193,7 @@ withoutTerrain('with no terrain a walk is profiled by its own heights, and says 
   const places = [500, 512, 508].map((elevM, index) => ({ ...offset(100 * index, 0), elevM, accuracyM: 3 }));
   await openStored(phone, email, 'distance', places, { method: 'gps' });
   await phone.press('Elevation profile');
-  await expect(phone.text('these are the walk’s GPS heights')).toBeVisible();
+  await expect(phone.text('these are the points’ own heights')).toBeVisible();
   await expectFigures(phone, 'm', { Minimum: 500, Maximum: 512, 'Total ascent': 12, 'Total descent': 4 }, 0);
 });
 

@@ -1,7 +1,6 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
-import { profileLines, stationsAlong } from '@/domain/profile/stations';
-import { profileOf } from '@/domain/profile/summary';
+import { useId } from 'react';
+import { readProfile } from '@/domain/profile/readProfile';
 import { completeHeights } from '@/services/terrain/completeHeights';
 import { readTerrain } from '@/services/terrain/elevations';
 import type { Part } from '@/types/shape';
@@ -22,9 +21,9 @@ function useTerrainQuery<T>(subject: unknown, reader: (() => Promise<T>) | typeo
 }
 
 /** The profile of a line, or of the way round an area. Its `summary` is `null` when no height is known. */
-export function useProfile({ kind, method, parts }: ProfiledShape) {
-  const stations = useMemo(() => stationsAlong(profileLines(kind, parts)), [kind, parts]);
-  const query = useTerrainQuery(stations, async () => profileOf(stations, await readTerrain(stations), method));
+export function useProfile(shape: ProfiledShape) {
+  // A profile screen shows one shape for as long as it is open, and its points are too many for a key.
+  const query = useTerrainQuery(useId(), () => readProfile(shape, readTerrain));
   const refreshTileInfo = useRefreshTileInfo();
   function retry() {
     refreshTileInfo();

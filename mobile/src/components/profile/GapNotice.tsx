@@ -1,5 +1,6 @@
 import { Notice } from '@/components/shared/Notice';
-import type { Profile } from '@/domain/profile/summary';
+import type { Profile } from '@/domain/profile/readProfile';
+import { formatNumber } from '@/domain/units';
 import type { GapCause } from '@/types/terrain';
 
 interface Props {
@@ -14,8 +15,11 @@ const REASONS: Record<GapCause, string> = {
   unreachable: 'It is not on this device, and could not be downloaded.',
 };
 
-function wordsFor({ fromGps, summary }: Profile, cause: GapCause): string {
-  if (fromGps) return 'No terrain data, so these are the walk’s GPS heights. Their noise adds to ascent and slope.';
+function wordsFor({ fromPoints, summary, inside }: Profile, cause: GapCause): string {
+  if (inside && inside.covered < 1) {
+    return `Terrain covers only ${formatNumber(Math.floor(inside.covered * 100))} % of this area, and the rest may be higher. ${REASONS[cause]}`;
+  }
+  if (fromPoints) return 'No terrain data, so these are the points’ own heights. GPS noise adds to ascent and slope.';
   if (summary) return `No terrain data for the gaps, so the figures leave them out. ${REASONS[cause]}`;
   return `No terrain data for this line. ${REASONS[cause]}`;
 }

@@ -13,9 +13,10 @@ import type { LatLon } from '@/types/geometry';
 import type { ProfiledShape } from '@/types/terrain';
 import { GapNotice } from './GapNotice';
 import { ProfileChart } from './ProfileChart';
-import { ProfileFigures } from './ProfileFigures';
+import { InsideFigures, ProfileFigures } from './ProfileFigures';
 import { ProfileMap } from './ProfileMap';
 
+/** Shows one shape: give it another `key` for another. */
 function Profile({ kind, method, parts }: ProfiledShape) {
   const shape = useMemo(() => ({ kind, method, parts }), [kind, method, parts]);
   const { units } = useSettings().settings;
@@ -25,7 +26,11 @@ function Profile({ kind, method, parts }: ProfiledShape) {
 
   return (
     <>
-      <ProfileMap shape={shape} mark={marked === null ? undefined : profile?.samples[marked]} />
+      <ProfileMap
+        shape={shape}
+        extremes={profile?.extremes}
+        mark={marked === null ? undefined : profile?.samples[marked]}
+      />
       <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
         {!profile && (
           <ActivityIndicator
@@ -36,8 +41,14 @@ function Profile({ kind, method, parts }: ProfiledShape) {
           />
         )}
         {profile && <GapNotice profile={profile} busy={busy} onRetry={retry} />}
+        {profile?.inside && <InsideFigures {...profile.inside} units={units} />}
         {profile?.summary && (
           <>
+            {kind === 'area' && (
+              <Text role="heading" size="detail" bold>
+                Along the boundary only
+              </Text>
+            )}
             <ProfileChart
               samples={profile.samples}
               summary={profile.summary}
@@ -45,7 +56,7 @@ function Profile({ kind, method, parts }: ProfiledShape) {
               onMark={setMarked}
             />
             <ProfileFigures summary={profile.summary} lengthM={profile.samples.at(-1)!.distM} units={units} />
-            {!!attribution && !profile.fromGps && (
+            {!!attribution && !profile.fromPoints && (
               <Text size="caption" color="inkMuted">
                 Terrain: {attribution}
               </Text>
@@ -67,7 +78,14 @@ export function SavedProfile({ id }: { id: string }) {
   const points = useShapeParts(measurement.data?.shapeId);
   if (!measurement.data) return <ReadStatus subject="this measurement" query={measurement} />;
   if (!points.data) return <ReadStatus subject="the points" query={points} />;
-  return <Profile kind={measurement.data.kind} method={measurement.data.method} parts={points.data} />;
+  return (
+    <Profile
+      key={measurement.data.shapeId}
+      kind={measurement.data.kind}
+      method={measurement.data.method}
+      parts={points.data}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

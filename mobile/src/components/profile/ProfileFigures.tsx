@@ -1,5 +1,6 @@
 import { ButtonRow } from '@/components/shared/ButtonRow';
 import { Pill } from '@/components/shared/Pill';
+import type { SpotHeight } from '@/domain/profile/readProfile';
 import type { ProfileSummary } from '@/domain/profile/summary';
 import { formatLength, formatNumber, formatShortLength, type Units } from '@/domain/units';
 
@@ -24,5 +25,14 @@ export function ProfileFigures({ summary: { minM, maxM, ascentM, descentM, maxSl
         <Pill label="Maximum slope" value={maxSlopePct === null ? 'Unknown' : `${formatNumber(maxSlopePct, 1)} %`} />
       </ButtonRow>
     </>
+  );
+}
+
+export function InsideFigures({ lowest, highest, units }: { lowest: SpotHeight; highest: SpotHeight; units: Units }) {
+  return (
+    <ButtonRow>
+      <Pill label="Lowest inside" value={formatShortLength(lowest.elevM, units, 1)} />
+      <Pill label="Highest inside" value={formatShortLength(highest.elevM, units, 1)} />
+    </ButtonRow>
   );
 }

@@ -5,6 +5,7 @@ import { Pin } from '@/components/map/Surface/Pin';
 import { Icon } from '@/components/shared/Icon';
 import { previewOf } from '@/domain/map/previewOf';
 import { isInView, toScreen } from '@/domain/map/viewport';
+import type { Profile } from '@/domain/profile/readProfile';
 import { useOverlays } from '@/hooks/geopdf/useLayers';
 import type { MapControl } from '@/hooks/map/useMapCamera';
 import { colors } from '@/theme';
@@ -13,8 +14,14 @@ import type { ProfiledShape } from '@/types/terrain';
 
 const PIN_PX = 28;
 
-/** The shape with its start, and the place that is marked on the chart. */
-export function ProfileMap({ shape, mark }: { shape: ProfiledShape; mark?: LatLon }) {
+interface Props {
+  shape: ProfiledShape;
+  extremes?: Profile['extremes'];
+  mark?: LatLon;
+}
+
+/** The shape with its start, its lowest and highest ground, and the place that is marked on the chart. */
+export function ProfileMap({ shape, extremes, mark }: Props) {
   const map = useRef<MapControl>(null);
   const preview = useMemo(() => previewOf(shape, shape.parts), [shape]);
   // The panel grows when the terrain arrives, and the map that is left shows the whole line again.
@@ -39,9 +46,24 @@ export function ProfileMap({ shape, mark }: { shape: ProfiledShape; mark?: LatLo
         onSettle={({ height }) => setMapHeight(height)}
       >
         {start && (
-          <Pin place={start} label="Start of the line" sizePx={PIN_PX} style={styles.start}>
+          <Pin place={start} label="Start of the line" sizePx={PIN_PX} style={styles.ringed}>
             <Icon name="flag" size={18} />
           </Pin>
+        )}
+        {extremes && (
+          <>
+            <Pin place={extremes.lowest} label="Lowest ground" sizePx={PIN_PX} style={styles.ringed}>
+              <Icon name="vertical-align-bottom" size={18} />
+            </Pin>
+            <Pin
+              place={extremes.highest}
+              label="Highest ground"
+              sizePx={PIN_PX}
+              style={[styles.ringed, styles.highest]}
+            >
+              <Icon name="terrain" size={18} />
+            </Pin>
+          </>
         )}
         {mark && (
           <Pin place={mark} label="Highlighted point" sizePx={PIN_PX}>
@@ -55,7 +77,8 @@ export function ProfileMap({ shape, mark }: { shape: ProfiledShape; mark?: LatLo
 
 const styles = StyleSheet.create({
   map: { flex: 1, minHeight: 180 },
-  start: { borderWidth: 2, borderColor: colors.ink, backgroundColor: colors.surface },
+  ringed: { borderWidth: 2, borderColor: colors.ink, backgroundColor: colors.surface },
+  highest: { backgroundColor: colors.warning },
   diamond: {
     width: 20,
     height: 20,

@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import geographiclib from 'geographiclib-geodesic';
 import { heightAxis } from './axis';
 import { layOutChart } from './chart';
-import { profileLines, stationsAlong } from './stations';
-import { profileOf, summarise } from './summary';
+import { readProfile } from './readProfile';
+import { stationsAlong } from './stations';
+import { summarise } from './summary';
 
 const { WGS84 } = geographiclib.Geodesic;
 const START = { lat: -22, lon: -47 };
@@ -97,32 +98,84 @@ describe('figures', () => {
   });
 });
 
-describe("a walk's own heights", () => {
-  const walk = (from, ...heightsM) => heightsM.map((elevM, index) => ({ ...go(from, 0, 10 * index), elevM }));
-  function profileWith(terrainM, method, ...outlines) {
-    const stations = stationsAlong(
-      profileLines(
-        'distance',
-        outlines.map((outline) => ({ outline, cutouts: [] })),
-      ),
-    );
-    const heightsM = stations.map((_, index) => terrainM[index] ?? null);
-    const profile = profileOf(stations, { heightsM, gapCause: 'noTerrain' }, method);
-    return { ...profile, heightsM: profile.samples.map(({ elevM }) => elevM && Math.round(elevM)) };
-  }
-
-  test('stand in for terrain, but are never mixed with it, and a drawn line has none between its corners', () => {
-    const line = walk(START, 100, 104, 102);
-    expect(profileWith([], 'gps', line)).toMatchObject({ fromGps: true, heightsM: [100, 102, 104, 103, 102] });
-    expect(profileWith([90], 'gps', line)).toMatchObject({ fromGps: false, heightsM: [90, null, null, null, null] });
-    expect(profileWith([], 'manual', line).summary).toBeNull();
-    expect(profileWith([], 'gps', walk(START, null, null))).toMatchObject({ fromGps: false, summary: null });
+/** Reads `heightAt(place, index)` as terrain. */
+const profileOver = (heightAt, kind, method, ...outlines) =>
+  readProfile({ kind, method, parts: outlines.map((outline) => ({ outline, cutouts: [] })) }, async (places) => {
+    const heightsM = places.map((place, index) => heightAt(place, index) ?? null);
+    return { heightsM, gapCause: heightsM.includes(null) ? 'notCovered' : null };
   });
 
-  test('are not summed across a pause, or from one part to the next', () => {
+describe('lowest and highest ground', () => {
+  const cone = (top, radiusM) => (place) => Math.max(0, 42 * (1 - apartM(top, place) / radiusM));
+  const square = (centre, reachM) => [45, 135, 225, 315].map((bearing) => go(centre, bearing, reachM));
+
+  test('a peak between two samples of a line is its maximum, and the samples stay', async () => {
+    const top = go(START, 70, 10_050);
+    const { summary, samples, extremes } = await profileOver(cone(top, 40), 'distance', 'manual', [
+      START,
+      go(START, 70, 20_000),
+    ]);
+    expect([samples.length, Math.max(...samples.map(({ elevM }) => elevM))]).toEqual([201, 0]);
+    expect(summary.maxM).toBeGreaterThan(39.5);
+    expect(apartM(extremes.highest, top)).toBeLessThan(3);
+  });
+
+  test.each([START, { lat: -17, lon: 180 }])(
+    'a hill within an area at %j is found, and one beside it is not',
+    async (centre) => {
+      const top = go(centre, 100, 111);
+      const [hill, beside] = [cone(top, 100), cone(go(centre, 0, 700), 150)];
+      const { summary, inside } = await profileOver(
+        (place) => hill(place) + 2 * beside(place),
+        'area',
+        'manual',
+        square(centre, 700),
+      );
+      expect([summary.maxM, inside.lowest.elevM, inside.covered]).toEqual([0, 0, 1]);
+      expect(inside.highest.elevM).toBeGreaterThan(41.4);
+      expect(apartM(inside.highest, top)).toBeLessThan(2);
+    },
+  );
+
+  test('the share that terrain covers is known, also where the boundary has no gap', async () => {
+    const { inside, gapCause } = await profileOver(
+      (place) => (apartM(START, place) < 100 ? null : 5),
+      'area',
+      'manual',
+      square(START, 200),
+    );
+    expect([inside.covered, gapCause]).toEqual([expect.closeTo(1 - (Math.PI * 100 ** 2) / 80_000, 1), 'notCovered']);
+  });
+});
+
+describe("the points' own heights", () => {
+  const walk = (from, ...heightsM) => heightsM.map((elevM, index) => ({ ...go(from, 0, 10 * index), elevM }));
+  async function profileWith(terrainM, method, ...outlines) {
+    const profile = await profileOver((_, index) => terrainM[index], 'distance', method, ...outlines);
+    return { ...profile, heightsM: profile.samples.map(({ elevM }) => elevM && Math.round(elevM)) };
+  }
+  const line = walk(START, 100, 104, 102);
+
+  test.each(['gps', 'gpsEdited', 'imported'])('stand in for terrain where the method is %s', async (method) =>
+    expect(await profileWith([], method, line)).toMatchObject({
+      fromPoints: true,
+      heightsM: [100, 102, 104, 103, 102],
+    }),
+  );
+
+  test('are never mixed with terrain, and a drawn line has none between its corners', async () => {
+    expect(await profileWith([90], 'gps', line)).toMatchObject({
+      fromPoints: false,
+      heightsM: [90, null, null, null, null],
+    });
+    expect((await profileWith([], 'manual', line)).summary).toBeNull();
+    expect(await profileWith([], 'gps', walk(START, null, null))).toMatchObject({ fromPoints: false, summary: null });
+  });
+
+  test('are not summed across a pause, or from one part to the next', async () => {
     const paused = walk(START, 100, 100, 300, 300);
     paused[2].afterGap = true;
-    const { summary, samples } = profileWith([], 'gps', paused, walk(go(START, 90, 900), 700, 700));
+    const { summary, samples } = await profileWith([], 'gps', paused, walk(go(START, 90, 900), 700, 700));
     expect(summary).toMatchObject({ minM: 100, maxM: 700, ascentM: 0 });
     expect(samples.at(-1).distM).toBeCloseTo(40);
   });

@@ -12,8 +12,6 @@ export interface Station extends LatLon {
   recordedM: number | null;
 }
 
-const STEPS = 200;
-const LEAST_STEP_M = 5;
 /** A last step shorter than this is round-off, and joins the one before it. */
 const ROUND_OFF_M = 0.001;
 
@@ -24,8 +22,8 @@ export const profileLines = (kind: MeasurementKind, parts: Part[]): Point[][] =>
 const heightBetween = (from: Point, to: Point, share: number) =>
   from.elevM === null || to.elevM === null || to.afterGap ? null : from.elevM + share * (to.elevM - from.elevM);
 
-/** Every max(length / 200, 5 m) along the geodesics of `lines`, laid end to end, and the last one's end. */
-export function stationsAlong(lines: Point[][]): Station[] {
+/** Every max(length / steps, leastStepM) along the geodesics of `lines`, laid end to end, and the last one's end. */
+export function stationsAlong(lines: Point[][], steps = 200, leastStepM = 5): Station[] {
   const edges: { from: Point; to: Point; part: number; startM: number; endM: number }[] = [];
   let lengthM = 0;
   lines.forEach((line, part) => {
@@ -37,7 +35,7 @@ export function stationsAlong(lines: Point[][]): Station[] {
   });
   if (lengthM <= ROUND_OFF_M) return [];
 
-  const stepM = Math.max(lengthM / STEPS, LEAST_STEP_M);
+  const stepM = Math.max(lengthM / steps, leastStepM);
   const stepCount = Math.ceil((lengthM - ROUND_OFF_M) / stepM);
   let edge = 0;
   return Array.from({ length: stepCount + 1 }, (_, step) => {

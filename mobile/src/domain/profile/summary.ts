@@ -1,7 +1,3 @@
-import type { MeasurementMethod } from '@/types/measurement';
-import type { TerrainReading } from '@/types/terrain';
-import type { Station } from './stations';
-
 export interface ProfileSample {
   distM: number;
   /** Which of the shape's parts it lies on. */
@@ -49,21 +45,3 @@ export function summarise(samples: ProfileSample[]): ProfileSummary | null {
     maxSlopePct: steps.length > 0 ? Math.max(...slopesPct) : null,
   };
 }
-
-/**
- * A walk's own heights stand in only where there is no terrain at all. The two differ by metres, so a profile of both
- * would show steps that are not there.
- */
-export function profileOf(stations: Station[], { heightsM, gapCause }: TerrainReading, method: MeasurementMethod) {
-  const fromGps =
-    method === 'gps' &&
-    heightsM.every((heightM) => heightM === null) &&
-    stations.some(({ recordedM }) => recordedM !== null);
-  const samples = stations.map((station, index) => ({
-    ...station,
-    elevM: fromGps ? station.recordedM : (heightsM[index] ?? null),
-  }));
-  return { samples, summary: summarise(samples), gapCause, fromGps };
-}
-
-export type Profile = ReturnType<typeof profileOf>;
