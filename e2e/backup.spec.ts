@@ -94,6 +94,7 @@ test('a backup made from the deletion sheet brings records and settings to the n
   await phone.page.screenshot({ path: info.outputPath('deletion.png') });
   const file = await downloadBackup(phone, 'Back up first');
   await closeReport(phone, 'The backup holds 1 measurement');
+  await tapOn(phone.page.getByRole('switch', { name: 'I understand' }));
   await phone.press('Delete account and records');
 
   await phone.signUp();

@@ -7,7 +7,7 @@ import { test } from 'node:test';
 import released from '../../mobile/test/version1/session.json';
 import { ANA, scratchFolder, testApp } from '../test/backend';
 import { databaseFile, openDatabase } from './database';
-import { Accounts } from './store';
+import { Accounts, openAccounts } from './store';
 
 const BEN = { email: 'ben@farm.test', password: 'another secret' };
 const WRONG = { ...ANA, password: 'not her password' };
@@ -139,6 +139,21 @@ test('a deletion sent again is acknowledged, and spares a newer account with tha
   assert.equal(await statusOf(app, '/account/deletion', { id }, { token }), 200);
   assert.equal(await statusOf(app, '/account/deletion', { id: randomUUID() }, { token }), 401);
   assert.equal(await statusOf(app, '/auth/login', ANA), 200);
+});
+
+test('a token that a new password ended can only deliver a deletion, and only until its owner signs in', async (t) => {
+  const DATA_DIR = scratchFolder(t);
+  const app = await testApp(t, { DATA_DIR });
+  const [ana, ben] = [await signUp(app), await signUp(app, BEN)];
+  const operator = await openAccounts(DATA_DIR);
+  for (const who of [ANA, BEN]) await operator.setPassword(who);
+  operator.close();
+
+  assert.equal(await statusOf(app, '/auth/session', undefined, { method: 'GET', token: ana }), 401);
+  assert.equal(await statusOf(app, '/auth/login', BEN), 200);
+  assert.equal(await statusOf(app, '/account/deletion', {}, { token: ben }), 401);
+  assert.equal(await statusOf(app, '/account/deletion', {}, { token: ana }), 200);
+  assert.equal(await statusOf(app, '/auth/login', ANA), 401);
 });
 
 test('a database from a newer version is left alone', async (t) => {

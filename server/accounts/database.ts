@@ -24,6 +24,7 @@ const MIGRATIONS = [
       PRIMARY KEY (id, user_id)
     ) WITHOUT ROWID`,
   ],
+  ['ALTER TABLE sessions ADD COLUMN ended INTEGER NOT NULL DEFAULT 0'],
 ];
 
 export const databaseFile = (dataDir: string): string => join(dataDir, 'accounts.db');

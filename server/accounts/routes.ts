@@ -63,7 +63,7 @@ export async function accountRoutes(app: FastifyInstance, { accounts }: { accoun
     // Cached imagery tells where the user has worked, and a page has no other way to empty the browser's cache.
     reply.header('clear-site-data', '"cache"');
     const { id = randomUUID() } = deletionBodySchema.parse(request.body ?? {});
-    const userId = await accounts.userIdOf(tokenOf(request));
+    const userId = await accounts.deletableBy(tokenOf(request));
     if (userId) await accounts.erase(userId, id);
     else if (!(await accounts.wasErased(id))) throw notSignedIn();
     return { id, status: 'sent' };

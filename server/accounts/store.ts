@@ -11,7 +11,7 @@ const tokenHash = (token: string): string => createHash('sha256').update(token).
 
 /** Adds a session only while the password that was checked is still the account's. */
 const addSession = (token: string, email: string, passwordHash: string) => ({
-  sql: 'INSERT INTO sessions SELECT ?, id FROM users WHERE email = ? AND password_hash = ?',
+  sql: 'INSERT INTO sessions (token_hash, user_id) SELECT ?, id FROM users WHERE email = ? AND password_hash = ?',
   args: [tokenHash(token), email, passwordHash],
 });
 
@@ -40,7 +40,17 @@ export class Accounts {
     const passwordHash = await this.text('SELECT password_hash FROM users WHERE email = ?', email);
     if (!passwordHash || !(await verify(passwordHash, password))) return null;
     const token = newToken();
-    return (await this.db.execute(addSession(token, email, passwordHash))).rowsAffected ? token : null;
+    const [session] = await this.db.batch(
+      [
+        addSession(token, email, passwordHash),
+        [
+          'DELETE FROM sessions WHERE ended AND user_id = (SELECT user_id FROM sessions WHERE token_hash = ?)',
+          [tokenHash(token)],
+        ],
+      ],
+      'write',
+    );
+    return session?.rowsAffected ? token : null;
   }
 
   async logOut(token: string): Promise<void> {
@@ -48,6 +58,14 @@ export class Accounts {
   }
 
   userIdOf(token: string): Promise<string | null> {
+    return this.text('SELECT user_id FROM sessions WHERE token_hash = ? AND NOT ended', tokenHash(token));
+  }
+
+  /**
+   * The account that a token may delete. A device may have stored the request offline, so a token that a new password
+   * has ended still may, until the owner shows by signing in that the account is wanted.
+   */
+  deletableBy(token: string): Promise<string | null> {
     return this.text('SELECT user_id FROM sessions WHERE token_hash = ?', tokenHash(token));
   }
 
@@ -56,7 +74,7 @@ export class Accounts {
     const [user] = await this.db.batch(
       [
         ['UPDATE users SET password_hash = ? WHERE email = ?', [await hash(password), email]],
-        ['DELETE FROM sessions WHERE user_id = (SELECT id FROM users WHERE email = ?)', [email]],
+        ['UPDATE sessions SET ended = 1 WHERE user_id = (SELECT id FROM users WHERE email = ?)', [email]],
       ],
       'write',
     );

@@ -4,10 +4,12 @@ import { act, configure, fireEvent, render, screen, waitFor } from '@testing-lib
 import released from '@test/version1/session.json';
 import { watchStatements } from '@test/sqlite';
 import { AxiosError } from 'axios';
+import { Modal } from 'react-native';
 import { api, publicApi } from '@/api/client';
 import { SettingsScreen } from '@/app/SettingsScreen';
 import { SignInScreen } from '@/app/SignInScreen';
 import { queueDeletion } from '@/services/auth/deletion';
+import { readDeletions } from '@/services/auth/deletionRequests';
 import { beforeSignOut } from '@/services/auth/signOutTasks';
 import { writeDeviceValue } from '@/services/storage/deviceValues';
 import { write } from '@/services/storage/database';
@@ -103,9 +105,14 @@ async function signIn(email) {
   await screen.findByText(email);
 }
 
+async function confirm(choice) {
+  fireEvent.press(await screen.findByRole('switch', { name: 'I understand', checked: false }));
+  await press(choice);
+}
+
 async function deleteAccount(choice) {
   await press('Request data deletion');
-  await press(choice);
+  await confirm(choice);
   await screen.findByLabelText('E-mail');
 }
 
@@ -245,6 +252,39 @@ test('a deletion that the backend refuses is never reported as done', async () =
   await waitFor(() => expect(screen.queryByText(/not accepted/)).toBeNull());
 });
 
+test('a notice goes once it is no news, and none outlives the next sign-in', async () => {
+  await signIn(ANA);
+  backend.refusals['/account/deletion'] = 401;
+  await deleteAccount('Delete account only');
+  await screen.findByText(/not accepted/);
+  backend.refusals = {};
+  await signIn(ANA);
+  await deleteAccount('Delete account only');
+  await screen.findByText('Your account has been deleted.');
+  expect(screen.queryByText(/not accepted/)).toBeNull();
+
+  const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 3 * 60_000);
+  restartApp();
+  await screen.findByLabelText('E-mail');
+  await act(readDeletions);
+  later.mockRestore();
+  expect(screen.queryByText(/delet/)).toBeNull();
+});
+
+test('the sheet cannot be closed while the deletion goes on', async () => {
+  await signIn(ANA);
+  let finish;
+  const remove = beforeSignOut(() => new Promise((resolve) => (finish = resolve)));
+  await press('Request data deletion');
+  await confirm('Delete account only');
+  await waitFor(() => expect(finish).toBeDefined());
+  act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+  expect(screen.getByText('Delete your data?')).toBeOnTheScreen();
+  remove();
+  finish();
+  await screen.findByText('Your account has been deleted.');
+});
+
 test('a request that cannot be stored deletes nothing, and says so', async () => {
   await addFolder(ANA);
   await signIn(ANA);
@@ -252,7 +292,7 @@ test('a request that cannot be stored deletes nothing, and says so', async () =>
   watchStatements((sql) => {
     if (sql.startsWith('INSERT')) throw new Error('disk full');
   });
-  await press('Delete account and records');
+  await confirm('Delete account and records');
   await screen.findByText(/nothing was deleted/);
   expect([await foldersOf(ANA), deletionCalls()]).toEqual([1, []]);
 });
@@ -275,13 +315,13 @@ test('deletion asks for the password once the sign-in is known to have ended, al
   backend.offline = true;
   restartApp();
   await press('Request data deletion');
-  await press('Delete account and records');
+  await confirm('Delete account and records');
   await screen.findByText(/needs your password first/);
   expect(await foldersOf(ANA)).toBe(1);
 
   backend.offline = false;
   await trySignIn(ANA);
-  await press('Delete account and records');
+  await confirm('Delete account and records');
   await screen.findByText('Your account has been deleted.');
   expect(await foldersOf(ANA)).toBe(0);
 });

@@ -6,8 +6,8 @@ import { formatDayAndClock } from '@/utils/formatDate';
 /** After this long, somebody else may be holding the phone. */
 const SAME_READER_MS = 2 * 60_000;
 
-function noticeFor({ requestedAt, status, erasing, signedInSince }: DeletionRequest, nowMs: number) {
-  const own = !signedInSince && nowMs - Date.parse(requestedAt) < SAME_READER_MS;
+function noticeFor({ requestedAt, status, erasing }: DeletionRequest, nowMs: number) {
+  const own = nowMs - Date.parse(requestedAt) < SAME_READER_MS;
   const request = own ? 'Your deletion request' : `The deletion request of ${formatDayAndClock(requestedAt)}`;
   if (erasing) return { icon: 'delete-outline', text: `${request} is erasing its records from this device…` } as const;
   if (status === 'pending_offline') {
@@ -28,8 +28,14 @@ function noticeFor({ requestedAt, status, erasing, signedInSince }: DeletionRequ
   return { text, action };
 }
 
+/** Nothing is shown once somebody has signed in since, and a success only while it is news. */
+const isNews = ({ signedInSince, status, erasing, answeredAt, requestedAt }: DeletionRequest, nowMs: number) =>
+  !signedInSince && (status !== 'sent' || erasing || nowMs - Date.parse(answeredAt ?? requestedAt) < SAME_READER_MS);
+
 /** Says what became of each deletion request. Phones are shared, so it names no account. */
 export function DeletionNotices() {
   const nowMs = useClock();
-  return useDeletions().map((request) => <Notice key={request.id} {...noticeFor(request, nowMs)} />);
+  return useDeletions()
+    .filter((request) => isNews(request, nowMs))
+    .map((request) => <Notice key={request.id} {...noticeFor(request, nowMs)} />);
 }

@@ -1,5 +1,4 @@
-import { useRef, useState } from 'react';
-import { View } from 'react-native';
+import { useState } from 'react';
 import { SignInAgain } from '@/components/auth/SignInAgain';
 import { Question } from '@/components/modals/Question';
 import { Button } from '@/components/shared/Button';
@@ -15,7 +14,6 @@ export function AccountSection() {
   const { isBackendReachable, signOut } = useAccountActions();
   const { attempt, busy, failure } = useAttempt('Could not sign out. Try again.');
   const [asking, setAsking] = useState<'offline' | 'deletion' | null>(null);
-  const deletionButton = useRef<View>(null);
   const close = () => setAsking(null);
 
   const signOutOrWarn = async () => ((await isBackendReachable()) ? signOut(account) : setAsking('offline'));
@@ -30,9 +28,7 @@ export function AccountSection() {
       <SignInAgain />
       {failure && <Notice text={failure} />}
       <Button label="Sign out" icon="logout" disabled={busy} onPress={() => void attempt(signOutOrWarn)} />
-      <View ref={deletionButton} collapsable={false}>
-        <Button label="Request data deletion" look="outline" disabled={busy} onPress={() => setAsking('deletion')} />
-      </View>
+      <Button label="Request data deletion" look="outline" disabled={busy} onPress={() => setAsking('deletion')} />
       {asking === 'offline' && (
         <Question
           title="Sign out while offline?"
@@ -41,7 +37,7 @@ export function AccountSection() {
           onCancel={close}
         />
       )}
-      {asking === 'deletion' && <DeletionSheet opener={deletionButton} onClose={close} />}
+      {asking === 'deletion' && <DeletionSheet onClose={close} />}
     </Section>
   );
 }

@@ -1,6 +1,6 @@
-import { useState, type RefObject } from 'react';
-import type { View } from 'react-native';
+import { useState } from 'react';
 import { SignInAgainSheet } from '@/components/auth/SignInAgainSheet';
+import { MenuItem } from '@/components/library/MenuItem';
 import { Sheet } from '@/components/modals/Sheet';
 import { Button } from '@/components/shared/Button';
 import { Notice } from '@/components/shared/Notice';
@@ -10,7 +10,6 @@ import { formatCount } from '@/domain/units';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useRecordCounts, type RecordCounts } from '@/hooks/useRecordCounts';
 import { BackUpButton } from './BackUpButton';
-import { FOOTER_ROW, useFingerGap } from './useFingerGap';
 
 const listed = ({ measurements, geoPdfs, folders, drafts }: RecordCounts): string =>
   [
@@ -20,13 +19,11 @@ const listed = ({ measurements, geoPdfs, folders, drafts }: RecordCounts): strin
     ...(drafts > 0 ? [formatCount(drafts, 'unsaved measurement')] : []),
   ].join(', ');
 
-interface Props {
-  /** The button that opened the sheet. */
-  opener: RefObject<View | null>;
-  onClose(): void;
-}
-
-export function DeletionSheet({ opener, onClose }: Props) {
+/**
+ * The warning comes first and the deletions last, in one scroll, so that no screen is too low to show them in that
+ * order. They wait for a tick, so that no repeated tap can reach them, wherever it lands.
+ */
+export function DeletionSheet({ onClose }: { onClose(): void }) {
   const session = useSession();
   const account = useAccount();
   const { requestDeletion } = useAccountActions();
@@ -35,22 +32,19 @@ export function DeletionSheet({ opener, onClose }: Props) {
   const request = (eraseRecords: boolean) => () => void attempt(() => requestDeletion(account, eraseRecords));
 
   const needsPassword = session.status === 'signedIn' && session.tokenRejected;
-  const [askedPassword, setAskedPassword] = useState(false);
-  if (needsPassword && !askedPassword) setAskedPassword(true);
-  const openerGap = useFingerGap(opener);
-  // After the password, the finger is on Sign in, which is that sheet's third row from the bottom.
-  const gap = askedPassword ? 2 * FOOTER_ROW : openerGap;
+  const [understood, setUnderstood] = useState(false);
+  // After the password, the finger is on Sign in, which may lie where a deletion comes to be.
+  if (needsPassword && understood) setUnderstood(false);
+  const barred = busy || !understood;
 
   return (
     <Sheet
       title="Delete your data?"
-      onClose={onClose}
+      onClose={() => busy || onClose()}
       footer={
         <>
           {failure && <Notice text={failure} />}
-          <Button label="Delete account only" look="danger" disabled={busy} onPress={request(false)} />
-          <Button label="Delete account and records" look="danger" disabled={busy || !counts} onPress={request(true)} />
-          <Button label="Cancel" look="outline" disabled={busy} onPress={onClose} style={{ marginTop: gap }} />
+          <Button label="Cancel" look="outline" disabled={busy} onPress={onClose} />
         </>
       }
     >
@@ -68,6 +62,16 @@ export function DeletionSheet({ opener, onClose }: Props) {
       <Text size="detail">
         The server has no copy of these records. If you keep them, a new account with the same e-mail opens them again.
       </Text>
+      <MenuItem
+        role="switch"
+        icon={understood ? 'check-box' : 'check-box-outline-blank'}
+        label="I understand"
+        checked={understood}
+        disabled={busy}
+        onPress={() => setUnderstood(!understood)}
+      />
+      <Button label="Delete account only" look="danger" disabled={barred} onPress={request(false)} />
+      <Button label="Delete account and records" look="danger" disabled={barred || !counts} onPress={request(true)} />
       {needsPassword && (
         <SignInAgainSheet
           text="Your sign-in has ended, so deleting the account needs your password first."

@@ -12,6 +12,8 @@ const requestSchema = z.object({
   requestedAt: z.string(),
   /** `refused`: the backend no longer knew the request's token, so the account may still exist. */
   status: z.enum(['pending_offline', 'sent', 'refused']),
+  /** When the backend answered. */
+  answeredAt: z.string().optional(),
   /** The account's records on this device are still to be erased. */
   erasing: z.boolean(),
   /** Somebody has signed in on this device since the request was made. */
