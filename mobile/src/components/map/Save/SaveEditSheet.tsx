@@ -16,7 +16,7 @@ export function SaveEditSheet(props: SaveProps) {
   if (!saved) return <SaveSheet {...props} />;
   const { name, notes, folderId, figures } = saved;
   return (
-    <SaveFrame {...props} confirm={() => ({ name, notes, folderId })}>
+    <SaveFrame {...props} folderId={folderId} confirm={() => ({ name, notes, folderId })}>
       <Text>{`This replaces the shape of ${quoted(name)}.`}</Text>
       <ButtonRow>
         <Pill label="Before" value={formatSize(figures, units)} />

@@ -5,11 +5,14 @@ import { ButtonRow } from '@/components/shared/ButtonRow';
 import { Notice } from '@/components/shared/Notice';
 import { useDraft } from '@/contexts/DraftContext';
 import { useMapAim } from '@/contexts/MapAimContext';
+import { useMapTool } from '@/contexts/MapToolContext';
 import { useSettings } from '@/contexts/SettingsContext';
 import type { Draft, SaveDetails } from '@/domain/draft/draft';
 import type { Finished } from '@/domain/draft/finish';
+import { describeOverlaps } from '@/domain/draft/neighbours';
 import { boundsOf } from '@/domain/geodesy/bounds';
 import { formatSize } from '@/domain/units';
+import { useOverlaps } from '@/hooks/map/useOverlaps';
 import { useAttempt } from '@/hooks/useAttempt';
 import { SaveSummary } from './SaveSummary';
 
@@ -20,25 +23,33 @@ export interface SaveProps {
 }
 
 interface Props extends SaveProps {
+  /** Where it is going. */
+  folderId: string | null;
   /** Called at Save. `null` keeps the sheet open. */
   confirm(): SaveDetails | null;
   children: ReactNode;
 }
 
-/** What saving a new measurement and saving an edit share: the figures, Cancel and Save. */
-export function SaveFrame({ draft, result, confirm, onCancel, children }: Props) {
+/** What saving a new measurement and saving an edit share: the figures, any overlap, Cancel and Save. */
+export function SaveFrame({ draft, result, folderId, confirm, onCancel, children }: Props) {
   const { actions } = useDraft();
   const { show } = useMapAim();
   const { units } = useSettings().settings;
   const { attempt, busy, failure } = useAttempt(
     'Saving failed. The measurement is kept: free some space and try again.',
   );
+  const { id } = draft.original ?? result;
+  const { edit } = useMapTool().actions;
+  const check = useOverlaps(result, id, folderId);
+  const trim = check.data?.trim;
 
   async function save() {
     const details = confirm();
     if (!details) return;
+    // A Save that comes before the check's answer waits for it, and stops if there is something to read.
+    if (check.isLoading && (await check.refetch({ cancelRefetch: false })).data?.overlaps.length) return;
     await actions.save(result, details);
-    show({ bounds: boundsOf(result.parts.flatMap(({ outline }) => outline)), id: (draft.original ?? result).id });
+    show({ bounds: boundsOf(result.parts.flatMap(({ outline }) => outline)), id });
   }
 
   const footer = (
@@ -52,6 +63,20 @@ export function SaveFrame({ draft, result, confirm, onCancel, children }: Props)
   );
   return (
     <Sheet title={`Save ${formatSize(result.figures, units)}`} onClose={onCancel} footer={footer}>
+      {check.isError && (
+        <Notice text="Could not check for overlaps." action={{ label: 'Try again', onPress: check.refetch }} />
+      )}
+      {!!check.data?.overlaps.length && (
+        <Notice
+          stacked
+          text={describeOverlaps(check.data, units)}
+          action={
+            trim
+              ? { label: 'Trim to neighbours', onPress: () => edit({ type: 'reshape', parts: trim.parts }) }
+              : undefined
+          }
+        />
+      )}
       <SaveSummary result={result} />
       {children}
     </Sheet>

@@ -30,7 +30,7 @@ export function SaveSheet(props: SaveProps) {
   }
 
   return (
-    <SaveFrame {...props} confirm={confirm}>
+    <SaveFrame {...props} folderId={details.folderId} confirm={confirm}>
       {draft.original && <Notice text="The measurement that you edited was deleted. This saves as a new one." />}
       <Field
         label="Name"
