@@ -8,6 +8,7 @@ import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import manifest from '../package.json';
 import { buildPages } from './buildPages';
+import { addManifest, addServiceWorker } from './installable';
 
 const STAMP = 'dist/.sources';
 
@@ -31,7 +32,7 @@ function sourcesHash(): string {
   return hash.digest('hex');
 }
 
-function buildWeb(): void {
+async function buildWeb(): Promise<void> {
   const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
   execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', '../dist/web'], {
     cwd: 'mobile',
@@ -39,6 +40,8 @@ function buildWeb(): void {
     stdio: ['ignore', 2, 2],
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
+  await addManifest('dist/web');
+  await addServiceWorker('dist/web');
   for (const file of filesUnder('dist/web').filter((name) => /\.(js|css|html|wasm|ttf)$/.test(name))) {
     const bytes = readFileSync(file);
     writeFileSync(`${file}.gz`, gzipSync(bytes));
@@ -58,6 +61,6 @@ if (!(process.argv.includes('--if-stale') && existsSync(STAMP) && readFileSync(S
     format: 'esm',
     external: Object.keys(manifest.dependencies),
   });
-  buildWeb();
+  await buildWeb();
   writeFileSync(STAMP, hash);
 }

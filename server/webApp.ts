@@ -2,7 +2,8 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { basename } from 'node:path';
 
-const CONTENT_HASH = /[.-][0-9a-f]{32}[.@]/;
+/** In the name of a file that never changes. */
+export const CONTENT_HASH = /[.-][0-9a-f]{32}[.@]/;
 
 /** Serves the browser build. The app uses only SQLite's async calls, which need no cross-origin isolation. */
 export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {

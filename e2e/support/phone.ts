@@ -25,7 +25,9 @@ export class Phone {
   page: Page;
   /** Errors that the app did not catch. */
   readonly errors: string[] = [];
-  private readonly profile = tempFolder();
+  /** Blocked unless a test is about them, since each new profile would download the whole release. */
+  serviceWorkers: 'allow' | 'block' = 'block';
+  readonly profile = tempFolder();
   private cdp: CDPSession;
   private offline = false;
   private locationAllowed = true;
@@ -42,6 +44,7 @@ export class Phone {
       viewport: this.viewport,
       locale: this.locale,
       hasTouch: true,
+      serviceWorkers: this.serviceWorkers,
       baseURL: this.url,
       args: ['--disable-quic', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
     });

@@ -1,6 +1,8 @@
+import { keyOf, type TileId } from '@field-mapping/contract/tiles';
 import { File, Paths } from 'expo-file-system';
 // Only this call deletes a folder off the JavaScript thread.
 import { deleteAsync } from 'expo-file-system/legacy';
+import type { BaseTiles } from '@/types/map';
 
 /** A 256 px PNG of grey squares. */
 const GRID_TILE =
@@ -20,6 +22,12 @@ export function gridFile(): string | undefined {
 
 /** Where the map caches the tiles that it has shown. The system may clear it. */
 export const baseTileFolder = (revision: string): string | undefined => Paths.join(Paths.cache, 'base-tiles', revision);
+
+/** A tile that the map has shown, or `null`. */
+export async function readCachedTile({ cacheFolder }: BaseTiles, tile: TileId): Promise<Uint8Array | null> {
+  const file = new File(`${cacheFolder}/${keyOf(tile)}`);
+  return file.exists ? file.bytes() : null;
+}
 
 /** Cached tiles tell where someone has worked. */
 export const eraseBaseTiles = (): Promise<void> =>
