@@ -1,11 +1,12 @@
 import { createContext, useEffect, useImperativeHandle, useMemo, useRef, useState, type ReactNode } from 'react';
+import type { EdgeWay } from '@/domain/draft/following';
 import type { Bounds, LatLon } from '@/types/geometry';
 import type { Viewport } from '@/types/map';
 import { useProvided } from './useProvided';
 
 interface MapCommands {
-  /** The place under the crosshair, snapped to a saved shape if one is near. `null` until the map has a size. */
-  centre(): LatLon | null;
+  /** Adds the place under the crosshair, snapped to a saved shape if one is near. */
+  addPoint(): void;
   /** Fits the map to `bounds`, and highlights the measurement `id`. */
   show(target: { bounds: Bounds; id?: string }): void;
   /** Centres the map on a place that the user typed. */
@@ -16,17 +17,17 @@ interface MapCommands {
 
 function useAimValue() {
   const map = useRef<MapCommands>(null);
-  const [following, setFollowing] = useState(false);
+  const [way, setWay] = useState<EdgeWay | null>(null);
   const commands = useMemo<MapCommands>(
     () => ({
-      centre: () => map.current?.centre() ?? null,
+      addPoint: () => map.current?.addPoint(),
       show: (target) => map.current?.show(target),
       goTo: (place) => map.current?.goTo(place),
       viewport: () => map.current?.viewport() ?? null,
     }),
     [],
   );
-  return useMemo(() => ({ aim: { ...commands, following }, map, setFollowing }), [commands, following]);
+  return useMemo(() => ({ aim: { ...commands, way }, map, setWay }), [commands, way]);
 }
 
 const MapAimContext = createContext<ReturnType<typeof useAimValue> | null>(null);
@@ -36,12 +37,12 @@ export function MapAimProvider({ children }: { children: ReactNode }) {
   return <MapAimContext value={useAimValue()}>{children}</MapAimContext>;
 }
 
-/** Where the map points. It is `following` while it keeps the user's position under the crosshair. */
+/** Where the map points. Its `way` is the stretch of a saved outline that an edge could follow. */
 export const useMapAim = () => useProvided(MapAimContext).aim;
 
 /** The map's own side of the link. */
-export function useOfferAim(commands: MapCommands, following: boolean): void {
-  const { map, setFollowing } = useProvided(MapAimContext);
+export function useOfferAim(commands: MapCommands, way: EdgeWay | null): void {
+  const { map, setWay } = useProvided(MapAimContext);
   useImperativeHandle(map, () => commands);
-  useEffect(() => setFollowing(following), [following, setFollowing]);
+  useEffect(() => setWay(way), [way, setWay]);
 }

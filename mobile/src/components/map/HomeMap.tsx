@@ -8,9 +8,10 @@ import { isRecording } from '@/domain/draft/draft';
 import { outlinesAt } from '@/domain/map/hitTest';
 import { middleOf, toScreen } from '@/domain/map/viewport';
 import { useOverlays } from '@/hooks/geopdf/useLayers';
-import { useAddByTap } from '@/hooks/map/useAddByTap';
+import { useEditorTaps } from '@/hooks/map/useEditorTaps';
 import { useFollowPosition } from '@/hooks/map/useFollowPosition';
 import type { MapControl } from '@/hooks/map/useMapCamera';
+import { useOfferedWay } from '@/hooks/map/useOfferedWay';
 import { useSavedShapes } from '@/hooks/map/useSavedShapes';
 import { useShownMeasurement } from '@/hooks/map/useShownMeasurement';
 import { useSnapper } from '@/hooks/map/useSnapper';
@@ -22,8 +23,8 @@ import type { Camera, ScreenPoint, Viewport } from '@/types/map';
 import { acceptTap } from '@/utils/doubleTap';
 import { Crosshair } from './Editor/Crosshair';
 import { Editor } from './Editor/Editor';
-import { createPinchWatch, type PinchWatch } from './Editor/pinchWatch';
-import { SnapRing } from './Editor/SnapRing';
+import { SnapMarks } from './Editor/SnapMarks';
+import { useTouches } from './Editor/useTouches';
 import { AccessNotice } from './Notices/AccessNotice';
 import { MapNotice } from './Notices/MapNotice';
 import { Notices } from './Notices/Notices';
@@ -35,18 +36,15 @@ import { Dot } from './Surface/Dot';
 import { OverlapSheet } from './Surface/OverlapSheet';
 import { ToolSurface } from './ToolSurface';
 
+const FILL = { flex: 1 };
+
 /** The Map tab's map, with everything that lies on it. */
 export function HomeMap() {
   const start = useMapCentre();
-  const [pinch] = useState(createPinchWatch);
-  return (
-    <View style={{ flex: 1 }} {...pinch.touchProps}>
-      {start && <RestoredMap start={start} pinch={pinch} />}
-    </View>
-  );
+  return <View style={FILL}>{start && <RestoredMap start={start} />}</View>;
 }
 
-function RestoredMap({ start, pinch }: { start: Camera; pinch: PinchWatch }) {
+function RestoredMap({ start }: { start: Camera }) {
   const navigation = useNavigation();
   const focused = useIsFocused();
   const [map, setMap] = useState<MapControl | null>(null);
@@ -59,16 +57,19 @@ function RestoredMap({ start, pinch }: { start: Camera; pinch: PinchWatch }) {
     editedId: draft?.original?.id,
   });
   const snapper = useSnapper(outlines);
-  const { addAt, snapped } = useAddByTap(freshOutlines);
+  const editor = useEditorTaps(freshOutlines);
+  const way = useOfferedWay(map, snapper);
+  const { touches, pinchedFrom } = useTouches(map);
   const rememberCamera = useRememberCamera();
   const position = usePosition(focused);
   const follow = useFollowPosition(map, position, isRecording(draft) ? 'inView' : tapsAdd ? 'centred' : 'loose');
 
-  function centre() {
+  function addPoint() {
     const view = map?.viewport();
-    return view ? (snapper.snap(view, middleOf(view))?.place ?? { lat: view.lat, lon: view.lon }) : null;
+    if (view)
+      editor.addAtCrosshair(view, snapper.snap(view, middleOf(view))?.place ?? { lat: view.lat, lon: view.lon });
   }
-  useOfferAim({ centre, show, goTo: follow.goTo, viewport: () => map?.viewport() ?? null }, follow.following);
+  useOfferAim({ addPoint, show, goTo: follow.goTo, viewport: () => map?.viewport() ?? null }, way);
 
   function open(id: string) {
     setOverlapping(null);
@@ -76,9 +77,8 @@ function RestoredMap({ start, pinch }: { start: Camera; pinch: PinchWatch }) {
   }
 
   function tap(view: Viewport, at: ScreenPoint) {
-    if (!acceptTap('map')) return;
-    if (tapsAdd) addAt(view, at);
-    if (tool) return;
+    if (editable && !touches.nudged()) editor.tap(view, at);
+    if (tool || !acceptTap('map')) return;
     const hits = outlinesAt(view, at, outlines);
     if (hits.length > 1) setOverlapping(hits.sort((a, b) => Number(b.shown) - Number(a.shown)));
     else if (hits[0]) open(hits[0].id);
@@ -91,25 +91,24 @@ function RestoredMap({ start, pinch }: { start: Camera; pinch: PinchWatch }) {
   }
 
   return (
-    <>
+    <View style={FILL} {...touches.frameProps}>
       <ToolSurface
         ref={setMap}
-        movable
-        placing={tapsAdd}
-        {...{ start, fit, reveal, shapes }}
+        movable={!pinchedFrom}
+        placing={editable}
+        {...{ start, fit, reveal, shapes, way }}
         // A shape that is opened for editing keeps its corners clear of the buttons.
         fitMarginPx={editable ? touchTarget - space.m : 0}
         overlays={useOverlays()}
         onTap={(place) => map && tap(map.viewport(), toScreen(map.viewport(), place))}
-        onMove={follow.onMove}
         onSettle={settle}
       >
         {focused && small && <SmallShapes {...small} />}
         <Anchored>{focused && <SavedLabels outlines={outlines} position={position} crosshair={tapsAdd} />}</Anchored>
         {position && <Dot place={position} label="Your position" />}
-        {tapsAdd && <Crosshair snapper={follow.following ? null : snapper} />}
-        {snapped && <SnapRing place={snapped} />}
-        {editable && <Editor snapper={snapper} pinch={pinch} onMapTap={tap} onHold={follow.hold} />}
+        {tapsAdd && <Crosshair snapper={snapper} />}
+        {editor.snap && <SnapMarks snapper={snapper} around={editor.snap.place} snap={editor.snap} />}
+        {editable && <Editor {...{ snapper, touches, pinchedFrom }} onTap={editor.tap} onHold={follow.hold} />}
         <Rail onRecentre={follow.recentre}>
           <Notices>
             {retry && (
@@ -124,6 +123,6 @@ function RestoredMap({ start, pinch }: { start: Camera; pinch: PinchWatch }) {
         </Rail>
       </ToolSurface>
       {overlapping && <OverlapSheet outlines={overlapping} onChoose={open} onClose={() => setOverlapping(null)} />}
-    </>
+    </View>
   );
 }

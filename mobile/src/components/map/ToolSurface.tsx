@@ -1,14 +1,20 @@
 import { useMemo, useState, type ComponentProps } from 'react';
 import { useMapTool, useToolShape } from '@/contexts/MapToolContext';
+import type { EdgeWay } from '@/domain/draft/following';
 import { ringAt } from '@/domain/geodesy/parts';
-import { backdropOf, bandLine, draftFills, draftLines, stretchLines } from '@/domain/map/draftShapes';
+import { backdropOf, bandLine, draftFills, draftLines, markedLines } from '@/domain/map/draftShapes';
 import { editedRings } from '@/domain/map/handles';
 import { useGrip } from '@/hooks/map/useGrip';
 import type { Viewport } from '@/types/map';
 import { MapSurface } from './MapSurface';
 
+interface Props extends ComponentProps<typeof MapSurface> {
+  /** Shown as what Follow boundary would take. */
+  way: EdgeWay | null;
+}
+
 /** A map with the open tool's shape over `shapes`. A drag renders this again, and none of its children. */
-export function ToolSurface({ shapes, onSettle, ...props }: ComponentProps<typeof MapSurface>) {
+export function ToolSurface({ shapes, way, onSettle, ...props }: Props) {
   const { tool, kind, sketch, recording, stretch } = useMapTool();
   const { shape, dragging, behind } = useToolShape();
   const grip = useGrip();
@@ -23,8 +29,9 @@ export function ToolSurface({ shapes, onSettle, ...props }: ComponentProps<typeo
       walked: tool === 'gps' ? sketch.open : null,
       grip,
     });
-    return [...own, ...stretchLines(view, stretch)];
-  }, [view, kind, parts, closed, tool, sketch.open, grip, stretch]);
+    const offered = way ? [[way.from, ...way.corners, way.to]] : [];
+    return [...own, ...markedLines(view, 'stretch', stretch), ...markedLines(view, 'shown', offered)];
+  }, [view, kind, parts, closed, tool, sketch.open, grip, stretch, way]);
 
   const backdrop = useMemo(() => (view && behind ? backdropOf(view, behind.kind, behind.shape) : []), [view, behind]);
 

@@ -13,16 +13,22 @@ const LOOKS = {
   outlineLight: { fill: 'transparent', border: colors.onDark, text: 'onDark' },
 } as const;
 
+const SMALL = { size: 'caption', maxFontSizeMultiplier: 1 } as const;
+
 interface Props {
   label: string;
   onPress(): void;
   look?: keyof typeof LOOKS;
   icon?: IconName;
+  /** Small type, for a label of two lines in a narrow button. */
+  small?: boolean;
+  /** A figure under a small label. */
+  note?: string;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, look = 'primary', icon, style, ...control }: Props) {
+export function Button({ label, look = 'primary', icon, small, note, style, ...control }: Props) {
   const { fill, border, text } = LOOKS[look];
   return (
     <Control
@@ -31,8 +37,9 @@ export function Button({ label, look = 'primary', icon, style, ...control }: Pro
       {...control}
     >
       {icon && <Icon name={icon} color={text} size={20} />}
-      <Text bold tight color={text} style={styles.label}>
+      <Text bold tight color={text} {...(small && SMALL)} style={[styles.label, small && styles.small]}>
         {label}
+        {!!note && <Text color={text} {...SMALL}>{`\n${note}`}</Text>}
       </Text>
     </Control>
   );
@@ -50,4 +57,5 @@ const styles = StyleSheet.create({
     borderRadius: radius,
   },
   label: { flexShrink: 1, textAlign: 'center' },
+  small: { lineHeight: 14 },
 });

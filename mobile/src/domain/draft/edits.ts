@@ -90,7 +90,7 @@ function appending(sketch: Sketch, points: Point[]): Splice {
 function withCorners(sketch: Sketch, { ring, index, corners }: Vertex & { corners: LatLon[] }): Sketch {
   const closes = sameRing(ring, sketch.open) && index === openRing(sketch).length;
   const points = corners.map((corner) => fitted(sketch, { ring, index }, vertexAt(corner)));
-  return withRingEdit(sketch, [{ ring, index, count: 0, points }], closes ? 'closing' : 'hand');
+  return withRingEdit(sketch, [{ ring, index, count: 0, points }], closes ? 'closing' : 'follow');
 }
 
 /** Places one point. Each of its edges that then follows a neighbour is a step of its own, which one Undo takes back. */

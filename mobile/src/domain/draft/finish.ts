@@ -72,13 +72,15 @@ export function cutoutDone(before: Draft, nowMs: number): Outcome<string | null>
   return { draft, report: isUnfinished ? null : cutoutMessage(parts, [before.sketch.open]) };
 }
 
+const EDITING = ['hand', 'follow', 'closing', 'trimmedWalk'] as const;
+
 function methodOf({ sketch, original }: Draft, parts: Part[]): MeasurementMethod {
   const all = sketch.steps.map(({ source }) => source);
   const sources = new Set(all.slice(all.lastIndexOf('clear') + 1));
   const copied = sources.has('copy') ? original?.method : undefined;
   const hasGpsPoint = ringsOf('area', parts).some((ring) => ring.some(({ accuracyM }) => accuracyM !== null));
   if (!hasGpsPoint) return copied === 'imported' ? 'imported' : 'manual';
-  return sources.has('hand') || sources.has('trimmedWalk') || (copied ?? 'gps') !== 'gps' ? 'gpsEdited' : 'gps';
+  return EDITING.some((source) => sources.has(source)) || (copied ?? 'gps') !== 'gps' ? 'gpsEdited' : 'gps';
 }
 
 /** Pauses the walk, closes an open cut-out and measures. A draft that cannot be saved yet goes on as it was. */

@@ -2,8 +2,8 @@
 import type { LatLon } from '@/types/geometry';
 import type { MeasurementKind } from '@/types/measurement';
 import { ringAt } from '../geodesy/parts';
-import type { Vertex } from './selection';
-import type { Sketch } from './sketch';
+import type { Selection, Vertex } from './selection';
+import { latelyPlaced, ringRefsOf, type Sketch } from './sketch';
 
 /** The corners of a saved outline between two places on it. */
 export interface Way {
@@ -35,4 +35,14 @@ export function waysBeside({ parts }: Sketch, kind: MeasurementKind, vertex: Ver
     const way = from && to && find(from, to, avoided);
     return way ? { ...way, ring, index, from, to } : [];
   });
+}
+
+/** The points whose edges may be offered a way: the one that is selected, or else the last few that were placed. */
+export function verticesInFocus(sketch: Sketch, selection: Selection | null): Vertex[] {
+  if (selection) return selection.indexes.length === 1 ? [{ ring: selection.ring, index: selection.indexes[0]! }] : [];
+  return latelyPlaced(sketch).flatMap((point) =>
+    ringRefsOf(sketch.parts)
+      .map((ring) => ({ ring, index: ringAt(sketch.parts, ring).lastIndexOf(point) }))
+      .filter(({ index }) => index >= 0),
+  );
 }

@@ -15,10 +15,10 @@ export interface Splice {
 
 /**
  * `copy` brings in the saved shape that is being edited, and cannot be undone. `trimmedWalk` is a walk that Undo has
- * shortened. `corner` is one position added by a tap. `ring` only opens or closes a cut-out. `closing` bends the
- * open ring's closing edge along a neighbour, until the next point is added.
+ * shortened. `corner` is one position added by a tap. `ring` only opens or closes a cut-out. `follow` takes a
+ * neighbour's corners into an edge. `closing` does so for the open ring's closing edge, until the next point is added.
  */
-export const STEP_SOURCES = ['copy', 'walk', 'trimmedWalk', 'corner', 'hand', 'closing', 'ring', 'clear'] as const;
+export const STEP_SOURCES = ['copy', 'walk', 'trimmedWalk', 'corner', 'hand', 'follow', 'closing', 'ring', 'clear'] as const;
 
 export interface Step {
   source: (typeof STEP_SOURCES)[number];
@@ -35,7 +35,7 @@ export interface Sketch {
   steps: (Step & { inverse: Splice[] })[];
 }
 
-const RECENT_STEPS = 12;
+const RECENT_STEPS = 6;
 
 export const FIRST_OUTLINE: RingRef = { part: 0, ring: 0 };
 
@@ -68,6 +68,12 @@ export function drawnCount(sketch: Sketch): number {
   const bends = closing?.splices[0]!.points ?? [];
   const count = points.length - bends.length;
   return bends.every((bend, index) => bend === points[count + index]) ? count : points.length;
+}
+
+/** The open outline's last point, if a cut-out has been walked since the outline was. */
+export function leftForCutout(sketch: Sketch): Point | undefined {
+  const walked = sketch.steps.findLast(({ source }) => source === 'walk' || source === 'trimmedWalk');
+  return walked && walked.open.ring > 0 && !isCutting(sketch) ? openRing(sketch).at(-1) : undefined;
 }
 
 /** The points that the last few steps placed one at a time, latest first. */

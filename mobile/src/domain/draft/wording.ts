@@ -1,4 +1,4 @@
-import type { Figures } from '@/types/measurement';
+import type { Figures, MeasurementKind } from '@/types/measurement';
 import type { LiveSnapshot } from '../recording/liveTrack';
 import {
   formatArea,
@@ -11,6 +11,8 @@ import {
   systemOf,
   type Units,
 } from '../units';
+import { edited, type Edit } from './edits';
+import { shapeOfSketch } from './liveShape';
 import { countBetween, type Selection } from './selection';
 import type { Sketch } from './sketch';
 
@@ -29,7 +31,16 @@ export function formatNotWalked({ bridgedM }: Figures, units: Units): string {
   return bridgedM < 1 ? '' : `${format(bridgedM, units)} not walked`;
 }
 
-export const describeSelection = ({ parts }: Sketch, selection: Selection): string =>
-  selection.indexes.length === 1
-    ? 'Tap another to remove a stretch'
-    : `${formatCount(countBetween(parts, selection), 'point')} in the stretch`;
+/** To the centimetre from a survey receiver, and otherwise to the metre. */
+export const formatAccuracy = (accuracyM: number, units: Units): string =>
+  formatShortLength(accuracyM, units, accuracyM < 1 ? 2 : 0);
+
+/** The figure that an edit would leave. */
+export const formatSizeAfter = (kind: MeasurementKind, sketch: Sketch, edit: Edit, units: Units): string =>
+  formatSize(shapeOfSketch(kind, edited(sketch, edit, kind)).figures, units);
+
+export function describeSelection(kind: MeasurementKind, sketch: Sketch, selection: Selection, units: Units): string {
+  if (selection.indexes.length === 1) return 'Tap another to remove a stretch';
+  const left = formatSizeAfter(kind, sketch, { type: 'removeBetween', selection }, units);
+  return `${formatCount(countBetween(sketch.parts, selection), 'point')} in the stretch\n${left} without them`;
+}

@@ -1,6 +1,6 @@
 // The shape in progress as the map draws it: true to half a pixel in view, and of bounded size however long it is.
 import type { LatLon, Patch } from '@/types/geometry';
-import type { MapShape, Viewport } from '@/types/map';
+import type { MapShape, ShapeRole, Viewport } from '@/types/map';
 import type { MeasurementKind } from '@/types/measurement';
 import type { Part, RingRef } from '@/types/shape';
 import { sameRing } from '../geodesy/parts';
@@ -110,10 +110,10 @@ export const bandLine = (drag: Drag, points: LatLon[], closed: boolean): MapShap
   points: rubberBand(drag, points, closed),
 });
 
-export const stretchLines = (view: Viewport, lines: LatLon[][]): MapShape[] =>
+export const markedLines = (view: Viewport, role: ShapeRole, lines: LatLon[][]): MapShape[] =>
   lines.map((line, index) => ({
-    id: `stretch/${index}`,
-    role: 'stretch',
+    id: `marked/${role}/${index}`,
+    role,
     type: 'line',
     points: thinned(view, line, MOST_POINTS),
   }));

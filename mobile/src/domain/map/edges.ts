@@ -18,7 +18,7 @@ const LEAD_LABEL_PX = 30;
 const COVERED_PX = { right: 56, bottom: 32 };
 
 /** The edge that leads to point `index` of a ring. An area's closing edge leads to the point after the last. */
-export interface Edge {
+export interface RingEdge {
   ring: RingRef;
   index: number;
   from: LatLon;
@@ -44,7 +44,7 @@ export function edgesAmong(
   { ring, points }: { ring: RingRef; points: LatLon[] },
   indexes: number[],
   closed: boolean,
-): Edge[] {
+): RingEdge[] {
   const clockwise = runsClockwise(indexes.map((index) => points[index]!));
   return (closed && points.length >= 3 ? [...indexes, points.length] : indexes)
     .filter((index, step) => indexes[step - 1] === index - 1)
@@ -80,7 +80,7 @@ export interface LengthLabel extends ScreenPoint {
   lengthM: number;
 }
 
-type EdgeLabel = LengthLabel & { edge: Edge };
+type EdgeLabel = LengthLabel & { edge: RingEdge };
 
 const frameOf = ({ x, y }: ScreenPoint): Frame => ({ x, y, ...LENGTH_LABEL });
 
@@ -93,7 +93,7 @@ function showsWhole(view: Size, { x, y, width, height }: Frame): boolean {
 /** Beside what shows of an edge: outside its ring and at its middle, as far as there is room. */
 function lengthLabelOf(
   view: Viewport,
-  edge: Pick<Edge, 'from' | 'to' | 'clockwise'>,
+  edge: Pick<RingEdge, 'from' | 'to' | 'clockwise'>,
   taken: Frame[],
 ): LengthLabel | null {
   const ends = clipped(view, toScreen(view, edge.from), toScreen(view, edge.to));
@@ -114,7 +114,7 @@ function lengthLabelOf(
 }
 
 /** A label for each edge that has room for one, with none over another, one of `dots` or the crosshair's own. */
-export function lengthLabelsOf(view: Viewport, edges: Edge[], dots: ScreenPoint[]): EdgeLabel[] {
+export function lengthLabelsOf(view: Viewport, edges: RingEdge[], dots: ScreenPoint[]): EdgeLabel[] {
   const labels: EdgeLabel[] = [];
   const taken = dots.map(({ x, y }): Frame => ({ x, y, width: LABEL_GAP_PX, height: LABEL_GAP_PX }));
   taken.push({ ...frameOf(middleOf(view)), height: 2 * LEAD_LABEL_PX + LENGTH_LABEL.height });

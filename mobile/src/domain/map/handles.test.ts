@@ -2,7 +2,7 @@ import { box, dense, pointsAt, VIEW } from '@test/mapScenes';
 import { distanceM } from '../geodesy/geodesic';
 import { onePart } from '../geodesy/parts';
 import { lengthLabelsDuring, lengthLabelsOf } from './edges';
-import { editedRings, handleNearest, layoutOf } from './handles';
+import { editedRings, handleHeld, handleTapped, layoutOf } from './handles';
 
 const OUTLINE = { part: 0, ring: 0 };
 
@@ -25,7 +25,17 @@ test('every ring of an area has handles, and a distance has none on cut-outs or 
 test('points 18 px apart each have a handle, and a touch takes the nearest', () => {
   const layout = layOut([Array.from({ length: 10 }, (_, index) => [100 + 18 * index, 100])]);
   expect(numbers(layout)).toHaveLength(10);
-  expect(handleNearest(layout.handles, { x: 143, y: 110 }).number).toBe(3);
+  expect(handleTapped(layout.handles, { x: 143, y: 110 }, true).number).toBe(3);
+  expect(handleTapped(layout.handles, { x: 143, y: 110 }, false)).toBeUndefined();
+});
+
+test('a drag takes a corner from 15 px but not 20, and a point of a walk only on its dot or once selected', () => {
+  const held = (pixels, offPx, selection?) =>
+    !!handleHeld(layOut([pixels], { selection }).handles, { x: 100, y: 100 - offPx });
+  const corners = box(100, 100, 300, 400);
+  const walk = dense(corners, 100);
+  expect([held(corners, 15), held(corners, 20)]).toEqual([true, false]);
+  expect([held(walk, 8), held(walk, 15), held(walk, 20, { ring: OUTLINE, indexes: [0] })]).toEqual([true, false, true]);
 });
 
 describe.each([100, 777, 5000])('a walk with %d points to a side', (steps) => {

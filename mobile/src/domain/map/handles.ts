@@ -2,16 +2,21 @@ import type { LatLon } from '@/types/geometry';
 import type { ScreenPoint, Viewport } from '@/types/map';
 import type { MeasurementKind } from '@/types/measurement';
 import type { Part, RingRef } from '@/types/shape';
+import { isLaterCopy } from '../draft/sharedCutouts';
 import { sameRing } from '../geodesy/parts';
 import { simplify } from '../geodesy/simplify';
 import { distance, distanceToSegment, lerp } from '../plane';
-import { edgesAmong, type Edge, type Grip } from './edges';
+import { edgesAmong, type RingEdge, type Grip } from './edges';
 import type { Path } from './shapesOf';
+import { SNAP_PX } from './snap';
 import { clearancePx, extentPx, onScreen, type Strip } from './stripTree';
 import { isInView, middleOf, radiusPx, toScreen } from './viewport';
 
-/** The width of each kind of dot. A tap means a handle only on its dot, so that corners can be placed close together. */
+/** The width of each kind of dot. */
 export const DOT_PX = { vertex: 18, selected: 26, midpoint: 12 } as const;
+export const THUMB_REACH_PX = 24;
+/** A drag that starts this near a dot takes hold of it. Any farther off, it pans the map. */
+export const GRIP_PX = 16;
 
 /** With more points than this in view, handles keep well apart so that the line shows. Zooming in brings out the rest. */
 const FEW_POINTS = 60;
@@ -23,7 +28,7 @@ const LOOKS_PER_CORNER = 24;
 const MOST_LOOKS = 2000;
 /** A midpoint keeps this far from every vertex, so that a drag meant for one never inserts another. */
 const MIDPOINT_CLEARANCE_PX = 30;
-/** A drag takes a midpoint only if that is this many times nearer than any vertex. */
+/** A touch means a midpoint only if that is this many times nearer than any vertex. */
 const MIDPOINT_HANDICAP = 2;
 
 export interface EditedRing {
@@ -33,13 +38,14 @@ export interface EditedRing {
   before: number;
 }
 
-/** The rings that count for this kind and have points. */
+/** The rings that count for this kind and have points. A cut-out that several parts share is given once. */
 export function editedRings(kind: MeasurementKind, parts: Part[]): EditedRing[] {
   const rings: EditedRing[] = [];
   let before = 0;
   parts.forEach(({ outline, cutouts }, part) =>
     [outline, ...(kind === 'area' ? cutouts : [])].forEach((points, ring) => {
-      if (points.length > 0) rings.push({ ring: { part, ring }, points, before });
+      if (points.length === 0 || isLaterCopy(parts, { part, ring })) return;
+      rings.push({ ring: { part, ring }, points, before });
       before += points.length;
     }),
   );
@@ -51,6 +57,8 @@ export interface Handle extends Grip, ScreenPoint {
   dot: keyof typeof DOT_PX;
   /** The vertex's number, counted from 1, or that of the vertex before the midpoint. */
   number: number;
+  /** How near a drag must start to take hold. */
+  gripPx: number;
 }
 
 interface Options {
@@ -111,6 +119,9 @@ function claimsOf(
     ...cornersOf(view, points, looked),
     ...[...looked].reverse(),
   ]);
+  // Dots that took every drag near a walked line would leave no room to pan there, so those must be hit or selected.
+  const isCrowded = (index: number) =>
+    [index - 1, index + 1].some((other) => points[other] && distance(line.at(other), line.at(index)) < 2 * GRIP_PX);
   return [...claims]
     .filter((index) => isInView(view, line.at(index)))
     .map((index) => ({
@@ -120,6 +131,7 @@ function claimsOf(
       index,
       dot: selected.includes(index) ? 'selected' : 'vertex',
       number: before + index + 1,
+      gripPx: selected.includes(index) ? THUMB_REACH_PX : isCrowded(index) ? DOT_PX.vertex / 2 : GRIP_PX,
     }));
 }
 
@@ -129,7 +141,7 @@ function claimsOf(
  */
 export function layoutOf(view: Viewport, rings: EditedRing[], { closed, open, selection }: Options) {
   const claims: Handle[][] = [];
-  const edges: Edge[] = [];
+  const edges: RingEdge[] = [];
   const midpoints: Handle[] = [];
   for (const edited of rings) {
     const { ring, points, before } = edited;
@@ -142,7 +154,15 @@ export function layoutOf(view: Viewport, rings: EditedRing[], { closed, open, se
       if (distance(from, to) < 2 * MIDPOINT_CLEARANCE_PX) continue;
       edges.push(edge);
       const { index } = edge;
-      midpoints.push({ ...lerp(from, to, 0.5), type: 'insert', ring, index, dot: 'midpoint', number: before + index });
+      midpoints.push({
+        ...lerp(from, to, 0.5),
+        type: 'insert',
+        ring,
+        index,
+        dot: 'midpoint',
+        number: before + index,
+        gripPx: GRIP_PX,
+      });
     }
   }
   const candidates = claims.flat();
@@ -153,10 +173,25 @@ export function layoutOf(view: Viewport, rings: EditedRing[], { closed, open, se
   return { handles: [...clear, ...vertices.sort((a, b) => a.number - b.number)], edges };
 }
 
-/** The handle that a finger at `at` takes hold of. Targets overlap, so the one on top need not be the nearest. */
-export function handleNearest(handles: Handle[], at: ScreenPoint): Handle {
+/** The nearest of the handles that reach as far as `at`. */
+function handleNearest(handles: Handle[], at: ScreenPoint, reachPx: (handle: Handle) => number): Handle | undefined {
   const farPx = (handle: Handle) => distance(handle, at) * (handle.type === 'insert' ? MIDPOINT_HANDICAP : 1);
-  return handles.reduce((best, handle) => (farPx(handle) <= farPx(best) ? handle : best));
+  return handles.filter((handle) => distance(handle, at) <= reachPx(handle)).sort((a, b) => farPx(a) - farPx(b))[0];
 }
 
-export const isOnDot = (handle: Handle, at: ScreenPoint): boolean => distance(handle, at) <= DOT_PX[handle.dot] / 2;
+/** Grips overlap, so the one on top need not be the nearest. A touch's place is rounded to a pixel. */
+export const handleHeld = (handles: Handle[], at: ScreenPoint) =>
+  handleNearest(handles, at, ({ gripPx }) => gripPx + 1);
+
+/** While drawing, a tap means a handle only on its dot, so that corners can be placed close together. */
+export const handleTapped = (handles: Handle[], at: ScreenPoint, mending: boolean) =>
+  handleNearest(handles, at, ({ dot }) => (mending ? THUMB_REACH_PX : DOT_PX[dot] / 2));
+
+/** Add point leaves its point under the crosshair, just where the next pan starts. That one takes no drag unless selected. */
+export function withCrosshairFree(view: Viewport, handles: Handle[], latest?: LatLon): Handle[] {
+  const at = latest && toScreen(view, latest);
+  if (!at || distance(at, middleOf(view)) > SNAP_PX) return handles;
+  return handles.map((handle) =>
+    handle.dot === 'vertex' && distance(handle, at) < 1 ? { ...handle, gripPx: 0 } : handle,
+  );
+}

@@ -3,9 +3,12 @@ import type { Bounds, LatLon } from '@/types/geometry';
 import type { ScreenPoint, Viewport } from '@/types/map';
 import { samePlace } from '../geodesy/geodesic';
 import { distance, distanceToSegment } from '../plane';
-import { onScreen } from './stripTree';
+import { clearancePx, extentPx, onScreen, type Strip } from './stripTree';
 
 export const SNAP_PX = 12;
+/** Saved corners are shown this far around the pointer. */
+export const SHOWN_PX = 48;
+const MOST_LOOKS = 100;
 
 /** A saved shape's true points. */
 export interface SnapTarget {
@@ -29,6 +32,20 @@ const placeAlong = (a: LatLon, b: LatLon, share: number): LatLon => ({
   lat: a.lat + (b.lat - a.lat) * share,
   lon: lonNear(a.lon + lonNear(b.lon - a.lon) * share),
 });
+
+/** The corners around `at`. Of those that crowd together, as a walk's do, only some are given. */
+export function cornersAround(view: Viewport, at: ScreenPoint, targets: SnapTarget[]): ScreenPoint[] {
+  const weightOf = (strip: Strip) => (clearancePx(strip, at) > SHOWN_PX ? 0 : (2 * extentPx(strip)) / SNAP_PX);
+  const corners: ScreenPoint[] = [];
+  for (const ring of targets.flatMap(({ rings }) => rings)) {
+    const line = onScreen(view, ring);
+    for (const corner of line.thinned(weightOf, MOST_LOOKS).map(line.at)) {
+      const shows = distance(corner, at) <= SHOWN_PX && corners.every((other) => distance(other, corner) >= SNAP_PX);
+      if (shows) corners.push(corner);
+    }
+  }
+  return corners;
+}
 
 /** The nearest corner within reach of `at`, or else the nearest place on an edge. */
 export function snapAt(view: Viewport, at: ScreenPoint, targets: SnapTarget[]): Snap | null {

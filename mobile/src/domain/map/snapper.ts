@@ -4,8 +4,9 @@ import type { ScreenPoint, Viewport } from '@/types/map';
 import type { Shape } from '@/types/shape';
 import { ringsOf } from '../geodesy/parts';
 import { distance } from '../plane';
-import { SNAP_PX, snapAt, type Snap, type SnapTarget } from './snap';
+import { cornersAround, SHOWN_PX, SNAP_PX, snapAt, type Snap, type SnapTarget } from './snap';
 import { diagonalPx, shapesNear, toPlace, toScreen } from './viewport';
+import { wayFinderOf } from './ways';
 
 /** True points are read this far around the pointer, and again when it has gone half as far. */
 const READ_AHEAD_PX = 96;
@@ -62,12 +63,17 @@ export function createSnapper(outlines: SavedOutline[], readShapes: (ids: string
     return (latest = next);
   }
 
+  function within(view: Viewport, at: ScreenPoint, reachPx: number): SnapTarget[] {
+    const near = around(view, at).targets;
+    return near.length > 0 ? shapesNear(view, at, reachPx, near) : near;
+  }
+
   return {
-    /** Settles once `snap` knows all that lies near `at`. */
+    /** Settles once the others know all that lies near `at`. */
     ready: (view: Viewport, at: ScreenPoint): Promise<void> => around(view, at).read,
-    snap(view: Viewport, at: ScreenPoint): Snap | null {
-      const near = around(view, at).targets;
-      return near.length > 0 ? snapAt(view, at, shapesNear(view, at, SNAP_PX, near)) : null;
-    },
+    snap: (view: Viewport, at: ScreenPoint): Snap | null => snapAt(view, at, within(view, at, SNAP_PX)),
+    corners: (view: Viewport, at: ScreenPoint) => cornersAround(view, at, within(view, at, SHOWN_PX)),
+    /** For the edges that have one end at `at`, or where it snaps to. */
+    wayFinder: (view: Viewport, at: ScreenPoint) => wayFinderOf(view, within(view, at, SNAP_PX)),
   };
 }

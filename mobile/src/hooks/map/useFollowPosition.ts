@@ -19,7 +19,6 @@ export function useFollowPosition(map: MapControl | null, position: LatLon | nul
   const { access, request } = useLocationAccess();
   /** Recentre was pressed before there was a position. */
   const [waiting, setWaiting] = useState(false);
-  const [following, setFollowing] = useState(false);
   /** The position that the map was centred on, until the user and the map's centre part. */
   const followed = useRef<LatLon | null>(null);
   /** The last position during this recording. */
@@ -28,7 +27,6 @@ export function useFollowPosition(map: MapControl | null, position: LatLon | nul
   const held = useRef(false);
 
   const isFollowing = (view: Viewport) => followed.current !== null && isCentredOn(view, followed.current);
-  const onMove = (view: Viewport) => setFollowing(isFollowing(view));
 
   function centreOn(place: LatLon, leastZoom = FIELD_ZOOM) {
     followed.current = place === position ? place : null;
@@ -45,10 +43,7 @@ export function useFollowPosition(map: MapControl | null, position: LatLon | nul
     const walksOut = recording && last && shows(last) && !shows(place);
     if (waiting || (!located.current && isWholeWorld(view)) || (recording && !last)) centreOn(place);
     else if (walksOut || (keeping === 'centred' && isFollowing(view))) centreOn(place, 0);
-    else {
-      followed.current = isFollowing(view) ? place : null;
-      onMove(view);
-    }
+    else followed.current = isFollowing(view) ? place : null;
     located.current = true;
     previous.current = recording ? place : null;
   });
@@ -79,8 +74,6 @@ export function useFollowPosition(map: MapControl | null, position: LatLon | nul
     recentre,
     goTo: (place: LatLon) => centreOn(place),
     waiting,
-    following,
-    onMove,
     /** Keeps the map still while a finger holds a point. */
     hold: (still: boolean) => void (held.current = still),
   };

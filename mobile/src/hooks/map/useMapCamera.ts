@@ -15,8 +15,6 @@ export interface CameraOptions {
   fitMarginPx?: number;
   /** Like `fit`, but a map that already shows all of it stays where it is. */
   reveal?: Bounds;
-  /** Called on every frame of a pan. */
-  onMove?(view: Viewport): void;
   onSettle?(view: Viewport): void;
 }
 
@@ -27,7 +25,7 @@ export interface MapControl extends MapHandle {
 /** Follows a map's camera, and keeps it while the map itself is not mounted. */
 export function useMapCamera(
   size: Size,
-  { start = WHOLE_WORLD, fit, fitMarginPx = 0, reveal, onMove, onSettle }: CameraOptions,
+  { start = WHOLE_WORLD, fit, fitMarginPx = 0, reveal, onSettle }: CameraOptions,
 ) {
   const [live, setLive] = useState(() => (fit ? cameraFor(fit, size) : start));
   const [settled, setSettled] = useState(live);
@@ -72,9 +70,6 @@ export function useMapCamera(
   useEffect(() => {
     if (reveal) bringIntoView(reveal);
   }, [reveal]);
-
-  const report = useEffectEvent((view: Viewport) => onMove?.(view));
-  useEffect(() => report({ ...live, ...size }), [live, size]);
 
   const announce = useEffectEvent((view: Viewport) => onSettle?.(view));
   useEffect(() => announce({ ...settled, ...size }), [settled, size]);

@@ -34,6 +34,8 @@ export function useNativeTaps({ placing, movable, size, latestCamera, onTap }: M
       ref: frame,
       onTouchStart({ nativeEvent }: GestureResponderEvent) {
         down.current = placing && nativeEvent.touches.length === 1 ? nativeEvent : null;
+        // Two fingers are no double tap, and must be able to zoom.
+        if (nativeEvent.touches.length > 1) setRecentTap(null);
       },
       onTouchMove: (event: GestureResponderEvent) => track(event, 1),
       onTouchEnd(event: GestureResponderEvent) {

@@ -1,8 +1,8 @@
-import { useEffect, useReducer, useRef } from 'react';
+import { useEffect, useMemo, useReducer, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useMapTool, useToolShape } from '@/contexts/MapToolContext';
-import { ringAt } from '@/domain/geodesy/parts';
+import { drawnCount, openRing } from '@/domain/draft/sketch';
 import { leadTo } from '@/domain/map/edges';
 import { isNewSnap, type Snap } from '@/domain/map/snap';
 import type { Snapper } from '@/domain/map/snapper';
@@ -14,7 +14,7 @@ import { tick } from '@/utils/tick';
 import { centredAt } from '../Surface/centredAt';
 import { useLiveViewport } from '../Surface/ViewportContext';
 import { Length } from './Length';
-import { SnapRing } from './SnapRing';
+import { SnapMarks } from './SnapMarks';
 
 const SIZE_PX = 32;
 /** Four arms around an open middle, which leaves the target in sight. */
@@ -48,21 +48,21 @@ function ThinLine({ from, to }: { from: ScreenPoint; to: ScreenPoint }) {
   return <View style={[centredAt(lerp(from, to, 0.5), distance(from, to), 1.5), styles.line, turned]} />;
 }
 
-/** Marks where Add point would put a point, and the edge that would lead there. It snaps only if given a `snapper`. */
-export function Crosshair({ snapper }: { snapper: Snapper | null }) {
+/** Marks where Add point would put a point, and the edge that would lead there. */
+export function Crosshair({ snapper }: { snapper: Snapper }) {
   const view = useLiveViewport();
-  const { sketch, selection } = useMapTool();
+  const { sketch, selection, mending } = useMapTool();
   const { dragging } = useToolShape();
   const snap = useCentreSnap(view, dragging ? null : snapper);
+  const last = useMemo(() => openRing(sketch)[drawnCount(sketch) - 1], [sketch]);
   if (dragging) return null;
 
-  const last = selection ? undefined : ringAt(sketch.parts, sketch.open).at(-1);
-  const lead = last && leadTo(view, last, snap?.place ?? view);
+  const lead = last && !selection && !mending && leadTo(view, last, snap?.place ?? view);
   return (
     <>
       {lead && <ThinLine {...lead} />}
       {lead && <Length {...lead.label} next />}
-      {snap && <SnapRing place={snap.place} />}
+      <SnapMarks snapper={snapper} around={view} snap={snap} />
       <View accessible role="img" aria-label="Crosshair" style={centredAt(middleOf(view), SIZE_PX)}>
         {CROSS}
       </View>

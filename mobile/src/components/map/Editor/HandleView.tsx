@@ -13,7 +13,8 @@ import type { Hold, TakeHold } from './useHolds';
 const IN_BROWSER = Platform.OS === 'web';
 const ACTIVATE = Platform.select({ android: [{ name: 'activate' }] });
 /** In a browser the library drops the move on which a pointer leaves the view, so a held view grows out of reach. */
-const HELD_PX = IN_BROWSER ? 10_000 : touchTarget;
+const HELD_PX = 10_000;
+const MIDDLE = { x: touchTarget / 2, y: touchTarget / 2 };
 
 interface Touch {
   absoluteX: number;
@@ -28,9 +29,11 @@ interface Touching {
   origin: ScreenPoint;
 }
 
+/** `corner` is the top left of the gesture's view on the map. */
 function gestureFor(
   name: string,
-  at: ScreenPoint,
+  corner: ScreenPoint,
+  enabled: boolean,
   takeHold: TakeHold,
   touching: Touching,
   setHeld: (held: boolean) => void,
@@ -43,10 +46,11 @@ function gestureFor(
   const drag = Gesture.Pan()
     .runOnJS(true)
     .withTestId(`drag ${name}`)
+    .enabled(enabled)
     .minDistance(TAP_SLOP_PX)
     .maxPointers(1)
     .onBegin(({ x, y, absoluteX, absoluteY, pointerType }) => {
-      const down = { x: at.x + x - touchTarget / 2, y: at.y + y - touchTarget / 2 };
+      const down = { x: corner.x + x, y: corner.y + y };
       touching.origin = { x: absoluteX - down.x, y: absoluteY - down.y };
       touching.hold = takeHold(down, pointerType === PointerType.TOUCH);
       touching.dragged = false;
@@ -71,25 +75,31 @@ function gestureFor(
   return Gesture.Race(drag, tap);
 }
 
-interface Props extends Pick<Handle, 'x' | 'y' | 'dot' | 'number'> {
+interface Props extends Pick<Handle, 'x' | 'y' | 'dot' | 'number' | 'gripPx'> {
   takeHold: TakeHold;
+  activate(at: ScreenPoint): void;
   unseen: boolean;
+  /** A drag that began would end the touches that React Native reports, and with them the pinch. */
+  pinching: boolean;
 }
 
-/** A dot with a thumb-sized target around it. It stays where it is during its drag, so that its gesture is left alone. */
-export const HandleView = memo(function HandleView({ x, y, dot, number, takeHold, unseen }: Props) {
+/**
+ * A dot with a thumb-sized target around it. Only its grip takes touches, and the rest go to the map. It stays where it
+ * is during its drag, so that its gesture is left alone.
+ */
+export const HandleView = memo(function HandleView({ x, y, dot, number, gripPx, takeHold, pinching, ...props }: Props) {
   const name = dot === 'midpoint' ? `Midpoint after vertex ${number}` : `Vertex ${number}`;
   const selected = dot === 'selected';
   const [touching] = useState<Touching>({ origin: { x: 0, y: 0 } });
   const [held, setHeld] = useState(false);
   const gesture = useMemo(
-    () => gestureFor(name, { x, y }, takeHold, touching, setHeld),
-    [name, x, y, takeHold, touching],
+    () => gestureFor(name, { x: x - gripPx, y: y - gripPx }, !pinching, takeHold, touching, setHeld),
+    [name, x, y, gripPx, pinching, takeHold, touching],
   );
   // The library says nothing more of a gesture whose view has gone.
   useEffect(() => () => touching.hold?.end(false), [touching]);
 
-  const activate = () => takeHold({ x, y }, false).tap();
+  const activate = () => props.activate({ x, y });
   // A click goes either here or to the map, so none is lost. A new handle's gesture would be deaf for its first frame.
   function onClick({ detail: clicks, clientX, clientY, currentTarget }: MouseEvent) {
     if (clicks === 0) return activate();
@@ -97,23 +107,28 @@ export const HandleView = memo(function HandleView({ x, y, dot, number, takeHold
     const at = { x: x + clientX - left - width / 2, y: y + clientY - top - height / 2 };
     if (!touching.dragged) takeHold(at, false).tap();
   }
+  const grip = centredAt(MIDDLE, held && IN_BROWSER ? HELD_PX : 2 * gripPx);
   return (
-    <DragDetector gesture={gesture}>
-      <View
-        accessible
-        role="button"
-        aria-label={name}
-        {...(IN_BROWSER ? { onClick, 'aria-pressed': selected } : { 'aria-selected': selected })}
-        // VoiceOver calls the first, and TalkBack the second.
-        onAccessibilityTap={activate}
-        accessibilityActions={ACTIVATE}
-        onAccessibilityAction={activate}
-        style={[centredAt({ x, y }, held ? HELD_PX : touchTarget), styles.target]}
-      >
-        {!unseen && <View style={discs[dot]} />}
-      </View>
-    </DragDetector>
+    <View
+      accessible
+      role="button"
+      aria-label={name}
+      {...(IN_BROWSER ? { onClick, 'aria-pressed': selected } : { 'aria-selected': selected })}
+      // VoiceOver calls the first, and TalkBack the second.
+      onAccessibilityTap={activate}
+      accessibilityActions={ACTIVATE}
+      onAccessibilityAction={activate}
+      style={[centredAt({ x, y }, touchTarget), styles.target]}
+    >
+      {!props.unseen && !pinching && <View style={discs[dot]} />}
+      <DragDetector gesture={gesture}>
+        <View style={[grip, styles.grip]} />
+      </DragDetector>
+    </View>
   );
 });
 
-const styles = StyleSheet.create({ target: { borderRadius: touchTarget / 2, pointerEvents: 'auto' } });
+const styles = StyleSheet.create({
+  target: { borderRadius: touchTarget / 2, pointerEvents: 'box-none' },
+  grip: { borderRadius: touchTarget / 2, pointerEvents: 'auto' },
+});

@@ -3,14 +3,14 @@ import { useMapTool } from '@/contexts/MapToolContext';
 import type { DragEdit } from '@/domain/draft/edits';
 import { ringAt } from '@/domain/geodesy/parts';
 import { startCarrying } from '@/domain/map/carry';
-import { handleNearest, isOnDot, type Handle } from '@/domain/map/handles';
+import { GRIP_PX, handleHeld, type Handle } from '@/domain/map/handles';
 import { isNewSnap, type Snap } from '@/domain/map/snap';
 import type { Snapper } from '@/domain/map/snapper';
-import { toPlace } from '@/domain/map/viewport';
+import { toPlace, toScreen } from '@/domain/map/viewport';
+import { distance } from '@/domain/plane';
 import type { ScreenPoint, Viewport } from '@/types/map';
-import { acceptTap } from '@/utils/doubleTap';
 import { tick } from '@/utils/tick';
-import type { PinchWatch } from './pinchWatch';
+import type { Touches } from './useTouches';
 
 /** One finger on a handle, from landing to lifting. */
 export interface Hold {
@@ -22,40 +22,39 @@ export interface Hold {
 
 export type TakeHold = (down: ScreenPoint, byFinger: boolean) => Hold;
 
-export interface Surroundings {
+export interface MapLinks {
   snapper: Snapper;
-  pinch: PinchWatch;
-  /** A tap that fell on a handle's target, but not on its dot. */
-  onMapTap(view: Viewport, at: ScreenPoint): void;
+  touches: Touches;
+  onTap(view: Viewport, at: ScreenPoint): void;
   onHold(held: boolean): void;
 }
 
-/** Turns touches on `handles` into edits. `snapped` says whether the dragged point lies on a saved shape. */
-export function useHolds(view: Viewport, handles: Handle[], surroundings: Surroundings) {
+/** Turns touches on `handles` into edits. `snap` is where the dragged point lies on a saved shape. */
+export function useHolds(view: Viewport, handles: Handle[], links: MapLinks) {
   const { sketch, actions } = useMapTool();
-  const [snapped, setSnapped] = useState(false);
-  const scene = { view, handles, sketch, actions, ...surroundings };
+  const [shownSnap, showSnap] = useState<Snap | null>(null);
+  const scene = { view, handles, sketch, actions, ...links };
   const latest = useRef(scene);
   useLayoutEffect(() => void (latest.current = scene));
 
   const takeHold = useCallback<TakeHold>((down, byFinger) => {
-    const { view, handles, actions, snapper, pinch, onMapTap, onHold } = latest.current;
-    const handle = handleNearest(handles, down);
-    const { type, ring, index } = handle;
-    const carry = startCarrying(view, handle, down, byFinger);
-    const pointCount = () => ringAt(latest.current.sketch.parts, ring).length;
+    const { view, handles, snapper, touches, onHold } = latest.current;
+    const handle = handleHeld(handles, down);
+    const carry = startCarrying(view, handle ?? down, down, byFinger);
+    const pointCount = () => handle && ringAt(latest.current.sketch.parts, handle.ring).length;
     const countAtStart = pointCount();
-    // If the other hand has pressed Undo, `index` may mean another point.
-    const isCalledOff = () => pinch.pinched() || pointCount() !== countAtStart;
+    // If the other hand has pressed Undo, the handle's index may mean another point.
+    const isCalledOff = () => touches.pinched() || pointCount() !== countAtStart;
     let shown: DragEdit | null = null;
     let snap: Snap | null = null;
-    pinch.begin();
+    touches.landOnHandle();
     onHold(true);
-    void snapper.ready(view, handle);
+    void snapper.ready(view, down);
 
     function end(lifted: boolean) {
       const { actions } = latest.current;
-      if (shown && lifted && !isCalledOff()) actions.edit(shown);
+      if (shown && lifted && !isCalledOff())
+        actions.edit({ ...shown, findWay: snapper.wayFinder(view, toScreen(view, shown.place)) });
       else if (shown) actions.drag(null);
       shown = null;
       onHold(false);
@@ -64,26 +63,27 @@ export function useHolds(view: Viewport, handles: Handle[], surroundings: Surrou
     return {
       end,
       move(pointer) {
-        if (isCalledOff()) return end(false);
+        if (!handle || isCalledOff()) return end(false);
+        const { type, ring, index } = handle;
+        // A nudge that happens to start on a midpoint adds nothing.
+        if (type === 'insert' && !shown && distance(down, pointer) < GRIP_PX) return;
         const at = carry(pointer);
         const before = snap;
         snap = snapper.snap(view, at);
         if (isNewSnap(snap, before)) tick();
-        setSnapped(snap !== null);
+        showSnap(snap);
         shown = { type, ring, index, place: snap?.place ?? toPlace(view, at) };
         latest.current.actions.drag(shown);
       },
       tap() {
         onHold(false);
-        if (pinch.pinched()) return;
-        if (!isOnDot(handle, down)) return onMapTap(view, down);
-        if (!acceptTap(`${handle.dot} ${handle.number}`)) return;
-        tick();
-        if (type === 'move') actions.tapVertex({ ring, index });
-        else actions.edit({ type, ring, index, place: toPlace(view, handle) });
+        if (!touches.pinched() && !touches.nudged()) latest.current.onTap(view, down);
       },
     };
   }, []);
 
-  return { takeHold, snapped };
+  /** For a key or a screen reader. */
+  const activate = useCallback((at: ScreenPoint) => latest.current.onTap(latest.current.view, at), []);
+
+  return { takeHold, activate, snap: shownSnap };
 }

@@ -1,24 +1,25 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMapAim } from '@/contexts/MapAimContext';
-import { useMapTool } from '@/contexts/MapToolContext';
+import { useSettings } from '@/contexts/SettingsContext';
+import { formatAccuracy } from '@/domain/draft/wording';
 import { useAddPosition } from '@/hooks/map/useAddPosition';
-import { tick } from '@/utils/tick';
+import { usePosition } from '@/hooks/usePosition';
 import { FooterButton } from './FooterRow';
 
-/** Adds the place under the crosshair, which is the user's own while the map follows them. */
+/** One button adds the place under the crosshair, and one the user's own. Neither ever stands in for the other. */
 export function AddPointButton() {
-  const { actions } = useMapTool();
-  const { following, centre } = useMapAim();
-  const addPosition = useAddPosition();
-
-  function add() {
-    const place = centre();
-    if (!place) return;
-    tick();
-    actions.edit({ type: 'add', place });
-  }
-  return following ? (
-    <FooterButton label="Add my position" onPress={addPosition} />
-  ) : (
-    <FooterButton label="Add point" onPress={add} />
+  const { addPoint } = useMapAim();
+  const { units } = useSettings().settings;
+  const accuracyM = usePosition(useIsFocused())?.accuracyM ?? null;
+  return (
+    <>
+      <FooterButton small share={0.9} label="Add point" onPress={addPoint} />
+      <FooterButton
+        small
+        label="Add my position"
+        note={accuracyM === null ? 'no GPS' : `± ${formatAccuracy(accuracyM, units)}`}
+        onPress={useAddPosition()}
+      />
+    </>
   );
 }

@@ -10,7 +10,7 @@ import { DrawingReadout, WalkReadout } from './Readout';
 import { SelectionButtons } from './SelectionButtons';
 import { WalkButton } from './WalkButton';
 
-const KIND_SHARE = 1.55;
+const KIND_SHARE = 2.3;
 
 /** Only an area has cut-outs, so Done stands in for the choice of kind while one is open. */
 function KindOrDone() {
@@ -42,13 +42,13 @@ export function DraftPanel() {
     <>
       {tool === 'gps' ? <WalkReadout /> : <DrawingReadout />}
       <FooterRow>
-        <Cell share={3}>
+        <Cell share={3.6}>
           {selection ? (
             <SelectionButtons selection={selection} />
           ) : (
             <FooterRow>
               <KindOrDone />
-              {tool === 'gps' ? <WalkButton /> : <AddPointButton />}
+              {tool === 'gps' ? <WalkButton share={1.9} /> : <AddPointButton />}
             </FooterRow>
           )}
         </Cell>

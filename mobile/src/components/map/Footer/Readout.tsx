@@ -1,39 +1,54 @@
-import type { ComponentProps } from 'react';
+import { useMemo, type ComponentProps } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button } from '@/components/shared/Button';
 import { Pill } from '@/components/shared/Pill';
 import { Text } from '@/components/shared/Text';
+import { useMapAim } from '@/contexts/MapAimContext';
 import { useMapTool, useToolShape } from '@/contexts/MapToolContext';
 import { useSettings } from '@/contexts/SettingsContext';
-import { isCutting, openRing } from '@/domain/draft/sketch';
-import { describeSelection, formatCutOut, formatLiveSize, formatNotWalked } from '@/domain/draft/wording';
+import { isCutting, latelyPlaced, openRing } from '@/domain/draft/sketch';
+import {
+  describeSelection,
+  formatAccuracy,
+  formatCutOut,
+  formatLiveSize,
+  formatNotWalked,
+} from '@/domain/draft/wording';
 import { ringAt } from '@/domain/geodesy/parts';
-import { formatAreaDetail, formatLength, formatNumber, formatShortLength } from '@/domain/units';
+import { formatAreaDetail, formatLength, formatNumber, formatShortLength, type Units } from '@/domain/units';
 import { useSignal } from '@/hooks/map/useSignal';
 import { useVertexHeight } from '@/hooks/map/useVertexHeight';
-import { maxTextScale, space } from '@/theme';
+import { colors, maxTextScale, space } from '@/theme';
 import { useCompact } from './useCompact';
 
 /** Room for the lines beside the figure, however many of them there are just now. */
 const HEADLINE_PX = { compact: 32, full: 48 };
 
-/** An elevation or an accuracy, which shows as a dash while it is unknown. */
-interface Reading extends Omit<ComponentProps<typeof Pill>, 'value'> {
-  metres: number | null;
-  decimals?: number;
-}
+type Reading = ComponentProps<typeof Pill>;
 
-/** The live figures of the shape in progress. `hint` shows until the open ring has a point. */
+const elevationOf = (elevM: number | null, units: Units): Reading => ({
+  label: 'Elevation',
+  value: elevM === null ? '–' : formatShortLength(elevM, units),
+});
+
+/**
+ * The live figures of the shape in progress. `hint` shows until the open ring has a point. The offer to follow a
+ * neighbour takes the room of the lesser figures, since on the map it would cover the next corner.
+ */
 function Readout({ hint, readings }: { hint: string; readings: Reading[] }) {
-  const { sketch, selection } = useMapTool();
+  const { kind, sketch, selection, actions } = useMapTool();
+  const { way } = useMapAim();
   const { shape } = useToolShape();
   const { units } = useSettings().settings;
   const { fontScale } = useWindowDimensions();
   const compact = useCompact();
   const { figures } = shape;
 
-  const prompt = selection
-    ? describeSelection(sketch, selection)
-    : ringAt(shape.parts, sketch.open).length === 0 && hint;
+  const selected = useMemo(
+    () => selection && describeSelection(kind, sketch, selection, units),
+    [kind, sketch, selection, units],
+  );
+  const prompt = selected ?? (ringAt(shape.parts, sketch.open).length === 0 && hint);
   const mostLines = compact ? 2 : 3;
   const details = [formatAreaDetail, formatCutOut, formatNotWalked].map((format) => format(figures, units));
   const lines = prompt ? [prompt] : details.filter(Boolean).slice(-mostLines);
@@ -45,26 +60,34 @@ function Readout({ hint, readings }: { hint: string; readings: Reading[] }) {
       label: figures.perimeterM === null ? 'Length' : 'Perimeter',
       value: formatLength(figures.perimeterM ?? figures.lengthM, units),
     },
-    ...readings.map(({ metres, decimals, ...pill }) => ({
-      ...pill,
-      value: metres === null ? '–' : formatShortLength(metres, units, decimals),
-    })),
+    ...(way ? [] : readings),
   ];
   return (
-    <View>
-      <View style={[styles.row, { height }]}>
-        <Text size="title" testID="live-size" tight>
-          {formatLiveSize(shape, units)}
-        </Text>
-        <Text size={small ? 'caption' : 'detail'} numberOfLines={small ? mostLines : 2} tight style={styles.detail}>
-          {lines.join('\n')}
-        </Text>
+    <View style={styles.row}>
+      <View style={styles.figures}>
+        <View style={[styles.row, { height }]}>
+          <Text size="title" testID="live-size" tight>
+            {formatLiveSize(shape, units)}
+          </Text>
+          <Text size={small ? 'caption' : 'detail'} numberOfLines={small ? mostLines : 2} tight style={styles.detail}>
+            {way ? '' : lines.join('\n')}
+          </Text>
+        </View>
+        <View style={styles.row}>
+          {pills.map((pill) => (
+            <Pill key={pill.label} inline={compact} {...pill} />
+          ))}
+        </View>
       </View>
-      <View style={styles.row}>
-        {pills.map((pill) => (
-          <Pill key={pill.label} inline={compact} {...pill} />
-        ))}
-      </View>
+      {way && (
+        <Button
+          small
+          label="Follow boundary"
+          look="outline"
+          style={styles.offer}
+          onPress={() => actions.edit({ type: 'follow', ...way })}
+        />
+      )}
     </View>
   );
 }
@@ -72,14 +95,15 @@ function Readout({ hint, readings }: { hint: string; readings: Reading[] }) {
 export function WalkReadout() {
   const { sketch, recording } = useMapTool();
   const { fix, weak } = useSignal();
+  const { units } = useSettings().settings;
   const accuracyM = fix?.accuracyM ?? null;
   const firstStep = isCutting(sketch) ? 'Start at its edge, or draw it with Measure manual' : 'Go to the first corner';
   return (
     <Readout
       hint={recording ? 'Waiting for a good fix' : firstStep}
       readings={[
-        { label: 'Accuracy', metres: accuracyM, decimals: accuracyM !== null && accuracyM < 1 ? 2 : 0, warn: weak },
-        { label: 'Elevation', metres: fix?.elevM ?? null },
+        { label: 'Accuracy', value: accuracyM === null ? '–' : formatAccuracy(accuracyM, units), warn: weak },
+        elevationOf(fix?.elevM ?? null, units),
       ]}
     />
   );
@@ -88,18 +112,23 @@ export function WalkReadout() {
 /** Its elevation is the selected point's, or else the last one's. */
 export function DrawingReadout() {
   const { tool, sketch, selection } = useMapTool();
-  const point = selection ? ringAt(sketch.parts, selection.ring)[selection.indexes.at(-1)!] : openRing(sketch).at(-1);
+  const point = selection
+    ? ringAt(sketch.parts, selection.ring)[selection.indexes.at(-1)!]
+    : (latelyPlaced(sketch)[0] ?? openRing(sketch).at(-1));
+  const { units } = useSettings().settings;
   const metres = useVertexHeight(point);
   const hint = tool === 'profile' ? 'Tap the map to draw a line' : 'Tap the map to add points';
   return (
     <Readout
       hint={isCutting(sketch) ? 'Tap round the ground to cut out' : hint}
-      readings={[{ label: 'Elevation', metres }]}
+      readings={[elevationOf(metres, units)]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  figures: { flex: 1 },
+  offer: { width: 80, paddingHorizontal: 0, backgroundColor: colors.warning },
   detail: { flex: 1, textAlign: 'right' },
 });

@@ -1,6 +1,7 @@
 import { IconButton } from '@/components/shared/IconButton';
 import { useMapTool } from '@/contexts/MapToolContext';
 import { countBetween, type Selection } from '@/domain/draft/selection';
+import { ringAt, sameRing } from '@/domain/geodesy/parts';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { FooterButton, FooterRow } from './FooterRow';
 
@@ -11,6 +12,7 @@ export function SelectionButtons({ selection }: { selection: Selection }) {
     actions: { edit, select },
   } = useMapTool();
   const { ring, indexes, outer } = selection;
+  const index = indexes[0]!;
   const deselect = () => select(null);
   useAndroidBack(deselect);
   return (
@@ -18,8 +20,16 @@ export function SelectionButtons({ selection }: { selection: Selection }) {
       <IconButton icon="arrow-back" label="Deselect" onPress={deselect} />
       {indexes.length === 1 ? (
         <>
-          <FooterButton label="Remove vertex" onPress={() => edit({ type: 'remove', ring, index: indexes[0]! })} />
-          {ring.ring > 0 && <FooterButton label="Remove cut-out" onPress={() => edit({ type: 'removeRing', ring })} />}
+          <FooterButton label="Remove vertex" onPress={() => edit({ type: 'remove', ring, index })} />
+          {ring.ring > 0 && !sameRing(ring, sketch.open) ? (
+            <FooterButton label="Remove cut-out" onPress={() => edit({ type: 'removeRing', ring })} />
+          ) : (
+            <FooterButton
+              label="Remove all after"
+              disabled={index === ringAt(sketch.parts, ring).length - 1}
+              onPress={() => edit({ type: 'removeAfter', ring, index })}
+            />
+          )}
         </>
       ) : (
         <>

@@ -1,0 +1,34 @@
+import { useEffect, useState } from 'react';
+import { useMapTool } from '@/contexts/MapToolContext';
+import { verticesInFocus, waysBeside, type EdgeWay } from '@/domain/draft/following';
+import type { Sketch } from '@/domain/draft/sketch';
+import { ringAt } from '@/domain/geodesy/parts';
+import type { Snapper } from '@/domain/map/snapper';
+import { toScreen } from '@/domain/map/viewport';
+import type { MapControl } from './useMapCamera';
+
+/** A way along a saved outline that one of the edges being worked on could take, and has not. */
+export function useOfferedWay(map: MapControl | null, snapper: Snapper): EdgeWay | null {
+  const { kind, sketch, selection, editable } = useMapTool();
+  const [found, setFound] = useState<{ of: Sketch; way: EdgeWay } | null>(null);
+
+  useEffect(() => {
+    if (!map || !editable) return;
+    let wanted = true;
+    const view = map.viewport();
+    async function find() {
+      for (const vertex of verticesInFocus(sketch, selection)) {
+        const at = toScreen(view, ringAt(sketch.parts, vertex.ring)[vertex.index]!);
+        await snapper.ready(view, at);
+        if (!wanted) return null;
+        const [way] = waysBeside(sketch, kind, vertex, snapper.wayFinder(view, at));
+        if (way) return { of: sketch, way };
+      }
+      return null;
+    }
+    void find().then((next) => wanted && setFound(next));
+    return () => void (wanted = false);
+  }, [map, snapper, kind, sketch, selection, editable]);
+
+  return editable && found?.of === sketch ? found.way : null;
+}
