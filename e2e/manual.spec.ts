@@ -105,8 +105,9 @@ test('a drag that starts 15 px off a handle moves it and adds nothing', async ({
   }
 });
 
-test('a pinch that falls on a vertex leaves it in place, and one finger then drags it', async ({ phone }) => {
-  await draw(phone);
+test('a pinch that falls on a vertex leaves it in place and zooms the map', async ({ phone }) => {
+  await draw(phone, square(200));
+  const vertexAt = (number: number) => centreOf(phone.button(`Vertex ${number}`));
   const size = await liveSize(phone).innerText();
   const cdp = await phone.context.newCDPSession(phone.page);
   async function spread(fingers: { x: number; y: number }[]) {
@@ -117,18 +118,20 @@ test('a pinch that falls on a vertex leaves it in place, and one finger then dra
     await cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 
-  await spread([await centreOf(phone.button('Vertex 4')), await centreOf(phone.button('Vertex 2'))]);
-  await spread([await centreOf(phone.button('Vertex 4'))]);
-  await expect(liveSize(phone)).not.toHaveText(size);
-  await phone.press('Undo vertex');
+  const sidePx = async () => (await vertexAt(4)).y - (await vertexAt(1)).y;
+  const before = await sidePx();
+  await spread([await vertexAt(4), await vertexAt(1)]);
+  await expect.poll(sidePx).toBeGreaterThan(1.3 * before);
   await expect(liveSize(phone)).toHaveText(size);
 });
 
-test('a bow tie counts both of its halves and marks the crossing', async ({ phone }) => {
+test('a bow tie counts both of its halves and marks the crossing, which is named only at Finish', async ({ phone }) => {
   const [a, b, c, d] = square(300);
   await draw(phone, [a, b, d, c]);
   expect(parseFloat(await liveSize(phone).innerText())).toBeCloseTo(4.5, 0);
   await expect(phone.page.getByRole('img', { name: 'Crossing' })).toHaveCount(1);
+  await expect(phone.text('crosses itself')).toBeHidden();
+  await phone.press('Finish');
   await expect(phone.text('crosses itself')).toBeVisible();
 });
 

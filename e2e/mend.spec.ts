@@ -1,6 +1,7 @@
 // Correcting a measurement: one draft for drawing and walking, Remove between, cut-outs, Edit shape and Discard.
+import fc from 'fast-check';
 import { expectAccessible } from './support/axe';
-import { openDetail } from './support/detail';
+import { downloadKml, openDetail, openStored } from './support/detail';
 import { expect, test } from './support/fixtures';
 import { act, enterName, snackbar, undo } from './support/library';
 import {
@@ -15,9 +16,9 @@ import {
   tapPlaces,
 } from './support/map';
 import type { Phone } from './support/phone';
-import { pointerOf } from './support/pointer';
+import { beside, pointerOf, type Pixel } from './support/pointer';
 import { withStorage } from './support/storage';
-import { centreOf, tapOn } from './support/tap';
+import { centreOf, pauseBeforeTap, tapOn } from './support/tap';
 import { route, start, walk } from './support/walk';
 
 test.use({ viewport: { width: 360, height: 640 } });
@@ -101,12 +102,123 @@ test('Remove between takes out the drive home, whichever way round it starts', a
   await expect(phone.text('299 points in the stretch')).toBeVisible();
   await phone.press('Other way');
   await expect(phone.text(/^1,\d\d\d points in the stretch/)).toBeVisible();
+  await expect(phone.text('4.00 ha without them')).toBeVisible();
   await shoot(phone, 'stretch');
   await expectAccessible(phone.page);
   await phone.press('Remove between');
   await expect(liveSize(phone)).toHaveText('4.00 ha');
   await phone.press('Undo vertex');
   await expect(liveSize(phone)).not.toHaveText('4.00 ha');
+});
+
+test('Pause and Finish offer to end a walk where it closed, and a selected point to remove all after it', async ({
+  phone,
+  email,
+}) => {
+  const lap = [
+    [-100, -100],
+    [100, -100],
+    [100, 100],
+    [-100, 100],
+    [-100, -100],
+  ];
+  await openWalk(phone, email, [...lap, [-200, -200], [2000, -300]], 2);
+  await expect(phone.button('End where it closed: 4.00 ha')).toBeVisible();
+  await shoot(phone, 'went on');
+  await phone.press('End where it closed: 4.00 ha');
+  await expectPoints(phone, 401);
+  await phone.press('Undo vertex');
+
+  await phone.press('Vertex 301');
+  await phone.press('Remove all after');
+  await expectPoints(phone, 301);
+  await phone.press('Undo vertex');
+
+  await phone.press('Dismiss notice');
+  await phone.press('Finish');
+  await expect(phone.button('Save')).toBeVisible();
+  await shoot(phone, 'went on at Finish');
+  await phone.press('End where it closed: 4.00 ha');
+  await expect(phone.text('Save 4.00 ha')).toBeVisible();
+});
+
+test('the same repairs save the same shape when every touch is up to 15 px off', async ({ phone, email }) => {
+  const finger = await pointerOf(phone, 'touch');
+  const walked = route(
+    [
+      [-150, -150],
+      [150, -150],
+      [150, 0],
+      [230, 0],
+      [150, 40],
+      [150, 150],
+      [-150, 150],
+    ],
+    3,
+  );
+  const shapes = { Drawn: [...square(300), offset(-230, 0)], Walked: walked };
+
+  async function repaired(name: string, places: object[], misses: number[][]) {
+    await openStored(phone, email, 'area', places, { name });
+    await phone.press('Edit shape');
+    await expectPoints(phone, places.length);
+    const near = async (target: string | Pixel) => {
+      const at = typeof target === 'string' ? await centreOf(phone.button(target)) : target;
+      const [angle, px] = misses.pop() ?? [0, 0];
+      return beside(
+        { x: Math.round(at.x), y: Math.round(at.y) },
+        Math.trunc(px * Math.cos(angle)),
+        Math.trunc(px * Math.sin(angle)),
+      );
+    };
+    async function tap(target: string | Pixel) {
+      const at = await near(target);
+      await pauseBeforeTap(phone.page, at);
+      await finger.tap(at);
+    }
+    async function drag(target: string, dx: number, dy: number) {
+      const size = await liveSize(phone).innerText();
+      await finger.drag(await near(target), dx, dy);
+      await finger.up();
+      await expect(liveSize(phone)).not.toHaveText(size);
+    }
+
+    await tap('Vertex 1');
+    await expect(phone.button('Deselect')).toBeVisible();
+    await tap(await centreOf(mapView(phone)));
+    await expect(phone.button('Deselect')).toBeHidden();
+    if (places === walked) {
+      await finger.pan(beside(await centreOf(phone.button('Vertex 100')), 0, 20), -20, 0);
+      await tap('Vertex 150');
+      await tap('Vertex 207');
+      await phone.press('Remove between');
+      await tap('Vertex 100');
+      await expect(phone.button('Deselect')).toBeVisible();
+      await drag('Vertex 100', 0, 30);
+    } else {
+      await drag('Vertex 2', -20, 30);
+      await drag('Midpoint after vertex 3', 0, -40);
+      await tap('Vertex 6');
+      await phone.press('Remove vertex');
+      await tap('Midpoint after vertex 1');
+      await expectPoints(phone, 6);
+    }
+    await phone.press('Finish');
+    await phone.press('Save');
+    await openDetail(phone, name);
+    const [{ paths }] = (await downloadKml(phone)).placemarks;
+    await phone.press('Back');
+    // A saved field would catch the next one's points.
+    await act(phone, name, 'Delete');
+    return paths;
+  }
+
+  const anyMiss = fc.tuple(fc.double({ min: 0, max: 2 * Math.PI, noNaN: true }), fc.integer({ min: 10, max: 15 }));
+  for (const [name, places] of Object.entries(shapes)) {
+    const exact = await repaired(name, places, []);
+    expect(exact).toHaveLength(1);
+    expect(await repaired(name, places, fc.sample(anyMiss, { seed: places.length, numRuns: 8 }))).toEqual(exact);
+  }
 });
 
 test('a pond is cut out by hand, mended and removed, and the map keeps 60 % of a small phone', async ({ phone }) => {
@@ -181,6 +293,10 @@ test('a pond is walked round, through a kill, and the way to it counts for nothi
   await walk(phone, through([150, 150], [50, 150]));
   await phone.press('Done');
   await expectSize(phone, 3);
+  await phone.press('Resume');
+  await expect(phone.text(/where you left the boundary, 158 m away/)).toBeVisible();
+  await shoot(phone, 'resume after a pond');
+  await phone.press('Cancel');
   await finishAndSave(phone, 'Pond field');
   await phone.openTab('Library');
   await expect(phone.text(/^3\.00 ha · GPS ·/)).toBeVisible();

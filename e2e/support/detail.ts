@@ -14,11 +14,17 @@ export async function openDetail(phone: Phone, name: string) {
 }
 
 /** Saves a measurement of exactly these places, without the screens, and opens it. */
-export async function openStored(phone: Phone, account: string, kind: string, places: object[], fields = {}) {
+export async function openStored(
+  phone: Phone,
+  account: string,
+  kind: string,
+  places: object[],
+  fields: Record<string, any> = {},
+) {
   await withStorage(phone, (storage) => storage.storeMeasurement(account, kind, places, fields), [
     '@test/measurements',
   ]);
-  await openDetail(phone, 'Plot A');
+  await openDetail(phone, fields.name ?? 'Plot A');
 }
 
 export const showPoints = (phone: Phone) =>

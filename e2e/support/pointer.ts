@@ -41,16 +41,27 @@ export async function pointerOf({ context, page }: Phone, kind: 'touch' | 'mouse
       await down(at);
       await up();
     },
-    /** A finger that lifts while it still moves. Its events carry their times, so a busy machine does not slow it. */
-    async flick(from: Pixel, dx: number, dy: number) {
-      const [frames, frameS] = [5, 0.016];
-      const startS = Date.now() / 1000 - frames * frameS;
-      const touchIn = (frame: number, type, ...touchPoints: Pixel[]) =>
-        cdp.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: startS + frame * frameS });
-      await touchIn(0, 'touchStart', from);
-      for (let frame = 1; frame <= frames; frame++)
-        await touchIn(frame, 'touchMove', beside(from, (dx * frame) / frames, (dy * frame) / frames));
-      await touchIn(frames, 'touchEnd');
+    /** Lifts while it still moves, after `totalMs`. Its events carry their times, so a busy machine does not slow it. */
+    async flick(from: Pixel, dx: number, dy: number, totalMs = 80) {
+      const frames = 5;
+      const startMs = Date.now() - totalMs;
+      async function send(frame: number, touchType, mouseType) {
+        const at = beside(from, (dx * frame) / frames, (dy * frame) / frames);
+        const timestamp = (startMs + (totalMs * frame) / frames) / 1000;
+        const touchPoints = touchType === 'touchEnd' ? [] : [at];
+        if (kind === 'touch') await cdp.send('Input.dispatchTouchEvent', { type: touchType, touchPoints, timestamp });
+        else
+          await cdp.send('Input.dispatchMouseEvent', {
+            type: mouseType,
+            ...at,
+            button: 'left',
+            clickCount: 1,
+            timestamp,
+          });
+      }
+      await send(0, 'touchStart', 'mousePressed');
+      for (let frame = 1; frame <= frames; frame++) await send(frame, 'touchMove', 'mouseMoved');
+      await send(frames, 'touchEnd', 'mouseReleased');
     },
     /** Rests before it lifts, so that the map does not glide on. */
     async pan(from: Pixel, dx: number, dy: number) {

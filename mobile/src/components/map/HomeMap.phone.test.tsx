@@ -2,7 +2,6 @@
 import { addMeasurement } from '@test/library';
 import { box, pointsAt, VIEW } from '@test/mapScenes';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { impactAsync } from 'expo-haptics';
 import { useEffect } from 'react';
 import { DeviceEventEmitter, Platform, View } from 'react-native';
 import { PointerType, State } from 'react-native-gesture-handler';
@@ -17,6 +16,7 @@ import { toScreen } from '@/domain/map/viewport';
 import { editShape } from '@/services/measuring/drafts';
 import { read } from '@/services/storage/database';
 import { colors } from '@/theme';
+import { tick } from '@/utils/tick';
 import { HomeMap } from './HomeMap';
 
 let mockAccount;
@@ -28,7 +28,7 @@ jest.mock('react-native-maps', () => ({
   Polyline: 'Polyline',
 }));
 jest.mock('expo-task-manager', () => ({}));
-jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(async () => {}), ImpactFeedbackStyle: {} }));
+jest.mock('@/utils/tick');
 jest.mock('@react-navigation/native', () => ({
   useIsFocused: () => true,
   useNavigation: () => ({}),
@@ -82,7 +82,9 @@ const tapMap = (...places) =>
 /** Puts a pointer down on a handle's target, `dx` to the right of its dot. */
 async function press(name, { dx = 0, pointerType = PointerType.STYLUS } = {}) {
   const target = screen.getByLabelText(name);
-  const [dot, grip] = [target, target.find(({ props }) => props.collapsable === false)].map(({ props }) => props.style[0]);
+  const [dot, grip] = [target, target.find(({ props }) => props.collapsable === false)].map(
+    ({ props }) => props.style[0],
+  );
   const [left, top] = [dot.left + grip.left, dot.top + grip.top];
   const tags = {
     drag: getByGestureTestId(`drag ${name}`).handlerTag,
@@ -189,7 +191,7 @@ test('only a tap on the dot selects, and a tap beside it adds a point even then'
 
 test('in Edit shape a near miss selects, the next tap only deselects, and a new point goes into the nearest edge', async () => {
   await open([]);
-  const { id } = await act(() => addMeasurement(mockAccount, { name: 'North', parts: onePart(pointsAt(SQUARE)) }));
+  const id = await act(() => addMeasurement(mockAccount, { name: 'North', parts: onePart(pointsAt(SQUARE)) }));
   await settle(() => editShape(id));
   await tapMap([280, 90]);
   expect(screen.getByLabelText('Vertex 2')).toBeSelected();
@@ -253,13 +255,35 @@ test.each(['before', 'after'])(
   'a pinch whose other finger lands %s the one on a vertex zooms the map, and moves no point',
   async (when) => {
     await open();
-    const landBoth = () => settle(() => touch('onTouchStart', [200, 400], [[300, 400], [200, 400]]));
+    const landBoth = () =>
+      settle(() =>
+        touch(
+          'onTouchStart',
+          [200, 400],
+          [
+            [300, 400],
+            [200, 400],
+          ],
+        ),
+      );
     if (when === 'before') await landBoth();
     const pointer = await press('Vertex 3');
     if (when === 'after') await landBoth();
-    expect([nativeMap().props.scrollEnabled, getByGestureTestId('drag Vertex 3').config.enabled]).toEqual([false, false]);
+    expect([nativeMap().props.scrollEnabled, getByGestureTestId('drag Vertex 3').config.enabled]).toEqual([
+      false,
+      false,
+    ]);
     await pointer.moveTo([350, 400]);
-    await settle(() => touch('onTouchMove', [350, 400], [[350, 400], [150, 400]]));
+    await settle(() =>
+      touch(
+        'onTouchMove',
+        [350, 400],
+        [
+          [350, 400],
+          [150, 400],
+        ],
+      ),
+    );
     const view = app.aim.viewport();
     expect([view.zoom, toScreen(view, corners()[2])]).toEqual([17, { x: expect.closeTo(350), y: expect.closeTo(400) }]);
     await settle(() => touch('onTouchEnd', [350, 400], 0));
@@ -302,10 +326,10 @@ test("a tap, a drag and the crosshair all snap to a neighbour's own points", asy
   const pointer = await press('Vertex 3');
   await pointer.moveTo([150, 280]);
   expect(screen.queryByLabelText(/^Snapped/)).toBeNull();
-  impactAsync.mockClear();
+  tick.mockClear();
   await pointer.moveTo([198, 300], [201, 302]);
   expect(screen.getByLabelText('Snapped to a saved shape’s corner')).toBeVisible();
-  expect(impactAsync).toHaveBeenCalledTimes(1);
+  expect(tick).toHaveBeenCalledTimes(1);
   await pointer.end();
   expect(corners()[2]).toMatchObject(first);
 });

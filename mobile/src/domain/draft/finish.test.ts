@@ -3,6 +3,7 @@ import { byHand, lap, noisyTrack, START_MS, straight } from '@test/tracks';
 import { onePart } from '../geodesy/parts';
 import { draftToEdit, newDraft, withEdit } from './draft';
 import { choicesFor, cutoutDone, finished } from './finish';
+import { crossesAsDrawn, shapeOfSketch } from './liveShape';
 import { FIRST_OUTLINE, isCutting } from './sketch';
 import { paused, started, withFixes } from './walk';
 
@@ -39,6 +40,14 @@ test('a pond that is walked before the boundary has come round it is judged only
   const { draft, report } = cutoutDone(cutting(twoSides, pond), 0);
   expect([report, resultOf(draft).cutoutWarning]).toEqual([null, expect.stringContaining('removes nothing')]);
   expect(resultOf(after(draft, taps(byHand([[0, 100]])))).cutoutWarning).toBeNull();
+});
+
+test('a shape crosses itself once a drawn edge does, and not while only its closing edge does', () => {
+  const [a, b, c, d] = square(300);
+  const crosses = (draft) => crossesAsDrawn(draft, shapeOfSketch('area', draft.sketch));
+  const unfinished = after(BLANK, taps([a, b, d, c]));
+  const saved = draftToEdit('draft', { kind: 'area' }, unfinished.sketch.parts);
+  expect([unfinished, after(BLANK, taps([a, c, b, d])), saved].map(crosses)).toEqual([false, true, true]);
 });
 
 test('a cut-out of two points stays open at Done and at Finish', () => {

@@ -2,11 +2,12 @@
 import type { MeasurementKind } from '@/types/measurement';
 import type { Part, RingRef } from '@/types/shape';
 import { startDrag } from '../geodesy/drag';
+import { distanceM } from '../geodesy/geodesic';
 import { measure } from '../geodesy/measure';
-import { sameRing } from '../geodesy/parts';
+import { ringAt, sameRing } from '../geodesy/parts';
 import { unsettledPoints } from '../recording/fixWindow';
 import { createLiveTrack, type LiveSnapshot, type LiveTrack } from '../recording/liveTrack';
-import type { Draft } from './draft';
+import { isMending, type Draft } from './draft';
 import { draggedPoint, partsWhenDone, type DragEdit } from './edits';
 import type { Vertex } from './selection';
 import { sharerOf } from './sharedCutouts';
@@ -61,6 +62,18 @@ export function createDragFollower(kind: MeasurementKind, sketch: Sketch, grip: 
   const moveTo = startDrag(kind, sketch.parts, { ...grip, inserts: grip.type === 'insert' }, before);
   const corrected = withSharedCutouts(sketch, grip.ring);
   return (edit: DragEdit): LiveSnapshot => corrected(moveTo(draggedPoint(sketch, edit)));
+}
+
+/** A place on an edge makes no detour from it, but for round-off. */
+const NO_DETOUR_M = 0.001;
+
+/** Whether the shape crosses itself, leaving out a closing edge that the next point will replace. */
+export function crossesAsDrawn(draft: Draft, { parts, crossings }: LiveSnapshot): boolean {
+  const points = ringAt(parts, draft.sketch.open);
+  const [first, last] = [points[0], points.at(-1)];
+  const isWhole = draft.tool === 'manual' && isMending(draft);
+  if (isWhole || !first || !last) return crossings.length > 0;
+  return crossings.some((at) => distanceM(last, at) + distanceM(at, first) - distanceM(last, first) > NO_DETOUR_M);
 }
 
 /** The steps that lead from `before` to `after`, or `null` unless walking is all that happened. */

@@ -18,7 +18,17 @@ export interface Splice {
  * shortened. `corner` is one position added by a tap. `ring` only opens or closes a cut-out. `follow` takes a
  * neighbour's corners into an edge. `closing` does so for the open ring's closing edge, until the next point is added.
  */
-export const STEP_SOURCES = ['copy', 'walk', 'trimmedWalk', 'corner', 'hand', 'follow', 'closing', 'ring', 'clear'] as const;
+export const STEP_SOURCES = [
+  'copy',
+  'walk',
+  'trimmedWalk',
+  'corner',
+  'hand',
+  'follow',
+  'closing',
+  'ring',
+  'clear',
+] as const;
 
 export interface Step {
   source: (typeof STEP_SOURCES)[number];

@@ -77,7 +77,7 @@ export function MapCanvas(props: MapCanvasProps) {
     return () => void tiles.remove();
   }, [base, movable]);
 
-  // Handles lie above the map, not in it, and a corner is just where one turns the wheel to zoom in.
+  // Handles lie above the map, not in it, and a corner is just where one turns the wheel or pinches to zoom in.
   useEffect(() => {
     const container = element.current;
     const surface = container?.parentElement;
@@ -87,8 +87,15 @@ export function MapCanvas(props: MapCanvasProps) {
       const copy = new WheelEvent('wheel', { clientX, clientY, deltaY, deltaMode, cancelable: true });
       if (!container?.dispatchEvent(copy)) event.preventDefault();
     }
-    surface?.addEventListener('wheel', passOn);
-    return () => surface?.removeEventListener('wheel', passOn);
+    // Once told of two fingers, Leaflet follows them anywhere on the page.
+    function passOnPinch({ touches, target }: TouchEvent) {
+      if (touches.length !== 2 || container?.contains(target as Node)) return;
+      container?.dispatchEvent(new TouchEvent('touchstart', { touches: Array.from(touches), cancelable: true }));
+    }
+    const listening = new AbortController();
+    surface?.addEventListener('wheel', passOn, { signal: listening.signal });
+    surface?.addEventListener('touchstart', passOnPinch, { signal: listening.signal });
+    return () => listening.abort();
   }, []);
 
   useImperativeHandle(ref, () => ({

@@ -8,6 +8,7 @@ const TOPICS = [
   'message',
   'storage',
   'access',
+  'closure',
   'paused',
   'weakGps',
   'locating',

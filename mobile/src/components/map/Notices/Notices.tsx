@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { TerrainNotice } from '@/components/profile/TerrainNotice';
 import { useDraft } from '@/contexts/DraftContext';
 import { useMapTool, useToolShape } from '@/contexts/MapToolContext';
+import { crossesAsDrawn } from '@/domain/draft/liveShape';
+import { useEndAtClosure } from '@/hooks/map/useEndAtClosure';
 import { GpsNotices } from './GpsNotices';
 import { ImageryNotice } from './ImageryNotice';
 import { MapNotice, NoticeSlot } from './MapNotice';
@@ -30,9 +32,10 @@ function StorageNotice() {
 
 /** All that the map may have to say. */
 export function Notices({ children }: { children: ReactNode }) {
-  const { tool, message } = useMapTool();
+  const { tool, message, selection } = useMapTool();
   const { shape } = useToolShape();
   const { draft } = useDraft();
+  const closure = useEndAtClosure();
   return (
     <NoticeSlot>
       {!!message && <MapNotice topic="message" text={message} />}
@@ -40,7 +43,10 @@ export function Notices({ children }: { children: ReactNode }) {
       {children}
       {(tool === 'gps' || (draft?.tool === 'gps' && draft.walk)) && <GpsNotices />}
       {tool === 'profile' && <TerrainNotice />}
-      {shape.crossings.length > 0 && (
+      {closure && tool === 'gps' && !selection && (
+        <MapNotice topic="closure" dismissAs={`closure ${draft?.id} ${draft?.walk?.recordedMs}`} {...closure} />
+      )}
+      {draft && crossesAsDrawn(draft, shape) && (
         <MapNotice
           topic="shape"
           dismissAs={`crossing ${draft?.id}`}

@@ -4,12 +4,14 @@ import { useSettings } from '@/contexts/SettingsContext';
 import { longClosingM, type Finished } from '@/domain/draft/finish';
 import { formatCutOut, formatNotWalked } from '@/domain/draft/wording';
 import { formatAreaDetail, formatCount, formatLength, formatSize } from '@/domain/units';
+import { useEndAtClosure } from '@/hooks/map/useEndAtClosure';
 
 /** The figures about to be saved, and whatever in them was not walked or is not plain to see. */
 export function SaveSummary({ result }: { result: Finished }) {
   const { units } = useSettings().settings;
   const { figures, crossings } = result;
-  const closingM = longClosingM(result);
+  const closure = useEndAtClosure();
+  const closingM = closure ? null : longClosingM(result);
   const cutOut = formatCutOut(figures, units);
   const facts = [
     formatAreaDetail(figures, units),
@@ -22,6 +24,7 @@ export function SaveSummary({ result }: { result: Finished }) {
     <>
       {!!cutOut && <Text size="detail" bold>{`${cutOut} = ${formatSize(figures, units)} net`}</Text>}
       <Text size="detail">{facts.filter(Boolean).join(' · ')}</Text>
+      {closure && <Notice {...closure} />}
       {result.leftOut && (
         <Notice text="A stretch of GPS positions was left out as impossible. Check the line on the map." />
       )}
