@@ -44,7 +44,7 @@ for (const [side, swingM] of [
     await expectPoints(phone, 3);
     const map = await mapView(phone).boundingBox();
     await finger.tap(beside(await pixelOf(phone, creek.at(-1)), -3, 6));
-    await expect(phone.page.getByRole('img', { name: 'Snapped to a saved shape’s corner' })).toBeVisible();
+    await expect(phone.page.getByRole('img', { name: 'Snapped to a saved shape’s corner' }).last()).toBeVisible();
     if (side === 'gently bent') {
       await expectPoints(phone, 132);
       await phone.press('Undo vertex');
