@@ -10,7 +10,7 @@ export interface Fact {
 
 export const METHOD_NAMES = { gps: 'GPS', gpsEdited: 'GPS, edited', manual: 'Manual', imported: 'Imported' } as const;
 
-function cutoutFacts({ areaM2, grossAreaM2 }: Figures, units: Units): Fact[] {
+export function cutoutFacts({ areaM2, grossAreaM2 }: Figures, units: Units): Fact[] {
   if (areaM2 === null || grossAreaM2 === null || areaM2 === grossAreaM2) return [];
   return [
     { label: 'Gross area', value: formatArea(grossAreaM2, units) },

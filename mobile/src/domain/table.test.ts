@@ -46,17 +46,42 @@ test('imperial units reach the headings, the figures and the ground covered', ()
   ]);
 });
 
+test('a custom unit comes with hectares and its size', () => {
+  const units = { system: 'metric', area: { name: 'alqueire', sizeM2: 24_200 } };
+  const figures = { 'Net area (alqueire)': '7.4959', 'Net area (ha)': '18.1400' };
+  expect(rowsOf([FIELD], units)).toMatchObject([figures, figures, { Folder: '1 alqueire = 24,200 m²' }]);
+});
+
 const textCellsOf = (text) => {
   const [{ Folder, Name, Notes }] = rowsOf([{ ...FENCE, name: text, notes: text, path: pathOf(text) }]);
   return new Set([Folder, Name, Notes]);
 };
 
-test.each(['=1+1', '=1+1\nmore', ' =A1', '+55 11', '-2+3', '@SUM(A1)', '12/3', '1-2', '4.10', '007', '1E5'])(
-  '%j is marked as text',
-  (text) => expect(textCellsOf(text)).toEqual(new Set([`'${text}`])),
-);
+test.each([
+  '=1+1',
+  '=1+1\nmore',
+  ' =A1',
+  '+55 11',
+  '-2+3',
+  '@SUM(A1)',
+  '12/3',
+  '1-2',
+  '4.10',
+  '007',
+  '1E5',
+  '3 May',
+  'Sept 3',
+  'mar-12',
+  '(12)',
+  '50%',
+  '$5',
+  'R$ 5',
+  '5 €',
+  '3 pm',
+  '1 1/2',
+])('%j is marked as text', (text) => expect(textCellsOf(text)).toEqual(new Set([`'${text}`])));
 
-test.each(['2027', '12 North', '1E', 'a=b', 'Поле 1'])('%j is left as typed', (text) =>
+test.each(['2027', '12 North', '1E', 'a=b', 'Поле 1', 'May', 'Mayfield 3', 'A1'])('%j is left as typed', (text) =>
   expect(textCellsOf(text)).toEqual(new Set([text])),
 );
 

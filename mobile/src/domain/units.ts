@@ -98,7 +98,7 @@ export function formatAreaDifference(largerM2: number, smallerM2: number, units:
 }
 
 /** "± 0.18 ha", with the decimals of its area, and never 0. Nothing if it is not known. */
-function formatUncertainty({ areaM2, areaUncertaintyM2 }: Figures, units: Units): string {
+export function formatUncertainty({ areaM2, areaUncertaintyM2 }: Figures, units: Units): string {
   if (!areaM2 || !areaUncertaintyM2) return '';
   const { name, sizeM2 } = areaUnitOf(units);
   const decimals = areaDecimals(areaM2 / sizeM2);

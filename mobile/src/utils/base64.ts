@@ -4,3 +4,5 @@ export function decodeBase64(base64: string): Uint8Array<ArrayBuffer> {
   for (let i = 0; i < text.length; i++) bytes[i] = text.charCodeAt(i);
   return bytes;
 }
+
+export { toBase64 as encodeBase64 } from '@exodus/bytes/base64.js';

@@ -1,9 +1,12 @@
+import { ProgressSheet } from '@/components/import/ProgressSheet';
 import { Sheet } from '@/components/modals/Sheet';
 import { AlertText } from '@/components/shared/AlertText';
 import { Button } from '@/components/shared/Button';
+import { UnseenPage } from '@/components/shared/EmbeddedPage';
 import { Notice } from '@/components/shared/Notice';
 import { Text } from '@/components/shared/Text';
 import { useShare } from '@/hooks/useShare';
+import reportPage from '../../../generated/report.html';
 
 interface Props {
   ids: string[];
@@ -13,7 +16,14 @@ interface Props {
 }
 
 export function ShareSheet({ ids, subject, onClose }: Props) {
-  const { asKml, asTable, busy, failure } = useShare(ids, onClose);
+  const { asKml, asTable, asPdf, pdfWork, busy, failure } = useShare(ids, onClose);
+  if (pdfWork) {
+    return (
+      <ProgressSheet title="Share PDF" name={subject} percent={pdfWork.percent} onCancel={onClose}>
+        <UnseenPage page={reportPage} title="PDF maker" {...pdfWork.page} />
+      </ProgressSheet>
+    );
+  }
   return (
     <Sheet
       title={`Share ${subject}`}
@@ -23,10 +33,12 @@ export function ShareSheet({ ids, subject, onClose }: Props) {
       {failure && <Notice text={failure} />}
       {busy && <AlertText text="Making the file…" bold />}
       <Text size="detail" color="inkMuted">
-        KML holds the shapes, for Google Earth or a GIS. The table holds the figures and their total, for a spreadsheet.
+        KML is for Google Earth or a GIS, and the table for a spreadsheet. The PDF has a map and the figures, for
+        anyone.
       </Text>
       <Button label="Share KML" icon="public" disabled={busy} onPress={asKml} />
       <Button label="Share table" icon="table-chart" disabled={busy} onPress={asTable} />
+      <Button label="Share PDF" icon="picture-as-pdf" disabled={busy} onPress={asPdf} />
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { PAGE_BROKEN, PAGE_READY, type PageFrameProps } from '@/types/embeddedPage';
 import { PageFrame } from './PageFrame';
 
@@ -20,3 +21,14 @@ export function EmbeddedPage<ToPage, FromPage>({ onConnect, onMessage, ...frame 
     />
   );
 }
+
+/** A page that only does work. It is still laid out, since phones suspend a WebView that is not on the screen. */
+export const UnseenPage = <ToPage, FromPage>(props: Props<ToPage, FromPage>) => (
+  <View aria-hidden style={styles.unseen}>
+    <EmbeddedPage {...props} />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  unseen: { position: 'absolute', width: 1, height: 1, opacity: 0.01, overflow: 'hidden' },
+});

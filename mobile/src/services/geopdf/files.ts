@@ -1,3 +1,4 @@
+import type { TileId } from '@field-mapping/contract/tiles';
 import { Directory, File, Paths } from 'expo-file-system';
 // Only these calls read a range as base64, and delete a folder, off the JavaScript thread.
 import { deleteAsync, readAsStringAsync, writeAsStringAsync } from 'expo-file-system/legacy';
@@ -20,6 +21,12 @@ export async function storeTiles(id: string, tiles: EncodedTile[]): Promise<void
   for (const { z, x, y, base64 } of tiles) {
     await writeAsStringAsync(uriOf(`${tilesFolder(id)}/${tileName(z, x, y)}`), base64, { encoding: 'base64' });
   }
+}
+
+/** `null` where the map has no such tile. */
+export async function readTileBase64(rasterUri: string, { z, x, y }: TileId): Promise<string | null> {
+  const file = new File(uriOf(`${rasterUri}/${tileName(z, x, y)}`));
+  return file.exists ? file.base64() : null;
 }
 
 export const tileSource = (rasterUri: string): TileOverlay['source'] =>

@@ -1,8 +1,9 @@
 // The browser has no documents folder. Each map's folder is a cache of that name, whose keys are the files' paths.
+import type { TileId } from '@field-mapping/contract/tiles';
 import type { PickedFile } from '@/types/files';
 import type { EncodedTile } from '@/types/geoPdf';
 import type { TileOverlay } from '@/types/map';
-import { decodeBase64 } from '@/utils/base64';
+import { decodeBase64, encodeBase64 } from '@/utils/base64';
 import { mapFolder, sourcePath, tileName, tilesFolder } from './paths';
 
 async function readFile(path: string): Promise<Blob | undefined> {
@@ -34,6 +35,11 @@ export async function storeTiles(id: string, tiles: EncodedTile[]): Promise<void
       cache.put(`/${tilesFolder(id)}/${tileName(z, x, y)}`, new Response(decodeBase64(base64))),
     ),
   );
+}
+
+export async function readTileBase64(rasterUri: string, { z, x, y }: TileId): Promise<string | null> {
+  const file = await readFile(`${rasterUri}/${tileName(z, x, y)}`);
+  return file ? encodeBase64(new Uint8Array(await file.arrayBuffer())) : null;
 }
 
 /** The same reader each time, so that the map keeps the layer when only its opacity changes. */

@@ -1,0 +1,139 @@
+// Where the labels of a map go. None covers another.
+import { framesOverlap, type Frame } from '@/domain/map/labels';
+import { spansAt } from '@/domain/map/spans';
+import { centreOf, diagonalPx, toScreen } from '@/domain/map/viewport';
+import { boxOf, type XY } from '@/domain/plane';
+import type { Size, Viewport } from '@/types/map';
+import { sumOf } from '@/utils/sumOf';
+import type { Figure } from './figure';
+import type { Lettering, TextStyle } from './lettering';
+import { SPECK_PT } from './mapPlan';
+import { LEADING } from './pen';
+
+export const NAME: TextStyle = { size: 8, bold: true };
+export const DETAIL: TextStyle = { size: 7 };
+export const NUMBER: TextStyle = { size: 6.5, bold: true };
+
+const PADDING = 1.5;
+/** Of a label from the outline around it, on both sides together. */
+const CLEARANCE = 4;
+const WIDEST_NAME = 130;
+const MOST_NAME_LINES = 2;
+/** The rows tried for a label inside an area, as shares of its height. */
+const ROWS = [0.5, 0.4, 0.6, 0.3, 0.7, 0.2, 0.8];
+/** How far from its place a label may stand, nearest first, and in how many directions it is tried. */
+const GAPS = [6, 12, 20, 32, 46, 62];
+const DIRECTIONS = 12;
+
+type Line = [text: string, style: TextStyle];
+
+interface Plate extends Size {
+  lines: Line[];
+}
+
+export interface Label extends Plate, Frame {
+  /** What it points at, if it stands aside. */
+  leader?: XY;
+}
+
+export type Labeller = ReturnType<typeof createLabeller>;
+
+export function createLabeller(view: Viewport, lettering: Pick<Lettering, 'widthOf' | 'wrap'>) {
+  const labels: Label[] = [];
+
+  const plateOf = (lines: Line[]): Plate => ({
+    lines,
+    width: Math.max(...lines.map((line) => lettering.widthOf(...line))) + 2 * PADDING,
+    height: sumOf(lines, ([, { size }]) => size * LEADING),
+  });
+
+  /** Places it, if that spot is free and on the map. */
+  function put(plate: Plate, at: XY, leader?: XY): boolean {
+    const label = { ...plate, x: at.x, y: at.y, leader };
+    const fits = (middle: number, size: number, room: number) => size / 2 <= middle && middle <= room - size / 2;
+    const free =
+      fits(at.x, plate.width, view.width) &&
+      fits(at.y, plate.height, view.height) &&
+      !labels.some((other) => framesOverlap(other, label));
+    if (free) labels.push(label);
+    return free;
+  }
+
+  /** Starts on the side that faces away from `from`. */
+  function putBeside(plate: Plate, place: XY, from: XY = { x: place.x - 1, y: place.y + 1 }): boolean {
+    const outwards = Math.atan2(place.y - from.y, place.x - from.x);
+    for (const gap of GAPS) {
+      for (let step = 0; step < DIRECTIONS; step++) {
+        const angle = outwards + ((-1) ** step * Math.ceil(step / 2) * 2 * Math.PI) / DIRECTIONS;
+        const x = place.x + Math.cos(angle) * (gap + plate.width / 2);
+        if (put(plate, { x, y: place.y + Math.sin(angle) * (gap + plate.height / 2) }, place)) return true;
+      }
+    }
+    return false;
+  }
+
+  /** Places on the figure, each with the width that a label of this height has there. The best come first. */
+  function spotsOn({ bounds, ground, solid, dashed }: Figure, height: number): (XY & { room: number })[] {
+    if (ground.length === 0) {
+      const line = [...solid, ...dashed].reduce((a, b) => (b.length > a.length ? b : a));
+      const [from, to] = [line[(line.length - 1) >> 1]!, line[line.length >> 1]!].map((end) => toScreen(view, end));
+      return [{ x: (from!.x + to!.x) / 2, y: (from!.y + to!.y) / 2, room: diagonalPx(view, bounds) / 2 }];
+    }
+    const { minY, maxY } = boxOf([bounds.north, bounds.south].map((lat) => [0, toScreen(view, { lat, lon: 0 }).y]));
+    const spansOn = (y: number) => spansAt(view, y, { lines: ground, ground: null });
+    return ROWS.flatMap((share) => {
+      const y = minY + (maxY - minY) * share;
+      const spans = [y - height / 2, y + height / 2].reduce(
+        (shared, edge) =>
+          spansOn(edge).flatMap((span) =>
+            shared.map(({ left, right }) => ({ left: Math.max(left, span.left), right: Math.min(right, span.right) })),
+          ),
+        spansOn(y),
+      );
+      return spans
+        .map(({ left, right }) => ({ x: (left + right) / 2, y, room: right - left }))
+        .sort((a, b) => b.room - a.room);
+    });
+  }
+
+  const putInside = (plate: Plate, figure: Figure): boolean =>
+    diagonalPx(view, figure.bounds) > plate.width &&
+    spotsOn(figure, plate.height + CLEARANCE).some((spot) => spot.room >= plate.width + CLEARANCE && put(plate, spot));
+
+  const placeOf = (figure: Figure): XY => spotsOn(figure, 0)[0] ?? toScreen(view, centreOf(figure.bounds));
+
+  /** From the fullest to the barest. */
+  function platesOf({ name, size, number }: Figure): Plate[] {
+    const oneLine = Math.min(lettering.widthOf(name, NAME), WIDEST_NAME);
+    const names = [oneLine, 0.65 * oneLine]
+      .map((width) => lettering.wrap(name, NAME, width))
+      // Breaking at spaces only: a word cut in two is harder to read than a number.
+      .filter((lines) => lines.length <= MOST_NAME_LINES && lines.join(' ') === name)
+      .map((lines) => lines.map((text): Line => [text, NAME]));
+    return [...names.map((lines): Line[] => [...lines, [size, DETAIL]]), ...names, [[number, NUMBER] as Line]].map(
+      plateOf,
+    );
+  }
+
+  return {
+    labels,
+    at: (line: Line, place: XY): boolean => put(plateOf([line]), place),
+    beside: (line: Line, place: XY, from?: XY): boolean => putBeside(plateOf([line]), place, from),
+
+    /** Each gets what fits inside it. One that holds not even its number has that on it or, if it is a speck, beside it. */
+    addFigures(figures: Figure[]): void {
+      const unplaced = figures.filter((figure) => !platesOf(figure).some((plate) => putInside(plate, figure)));
+      for (const figure of unplaced) {
+        const [plate, place] = [platesOf(figure).at(-1)!, placeOf(figure)];
+        if (diagonalPx(view, figure.bounds) < SPECK_PT || !put(plate, place)) putBeside(plate, place);
+      }
+    },
+
+    /** The table has no numbers then, and the title has the name. */
+    addOnlyFigure(figure: Figure): void {
+      const plates = [...platesOf(figure).slice(0, -1), plateOf([[figure.size, NAME]])];
+      if (!plates.some((plate) => figure.ground.length > 0 && putInside(plate, figure)))
+        putBeside(plates[0]!, placeOf(figure));
+    },
+  };
+}

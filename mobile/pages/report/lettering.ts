@@ -1,0 +1,68 @@
+import boldBytes from '@expo-google-fonts/roboto-slab/700Bold/RobotoSlab_700Bold.ttf' with { type: 'bytes' };
+import regularBytes from '@expo-google-fonts/roboto-slab/400Regular/RobotoSlab_400Regular.ttf' with { type: 'bytes' };
+import arabic from '@fontsource/noto-sans-arabic/files/noto-sans-arabic-arabic-400-normal.woff2' with { type: 'bytes' };
+import devanagari from '@fontsource/noto-sans-devanagari/files/noto-sans-devanagari-devanagari-400-normal.woff2' with { type: 'bytes' };
+import thai from '@fontsource/noto-sans-thai/files/noto-sans-thai-thai-400-normal.woff2' with { type: 'bytes' };
+import type { PDF } from '@libpdf/core';
+import { sumOf } from '@/utils/sumOf';
+import { dictOf, hexOf } from './pdfObject';
+import { breakLines, runsOf, type Run } from './runs';
+import { createTracedFonts } from './tracedFonts';
+
+export interface TextStyle {
+  /** In points. */
+  size: number;
+  bold?: boolean;
+  color?: string;
+}
+
+export type Lettering = Awaited<ReturnType<typeof createLettering>>;
+
+/** Phones have these scripts. A desk computer that runs the browser build may not, and they are small. */
+const SPARE_FONTS = { arabic, devanagari, thai };
+
+/** Sets a line of text in the app's typeface, apart from the words that it lacks or that need shaping. */
+export async function createLettering(pdf: PDF) {
+  for (const [family, bytes] of Object.entries(SPARE_FONTS))
+    document.fonts.add(await new FontFace(family, bytes).load());
+  const traced = createTracedFonts(Object.keys(SPARE_FONTS).join());
+  const faces = { Regular: pdf.embedFont(regularBytes), Bold: pdf.embedFont(boldBytes) };
+  const faceName = (bold: boolean) => (bold ? 'Bold' : 'Regular');
+
+  const isPlain = ({ text, rightToLeft }: Run) =>
+    (!rightToLeft || !text.trim()) && !/[\p{M}\p{Cf}]/u.test(text) && faces.Regular.canEncode(text);
+
+  function piecesOf(text: string): Run[] {
+    const whole = { text, rightToLeft: false };
+    return isPlain(whole) ? [whole] : runsOf(text);
+  }
+
+  const widthOf = (line: string, { size, bold = false }: TextStyle): number =>
+    sumOf(piecesOf(line), (run) =>
+      isPlain(run) ? faces[faceName(bold)].widthOfTextAtSize(run.text, size) : traced.widthEm(run, bold) * size,
+    );
+
+  function encode(run: Run, bold: boolean) {
+    if (!isPlain(run)) return traced.encode(run, bold);
+    const font = faceName(bold);
+    const glyphs = faces[font].encodeTextToGids(run.text);
+    return { font, hex: glyphs.map((glyph) => hexOf(glyph, 4)).join('') };
+  }
+
+  return {
+    widthOf,
+
+    wrap: (text: string, style: TextStyle, width: number): string[] =>
+      breakLines(text, (line) => widthOf(line, style) <= width),
+
+    /** The operators that show the line. The user's text reaches the file only as glyph codes. */
+    show: (line: string, { size, bold = false }: TextStyle): string =>
+      piecesOf(line)
+        .map((run) => encode(run, bold))
+        .map(({ font, hex }) => `/${font} ${size} Tf <${hex}> Tj`)
+        .join(' '),
+
+    /** Once all text is shown. */
+    embed: () => pdf.register(dictOf({ Regular: faces.Regular.ref, Bold: faces.Bold.ref, ...traced.embed(pdf) })),
+  };
+}

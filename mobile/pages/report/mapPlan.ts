@@ -1,0 +1,87 @@
+// Which maps a report needs, and what each shows.
+import { lonNear, worldY } from '@field-mapping/contract/mercator';
+import { centreOf, diagonalPx, zoomFor } from '@/domain/map/viewport';
+import type { Bounds } from '@/types/geometry';
+import type { Size, Viewport } from '@/types/map';
+
+/** A point of the page stands for a pixel of the viewport. Here it is 4 cm of ground, so a garden bed fills a map. */
+const CLOSEST_ZOOM = 22;
+/** The share of the frame that the shapes may fill. */
+const FILL = 0.86;
+/** A smaller shape shows no form, and cannot hold a number. */
+export const SPECK_PT = 20;
+/** Among larger shapes, this many specks or this share of them can be numbered from beside them. */
+const MOST_SPECKS = { count: 12, share: 0.25 };
+const MOST_CLOSE_UPS = 20;
+
+interface Placed {
+  bounds: Bounds;
+}
+
+/** The narrowest box around all, which leaves out the widest stretch of longitude that is empty. */
+export function boundsAround(shapes: Placed[]): Bounds {
+  const boxes = shapes.map(({ bounds }) => bounds).sort((a, b) => a.west - b.west);
+  const most = (edgeOf: (box: Bounds) => number) => boxes.reduce((far, box) => Math.max(far, edgeOf(box)), -Infinity);
+  let reached = most(({ east }) => east) - 360;
+  let widest = { west: 0, gap: -Infinity };
+  for (const { west, east } of boxes) {
+    if (west - reached > widest.gap) widest = { west, gap: west - reached };
+    reached = Math.max(reached, east);
+  }
+  const { west, gap } = widest;
+  return { north: most(({ north }) => north), south: -most(({ south }) => -south), west, east: west + 360 - gap };
+}
+
+/** As close as shows them all, and never wider than the world. */
+export function viewOf(shapes: Placed[], { width, height }: Size): Viewport {
+  const bounds = boundsAround(shapes);
+  const across = zoomFor(Math.max(bounds.east - bounds.west, 0), width * FILL);
+  const down = zoomFor((worldY(bounds.south) - worldY(bounds.north)) * 360, height * FILL);
+  const zoom = Math.max(Math.min(across, down, CLOSEST_ZOOM), zoomFor(359, width));
+  return { ...centreOf(bounds), zoom, width, height };
+}
+
+/** How many are specks, or 0 if the map will do as it is. */
+function crowding(shapes: Placed[], frame: Size): number {
+  const view = viewOf(shapes, frame);
+  const specks = shapes.filter(({ bounds }) => diagonalPx(view, bounds) < SPECK_PT).length;
+  const tooMany = specks === shapes.length || specks > Math.max(MOST_SPECKS.count, MOST_SPECKS.share * shapes.length);
+  return shapes.length > 1 && tooMany ? specks : 0;
+}
+
+/** Cuts north–south or east–west, where a wide gap parts many shapes. `null` if they all lie in one place. */
+function bisect<T extends Placed>(shapes: T[]): [T[], T[]] | null {
+  const middle = centreOf(boundsAround(shapes));
+  const axes = [
+    ({ bounds }: T) => lonNear(centreOf(bounds).lon - middle.lon) / 360,
+    ({ bounds }: T) => worldY(centreOf(bounds).lat),
+  ];
+  let best: { score: number; isBefore(shape: T): boolean } | undefined;
+  for (const placeOf of axes) {
+    const places = shapes.map(placeOf).sort((a, b) => a - b);
+    const extent = places.at(-1)! - places[0]!;
+    places.forEach((place, index) => {
+      const score = (place - (places[index - 1] ?? place)) * Math.min(index, places.length - index) * extent;
+      if (score > (best?.score ?? 0)) best = { score, isBefore: (shape) => placeOf(shape) < place };
+    });
+  }
+  return best ? [shapes.filter(best.isBefore), shapes.filter((shape) => !best!.isBefore(shape))] : null;
+}
+
+/**
+ * The groups that get a page each, because the first page's map shows their shapes as specks: farms far apart, or
+ * too many fields. The most crowded group is bisected until none is. They come in the order of their first shapes.
+ */
+export function closeUpsOf<T extends Placed>(shapes: T[], firstFrame: Size, fullFrame: Size): T[][] {
+  if (crowding(shapes, firstFrame) === 0) return [];
+  const groupOf = (members: T[]) => ({ members, specks: crowding(members, fullFrame) });
+  const groups = [groupOf(shapes)];
+  while (groups.length < MOST_CLOSE_UPS) {
+    const worst = groups.reduce((a, b) => (b.specks > a.specks ? b : a));
+    if (worst.specks === 0) break;
+    const halves = bisect(worst.members);
+    if (halves) groups.splice(groups.indexOf(worst), 1, ...halves.map(groupOf));
+    else worst.specks = 0;
+  }
+  return groups.map(({ members }) => members).sort((a, b) => shapes.indexOf(a[0]!) - shapes.indexOf(b[0]!));
+}
