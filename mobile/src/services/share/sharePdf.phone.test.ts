@@ -3,7 +3,8 @@ import { addTree } from '@test/library';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { tileAt } from '@/domain/tiles/pyramid';
-import { storeTiles } from '@/services/geopdf/files';
+import { uriOf } from '@/services/geopdf/files';
+import { tileName, tilesFolder } from '@/services/geopdf/paths';
 import { insertGeoPdfs } from '@/services/geopdf/records';
 import { readBaseTile } from '@/services/tiles/readBaseTile';
 import { createPageLink } from '@/utils/pageLink';
@@ -36,7 +37,10 @@ async function share(account, said) {
 test('the page is given the words, shapes and imagery, and the share sheet its file', async () => {
   const account = 'ana@farm.test';
   const bounds = { north: -22, south: -23, east: -47, west: -48 };
-  await storeTiles('plan', [{ ...tileAt(VIEW, 12), base64: btoa('sheet') }]);
+  const { z, x, y } = tileAt(VIEW, 12);
+  const tile = new File(uriOf(`${tilesFolder('plan')}/${tileName(z, x, y)}`));
+  tile.create({ intermediates: true });
+  tile.write('sheet');
   await insertGeoPdfs(account, { folderId: null }, [
     { id: 'plan', name: 'Soil plan', bounds, cornerCoords: [], maxZoom: 12 },
   ]);
@@ -54,7 +58,7 @@ test('the page is given the words, shapes and imagery, and the share sheet its f
 
   expect(heard).toMatchObject([
     { type: 'start', report: { title: 'Поле', items: [{ name: 'A' }, { name: 'B' }] } },
-    { type: 'shapes', shapes: { length: 2 } },
+    { type: 'shapes', shapes: [[{}], [{}]] },
     { type: 'tile', ...tileAt(VIEW, 14), base64: '/9gABw==' },
     { type: 'tile', z: 12, base64: btoa('sheet') },
     { type: 'credit', text: 'Survey · Soil plan' },
