@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Footer } from '@/components/map/Footer/Footer';
 import { StatusStrip } from '@/components/map/Header/StatusStrip';
 import { Toolbar } from '@/components/map/Header/Toolbar';
@@ -6,6 +6,7 @@ import { HomeMap } from '@/components/map/HomeMap';
 import { MapAimProvider } from '@/contexts/MapAimContext';
 import { MapToolProvider, useMapTool } from '@/contexts/MapToolContext';
 import { useKeeping } from '@/hooks/map/useKeptAreas';
+import { useSideways } from '@/hooks/useScreenSpace';
 import { colors } from '@/theme';
 
 function FooterPlace({ sideways }: { sideways: boolean }) {
@@ -19,8 +20,7 @@ function FooterPlace({ sideways }: { sideways: boolean }) {
 
 /** A phone held sideways has no height for bars above and below the map, so they share its rows. */
 export function MapScreen() {
-  const { width, height } = useWindowDimensions();
-  const sideways = height < 480 && width > 500;
+  const sideways = useSideways();
   useKeeping();
   return (
     <MapToolProvider>

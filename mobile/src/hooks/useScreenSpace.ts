@@ -1,5 +1,6 @@
 // What lies over the screen and along its bottom edge. Sheets also open before sign-in, so this needs no provider.
 import { useEffect, useSyncExternalStore } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { createSignal } from '@/utils/signal';
 
 /** A sum to which each mounted component adds its share. */
@@ -35,3 +36,9 @@ export const { useShare: useClaimSideBar, useTotal: useSideBarsWidth } = createT
 
 /** The snackbars themselves, so that a list can scroll its last row clear of them. */
 export const { useShare: useClaimSnackbarSpace, useTotal: useSnackbarsHeight } = createTally();
+
+/** A phone held sideways, which has no height for a panel below a map. The width rules out an open keyboard. */
+export function useSideways(): boolean {
+  const { width, height } = useWindowDimensions();
+  return height < 480 && width > 500;
+}

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/shared/IconButton';
 import { Notice } from '@/components/shared/Notice';
 import { Text } from '@/components/shared/Text';
 import { usePlayback } from '@/hooks/conditions/usePlayback';
+import { useSideways } from '@/hooks/useScreenSpace';
 import { useTileInfo } from '@/hooks/useTileInfo';
 import { colors, space } from '@/theme';
 import type { LatLon } from '@/types/geometry';
@@ -30,8 +31,9 @@ export function WeatherPlayer({ place, fullScreen, onFullScreen }: Props) {
   const { frame, drawn, failure } = playback;
   const attribution = useTileInfo()?.base.attribution;
   const insets = useSafeAreaInsets();
+  const sideways = useSideways();
   return (
-    <View style={styles.player}>
+    <View style={[styles.player, sideways && styles.row]}>
       <View style={styles.player}>
         <WeatherMap place={place} frame={frame} onDrawn={playback.setDrawn} />
         <View style={[styles.notices, fullScreen && { marginTop: insets.top }]}>
@@ -45,7 +47,7 @@ export function WeatherPlayer({ place, fullScreen, onFullScreen }: Props) {
           </Text>
         )}
       </View>
-      <View style={[styles.controls, fullScreen && { paddingBottom: insets.bottom }]}>
+      <View style={[styles.controls, sideways && styles.beside, fullScreen && { paddingBottom: insets.bottom }]}>
         <Choice<WeatherLayer> options={LAYERS} value={layer} onChange={setLayer} />
         <Legend layer={layer} />
         <Timeline playback={playback}>
@@ -62,6 +64,8 @@ export function WeatherPlayer({ place, fullScreen, onFullScreen }: Props) {
 
 const styles = StyleSheet.create({
   player: { flex: 1 },
+  row: { flexDirection: 'row' },
+  beside: { width: 300, justifyContent: 'flex-end' },
   notices: { position: 'absolute', top: space.s, left: space.s, right: space.s, gap: space.s },
   attribution: {
     position: 'absolute',

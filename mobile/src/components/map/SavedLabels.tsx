@@ -18,16 +18,19 @@ interface Props {
   crosshair: boolean;
 }
 
-const MARK = { width: 32, height: 32 };
+const DOT = { width: 32, height: 32 };
+/** With the length of the next edge, which is written above or below it. */
+const CROSSHAIR = { width: 64, height: 84 };
 
 /** The names and sizes of the saved measurements that are large enough on screen to carry them. */
 export const SavedLabels = memo(function SavedLabels({ outlines, position, crosshair }: Props) {
   const { units } = useSettings().settings;
   const view = useSettledViewport();
   const labels = useMemo(() => labelsOf(view, outlines), [view, outlines]);
-  const marks = [crosshair && middleOf(view), position && toScreen(view, position)].flatMap((at) =>
-    at ? [{ ...at, ...MARK }] : [],
-  );
+  const marks = [
+    ...(crosshair ? [{ ...middleOf(view), ...CROSSHAIR }] : []),
+    ...(position ? [{ ...toScreen(view, position), ...DOT }] : []),
+  ];
   return labels.map((label) => {
     const { saved, withSize, width, height } = label;
     const { shown } = saved;

@@ -35,7 +35,7 @@ export function Notice({ text, icon = 'warning-amber', action, stacked, onDismis
 
 const styles = StyleSheet.create({
   notice: { maxWidth: '100%', gap: space.s, padding: space.s, borderRadius: radius, backgroundColor: colors.warning },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
-  words: { flexGrow: 1, flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
   toEdge: { margin: -space.s },
 });

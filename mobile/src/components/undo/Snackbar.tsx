@@ -38,8 +38,9 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     ...raised,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
-  words: { flex: 1 },
+  // Beside the map's buttons on a phone held sideways, the buttons go under the words.
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', alignItems: 'center', gap: space.s },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
   timeLeft: {
     position: 'absolute',
     left: 0,

@@ -46,7 +46,7 @@ async function send({ id }: DeletionRequest): Promise<void> {
     () => 'sent' as const,
     (error: unknown) => (statusOf(error) === 401 ? ('refused' as const) : Promise.reject(error)),
   );
-  await record(id, { status });
+  await record(id, { status, answeredAt: new Date().toISOString() });
   await writeSecret(tokenKey(id), null);
 }
 
@@ -86,8 +86,9 @@ export function forgetDeletions(status: DeletionRequest['status']): Promise<void
   return editDeletions((requests) => requests.filter((request) => request.status !== status || isUnfinished(request)));
 }
 
-/** After a sign-in, no earlier request can be taken for that of whoever holds the phone. */
-export async function disownDeletions(): Promise<void> {
-  await forgetDeletions('sent');
-  await editDeletions((requests) => requests.map((request) => ({ ...request, signedInSince: true })));
+/** After a sign-in, earlier requests are only carried out: whoever now holds the phone is told nothing of them. */
+export function disownDeletions(): Promise<void> {
+  return editDeletions((requests) =>
+    requests.filter(isUnfinished).map((request) => ({ ...request, signedInSince: true })),
+  );
 }
