@@ -8,7 +8,8 @@ import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import manifest from '../package.json';
 import { buildPages } from './buildPages';
-import { addManifest, addServiceWorker } from './installable';
+import { buildServiceWorker } from './buildServiceWorker';
+import { makeInstallable } from './installable';
 
 const STAMP = 'dist/.sources';
 
@@ -40,8 +41,8 @@ async function buildWeb(): Promise<void> {
     stdio: ['ignore', 2, 2],
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
-  await addManifest('dist/web');
-  await addServiceWorker('dist/web');
+  await makeInstallable('dist/web');
+  await buildServiceWorker('dist/web');
   for (const file of filesUnder('dist/web').filter((name) => /\.(js|css|html|wasm|ttf)$/.test(name))) {
     const bytes = readFileSync(file);
     writeFileSync(`${file}.gz`, gzipSync(bytes));

@@ -18,7 +18,8 @@ self.addEventListener('fetch', (event) => {
   event.stopImmediatePropagation();
   event.respondWith(
     self.clients.matchAll().then(async (pages) => {
-      if (pages.filter(({ frameType }) => frameType === 'top-level').length > 1) return (await matchPrecache('/index.html')) ?? fetch(event.request);
+      if (pages.filter(({ frameType }) => frameType === 'top-level').length > 1)
+        return (await matchPrecache('/index.html')) ?? fetch(event.request);
       waiting.postMessage(TAKE_OVER);
       return new Response('', { headers: { 'content-type': 'text/html', refresh: '0' } });
     }),

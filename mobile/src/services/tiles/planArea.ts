@@ -27,7 +27,8 @@ export interface AreaPlan {
 
 async function sampled(offered: OfferedSet): Promise<TileSet> {
   const sample = await fetchPack(offered, spreadTiles(offered, SAMPLE_TILES));
-  const tileBytes = sumOf(sample, (tile) => diskBytes(tile?.length ?? 0)) / sample.length;
+  // A tile that the source lacks counts too, or a whole country with little terrain would pass for a small download.
+  const tileBytes = sumOf(sample, (tile) => diskBytes(tile?.length ?? 1)) / sample.length;
   return { ...offered, id: randomUUID(), tileBytes, storedCount: 0, storedBytes: 0 };
 }
 
