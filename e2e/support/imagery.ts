@@ -21,13 +21,21 @@ export async function writeImagery(folder: string, name: string, { sideM, minZoo
   );
 }
 
-export const plainTile = (colour: number[]) => paint(() => colour).png().toBuffer();
+export const plainTile = (colour: number[]) =>
+  paint(() => colour)
+    .png()
+    .toBuffer();
 
 /** The colour on the screen a little off the map's middle, where no marker lies. */
 export async function mapColour(phone: Phone): Promise<number[]> {
   const { x, y, width, height } = await mapView(phone).boundingBox();
   const clip = { x: x + width / 2 - 40, y: y + height / 2 + 30, width: 1, height: 1 };
-  return [...(await sharp(await phone.page.screenshot({ clip })).removeAlpha().raw().toBuffer())];
+  return [
+    ...(await sharp(await phone.page.screenshot({ clip }))
+      .removeAlpha()
+      .raw()
+      .toBuffer()),
+  ];
 }
 
 export const layers = (phone: Phone) => phone.page.getByRole('region', { name: 'Layers' });

@@ -73,6 +73,14 @@ test('only our tiles show, with overlays above them', () => {
   expect(overlay.zIndex).toBeGreaterThan(below.zIndex);
 });
 
+test('the grid lies below the base map, and alone replaces the map on iOS', () => {
+  mount({ base: { ...base, gridFile: 'file:///grid.png' }, overlays: [sheet('kept', 1), sheet('s')] });
+  const layers = all('UrlTile');
+  expect(layers.map(({ urlTemplate }) => urlTemplate[8])).toEqual(['g', 'm', 'k', 's']);
+  expect(layers.map(({ zIndex }) => zIndex)).toEqual([-1001, -1000, -999, -998]);
+  expect(layers.map(({ shouldReplaceMapContent }) => !!shouldReplaceMapContent)).toEqual([true, false, false, false]);
+});
+
 test('on iOS whatever a layer would rise above is mounted again, and nothing else', async () => {
   const points = [start, { lat: 47, lon: 9 }, { lat: 48, lon: 9 }];
   const { update } = mount({ shapes: [{ id: 'p', role: 'saved', type: 'polygon', points }] });
