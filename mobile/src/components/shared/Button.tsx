@@ -22,13 +22,11 @@ interface Props {
   icon?: IconName;
   /** Small type, for a label of two lines in a narrow button. */
   small?: boolean;
-  /** A figure under a small label. */
-  note?: string;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, look = 'primary', icon, small, note, style, ...control }: Props) {
+export function Button({ label, look = 'primary', icon, small, style, ...control }: Props) {
   const { fill, border, text } = LOOKS[look];
   return (
     <Control
@@ -39,7 +37,6 @@ export function Button({ label, look = 'primary', icon, small, note, style, ...c
       {icon && <Icon name={icon} color={text} size={20} />}
       <Text bold tight color={text} {...(small && SMALL)} style={[styles.label, small && styles.small]}>
         {label}
-        {!!note && <Text color={text} {...SMALL}>{`\n${note}`}</Text>}
       </Text>
     </Control>
   );
