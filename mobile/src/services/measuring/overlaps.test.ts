@@ -1,8 +1,10 @@
 import { addMeasurement, editMeasurement } from '@test/library';
 import { box, partsByHand, shifted } from '@test/rings';
-import { ORIGIN } from '@test/tracks';
+import { lap, noisyTrack, ORIGIN } from '@test/tracks';
 import fc from 'fast-check';
 import { describeOverlaps } from '@/domain/draft/neighbours';
+import { newDraft, withEdit } from '@/domain/draft/draft';
+import { finished } from '@/domain/draft/finish';
 import { measure } from '@/domain/geodesy/measure';
 import { createFolder } from '../storage/library/nodes';
 import { deleteNodes } from '../storage/library/operations';
@@ -27,6 +29,31 @@ test('names each overlap with its size, and the trimmed area overlaps nothing', 
   expect(await words(HECTARE)).toBe('Overlaps “West” by 0.20 ha, “East” by 500 m². Trimmed, it is 0.75 ha.');
   expect((await check((await check(shape(HECTARE))).trim.parts)).overlaps).toEqual([]);
 });
+
+test.each([1, 2])(
+  'of two walks that criss-cross, the trimmed one can be saved and overlaps no more (seed %i)',
+  async (seed) => {
+    const walked = (eastM, seed) => {
+      const fixes = noisyTrack(shifted(lap(300), eastM, 0), { seed, speedMs: 3 });
+      return [
+        {
+          outline: fixes.map(({ speedMs, t, ...fix }) => ({ ...fix, t: new Date(t).toISOString(), afterGap: false })),
+          cutouts: [],
+        },
+      ];
+    };
+    await addMeasurement(account, { name: 'West', parts: walked(0, seed) });
+    const east = walked(300, seed + 100);
+    const { overlaps, trim } = await check(east);
+    const draft = withEdit(newDraft({ id: 'new', kind: 'area', tool: 'gps', createdAt: '' }), {
+      type: 'reshape',
+      parts: trim.parts,
+    });
+    const { problem, parts, figures } = finished(draft, 0).report;
+    expect([problem, (await check(parts)).overlaps]).toEqual([null, []]);
+    expect(figures.areaM2 + overlaps[0].commonM2).toBeCloseTo(measure('area', east).figures.areaM2, -1);
+  },
+);
 
 test('passes over other folders and accounts, lines, deleted and replaced shapes, and the area itself', async () => {
   const folderId = await createFolder(account, null, '2026');
