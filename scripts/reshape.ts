@@ -29,7 +29,7 @@ function piecesOf(question: Question): Ground[] {
   const { areaM2, count } = question;
   const [ground, line] = [netGround(partsOf(question.shape)), byHand(question.line)];
   if (areaM2 !== undefined) return strips(ground, line, [areaM2]);
-  return count === undefined ? split(ground, line) : equalStrips(ground, line, count);
+  return count === undefined ? split(ground, [line]) : equalStrips(ground, line, count);
 }
 
 await answerEach<Question>('reshape', '{"op": "split", "shape", "line"}', async (question) => ({

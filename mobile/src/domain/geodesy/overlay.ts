@@ -20,19 +20,19 @@ export const NO_GROUND: Ground = { patches: [], areaM2: 0 };
 export const HAIR = 3;
 
 /**
- * The ground where the windings add up to more than zero. `ringsFor` is given a function that grows rings by a hair and
- * half of `sharedM`. Borders that all but coincide then overlap, so no crack or thread is left between them.
+ * The ground where the windings of `kept`, and of `others` times `sign`, add up to more than zero. The others are first
+ * grown by a hair and half of `sharedM`, and the kept rings shrunk by a hair. Borders that coincide, or all but, are then
+ * clearly inside or outside each other, so no crack or thread is left between them.
  */
-function overlay(grid: Grid, sharedM: number, ringsFor: (grown: (rings: Vertex[][]) => Vertex[][]) => Vertex[][]) {
+function overlay(grid: Grid, kept: Vertex[][], sign: 1 | -1, others: Vertex[][], sharedM = 0): Patch[] {
   const growthAt = (size: number) => HAIR * size + sharedM / 2 / grid.unitM;
-  const { polygons, size } = trace(
-    (perturbation) => ringsFor((rings) => rings.map((ring) => offset(ring, growthAt(perturbation)))),
-    POSITIVE,
-  );
-  return exactPatchesOf(polygons, grid, 2 * growthAt(size) + size);
+  const ringsFor = (size: number) => [
+    ...kept.map((ring) => offset(ring, -HAIR * size)),
+    ...others.map((ring) => offset(ring, growthAt(size))).map((ring) => (sign < 0 ? ring.reverse() : ring)),
+  ];
+  const { polygons, size } = trace(ringsFor, POSITIVE);
+  return exactPatchesOf(polygons, grid, 2 * growthAt(size) + HAIR * size);
 }
-
-const reversed = (rings: Vertex[][]): Vertex[][] => rings.map((ring) => ring.reverse());
 
 export const groundOf = (patches: Patch[]): Ground => ({
   patches,
@@ -51,7 +51,7 @@ export function union(grounds: Ground[], sharedM = 0): Ground {
   const merged = clustered(grounds).map((cluster) => {
     if (cluster.length === 1) return cluster[0]!;
     const grid = onGrid(allBordersOf(cluster));
-    return groundOf(overlay(grid, sharedM, (grown) => grown(grid.rings.filter(canEnclose))));
+    return groundOf(overlay(grid, [], 1, grid.rings.filter(canEnclose), sharedM));
   });
   return { patches: merged.flatMap(({ patches }) => patches), areaM2: sumOf(merged, ({ areaM2 }) => areaM2) };
 }
@@ -65,7 +65,7 @@ export function difference(kept: Ground, others: Ground[], sharedM = 0): Ground 
   const grid = onGrid(keptBorders.concat(allBordersOf(removed)));
   const keptRings = grid.rings.slice(0, keptBorders.length).filter(canEnclose);
   const removedRings = grid.rings.slice(keptBorders.length).filter(canEnclose);
-  return groundOf(overlay(grid, sharedM, (grown) => keptRings.concat(reversed(grown(removedRings)))));
+  return groundOf(overlay(grid, keptRings, -1, removedRings, sharedM));
 }
 
 /** The patches that `lines` leave of the ground on `grid`. Each line is taken out as a ring that runs there and back. */
@@ -73,5 +73,5 @@ export function cutAlong(grid: Grid, lines: LatLon[][]): Patch[] {
   const slits = lines
     .map((line) => line.concat(line.slice(1, -1).reverse()).map(grid.vertexAt).filter(differsFromNext))
     .filter((slit) => slit.length >= 2);
-  return overlay(grid, 0, (grown) => grid.rings.filter(canEnclose).concat(reversed(grown(slits))));
+  return overlay(grid, grid.rings.filter(canEnclose), -1, slits);
 }

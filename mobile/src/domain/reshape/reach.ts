@@ -13,8 +13,8 @@ function nearestOn([a, b]: Segment, point: XY): XY {
   return lerp(a, b, Math.min(1, Math.max(0, along)));
 }
 
-/** The edges within `reach` of a point that lies on the ground, and none for a point off it. */
-function edgesAround(point: XY, rings: Vertex[][], reach: number): Segment[] {
+/** The edges within `reach` of a point. None if it lies off the ground by more than `margin`. */
+function edgesAround(point: XY, rings: Vertex[][], reach: number, margin: number): Segment[] {
   const near: Segment[] = [];
   const [low, high] = [point.y - reach, point.y + reach];
   let isInside = false;
@@ -26,26 +26,30 @@ function edgesAround(point: XY, rings: Vertex[][], reach: number): Segment[] {
       if (distanceToSegment(point, a, b) <= reach) near.push([a, b]);
     }
   }
-  return isInside ? near : [];
+  return isInside || near.some((edge) => distanceToSegment(point, ...edge) < margin) ? near : [];
 }
 
 /** The line with its last point taken to the border: straight on if that is within reach, or else the shortest way. */
 function withEndOnBorder(line: Vertex[], grid: Grid, reach: number): Vertex[] {
   const [before, end] = line.slice(-2) as Segment;
-  const near = edgesAround(end, grid.rings, reach);
-  if (near.length === 0) return line;
   const margin = SHARED_M / grid.unitM;
+  const near = edgesAround(end, grid.rings, reach, margin);
+  if (near.length === 0) return line;
   const corner = near.flat().find((vertex) => distance(vertex, end) < margin);
   if (corner) return [...line.slice(0, -1), corner];
 
   const goingTo = (target: XY) => grid.vertexAt(grid.placeAt(target));
   const ahead = (length: number) => lerp(before, end, 1 + length / distance(before, end));
   const far = ahead(reach);
-  const toBorder = near.reduce((least, [a, b]) => {
-    const [here, there] = [cross(a, b, end), cross(a, b, far)];
-    const meets = here * there <= 0 && here !== there && cross(end, far, a) * cross(end, far, b) <= 0;
-    return meets ? Math.min(least, (reach * here) / (here - there)) : least;
-  }, Infinity);
+  const isOnBorder = near.some((edge) => distanceToSegment(end, ...edge) < margin);
+  const toBorder = near.reduce(
+    (least, [a, b]) => {
+      const [here, there] = [cross(a, b, end), cross(a, b, far)];
+      const meets = here * there <= 0 && here !== there && cross(end, far, a) * cross(end, far, b) <= 0;
+      return meets ? Math.min(least, (reach * here) / (here - there)) : least;
+    },
+    isOnBorder ? margin : Infinity,
+  );
   if (toBorder <= reach) {
     // A walked point is kept for its accuracy. A tapped one would only be a needless corner.
     const isWalked = 'accuracyM' in end.place! && end.place.accuracyM !== null;

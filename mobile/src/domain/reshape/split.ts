@@ -1,10 +1,10 @@
 import { distance } from '@/domain/plane';
 import type { LatLon, Patch } from '@/types/geometry';
-import { sumOf } from '@/utils/sumOf';
 import { onGrid, type Grid } from '../geodesy/grid';
-import { cutAlong, type Ground } from '../geodesy/overlay';
+import { cutAlong, union, type Ground } from '../geodesy/overlay';
 import { bordersOf, patchSize } from '../geodesy/ring';
 import { planeAlong } from '../geodesy/stereographic';
+import { LEAST_AREA_M2 } from '../geodesy/tally';
 import { SHARED_M } from './ground';
 import { reachingBorder } from './reach';
 
@@ -26,28 +26,27 @@ function withScraps(pieces: Ground[], scraps: Ground[], { vertexAt }: Grid): Gro
     const at = vertexAt(patches[0]!.outer[0]!);
     return samples.reduce((best, sample) => (distance(sample, at) < distance(best, at) ? sample : best)).piece;
   });
-  return pieces.map((piece) => {
-    const all = [piece, ...scraps.filter((_, k) => owners[k] === piece)];
-    return { patches: all.flatMap(({ patches }) => patches), areaM2: sumOf(all, ({ areaM2 }) => areaM2) };
-  });
+  return pieces.map((piece) => union([piece, ...scraps.filter((_, k) => owners[k] === piece)]));
 }
 
 const sized = (patch: Patch) => ({ patches: [patch], ...patchSize(patch) });
 
 /**
- * Each connected piece that `line` leaves, from its left to its right, or the one ground if it divides nothing.
+ * Each connected piece that `lines` leave, from their left to their right, or the one ground if they divide nothing.
  * The loops and crumbs that GPS noise draws, up to `blurM` wide, are not pieces of their own.
  */
-export function split(ground: Ground, line: LatLon[], blurM = 0): Ground[] {
-  if (line.length < 2 || ground.patches.length === 0) return [ground];
+export function split(ground: Ground, lines: LatLon[][], blurM = 0): Ground[] {
+  if (lines.length === 0 || ground.patches.length === 0) return [ground];
   const given = ground.patches.length === 1 ? [{ ...ground, widthM: Infinity }] : ground.patches.map(sized);
   const isLoop = ({ widthM, areaM2 }: (typeof given)[number]) =>
     widthM < blurM && areaM2 < ground.areaM2 / given.length;
   const bodies = given.filter((patch) => !isLoop(patch)).flatMap(({ patches }) => patches);
 
-  const grid = gridAlong(bodies, line);
-  const cut = cutAlong(grid, [reachingBorder(line, grid)]).map(sized);
-  const isCrumb = ({ widthM, areaM2 }: (typeof cut)[number]) => widthM < SHARED_M || areaM2 < blurM ** 2;
+  const grid = gridAlong(bodies, lines[0]!);
+  const reaching = lines.map((line) => reachingBorder(line, grid));
+  const cut = cutAlong(grid, reaching).map(sized);
+  const isCrumb = ({ widthM, areaM2 }: (typeof cut)[number]) =>
+    widthM < SHARED_M || areaM2 < Math.max(blurM ** 2, LEAST_AREA_M2);
   const pieces = cut.filter((patch) => !isCrumb(patch));
   if (pieces.length < 2 || cut.length <= bodies.length) return [ground];
 

@@ -68,7 +68,7 @@ export function strips(ground: Ground, line: LatLon[], sizesM2: number[]): Groun
   for (let round = 1; ; round++) {
     const result = stripsAt(cutPositions(edges, -reach, reach, areas), grid, reach);
     const missedM2 = sizesM2.map((sizeM2, k) => sizeM2 - result[k]!.areaM2);
-    if (round === MOST_ROUNDS || Math.hypot(...missedM2) < TOLERANCE_M2) return result;
+    if (round === MOST_ROUNDS || missedM2.every((m2) => Math.abs(m2) < TOLERANCE_M2)) return result;
     sum = 0;
     areas = areas.map((area, k) => area + (sum += missedM2[k]!) * unitsPerM2);
   }
