@@ -35,6 +35,8 @@ export interface Selection {
   count: number;
   /** How many of them the list does not show, by themselves or as part of a ticked folder. */
   outOfSight: number;
+  /** Two or more areas, and nothing else. */
+  mergeable: boolean;
   areaM2: number;
 }
 

@@ -7,5 +7,6 @@ export type LibrarySheet =
   | { type: 'rename'; node: NamedNode }
   | { type: 'newFolder'; parent: NamedNode | undefined }
   | { type: 'move'; ids: string[]; subject: string; folderIds: (string | null)[] }
+  | { type: 'merge'; ids: string[] }
   | { type: 'share'; ids: string[]; subject: string }
   | { type: 'import'; folderId: string | null; backupOnly?: boolean };

@@ -1,4 +1,5 @@
 import { ImportSheet } from '@/components/import/ImportSheet';
+import { MergeSheet } from '@/components/reshape/MergeSheet';
 import { ShareSheet } from '@/components/share/ShareSheet';
 import type { LibraryBrowser } from '@/hooks/library/useLibraryBrowser';
 import type { LibrarySheet } from '@/types/librarySheet';
@@ -32,6 +33,8 @@ export function OpenSheet({ sheet, browser, onSheet }: Props) {
       );
     case 'move':
       return <MoveSheet {...sheet} onMoved={browser.clearSelection} onClose={close} />;
+    case 'merge':
+      return <MergeSheet ids={sheet.ids} onMerged={browser.clearSelection} onClose={close} />;
     case 'share':
       return <ShareSheet {...sheet} onClose={close} />;
     case 'import':

@@ -21,12 +21,13 @@ interface ActionProps {
   icon: IconName;
   label: string;
   color?: 'ink' | 'danger';
+  disabled?: boolean;
   onPress(): void;
 }
 
-function Action({ icon, label, color, onPress }: ActionProps) {
+function Action({ icon, label, color, ...control }: ActionProps) {
   return (
-    <Control aria-label={label} onPress={onPress} style={styles.action}>
+    <Control aria-label={label} style={styles.action} {...control}>
       <Icon name={icon} color={color} />
       <Text size="caption" color={color} tight numberOfLines={1}>
         {label}
@@ -64,6 +65,12 @@ export function SelectionBar({ selection, browser, onSheet }: Props) {
           <Action icon="delete" label="Delete" color="danger" onPress={() => browser.remove(ids)} />
           <Action icon="select-all" label="Select all" onPress={browser.selectAll} />
           <Action icon="content-copy" label="Duplicate" onPress={() => browser.duplicate(ids)} />
+          <Action
+            icon="merge"
+            label="Merge"
+            disabled={!selection.mergeable}
+            onPress={() => onSheet({ type: 'merge', ids })}
+          />
           <Action icon="share" label="Share" onPress={() => onSheet({ type: 'share', ids, subject })} />
           <Action
             icon="drive-file-move"

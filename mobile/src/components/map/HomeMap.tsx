@@ -1,10 +1,12 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { PieceLabels } from '@/components/reshape/PieceLabels';
 import { useDraft } from '@/contexts/DraftContext';
 import { useOfferAim } from '@/contexts/MapAimContext';
 import { useMapTool } from '@/contexts/MapToolContext';
 import { isRecording } from '@/domain/draft/draft';
+import { ringAt } from '@/domain/geodesy/parts';
 import { outlinesAt } from '@/domain/map/hitTest';
 import { middleOf, toScreen } from '@/domain/map/viewport';
 import { useOverlays } from '@/hooks/geopdf/useLayers';
@@ -34,6 +36,7 @@ import { SmallShapes } from './SmallShapes';
 import { Anchored } from './Surface/Anchored';
 import { Dot } from './Surface/Dot';
 import { OverlapSheet } from './Surface/OverlapSheet';
+import { PlaceGuide } from './Surface/PlaceGuide';
 import { ToolSurface } from './ToolSurface';
 
 const FILL = { flex: 1 };
@@ -49,13 +52,16 @@ function RestoredMap({ start }: { start: Camera }) {
   const focused = useIsFocused();
   const [map, setMap] = useState<MapControl | null>(null);
   const [overlapping, setOverlapping] = useState<SavedOutline[] | null>(null);
-  const { tool, editable, tapsAdd } = useMapTool();
+  const { tool, editable, tapsAdd, sketch, selection } = useMapTool();
   const { draft } = useDraft();
   const { fit, reveal, shownId, show, unmark } = useShownMeasurement(tool !== null);
   const { outlines, freshOutlines, shapes, small, retry, showAround } = useSavedShapes({
     shownId,
     editedId: draft?.original?.id,
   });
+  const splitId = tool === 'profile' ? undefined : draft?.split?.fieldId;
+  const labelled = useMemo(() => outlines.filter(({ id }) => id !== splitId), [outlines, splitId]);
+  const sought = selection?.indexes.length === 1 && ringAt(sketch.parts, selection.ring)[selection.indexes[0]!];
   const snapper = useSnapper(outlines);
   const editor = useEditorTaps(freshOutlines);
   const way = useOfferedWay(map, snapper);
@@ -104,11 +110,13 @@ function RestoredMap({ start }: { start: Camera }) {
         onSettle={settle}
       >
         {focused && small && <SmallShapes {...small} />}
-        <Anchored>{focused && <SavedLabels outlines={outlines} position={position} crosshair={tapsAdd} />}</Anchored>
+        <Anchored>{focused && <SavedLabels outlines={labelled} position={position} crosshair={tapsAdd} />}</Anchored>
         {position && <Dot place={position} label="Your position" />}
         {tapsAdd && <Crosshair snapper={snapper} />}
         {editor.snap && <SnapMarks snapper={snapper} around={editor.snap.place} snap={editor.snap} />}
         {editable && <Editor {...{ snapper, touches, pinchedFrom }} onTap={editor.tap} onHold={follow.hold} />}
+        <Anchored>{focused && splitId && <PieceLabels />}</Anchored>
+        {sought && <PlaceGuide place={sought} position={position} />}
         <Rail onRecentre={follow.recentre}>
           <Notices>
             {retry && (

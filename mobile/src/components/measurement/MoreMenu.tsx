@@ -7,8 +7,11 @@ import { MoveSheet } from '@/components/library/MoveSheet';
 import { Sheet } from '@/components/modals/Sheet';
 import { SheetStack } from '@/components/modals/SheetStack';
 import { IconButton } from '@/components/shared/IconButton';
+import { Notice } from '@/components/shared/Notice';
 import { boundsOf } from '@/domain/geodesy/bounds';
 import { quoted } from '@/domain/library/wording';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useEditShape } from '@/hooks/useEditShape';
 import { useShapeParts } from '@/hooks/useShape';
 import type { Measurement } from '@/types/measurement';
 
@@ -19,6 +22,9 @@ export function MoreMenu({ measurement }: { measurement: Measurement }) {
   const parts = useShapeParts(shapeId).data ?? [];
   const [open, setOpen] = useState<'menu' | 'notes' | 'folder' | null>(null);
   const close = () => setOpen(null);
+  const editShape = useEditShape();
+  const { attempt, failure } = useAttempt('Could not open it on the map. Try again.');
+  const split = () => attempt(() => editShape(id, parts).then(close));
 
   function showConditions() {
     const { north, south, east, west } = boundsOf(parts.flatMap(({ outline }) => outline));
@@ -36,6 +42,10 @@ export function MoreMenu({ measurement }: { measurement: Measurement }) {
         <SheetStack>
           {open === 'menu' && (
             <Sheet title={name} onClose={close}>
+              {failure && <Notice text={failure} />}
+              {!!measurement.figures.areaM2 && (
+                <MenuItem icon="vertical-split" label="Split" disabled={parts.length === 0} onPress={split} />
+              )}
               <MenuItem icon="air" label="Conditions" disabled={parts.length === 0} onPress={showConditions} />
               <MenuItem icon="notes" label="Edit notes" onPress={() => setOpen('notes')} />
               <MenuItem icon="drive-file-move" label="Move" onPress={() => setOpen('folder')} />

@@ -1,6 +1,7 @@
 import type { Measurement, MeasurementKind } from '@/types/measurement';
 import type { Part } from '@/types/shape';
 import type { FixWindow } from '../recording/fixWindow';
+import type { Slide } from '../reshape/plan';
 import { edited, type Edit } from './edits';
 import { canUndo, EMPTY_SKETCH, isCutting, sketchOf, type Sketch } from './sketch';
 
@@ -23,6 +24,14 @@ export interface Walk {
   heardAtMs: number;
 }
 
+/** What makes a draft the cut line of a saved area. */
+export interface Splitting {
+  fieldId: string;
+  slide?: Slide;
+  /** Those that the user typed, by the index of the piece. */
+  names?: Record<string, string>;
+}
+
 /** The measurement in progress. An account has at most one open, and its id becomes the saved shape's. */
 export interface Draft {
   id: string;
@@ -36,6 +45,7 @@ export interface Draft {
   details: Partial<SaveDetails>;
   /** The saved measurement whose shape this is a copy of, as it was then. */
   original: Pick<Measurement, 'id' | 'shapeId' | 'kind' | 'method'> | null;
+  split?: Splitting;
 }
 
 export const newDraft = (head: Pick<Draft, 'id' | 'kind' | 'tool' | 'createdAt'>): Draft => ({
@@ -57,6 +67,12 @@ export function draftToEdit(draftId: string, measurement: Measurement, parts: Pa
   };
 }
 
+export const draftToSplit = (draftId: string, { id, name, createdAt }: Measurement): Draft => ({
+  ...newDraft({ id: draftId, kind: 'distance', tool: 'manual', createdAt }),
+  details: { name },
+  split: { fieldId: id },
+});
+
 export const isRecording = (draft: Draft | null): boolean => draft?.walk?.state === 'recording';
 
 /** A tool that is open and not yet used. */
@@ -72,6 +88,8 @@ export const isMending = ({ tool, original, sketch }: Draft): boolean =>
 
 /** A recording walk takes no edits. An Undo that opens a cut-out again makes the draft an area again. */
 export function withEdit(draft: Draft, edit: Edit): Draft {
-  const sketch = isRecording(draft) ? draft.sketch : edited(draft.sketch, edit, draft.kind, isMending(draft));
+  // A cut that follows the boundary would divide nothing.
+  const meant = draft.split && 'findWay' in edit ? { ...edit, findWay: undefined } : edit;
+  const sketch = isRecording(draft) ? draft.sketch : edited(draft.sketch, meant, draft.kind, isMending(draft));
   return sketch === draft.sketch ? draft : { ...draft, sketch, kind: isCutting(sketch) ? 'area' : draft.kind };
 }

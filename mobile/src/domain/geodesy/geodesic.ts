@@ -23,7 +23,7 @@ export function radiiAt(sinLat: number): { northM: number; eastM: number } {
   return { northM: (eastM * (1 - E2)) / w2, eastM };
 }
 
-interface Edge {
+interface GeodesicSums {
   lengthM: number;
   /** Between the edge and the equator; positive for an eastward edge in the north. */
   beneathM2: number;
@@ -31,7 +31,7 @@ interface Edge {
 }
 
 /** The geodesic from `a` to `b` on WGS84. */
-export function edgeBetween(a: LatLon, b: LatLon): Edge {
+export function edgeBetween(a: LatLon, b: LatLon): GeodesicSums {
   const eastwardDeg = lonNear(b.lon - a.lon);
   if (Math.abs(eastwardDeg) > SHORT_DEG || Math.abs(b.lat - a.lat) > SHORT_DEG) {
     const { s12, S12, lon1, lon2 } = WGS84.Inverse(
@@ -57,6 +57,9 @@ export function edgeBetween(a: LatLon, b: LatLon): Edge {
 }
 
 export const distanceM = (a: LatLon, b: LatLon): number => edgeBetween(a, b).lengthM;
+
+/** The direction in which the geodesic from `a` to `b` sets out, clockwise from north, from -180 to 180. */
+export const bearingDeg = (a: LatLon, b: LatLon): number => WGS84.Inverse(a.lat, a.lon, b.lat, b.lon).azi1!;
 
 /** The place `alongM` from `a` on the geodesic to `b`. */
 export function pointAlong(a: LatLon, b: LatLon, alongM: number): LatLon {

@@ -1,5 +1,7 @@
 import type { SavedOutline } from '@/types/library';
 import type { MapOutline, ScreenPoint, Size, Viewport } from '@/types/map';
+import { boundsOf } from '../geodesy/bounds';
+import type { Ground } from '../geodesy/overlay';
 import { lerp } from '../plane';
 import { spansAt } from './spans';
 import { centreOf, diagonalPx, isInView, toScreen } from './viewport';
@@ -42,7 +44,7 @@ export function nameParts(name: string, widthPx: number): [start: string, end: s
 type Anchor = ScreenPoint & { roomPx: number };
 
 /** On the area's own ground, which the middle of its bounds is not for an L or a field around a pond. */
-function areaAnchor(view: Viewport, { bounds, outline }: SavedOutline): Anchor {
+function areaAnchor(view: Viewport, { bounds, outline }: Pick<SavedOutline, 'bounds' | 'outline'>): Anchor {
   const rowOf = (lat: number) => toScreen(view, { lat, lon: view.lon }).y;
   const [top, bottom] = [rowOf(bounds.north), rowOf(bounds.south)];
   let best = { ...toScreen(view, centreOf(bounds)), roomPx: 0 };
@@ -81,5 +83,29 @@ export function labelsOf(view: Viewport, outlines: MapOutline[]): Label[] {
     const label = { x, y: isSmall ? y - (sizePx + height) / 2 : y, width, height, saved, withSize };
     if (isInView(view, label) && !labels.some((other) => framesOverlap(other, label))) labels.push(label);
   }
+  return labels;
+}
+
+const PIECE_LABEL = { width: 96, height: 24 };
+
+/**
+ * Where the pieces of a split show their areas. Narrow strips take turns above and below their middle, and a label that
+ * still has no room waits for a closer look.
+ */
+export function pieceLabelsOf(view: Viewport, pieces: Ground[]): (Frame & { index: number })[] {
+  const labels: (Frame & { index: number })[] = [];
+  pieces.forEach(({ patches: ground }, index) => {
+    if (ground.length === 0) return;
+    const piece = { bounds: boundsOf(ground.flatMap(({ outer }) => outer)), outline: { lines: [], ground } };
+    const { x, y } = areaAnchor(view, piece);
+    const steps = [0, -1, 1, -2, 2].flatMap((step) => {
+      const row = y + step * PIECE_LABEL.height;
+      return step === 0
+        ? [{ x, y }]
+        : spansAt(view, row, piece.outline).map((span) => ({ x: (span.left + span.right) / 2, y: row }));
+    });
+    const free = steps.find((at) => !labels.some((other) => framesOverlap(other, { ...at, ...PIECE_LABEL })));
+    if (free) labels.push({ ...free, ...PIECE_LABEL, index });
+  });
   return labels;
 }

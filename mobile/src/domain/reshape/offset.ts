@@ -14,17 +14,24 @@ import { planeAt } from '../geodesy/stereographic';
 import { trace } from '../geodesy/tracer';
 import { blurOf, createPartMaker, netGround } from './ground';
 
+export const LONGEST_OFFSET_M = 200;
+
 /** The sharpest turn that keeps its corner, which then lies three times the distance out. A sharper one is cut off. */
 const MITRE_LIMIT = 2 * Math.acos(1 / 3);
 /** Jitter is rounded, in steps of up to this turn. */
 const ROUNDING_STEP = Math.PI / 4;
-/** A bend back by less than this is a straight side with rounded coordinates. */
+/** An edge of more than this share of the outline's length is a side, however short it is. */
+const SIDE_SHARE = 0.02;
+/** A turn of less than this is a straight side with rounded coordinates. */
 const STRAIGHT = 0.02;
 /** A crumb or a pocket smaller than this is dropped, however exact the points. */
 const LEAST_PATCH_M2 = 0.1;
 
-/** The ring with each edge moved `by` to its right. A new vertex has the place of the one that it was moved from. */
-function rawOffset(ring: Vertex[], by: number): Vertex[] {
+/**
+ * The ring with each edge moved `by` to its right. A new vertex has the place of the one that it was moved from. A run of
+ * turns less than `jitter` apart is rounded, since mitres there would be spikes.
+ */
+function rawOffset(ring: Vertex[], by: number, jitter: number): Vertex[] {
   const count = ring.length;
   const reach = Math.abs(by);
   const lengths = ring.map((a, k) => distance(a, ring[(k + 1) % count]!));
@@ -54,7 +61,7 @@ function rawOffset(ring: Vertex[], by: number): Vertex[] {
       return;
     }
     const isJitter =
-      Math.max(lengths[last]!, lengths[k]!) < 2 * reach && Math.min(turns[last]!, turns[next]!) < -STRAIGHT;
+      Math.max(lengths[last]!, lengths[k]!) < jitter && Math.abs(turns[last]!) + Math.abs(turns[next]!) > STRAIGHT;
     const steps = Math.max(1, Math.ceil(turn / (isJitter ? ROUNDING_STEP : MITRE_LIMIT)));
     for (let step = 0.5; step < steps; step++) add((turn * step) / steps, 1 / Math.cos(turn / steps / 2));
   });
@@ -75,12 +82,13 @@ function movedOutline(outline: Point[], byM: number): Part[] {
   if (borders.length === 0) return [];
 
   const grid = onGrid(borders, planeAt(outline[0]!), 5 * Math.abs(byM));
-  const rings = grid.rings.filter(canEnclose).map((ring) => rawOffset(ring, byM / grid.unitM));
+  const { lengthM, signedAreaM2 } = ringOf(outline);
+  const jitterM = Math.min(Math.max(2 * Math.abs(byM), blurM), SIDE_SHARE * lengthM);
+  const rings = grid.rings.filter(canEnclose).map((ring) => rawOffset(ring, byM / grid.unitM, jitterM / grid.unitM));
   const order = new Map<LatLon, number>(outline.map((point, k) => [point, k]));
-  const isClockwise = ringOf(outline).signedAreaM2 < 0;
 
   function pointsOf(loop: XY[]): Point[] {
-    const run = isClockwise ? [...loop].reverse() : loop;
+    const run = signedAreaM2 < 0 ? [...loop].reverse() : loop;
     const ranks = run.map((vertex) => order.get(sourceOf(vertex)));
     const start = ranks.reduce<number>(
       (best, rank, k) => ((rank ?? Infinity) < (ranks[best] ?? Infinity) ? k : best),

@@ -23,6 +23,7 @@ export interface Slide {
 }
 
 export interface Field {
+  parts: Part[];
   ground: Ground;
   blurM: number;
   /** The same ground with few points. */
@@ -37,7 +38,7 @@ export function fieldOf(parts: Part[]): Field {
     const thin = createThinner(borders, COPY_POINTS);
     return groundOf(ground.patches.map(({ outer, holes }) => ({ outer: thin(outer), holes: holes.map(thin) })));
   });
-  return { ground, blurM: blurOf(parts), thinned };
+  return { parts, ground, blurM: blurOf(parts), thinned };
 }
 
 export const linesOf = (parts: Part[]): LatLon[][] =>

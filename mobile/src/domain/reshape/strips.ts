@@ -76,3 +76,10 @@ export function strips(ground: Ground, line: LatLon[], sizesM2: number[]): Groun
 
 export const equalStrips = (ground: Ground, line: LatLon[], count: number): Ground[] =>
   strips(ground, line, Array<number>(count - 1).fill(ground.areaM2 / count));
+
+/** About how much ground lies to the left of a straight line, however short it is drawn. */
+export function areaLeftOf({ patches }: Ground, line: LatLon[]): number {
+  const grid = gridAlong(patches, line);
+  const { x } = grid.vertexAt(line[0]!);
+  return sumOf(grid.rings.flatMap(edgesOf), (edge) => areaBetween(edge, -Infinity, x)) * grid.unitM ** 2;
+}

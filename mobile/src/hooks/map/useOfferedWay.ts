@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useDraft } from '@/contexts/DraftContext';
 import { useMapTool } from '@/contexts/MapToolContext';
 import { verticesInFocus, waysBeside, type EdgeWay } from '@/domain/draft/following';
 import type { Sketch } from '@/domain/draft/sketch';
@@ -9,11 +10,13 @@ import type { MapControl } from './useMapCamera';
 
 /** A way along a saved outline that one of the edges being worked on could take, and has not. */
 export function useOfferedWay(map: MapControl | null, snapper: Snapper): EdgeWay | null {
-  const { kind, sketch, selection, editable } = useMapTool();
+  const { tool, kind, sketch, selection, editable } = useMapTool();
+  // A cut is meant to leave the boundary that it starts on.
+  const cutting = !!useDraft().draft?.split && tool !== 'profile';
   const [found, setFound] = useState<{ of: Sketch; way: EdgeWay } | null>(null);
 
   useEffect(() => {
-    if (!map || !editable) return;
+    if (!map || !editable || cutting) return;
     let wanted = true;
     const view = map.viewport();
     async function find() {
@@ -28,7 +31,7 @@ export function useOfferedWay(map: MapControl | null, snapper: Snapper): EdgeWay
     }
     void find().then((next) => wanted && setFound(next));
     return () => void (wanted = false);
-  }, [map, snapper, kind, sketch, selection, editable]);
+  }, [map, snapper, kind, sketch, selection, editable, cutting]);
 
   return editable && found?.of === sketch ? found.way : null;
 }

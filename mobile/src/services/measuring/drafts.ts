@@ -2,6 +2,7 @@
 import { randomUUID } from 'expo-crypto';
 import {
   draftToEdit,
+  draftToSplit,
   holdsWork,
   isBlank,
   isRecording,
@@ -107,16 +108,19 @@ export async function undoDiscard(operationId: number): Promise<void> {
   draftWanted.emit();
 }
 
-/** Opens a copy of a measurement's shape, or goes back to the edit of it that is under way. */
-export async function editShape(measurementId: string): Promise<void> {
+/** Opens a copy of a measurement's shape or a line to split it, or goes back to the one that is under way. */
+export async function editShape(measurementId: string, purpose: 'edit' | 'split' = 'edit'): Promise<void> {
   await swapDraft(async (sql, account, open) => {
     if (open && holdsWork(open)) {
-      if (open.original?.id === measurementId) return open;
+      if ((purpose === 'edit' ? open.original?.id : open.split?.fieldId) === measurementId) return open;
       throw new Refusal('Another measurement is in progress. Finish or discard it on the map first.');
     }
     const measurement = await readMeasurement(sql, account, measurementId);
     if (!measurement) throw new Refusal('This measurement has been deleted.');
-    const draft = draftToEdit(randomUUID(), measurement, await readParts(sql, measurement.shapeId));
+    const draft =
+      purpose === 'edit'
+        ? draftToEdit(randomUUID(), measurement, await readParts(sql, measurement.shapeId))
+        : draftToSplit(randomUUID(), measurement);
     await writeDraft(sql, account, draft, open);
     return draft;
   });

@@ -8,6 +8,7 @@ import { fixWindowSchema } from '@/domain/recording/fixWindow';
 const kind = z.enum(['area', 'distance']);
 const count = z.int().nonnegative();
 const ringRef = z.object({ part: count, ring: count });
+const line = z.array(z.object({ lat: z.number(), lon: z.number() }));
 
 export const headSchema = z.object({
   kind,
@@ -17,6 +18,13 @@ export const headSchema = z.object({
   original: z
     .object({ id: z.string(), shapeId: z.string(), kind, method: z.enum(['gps', 'gpsEdited', 'manual', 'imported']) })
     .nullable(),
+  split: z
+    .object({
+      fieldId: z.string(),
+      slide: z.object({ along: line, sizesM2: z.array(z.number()), lines: z.array(line) }).optional(),
+      names: z.record(z.string(), z.string()).optional(),
+    })
+    .optional(),
 }) satisfies z.ZodType<Omit<Draft, 'id' | 'sketch' | 'walk'>>;
 
 export const walkSchema = z.object({

@@ -1,3 +1,4 @@
+import { SizeButton } from '@/components/reshape/SizeButton';
 import { Choice } from '@/components/shared/Choice';
 import { useDraft } from '@/contexts/DraftContext';
 import { useMapTool } from '@/contexts/MapToolContext';
@@ -38,6 +39,7 @@ function KindOrDone() {
 
 export function DraftPanel() {
   const { tool, selection } = useMapTool();
+  const splitting = !!useDraft().draft?.split;
   return (
     <>
       {tool === 'gps' ? <WalkReadout /> : <DrawingReadout />}
@@ -47,7 +49,7 @@ export function DraftPanel() {
             <SelectionButtons selection={selection} />
           ) : (
             <FooterRow>
-              <KindOrDone />
+              {splitting ? <SizeButton share={KIND_SHARE} /> : <KindOrDone />}
               {tool === 'gps' ? <WalkButton share={1.9} /> : <AddPointButton />}
             </FooterRow>
           )}

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { Pill } from '@/components/shared/Pill';
 import { Text } from '@/components/shared/Text';
+import { useDraft } from '@/contexts/DraftContext';
 import { useMapAim } from '@/contexts/MapAimContext';
 import { useMapTool, useToolShape } from '@/contexts/MapToolContext';
 import { useSettings } from '@/contexts/SettingsContext';
@@ -97,7 +98,8 @@ export function WalkReadout() {
   const { fix, weak } = useSignal();
   const { units } = useSettings().settings;
   const accuracyM = fix?.accuracyM ?? null;
-  const firstStep = isCutting(sketch) ? 'Start at its edge, or draw it with Measure manual' : 'Go to the first corner';
+  const start = useDraft().draft?.split ? 'Go to one end of the cut' : 'Go to the first corner';
+  const firstStep = isCutting(sketch) ? 'Start at its edge, or draw it with Measure manual' : start;
   return (
     <Readout
       hint={recording ? 'Waiting for a good fix' : firstStep}
@@ -117,7 +119,8 @@ export function DrawingReadout() {
     : (latelyPlaced(sketch)[0] ?? openRing(sketch).at(-1));
   const { units } = useSettings().settings;
   const metres = useVertexHeight(point);
-  const hint = tool === 'profile' ? 'Tap the map to draw a line' : 'Tap the map to add points';
+  const drawing = useDraft().draft?.split ? 'Tap a line across the field' : 'Tap the map to add points';
+  const hint = tool === 'profile' ? 'Tap the map to draw a line' : drawing;
   return (
     <Readout
       hint={isCutting(sketch) ? 'Tap round the ground to cut out' : hint}

@@ -15,13 +15,14 @@ import { WalkClock } from './WalkClock';
 
 function Status() {
   const { draft } = useDraft();
-  if (!draft?.walk && !draft?.original) return <SaveFolder />;
+  const doing = draft?.split ? 'Splitting' : draft?.original && 'Editing';
+  if (!draft || (!draft.walk && !doing)) return <SaveFolder />;
   return (
     <Text size="detail" color="onDark" numberOfLines={1} tight>
-      {draft.walk && (isRecording(draft) || !draft.original) ? (
+      {draft.walk && (isRecording(draft) || !doing) ? (
         <WalkClock walk={draft.walk} />
       ) : (
-        `Editing ${quoted(draft.details.name ?? '')}`
+        `${doing} ${quoted(draft.details.name ?? '')}`
       )}
     </Text>
   );

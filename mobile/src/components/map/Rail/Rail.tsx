@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { OffsetButton } from '@/components/reshape/OffsetButton';
 import { IconButton } from '@/components/shared/IconButton';
 import { useDraft } from '@/contexts/DraftContext';
 import { useMapTool, useToolShape } from '@/contexts/MapToolContext';
@@ -44,6 +45,8 @@ export function Rail({ onRecentre, children }: { onRecentre(): void; children: R
   const clearable = isCutting(sketch) ? openRing(sketch).length : pointCountOf(sketch);
   // Layers takes the place of the tool's footer, and of its buttons too.
   const measuring = tool !== null && !layersOpen;
+  const splitting = !!useDraft().draft?.split;
+  const shaping = measuring && tool !== 'profile' && !splitting;
   const buttons = [
     <IconButton key="recentre" look="raised" icon="my-location" label="Recentre" onPress={onRecentre} />,
     measuring && (
@@ -67,7 +70,8 @@ export function Rail({ onRecentre, children }: { onRecentre(): void; children: R
         onPress={() => actions.edit({ type: 'clear' })}
       />
     ),
-    measuring && tool !== 'profile' && <CutOutButton key="cutOut" />,
+    shaping && <CutOutButton key="cutOut" />,
+    shaping && <OffsetButton key="offset" />,
   ].filter(Boolean);
 
   const rows = Math.max(1, Math.floor((useSettledViewport().height - space.s) / STEP_PX));

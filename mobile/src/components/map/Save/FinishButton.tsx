@@ -1,5 +1,6 @@
 import { Question } from '@/components/modals/Question';
 import { SheetStack } from '@/components/modals/SheetStack';
+import { SaveSplitSheet } from '@/components/reshape/SaveSplitSheet';
 import { useDraft } from '@/contexts/DraftContext';
 import { isBlank } from '@/domain/draft/draft';
 import { choicesFor } from '@/domain/draft/finish';
@@ -19,7 +20,7 @@ export function FinishButton() {
   const { draft } = useDraft();
   const { result, finish, goOn, cancel } = useFinish();
   if (!draft) return null;
-  const Save = draft.original ? SaveEditSheet : SaveSheet;
+  const Save = draft.split ? SaveSplitSheet : draft.original ? SaveEditSheet : SaveSheet;
   return (
     <>
       <FooterButton

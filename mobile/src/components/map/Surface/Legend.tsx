@@ -9,6 +9,9 @@ import { useTileInfo } from '@/hooks/useTileInfo';
 import { colors, space } from '@/theme';
 import { useLiveViewport } from './ViewportContext';
 
+/** A phone's map puts its maker's logo and legal link in the corner, and they must stay in sight. */
+export const LEGEND_BOTTOM_PX = Platform.OS === 'web' ? space.s : 36;
+
 function ScaleBar() {
   const { label, widthPx } = scaleBar(useLiveViewport(), useSettings().settings.units, 130);
   return (
@@ -43,8 +46,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: space.s,
     right: space.s,
-    // A phone's map puts its maker's logo and legal link in the corner, and they must stay in sight.
-    bottom: Platform.OS === 'web' ? space.s : 36,
+    bottom: LEGEND_BOTTOM_PX,
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',

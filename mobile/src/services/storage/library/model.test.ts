@@ -13,6 +13,7 @@ const LIBRARY = [
   'measurements',
   'operations',
   'duplicate',
+  'changes',
   'offers',
   'undo',
   'lists',
@@ -98,6 +99,23 @@ function countIn(text) {
   return counts.reduce((sum, count) => sum + Number(count), 0);
 }
 
+const areasOf = (tree) => tree.rows.filter((row) => row.kind === 'area');
+
+/** Puts areas of these sizes in the place of `rows`, as Split and Merge do. */
+async function replaced(rows, sizes, name, folderId) {
+  const added = sizes.map((size) => ({ id: randomUUID(), folderId, name: name.normalize(), kind: 'area', size }));
+  const removedIds = idsOf(rows);
+  await app.write(['library'], async (sql) => {
+    const stored = [];
+    for (const row of added) {
+      const shape = await app.storeRing(sql, { areaM2: row.size / 7 });
+      stored.push({ ...row, notes: '', createdAt: new Date().toISOString(), shape });
+    }
+    await app.replaceMeasurements(sql, ANA, { summary: 'Reshaped', removedIds, added: stored });
+  });
+  return { added, removedIds };
+}
+
 /** Each returns the change that it made, if any. */
 const OPERATIONS = {
   async rename({ target, name }) {
@@ -139,6 +157,16 @@ const OPERATIONS = {
     const describe = (some) => some.map((row) => row.folderId + contents(row)).sort();
     expect(describe(new Tree(rows).outermost(idsOf(added)))).toEqual(describe(originals));
     return { added: added.filter(copied), ticked };
+  },
+  split({ target, name, size }) {
+    const row = pick(areasOf(model.tree), target);
+    const cutOff = row && size % row.size;
+    return cutOff && replaced([row], [cutOff, row.size - cutOff], name, row.folderId);
+  },
+  merge({ target, gestures, name }) {
+    const rows = [...new Set([{ target }, ...gestures].map((each) => pick(areasOf(model.tree), each.target)))];
+    const total = rows.reduce((sum, row) => sum + row?.size, 0);
+    return rows.length > 1 && replaced(rows, [total], name, pickFolderId(target));
   },
   async import({ target, size }) {
     const folder = { id: randomUUID(), folderId: pickFolderId(target), name: `File ${size}`, kind: 'folder', size: 0 };
@@ -237,7 +265,7 @@ const opening = fc.oneof(
   { weight: 1, arbitrary: fc.constant([...chain(19, 0, 'Deep'), ...chain(4, 19, 'Tall')]) },
 );
 
-const UNDOABLE = { rename: 10, edit: 8, move: 20, delete: 12, duplicate: 10, import: 4, undo: 12 };
+const UNDOABLE = { rename: 10, edit: 8, move: 20, delete: 12, duplicate: 10, split: 8, merge: 8, import: 4, undo: 12 };
 
 function forHistories(weights, check) {
   startApp();

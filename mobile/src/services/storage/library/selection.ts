@@ -54,6 +54,7 @@ export async function readSelection(
     description: describeRows(rows, census),
     count,
     outOfSight: allListed ? 0 : count - (await readContents(sql, account, listed)).count,
+    mergeable: rows.length > 1 && rows.every(({ kind }) => kind === 'area'),
     areaM2,
   };
 }

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { Sheet } from '@/components/modals/Sheet';
+import { Button } from '@/components/shared/Button';
+import { ButtonRow } from '@/components/shared/ButtonRow';
+import { Notice } from '@/components/shared/Notice';
+
+interface Props {
+  title: string;
+  confirmLabel: string;
+  busy?: boolean;
+  failure?: string | null;
+  onConfirm(): void;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A sheet of fields above Cancel and one other button. */
+export function FormSheet({ title, confirmLabel, busy, failure, onConfirm, onClose, children }: Props) {
+  const footer = (
+    <>
+      {!!failure && <Notice text={failure} />}
+      <ButtonRow>
+        <Button label="Cancel" look="outline" disabled={busy} onPress={onClose} />
+        <Button label={confirmLabel} disabled={busy} onPress={onConfirm} />
+      </ButtonRow>
+    </>
+  );
+  return <Sheet {...{ title, onClose, footer }}>{children}</Sheet>;
+}
