@@ -290,8 +290,8 @@ test('the map that is tapped in the Library shows, though it was faded out and c
 
 test('Layers leaves the map in sight, tells twins apart, and scrolls from a slider', async ({ phone }) => {
   for (const count of [1, 2, 3, 4]) {
-    await startImport(phone, { name: 'Soil.pdf', buffer: BLUE_MAP });
-    await expect(row(phone, 'Soil')).toHaveCount(count, { timeout: 60_000 });
+    await importMap(phone, 'Soil', BLUE_MAP);
+    await expect(row(phone, 'Soil')).toHaveCount(count);
   }
   await tapOn(row(phone, 'Soil').first());
   await phone.press('Layers');

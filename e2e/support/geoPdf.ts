@@ -15,11 +15,13 @@ export async function startImport(phone: Phone, file: string | { name: string; b
 
 export const importSheet = (phone: Phone) => phone.page.getByRole('dialog', { name: 'Import' });
 
-/** Imports a sheet, which the Library then lists as `name`. */
+/** Imports a sheet, which the Library then lists as `name`, and puts its report and its Undo away. */
 export async function importMap(phone: Phone, name: string, file: string | Buffer) {
   await startImport(phone, typeof file === 'string' ? file : { name: `${name}.pdf`, buffer: file });
-  await expect(phone.button(`Actions for ${name}`)).toBeVisible({ timeout: 300_000 });
-  await expect(importSheet(phone)).toBeHidden();
+  await expect(importSheet(phone).getByRole('button', { name: 'Show on map' })).toBeVisible({ timeout: 300_000 });
+  await phone.press('Close');
+  await expect(phone.button(`Actions for ${name}`).first()).toBeVisible();
+  for (const dismiss of (await phone.button('Dismiss').all()).slice(-1)) await tapOn(dismiss);
 }
 
 /** For each map that has files in the browser, the names of its tiles. */

@@ -22,10 +22,15 @@ async function collect(produce) {
 
 export const backUp = (account, onProgress = () => {}) => collect((output) => writeBackup(account, output, onProgress));
 
-export async function restore(account, bytes, onProgress = () => {}) {
+/** Resolves to the lines of the report. A question fails it, unless `ask` answers that. */
+export async function restore(
+  account,
+  bytes,
+  { onProgress = () => {}, ask = ({ title }) => Promise.reject(new Error(title)) } = {},
+) {
   const backup = await openBackup(bytesSource(bytes));
   if (!backup) throw new Refusal(REFUSALS.foreign);
-  return restoreBackup(account, backup, onProgress);
+  return (await restoreBackup({ account, onProgress, ask }, backup)).lines;
 }
 
 /** A zip's entries as text, by name. */

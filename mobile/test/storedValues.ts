@@ -13,7 +13,7 @@ export const storedValues = (account, filesOf?) =>
 
     async function contentsOf(folderId) {
       const nodes = await sql.all(
-        'SELECT *, NULL AS account FROM nodes WHERE nodes.account = ? AND parent_id IS ? AND deleted_at IS NULL',
+        'SELECT *, NULL AS account, NULL AS added_by FROM nodes WHERE nodes.account = ? AND parent_id IS ? AND deleted_at IS NULL',
         [account, folderId],
       );
       const contents = [];

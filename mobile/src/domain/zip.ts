@@ -49,7 +49,8 @@ export async function openZip(source: ByteSource): Promise<ZipEntry[]> {
   return entries
     .filter((entry) => !entry.directory)
     .map((entry) => ({
-      name: entry.filename,
+      // Some Windows programs write backslashes.
+      name: entry.filename.replaceAll('\\', '/'),
       sizeBytes: entry.uncompressedSize,
       read: (onChunk) => readEntry(entry, onChunk),
     }));

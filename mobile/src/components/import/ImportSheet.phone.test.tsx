@@ -104,7 +104,9 @@ async function begin(options) {
 
 async function finish({ onClose }) {
   await say(DONE);
-  await waitFor(() => expect(onClose).toHaveBeenCalled());
+  await screen.findByRole('button', { name: 'Show on map' });
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  expect(onClose).toHaveBeenCalled();
   return (await records()).at(-1).id;
 }
 
@@ -241,8 +243,7 @@ test("the sweep takes leftovers and purged maps, and spares an import in progres
   const kept = await finish(inProgress);
   expect(storedIds().sort()).toEqual([others, deleted, kept].sort());
 
-  const [offer] = await read((sql) => readUndoOffers(sql, mockAccount));
-  await expireOperation(mockAccount, offer.id);
+  for (const { id } of await read((sql) => readUndoOffers(sql, mockAccount))) await expireOperation(mockAccount, id);
   await waitFor(() => expect(storedIds().sort()).toEqual([others, kept].sort()));
   await eraseAccountRecords(mockAccount);
   await waitFor(() => expect(storedIds()).toEqual([others]));

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { Question } from '@/components/modals/Question';
 import { Sheet } from '@/components/modals/Sheet';
 import { useStackShown } from '@/components/modals/SheetStack';
 import { Button } from '@/components/shared/Button';
@@ -14,7 +15,7 @@ interface Props extends ImportRequest {
 }
 
 /**
- * Opens the file picker, then shows the import's progress and how it ended. It waits for its <SheetStack> to show,
+ * Opens the file picker, then shows the import's progress, its question if it has one, and how it ended. It waits for its <SheetStack> to show,
  * since iOS drops one of two presentations that start together.
  */
 export const ImportSheet = (props: Props) => useStackShown() && <Import {...props} />;
@@ -35,6 +36,14 @@ function Import({ onClose, ...request }: Props) {
     case 'done':
       return <ReportSheet title={title} report={state} onClose={onClose} />;
     case 'working':
+      if (state.question) {
+        const { labels, onAnswer, ...words } = state.question;
+        const answers = (['keep', 'take'] as const).map((answer) => ({
+          label: labels[answer],
+          onPress: () => onAnswer(answer),
+        }));
+        return <Question {...words} answers={answers} onCancel={onClose} />;
+      }
       return (
         <ProgressSheet title={title} name={state.name} percent={state.percent} onCancel={onClose}>
           {state.page && (

@@ -1,9 +1,11 @@
+import { HiddenNotice } from '@/components/library/HiddenNotice';
 import { Sheet } from '@/components/modals/Sheet';
 import { AlertText } from '@/components/shared/AlertText';
 import { Button } from '@/components/shared/Button';
 import { ButtonRow } from '@/components/shared/ButtonRow';
 import { Notice } from '@/components/shared/Notice';
 import { Text } from '@/components/shared/Text';
+import { useFolderPath } from '@/hooks/library/useFolders';
 import { useShowOnMap } from '@/hooks/library/useShowOnMap';
 import { useAttempt } from '@/hooks/useAttempt';
 import type { ImportReport } from '@/types/import';
@@ -14,9 +16,10 @@ interface Props {
   onClose(): void;
 }
 
-export function ReportSheet({ title, report: { lines, added }, onClose }: Props) {
+export function ReportSheet({ title, report: { lines, shown }, onClose }: Props) {
   const showOnMap = useShowOnMap();
   const { attempt, failure } = useAttempt('That could not be shown. Try again.');
+  const { data: path } = useFolderPath(shown && 'id' in shown ? shown.id : null);
   const [headline = '', ...remarks] = lines;
   return (
     <Sheet
@@ -24,8 +27,8 @@ export function ReportSheet({ title, report: { lines, added }, onClose }: Props)
       onClose={onClose}
       footer={
         <ButtonRow>
-          <Button label="Close" look={added ? 'outline' : 'primary'} onPress={onClose} />
-          {added && <Button label="Show on map" onPress={() => attempt(() => showOnMap(added).then(onClose))} />}
+          <Button label="Close" look={shown ? 'outline' : 'primary'} onPress={onClose} />
+          {shown && <Button label="Show on map" onPress={() => attempt(() => showOnMap(shown).then(onClose))} />}
         </ButtonRow>
       }
     >
@@ -35,6 +38,7 @@ export function ReportSheet({ title, report: { lines, added }, onClose }: Props)
           {remark}
         </Text>
       ))}
+      <HiddenNotice path={path} />
       {failure && <Notice text={failure} />}
     </Sheet>
   );

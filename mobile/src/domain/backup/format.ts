@@ -6,8 +6,9 @@ import type { PackedPoint } from '@/domain/packedPoint';
 import { settingsSchema } from '@/domain/settingsSchema';
 import { figuresSchema, outlineSchema } from '@/domain/shapeSchemas';
 
-export const VERSION = 1;
-export const INDEX_PATH = 'field-mapping-backup.json';
+export const VERSION = 2;
+export const FILE_STEM = 'field-mapping-backup';
+export const INDEX_PATH = `${FILE_STEM}.json`;
 export const KML_PATH = 'measurements.kml';
 export const shapesPath = (batch: number): string => `shapes/${batch}.json`;
 export const GEOPDFS_FOLDER = 'geopdfs';
@@ -16,22 +17,20 @@ const date = z.iso.datetime();
 const bounds = z.object({ north: z.number(), south: z.number(), east: z.number(), west: z.number() });
 
 const record = z.object({
-  /** What the record is known by on every device. A folder that others were merged into has several. */
+  /** See `Entry.ids`. In version 1 no two records shared an id, and there were no tags. */
   ids: z.array(z.string()).min(1),
   /** A position in the list of folders, or `null` at the top level. */
   folder: z.int().nonnegative().nullable(),
   name: z.string().refine((name) => !nameProblem(name)),
   createdAt: date,
   updatedAt: date,
-  /** Its `updatedAt` when it was made on, or restored to, the device that wrote the file. */
-  baseUpdatedAt: date,
 });
 
 export const versionSchema = z.object({ version: z.int().positive() });
 
 export const indexSchema = z
   .object({
-    version: z.literal(VERSION),
+    version: z.literal([1, VERSION]),
     createdAt: date,
     /** Only those that the user chose. */
     settings: settingsSchema.partial(),

@@ -1,9 +1,10 @@
 // Reads a backup file. Whatever it gives has passed its checksum and its schema, and anything else is a refusal.
 import type { ZodType } from 'zod';
-import { DamagedZip, openZip, startsAsZip, type ZipEntry } from '@/domain/zip';
+import { DamagedZip, openZip, startsAsZip, unzipped, type ZipEntry } from '@/domain/zip';
 import type { ByteSource } from '@/types/files';
 import { Refusal } from '@/utils/refusal';
 import {
+  FILE_STEM,
   GEOPDFS_FOLDER,
   INDEX_PATH,
   indexSchema,
@@ -18,11 +19,15 @@ import {
 export const REFUSALS = {
   foreign: 'This file is not a Field Mapping backup. For a KML or a GeoPDF, use Import in the Library.',
   damaged: 'This backup is cut off or damaged, so nothing was restored. Copy it to this device again.',
+  wrapped: 'This zip holds a backup that is too large to open from inside it. Unzip it, then restore the backup.',
   newer: 'This backup was made by a newer version. Update the app, then restore it.',
 };
 
 /** Far more than the app writes: an index of 400,000 records, or one shape of a million points. */
 const MAX_JSON_BYTES = 128 * 2 ** 20;
+
+/** A zip inside a zip has to be held in memory. */
+const MAX_INNER_BYTES = 64 * 2 ** 20;
 
 /** These names become paths on the device, so no others are taken. */
 const GEOPDF_FILE = new RegExp(`^${GEOPDFS_FOLDER}/(\\d+)/(source\\.pdf|tiles/[\\d-]+)$`);
@@ -58,13 +63,25 @@ const checked = <T>(value: unknown, schema: ZodType<T>): T => schema.safeParse(v
 const startsAsBackup = async (file: ByteSource) =>
   String.fromCharCode(...(await file.read(30, INDEX_PATH.length))) === INDEX_PATH;
 
+const fileNameOf = ({ name }: ZipEntry) => name.split('/').at(-1)!;
+
 /** By their paths from the index, which lies in a folder if the backup was unzipped and zipped again. */
-async function readEntries(file: ByteSource): Promise<Map<string, ZipEntry> | null> {
-  const entries = await openZip(file).catch(() => []);
-  const root = entries.find(({ name }) => name.split('/').at(-1) === INDEX_PATH)?.name.slice(0, -INDEX_PATH.length);
+function fromIndex(entries: ZipEntry[]): Map<string, ZipEntry> | null {
+  const root = entries.find((entry) => fileNameOf(entry) === INDEX_PATH)?.name.slice(0, -INDEX_PATH.length);
   if (root === undefined) return null;
   const inside = entries.filter(({ name }) => name.startsWith(root));
   return new Map(inside.map((entry) => [entry.name.slice(root.length), entry]));
+}
+
+/** Cloud drives and mail programs put what they send in a zip of their own. A Mac adds a "._" twin of each file. */
+async function readEntries(file: ByteSource, isInner = false): Promise<Map<string, ZipEntry> | null> {
+  const entries = await openZip(file).catch(() => []);
+  const found = fromIndex(entries) ?? ((await startsAsBackup(file)) ? refuse('damaged') : null);
+  const inner = entries.find((entry) => /^(?!\._).*\.zip$/i.test(fileNameOf(entry)));
+  if (found || isInner || !inner) return found;
+  if (inner.sizeBytes > MAX_INNER_BYTES) return fileNameOf(inner).startsWith(FILE_STEM) ? refuse('wrapped') : null;
+  const source = await unzipped(inner).catch(() => null);
+  return source && readEntries(source, true);
 }
 
 function findGeoPdfFiles(entries: Map<string, ZipEntry>, { geoPdfs }: BackupIndex): ZipEntry[][] {
@@ -81,7 +98,7 @@ function findGeoPdfFiles(entries: Map<string, ZipEntry>, { geoPdfs }: BackupInde
 export async function openBackup(file: ByteSource): Promise<Backup | null> {
   if (!(await startsAsZip(file))) return null;
   const entries = await readEntries(file);
-  if (!entries) return (await startsAsBackup(file)) ? refuse('damaged') : null;
+  if (!entries) return null;
   const json = await readJson(entries.get(INDEX_PATH));
   if (checked(json, versionSchema).version > VERSION) refuse('newer');
   const index = checked(json, indexSchema);

@@ -23,8 +23,8 @@ export function createFolderPlan(top: Place, wrapperName: string, newId: () => s
   const places = new Map<FileFolder, Place>();
   const byName = new Map<string, Place>();
   const plan = {
-    /** Not stored yet, parents first. */
-    pending: [] as NewFolder[],
+    /** Parents first. */
+    folders: [] as NewFolder[],
     shortened: 0,
     tooDeep: 0,
     idOf: (folder: FileFolder | null) => placeOf(folder).id,
@@ -38,7 +38,7 @@ export function createFolderPlan(top: Place, wrapperName: string, newId: () => s
     const key = `${around.id}/${identityKey(name)}`;
     if (!byName.has(key)) {
       const id = newId();
-      plan.pending.push({ id, name, folderId: around.id });
+      plan.folders.push({ id, name, folderId: around.id });
       byName.set(key, { id, room: around.room - 1 });
     }
     return byName.get(key)!;

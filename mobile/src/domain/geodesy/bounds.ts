@@ -15,3 +15,15 @@ export function boundsOf(places: LatLon[]): Bounds {
   const shift = lonNear(west) - west;
   return { north, south, west: west + shift, east: Math.min(east, west + 360) + shift };
 }
+
+/** The box around one or more boxes. */
+export const boundsAround = (boxes: Bounds[]): Bounds =>
+  boundsOf(
+    [...boxes]
+      .sort((a, b) => a.west - b.west)
+      .flatMap(({ north, south, east, west }) => [
+        { lat: south, lon: west },
+        { lat: south, lon: (west + east) / 2 },
+        { lat: north, lon: east },
+      ]),
+  );

@@ -1,3 +1,4 @@
+import type { DocumentPickerAsset } from 'expo-document-picker';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useAccount } from '@/contexts/AccountContext';
 import { useSettings } from '@/contexts/SettingsContext';
@@ -5,7 +6,7 @@ import { pickFile, titleOf, withPickedFile } from '@/services/files/pickedFile';
 import { RENDERER_STOPPED, type Renderer } from '@/services/geopdf/importGeoPdf';
 import { importFile } from '@/services/import/importFile';
 import type { FromRenderer, ToRenderer } from '@/types/geoPdf';
-import type { ImportReport } from '@/types/import';
+import type { ImportReport, MergeAnswer, MergeQuestion } from '@/types/import';
 import { createMailbox } from '@/utils/mailbox';
 import { explain, Refusal } from '@/utils/refusal';
 
@@ -18,9 +19,11 @@ interface PageHandlers {
   onFailure(): void;
 }
 
+type Asking = MergeQuestion & { onAnswer(answer: MergeAnswer): void };
+
 type ImportState =
   | { step: 'picking' }
-  | { step: 'working'; name: string; percent: number; page?: PageHandlers }
+  | { step: 'working'; name: string; percent: number; page?: PageHandlers; question?: Asking }
   | ({ step: 'done' } & ImportReport)
   | { step: 'failed'; message: string };
 
@@ -30,10 +33,13 @@ export interface ImportRequest {
   missingId?: string;
   /** Refuses any file that is not a backup. */
   backupOnly?: boolean;
+  /** A file that was sent to the app, so that none has to be picked. */
+  picked?: DocumentPickerAsset;
 }
 
-/** Picks a file and imports it, once for each mount; unmounting cancels. `onEnd` is called if there is nothing to tell. */
-export function useImport({ folderId, missingId, backupOnly }: ImportRequest, onEnd: () => void): ImportState {
+/** Picks a file and imports it, once for each mount; unmounting cancels. `onEnd` is called if no file is picked. */
+export function useImport(request: ImportRequest, onEnd: () => void): ImportState {
+  const { folderId, missingId, backupOnly, picked: given } = request;
   const account = useAccount();
   const [state, setState] = useState<ImportState>({ step: 'picking' });
   const end = useEffectEvent(onEnd);
@@ -44,8 +50,9 @@ export function useImport({ folderId, missingId, backupOnly }: ImportRequest, on
     let mounted = true;
     const connections = createMailbox<Renderer['send']>();
     const mailbox = createMailbox<FromRenderer>();
-    const stop = (reason: Error) => [connections, mailbox].forEach((box) => box.close(reason));
-    const update = (change: { percent: number } | { page: PageHandlers }) =>
+    const answers = createMailbox<MergeAnswer>();
+    const stop = (reason: Error) => [connections, mailbox, answers].forEach((box) => box.close(reason));
+    const update = (change: { percent: number } | { page: PageHandlers } | { question?: Asking }) =>
       setState((now) => (now.step === 'working' ? { ...now, ...change } : now));
 
     async function openRenderer(): Promise<Renderer> {
@@ -57,6 +64,11 @@ export function useImport({ folderId, missingId, backupOnly }: ImportRequest, on
       return { send, mailbox };
     }
 
+    function ask(question: MergeQuestion): Promise<MergeAnswer> {
+      update({ question: { ...question, onAnswer: answers.put } });
+      return answers.take().finally(() => update({ question: undefined }));
+    }
+
     let shownPercent = 0;
     function onProgress(share: number) {
       if (!mounted) throw new Error('Cancelled');
@@ -65,23 +77,23 @@ export function useImport({ folderId, missingId, backupOnly }: ImportRequest, on
       shownPercent = percent;
     }
 
-    async function run(): Promise<ImportReport> {
-      const picked = await pickFile();
-      if (!picked) return { lines: [] };
+    async function run(): Promise<ImportReport | null> {
+      const picked = given ?? (await pickFile());
+      if (!picked) return null;
       setState({ step: 'working', name: titleOf(picked), percent: 0 });
       const options = { openRenderer, missingId, backupOnly, units: currentUnits() };
-      return withPickedFile(picked, (file) => importFile({ account, folderId, file, onProgress }, options));
+      return withPickedFile(picked, (file) => importFile({ account, folderId, file, onProgress, ask }, options));
     }
 
     run().then(
-      (report) => mounted && (report.lines.length > 0 ? setState({ step: 'done', ...report }) : end()),
+      (report) => mounted && (report ? setState({ step: 'done', ...report }) : end()),
       (error) => mounted && setState({ step: 'failed', message: explain(error, FAILED) }),
     );
     return () => {
       mounted = false;
       stop(new Error('Cancelled'));
     };
-  }, [account, folderId, missingId, backupOnly]);
+  }, [account, folderId, missingId, backupOnly, given]);
 
   return state;
 }

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAccount } from '@/contexts/AccountContext';
 import { showOnMap } from '@/services/storage/library/showOnMap';
+import type { Bounds } from '@/types/geometry';
 
-/** Goes to a row on the map. The call rejects if there is nothing to show. */
+/** Goes to a row, or a box, on the map. The call rejects if there is nothing to show. */
 export function useShowOnMap() {
   const account = useAccount();
   const navigation = useNavigation();
-  return async (row: { id: string }) => {
-    const fit = await showOnMap(account, row);
-    navigation.navigate('Tabs', { screen: 'Map', params: { fit, shownId: row.id } }, { pop: true });
+  return async (place: { id: string } | { fit: Bounds }) => {
+    const params = 'id' in place ? { fit: await showOnMap(account, place), shownId: place.id } : place;
+    navigation.navigate('Tabs', { screen: 'Map', params }, { pop: true });
   };
 }

@@ -1,13 +1,13 @@
 // An account's records, in the form that a backup holds them.
 import { indexSchema, type BackupRecord, type BackupShape } from '@/domain/backup/format';
-import type { LocalRow } from '@/domain/backup/merge';
 import { groupByFolder, inFolderOrder } from '@/domain/folderGroups';
+import type { Placed } from '@/domain/library/folderTree';
 import { packPoint } from '@/domain/packedPoint';
 import { outlineSchema } from '@/domain/shapeSchemas';
 import type { Sql } from '@/services/storage/database';
 import { readFiledMeasurements } from '@/services/storage/library/measurements';
-import { readLocalRows } from '@/services/storage/library/origins';
-import { idsOf, readPaths } from '@/services/storage/library/tree';
+import { ORIGIN_IDS, parseIds } from '@/services/storage/library/origins';
+import { idsOf, PLACED, readPaths } from '@/services/storage/library/tree';
 import { readPreference } from '@/services/storage/preferences';
 import { readShapes } from '@/services/storage/shapes';
 import type { Bounds } from '@/types/geometry';
@@ -18,8 +18,13 @@ const { sortOrder: sortOrderSchema, geoPdfs: geoPdfsSchema } = indexSchema.shape
 
 /** Everything but the shapes and the files. Rows that have just been deleted are left out. */
 export async function readRecords(sql: Sql, account: string) {
-  const rows = new Map<string, LocalRow>((await readLocalRows(sql, account)).map((row) => [row.id, row]));
-  const topLevel = idsOf([...rows.values()].filter(({ folderId }) => folderId === null));
+  const nodes = await sql.all<Placed & { ids: string; createdAt: string; updatedAt: string }>(
+    `SELECT ${PLACED}, ${ORIGIN_IDS}, created_at AS createdAt, updated_at AS updatedAt
+     FROM nodes n LEFT JOIN origins USING (id) WHERE account = ? AND deleted_at IS NULL`,
+    [account],
+  );
+  const rows = new Map(nodes.map((row) => [row.id, row]));
+  const topLevel = idsOf(nodes.filter(({ folderId }) => folderId === null));
   const measurements = inFolderOrder(groupByFolder(await readFiledMeasurements(sql, account, topLevel)));
   const folders = await sql.all<{ id: string; open: number; hidden: number }>(
     "SELECT id, open, hidden FROM nodes WHERE account = ? AND kind = 'folder' AND deleted_at IS NULL ORDER BY rowid",
@@ -37,8 +42,8 @@ export async function readRecords(sql: Sql, account: string) {
   folders.sort((a, b) => pathTo(a.id).length - pathTo(b.id).length);
   const positions = new Map<string | null, number>(folders.map(({ id }, position) => [id, position]));
   function recordOf(id: string): BackupRecord {
-    const { ids, folderId, name, createdAt, updatedAt, baseUpdatedAt } = rows.get(id)!;
-    return { ids, folder: positions.get(folderId) ?? null, name, createdAt, updatedAt, baseUpdatedAt };
+    const { ids, folderId, name, createdAt, updatedAt } = rows.get(id)!;
+    return { ids: parseIds(ids), folder: positions.get(folderId) ?? null, name, createdAt, updatedAt };
   }
 
   return {

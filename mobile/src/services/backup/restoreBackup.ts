@@ -1,41 +1,73 @@
-import { randomUUID } from 'expo-crypto';
-import { planMerge, type MergePlan } from '@/domain/backup/merge';
+import type { BackupRecord } from '@/domain/backup/format';
 import type { Backup } from '@/domain/backup/openBackup';
-import { restoreLines } from '@/domain/backup/wording';
 import { FILE_WORK, fileWork, shapeWork } from '@/domain/backup/work';
+import { boundsAround } from '@/domain/geodesy/bounds';
+import { boxKey, type Entry } from '@/domain/merge/entry';
+import { unpackPoint } from '@/domain/packedPoint';
+import { formatCount } from '@/domain/units';
 import type { ZipEntry } from '@/domain/zip';
 import { listStoredMaps, moveStoredMap } from '@/services/geopdf/files';
+import { insertGeoPdfRow } from '@/services/geopdf/records';
 import { whileImporting } from '@/services/geopdf/sweep';
-import { read, storedChanges, write, type Sql } from '@/services/storage/database';
-import { readLocalRows } from '@/services/storage/library/origins';
-import { expireOperation, undoHeldDeletions } from '@/services/storage/library/undo';
+import { listArrivals, planMerge, storeMerge, type ReadArrivals } from '@/services/import/merge';
+import { storedChanges, write } from '@/services/storage/database';
+import { createIdSeries } from '@/services/storage/idSeries';
+import { adoptPreference } from '@/services/storage/preferences';
 import { adoptSettings } from '@/services/storage/settings';
+import type { ImportJob, ImportReport } from '@/types/import';
 import { batches } from '@/utils/batches';
 import { createProgress, type Advance } from '@/utils/progress';
 import { sumOf } from '@/utils/sumOf';
 import { writeMapFile } from './mapFiles';
-import { storeRecords } from './storeRecords';
 
-/** Each plan that it makes gives a record the same new id. */
-function createPlanner(account: string, { index }: Backup) {
-  const ids = new Map<object, string>();
-  const newId = (record: object) => ids.get(record) ?? ids.set(record, randomUUID()).get(record)!;
-  return async (sql: Sql) => planMerge(index, await readLocalRows(sql, account), newId);
-}
-
-/**
- * The GeoPDFs that are new, or whose record is here without its files. Those are unzipped under another id at first,
- * since half of their files would pass for the whole.
- */
-async function findWantedMaps({ geoPdfFiles }: Backup, { geoPdfs }: MergePlan) {
-  const stored = new Set(await listStoredMaps());
-  return geoPdfs
-    .map(({ id, outcome }, at) => ({ id, firstId: outcome === 'add' ? id : randomUUID(), files: geoPdfFiles[at]! }))
-    .filter(({ id, files }) => files.length > 0 && !stored.has(id));
-}
-
+/** The part of the progress bar that comes before the question. */
+const COMPARING = 0.2;
 /** Storing a tile in a browser is mostly waiting. */
 const FILES_AT_ONCE = 16;
+
+/** Gives the records ids of their own, since another account on the device may hold the same ones. */
+function recordsOf({ index, geoPdfFiles, readShapes }: Backup) {
+  const newId = createIdSeries();
+  const folderIds = index.folders.map(newId);
+  const placed = <T extends BackupRecord>(record: T, id = newId()) => ({
+    ...record,
+    id,
+    folderId: record.folder === null ? null : folderIds[record.folder]!,
+  });
+
+  const readArrivals: ReadArrivals = (take) =>
+    readShapes((shapes, first) => {
+      const arrivals = shapes.map(({ parts, ...summary }, at) => ({
+        record: { ...placed(index.measurements[first + at]!), kind: summary.kind },
+        shape: {
+          ...summary,
+          id: newId(),
+          parts: parts.map(({ outline, cutouts }) => ({
+            outline: outline.map(unpackPoint),
+            cutouts: cutouts.map((ring) => ring.map(unpackPoint)),
+          })),
+        },
+      }));
+      return take(arrivals, shapes.length / index.measurements.length);
+    });
+
+  return {
+    folders: index.folders.map((folder, at): Entry => ({
+      ...placed(folder, folderIds[at]),
+      kind: 'folder',
+      notes: '',
+      digest: '',
+    })),
+    maps: index.geoPdfs.map((map, at) => ({
+      ...placed(map),
+      kind: 'geopdf' as const,
+      notes: '',
+      digest: boxKey(map.bounds),
+      files: geoPdfFiles[at]!,
+    })),
+    readArrivals,
+  };
+}
 
 async function unzipMap(id: string, files: ZipEntry[], advance: Advance): Promise<void> {
   async function unzip(file: ZipEntry) {
@@ -52,42 +84,68 @@ async function unzipMap(id: string, files: ZipEntry[], advance: Advance): Promis
   }
 }
 
-/**
- * Adds a backup to the account's library, and resolves to the lines of its report. The files come first and the
- * records in one transaction, so a restore that ends early leaves only files that the sweep removes.
- */
-export async function restoreBackup(
-  account: string,
-  backup: Backup,
-  onProgress: (share: number) => void,
-): Promise<string[]> {
-  const { measurements, settings } = backup.index;
-  const makePlan = createPlanner(account, backup);
-  const maps = await findWantedMaps(backup, await read(makePlan));
-  const work = sumOf(maps, ({ files }) => sumOf(files, fileWork)) + sumOf(measurements, shapeWork);
-  const advance = createProgress(work, onProgress);
+/** What comes after the records, and is no part of their Undo. Resolves to its lines of the report. */
+async function finishRestore(account: string, { index }: Backup, refills: { id: string; ownerId: string }[]) {
+  try {
+    for (const { id, ownerId } of refills) await moveStoredMap(id, ownerId);
+    if (index.sortOrder) await write([], (sql) => adoptPreference(sql, account, 'sortOrder', index.sortOrder));
+    const { taken, kept } = await adoptSettings(account, index.settings);
+    return [
+      refills.length > 0 && `Brought back the files of ${formatCount(refills.length, 'GeoPDF')}.`,
+      taken > 0 && `Restored ${formatCount(taken, 'setting')}.`,
+      kept > 0 && `Kept ${formatCount(kept, 'setting')} that you chose differently here.`,
+    ].filter((line) => line !== false);
+  } catch {
+    // The records are in, so this must not read as a restore that changed nothing.
+    return ['Some settings or GeoPDF files could not be stored. Restore again to add them.'];
+  } finally {
+    storedChanges.emit('library');
+  }
+}
+
+/** Merges a backup into the account's library. The files come before the records, and the sweep removes any left over. */
+export async function restoreBackup(job: ImportJob, backup: Backup): Promise<ImportReport> {
+  const advance = createProgress(1, job.onProgress);
+  const { folders, maps, readArrivals } = recordsOf(backup);
+  const { records, readAgain } = await listArrivals(readArrivals, (share) => advance(COMPARING * share));
+  const plan = await planMerge(job, 'backup', [...folders, ...records, ...maps], () => advance(0));
+
+  const addedIds = new Set(plan.added.map(({ id }) => id));
+  const newMaps = maps.filter(({ id }) => addedIds.has(id));
+  const stored = new Set(await listStoredMaps());
+  // These are unzipped under the record's id at first, since half of a map's files would pass for the whole.
+  const refills = maps.flatMap((map) => {
+    const owner = plan.pairs.find(([record, row]) => record.id === map.id && row.digest === map.digest)?.[1];
+    return owner && !stored.has(owner.id) && map.files.length > 0 ? { ...map, ownerId: owner.id } : [];
+  });
+  const wanted = [...newMaps, ...refills];
+  const shapesWork = sumOf(backup.index.measurements, shapeWork);
+  const barPerWork = (1 - COMPARING) / (1 + shapesWork + sumOf(wanted, ({ files }) => sumOf(files, fileWork)));
 
   return whileImporting(async (spare) => {
-    for (const { firstId, files } of maps) await unzipMap(spare(firstId), files, advance);
-    const plan = await write([], async (sql) => {
-      // Planned afresh, since unzipping may have taken minutes.
-      const fresh = await makePlan(sql);
-      const undone = await undoHeldDeletions(sql, account, fresh.redundantUndos);
-      await storeRecords(sql, account, backup, undone ? await makePlan(sql) : fresh, advance);
-      onProgress(1);
-      return fresh;
+    for (const { id, files } of wanted) await unzipMap(spare(id), files, (work) => advance(barPerWork * work));
+    await storeMerge(job, plan, {
+      summary: 'Restored a backup',
+      readArrivals: readAgain,
+      advance: (share) => advance(barPerWork * shapesWork * share),
+      async attachMaps(sql, nodes) {
+        for (const map of newMaps) if (nodes.some(({ id }) => id === map.id)) await insertGeoPdfRow(sql, map);
+      },
     });
-
-    const refilled = maps.filter(({ id, firstId }) => id !== firstId);
-    try {
-      for (const { id, firstId } of refilled) await moveStoredMap(firstId, id);
-      for (const id of plan.redundantUndos) await expireOperation(account, id);
-      return restoreLines(plan, { refilled: refilled.length, settings: await adoptSettings(account, settings) });
-    } catch {
-      // The records are in, so this must not read as a restore that changed nothing.
-      return [...restoreLines(plan), 'Some settings or GeoPDF files could not be stored. Restore again to add them.'];
-    } finally {
-      storedChanges.emit('library');
-    }
+    const lacking = newMaps.filter(({ files }) => files.length === 0).length;
+    const changed = [...plan.added, ...plan.refiled].filter(
+      ({ bounds, folderId }) => bounds && folderId !== plan.asideId,
+    );
+    const boxes = (changed.length > 0 ? changed : [...records, ...maps]).map(({ bounds }) => bounds!);
+    return {
+      lines: [
+        ...plan.lines,
+        ...(lacking > 0
+          ? [`The backup has no files for ${formatCount(lacking, 'GeoPDF')}. Import the PDF again.`]
+          : []),
+        ...(await finishRestore(job.account, backup, refills)),
+      ],
+      shown: boxes.length > 0 ? { fit: boundsAround(boxes) } : undefined,
+    };
   });
 }

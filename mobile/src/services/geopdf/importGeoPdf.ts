@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { boundsAround } from '@/domain/geodesy/bounds';
 import { MAX_FILE_BYTES } from '@/domain/georeference/limits';
 import { leftOutLines, pageName } from '@/domain/georeference/pages';
 import { pdfTooLarge } from '@/domain/georeference/refusals';
@@ -74,7 +75,12 @@ export async function importGeoPdf(job: ImportJob, { openRenderer, missingId }: 
     job.onProgress(1);
     const fresh = await refillMissing(account, drawn, missingId);
     const added = await insertGeoPdfs(account, { folderId, title }, fresh);
-    const isPlain = maps.length === 1 && leftOut.length === 0;
-    return { lines: isPlain ? [] : [`${formatCount(maps.length, 'map')} imported`, ...leftOutLines(leftOut)], added };
+    const refilled = drawn.length - fresh.length;
+    const lines = [
+      fresh.length > 0 && `${formatCount(fresh.length, 'map')} imported`,
+      refilled > 0 && `Brought back the files of ${formatCount(refilled, 'GeoPDF')}`,
+      ...leftOutLines(leftOut),
+    ].filter((line) => line !== false);
+    return { lines, shown: added ?? { fit: boundsAround(drawn.map(({ bounds }) => bounds)) } };
   });
 }

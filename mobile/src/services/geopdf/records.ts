@@ -1,8 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { endOf, MAX_LEVELS } from '@/domain/library/folderTree';
+import { quoted } from '@/domain/library/wording';
 import { read, write, type Sql } from '@/services/storage/database';
 import { freeFolderName, insertNodes, type NewNode } from '@/services/storage/library/nodes';
-import { parentsOf, readPath, readPaths } from '@/services/storage/library/tree';
+import { offerRemoval } from '@/services/storage/library/offers';
+import { idsOf, parentsOf, readPath, readPaths } from '@/services/storage/library/tree';
 import type { GeoPdfLayer, PlacedSheet } from '@/types/geoPdf';
 import type { Bounds } from '@/types/geometry';
 import { listStoredMaps } from './files';
@@ -24,7 +26,7 @@ export async function insertGeoPdfRow(sql: Sql, map: NewGeoPdf & LayerChange): P
   );
 }
 
-/** Adds the maps of one file, several of them in a folder named `title`, and returns the first row that it added. */
+/** Adds the maps of one file, several of them in a folder named `title`, with one Undo. Returns the first new row. */
 export function insertGeoPdfs(
   account: string,
   { folderId, title }: { folderId: string | null; title: string },
@@ -43,6 +45,8 @@ export function insertGeoPdfs(
 
     // The last row lies on top, and that should be the first page.
     for (const map of [...maps].reverse()) await insertGeoPdfRow(sql, map);
+    const outermost = nodes.filter((node) => node.folderId === endOf(path));
+    if (nodes.length > 0) await offerRemoval(sql, account, `Imported ${quoted(title)}`, idsOf(outermost));
     return nodes[0];
   });
 }

@@ -7,7 +7,7 @@ import { titleOf } from '@/services/files/pickedFile';
 import { importGeoPdf, type GeoPdfOptions } from '@/services/geopdf/importGeoPdf';
 import type { ImportJob, ImportReport } from '@/types/import';
 import { Refusal } from '@/utils/refusal';
-import { importKml } from './importKml';
+import { importBoundaries } from './importBoundaries';
 
 /** Goes by the file's content, since messengers and cloud drives change names and types. */
 export async function importFile(
@@ -16,8 +16,8 @@ export async function importFile(
 ): Promise<ImportReport> {
   const { file } = job;
   const backup = await openBackup(file);
-  if (backup) return { lines: await restoreBackup(job.account, backup, job.onProgress) };
+  if (backup) return restoreBackup(job, backup);
   if (options.backupOnly) throw new Refusal(REFUSALS.foreign);
   const isPdf = !(await startsAsZip(file)) && startsAsPdf(await file.read(0, HEADER_BYTES));
-  return isPdf ? importGeoPdf(job, options) : importKml(job, titleOf(file), options.units);
+  return isPdf ? importGeoPdf(job, options) : importBoundaries(job, titleOf(file), options.units);
 }

@@ -14,6 +14,8 @@ type Topic = 'library' | 'settings';
 
 export const storedChanges = createSignal<Topic>();
 
+const LOG_LIMIT_BYTES = 2 ** 20;
+
 let connection: SQLiteDatabase | undefined;
 const inTurn = createSerial();
 
@@ -41,6 +43,8 @@ async function setUp(db: SQLiteDatabase): Promise<void> {
   await db.execAsync(
     'PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',
   );
+  // The log would otherwise keep the size of the largest write, and Android counts it against the backup's quota.
+  await db.execAsync(`PRAGMA journal_size_limit = ${LOG_LIMIT_BYTES}`);
   // A browser has no WAL. It would take another file for each journal, and count room for all of them.
   const log = await db.getFirstAsync<{ journal_mode: string }>('PRAGMA journal_mode');
   if (log?.journal_mode === 'delete') await db.execAsync('PRAGMA journal_mode = TRUNCATE');
@@ -84,3 +88,14 @@ export async function write<T>(topics: Topic[], work: (sql: Sql) => Promise<T>):
 
 /** As `write`, for what must work even when the storage is full, such as a deletion. `work` may be run twice. */
 export const writeWithReserve: typeof write = (topics, work) => withReserve(() => write(topics, work));
+
+/** Empties the write-ahead log at once. Left alone, it shrinks to its limit at a later write. */
+export const truncateLog = (): Promise<void> => read((sql) => sql.exec('PRAGMA wal_checkpoint(TRUNCATE)'));
+
+/** What the database and its log take up. */
+export async function readSizeBytes(sql: Sql): Promise<number> {
+  const row = await sql.first<{ bytes: number }>(
+    'SELECT page_count * page_size AS bytes FROM pragma_page_count, pragma_page_size',
+  );
+  return row!.bytes + LOG_LIMIT_BYTES;
+}

@@ -1,5 +1,5 @@
 import { settingsSchema } from '@/domain/settingsSchema';
-import { settingsOf, type ChosenSettings, type Settings } from '@/types/settings';
+import { DEFAULT_SETTINGS, settingsOf, type ChosenSettings, type Settings } from '@/types/settings';
 import { readAccountValue, writeAccountValue } from './accountValues';
 import { storedChanges } from './database';
 
@@ -21,11 +21,23 @@ export async function writeSettings(account: string, change: ChosenSettings): Pr
   return settingsOf(chosen);
 }
 
-/** Takes those of `settings` that the user has not chosen on this device. Resolves to whether there were any. */
-export async function adoptSettings(account: string, settings: ChosenSettings): Promise<boolean> {
+/**
+ * Takes those of a backup's settings that were not chosen here, and counts those that differ. The form stores all flight
+ * limits together, so one that is at its default counts as not chosen.
+ */
+export async function adoptSettings(account: string, settings: ChosenSettings) {
   const chosen = await readChosenSettings(account);
-  if (Object.keys(settings).every((name) => name in chosen)) return false;
-  await writeAccountValue(account, NAME, { ...settings, ...chosen });
-  storedChanges.emit('settings');
-  return true;
+  const defaults: ChosenSettings = { ...DEFAULT_SETTINGS, units: 'metric' };
+  const names = Object.keys(settings) as (keyof ChosenSettings)[];
+  const isChosen = (of: ChosenSettings, name: keyof ChosenSettings) =>
+    name in of && (typeof of[name] !== 'number' || of[name] !== defaults[name]);
+  const differing = names.filter(
+    (name) => isChosen(settings, name) && settings[name] !== (chosen[name] ?? defaults[name]),
+  );
+  const taken = differing.filter((name) => !isChosen(chosen, name));
+  if (taken.length > 0) {
+    await writeSettings(account, Object.fromEntries(taken.map((name) => [name, settings[name]])));
+    storedChanges.emit('settings');
+  }
+  return { taken: taken.length, kept: differing.length - taken.length };
 }

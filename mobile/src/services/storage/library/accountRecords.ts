@@ -1,4 +1,4 @@
-import { read, writeWithReserve } from '../database';
+import { read, truncateLog, writeWithReserve } from '../database';
 import { purged } from './undo';
 
 export interface RecordCounts {
@@ -33,5 +33,5 @@ export async function eraseAccountRecords(account: string): Promise<void> {
   });
   purged.emit();
   // The rows are overwritten in the database, but their earlier versions are still in its log.
-  await read((sql) => sql.all('PRAGMA wal_checkpoint(TRUNCATE)'));
+  await truncateLog();
 }

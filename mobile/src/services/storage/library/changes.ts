@@ -7,7 +7,7 @@ import { validNotes } from '@/domain/library/names';
 import type { Step } from '@/types/library';
 import type { Measurement } from '@/types/measurement';
 import type { ShapeSummary } from '@/types/shape';
-import type { Sql } from '../database';
+import { read, write, writeWithReserve, type Sql } from '../database';
 import { insertNodes } from './nodes';
 import { offerUndo } from './offers';
 import { readOrigins, writeOrigins } from './origins';
@@ -30,18 +30,48 @@ export interface Change {
 }
 
 /** Returns the id under which rows are staged. */
-export const beginStaging = (sql: Sql, account: string): Promise<number> => offerUndo(sql, account, 'staging', '');
+const beginStaging = (sql: Sql, account: string): Promise<number> => offerUndo(sql, account, 'staging', '');
+
+const ROWS_PER_DROP = 100;
+const underWay = new Set<number>();
+
+/** Removes the rows of changes that were cancelled, failed or were killed before they were published. */
+export async function dropStaged(): Promise<void> {
+  const stagings = await read((sql) => sql.all<{ id: number }>("SELECT id FROM operations WHERE kind = 'staging'"));
+  for (const { id } of stagings.filter((staging) => !underWay.has(staging.id))) {
+    const dropSome = (sql: Sql) =>
+      sql.run(`DELETE FROM nodes WHERE id IN (SELECT id FROM nodes WHERE deleted_by = ? LIMIT ${ROWS_PER_DROP})`, [id]);
+    while ((await writeWithReserve([], dropSome)).changes > 0) await new Promise((resolve) => setTimeout(resolve));
+    await writeWithReserve([], (sql) => sql.run('DELETE FROM operations WHERE id = ?', [id]));
+  }
+}
+
+/** `work` stages rows under the id that it is given, and publishes them. If it fails, they are removed. */
+export async function whileStaging(account: string, work: (stagingId: number) => Promise<void>): Promise<void> {
+  const stagingId = await write([], async (sql) => {
+    const id = await beginStaging(sql, account);
+    underWay.add(id);
+    return id;
+  });
+  try {
+    await work(stagingId);
+  } finally {
+    underWay.delete(stagingId);
+    // What cannot be removed now is tried again at the next start.
+    await dropStaged().catch(() => undefined);
+  }
+}
 
 export async function publish(sql: Sql, account: string, stagingId: number, change: Change): Promise<void> {
   const { summary, added, refiled = [], removedIds = [], deletedTwinIds = [] } = change;
-  const before = await sql.all<Placed & { updatedAt: string }>(
-    `SELECT ${PLACED}, updated_at AS updatedAt FROM json_each(?) CROSS JOIN nodes n ON n.id = value`,
+  const before = await sql.all<Placed>(
+    `SELECT ${PLACED} FROM json_each(?) CROSS JOIN nodes n ON n.id = value`,
     [JSON.stringify(idsOf(refiled))],
   );
   const addedIds = new Set<string | null>(idsOf(added));
   const steps: Step[] = [
     ...added.filter((row) => row.standsIn || !addedIds.has(row.folderId)).map(({ id, standsIn }) => ({ id, standsIn })),
-    ...before.map(({ id, name, folderId, updatedAt }) => ({ id, name, folderId, updatedAt })),
+    ...before.map(({ id, name, folderId }) => ({ id, name, folderId })),
     ...[...removedIds, ...deletedTwinIds].map((id) => ({ id })),
   ];
   const operationId = await offerUndo(sql, account, 'change', summary, steps);
@@ -84,7 +114,6 @@ export async function replaceMeasurements(
     kind: row.shape.kind,
     notes: validNotes(row.notes),
     ids: [row.id, ...inherited],
-    updatedAt: new Date().toISOString(),
     standsIn: removedIds.length > 0,
   }));
   await insertNodes(sql, account, rows, stagingId);

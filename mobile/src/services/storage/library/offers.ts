@@ -50,14 +50,6 @@ export async function protectChange(sql: Sql, id: string): Promise<void> {
   ]);
 }
 
-/** For rows that another version has replaced, which leaves their renames and edits nothing to undo. */
-export async function withdrawChanges(sql: Sql, ids: string[]): Promise<void> {
-  await sql.run(
-    "DELETE FROM operations WHERE kind IN ('rename', 'edit') AND steps ->> '$[0].id' IN (SELECT value FROM json_each(?))",
-    [JSON.stringify(ids)],
-  );
-}
-
 function readTrackedRows(sql: Sql, account: string, operations: Operation[]): Promise<TrackedRow[]> {
   const ids = new Set(operations.flatMap(({ steps }) => steps.flatMap(({ id, folderId }) => [id, folderId])));
   return sql.all(

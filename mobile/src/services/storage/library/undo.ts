@@ -1,4 +1,4 @@
-import type { Operation, UndoOffer } from '@/types/library';
+import type { UndoOffer } from '@/types/library';
 import { createSignal } from '@/utils/signal';
 import { write, writeWithReserve, type Sql } from '../database';
 import { readHistory } from './offers';
@@ -14,37 +14,16 @@ export async function readUndoOffers(sql: Sql, account: string): Promise<UndoOff
     .map(({ id, kind, summary, later }) => ({ id, kind, summary, alsoUndoes: later.map((other) => other.summary) }));
 }
 
-/** `operations` are newest first. */
-async function takeAllBack(sql: Sql, account: string, operations: Operation[]): Promise<string[]> {
-  const remarks: string[] = [];
-  for (const operation of operations) {
-    remarks.push(...(await takeBack(sql, account, operation)));
-    await sql.run('DELETE FROM operations WHERE id = ?', [operation.id]);
-  }
-  return remarks;
-}
-
-/**
- * For a restore that brings back all that the deletions `ids` took. Undoes those that another offer's Undo would take
- * back, since that would put their rows beside the restored ones. Returns whether there were any.
- */
-export async function undoHeldDeletions(sql: Sql, account: string, ids: number[]): Promise<boolean> {
-  const isGiven = ({ id }: Operation) => ids.includes(id);
-  const history = await readHistory(sql, account);
-  const others = history.filter((offer) => !offer.ended && !isGiven(offer));
-  const heldIds = new Set(others.flatMap(({ later }) => later.map(({ id }) => id)));
-  const held = history.filter((deletion) => heldIds.has(deletion.id) && [deletion, ...deletion.later].every(isGiven));
-  await takeAllBack(sql, account, held.reverse());
-  return held.length > 0;
-}
-
 /** Takes an operation back, after the later ones that it depends on. Returns what the user should be told. */
 export async function undoOperation(account: string, operationId: number): Promise<string[]> {
   const remarks: string[] = [];
   const takenBack = await write(['library'], async (sql) => {
     const asked = (await readHistory(sql, account)).find(({ id, ended }) => id === operationId && !ended);
     const operations = asked ? [...asked.later, asked] : [];
-    remarks.push(...(await takeAllBack(sql, account, operations)));
+    for (const operation of operations) {
+      remarks.push(...(await takeBack(sql, account, operation)));
+      await sql.run('DELETE FROM operations WHERE id = ?', [operation.id]);
+    }
     return operations;
   });
   if (takenBack.some(({ kind }) => kind === 'add' || kind === 'change')) purged.emit();

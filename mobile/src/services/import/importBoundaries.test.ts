@@ -5,21 +5,24 @@ import { readWhole, sourceOf } from '@test/readBoundaries';
 import { watchStatements } from '@test/sqlite';
 import { writeKml } from '@/domain/kml/document';
 import { MAX_LEVELS } from '@/domain/library/folderTree';
-import { read } from '@/services/storage/database';
+import { read, write } from '@/services/storage/database';
 import { eraseAccountRecords } from '@/services/storage/library/accountRecords';
-import { readFiledMeasurements } from '@/services/storage/library/measurements';
+import { dropStaged } from '@/services/storage/library/changes';
+import { readTreeRows } from '@/services/storage/library/lists';
+import { readFiledMeasurements, saveNotes } from '@/services/storage/library/measurements';
 import { createFolder } from '@/services/storage/library/nodes';
+import { moveNodes, renameNode } from '@/services/storage/library/operations';
 import { readUndoOffers, undoOperation } from '@/services/storage/library/undo';
 import { readParts } from '@/services/storage/shapes';
-import { importKml } from './importKml';
+import { importBoundaries } from './importBoundaries';
 
 const account = 'ana@farm.test';
 
-const bringIn = (file, job = {}) =>
-  importKml({ account, folderId: null, file: sourceOf(file), onProgress() {}, ...job }, 'Silva', 'metric');
+const bringIn = (file, job = {}, title = 'Silva') =>
+  importBoundaries({ account, folderId: null, file: sourceOf(file), onProgress() {}, ...job }, title, 'metric');
 const measurementsIn = (id) => read((sql) => readFiledMeasurements(sql, account, [id]));
 const pathOf = ({ path, name }) => [...path.map((step) => step.name), name].join('/');
-const pathsAfter = async (file, job?) => (await measurementsIn((await bringIn(file, job)).added.id)).map(pathOf).sort();
+const pathsAfter = async (file, job?) => (await measurementsIn((await bringIn(file, job)).shown.id)).map(pathOf).sort();
 const field = (name, ...content) => placemark(name, ...content, polygon());
 
 afterEach(async () => {
@@ -30,9 +33,9 @@ afterEach(async () => {
 test("a file's folders go under one of its name, and one Undo takes all of it away", async () => {
   await addTree(account, { 'silva/': { Old: {} } });
   const before = await dumpTables(['nodes', 'measurements', 'shapes', 'points']);
-  const { lines, added } = await bringIn(FARM_KML);
+  const { lines, shown } = await bringIn(FARM_KML);
   expect(lines).toEqual(['2 areas, 5.91 ha; 1 distance, 250.0 m; 2 pins left out']);
-  const found = await measurementsIn(added.id);
+  const found = await measurementsIn(shown.id);
   expect(found.map(pathOf).sort()).toEqual([
     'Silva (2)/Paddocks',
     'Silva (2)/São João/2027/Talhão 1',
@@ -46,8 +49,75 @@ test("a file's folders go under one of its name, and one Undo takes all of it aw
   expect(await dumpTables(Object.keys(before))).toEqual(before);
 });
 
+const plot = (name, side, east) => placemark(name, polygon(squareTuples(side, east)));
+const FIRST = kml(plot('North', 100, 0), plot('South', 100, 200));
+const SECOND = kml(plot('North', 120, 0), plot('South', 100, 200), plot('New', 50, 400));
+const hectares = async () =>
+  (await read((sql) => readTreeRows(sql, account, null, 9))).map(
+    ({ name, areaM2 }) => `${name} ${(areaM2 / 1e4).toFixed(2)}`,
+  );
+
+test.each([
+  ['keep', ['Other versions 1.44', 'Silva 2.25']],
+  ['take', ['Other versions 1.00', 'Silva 2.69']],
+])('a file imported again adds only what is new, and asks about what changed: %s', async (answer, expected) => {
+  await bringIn(FIRST);
+  const before = await dumpTables();
+  expect((await bringIn(FIRST)).lines).toEqual([
+    'No new records to add',
+    'Already here, and not changed: 2 items.',
+    'In the file: 2 areas, 2.00 ha.',
+  ]);
+  expect(await dumpTables()).toEqual(before);
+  const ask = jest.fn(async () => answer);
+  for (let time = 0; time < 2; time++) {
+    await bringIn(SECOND, { ask });
+    expect(await hectares()).toEqual(expected);
+  }
+  expect(ask.mock.calls[0]).toMatchObject([{ title: '1 record differs from the file' }]);
+});
+
+test('it finds its folder and fields after they were renamed, moved and noted', async () => {
+  const { shown } = await bringIn(FIRST);
+  const [north, south] = await measurementsIn(shown.id);
+  await renameNode(account, shown.id, 'Client');
+  await renameNode(account, north.id, 'Top');
+  await moveNodes(account, [south.id], null);
+  await saveNotes(account, south.id, 'Limed');
+  expect((await bringIn(SECOND, { ask: async () => 'take' }, 'Silva (1)')).shown.id).toBe(shown.id);
+  expect((await measurementsIn(shown.id)).map(pathOf)).toEqual(['Client/New', 'Client/Top']);
+  expect(await hectares()).toEqual(['Client 1.69', 'Other versions 1.00', 'South 1.00']);
+});
+
+test('it finds a folder that an earlier release imported', async () => {
+  await bringIn(FIRST);
+  await write([], (sql) => sql.run('DELETE FROM origins'));
+  await bringIn(SECOND, { ask: async () => 'keep' });
+  expect(await hectares()).toEqual(['Other versions 1.44', 'Silva 2.25']);
+});
+
+test('the same names on other ground, and the same file at another place, are other fields', async () => {
+  await bringIn(FIRST);
+  await bringIn(kml(plot('North', 100, 5000), plot('South', 50, 5200)));
+  await bringIn(FIRST, { folderId: await createFolder(account, null, '2027') });
+  expect(await hectares()).toEqual(['2027 2.00', 'Silva 2.00', 'Silva (2) 1.25']);
+});
+
+test('what a killed import had staged never shows, and goes at the next start', async () => {
+  const before = await dumpTables();
+  watchStatements((sql) => {
+    if (/added_by = \?|DELETE FROM/.test(sql)) throw new Error('killed');
+  });
+  await expect(bringIn(FIRST)).rejects.toThrow('killed');
+  watchStatements(undefined);
+  expect([await hectares(), (await dumpTables()).nodes.length]).toEqual([[], 3]);
+  await dropStaged();
+  expect(await dumpTables()).toEqual(before);
+});
+
 test('one shape needs no folder, and folders of one name merge', async () => {
   expect(await pathsAfter(kml(field('A')))).toEqual(['A']);
+  await eraseAccountRecords(account);
   const twins = kml(folder('North', field('A')), folder('NORTH', field('B')), folder('', field('C')));
   expect(await pathsAfter(twins)).toEqual(['Silva/C', 'Silva/North/A', 'Silva/North/B']);
 });
@@ -58,7 +128,7 @@ test('what does not come in as it was is said', async () => {
     .reduce((inside, name) => folder(name, inside), field('x'.repeat(99)));
   const bowTie = polygon([tuple(0, 0), tuple(100, 100), tuple(100, 0), tuple(0, 100)].join(' '));
   const flat = polygon([tuple(0, 0), tuple(0, 50), tuple(0, 100)].join(' '));
-  const { lines, added } = await bringIn(
+  const { lines, shown } = await bringIn(
     Buffer.from(kml(deep, placemark('Pivô', bowTie), placemark('B', flat)), 'latin1'),
   );
   expect(lines).toEqual([
@@ -68,7 +138,7 @@ test('what does not come in as it was is said', async () => {
     'Some letters of 1 item could not be read. Ask for the file in UTF-8.',
     'In 1 area the outline crosses itself. The ground that it encloses is counted.',
   ]);
-  expect(Math.max(...(await measurementsIn(added.id)).map(({ path }) => path.length))).toBe(MAX_LEVELS);
+  expect(Math.max(...(await measurementsIn(shown.id)).map(({ path }) => path.length))).toBe(MAX_LEVELS);
 });
 
 test.each([
@@ -140,7 +210,7 @@ test('our own export comes back with the same names, folders, notes and figures'
     const partsOf = ({ shapeId }) => read((sql) => readParts(sql, shapeId));
     await writeKml({ name: 'Farm', measurements, units: 'imperial', partsOf }, (piece) => (file += piece));
 
-    expect(inOrder(await measurementsIn((await bringIn(file)).added.id))).toEqual(
+    expect(inOrder(await measurementsIn((await bringIn(file)).shown.id))).toEqual(
       inOrder(measurements).map((sent) => ({
         ...sent,
         path: `Silva/${sent.path}`,

@@ -1,0 +1,145 @@
+// Finds out which of a file's records the library has, lacks, or has in another version. No date plays a part.
+import { OTHER_VERSIONS, slotOf, type Placed } from '@/domain/library/folderTree';
+import { identityKey } from '@/domain/library/keys';
+import { covers, indexBy, isTag, onSameGround, pathsIn, type Entry, type LocalEntry } from './entry';
+
+/** A backup holds the user's own filing, so its names and places count. An imported file's do not. */
+export type Source = 'backup' | 'file';
+
+/** Versions of the same ground. Usually one of each, but a field may face its pieces. */
+export interface Conflict {
+  rows: Entry[];
+  records: Entry[];
+}
+
+type Pair = [record: Entry, row: Entry];
+
+const isFolder = ({ kind }: Entry) => kind === 'folder';
+export const isOtherVersions = (folder: Placed): boolean =>
+  folder.folderId === null && identityKey(folder.name) === identityKey(OTHER_VERSIONS.name);
+
+/** Pairs records with rows that share a key, each at most once, and takes the pairs out of both sets. */
+function pairOff(records: Set<Entry>, rows: Set<Entry>, keysOf: (entry: Entry) => string[]): Pair[] {
+  const rowsWith = indexBy([...rows], keysOf);
+  return [...records].flatMap((record): Pair[] => {
+    const row = rowsWith(keysOf(record)).find((candidate) => rows.has(candidate));
+    if (!row) return [];
+    rows.delete(row);
+    records.delete(record);
+    return [[record, row]];
+  });
+}
+
+/** A folder is known by its id, or else by its name and place. `records` come after the folders that hold them. */
+function matchFolders(rows: Entry[], records: Entry[]): Map<string | null, Entry> {
+  const freeRows = new Set(rows);
+  const trueIds = (folder: Entry) => (isOtherVersions(folder) ? [] : folder.ids.filter((id) => !isTag(id)));
+  const rowOf = new Map<string | null, Entry>(
+    pairOff(new Set(records), freeRows, trueIds).map(([record, row]) => [record.id, row]),
+  );
+  const bySlot = new Map([...freeRows].map((row) => [slotOf(row), row]));
+  for (const record of records.filter(({ id }) => !rowOf.has(id))) {
+    const namesake = bySlot.get(slotOf({ ...record, folderId: rowOf.get(record.folderId)?.id ?? record.folderId }));
+    if (namesake && freeRows.delete(namesake)) rowOf.set(record.id, namesake);
+  }
+  return rowOf;
+}
+
+/** Gives the rows that are versions of a record. */
+function versionsIn(rows: Entry[], nameIsEnough: (record: Entry) => boolean): (record: Entry) => Entry[] {
+  const isMap = ({ kind }: Entry) => kind === 'geopdf';
+  // A farm's soil and yield maps share one frame, so a GeoPDF is not known by that.
+  const proofs = (entry: Entry) => [
+    ...entry.ids.filter((id) => !isTag(id)),
+    ...(isMap(entry) ? [] : [`${entry.folderId}/${entry.digest}`]),
+  ];
+  const [proven, tagged, named] = [
+    indexBy(rows, proofs),
+    indexBy(rows, ({ ids }) => ids.filter(isTag)),
+    indexBy(rows, (row) => [slotOf(row)]),
+  ];
+  return (record) =>
+    [
+      ...proven(proofs(record)),
+      ...tagged(record.ids).filter((row) => onSameGround(row, record)),
+      ...named([slotOf(record)]).filter((row) => nameIsEnough(record) || onSameGround(row, record)),
+    ].filter((row) => isMap(row) === isMap(record));
+}
+
+/** The connected components of the records and their versions, by union-find. */
+function group(records: Entry[], versionsOf: (record: Entry) => Entry[]): Conflict[] {
+  const parents = new Map<Entry, Entry>();
+  function rootOf(entry: Entry): Entry {
+    let root = entry;
+    while (parents.has(root)) root = parents.get(root)!;
+    if (root !== entry) parents.set(entry, root);
+    return root;
+  }
+  const rows = new Set<Entry>();
+  for (const record of records) {
+    for (const row of versionsOf(record)) {
+      rows.add(row);
+      if (rootOf(row) !== rootOf(record)) parents.set(rootOf(record), rootOf(row));
+    }
+  }
+  const groups = new Map(records.map((record): [Entry, Conflict] => [rootOf(record), { rows: [], records: [] }]));
+  for (const record of records) groups.get(rootOf(record))!.records.push(record);
+  for (const row of rows) groups.get(rootOf(row))!.rows.push(row);
+  return [...groups.values()];
+}
+
+/** Tells what lies in the folder of other versions. */
+function asideIn(folders: Entry[]): (entry: Entry) => boolean {
+  const pathOf = pathsIn(folders);
+  const ids = new Set(folders.filter((folder) => isOtherVersions(pathOf(folder)[0] ?? folder)).map(({ id }) => id));
+  return ({ folderId }) => folderId !== null && ids.has(folderId);
+}
+
+/** In the result, a record whose folder is here already has that row's id as its `folderId`. */
+export function compare(local: LocalEntry[], given: Entry[], source: Source) {
+  const live = local.filter(({ deleted }) => !deleted);
+  const folderRows = live.filter(isFolder);
+  const folderOf = matchFolders(folderRows, given.filter(isFolder));
+  const [rowIsAside, recordIsAside] = [asideIn(folderRows), asideIn(given.filter(isFolder))];
+  const atHome = (record: Entry) => ({ ...record, folderId: folderOf.get(record.folderId)?.id ?? record.folderId });
+
+  const folders = given.filter(isFolder).map(atHome);
+  const folderPairs = folders.flatMap((record): Pair[] =>
+    folderOf.has(record.id) ? [[record, folderOf.get(record.id)!]] : [],
+  );
+  const isRefiled = ([record, row]: Pair) => record.name !== row.name || record.folderId !== row.folderId;
+
+  const [itemRows, itemRecords] = [live.filter((row) => !isFolder(row)), given.filter((record) => !isFolder(record))];
+  const rows = new Set<Entry>(itemRows.filter((row) => !rowIsAside(row)));
+  const records = new Set(itemRecords.filter((record) => !recordIsAside(record)).map(atHome));
+  const equal = pairOff(records, rows, ({ folderId, name, digest, notes }) => [
+    `${folderId}/${digest}/${name}\n${notes}`,
+  ]);
+
+  const fileFolderIds = new Set<string | null>(source === 'file' ? folderPairs.map(([, row]) => row.id) : []);
+  const inOwnFolder = ({ folderId }: Entry) => fileFolderIds.has(folderId);
+  const groups = group([...records], versionsIn([...rows], inOwnFolder));
+  const bringsNothing = ({ rows, records }: Conflict) =>
+    source === 'file' && records.every((record) => rows.some((row) => covers(row, record)));
+
+  return {
+    source,
+    folderRows,
+    folderPairs,
+    newFolders: folders.filter(({ id }) => !folderOf.has(id)),
+    folderConflicts: source === 'backup' ? folderPairs.filter(isRefiled) : [],
+    itemRows,
+    equal,
+    alreadyHere: equal.length + groups.filter(bringsNothing).flatMap(({ records }) => records).length,
+    missing: groups.flatMap(({ rows, records }) => (rows.length === 0 ? records : [])),
+    conflicts: groups.filter((versions) => versions.rows.length > 0 && !bringsNothing(versions)),
+    asideRows: itemRows.filter(rowIsAside),
+    asideRecords: itemRecords.filter(recordIsAside).map(atHome),
+    deletedVersionsOf: versionsIn(
+      local.filter((row) => row.deleted && !isFolder(row)),
+      inOwnFolder,
+    ),
+  };
+}
+
+export type Comparison = ReturnType<typeof compare>;
