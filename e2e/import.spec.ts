@@ -1,7 +1,7 @@
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { buildPdf, importSheet, startImport, utmSheet } from './support/geoPdf';
-import { FARM_KML, kml, line, manyFields, PIN, placemark, polygon, squareTuples, tag, zipOf } from './support/kmlFiles';
+import { FARM_KML, kml, line, manyFields, PIN, placemark, squareTuples, tag, zipOf } from './support/kmlFiles';
 import { act, expand, expectListed, row } from './support/library';
 import { mapView } from './support/map';
 import type { Phone } from './support/phone';
@@ -37,8 +37,14 @@ test("a client's KMZ comes in under any name, with nothing fetched, and leads to
   expect(asked.filter((url) => url.includes('linked'))).toEqual([]);
 });
 
-test('a file imported again fills its folder and asks about what changed, and every import has its own Undo', async ({ phone }, info) => {
-  const plot = (name: string, side: number, east: number) => placemark(name, polygon(squareTuples(side, east)));
+test('a file imported again fills its folder and asks about what changed, and every import has its own Undo', async ({
+  phone,
+}, info) => {
+  const plot = (name: string, side: number, east: number) =>
+    placemark(
+      name,
+      tag('Polygon', tag('outerBoundaryIs', tag('LinearRing', tag('coordinates', squareTuples(side, east))))),
+    );
   const first = kml(plot('North', 100, 0), plot('South', 100, 200));
   for (const words of ['2 areas, 2.00 ha', 'No new records to add']) {
     await pick(phone, 'Silva.kml', first);

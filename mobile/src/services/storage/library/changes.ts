@@ -64,10 +64,9 @@ export async function whileStaging(account: string, work: (stagingId: number) =>
 
 export async function publish(sql: Sql, account: string, stagingId: number, change: Change): Promise<void> {
   const { summary, added, refiled = [], removedIds = [], deletedTwinIds = [] } = change;
-  const before = await sql.all<Placed>(
-    `SELECT ${PLACED} FROM json_each(?) CROSS JOIN nodes n ON n.id = value`,
-    [JSON.stringify(idsOf(refiled))],
-  );
+  const before = await sql.all<Placed>(`SELECT ${PLACED} FROM json_each(?) CROSS JOIN nodes n ON n.id = value`, [
+    JSON.stringify(idsOf(refiled)),
+  ]);
   const addedIds = new Set<string | null>(idsOf(added));
   const steps: Step[] = [
     ...added.filter((row) => row.standsIn || !addedIds.has(row.folderId)).map(({ id, standsIn }) => ({ id, standsIn })),
