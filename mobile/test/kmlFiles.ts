@@ -52,23 +52,26 @@ export const FARM_KML = kml(
   placemark('Gate', PIN),
 );
 
-/** Fields of 40 corners, a hundred to a folder. */
+/** The tuples of one of many fields of 40 corners, which lie a hundred to a row. */
+export const fieldTuples = (index: number) =>
+  Array.from({ length: 41 }, (_, corner) => {
+    const [turn, radiusM] = [(Math.PI * (corner % 40)) / 20, 100 + (((corner % 40) * 7 + index) % 20)];
+    return tuple(
+      300 * (index % 100) + radiusM * Math.cos(turn),
+      300 * Math.floor(index / 100) + radiusM * Math.sin(turn),
+    );
+  }).join(' ');
+
+/** A hundred to a folder. */
 export function manyFields(count: number): string {
   const field = (index: number) => {
-    const corners = Array.from({ length: 41 }, (_, corner) => {
-      const [turn, radiusM] = [(Math.PI * (corner % 40)) / 20, 100 + (((corner % 40) * 7 + index) % 20)];
-      return tuple(
-        300 * (index % 100) + radiusM * Math.cos(turn),
-        300 * Math.floor(index / 100) + radiusM * Math.sin(turn),
-      );
-    });
     const crop = '<ExtendedData><Data name="crop"><value>Soy</value></Data></ExtendedData>';
     return placemark(
       `Field ${index + 1}`,
       tag('description', 'Limed in May'),
       tag('styleUrl', '#field'),
       crop,
-      polygon(corners.join(' ')),
+      polygon(fieldTuples(index)),
     );
   };
   const blocks = Array.from({ length: count / 100 }, (_, block) =>

@@ -1,4 +1,5 @@
 import { foldersTo } from '@/domain/boundaries/labels';
+import { BoundaryRefusal } from '@/domain/boundaries/refusals';
 import { surveyBoundaries } from '@/domain/boundaries/survey';
 import { bytesSource } from '@/domain/zip';
 
@@ -14,3 +15,13 @@ export async function readWhole(file: string | Uint8Array) {
   }));
   return { shapes, totals };
 }
+
+/** Why a file is refused, or `null`. */
+export const refusalIn = (file: string | Uint8Array) =>
+  readWhole(file).then(
+    () => null,
+    (error) => (error instanceof BoundaryRefusal ? error : Promise.reject(error)),
+  );
+
+/** To 1.6 m or m². */
+export const about = (size: number) => expect.closeTo(size, -0.5);

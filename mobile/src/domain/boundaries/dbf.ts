@@ -1,6 +1,6 @@
 // A shapefile's attributes: a dBASE table, whose rows have a fixed width.
 import { normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
-import { detect } from 'chardet';
+import { analyse } from 'chardet';
 import { damaged } from './refusals';
 
 const ENTRY_BYTES = 32;
@@ -41,11 +41,16 @@ function encodingNamed(name = ''): string | null {
 
 const SAMPLE_BYTES = 4096;
 
-/** Some rows from where the text stops being ASCII, which tells nothing. */
-function sampleOf(rows: Uint8Array): Uint8Array {
+/** chardet's score for text that is valid UTF-8. With few accents to go by, it may score a code page higher. */
+const VALID_UTF8 = 80;
+
+/** Judged by some rows from where the text stops being ASCII, which tells nothing. */
+function likelyEncoding(rows: Uint8Array): string | null {
   let first = 0;
-  while (first < rows.length && rows[first]! < 0x80) first++;
-  return rows.subarray(Math.max(0, first - 100), first + SAMPLE_BYTES);
+  while (rows[first]! < 0x80) first++;
+  const matches = analyse(rows.subarray(Math.max(0, first - 100), first + SAMPLE_BYTES));
+  const utf8 = matches.find(({ name, confidence }) => name === 'UTF-8' && confidence >= VALID_UTF8);
+  return encodingNamed((utf8 ?? matches[0])?.name);
 }
 
 /** Without trailing zeros and round-off. A number that is unknown is written as stars. */
@@ -72,7 +77,7 @@ export function openTable(bytes: Uint8Array, codePage: string) {
   if (rowsAt + rowCount * rowBytes > bytes.length) throw damaged();
   const rows = bytes.subarray(rowsAt, rowsAt + rowCount * rowBytes);
   const named = encodingNamed(codePage) ?? encodingNamed(LANGUAGE_DRIVERS[bytes[29]!]);
-  const decoder = new TextDecoder(named ?? encodingNamed(detect(sampleOf(rows)) ?? '') ?? 'utf-8');
+  const decoder = new TextDecoder(named ?? likelyEncoding(rows) ?? 'utf-8');
 
   const columns: { key: string; type: string; start: number; end: number }[] = [];
   for (let at = ENTRY_BYTES; at + ENTRY_BYTES <= rowsAt && bytes[at] !== END_OF_COLUMNS; at += ENTRY_BYTES) {

@@ -4,7 +4,7 @@ import { shiftToWgs84 } from '@/domain/georeference/datum';
 import { PdfRefusal } from '@/domain/georeference/refusals';
 import { systemOfWkt } from '@/domain/georeference/wkt';
 import type { Point } from '@/types/measurement';
-import { pointAt } from './points';
+import { areDegrees, pointAt } from './points';
 import { cannotPlace, unnamedGrid } from './refusals';
 
 /** From a file's own coordinates. The height is NaN where there is none. */
@@ -43,7 +43,7 @@ export function placeByWkt(wkt: string): Place {
 
   return (x, y, height) => {
     const own = system.unproject([x, y]);
-    if (!(Math.abs(own[0]) <= 360 && Math.abs(own[1]) <= 90)) throw outside(x, y);
+    if (!areDegrees(own[0], own[1])) throw outside(x, y);
     shift ??= explained(() => shiftToWgs84(system.datum, own));
     const moved = shift.forward(own);
     return pointAt(moved[0], moved[1], hasHeights ? height : NaN) ?? refuse(outside(x, y));

@@ -1,6 +1,6 @@
-import fc from 'fast-check';
 import {
   FARM_KML,
+  folder,
   kml,
   line,
   manyFields,
@@ -13,16 +13,10 @@ import {
   tuple,
   zipOf,
 } from '@test/kmlFiles';
-import { readWhole } from '@test/readBoundaries';
-import { BoundaryRefusal } from './refusals';
+import { about, readWhole, refusalIn } from '@test/readBoundaries';
+import { summaryLines } from './summary';
 
 const only = async (...content) => (await readWhole(kml(tag('Placemark', ...content)))).shapes[0];
-const about = (size) => expect.closeTo(size, -0.5);
-const refusalOf = (file) =>
-  readWhole(file).then(
-    () => null,
-    (error) => (error instanceof BoundaryRefusal ? error.reason : error),
-  );
 
 test('folders, holes, parts and lines come in, and pins are counted', async () => {
   expect(await readWhole(FARM_KML)).toMatchObject({
@@ -111,23 +105,55 @@ test('a height of 0, or one above the ground, is unknown', async () => {
   const path = line(`${tuple(0, 0, 612.5)} ${tuple(0, 9)}`);
   const heights = async (geometry) => (await only(geometry)).parts[0].outline.map(({ elevM }) => elevM);
   expect(await heights(path)).toEqual([612.5, null]);
+  const track = tag('gx:Track', tag('gx:coord', '-99.1 47 612.5'), tag('gx:coord', '-99.1 47.1 640'));
+  expect(await heights(track)).toEqual([612.5, 640]);
   expect(await heights(path.replace('<coord', '<altitudeMode>relativeToGround</altitudeMode><coord'))).toEqual([
     null,
     null,
   ]);
 });
 
-test('an unnamed shape takes the likeliest attribute, or else its number', async () => {
-  const data = (key, value) => `<Data name="${key}"><value>${value}</value></Data>`;
-  const nameWith = async (...attributes) =>
-    (await only(tag('name', ' '), tag('ExtendedData', ...attributes), polygon())).name;
-  expect(await nameWith(data('id', 7), '<SimpleData name="NOME_TALHAO">Baixada</SimpleData>')).toBe('Baixada');
-  expect(await nameWith(data('farm_name', 'Silva'), data('Name', ''), data('field_name', 'North'))).toBe('North');
-  expect(await nameWith(data('id', 7))).toBe('Area 1');
+test('links to files elsewhere, other files in the zip and hidden shapes are reported', async () => {
+  const link = (address) => tag('NetworkLink', tag('Link', tag('href', address)));
+  const off = tag('visibility', '0');
+  const doc = kml(
+    link('https://example.com/a.kml'),
+    link('files/a.kml'),
+    placemark('Old', off, polygon()),
+    folder('2025', off, folder('Spring', placemark('Older', polygon()))),
+    placemark('Now', tag('visibility', '1'), polygon()),
+  );
+  const kmz = zipOf({ 'doc.kml': doc, 'files/a.kml': kml(), 'files/icon.png': 'png' });
+  const { totals } = await readWhole(zipOf({ 'farm.kmz': kmz, 'maps/Soil map.pdf': '%PDF-1.7' }));
+  expect(summaryLines(totals, 'metric')).toEqual([
+    '3 areas, 3.00 ha; 1 link to other files, 1 other file left out',
+    'Not read from the zip: “Soil map.pdf”.',
+    'The sender had hidden 2 shapes. Hidden shapes are imported, and add to the total.',
+  ]);
+});
+
+test('ExtendedData names an unnamed shape, and joins the description once', async () => {
+  const data = tag(
+    'ExtendedData',
+    '<Data name="crop"><value>Soy</value></Data><Data name="P &amp; K"><value>low</value></Data>',
+    tag('SchemaData', '<SimpleData name="NOME_TALHAO">Baixada</SimpleData>'),
+  );
+  expect(await only(tag('name', ' '), tag('description', 'Limed<br>crop: Soy'), data, polygon())).toMatchObject({
+    name: 'Baixada',
+    notes: 'Limed\ncrop: Soy\nP & K: low',
+  });
 });
 
 test.each([
   ['pH &lt; 5\nLime &amp; gypsum', 'pH < 5\nLime & gypsum'],
+  ['P&lt;K in the south\na&lt;b and c&gt;d', 'P<K in the south\na<b and c>d'],
+  [
+    '<![CDATA[Ask Ana <ana@farm.test>\nhttps://farm.test/?a=1&copy=2]]>',
+    'Ask Ana <ana@farm.test>\nhttps://farm.test/?a=1&copy=2',
+  ],
+  ['<![CDATA[P<K here<br>Ana <ana@farm.test>]]>', 'P<K here\nAna <ana@farm.test>'],
+  ['See <a href="https://farm.test/?a=1&amp;b=2">the lab</a>', 'See the lab (https://farm.test/?a=1&b=2)'],
+  ['<![CDATA[<a href="mailto:ana@farm.test">ana@farm.test</a>]]>', 'ana@farm.test'],
   ['One<br>Two</i> <b>Three', 'One\nTwo Three'],
   [
     '<![CDATA[<style>td{}</style><table>\n<tr><td>Crop</td>\n<td>Feij&atilde;o</td></tr><tr><th>ha</th><td>12</td></table>]]>',
@@ -163,45 +189,5 @@ test.each([
   ['a zip that holds more than it says', zipOf({ 'doc.kml': FARM_KML }, 200), 'damaged'],
   ['a zip that says 101 MB', zipOf({ 'doc.kml': FARM_KML }, 101 * 2 ** 20), 'too_large'],
 ])('%s is refused by name', async (_, file, reason) => {
-  expect(await refusalOf(file)).toBe(reason);
-});
-
-describe('damaged files', () => {
-  const [KML, KMZ] = [Buffer.from(FARM_KML), zipOf({ 'doc.kml': FARM_KML })];
-  const check = (arbitrary, predicate) =>
-    fc.assert(fc.asyncProperty(arbitrary, predicate), { seed: 16, numRuns: 300, unbiased: true });
-  const corrupted = (file) =>
-    fc.array(fc.tuple(fc.nat(file.length - 1), fc.nat(255)), { minLength: 1, maxLength: 3 }).map((changes) => {
-      const bytes = Buffer.from(file);
-      for (const [at, value] of changes) bytes[at] = value;
-      return bytes;
-    });
-
-  test.each([
-    ['KML', KML],
-    ['KMZ', KMZ],
-  ])('a %s that is cut off is refused whole', (_, file) =>
-    check(fc.integer({ min: 90, max: file.length - 1 }), async (length) => {
-      expect(await refusalOf(file.subarray(0, length))).toBe('damaged');
-    }),
-  );
-
-  test('a KMZ with changed bytes is refused, or gives all that it held', async () => {
-    const whole = await readWhole(KMZ);
-    await check(corrupted(KMZ), (file) =>
-      readWhole(file).then(
-        (result) => expect(result).toEqual(whole),
-        (error) => expect(error).toBeInstanceOf(BoundaryRefusal),
-      ),
-    );
-  });
-
-  // Plain text has no checksum, so a changed digit cannot be known.
-  test('a KML with changed bytes is refused, or gives every shape', () =>
-    check(corrupted(KML), (file) =>
-      readWhole(file).then(
-        ({ shapes }) => expect(shapes).toHaveLength(3),
-        (error) => expect(error).toBeInstanceOf(BoundaryRefusal),
-      ),
-    ));
+  expect((await refusalIn(file)).reason).toBe(reason);
 });

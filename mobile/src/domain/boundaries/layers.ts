@@ -3,7 +3,7 @@ import { openZip, startsAsZip, unzipped, type ZipEntry } from '@/domain/zip';
 import type { ByteSource } from '@/types/files';
 import { sumOf } from '@/utils/sumOf';
 import type { ReadLayer } from './feature';
-import { loneShapefilePart, MAX_FILE_BYTES, tooManyBytes } from './refusals';
+import { loneShapefilePart, MAX_FILE_BYTES, needsUnzipping, tooManyBytes } from './refusals';
 import { shapefileLayer, startsAsShapefilePart } from './shapefile';
 import { PIECE_BYTES, textLayer } from './textFile';
 
@@ -21,7 +21,7 @@ const FORMATS = ['shp', 'kml', 'geojson', 'json', 'gpx'];
 const SHAPEFILE_PARTS = ['shp', 'shx', 'dbf', 'prj', 'cpg', 'cst'];
 /** What a Mac or Windows adds to a zip, a GIS's indexes, styles and metadata, and a KMZ's icons. */
 const LITTER =
-  /(^|\/)(\.|__MACOSX\/|Thumbs\.db$|wfsrequest\.txt$)|\.(sb[nx]|qix|fix|qpj|qm[dl]|shp\.xml|xsl|png|jpe?g|gif|bmp)$/i;
+  /(^|\/)(\._|\.DS_Store$|__MACOSX\/|Thumbs\.db$|wfsrequest\.txt$)|\.(sb[nx]|qix|fix|qpj|qm[dl]|shp\.xml|xsl|png|jpe?g|gif|bmp)$/i;
 
 export const fileNameOf = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
 const stemOf = (path: string) => path.replace(/\.[^./]*$/, '');
@@ -85,9 +85,9 @@ async function layersInZip(zip: ByteSource) {
     return [{ path: main.name, sizeBytes: bytesOf(used), read }];
   });
   const otherFiles = [...unread].map(({ name }) => name);
-  if (layers.length === 0 && otherFiles.some((path) => SHAPEFILE_PARTS.includes(extensionOf(path)))) {
-    throw loneShapefilePart();
-  }
+  const holds = (extensions: string[]) => otherFiles.some((path) => extensions.includes(extensionOf(path)));
+  if (layers.length === 0 && holds(SHAPEFILE_PARTS)) throw loneShapefilePart();
+  if (layers.length === 0 && holds(['pdf', 'zip', 'kmz'])) throw needsUnzipping();
   return { layers: withFolders(layers), otherFiles };
 }
 

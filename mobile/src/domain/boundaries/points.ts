@@ -2,12 +2,15 @@ import { lonNear } from '@field-mapping/contract/mercator';
 import type { Point } from '@/types/measurement';
 import { samePlace } from '../geodesy/geodesic';
 
-/** `null` if these are no longitude and latitude. Longitudes past 180 are how some programs cross the antimeridian. */
+/** Longitudes past 180 are how some programs cross the antimeridian. */
+export const areDegrees = (lon: number, lat: number): boolean => lon >= -360 && lon <= 360 && lat >= -90 && lat <= 90;
+
+/** `null` if these are no longitude and latitude. */
 export function pointAt(lon: number, lat: number, heightM: number): Point | null {
-  if (!(Math.abs(lon) <= 360 && Math.abs(lat) <= 90)) return null;
+  if (!areDegrees(lon, lat)) return null;
   // Programs write 0, or a figure such as -32768, for a height that is unknown.
   const elevM = heightM !== 0 && heightM > -1000 && heightM < 9000 ? heightM : null;
-  return { lat, lon: Math.abs(lon) > 180 ? lonNear(lon) : lon, elevM, accuracyM: null, t: null, afterGap: false };
+  return { lat, lon: lon < -180 || lon > 180 ? lonNear(lon) : lon, elevM, accuracyM: null, t: null, afterGap: false };
 }
 
 /** Without repeated points, or `null` if fewer than two are left. */

@@ -30,6 +30,9 @@ export const loneShapefilePart = () =>
     'This is only part of a shapefile. Zip the .shp, .shx, .dbf and .prj files of the same name together, and import the zip.',
   );
 
+export const needsUnzipping = () =>
+  new BoundaryRefusal('not_kml', 'This zip holds PDFs, or zips within zips. Unzip it, and import each file.');
+
 export const damaged = () =>
   new BoundaryRefusal('damaged', 'This file is damaged or incomplete. Get a new copy and try again.');
 

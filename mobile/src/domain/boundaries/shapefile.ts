@@ -48,7 +48,7 @@ function recordAt(shp: DataView, start: number): DataView {
 }
 
 /** A line's or a polygon's record is its type, a box, two counts, each path's first index, the points, and any heights. */
-function readPaths(record: DataView, type: number, place: Place): Feature['geometry'] {
+function readPaths(record: DataView, type: number, placeOf: () => Place): Feature['geometry'] {
   if (record.byteLength < 44) throw damaged();
   const [pathCount, pointCount] = [record.getUint32(36, true), record.getUint32(40, true)];
   const pointsAt = 44 + 4 * pathCount;
@@ -64,6 +64,7 @@ function readPaths(record: DataView, type: number, place: Place): Feature['geome
   function pathAt(path: number): Point[] {
     const [first, end] = [firstOf(path), firstOf(path + 1)];
     if (first > end || end > pointCount || firstOf(0) > 0) throw damaged();
+    const place = placeOf();
     const points: Point[] = [];
     for (let index = first, at = pointsAt + 16 * first; index < end; index++, at += 16) {
       const height = hasHeights ? record.getFloat64(heightsAt + 8 * index, true) : NaN;
@@ -79,12 +80,12 @@ function readPaths(record: DataView, type: number, place: Place): Feature['geome
   };
 }
 
-function readRecord(record: DataView, place: Place): Pick<Feature, 'isPin' | 'geometry'> {
+function readRecord(record: DataView, placeOf: () => Place): Pick<Feature, 'isPin' | 'geometry'> {
   const type = record.byteLength < 4 ? NULL_SHAPE : record.getUint32(0, true);
   if (type === NULL_SHAPE || type === MULTIPATCH) return { isPin: false, geometry: null };
   if (type > MULTIPATCH || ![POINT, LINE, POLYGON, POINTS].includes(type % 10)) throw damaged();
   const isPin = type % 10 === POINT || type % 10 === POINTS;
-  return { isPin, geometry: isPin ? null : readPaths(record, type, place) };
+  return { isPin, geometry: isPin ? null : readPaths(record, type, placeOf) };
 }
 
 async function openShapefile(files: Map<string, ZipEntry>, { onPiece }: Listener) {
@@ -110,14 +111,13 @@ export function shapefileLayer(files: Map<string, ZipEntry>): ReadLayer {
   return async (listener) => {
     const { shp, starts, table, wkt } = (opened ??= await openShapefile(files, listener));
     // A layer of pins needs no system, so none is refused before a point is placed.
-    let known: Place | undefined;
-    const place: Place = (x, y, height) =>
-      (known ??= wkt ? placeByWkt(wkt) : placeInDegrees('.prj file'))(x, y, height);
+    let place: Place | undefined;
+    const placeOf = () => (place ??= wkt ? placeByWkt(wkt) : placeInDegrees('.prj file'));
     let [pieceBytes, pieceRows] = [0, 0];
     for (let row = 0; row < starts.length; row++) {
       const record = recordAt(shp, starts[row]!);
       const attributes = table ? table.rowAt(row) : new Map();
-      if (attributes) listener.onFeature({ attributes, ...readRecord(record, place) });
+      if (attributes) listener.onFeature({ attributes, ...readRecord(record, placeOf) });
       pieceRows++;
       pieceBytes += RECORD_HEADER_BYTES + record.byteLength;
       if (pieceBytes < PIECE_BYTES && row + 1 < starts.length) continue;

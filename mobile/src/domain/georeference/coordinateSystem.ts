@@ -32,7 +32,8 @@ interface Angles {
 const GREENWICH_DEGREES: Angles = { unitDeg: 1, primeMeridianDeg: 0 };
 
 export function geographicSystem(datum: Datum, { unitDeg, primeMeridianDeg } = GREENWICH_DEGREES): CoordinateSystem {
-  const toDegrees = ([lon, lat]: Pair): Pair => [lon * unitDeg + primeMeridianDeg, lat * unitDeg];
+  // An import calls this and `unproject` for every point, and without a JIT, destructuring an array is slow.
+  const toDegrees = (lonLat: Pair): Pair => [lonLat[0] * unitDeg + primeMeridianDeg, lonLat[1] * unitDeg];
   return {
     datum,
     geographic: true,
@@ -88,9 +89,10 @@ export function projectedSystem(
     toDegrees: geographicSystem(datum, angles).toDegrees,
     project: ([lon, lat]) =>
       scaled(projection.forward({ x: (lon - angles.primeMeridianDeg) * RADIANS, y: lat * RADIANS }), 1 / unitM),
-    unproject([x, y]) {
-      const [lon, lat] = scaled(projection.inverse({ x: x * unitM, y: y * unitM }), 1 / RADIANS);
-      return [lon + angles.primeMeridianDeg, lat];
+    unproject(grid) {
+      const lonLat = scaled(projection.inverse({ x: grid[0] * unitM, y: grid[1] * unitM }), 1 / RADIANS);
+      lonLat[0] += angles.primeMeridianDeg;
+      return lonLat;
     },
   };
 }
