@@ -48,13 +48,24 @@ const initials = (name: string) =>
     .map((word) => (/\d/.test(word) ? spelling(word) : word[0]))
     .join('');
 
-function codesOfSpelling(wanted: string, semiMajorM: number): number[] {
-  const named = geographic().filter(({ description, wkt }) => {
+/** For each ellipsoid, its systems' codes by every spelling of their names. A zip may ask for each of hundreds of layers. */
+const indexes = new Map<number, Map<string, number[]>>();
+
+function indexOf(semiMajorM: number): Map<string, number[]> {
+  const index = new Map<string, number[]>();
+  for (const { description, wkt, latestWkid } of geographic()) {
     const [, system = '', , datum = '', , , ellipsoid = ''] = wkt.split('"');
-    const sameEllipsoid = Math.abs(Number(ellipsoid.split(',')[1]) - semiMajorM) < 1;
-    return sameEllipsoid && [description, system, datum].some((known) => spelling(known) === wanted);
-  });
-  return named.map((entry) => entry.latestWkid);
+    if (!(Math.abs(Number(ellipsoid.split(',')[1]) - semiMajorM) < 1)) continue;
+    for (const known of new Set([description, system, datum].map(spelling))) {
+      index.set(known, [...(index.get(known) ?? []), latestWkid]);
+    }
+  }
+  return index;
+}
+
+function codesOfSpelling(wanted: string, semiMajorM: number): number[] {
+  if (!indexes.has(semiMajorM)) indexes.set(semiMajorM, indexOf(semiMajorM));
+  return indexes.get(semiMajorM)!.get(wanted) ?? [];
 }
 
 /** The codes of the geographic systems on this ellipsoid that have one of these names, or whose datum has. */
