@@ -3,6 +3,7 @@ import { Sheet } from '@/components/modals/Sheet';
 import { Button } from '@/components/shared/Button';
 import { ProgressBar } from '@/components/shared/ProgressBar';
 import { Text } from '@/components/shared/Text';
+import { useAwakeWhile } from '@/hooks/useAwakeWhile';
 
 interface Props {
   title: string;
@@ -15,6 +16,7 @@ interface Props {
 
 /** Long work is not lost to a stray tap beside the sheet: only Cancel or the back button ends it. */
 export function ProgressSheet({ title, name, percent, onCancel, children }: Props) {
+  useAwakeWhile(true);
   return (
     <Sheet
       title={title}

@@ -1,4 +1,4 @@
-// The terrain's heights under points placed by hand. They are no part of the draft: nothing waits for one, and a saved
+// The terrain's heights under points that have none. They are no part of the draft: nothing waits for one, and a saved
 // shape is given later those that it lacks.
 import { mapRings } from '@/domain/geodesy/parts';
 import type { Point } from '@/types/measurement';
@@ -7,9 +7,9 @@ import { elevationsAt } from '../terrain/elevations';
 
 const found = new WeakMap<Point, number>();
 
-/** A GPS point's height is the receiver's, or else stays unknown. Never rejects. */
+/** A point's own height, or else the terrain's. Never rejects. */
 export async function heightOf(point: Point): Promise<number | null> {
-  if (point.elevM !== null || point.accuracyM !== null) return point.elevM;
+  if (point.elevM !== null) return point.elevM;
   const elevM = found.get(point) ?? (await elevationsAt([point]))[0] ?? null;
   if (elevM !== null) found.set(point, elevM);
   return elevM;

@@ -3,14 +3,11 @@ import type { Point } from '@/types/measurement';
 import type { Part, Shape } from '@/types/shape';
 import { elevationsAt } from './elevations';
 
-/** A GPS point has a time. Its height is the receiver's, or else stays unknown. */
-const awaitsTerrain = ({ elevM, t }: Point): boolean => elevM === null && t === null;
-
-/** Gives a saved shape's hand-placed points the heights that they still lack, and stores them. Never rejects. */
+/** Gives a saved shape's points the terrain's height where they have none, and stores them. Never rejects. */
 export async function completeHeights({ id, parts }: Shape): Promise<Part[]> {
   const lacking = parts.flatMap(({ outline, cutouts }, part) =>
     [outline, ...cutouts].flatMap((points, ring) =>
-      points.flatMap((point, seq) => (awaitsTerrain(point) ? [{ part, ring, seq, point }] : [])),
+      points.flatMap((point, seq) => (point.elevM === null ? [{ part, ring, seq, point }] : [])),
     ),
   );
   if (lacking.length === 0) return parts;
