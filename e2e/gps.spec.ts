@@ -25,8 +25,8 @@ async function recordNoisily(phone: Phone, kind: string, corners: number[][], sp
   await expect(phone.button('Pause')).toBeVisible();
   await phone.page.evaluate(
     (fixes) => {
-      for (const { t, lat, lon, elevM, accuracyM, speedMs } of fixes) {
-        const coords = { latitude: lat, longitude: lon, altitude: elevM, accuracy: accuracyM, speed: speedMs };
+      for (const { t, lat, lon, elevM, accuracyM } of fixes) {
+        const coords = { latitude: lat, longitude: lon, altitude: elevM, accuracy: accuracyM };
         window['deliver']({ timestamp: t, coords });
       }
     },

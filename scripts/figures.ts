@@ -14,7 +14,7 @@ const byHand = (ring: Ring): Point[] =>
 
 function outlineOf(input: Input): Point[] {
   if ('points' in input) return byHand(input.points);
-  const unknown = { elevM: null, accuracyM: null, speedMs: null };
+  const unknown = { elevM: null, accuracyM: null };
   return replay(input.fixes.map((fix) => ({ ...unknown, ...fix, t: new Date(fix.t).getTime() })));
 }
 

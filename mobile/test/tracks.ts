@@ -85,15 +85,15 @@ interface TrackOptions {
 /** What a receiver reports, once a second, when it is carried along `route`. The same seed gives the same track. */
 export function noisyTrack(route: Route, options: TrackOptions = {}): Fix[] {
   const { seed = 1, receiver = 'good', speedMs = 1.3, stands = {}, origin = ORIGIN, startMs = START_MS } = options;
-  const truth: [number, number, number][] = [];
+  const truth: Route = [];
   let aheadM = 0;
   route.forEach(([x, y], i) => {
-    for (let s = 0; s < (stands[i] ?? 0); s++) truth.push([x, y, 0]);
+    for (let s = 0; s < (stands[i] ?? 0); s++) truth.push([x, y]);
     const next = route[i + 1];
-    if (!next) return truth.push([x, y, speedMs]);
+    if (!next) return truth.push([x, y]);
     const legM = Math.hypot(next[0] - x, next[1] - y);
     for (; aheadM < legM; aheadM += speedMs) {
-      truth.push([x + ((next[0] - x) * aheadM) / legM, y + ((next[1] - y) * aheadM) / legM, speedMs]);
+      truth.push([x + ((next[0] - x) * aheadM) / legM, y + ((next[1] - y) * aheadM) / legM]);
     }
     aheadM -= legM;
   });
@@ -109,11 +109,10 @@ export function noisyTrack(route: Route, options: TrackOptions = {}): Fix[] {
   };
   const [east, north] = [axis(), axis()];
   const blur = () => (driftM > 0 ? 0.15 * normal() : 0);
-  return truth.map(([x, y, speed], s) => ({
+  return truth.map(([x, y], s) => ({
     t: startMs + s * 1000,
     ...placeAt(x + east(s), y + north(s), origin),
     elevM: 1000 + y / 50,
     accuracyM: Math.hypot(accuracyM, 1.51 * blockedM(s)) * Math.exp(blur()),
-    speedMs: Math.hypot(speed + blur(), blur()),
   }));
 }

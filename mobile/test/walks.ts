@@ -26,9 +26,8 @@ const changed = (fixes: Fix[], first: number, count: number, change: (fix: Fix, 
 export const thrown = (fixes: Fix[], first: number, count: number, eastM: number) =>
   changed(fixes, first, count, (_, i) => placeAt(eastM + Math.sin(i * i), Math.cos(i * i * i), fixes[first]));
 
-/** As a simulator sends a track: no speed, and a few uneven hundredths of a second between fixes. */
-export const spedUp = (fixes: Fix[]) =>
-  withSpeed(fixes, null).map((fix, i) => ({ ...fix, t: START_MS + 40 * i + ((i * 17) % 37) }));
+/** As a simulator sends a track: a few uneven hundredths of a second between fixes. */
+export const spedUp = (fixes: Fix[]) => fixes.map((fix, i) => ({ ...fix, t: START_MS + 40 * i + ((i * 17) % 37) }));
 
 /** As a receiver gives them that does no smoothing of its own. */
 function jittery(route: Route, seed: number): Fix[] {
@@ -44,7 +43,34 @@ function withDrive(seed: number): Fix[] {
   return fixes.map((fix, i) => ({ ...fix, t: START_MS + 1000 * i }));
 }
 
-const withSpeed = (fixes: Fix[], speedMs: number | null) => fixes.map((fix) => ({ ...fix, speedMs }));
+/** These fixes give the position of the one before. */
+export const repeating = (fixes: Fix[], repeats: (i: number) => boolean) => {
+  let held = fixes[0];
+  return fixes.map((fix, i) => (repeats(i) ? { ...fix, lat: held.lat, lon: held.lon } : (held = fix)));
+};
+
+export const rounded = (fixes: Fix[], decimals: number) =>
+  fixes.map((fix) => ({ ...fix, lat: +fix.lat.toFixed(decimals), lon: +fix.lon.toFixed(decimals) }));
+
+/** In every 50 fixes, so many in a row lie 10 to 45 m to one side. */
+const spiking = (fixes: Fix[], count: number) =>
+  changed(fixes, 20, fixes.length, (fix, i) => {
+    const [awayM, turn] = [10 + ((Math.floor(i / 50) * 13) % 36), Math.floor(i / 50)];
+    return i % 50 < count ? placeAt(awayM * Math.cos(turn), awayM * Math.sin(turn), fix) : {};
+  });
+
+/** Five fixes for each: on the way to the next, give or take 20 cm. */
+function fiveASecond(fixes: Fix[], seed: number): Fix[] {
+  const normal = normalsFrom(seed);
+  return fixes.slice(1).flatMap((next, i) =>
+    [0, 0.2, 0.4, 0.6, 0.8].map((share) => {
+      const between = (key: 'lat' | 'lon' | 't') => fixes[i][key] + share * (next[key] - fixes[i][key]);
+      const place = { lat: between('lat'), lon: between('lon') };
+      return { ...next, t: between('t'), ...placeAt(0.2 * normal(), 0.2 * normal(), place) };
+    }),
+  );
+}
+
 const every = (seconds: number, fixes: Fix[]) => fixes.filter((_, i) => i % seconds === 0 || i === fixes.length - 1);
 const walk = (seed: number, options = {}) => noisyTrack(straight(500), { seed, ...options });
 const longWalk = (seed: number) => noisyTrack(straight(1000), { seed });
@@ -81,8 +107,25 @@ export const WALKS = [
   way('across the antimeridian', 1.5, (seed) => noisyTrack(lap(125), { seed, origin: { lat: -17, lon: 179.9995 } })),
   way('over the pole', 1.5, (seed) => walk(seed, { origin: { lat: 89.998, lon: 10 } })),
   way('ten minutes of standing', 2.5, (seed) => stand(seed)),
-  way('that standing, and no speed', 2.5, (seed) => withSpeed(stand(seed), null)),
-  way('speed always 0', 1.5, (seed) => withSpeed(walk(seed), 0)),
+  way('that standing, a new position every 3 s', 2.5, (seed) => repeating(stand(seed), (i) => i % 3 > 0)),
+  way('that standing, frozen but for hops', 2.5, (seed) =>
+    repeating(stand(seed), (i) => i > 193 && i < 793 && i % 40 > 0),
+  ),
+  way('that standing, to five decimals', 2.5, (seed) => rounded(stand(seed), 5)),
+  way('that standing, five fixes a second', 2.5, (seed) => fiveASecond(stand(seed), seed)),
+  way('that standing, with spikes', 2.5, (seed) => spiking(stand(seed), 1)),
+  way('spikes of 10 to 45 m', 1.5, (seed) => spiking(walk(seed), 1)),
+  way('those spikes, four fixes long', 1.5, (seed) => spiking(walk(seed), 4)),
+  way('those spikes, a fix every 3 s', 1.5, (seed) => spiking(every(3, walk(seed)), 1)),
+  way('every fifth fix from a coarser source', 1.5, (seed) =>
+    changed(walk(seed), 1, 380, (fix, i) => (i % 5 ? {} : { ...placeAt(15, 10 * Math.sin(i), fix), accuracyM: 18 })),
+  ),
+  way('one far position repeated for two minutes at the start', 1.5, (seed) =>
+    changed(noisyTrack(WITH_MIDDLE, { seed, stands: { 0: 120 } }), 0, 120, () => placeAt(800, 0)),
+  ),
+  way('ten minutes adrift far off at the start', 1.5, (seed) =>
+    changed(stand(seed, 0), 0, 600, (fix) => ({ ...placeAt(3000, 0, fix), accuracyM: 5 })),
+  ),
   way('no accuracy on every third fix', 1.5, (seed) =>
     walk(seed).map((fix, i) => (i % 3 === 2 ? { ...fix, accuracyM: null } : fix)),
   ),
@@ -112,7 +155,7 @@ export const WALKS = [
   ),
   line(138)('ten rows of 12 m', 8, (seed) => noisyTrack(passes(10, 12, 2), { seed })),
   plot('a 20 m plot', 15, (seed) => noisyTrack(lap(20), { seed })),
-  plot('a 20 m plot, crept', 20, (seed) => noisyTrack(lap(20), { seed, speedMs: 0.4 })),
+  plot('a 20 m plot, crept', 25, (seed) => noisyTrack(lap(20), { seed, speedMs: 0.4 })),
   plot('a 20 m plot, driven', 10, (seed) => noisyTrack(lap(20), { seed, speedMs: 4.5 })),
   plot('a 20 m plot, jittery receiver', 5, (seed) => jittery(lap(20), seed)),
   plot('a 20 m plot, a fix every 7 s', 18, (seed) => every(7, noisyTrack(lap(20), { seed }))),

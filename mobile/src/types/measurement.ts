@@ -9,7 +9,6 @@ export interface Fix extends LatLon {
   t: number;
   elevM: number | null;
   accuracyM: number | null;
-  speedMs: number | null;
 }
 
 export interface Point extends LatLon {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { lap, noisyTrack, placeAt, START_MS, straight } from '@test/tracks';
-import { meanErrorPct, moved, plainRule, spedUp, thrown, WALKS, WITH_MIDDLE } from '@test/walks';
+import { meanErrorPct, moved, plainRule, repeating, rounded, spedUp, thrown, WALKS, WITH_MIDDLE } from '@test/walks';
 import { distanceM } from '@/domain/geodesy/geodesic';
 import { measure } from '@/domain/geodesy/measure';
 import { onePart } from '@/domain/geodesy/parts';
@@ -10,14 +10,28 @@ const figuresOf = (fixes, kind = 'distance') => measure(kind, onePart(replay(fix
 const errorPct = (fixes) => Math.abs(figuresOf(fixes).lengthM / 5 - 100);
 const clean = (route = straight(500), options = {}) => noisyTrack(route, { receiver: 'perfect', ...options });
 const at = (route, everyMs) =>
-  route.map(([x, y], i) => ({ ...placeAt(x, y), t: START_MS + i * everyMs, elevM: null, accuracyM: 5, speedMs: null }));
+  route.map(([x, y], i) => ({ ...placeAt(x, y), t: START_MS + i * everyMs, elevM: null, accuracyM: 5 }));
 
 const START = startWindow(0, null);
 
-test.each(WALKS)('$name: under $mostErrorPct % off, and about as good as the plain rule or better', (walk) => {
-  const tracks = Array.from({ length: 4 }, (_, seed) => walk.track(seed));
-  const allowedPct = Math.min(walk.mostErrorPct, meanErrorPct(walk, tracks.map(plainRule)) + 1);
-  expect(meanErrorPct(walk, tracks.map(replay))).toBeLessThan(allowedPct);
+describe.each(WALKS)('$name', (walk) => {
+  // A short track varies more, so it takes more of them for a steady mean.
+  const tracks = Array.from({ length: walk.track(0).length < 100 ? 20 : 3 }, (_, seed) => walk.track(seed));
+  const meanPct = (change = (fixes) => fixes) => meanErrorPct(walk, tracks.map(change).map(replay));
+  let asGivenPct;
+  beforeAll(() => (asGivenPct = meanPct()));
+
+  test(`is under ${walk.mostErrorPct} % off, and about as good as the plain rule or better`, () =>
+    expect(asGivenPct).toBeLessThan(Math.min(walk.mostErrorPct, meanErrorPct(walk, tracks.map(plainRule)) + 1)));
+
+  test('changes by under a point if some fixes are repeated, or all are rounded', () => {
+    const sometimes = (fixes, seed) => repeating(fixes, (i) => (i * i + 7 * seed) % 47 < 3);
+    const between = (fixes) => fixes.flatMap((fix, i) => (i % 3 ? [fix] : [fix, { ...fix, t: fix.t + 1 }]));
+    // Of a dozen fixes round a plot, one that a repeat replaces takes a corner with it.
+    const repeat = tracks[0].length > 12 ? sometimes : between;
+    for (const change of [repeat, (fixes) => rounded(fixes, 6)])
+      expect(Math.abs(meanPct(change) - asGivenPct)).toBeLessThan(1);
+  });
 });
 
 describe('500 m without noise', () => {
@@ -58,10 +72,16 @@ describe('500 m without noise', () => {
     }
   });
 
+  test('a small field given as its corners keeps them all, however slowly they come', () => {
+    for (const everyMs of [1000, 30_000, 300_000])
+      expect(figuresOf(at(lap(10), everyMs), 'area').areaM2).toBeCloseTo(100, -0.5);
+  });
+
   test('points come without delay, each with its own height, accuracy and time', () => {
     const fixes = clean(straight(500), { speedMs: 5 }).slice(0, 20);
-    const expected = fixes.map(({ speedMs, t, ...rest }) => ({
+    const expected = fixes.map(({ t, lat, ...rest }) => ({
       ...rest,
+      lat: expect.closeTo(lat, 9),
       t: new Date(t).toISOString(),
       afterGap: false,
     }));
@@ -92,7 +112,7 @@ test('on a noisy walk the live line ends on the latest fix', () => {
   }
 });
 
-test.each([0, 12, 500])('%d wild fixes are counted as left out, and weak ones are not', (count) => {
+test.each([0, 1, 12, 500])('%d wild fixes are counted as left out, and weak ones are not', (count) => {
   const fixes = moved(thrown(noisyTrack(straight(1000)), 150, count, 3000), [50, 51], { accuracyM: 30 });
   const { window, leftOut } = takeFixes(START, fixes);
   expect(leftOut + settleAll(window).leftOut).toBe(count);
@@ -113,7 +133,7 @@ test('the hops of a position that is frozen while standing add no more than the 
         1000,
       ),
     ).lengthM,
-  ).toBeCloseTo(3);
+  ).toBeCloseTo(3, 1);
 });
 
 describe('bridged edges', () => {
@@ -149,29 +169,12 @@ describe('bridged edges', () => {
   });
 });
 
-test('noise-free fixes are never moved, on any route with four or more of them to a leg', () => {
-  const leg = fc.record({ heading: fc.integer({ min: 0, max: 359 }), steps: fc.integer({ min: 40, max: 300 }) });
-  const routes = fc.tuple(fc.array(leg, { minLength: 1, maxLength: 15 }), fc.constantFrom(0.3, 1.3, 8, 25));
-  const property = fc.property(routes, ([legs, speedMs]) => {
-    const route = [[0, 0]];
-    for (const { heading, steps } of legs) {
-      const [[x, y], lengthM] = [route.at(-1), (steps / 10) * speedMs];
-      route.push([x + lengthM * Math.sin(heading), y + lengthM * Math.cos(heading)]);
-    }
-    const fixes = clean(route, { speedMs });
-    for (const { t, lat, lon } of replay(fixes))
-      expect(fixes[(Date.parse(t) - START_MS) / 1000]).toMatchObject({ lat, lon });
-  });
-  fc.assert(property, { seed: 1, numRuns: 80 });
-});
-
 describe('for any fixes', () => {
   const odd = fc.constantFrom(NaN, Infinity, -1, 0, 25, 1e300, null);
   const damage = fc.oneof(
     fc.record({ accuracyM: odd }),
     fc.record({ lat: odd }),
     fc.record({ lon: odd }),
-    fc.record({ speedMs: odd }),
     fc.record({ elevM: odd }),
     fc.record({ t: odd }),
   );

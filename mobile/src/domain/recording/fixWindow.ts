@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import type { LatLon } from '@/types/geometry';
 import type { Fix, Point } from '@/types/measurement';
-import { isUsable, storable } from './goodFix';
-import { heldFixSchema } from './heldFix';
+import { distanceM, samePlace } from '../geodesy/geodesic';
+import { isUsable } from './goodFix';
+import { heldFixSchema, LEAST_INTERVAL_S, SILENCE_S, type HeldFix } from './heldFix';
+import { LEAST_STEP_M } from './pointSpacing';
 import { trackPoints } from './trackPoints';
 
 /** A fix settles once this many have followed it, */
@@ -26,8 +28,8 @@ export const fixWindowSchema = z.object({
   fixes: z.array(heldFixSchema),
   /** How many of `fixes`, from the first, have given their points. */
   settled: z.number(),
-  /** The last settled point. */
-  last: z.object({ lat: z.number(), lon: z.number() }).nullable(),
+  /** The last settled point. It has a time if it came from these fixes. */
+  last: z.object({ lat: z.number(), lon: z.number(), t: z.number().optional() }).nullable(),
 });
 
 export type FixWindow = z.infer<typeof fixWindowSchema>;
@@ -40,7 +42,6 @@ export interface WindowStep {
   leftOut: number;
 }
 
-const placeOf = (place: LatLon | null): LatLon | null => place && { lat: place.lat, lon: place.lon };
 const unchanged = (window: FixWindow): WindowStep => ({ window, points: [], leftOut: 0 });
 
 /** For Start and Resume. `after` is the line's last point so far; the edge from it to the next is a bridge. */
@@ -50,19 +51,26 @@ export const startWindow = (sinceMs: number, after: LatLon | null): FixWindow =>
   missed: 0,
   fixes: [],
   settled: 0,
-  last: placeOf(after),
+  last: after && { lat: after.lat, lon: after.lon },
 });
 
-/** Ignores a fix that is delivered again or late, and only counts a weak one. */
+/** Receivers repeat a position while they have no new one, and some report many times a second. Neither is news. */
+const repeats = (held: Fix, fix: Fix): boolean =>
+  samePlace(held, fix) || (fix.t - held.t < 1000 * LEAST_INTERVAL_S && distanceM(held, fix) < LEAST_STEP_M);
+
+/** Ignores a fix that is delivered again or late, or that repeats the one before it. A weak one is only counted. */
 function withFix(window: FixWindow, fix: Fix): FixWindow {
   const { t, lat, lon } = fix;
   if (!(Number.isFinite(t) && t >= window.sinceMs && t < LAST_DATE_MS)) return window;
-  if (!isUsable(fix)) return t > window.seenMs ? { ...window, seenMs: t, missed: window.missed + 1 } : window;
-  if (t <= window.seenMs && window.fixes.some((held) => held.t === t && held.lat === lat && held.lon === lon)) {
-    return window;
+  const isNew = t > window.seenMs;
+  if (!isUsable(fix)) return isNew ? { ...window, seenMs: t, missed: window.missed + 1 } : window;
+  let { fixes, missed } = window;
+  const beforeMs = fixes.findLast((held) => held.t <= t)?.t ?? t;
+  if (fixes.some((held) => held.t === beforeMs && repeats(held, fix))) {
+    // The last position, given again after a silence, does not end that silence.
+    return isNew && t - window.seenMs <= 1000 * SILENCE_S ? { ...window, seenMs: t } : window;
   }
 
-  let { fixes, missed } = window;
   const newest = fixes.at(-1);
   if (newest && t < newest.t) {
     // Of two fixes in the wrong order the earlier stays, so that one dated in the future cannot shut out the rest.
@@ -70,8 +78,10 @@ function withFix(window: FixWindow, fix: Fix): FixWindow {
     missed += newest.missed;
     if (fixes.length < window.settled || t <= (fixes.at(-1)?.t ?? -Infinity)) return window;
   }
-  const elapsedS = (t - (fixes.at(-1)?.t ?? t)) / 1000;
-  return { ...window, seenMs: t, missed: 0, fixes: fixes.concat({ ...storable(fix), elapsedS, missed }) };
+  const elevM = Number.isFinite(fix.elevM) ? fix.elevM : null;
+  const held: HeldFix = { t, lat, lon, accuracyM: fix.accuracyM, elevM, elapsedS: (t - beforeMs) / 1000, missed };
+  if (isNew && missed === 0 && window.seenMs > beforeMs) held.frozenS = (window.seenMs - beforeMs) / 1000;
+  return { ...window, seenMs: t, missed: 0, fixes: fixes.concat(held) };
 }
 
 function settleOldest(window: FixWindow): WindowStep {
@@ -80,19 +90,26 @@ function settleOldest(window: FixWindow): WindowStep {
   if (waiting <= HINDSIGHT || waiting % BLOCK !== 0) return unchanged(window);
   const track = trackPoints(fixes, settled, last);
   if (track.inDoubt && waiting <= LONGEST_HINDSIGHT) return unchanged(window);
-  // A walk that has not left its first spot settles nothing: the receiver may be stuck on a wrong one.
-  if (settled === 0 && track.points.length <= 1) return unchanged({ ...window, fixes: fixes.slice(BLOCK) });
+  if (track.inDoubt && settled === 0) {
+    // The receiver may be stuck on a wrong spot for any time, so room is made by dropping fixes from within a stand.
+    const stand = track.sources.find((source, i) => (track.sources[i + 1] ?? fixes.length) - source > CONTEXT);
+    if (stand !== undefined)
+      return unchanged({ ...window, fixes: fixes.filter((_, i) => i <= stand + BLOCK || i > stand + 2 * BLOCK) });
+  }
 
-  const end = fixes.length - (track.inDoubt ? LONGEST_HINDSIGHT : HINDSIGHT);
+  const due = fixes.length - (track.inDoubt ? LONGEST_HINDSIGHT : HINDSIGHT);
+  const believed = track.believed.filter((i) => i < due);
+  // Wild fixes stay until the good one after them settles, since their times show how far the user can have gone.
+  const end = track.inDoubt ? due : (believed.at(-1) ?? -1) + 1;
   const points = track.points.filter((_, i) => track.sources[i]! < end);
-  const believed = track.believed.filter((i) => i < end);
+  const newest = points.at(-1);
   const context = believed.slice(-CONTEXT).map((i) => fixes[i]!);
   return {
     window: {
       ...window,
       fixes: context.concat(fixes.slice(end)),
       settled: context.length,
-      last: placeOf(points.at(-1) ?? last),
+      last: newest ? { lat: newest.lat, lon: newest.lon, t: Date.parse(newest.t!) } : last,
     },
     points,
     leftOut: end - believed.length,

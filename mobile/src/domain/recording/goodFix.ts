@@ -1,6 +1,6 @@
 import type { Fix, Point } from '@/types/measurement';
 
-const WORST_ACCURACY_M = 20;
+export const WORST_ACCURACY_M = 20;
 
 interface GoodFix extends Fix {
   accuracyM: number;
@@ -12,18 +12,6 @@ const within = (value: number | null, least: number, most: number): boolean =>
 /** Whether a fix is a real place, with an accuracy that is known and good enough to record. */
 export const isUsable = (fix: Fix): fix is GoodFix =>
   within(fix.accuracyM, 0, WORST_ACCURACY_M) && within(fix.lat, -90, 90) && within(fix.lon, -180, 180);
-
-const finiteOrNull = (value: number | null): number | null => (Number.isFinite(value) ? value : null);
-
-/** The fix in a form that comes back from JSON unchanged. */
-export const storable = ({ t, lat, lon, accuracyM, elevM, speedMs }: GoodFix): GoodFix => ({
-  t,
-  lat,
-  lon,
-  accuracyM,
-  elevM: finiteOrNull(elevM),
-  speedMs: finiteOrNull(speedMs),
-});
 
 /** The corner that "Add my position" adds. It has no time, which tells it from a walk's points: those cut corners. */
 export const cornerOf = ({ lat, lon, elevM, accuracyM }: Fix): Point => ({

@@ -8,11 +8,11 @@ import { sumOf } from '@/utils/sumOf';
 
 export const MAX_LINE_POINTS = 1000;
 const THINNED_POINTS = 800;
-/** The rings that the walk does not add to share this many. */
+/** The other rings, which the walk does not change, are thinned to this many points in all. */
 const FIXED_POINTS = 500;
 /** The shape is traced again when the open ring's signed area has changed by this share of the shape's area. */
 const RETRACE_SWEEP = 0.007;
-/** The shares by which the open ring's point count grows between two traces. The least keeps the cost per point flat. */
+/** Between two traces the open ring gains at least, and at most, these shares of its points. So the cost stays flat. */
 const RETRACE_GROWTH = { least: 0.003, most: 0.02 };
 
 export interface LiveSnapshot extends Measured {
@@ -30,7 +30,7 @@ export interface LiveTrack {
 
 const woundM2 = (tally: Tally): number => Math.abs(tally.sums().signedAreaM2);
 
-/** Traces the thinned copy, and gives each ring back the area that thinning took from it. */
+/** Traces the thinned copy, and corrects each ring's area by what thinning took from it. */
 function traceCopy(kind: MeasurementKind, copy: Part[], tallies: PartOf<Tally>[]) {
   const { rings, net, gross, crossings } = traceShape(kind, copy);
   const exact = ringsOf(kind, tallies);

@@ -2,20 +2,13 @@ import { planeAt } from '@/domain/geodesy/stereographic';
 import { distance } from '@/domain/plane';
 import type { LatLon } from '@/types/geometry';
 import type { Point } from '@/types/measurement';
-import { isSilence, type HeldFix } from './heldFix';
-import { LEAST_STEP_M, spacePoints } from './pointSpacing';
+import { isSilence, LEAST_GAP_M, median, spanS, type HeldFix } from './heldFix';
+import { spacePoints, type Moment } from './pointSpacing';
 import { smoothPath } from './smoothPath';
-import { findFrozenHops } from './standing';
-import { median } from './statistics';
 import { screenFixes, type Screening } from './wildFixes';
 
-/** A standing receiver drifts within this many times its accuracy. */
-const DRIFT_PER_ACCURACY = 3;
-const MOST_DRIFT_M = 20;
 /** The signal was lost when this many fixes in a row are missed, however short the time. */
 const LOST_FIXES = 10;
-/** A gap over which the user moved less than this hid nothing: some phones fall silent when standing. */
-const LEAST_GAP_M = 10;
 
 interface TrackPoints extends Screening {
   points: Point[];
@@ -27,40 +20,43 @@ interface TrackPoints extends Screening {
  * Works out the points of raw fixes: leaves out the wild ones, smooths the rest, and spaces points along the result.
  * The first `settled` fixes have given their points, which end at `last`, and serve only to judge the others by.
  */
-export function trackPoints(all: HeldFix[], settled: number, last: LatLon | null): TrackPoints {
+export function trackPoints(all: HeldFix[], settled: number, last: (LatLon & { t?: number }) | null): TrackPoints {
+  if (all.length === 0) return { believed: [], jumps: [], inDoubt: false, points: [], sources: [] };
   const intervalS = median(all.slice(1).map((fix) => fix.elapsedS));
-  const screening = screenFixes(all, settled, intervalS);
+  // The median, since the first or the last fix may be on another continent.
+  const middleLat = median(all.map(({ lat }) => lat));
+  const plane = planeAt(all.find(({ lat }) => lat === middleLat)!);
+  const allPlaces = all.map(plane.project);
+  const screening = screenFixes(all, allPlaces, settled, intervalS);
   const { believed, jumps } = screening;
   const track: TrackPoints = { ...screening, points: [], sources: [] };
   if (believed.length === settled) return track;
 
   const fixes = believed.map((i) => all[i]!);
-  const plane = planeAt(fixes[settled]!);
-  const places = fixes.map(plane.project);
-  const endsGap = fixes.map(({ t, missed }, i) => {
+  const places = believed.map((i) => allPlaces[i]!);
+  const endsGap = fixes.map(({ missed }, i) => {
     if (i === 0) return last !== null;
     const lost =
       missed + believed[i]! - believed[i - 1]! - 1 >= LOST_FIXES ||
-      isSilence((t - fixes[i - 1]!.t) / 1000, intervalS) ||
+      isSilence(spanS(fixes, i), intervalS) ||
       jumps.includes(believed[i]!);
     return lost && distance(places[i - 1]!, places[i]!) > LEAST_GAP_M;
   });
-  const { path, standing, removedM } = smoothPath(fixes, places, endsGap, intervalS);
-  const hopping = findFrozenHops(fixes, places);
+  const { path, driftsMs, removedM } = smoothPath(fixes, places, endsGap, intervalS);
 
-  let from = last && plane.project(last);
-  /** Adds the points of a stretch with no gap in it. */
+  let from: Moment | null = last && { ...plane.project(last), t: last.t ?? fixes[settled]!.t };
+  /** Adds the points of a stretch with no gap in it. Its ends need only the 2 m, so that the line reaches them. */
   function addStretch(first: number, end: number): void {
     let afterGap = endsGap[first]!;
-    const stepsM = fixes.slice(first, end).map(({ accuracyM }, k) => {
-      const atEnd = first + k === end - 1 || (k === 0 && afterGap);
-      if (atEnd || !(standing[first + k] || hopping[first + k])) return LEAST_STEP_M;
-      return Math.max(LEAST_STEP_M, Math.min(DRIFT_PER_ACCURACY * accuracyM, MOST_DRIFT_M));
+    const stretch = fixes.slice(first, end).map(({ t, accuracyM }, k) => {
+      const i = first + k;
+      const { x, y } = path[i]!;
+      return { x, y, t, accuracyM, driftMs: i === end - 1 || endsGap[i] ? 0 : driftsMs[i]! };
     });
-    for (const k of spacePoints(path.slice(first, end), stepsM, from)) {
+    for (const k of spacePoints(stretch, from)) {
       const fix = fixes[first + k]!;
-      from = path[first + k]!;
-      const { lat, lon } = path === places ? fix : plane.unproject(from);
+      from = stretch[k]!;
+      const { lat, lon } = plane.unproject(from);
       // Variances subtract. Smoothing cannot remove drift, so at least half of the claimed error stays.
       const accuracyM = Math.sqrt(Math.max(fix.accuracyM ** 2 - removedM ** 2, (fix.accuracyM / 2) ** 2));
       track.points.push({ lat, lon, elevM: fix.elevM, accuracyM, t: new Date(fix.t).toISOString(), afterGap });

@@ -1,128 +1,138 @@
-import { distanceM } from '@/domain/geodesy/geodesic';
-import { isSilence, type HeldFix } from './heldFix';
-import { median, orderStatistic } from './statistics';
+import { distance, type XY } from '@/domain/plane';
+import { DRIFT_PER_ACCURACY } from './pointSpacing';
+import {
+  isSilence,
+  LEAST_GAP_M,
+  LEAST_INTERVAL_S,
+  median,
+  orderStatistic,
+  silentS,
+  spanS,
+  type HeldFix,
+} from './heldFix';
 
-const ACCELERATION_MS2 = 2;
-/** No one measures faster than this. A track that does comes from a simulator, whose clock says nothing. */
+/** How briskly a walker or a farm vehicle gains speed. */
+const ACCELERATION_MS2 = 1;
+/** No one measures faster than this. */
 const TOP_SPEED_MS = 60;
-/** A step up to this many times the usual one is possible whatever the clock says. */
-const IN_SCALE = 3;
-const IN_SIMULATED_SCALE = 10;
-const STRIDE_QUANTILE = 0.6;
+/** The pace at a step is the median speed of this many steps on each side, which three spikes cannot sway. */
+const PACE_STEPS = 6;
+/** When a track is replayed faster than life its clock says nothing, so a step may be this many times the usual one. */
+const REPLAY_STEPS = 10;
+/** Longer steps are never the usual ones, even among three fixes. */
 const LONGEST_STRIDE_M = 20_000;
-/** The pace at a step is the median speed of this many steps on each side. */
-const PACE_STEPS = 3;
-/** A track that travels on for this many fixes after a jump is believed, however long the jump. */
-const MOST_CHARGE = 90;
-/** A piece that stays on one spot counts as at most this many fixes: a stuck receiver gives any number. */
+/** The most that a jump costs if the track travels before and after it: 90 fixes later, any jump is believed. */
+const MOST_PENALTY = 90;
+/** A stay on one spot is worth at most this many fixes, since a stuck receiver gives any number. */
 const MOST_STUCK_WORTH = 30;
 
-/** `fixes[first]` to `fixes[last]`, with no impossible step and no silence among them. */
+/** The fixes from `first` to `last`, with no impossible step and no silence among them. */
 interface Piece {
   first: number;
   last: number;
+  /** Whether it leaves the spot where it begins. */
   travels: boolean;
-  /** The best chain that ends with this piece: its fixes less its charges, and the piece before. */
+  /** The fix at which the chain came to that spot. */
+  arrival: number;
+  /** Of the best chain that ends with this piece: its count of fixes, minus the penalties for its jumps. */
   score: number;
+  /** The piece before this one in that chain. */
   previous: Piece | null;
 }
 
 export interface Screening {
   /** The indexes of the fixes to believe. */
   believed: number[];
-  /** Those of them that are reached by an impossible step. */
+  /** Those of them that are reached by a jump: further from the believed fix before than the user can have gone. */
   jumps: number[];
   /** Whether later fixes could still change the verdict on fixes that are already here. */
   inDoubt: boolean;
 }
 
-/** How far apart two fixes of one spot may lie. */
-const slackM = (a: HeldFix, b: HeldFix): number => 1.5 * (a.accuracyM + b.accuracyM);
-
-const travels = (fixes: HeldFix[]): boolean => fixes.some((fix) => distanceM(fixes[0]!, fix) > slackM(fixes[0]!, fix));
-
-/** The usual step: a little over the median, and among a few, as from corner to corner, the longest. */
-function strideOf(lengthsM: number[]): number {
+/** Where the track is cut into pieces, and how far it jumps between any two of them. Step `i` leads to `fixes[i]`. */
+function judgeSteps(fixes: HeldFix[], places: XY[], trusted: number, intervalS: number) {
+  const lengthsM = places.map((place, i) => (i === 0 ? 0 : distance(places[i - 1]!, place)));
   const moves = lengthsM.filter((lengthM) => lengthM > 0 && lengthM < LONGEST_STRIDE_M);
-  return orderStatistic(moves, Math.min(STRIDE_QUANTILE * moves.length + 1, moves.length - 1));
-}
+  // The usual step: just above the median, so that of a field given by its corners it is a long side.
+  const strideM = orderStatistic(moves, Math.min(moves.length / 2 + 1, moves.length - 1));
+  const isReplay = intervalS < LEAST_INTERVAL_S || strideM > TOP_SPEED_MS * intervalS;
+  const usualM = isReplay ? REPLAY_STEPS * strideM : strideM;
 
-/** The steps between fixes. Step `i` leads to `fixes[i]`. */
-function stepsOf(fixes: HeldFix[], intervalS: number) {
-  const lengthsM = fixes.map((fix, i) => (i === 0 ? 0 : distanceM(fixes[i - 1]!, fix)));
-  const strideM = strideOf(lengthsM);
-  const inScaleM = strideM * (strideM > TOP_SPEED_MS * intervalS ? IN_SIMULATED_SCALE : IN_SCALE);
-  const beyondSlackM = (i: number) => lengthsM[i]! - slackM(fixes[i - 1]!, fixes[i]!);
+  /** The distance between two fixes, beyond what their error explains. */
+  const movedM = (from: number, to: number) =>
+    distance(places[from]!, places[to]!) - Math.min(fixes[from]!.accuracyM, fixes[to]!.accuracyM);
 
+  /** How far step `i` can have gone, at the pace around it and speeding up for as long as the receiver was silent. */
   function reachM(i: number): number {
     const from = Math.max(1, i - PACE_STEPS);
-    const speeds = fixes.slice(from, i + PACE_STEPS + 1).map(({ elapsedS }, k) => lengthsM[from + k]! / elapsedS || 0);
-    const { elapsedS } = fixes[i]!;
-    return elapsedS * Math.min(median(speeds) + (ACCELERATION_MS2 * elapsedS) / 2, TOP_SPEED_MS);
+    const speedsMs = fixes
+      .slice(from, i + PACE_STEPS + 1)
+      .map(({ elapsedS }, k) => lengthsM[from + k]! / elapsedS || 0);
+    const gainMs = (ACCELERATION_MS2 * silentS(fixes[i]!)) / 2;
+    return Math.max(usualM, fixes[i]!.elapsedS * Math.min(median(speedsMs) + gainMs, TOP_SPEED_MS));
   }
-  const tooFast = (i: number) => beyondSlackM(i) > 0 && beyondSlackM(i) > reachM(i);
-  const impossible = (i: number) => beyondSlackM(i) > inScaleM && tooFast(i);
-  return { lengthsM, strideM, reachM, tooFast, impossible };
+
+  const cuts: number[] = [];
+  /** How far the user may have come by each fix, going by the clock alone. */
+  const wayM = [0];
+  for (let i = 1; i < fixes.length; i++) {
+    const strides = intervalS > 0 ? Math.max(1, spanS(fixes, i) / intervalS) : 1;
+    const isPause = isSilence(fixes[i]!.elapsedS, intervalS);
+    wayM.push(wayM[i - 1]! + (isPause || strideM === 0 ? reachM(i) : strides * strideM));
+    const stepM = movedM(i - 1, i);
+    if (i >= trusted && (isPause || (stepM > usualM && stepM > reachM(i)))) cuts.push(i);
+  }
+
+  /** How much further apart two fixes are than the user can have gone. */
+  function jumpM(from: number, to: number): number {
+    const possibleM = to === from + 1 ? reachM(to) : wayM[to]! - wayM[from]!;
+    return Math.max(0, movedM(from, to) - possibleM);
+  }
+  return { cuts, strideM, jumpM };
 }
 
 /**
- * Cuts the track at impossible steps and at silences, and keeps the chain of pieces with the most fixes (the longest
- * path, by dynamic programming). A jump between two pieces is charged the fixes that walking it would have taken.
+ * Leaves out wild fixes, from a single spike to minutes spent far off. The track is cut at impossible steps and at
+ * silences, and the best chain of its pieces is kept (a longest path, by dynamic programming). A chain gains one for each
+ * fix, and loses one for each stride that it jumps. So a few fixes that need a jump out and a jump back are left out.
  * The first `trusted` fixes are believed already, and the chain has to start with them.
  */
-export function screenFixes(fixes: HeldFix[], trusted: number, intervalS: number): Screening {
-  const { lengthsM, strideM, reachM, tooFast, impossible } = stepsOf(fixes, intervalS);
-  let inDoubt = trusted === 0 && (fixes.length <= MOST_CHARGE || !travels(fixes));
-  const starts = [0];
-  /** How far the user may have come by each fix, were none of the fixes on the way to be believed. */
-  const wayM = [0];
-  for (let i = 1; i < fixes.length; i++) {
-    const silent = isSilence(fixes[i]!.elapsedS, intervalS);
-    const strides = intervalS > 0 ? Math.max(1, (fixes[i]!.t - fixes[i - 1]!.t) / 1000 / intervalS) : 1;
-    wayM.push(wayM[i - 1]! + (silent || strideM === 0 ? reachM(i) : strides * strideM));
-    if (i < trusted) continue;
-    const fast = tooFast(i);
-    inDoubt ||= fast;
-    if (silent || (fast && impossible(i))) starts.push(i);
-  }
-
-  /** How much of the way between two fixes the user cannot have covered unseen: while fixes were frozen or skipped. */
-  function jumpM(from: number, to: number): number {
-    const skips = to > from + 1;
-    if (!skips && !impossible(to)) return 0;
-    let frozenFrom = from;
-    while (frozenFrom > 0 && lengthsM[frozenFrom] === 0) frozenFrom--;
-    const unseenM = wayM[skips ? to : from]! - wayM[frozenFrom]!;
-    return Math.max(0, distanceM(fixes[from]!, fixes[to]!) - unseenM - (skips ? slackM(fixes[from]!, fixes[to]!) : 0));
-  }
+export function screenFixes(fixes: HeldFix[], places: XY[], trusted: number, intervalS: number): Screening {
+  const { cuts, strideM, jumpM } = judgeSteps(fixes, places, trusted, intervalS);
+  const isAway = (spot: number, i: number) =>
+    distance(places[spot]!, places[i]!) > DRIFT_PER_ACCURACY * fixes[i]!.accuracyM;
 
   const pieces: Piece[] = [];
-  starts.forEach((first, k) => {
-    const end = starts[k + 1] ?? fixes.length;
-    const moving = first < trusted || travels(fixes.slice(first, end));
-    // A cached position may be repeated under new times, so a repeat confirms nothing.
-    const count = 1 + lengthsM.slice(first + 1, end).filter(Boolean).length;
+  [0, ...cuts].forEach((first, k) => {
+    const end = cuts[k] ?? fixes.length;
+    const travels = first < trusted || fixes.slice(first, end).some((_, i) => isAway(first, first + i));
     const score = k > 0 && trusted > 0 ? -Infinity : 0;
-    const piece: Piece = { first, last: end - 1, travels: moving, score, previous: null };
+    const piece: Piece = { first, last: end - 1, travels, arrival: first, score, previous: null };
     for (let j = k - 1; j >= 0; j--) {
       const previous = pieces[j]!;
       if (previous.score <= piece.score) continue;
-      const mostCharge = moving && previous.travels ? MOST_CHARGE : Infinity;
-      const linked = previous.score - Math.min(jumpM(previous.last, first) / strideM || 0, mostCharge);
+      const mostPenalty = travels && previous.travels ? MOST_PENALTY : Infinity;
+      const linked = previous.score - Math.min(Math.ceil(jumpM(previous.last, first) / strideM) || 0, mostPenalty);
       if (linked > piece.score) Object.assign(piece, { score: linked, previous });
     }
-    piece.score += moving ? count : Math.min(count, MOST_STUCK_WORTH);
+    if (piece.previous?.travels === false && !isAway(piece.previous.arrival, first)) {
+      piece.arrival = piece.previous.arrival;
+      // Two fixes or more show that the user was still there, so no chain may set out from earlier in the stay.
+      if (!travels && end - first > 1 && piece.score === piece.previous.score) piece.previous.score = -Infinity;
+    }
+    piece.score += (travels ? end : Math.max(first, Math.min(end, piece.arrival + MOST_STUCK_WORTH))) - first;
     pieces.push(piece);
   });
 
   const believed: number[] = [];
   const jumps: number[] = [];
-  let piece: Piece | null = pieces.reduce((best, other) => (other.score >= best.score ? other : best));
-  for (; piece; piece = piece.previous) {
+  const best = pieces.reduce((best, other) => (other.score >= best.score ? other : best));
+  for (let piece: Piece | null = best; piece; piece = piece.previous) {
     for (let i = piece.last; i >= piece.first; i--) believed.push(i);
-    const { first, previous } = piece;
-    if (previous && (previous.last === first - 1 ? impossible(first) : jumpM(previous.last, first) > 0))
-      jumps.push(first);
+    if (piece.previous && jumpM(piece.previous.last, piece.first) > LEAST_GAP_M) jumps.push(piece.first);
   }
-  return { believed: believed.reverse(), jumps, inDoubt };
+  believed.reverse();
+  const mayStartWild =
+    trusted === 0 && (fixes.length <= MOST_PENALTY || !believed.some((i) => isAway(believed[0]!, i)));
+  return { believed, jumps, inDoubt: mayStartWild || jumps.length > 0 || best !== pieces.at(-1) };
 }

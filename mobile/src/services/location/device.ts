@@ -17,15 +17,14 @@ export const FRESH_MS = 5000;
 
 /** Phones report 0 or less for a figure that they do not have, and a height of 0 along with it. */
 export function withUnknownsNull({ coords, timestamp }: Location.LocationObject): Location.LocationObject {
-  // Android 7 gives no vertical accuracy at all.
-  const hasHeight = (coords.altitudeAccuracy ?? Math.abs(coords.altitude ?? 0)) > 0;
+  // On Android a height may come with no accuracy: version 7 has none, and some apps for RTK receivers set none.
+  const hasHeight = (coords.altitudeAccuracy ?? 0) > 0 || (Platform.OS === 'android' && coords.altitude !== 0);
   return {
     timestamp,
     coords: {
       ...coords,
       accuracy: (coords.accuracy ?? 0) > 0 ? coords.accuracy : null,
       altitude: hasHeight ? coords.altitude : null,
-      speed: (coords.speed ?? -1) >= 0 ? coords.speed : null,
     },
   };
 }

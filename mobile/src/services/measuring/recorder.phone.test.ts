@@ -41,9 +41,9 @@ const setClock = (nowMs) => jest.spyOn(Date, 'now').mockReturnValue(nowMs);
 
 function deliver(fixes) {
   setClock(fixes.at(-1).t);
-  const locations = fixes.map(({ t, lat, lon, accuracyM, speedMs }) => ({
+  const locations = fixes.map(({ t, lat, lon, accuracyM }) => ({
     timestamp: t,
-    coords: { latitude: lat, longitude: lon, accuracy: accuracyM, speed: speedMs, altitude: 0, altitudeAccuracy: 0 },
+    coords: { latitude: lat, longitude: lon, accuracy: accuracyM, altitude: 0, altitudeAccuracy: 0 },
   }));
   return mockSystem.task({ data: { locations } });
 }
