@@ -110,8 +110,10 @@ test('a kept farm serves with no backend and an empty browser cache', async ({ s
   await finishAndSave(phone, 'Plot A');
   await phone.press('Profile');
   await tapPlaces(phone, [offset(-200, 0), offset(0, 0)]);
+  await phone.press('Elevation profile');
   await expect(pill(phone, 'Total ascent')).toHaveAccessibleName(/ (19|20)(\.\d)? m$/);
 
+  await phone.press('Back');
   await goTo(phone, offset(20_000, 0));
   await expect(phone.text(NO_IMAGERY)).toBeVisible();
   await expect(phone.page.getByRole('img', { name: /^Scale/ })).toBeVisible();

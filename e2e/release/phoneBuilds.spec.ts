@@ -114,6 +114,7 @@ test("the system's backup takes the records and settings, GeoPDFs only in a tran
   ]);
   // AsyncStorage's other Android store has another file name.
   expect(generated('android/gradle.properties')).not.toContain('AsyncStorage_useNextStorage');
+  expect(generated('ios/FieldMapping/AppDelegate.swift')).toMatch(/"kept-tiles"[^]+isExcludedFromBackup = true/);
   expect(generated(PLIST)).toMatch(/RCTAsyncStorageExcludeFromBackup<\/key>\s*<false/);
 });
 

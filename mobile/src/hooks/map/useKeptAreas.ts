@@ -15,7 +15,7 @@ const queryFn = async (): Promise<ListedArea[]> =>
 
 /** Something of the areas that every account keeps on this device. Its reader renders again only when that changes. */
 export const useKeptAreas = <T>(select: (areas: ListedArea[]) => T) =>
-  useQuery({ queryKey, queryFn, select, staleTime: Infinity });
+  useQuery({ queryKey, queryFn, select, staleTime: Infinity, gcTime: Infinity });
 
 /** Keeps the account's downloads going, and the screens abreast of them. Mounted once, while the account is signed in. */
 export function useKeeping(): void {

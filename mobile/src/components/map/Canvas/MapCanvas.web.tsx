@@ -28,6 +28,7 @@ const placeOf = ({ lat, lng }: L.LatLng): LatLon => ({ lat, lon: lonNear(lng) })
 export function MapCanvas(props: MapCanvasProps) {
   const { ref, size, base, overlays, shapes, movable } = props;
   const element = useRef<HTMLDivElement>(null);
+  const grid = useRef<HTMLDivElement>(null);
   const scene = useRef<Scene>(null);
   const [nearLon, setNearLon] = useState(0);
 
@@ -37,7 +38,7 @@ export function MapCanvas(props: MapCanvasProps) {
     // Not getCenter(): Leaflet rounds its origin to a pixel, and the handles must sit on what it draws.
     const centre = map.containerPointToLatLng(map.getSize().divideBy(2));
     const { x, y } = map.getPixelBounds().getTopLeft();
-    map.getContainer().style.backgroundPosition = `${-x % GRID_PX}px ${-y % GRID_PX}px`;
+    grid.current?.style.setProperty('transform', `translate(${-x % GRID_PX}px, ${-y % GRID_PX}px)`);
     props.onCamera({ ...placeOf(centre), zoom: map.getZoom() }, settled);
     if (settled) setNearLon(Math.round(centre.lng / 180) * 180);
   });
@@ -133,17 +134,23 @@ export function MapCanvas(props: MapCanvasProps) {
     );
   }, [shapes, nearLon, movable]);
 
-  return <div ref={element} role="application" aria-label="Map view" style={FILL} />;
+  return (
+    <>
+      <div ref={grid} style={GRID} />
+      <div ref={element} role="application" aria-label="Map view" style={FILL} />
+    </>
+  );
 }
+
+const FILL = { position: 'absolute', inset: 0, zIndex: 0, background: 'transparent' } as const;
 
 const gridLines = (towards: string) => `linear-gradient(to ${towards}, #B9C2C7 1px, transparent 1px)`;
 
-/** The grid shows where there is no tile. */
-const FILL = {
+/** Shows where there is no tile, and slides with the map without being painted again. */
+const GRID = {
   position: 'absolute',
-  inset: 0,
-  zIndex: 0,
-  backgroundColor: 'transparent',
+  inset: -GRID_PX,
+  willChange: 'transform',
   backgroundImage: `${gridLines('right')}, ${gridLines('bottom')}`,
   backgroundSize: `${GRID_PX}px ${GRID_PX}px`,
 } as const;
