@@ -81,11 +81,54 @@ test('a second browser restores a backup, and shows the same totals, shapes and 
   await openDetail(newPhone, 'Pond');
 });
 
-test('a backup made from the deletion sheet brings records and settings to the next account', async ({
+test('a restore asks about an edit, keeps the other version out of the total, and has an Undo', async ({
   phone,
   email,
 }, info) => {
-  await withStorage(phone, (storage) => storage.addTree(email, { North: { areaM2: 40_468.6 } }));
+  const ids = await withStorage(phone, (storage) =>
+    storage.addTree(email, { 'Silva/': { North: { areaM2: 90_000 }, South: { areaM2: 10_000, lat: -22.71 } } }),
+  );
+  await phone.openTab('Settings');
+  const file = await downloadBackup(phone);
+  await withStorage(phone, async (storage) => {
+    await storage.editMeasurement(email, ids.North, { areaM2: 45_000, radiusDeg: 0.0007 });
+    await storage.moveNodes(email, [ids.South], null);
+    await storage.write([], (sql) => sql.run('DELETE FROM operations'));
+  });
+  await phone.page.setViewportSize({ width: 360, height: 640 });
+  for (const [answer, listed, total] of [
+    ["Keep this phone's", ['Other versions', 'Silva', 'South'], '4.50 ha'],
+    ["Take the backup's", ['Other versions', 'Silva'], '10.00 ha'],
+  ] as const) {
+    await phone.openTab('Settings');
+    await pickBackup(phone, file.path);
+    await expect(phone.text('2 records differ from the backup')).toBeVisible();
+    await phone.page.screenshot({ path: info.outputPath('question.png') });
+    await phone.press(answer);
+    await expect(phone.text('Put 1 other version in the hidden folder “Other versions”.')).toBeVisible();
+    await phone.page.screenshot({ path: info.outputPath('report.png') });
+    await phone.press('Show on map');
+    await phone.openTab('Library');
+    await expectListed(phone, [...listed]);
+    await expect(row(phone, 'Silva')).toContainText(total);
+    await phone.press('Undo');
+    await expectListed(phone, ['Silva', 'South']);
+    await expect(row(phone, 'Silva')).toContainText('4.50 ha');
+  }
+});
+
+test('a backup made from the deletion sheet brings records, the open walk and settings to the next account', async ({
+  phone,
+  email,
+}, info) => {
+  await withStorage(
+    phone,
+    async (storage) => {
+      await storage.addTree(email, { North: { areaM2: 40_468.6 } });
+      await storage.storeDraftOf(email, 'area', square(0.002), 'paused');
+    },
+    ['@test/drafts'],
+  );
   await phone.page.setViewportSize({ width: 360, height: 640 });
   await phone.openTab('Settings');
   await tapOn(phone.text('Imperial'));
@@ -93,16 +136,17 @@ test('a backup made from the deletion sheet brings records and settings to the n
   await phone.press('Request data deletion');
   await phone.page.screenshot({ path: info.outputPath('deletion.png') });
   const file = await downloadBackup(phone, 'Back up first');
-  await closeReport(phone, 'The backup holds 1 measurement');
+  await closeReport(phone, 'The backup holds 1 measurement and the measurement in progress');
   await tapOn(phone.page.getByRole('switch', { name: 'I understand' }));
   await phone.press('Delete account and records');
 
   await phone.signUp();
   await phone.openTab('Settings');
   await pickBackup(phone, file.path);
-  await closeReport(phone, 'Added 1 measurement');
+  await closeReport(phone, 'Added 2 measurements');
   await phone.openTab('Library');
   await expect(row(phone, 'North')).toContainText('10.00 ac');
+  await expectListed(phone, ['North', 'Walk (unfinished)']);
 });
 
 /** Keeps the first statement with these words from SQLite, until the page's `goOn()` is called. */
@@ -118,7 +162,7 @@ const holdBefore = ({ page }: Phone, words: string) =>
   }`);
 
 test('a cut-off file, another kind of file, Cancel and a kill each change nothing', async ({ phone, email }) => {
-  // More than SQLite's cache holds, so that the kill finds the database file half written.
+  // The kill comes when all of this is staged, in the middle of publishing it.
   await withStorage(phone, (storage) =>
     storage.fillLibrary(email, { measurements: 300, folders: 10, pointCount: 300 }),
   );
@@ -138,7 +182,7 @@ test('a cut-off file, another kind of file, Cancel and a kill each change nothin
   const cancel = () => phone.press('Cancel').then(() => phone.page.evaluate('window.goOn()'));
   for (const [statement, stop] of [
     ['INSERT INTO points', cancel],
-    ['COMMIT', () => phone.restart()],
+    ['added_by = ?', () => phone.restart()],
   ] as const) {
     await phone.openTab('Settings');
     await holdBefore(phone, statement);

@@ -2,7 +2,7 @@ import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { buildPdf, importSheet, startImport, utmSheet } from './support/geoPdf';
 import { FARM_KML, kml, line, manyFields, PIN, placemark, squareTuples, tag, zipOf } from './support/kmlFiles';
-import { act, expand, expectListed, row } from './support/library';
+import { expand, expectListed, hideFolder, row } from './support/library';
 import { mapView } from './support/map';
 import type { Phone } from './support/phone';
 import { tapOn } from './support/tap';
@@ -51,7 +51,7 @@ test('a file imported again fills its folder and asks about what changed, and ev
     await expect(outcome(phone)).toHaveText(words);
     await phone.press('Close');
   }
-  await act(phone, 'Silva', 'Hide on map');
+  await hideFolder(phone, 'Silva');
   await pick(phone, 'Silva.kml', kml(plot('North', 200, 0), plot('South', 100, 200), plot('New', 100, 400)));
   await phone.press("Take the file's");
   await expect(phone.text('The map will not show it: “Silva” is hidden.')).toBeVisible();

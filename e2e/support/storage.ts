@@ -11,7 +11,7 @@ const LIBRARY = ['nodes', 'measurements', 'operations', 'undo', 'lists', 'search
 const MODULES = ['database', 'shapes', 'preferences', ...LIBRARY].map((name) => `@/services/storage/${name}`);
 
 /** The exports of the storage modules and of `moreModules`, working on the SQLite file at `path`. */
-export function loadStorage(path = ':memory:', moreModules: string[] = []) {
+export function loadStorage(path = ':memory:', moreModules: string[] = [], standIns: Record<string, string> = {}) {
   const contents = [...MODULES, '@test/library', ...moreModules].map((name) => `export * from '${name}';`).join('');
   const { outputFiles } = buildSync({
     stdin: { contents, resolveDir: 'mobile' },
@@ -20,6 +20,7 @@ export function loadStorage(path = ':memory:', moreModules: string[] = []) {
       '@test': './mobile/test',
       'expo-sqlite': './mobile/test/sqlite.ts',
       'expo-crypto': './mobile/test/crypto.ts',
+      ...standIns,
     },
     define: { 'globalThis.testSqlite': 'testSqlite' },
     external: ['node-sqlite3-wasm'],

@@ -21,7 +21,10 @@ function Backup({ onClose }: { onClose(): void }) {
         <Notice text={state.message} />
       ) : (
         <>
-          <AlertText text={`The backup holds ${state.contents || 'only your settings'}`} bold />
+          <AlertText text={state.lines[0]!} bold />
+          {state.lines.slice(1).map((line) => (
+            <Text key={line}>{line}</Text>
+          ))}
           <Text>Check that {state.name} has arrived somewhere off this device.</Text>
         </>
       )}

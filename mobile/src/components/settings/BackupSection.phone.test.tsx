@@ -1,16 +1,17 @@
 // The phone's side of a backup and a restore, over expo-file-system's own in-memory disk.
 import '@test/hermesGlobals';
 import { NavigationContainer } from '@react-navigation/native';
-import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import { addGeoPdf, backUp, everythingOf, newAccount } from '@test/backups';
 import { addTree } from '@test/library';
 import { QueryProvider } from '@/contexts/QueryProvider';
 import { SettingsProvider } from '@/contexts/SettingsContext';
 import { listStoredMaps } from '@/services/geopdf/files';
+import { write } from '@/services/storage/database';
 import { BackupSection } from './BackupSection';
 
 let mockAccount;
@@ -125,4 +126,16 @@ test('a restore that fills the disk says so, and changes nothing', async () => {
   await start(newAccount(), 'Restore');
   await screen.findByText(/free space/);
   expect([(await everythingOf(mockAccount)).library, await listStoredMaps()]).toEqual([[], maps]);
+});
+
+test("past Android's quota, Settings says that the system's backup has stopped", async () => {
+  await start(ANA, 'Back up');
+  await screen.findByText(/^The backup holds/);
+  expect(screen.queryByText(/over 25 MB/)).toBeNull();
+  await act(() => write(['library'], (sql) => sql.exec(`CREATE TABLE bulk AS SELECT zeroblob(${25 * MB})`)));
+  await waitFor(() =>
+    expect(screen.queryAllByText(/over 25 MB/, { includeHiddenElements: true })).toHaveLength(
+      Platform.OS === 'android' ? 1 : 0,
+    ),
+  );
 });

@@ -5,11 +5,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { anyParts } from '@test/arbitraryShapes';
 import { addGeoPdf, backUp, everythingOf, newAccount, restore, unzip, zipOf } from '@test/backups';
+import { storeDraftOf } from '@test/drafts';
 import { readPlacemarks } from '@test/kml';
 import { zipOf as packZip } from '@test/kmlFiles';
 import { addMeasurement, addTree, dumpTables, fillLibrary } from '@test/library';
 import { listStoredMaps } from '@test/memoryMaps';
 import { watchStatements } from '@test/sqlite';
+import { byHand, lap } from '@test/tracks';
 import { version2 } from '@test/version2';
 import { INDEX_PATH } from '@/domain/backup/format';
 import { REFUSALS } from '@/domain/backup/openBackup';
@@ -130,6 +132,36 @@ test('the file holds nothing of an account, its own or another', async () => {
     'geopdfs/0/tiles/15-7-9',
   ]);
   expect(JSON.stringify(entries)).not.toMatch(/Private|Secret|farm\.test|token/);
+});
+
+test.each([
+  [
+    'a recording walk',
+    'recording',
+    4,
+    { name: 'Walk (unfinished)', kind: 'area', area_m2: expect.closeTo(10_000, -1) },
+  ],
+  ['a drawing of two points', null, 2, { name: 'Drawing (unfinished)', kind: 'distance' }],
+])('%s is backed up, and returns once, outside every folder', async (_, state, count, expected) => {
+  const [source, target] = [newAccount(), newAccount()];
+  const { Silva } = await addTree(source, { 'Silva/': { North: {} } });
+  await addGeoPdf(source, { folderId: Silva, files: {} });
+  await storeDraftOf(source, 'area', byHand(lap(100).slice(0, count)), state);
+  expect(
+    await writeBackup(
+      source,
+      () => {},
+      () => {},
+    ),
+  ).toEqual([
+    'The backup holds 1 folder, 1 measurement and the measurement in progress',
+    `That will be restored as “${expected.name}”, outside your folders.`,
+    'It lacks the files of 1 GeoPDF, since this device has none.',
+  ]);
+  const bytes = await backUp(source);
+  expect(readPlacemarks((await unzip(bytes))['measurements.kml'])).toHaveLength(2);
+  for (let time = 0; time < 2; time++) await restore(target, bytes);
+  expect((await everythingOf(target)).library.filter(({ name }) => name !== 'Silva')).toMatchObject([expected]);
 });
 
 const withOgrinfo = spawnSync('ogrinfo', ['--version']).error ? test.skip : test;

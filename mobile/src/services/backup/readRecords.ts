@@ -12,6 +12,7 @@ import { readPreference } from '@/services/storage/preferences';
 import { readShapes } from '@/services/storage/shapes';
 import type { Bounds } from '@/types/geometry';
 import type { Measurement } from '@/types/measurement';
+import type { Shape, ShapeSummary } from '@/types/shape';
 import { Refusal } from '@/utils/refusal';
 
 const { sortOrder: sortOrderSchema, geoPdfs: geoPdfsSchema } = indexSchema.shape;
@@ -65,6 +66,14 @@ export async function readRecords(sql: Sql, account: string) {
   };
 }
 
+export function packShape({ kind, method, parts, figures, bounds, outline }: Shape & ShapeSummary): BackupShape {
+  const packed = parts.map((part) => ({
+    outline: part.outline.map(packPoint),
+    cutouts: part.cutouts.map((ring) => ring.map(packPoint)),
+  }));
+  return { kind, method, parts: packed, figures, bounds, outline };
+}
+
 /** In the order of `measurements`. */
 export async function readBackupShapes(sql: Sql, measurements: Measurement[]): Promise<BackupShape[]> {
   const ids = measurements.map(({ shapeId }) => shapeId);
@@ -74,12 +83,13 @@ export async function readBackupShapes(sql: Sql, measurements: Measurement[]): P
   );
   if (rows.length < ids.length) throw new Refusal('A measurement was deleted meanwhile. Back up again.');
   const shapes = await readShapes(sql, ids);
-  return measurements.map(({ kind, method, figures }, position) => {
+  return measurements.map((measurement, position) => {
     const { outline, ...bounds } = rows[position]!;
-    const parts = shapes[position]!.parts.map((part) => ({
-      outline: part.outline.map(packPoint),
-      cutouts: part.cutouts.map((ring) => ring.map(packPoint)),
-    }));
-    return { kind, method, parts, figures, bounds, outline: outlineSchema.parse(JSON.parse(outline)) };
+    return packShape({
+      ...measurement,
+      ...shapes[position]!,
+      bounds,
+      outline: outlineSchema.parse(JSON.parse(outline)),
+    });
   });
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { formatContents } from '@/domain/backup/wording';
+import { FILE_STEM } from '@/domain/backup/format';
 import { shareFile } from '@/services/share/shareFile';
 import { write, type Sql } from '@/services/storage/database';
 import { readPreference, writePreference } from '@/services/storage/preferences';
@@ -12,20 +12,20 @@ const LAST_BACKUP = 'lastBackup';
 export const readLastBackup = (sql: Sql, account: string) =>
   readPreference(sql, account, LAST_BACKUP, z.iso.datetime());
 
-export const backupFileName = (): string => `field-mapping-backup-${formatIsoDate(Date.now())}.zip`;
+export const backupFileName = (): string => `${FILE_STEM}-${formatIsoDate(Date.now())}.zip`;
 
-/** Resolves, once the share sheet has closed, to words for what the backup holds. */
-export async function shareBackup(account: string, onProgress: (share: number) => void): Promise<string> {
-  let contents = '';
+/** Resolves, once the share sheet has closed, to the lines of its report. */
+export async function shareBackup(account: string, onProgress: (share: number) => void): Promise<string[]> {
+  let lines: string[] = [];
   await shareFile({
     name: backupFileName(),
     mimeType: 'application/zip',
     uti: 'public.zip-archive',
-    compose: async (append) => void (contents = formatContents(await writeBackup(account, append, onProgress))),
+    compose: async (append) => void (lines = await writeBackup(account, append, onProgress)),
   });
   // The backup is good even if there is no room left to note its date.
   await write(['library'], (sql) => writePreference(sql, account, LAST_BACKUP, new Date().toISOString())).catch(
     () => undefined,
   );
-  return contents;
+  return lines;
 }

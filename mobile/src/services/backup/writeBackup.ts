@@ -1,4 +1,5 @@
 import { GEOPDFS_FOLDER, INDEX_PATH, KML_PATH, shapesPath, VERSION, type BackupIndex } from '@/domain/backup/format';
+import { backupLines } from '@/domain/backup/wording';
 import { FILE_WORK, fileWork, shapeWork } from '@/domain/backup/work';
 import type { Filed } from '@/domain/folderGroups';
 import { writeKml } from '@/domain/kml/document';
@@ -10,23 +11,28 @@ import { readChosenSettings } from '@/services/storage/settings';
 import type { NamedFile } from '@/types/files';
 import type { Measurement } from '@/types/measurement';
 import { settingsOf } from '@/types/settings';
+import type { Shape } from '@/types/shape';
 import { createProgress, type Advance } from '@/utils/progress';
 import { sumOf } from '@/utils/sumOf';
 import { listMapFiles } from './mapFiles';
-import { readBackupShapes, readRecords } from './readRecords';
+import { readOpenWork } from './openWork';
+import { packShape, readBackupShapes, readRecords } from './readRecords';
 
 const workOf = ({ figures }: Measurement) => shapeWork(figures);
 
-const addKml = (zip: ZipOutput, measurements: Filed[], units: Units, advance: Advance) =>
+const addKml = (zip: ZipOutput, saved: Filed[], open: (Filed & Shape)[], units: Units, advance: Advance) =>
   zip.addText(KML_PATH, async (write) => {
-    const readParts = createPartsReader(measurements);
+    const readParts = createPartsReader(saved);
     let pending = '';
     async function partsOf(measurement: Measurement) {
       if (pending.length > 2 ** 16) await write(pending).then(() => (pending = ''));
       await advance(workOf(measurement));
-      return readParts(measurement);
+      return open.find(({ id }) => id === measurement.id)?.parts ?? readParts(measurement);
     }
-    await writeKml({ name: 'Field Mapping', measurements, units, partsOf }, (text) => (pending += text));
+    await writeKml(
+      { name: 'Field Mapping', measurements: [...saved, ...open], units, partsOf },
+      (text) => (pending += text),
+    );
     await write(pending);
   });
 
@@ -40,13 +46,17 @@ async function addFiles(zip: ZipOutput, folder: string, files: NamedFile[], adva
   }
 }
 
-/** Streams the account's backup to `output`. `onProgress` is given 0 to 1, and cancels by throwing. */
+/**
+ * Streams the account's backup to `output`, and resolves to the lines of its report. `onProgress` is given 0 to 1, and
+ * cancels by throwing.
+ */
 export async function writeBackup(
   account: string,
   output: (bytes: Uint8Array) => void,
   onProgress: (share: number) => void,
-): Promise<BackupIndex> {
+): Promise<string[]> {
   const { measurements, geoPdfIds, listed } = await read((sql) => readRecords(sql, account));
+  const open = await read((sql) => readOpenWork(sql, account));
   const mapFiles: NamedFile[][] = [];
   const whileListing = createProgress(Infinity, onProgress);
   for (const id of geoPdfIds) {
@@ -58,6 +68,18 @@ export async function writeBackup(
     createdAt: new Date().toISOString(),
     settings: await readChosenSettings(account),
     ...listed,
+    measurements: [
+      ...listed.measurements,
+      ...open.map(({ id, name, notes, createdAt, updatedAt, figures: { pointCount } }) => ({
+        ids: [id],
+        folder: null,
+        name,
+        notes,
+        createdAt,
+        updatedAt,
+        pointCount,
+      })),
+    ],
     geoPdfs: listed.geoPdfs.map((geoPdf, position) => ({ ...geoPdf, fileCount: mapFiles[position]!.length })),
   };
 
@@ -66,14 +88,16 @@ export async function writeBackup(
   await writeZip(output, async (zip) => {
     const addJson = (path: string, value: object) => zip.addText(path, (write) => write(JSON.stringify(value)));
     await addJson(INDEX_PATH, index);
-    for (const [number, batch] of inShortReads(measurements).entries()) {
+    const shapeBatches = inShortReads(measurements);
+    for (const [number, batch] of shapeBatches.entries()) {
       await addJson(shapesPath(number), await read((sql) => readBackupShapes(sql, batch)));
       await advance(sumOf(batch, workOf));
     }
-    await addKml(zip, measurements, settingsOf(index.settings).units, advance);
+    if (open.length > 0) await addJson(shapesPath(shapeBatches.length), open.map(packShape));
+    await addKml(zip, measurements, open, settingsOf(index.settings).units, advance);
     for (const [position, files] of mapFiles.entries())
       await addFiles(zip, `${GEOPDFS_FOLDER}/${position}`, files, advance);
   });
   onProgress(1);
-  return index;
+  return backupLines({ ...index, measurements }, open);
 }

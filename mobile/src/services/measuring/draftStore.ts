@@ -6,7 +6,7 @@ import { Refusal } from '@/utils/refusal';
 import { createSerial } from '@/utils/serial';
 import { createSignal } from '@/utils/signal';
 import { read, write, writeWithReserve, type Sql } from '../storage/database';
-import { readDraft, writeDraft } from '../storage/drafts';
+import { readDraft, salvageDraft, UnreadableDraft, writeDraft } from '../storage/drafts';
 
 export interface DraftState {
   account: string | null;
@@ -15,6 +15,8 @@ export interface DraftState {
   draft: Draft | null;
   /** The last write failed, so the draft holds work that the database does not. */
   unstored: boolean;
+  /** The stored draft could not be read. What is open is the part of it that could. */
+  salvaged?: boolean;
 }
 
 export const UNLOADED: DraftState = { account: null, status: 'loading', draft: null, unstored: false };
@@ -90,13 +92,23 @@ export async function setDraft(
 export const changeDraft = (change: (draft: Draft) => Draft, showing?: Showing): Promise<void> =>
   setDraft((draft) => draft && change(draft), showing);
 
-/** Reads the account's draft, unless it is here already. That needs no write, so it works on a full disk. */
+/** Reads the account's draft, unless it is here already. A sound one needs no write, so that works on a full disk. */
 export const loadDraft = (account: string): Promise<void> =>
   exclusively(async () => {
     if (state.account === account && state.status === 'ready') return;
     try {
-      stored = await read((sql) => readDraft(sql, account));
-      publish({ account, status: 'ready', draft: stored && afterRestart(stored, Date.now()), unstored: false });
+      let salvaged = false;
+      stored = await read((sql) => readDraft(sql, account)).catch((error) => {
+        salvaged = error instanceof UnreadableDraft;
+        return salvaged ? writeWithReserve([], (sql) => salvageDraft(sql, account)) : Promise.reject(error);
+      });
+      publish({
+        account,
+        status: 'ready',
+        draft: stored && afterRestart(stored, Date.now()),
+        unstored: false,
+        salvaged,
+      });
     } catch {
       stored = null;
       publish({ ...UNLOADED, account, status: 'unreadable' });
@@ -126,5 +138,5 @@ export const swapDraft = (
       if (draft !== stored) await writeDraft(sql, account, draft, stored);
       return work(sql, account, draft);
     });
-    publish({ draft: stored, unstored: false });
+    publish({ draft: stored, unstored: false, salvaged: false });
   });

@@ -95,10 +95,29 @@ test('on a full disk the draft opens and takes edits, which hold up a sign-out u
   expect(draft().sketch.parts[0].outline).toHaveLength(3);
 });
 
-test('a stored draft that does not fit its schema is reported, and nothing takes its place', async () => {
-  await app.write([], (sql) =>
-    sql.run("UPDATE drafts SET head = json_remove(head, '$.kind') WHERE account = ?", [account]),
-  );
+test.each([
+  ['head', "UPDATE drafts SET head = json_remove(head, '$.kind') WHERE id = ?", 4],
+  ['walk', "UPDATE drafts SET walk = '{cut off' WHERE id = ?", 4],
+  ['third step', "UPDATE draft_steps SET step = '[' WHERE draft_id = ? AND seq = 2", 2],
+  ['first step', "UPDATE draft_steps SET step = '[' WHERE draft_id = ? AND seq = 0", 0],
+])(
+  'a draft with an unreadable %s is set aside, and measuring goes on from what can be read',
+  async (_, damage, count) => {
+    await app.write([], (sql) => sql.run(damage, [draft().id]));
+    await launch();
+    expect(app.draftState()).toMatchObject({ status: 'ready', salvaged: true });
+    expect(draft()?.sketch.parts[0].outline ?? []).toHaveLength(count);
+    expect(await one("SELECT count(*) FROM preferences WHERE account = ? AND key LIKE 'unreadable%'", [account])).toBe(
+      1,
+    );
+    await draw();
+    await launch();
+    expect([app.draftState().salvaged, draft().sketch.steps.length]).toEqual([false, count + 4]);
+  },
+);
+
+test('a draft that the disk would not give is left as it is, and nothing takes its place', async () => {
+  failAt('SELECT id, head');
   await launch();
   await draw();
   expect(app.draftState()).toMatchObject({ status: 'unreadable', draft: null });

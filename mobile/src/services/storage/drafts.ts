@@ -1,14 +1,19 @@
 // A draft is one row, and a row for each of its steps. An edit adds a step and Undo drops one, whatever the shape's size.
-import type { Draft } from '@/domain/draft/draft';
+import type { ZodType } from 'zod';
+import { newDraft, type Draft } from '@/domain/draft/draft';
 import { replaySteps, type Step } from '@/domain/draft/sketch';
 import { quoted } from '@/domain/library/wording';
 import type { Sql } from './database';
 import { headSchema, packStep, stepSchema, walkSchema } from './draftSchemas';
 import { offerUndo } from './library/offers';
+import { writePreference } from './preferences';
 
 const OPEN = 'discarded_by IS NULL';
 
-export async function readDraft(sql: Sql, account: string): Promise<Draft | null> {
+/** The stored text is at fault, so reading it again will not help. */
+export class UnreadableDraft extends Error {}
+
+async function readOpenRow(sql: Sql, account: string) {
   const row = await sql.first<{ id: string; head: string; walk: string }>(
     `SELECT id, head, walk FROM drafts WHERE account = ? AND ${OPEN}`,
     [account],
@@ -17,17 +22,46 @@ export async function readDraft(sql: Sql, account: string): Promise<Draft | null
   const steps = await sql.all<{ step: string }>('SELECT step FROM draft_steps WHERE draft_id = ? ORDER BY seq', [
     row.id,
   ]);
-  return {
-    id: row.id,
-    ...headSchema.parse(JSON.parse(row.head)),
-    walk: walkSchema.nullable().parse(JSON.parse(row.walk)),
-    sketch: replaySteps(steps.map(({ step }) => stepSchema.parse(JSON.parse(step)))),
-  };
+  return { ...row, steps: steps.map(({ step }) => step) };
+}
+
+/** `undefined` if the text does not fit. */
+function parsed<T>(text: string, schema: ZodType<T>): T | undefined {
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch {
+    return undefined;
+  }
+}
+
+export async function readDraft(sql: Sql, account: string): Promise<Draft | null> {
+  const row = await readOpenRow(sql, account);
+  if (!row) return null;
+  const [head, walk] = [parsed(row.head, headSchema), parsed(row.walk, walkSchema.nullable())];
+  const steps = row.steps.flatMap((step) => parsed(step, stepSchema) ?? []);
+  if (!head || walk === undefined || steps.length < row.steps.length) throw new UnreadableDraft();
+  return { id: row.id, ...head, walk, sketch: replaySteps(steps) };
+}
+
+/** Keeps an unreadable draft's text out of the way, and opens in its place the steps before the first bad one, if any. */
+export async function salvageDraft(sql: Sql, account: string): Promise<Draft | null> {
+  const row = (await readOpenRow(sql, account))!;
+  await writePreference(sql, account, `unreadableDraft:${row.id}`, row);
+  await deleteDraft(sql, row.id);
+  const steps = row.steps.map((step) => parsed(step, stepSchema));
+  const readable = steps.slice(0, [...steps, undefined].indexOf(undefined)) as Step[];
+  if (readable.length === 0) return null;
+  const blank = newDraft({ id: row.id, kind: 'area', tool: 'manual', createdAt: new Date().toISOString() });
+  const draft = { ...blank, ...parsed(row.head, headSchema), sketch: replaySteps(readable) };
+  await writeDraft(sql, account, draft, null);
+  return draft;
 }
 
 /** Signing out pauses a walk, so at most one on the phone is recording. */
 export async function readRecordingAccount(sql: Sql): Promise<string | null> {
-  const row = await sql.first<{ account: string }>("SELECT account FROM drafts WHERE walk ->> 'state' = 'recording'");
+  const row = await sql.first<{ account: string }>(
+    "SELECT account FROM drafts WHERE json_valid(walk) AND walk ->> 'state' = 'recording'",
+  );
   return row?.account ?? null;
 }
 

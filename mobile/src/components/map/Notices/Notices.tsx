@@ -9,13 +9,22 @@ import { ImageryNotice } from './ImageryNotice';
 import { MapNotice, NoticeSlot } from './MapNotice';
 
 function StorageNotice() {
-  const { status, draft, unstored, actions } = useDraft();
+  const { status, draft, unstored, salvaged, actions } = useDraft();
   if (status === 'unreadable') {
     return (
       <MapNotice
         topic="storage"
         text="The measurement in progress could not be read."
         action={{ label: 'Try again', onPress: actions.reopen }}
+      />
+    );
+  }
+  if (salvaged && !unstored) {
+    return (
+      <MapNotice
+        topic="storage"
+        dismissAs="salvaged draft"
+        text="The measurement in progress was damaged and has been set aside. Any points that could be read are on the map."
       />
     );
   }

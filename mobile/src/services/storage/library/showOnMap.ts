@@ -1,4 +1,4 @@
-import { boundsOf } from '@/domain/geodesy/bounds';
+import { boundsAround } from '@/domain/geodesy/bounds';
 import { quoted } from '@/domain/library/wording';
 import { formatCount } from '@/domain/units';
 import type { Bounds } from '@/types/geometry';
@@ -17,8 +17,7 @@ const readShownBoxes = (sql: Sql, account: string, id: string) =>
      SELECT m.id, north, south, east, west, 0 AS off FROM shown CROSS JOIN measurements m USING (id)
      CROSS JOIN shapes s ON s.id = m.shape_id
      UNION ALL SELECT id, north, south, east, west, NOT visible OR opacity < ${LEAST_OPACITY}
-     FROM shown CROSS JOIN geopdfs USING (id)
-     ORDER BY west`,
+     FROM shown CROSS JOIN geopdfs USING (id)`,
     [account, JSON.stringify([id])],
   );
 
@@ -51,11 +50,5 @@ export async function showOnMap(account: string, { id }: { id: string }): Promis
     return { boxes, remark: `${quoted(unhidden.name)} was hidden. It is visible again${others}.` };
   });
   if (remark) remarked.emit(remark);
-  return boundsOf(
-    boxes.flatMap(({ north, south, east, west }) => [
-      { lat: south, lon: west },
-      { lat: south, lon: (west + east) / 2 },
-      { lat: north, lon: east },
-    ]),
-  );
+  return boundsAround(boxes);
 }

@@ -67,6 +67,15 @@ test('the purge frees an old shape, and erasing the accounts leaves no point', a
   expect(pointCount()).toBe(0);
 });
 
+test('a draft that cannot be converted stops nothing, and keeps its points', async () => {
+  database.exec("UPDATE drafts SET walk = '{cut off' WHERE walk NOTNULL; UPDATE draft_undo_steps SET splice = ''");
+  const { draftState, loadDraft } = require('@/services/measuring/draftStore');
+  for (const [account, { draft }] of ACCOUNTS) {
+    await loadDraft(account);
+    expect(draftState()).toMatchObject({ salvaged: true, draft: { sketch: { parts: [{ outline: draft.points }] } } });
+  }
+});
+
 function everything() {
   const schema = database.all('SELECT type, name, sql FROM sqlite_schema');
   const rows = schema.filter(({ type }) => type === 'table').map(({ name }) => database.all(`SELECT * FROM ${name}`));
