@@ -148,9 +148,9 @@ test('the same repairs save the same shape when every touch is up to 15 px off',
     [
       [-150, -150],
       [150, -150],
-      [150, 0],
+      [150, -40],
       [230, 0],
-      [150, 40],
+      [150, 50],
       [150, 150],
       [-150, 150],
     ],
@@ -189,8 +189,8 @@ test('the same repairs save the same shape when every touch is up to 15 px off',
     await expect(phone.button('Deselect')).toBeHidden();
     if (places === walked) {
       await finger.pan(beside(await centreOf(phone.button('Vertex 100')), 0, 20), -20, 0);
-      await tap('Vertex 150');
-      await tap('Vertex 207');
+      await tap('Vertex 137');
+      await tap('Vertex 198');
       await phone.press('Remove between');
       await tap('Vertex 100');
       await expect(phone.button('Deselect')).toBeVisible();

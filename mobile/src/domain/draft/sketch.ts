@@ -86,13 +86,13 @@ export function leftForCutout(sketch: Sketch): Point | undefined {
   return walked && walked.open.ring > 0 && !isCutting(sketch) ? openRing(sketch).at(-1) : undefined;
 }
 
-/** The points that the last few steps placed one at a time, latest first. */
-export const latelyPlaced = ({ steps }: Sketch): Point[] =>
+/** The points that the last few steps placed one at a time and that are still there, latest first. */
+export const latelyPlaced = ({ parts, steps }: Sketch): Point[] =>
   steps
     .slice(-RECENT_STEPS)
     .reverse()
     .flatMap(({ source, splices }) => (source === 'hand' || source === 'corner' ? splices : []))
-    .flatMap(({ points }) => (points.length === 1 ? points : []));
+    .flatMap(({ ring, points }) => (points.length === 1 && ringAt(parts, ring).includes(points[0]!) ? points : []));
 
 /** Replaces each ring that differs. */
 export const splicesBetween = (before: Part[], after: Part[]): Splice[] =>
@@ -118,6 +118,16 @@ export const withStep = ({ parts, steps }: Sketch, step: Step): Sketch => ({
   open: step.open,
   steps: steps.concat({ ...step, inverse: step.splices.map((splice) => inverseOf(parts, splice)) }),
 });
+
+/** The sketch with its closing edge straight again, for when that edge is about to go. */
+export function withoutClosingBends(sketch: Sketch): Sketch {
+  const { open } = sketch;
+  const index = drawnCount(sketch);
+  const count = openRing(sketch).length - index;
+  return count > 0
+    ? withStep(sketch, { source: 'follow', open, splices: [{ ring: open, index, count, points: [] }] })
+    : sketch;
+}
 
 /** Adds points to the end of the open ring. */
 export function withPoints(sketch: Sketch, source: Step['source'], points: Point[]): Sketch {

@@ -2,7 +2,7 @@
 import type { Fix } from '@/types/measurement';
 import { settleAll, startWindow, takeFixes, type WindowStep } from '../recording/fixWindow';
 import { isRecording, type Draft, type Walk } from './draft';
-import { openRing, pointCountOf, withPoints } from './sketch';
+import { openRing, pointCountOf, withoutClosingBends, withPoints } from './sketch';
 
 export const MAX_POINTS = 100_000;
 
@@ -34,9 +34,10 @@ function advanced(
 /** For Start and Resume. `sinceMs` is the same moment as `nowMs`, on the clock that stamps the fixes. */
 export function started(draft: Draft, nowMs: number, sinceMs = nowMs): Draft {
   if (isRecording(draft) || roomIn(draft) === 0) return draft;
-  const window = startWindow(sinceMs, openRing(draft.sketch).at(-1) ?? null);
+  const sketch = withoutClosingBends(draft.sketch);
+  const window = startWindow(sinceMs, openRing(sketch).at(-1) ?? null);
   const walk: Walk = { leftOut: 0, recordedMs: 0, ...draft.walk, state: 'recording', window, heardAtMs: nowMs };
-  return { ...draft, tool: 'gps', walk };
+  return { ...draft, tool: 'gps', sketch, walk };
 }
 
 /** Settles every fix, so that the editor sees plain points. */

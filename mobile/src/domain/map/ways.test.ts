@@ -2,7 +2,8 @@ import { box, dense, pointsAt, savedAt, VIEW } from '@test/mapScenes';
 import { edited } from '../draft/edits';
 import { verticesInFocus, waysBeside } from '../draft/following';
 import { shapeOfSketch } from '../draft/liveShape';
-import { EMPTY_SKETCH, openRing, replaySteps } from '../draft/sketch';
+import { EMPTY_SKETCH, latelyPlaced, openRing, replaySteps } from '../draft/sketch';
+import { started } from '../draft/walk';
 import { measure } from '../geodesy/measure';
 import { snapAt } from './snap';
 import { toPlace } from './viewport';
@@ -66,12 +67,18 @@ describe.each(ORDERS)('four taps in the order %j', (taps) => {
   });
 });
 
-test('the closing edge lets its corners go when another point is added, also after a restart', () => {
+test('the closing edge lets its corners go when another point is added or a walk starts', () => {
   const field = creekField(8);
   const { draw } = editorAmong([field]);
   const closed = draw(EAST);
   expect(openRing(undo(closed))).toHaveLength(4);
   expect(openRing(draw([[260, 250]], replaySteps(closed.steps)))).toHaveLength(5);
+  expect(openRing(started({ sketch: closed, walk: null }, 0).sketch)).toHaveLength(4);
+});
+
+test('a point that is gone is not among those lately placed', () => {
+  const drawn = editorAmong([]).draw(EAST);
+  expect([drawn, edited(drawn, { type: 'clear' })].map(latelyPlaced)).toEqual([openRing(drawn).toReversed(), []]);
 });
 
 test('an edge runs along several neighbours in turn, and ends in the middle of a side', () => {

@@ -14,7 +14,7 @@ import {
 } from '@/domain/draft/draft';
 import type { Edit } from '@/domain/draft/edits';
 import { cutoutDone, finished, type Finished, type KeepAs } from '@/domain/draft/finish';
-import { isCutting, latelyPlaced } from '@/domain/draft/sketch';
+import { isCutting, latelyPlaced, withoutClosingBends } from '@/domain/draft/sketch';
 import { summaryOf } from '@/domain/shapeSummary';
 import type { MeasurementKind } from '@/types/measurement';
 import { Refusal } from '@/utils/refusal';
@@ -48,7 +48,11 @@ export const closeBlankDraft = (): Promise<void> => setDraft((draft) => (draft &
 
 export function chooseKind(kind: MeasurementKind): Promise<void> {
   lastKind = kind;
-  return changeDraft((draft) => (draft.kind === kind || isCutting(draft.sketch) ? draft : { ...draft, kind }));
+  return changeDraft((draft) =>
+    draft.kind === kind || isCutting(draft.sketch)
+      ? draft
+      : { ...draft, kind, sketch: withoutClosingBends(draft.sketch) },
+  );
 }
 
 export const editDraft = (edit: Edit): Promise<void> =>
