@@ -16,6 +16,12 @@ export interface TextStyle {
   color?: string;
 }
 
+/** A run that is `plain` is set in the app's typeface, and any other is traced. */
+interface Piece {
+  run: Run;
+  plain: boolean;
+}
+
 export type Lettering = Awaited<ReturnType<typeof createLettering>>;
 
 /** Phones have these scripts. A desk computer that runs the browser build may not, and they are small. */
@@ -29,38 +35,47 @@ export async function createLettering(pdf: PDF) {
   const faces = { Regular: pdf.embedFont(regularBytes), Bold: pdf.embedFont(boldBytes) };
   const faceName = (bold: boolean) => (bold ? 'Bold' : 'Regular');
 
-  const isPlain = ({ text, rightToLeft }: Run) =>
-    (!rightToLeft || !text.trim()) && !/[\p{M}\p{Cf}]/u.test(text) && faces.Regular.canEncode(text);
+  const isPlain = (text: string) => !/[\p{M}\p{Cf}]/u.test(text) && faces.Regular.canEncode(text);
 
-  function piecesOf(text: string): Run[] {
-    const whole = { text, rightToLeft: false };
-    return isPlain(whole) ? [whole] : runsOf(text);
+  /** A space joins the word to its left. PDFium drops one that stands alone between two fonts. */
+  function piecesOf(line: string): Piece[] {
+    if (isPlain(line)) return [{ run: { text: line, rightToLeft: false }, plain: true }];
+    let plain = true;
+    return runsOf(line).map((run) => {
+      if (run.text !== ' ') plain = !run.rightToLeft && isPlain(run.text);
+      return { run, plain };
+    });
   }
 
   const widthOf = (line: string, { size, bold = false }: TextStyle): number =>
-    sumOf(piecesOf(line), (run) =>
-      isPlain(run) ? faces[faceName(bold)].widthOfTextAtSize(run.text, size) : traced.widthEm(run, bold) * size,
+    sumOf(piecesOf(line), ({ run, plain }) =>
+      plain ? faces[faceName(bold)].widthOfTextAtSize(run.text, size) : traced.widthEm(run, bold) * size,
     );
 
-  function encode(run: Run, bold: boolean) {
-    if (!isPlain(run)) return traced.encode(run, bold);
+  function encode({ run, plain }: Piece, bold: boolean) {
+    if (!plain) return traced.encode(run, bold);
     const font = faceName(bold);
     const glyphs = faces[font].encodeTextToGids(run.text);
     return { font, hex: glyphs.map((glyph) => hexOf(glyph, 4)).join('') };
   }
 
+  /** The operators that show the line. The user's text reaches the file only as glyph codes. */
+  function show(line: string, { size, bold = false }: TextStyle): string {
+    const stretches: { font: string; hex: string }[] = [];
+    for (const next of piecesOf(line).map((piece) => encode(piece, bold))) {
+      const last = stretches.at(-1);
+      if (last?.font === next.font) last.hex += next.hex;
+      else stretches.push(next);
+    }
+    return stretches.map(({ font, hex }) => `/${font} ${size} Tf <${hex}> Tj`).join(' ');
+  }
+
   return {
     widthOf,
+    show,
 
     wrap: (text: string, style: TextStyle, width: number): string[] =>
       breakLines(text, (line) => widthOf(line, style) <= width),
-
-    /** The operators that show the line. The user's text reaches the file only as glyph codes. */
-    show: (line: string, { size, bold = false }: TextStyle): string =>
-      piecesOf(line)
-        .map((run) => encode(run, bold))
-        .map(({ font, hex }) => `/${font} ${size} Tf <${hex}> Tj`)
-        .join(' '),
 
     /** Once all text is shown. */
     embed: () => pdf.register(dictOf({ Regular: faces.Regular.ref, Bold: faces.Bold.ref, ...traced.embed(pdf) })),

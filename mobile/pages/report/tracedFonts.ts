@@ -89,8 +89,11 @@ export function createTracedFonts(families: string) {
     measure(run, bold);
     canvas.fillText(run.text, left, up);
     const { data } = canvas.getImageData(0, 0, width, height);
-    const opacities = Array.from({ length: width * height }, (_, pixel) => data[4 * pixel + 3]!);
-    const rings = contours().size([width, height]).contour(opacities, 127.5).coordinates.flat();
+    // Text is black. Of a coloured emoji, the pale parts are left out, so that it is more than a blot.
+    const darkness = new Array<number>(width * height);
+    for (let pixel = 0; pixel < darkness.length; pixel++)
+      darkness[pixel] = data[4 * pixel + 3]! * (1 - (data[4 * pixel + 1]! / 255) ** 4);
+    const rings = contours().size([width, height]).contour(darkness, 127.5).coordinates.flat();
     const paths = rings.map((ring) =>
       simplified(ring.map(([x, y]) => ({ x: x!, y: y! })))
         .map(({ x, y }, index) => `${toUnits(x - left)} ${toUnits(up - y)} ${index === 0 ? 'm' : 'l'}`)
