@@ -105,6 +105,7 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: NAVY }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     './plugins/withSystemBackup.ts',
+    './plugins/withOpenWith.ts',
   ],
 };
 

@@ -7,6 +7,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { IncomingImport } from '@/components/import/IncomingImport';
 import { ErrorBoundary } from '@/components/shared/ErrorBoundary';
 import { UnopenedRecords } from '@/components/shared/UnopenedRecords';
 import { AccountProvider, useSession } from '@/contexts/AccountContext';
@@ -15,6 +16,7 @@ import { QueryProvider } from '@/contexts/QueryProvider';
 import { SettingsProvider } from '@/contexts/SettingsContext';
 import { UndoProvider } from '@/contexts/UndoContext';
 import { useGeoPdfSweep } from '@/hooks/geopdf/useSweep';
+import { useIncomingFile } from '@/hooks/import/useIncomingFile';
 import { fonts } from '@/theme';
 import { watchTouches } from '@/utils/doubleTap';
 import { Navigation } from './Navigation';
@@ -28,6 +30,7 @@ function Content() {
   const session = useSession();
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const ready = session.status !== 'loading' && (fontsLoaded || fontError !== null);
+  const incoming = useIncomingFile();
   useGeoPdfSweep();
   useEffect(() => {
     if (ready) hideSplash();
@@ -42,7 +45,7 @@ function Content() {
       <SettingsProvider>
         <DraftProvider>
           <UndoProvider>
-            <Navigation />
+            <Navigation>{incoming && <IncomingImport {...incoming} />}</Navigation>
           </UndoProvider>
         </DraftProvider>
       </SettingsProvider>

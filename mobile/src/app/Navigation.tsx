@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TabBar } from '@/components/shared/TabBar';
 import { UndoSnackbars } from '@/components/undo/UndoSnackbars';
@@ -28,7 +29,8 @@ function TabScreens() {
   );
 }
 
-export function Navigation() {
+/** `children` lie over every screen, and can navigate. */
+export function Navigation({ children }: { children?: ReactNode }) {
   return (
     <View style={styles.root}>
       <NavigationContainer documentTitle={{ enabled: false }}>
@@ -44,6 +46,7 @@ export function Navigation() {
             options={{ fullScreenGestureEnabled: false }}
           />
         </Stack.Navigator>
+        {children}
       </NavigationContainer>
       <UndoSnackbars />
     </View>

@@ -17,8 +17,12 @@ export function releaseCopy(uri: string): void {
   if (copy.exists) copy.delete();
 }
 
-/** iOS hands over a temporary copy. Android hands over the user's own file, which may be a stream with no ranges. */
+/**
+ * iOS hands over a temporary copy. Android hands over the user's own file, which may be a stream with no ranges.
+ * A file from another app was copied as it arrived.
+ */
 export async function takeCopy({ uri }: DocumentPickerAsset): Promise<string> {
+  if (uri.startsWith(inbox().uri)) return uri;
   const to = new File(inbox(), randomUUID()).uri;
   try {
     inbox().create({ idempotent: true });

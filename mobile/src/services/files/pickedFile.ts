@@ -14,7 +14,7 @@ export async function pickFile(): Promise<DocumentPickerAsset | null> {
 
 /** The file's name as a name for the Library. */
 export function titleOf({ name }: { name: string }): string {
-  const title = fitName(name.replace(/\.(pdf|km[lz]|xml|zip)$/i, ''));
+  const title = fitName(name.replace(/\.(pdf|km[lz]|xml|zip|gpx|(geo)?json)$/i, ''));
   return nameProblem(title) ? 'Map' : title;
 }
 
