@@ -10,6 +10,8 @@ test.each([
   ['UTF-16', Buffer.from(`\ufeff${FARM_GEOJSON}`, 'utf16le')],
   ['other members around the features', JSON.stringify({ meta: { features: [{}] }, ...FARM, links: [{ a: '{' }] })],
   ['CRS84', geoJson(FARM.features, { crs: crsNamed('urn:ogc:def:crs:OGC:1.3:CRS84') })],
+  ['accents as letters of their own', FARM_GEOJSON.normalize('NFD')],
+  ["Python's NaN for an empty cell", FARM_GEOJSON.replace('"CROP"', '"PH": NaN, "CROP"')],
   ['a list of features', JSON.stringify(FARM.features)],
   ['a zip', zipOf({ 'farm.geojson': FARM_GEOJSON })],
 ])('%s gives the same result', async (_, file) => {

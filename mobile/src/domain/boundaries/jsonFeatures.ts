@@ -3,9 +3,13 @@ import { damaged, MAX_TEXT_LENGTH, tooMuchText } from './refusals';
 /** A brace, or a string. A string that the piece's end cuts off has no closing quote to capture. */
 const TOKEN = /[{}]|"[^"\\]*(?:\\[^][^"\\]*)*("?)/g;
 
+/** Python writes NaN for an empty cell, which JSON does not allow. */
+const withoutNaN = (text: string) =>
+  text.includes('NaN') ? text.replace(/("[^"\\]*(?:\\.[^"\\]*)*")|NaN/g, (_, string) => string ?? 'null') : text;
+
 export function parseJson(text: string): unknown {
   try {
-    return JSON.parse(text);
+    return JSON.parse(withoutNaN(text));
   } catch {
     throw damaged();
   }
