@@ -88,6 +88,30 @@ test('the iOS project has the scene life cycle, and its own words for the local 
   expect(generated(PLIST)).toMatch(/NSLocalNetworkUsageDescription<\/key>\s*<string>Field Mapping signs in/);
 });
 
+test('both projects register the types that Import reads, and Android makes an opened file a shared one', () => {
+  const { status, output } = prebuild();
+  expect(status, output).toBe(0);
+  const filters = generated(MANIFEST).split('<intent-filter');
+  for (const action of ['VIEW', 'SEND']) {
+    const filter = filters.find((text) => text.includes(`action.${action}"`) && text.includes('mimeType'));
+    for (const type of ['kml+xml', 'kmz', 'geo+json', 'gpx+xml', '/zip', '/pdf', '/octet-stream']) {
+      expect(filter).toContain(`${type}"`);
+    }
+    expect(filter).not.toContain('text/plain');
+  }
+  expect(generated('android/app/src/main/res/values/strings.xml')).toContain('share_into_scheme');
+  const activity = generated('android/app/src/main/java/org/fieldmapping/app/MainActivity.kt');
+  expect(activity).toMatch(/shareOpenedFile\(intent\)[^}]*super\.onCreate\([^]*override fun onNewIntent/);
+
+  const plist = generated(PLIST);
+  const [, types] = plist.match(/LSItemContentTypes<\/key>([^]*?)<\/array>/);
+  for (const type of ['earth.kml', 'earth.kmz', 'public.geojson', 'topografix.gpx', 'zip-archive', 'adobe.pdf']) {
+    expect(types).toContain(type);
+  }
+  for (const extension of ['kml', 'kmz', 'geojson', 'gpx']) expect(plist).toContain(`<string>${extension}</string>`);
+  expect(plist).toMatch(/LSSupportsOpeningDocumentsInPlace<\/key>\s*<false/);
+});
+
 test("the system's backup takes the records and settings, GeoPDFs only in a transfer, and nothing else", () => {
   const { status, output } = prebuild();
   expect(status, output).toBe(0);

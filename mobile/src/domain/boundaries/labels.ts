@@ -52,7 +52,9 @@ export function labelsOf(shape: FileShape, kind: MeasurementKind, nameKeys: stri
   const name = nameIn(given);
 
   const described = readNotes(exportedNotes ?? plainText((shape.description || description).slice(0, HTML_READ)));
-  const besidesName = others.filter(([key, value]) => !nameKeys.includes(key) || isShortened(value) || nameIn(value) !== name);
+  const besidesName = others.filter(
+    ([key, value]) => !nameKeys.includes(key) || isShortened(value) || nameIn(value) !== name,
+  );
   const whole = readNotes([described, ...linesOf(besidesName, described)].join('\n'));
   const notes = fitNotes(whole);
   const attributesCut = notes !== whole && whole !== described;

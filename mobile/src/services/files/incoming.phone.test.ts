@@ -52,5 +52,7 @@ test('the file that starts the app and a later one each arrive once, with their 
   await waitFor(() => expect(files).toHaveLength(2));
   expect(files.map(titleOf)).toEqual(['São João', 'Creek']);
   expect(await Promise.all(files.map(textOf))).toEqual(['first', 'second']);
-  expect([first.copy, second.copy, ...files.map(({ uri }) => new File(uri))].filter(({ exists }) => exists)).toEqual([]);
+  expect([first.copy, second.copy, ...files.map(({ uri }) => new File(uri))].filter(({ exists }) => exists)).toEqual(
+    [],
+  );
 });
