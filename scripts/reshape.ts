@@ -1,4 +1,5 @@
 // Splits, merges and offsets shapes with the app's own rules: npm run -s reshape -- FILE
+import { vertexAt } from '@/domain/draft/sketch';
 import type { Ground } from '@/domain/geodesy/overlay';
 import { bordersOf } from '@/domain/geodesy/ring';
 import { merged } from '@/domain/reshape/combine';
@@ -6,7 +7,6 @@ import { netGround } from '@/domain/reshape/ground';
 import { offsetShape } from '@/domain/reshape/offset';
 import { split } from '@/domain/reshape/split';
 import { equalStrips, strips } from '@/domain/reshape/strips';
-import type { Point } from '@/types/measurement';
 import type { Part } from '@/types/shape';
 import { answerEach } from './answerEach';
 
@@ -17,8 +17,7 @@ type Question =
   | { op: 'merge'; shapes: Shape[] }
   | { op: 'offset'; shape: Shape; byM: number };
 
-const byHand = (ring: Ring): Point[] =>
-  ring.map(([lat, lon]) => ({ lat, lon, elevM: null, accuracyM: null, t: null, afterGap: false }));
+const byHand = (ring: Ring) => ring.map(([lat, lon]) => vertexAt({ lat, lon }));
 
 const partsOf = (shape: Shape): Part[] =>
   shape.map(([outline = [], ...cutouts]) => ({ outline: byHand(outline), cutouts: cutouts.map(byHand) }));

@@ -10,7 +10,7 @@ import {
   grown,
   invertAffine,
   overlap,
-  sizeOf,
+  boxSize,
   type Affine,
   type Box,
   type Pair,
@@ -98,7 +98,7 @@ function createPartMaker({ pdf }: Sheet, picture: PdfValue): (box: Box) => Promi
   return async (box) => {
     for (const plane of [colour, alpha]) if (plane) overwrite(plane.stream, await plane.crop(box));
     if (alpha) colour!.stream.set('SMask', alpha.ref);
-    const [width, height] = sizeOf(box);
+    const [width, height] = boxSize(box);
     const placing = [width / fullWidth, 0, 0, height / fullHeight, box.minX / fullWidth, 1 - box.maxY / fullHeight];
     return form(1, `${placing.map((value) => value.toFixed(12)).join(' ')} cm /Part Do`, colour!.ref);
   };

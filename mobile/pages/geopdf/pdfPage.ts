@@ -6,7 +6,7 @@ import { getDocument, PDFWorker, type PDFPageProxy } from 'pdfjs-dist/legacy/bui
 import workerSource from 'script:./worker.ts';
 import { needsPaper } from '@/domain/georeference/pageContent';
 import type { Sheet } from '@/domain/georeference/readSheet';
-import { cornersOf, sizeOf, type Affine, type Box, type Pair } from '@/domain/plane';
+import { cornersOf, boxSize, type Affine, type Box, type Pair } from '@/domain/plane';
 import { PdfRefusal } from '@/domain/georeference/refusals';
 import { decodeBase64 } from '@/utils/base64';
 import { createCanvas } from './canvas';
@@ -81,7 +81,7 @@ export async function drawPiece(
   toPixels: Affine,
   source: Box,
 ) {
-  const context = createCanvas(...sizeOf(source));
+  const context = createCanvas(...boxSize(source));
   // /Rotate and /UserUnit only say how to show the paper: the georeference is in the space before them.
   const viewport = page.getViewport({ scale: toPixels[0] / page.userUnit, rotation: 0 });
   const [originX, originY] = viewport.convertToViewportPoint(0, 0);

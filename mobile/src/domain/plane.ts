@@ -83,7 +83,7 @@ export const grown = ({ minX, minY, maxX, maxY }: Box, margin: number): Box => (
   maxY: Math.ceil(maxY) + margin,
 });
 
-export const sizeOf = (box: Box): Pair => [box.maxX - box.minX, box.maxY - box.minY];
+export const boxSize = (box: Box): Pair => [box.maxX - box.minX, box.maxY - box.minY];
 
 export const areaOf = (box: Box): number => (box.maxX - box.minX) * (box.maxY - box.minY);
 

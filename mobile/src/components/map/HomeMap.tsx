@@ -111,11 +111,11 @@ function RestoredMap({ start }: { start: Camera }) {
       >
         {focused && small && <SmallShapes {...small} />}
         <Anchored>{focused && <SavedLabels outlines={labelled} position={position} crosshair={tapsAdd} />}</Anchored>
+        <Anchored>{focused && splitId && <PieceLabels />}</Anchored>
         {position && <Dot place={position} label="Your position" />}
         {tapsAdd && <Crosshair snapper={snapper} />}
         {editor.snap && <SnapMarks snapper={snapper} around={editor.snap.place} snap={editor.snap} />}
         {editable && <Editor {...{ snapper, touches, pinchedFrom }} onTap={editor.tap} onHold={follow.hold} />}
-        <Anchored>{focused && splitId && <PieceLabels />}</Anchored>
         {sought && <PlaceGuide place={sought} position={position} />}
         <Rail onRecentre={follow.recentre}>
           <Notices>

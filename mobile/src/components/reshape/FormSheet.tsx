@@ -25,5 +25,9 @@ export function FormSheet({ title, confirmLabel, busy, failure, onConfirm, onClo
       </ButtonRow>
     </>
   );
-  return <Sheet {...{ title, onClose, footer }}>{children}</Sheet>;
+  return (
+    <Sheet keepsOpen {...{ title, onClose, footer }}>
+      {children}
+    </Sheet>
+  );
 }

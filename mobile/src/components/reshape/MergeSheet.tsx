@@ -38,7 +38,7 @@ export function MergeSheet({ ids, onMerged, onClose }: Props) {
 
   return (
     <FormSheet
-      title={`Merge ${formatCount(ids.length, 'area')}`}
+      title={`Merge ${formatCount((areas ?? ids).length, 'area')}`}
       confirmLabel="Merge"
       failure={isError ? 'They could not be read. Try again.' : (failure ?? (notesError && 'Shorten the notes first.'))}
       onConfirm={() => attempt(confirm)}

@@ -5,14 +5,15 @@ import { Field } from '@/components/shared/Field';
 import { useMapTool } from '@/contexts/MapToolContext';
 import { useSettings } from '@/contexts/SettingsContext';
 import { samePlace } from '@/domain/geodesy/geodesic';
-import { linesOf, slideOf, type Field as SplitField } from '@/domain/reshape/plan';
+import { linesOf, slideOf, type TracedField } from '@/domain/reshape/plan';
 import { readSizes, sidesOf, smallerSide, type Side } from '@/domain/reshape/sizes';
+import { directionOf } from '@/domain/reshape/split';
 import { areaUnitOf, formatArea } from '@/domain/units';
 import { useSplit } from '@/hooks/reshape/useSplit';
 import type { LatLon } from '@/types/geometry';
 import { FormSheet } from './FormSheet';
 
-function SizeSheet({ field, along, onClose }: { field: SplitField; along: LatLon[]; onClose(): void }) {
+function SizeSheet({ field, along, onClose }: { field: TracedField; along: LatLon[]; onClose(): void }) {
   const { actions } = useSplit();
   const { units } = useSettings().settings;
   const [by, setBy] = useState<'size' | 'count'>('size');
@@ -62,7 +63,7 @@ export function SizeButton({ share }: { share: number }) {
   const { field } = useSplit();
   const [open, setOpen] = useState(false);
   const [line] = linesOf(sketch.parts);
-  const ends = line && [line[0]!, line.at(-1)!].map(({ lat, lon }) => ({ lat, lon }));
+  const ends = line && directionOf(line);
   const along = editable && ends && !samePlace(ends[0], ends[1]) ? ends : null;
   return (
     <>

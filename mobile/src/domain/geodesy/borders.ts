@@ -14,7 +14,7 @@ interface Arc {
 
 const windingAhead = ({ crossing, rise }: Stop): number => crossing.winding + rise;
 
-/** The two arcs that leave each crossing, by their stop's `rise`. */
+/** The two arcs that leave each crossing. The `rise` of the stop that an arc starts from is its index. */
 function arcsByCrossing(rings: XY[][], stopsByRing: Stop[][]): Map<Crossing, Arc[]> {
   const leaving = new Map<Crossing, Arc[]>();
   stopsByRing.forEach((stops, ring) =>

@@ -5,7 +5,7 @@ import { OFF_GRID } from './grid';
 
 const LEAF_PIECES = 10;
 const DEEPEST_CELL = 80;
-/** Where in a cell's list its sample is taken. Uneven steps do not fall on the same spot of every lap. */
+/** Which pieces of a cell choose its cut, as shares of its list. Even steps could pick the same spot on every lap. */
 const SAMPLED_AT = [0.618, 0.236, 0.854, 0.472, 0.09];
 
 /** The part of an edge that lies in one cell. */
@@ -20,7 +20,10 @@ interface Probe extends XY {
   winding: number;
 }
 
-/** The winding number at `to`, from the pieces passed on the straight way there. A crossing names its two edges. */
+/**
+ * The winding number at `to`, from the pieces that are crossed on the straight way there. If `to` is where two edges
+ * cross, they are given, and the result is for the corner to the right of both.
+ */
 function windingAt(pieces: Piece[], from: Probe, to: XY, leftward?: Edge, rightward?: Edge): number {
   let { winding } = from;
   const x = to.x - from.x;
@@ -38,7 +41,11 @@ function windingAt(pieces: Piece[], from: Probe, to: XY, leftward?: Edge, rightw
   return winding;
 }
 
-/** Whether too few pieces face the probe to bring its winding number to zero anywhere in the cell. */
+/**
+ * Whether the whole cell is ground, so that no border runs through it. On a straight way out from the probe, a piece is
+ * crossed at most once, and moves the winding number one step towards zero only if the probe lies on its inner side. With
+ * fewer such pieces than the winding number, zero cannot be reached.
+ */
 function holdsNoBorder(pieces: Piece[], probe: Probe): boolean {
   const positive = probe.winding > 0;
   let depth = Math.abs(probe.winding);
@@ -84,7 +91,7 @@ function bestCut(pieces: Piece[]): { middle: XY; heading: XY } {
   return { middle, heading: costOf(along) < costOf(across) ? along : across };
 }
 
-/** Finds the border's crossings by binary space partitioning. A cell with no border is dropped, its crossings unseen. */
+/** Finds the border's crossings by binary space partitioning. A cell that is all ground is not searched. */
 export function searchCells(edges: Edge[], fills: FillRule): Crossing[] {
   const found: Crossing[] = [];
 

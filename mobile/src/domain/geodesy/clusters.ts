@@ -3,7 +3,7 @@ import { joinByPlace, leaf, someNearPair } from './boxTree';
 import { withLongEdgesSplit } from './grid';
 import { planeAt, type Plane } from './stereographic';
 
-/** So that rings which share an edge fall in one cluster. */
+/** Boxes are this much larger than their rings, so that rings which share an edge fall in one cluster. */
 const MARGIN_M = 1;
 
 function leafOf(index: number, rings: LatLon[][], plane: Plane) {

@@ -20,9 +20,9 @@ export interface Crossing extends XY {
 export interface Stop {
   crossing: Crossing;
   edge: Edge;
-  /** How much of the edge lies behind. */
+  /** How far along the edge the crossing lies, from 0 to 1. */
   share: number;
-  /** The winding number to the right of the way ahead, less the crossing's. */
+  /** Just past the crossing, the winding number to the right of the edge is the crossing's plus this. */
   rise: 0 | 1;
 }
 
@@ -31,7 +31,7 @@ interface Segment {
   b: XY;
 }
 
-/** Whether some of its four corners are ground and some are not. */
+/** Whether some of the four corners between the two edges are ground and some are not. */
 export const isOnBorder = ({ winding }: Crossing, fills: FillRule): boolean =>
   fills(winding) !== fills(winding + 1) || fills(winding + 1) !== fills(winding + 2);
 

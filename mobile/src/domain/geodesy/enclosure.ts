@@ -9,7 +9,7 @@ import { patchesOf, trace } from './tracer';
 
 /** A walk's noise draws loops and slivers up to about this many times its accuracy wide. */
 const BLUR_PER_ACCURACY = 2;
-/** The corners that its points cut draw them this wide, however good the receiver. */
+/** Even with an exact receiver they can be this wide, since straight edges cut the corners between its points. */
 const LEAST_BLUR_M = 1;
 
 /** The width up to which a loop or a sliver is only noise. `accuracyM` is 0 for points placed by hand. */

@@ -16,7 +16,7 @@ test('a short edge agrees with geographiclib anywhere on Earth', () =>
       const { s12, S12 } = WGS84.Inverse(a.lat, a.lon, b.lat, b.lon, DISTANCE | AREA);
       const edge = edgeBetween(a, b);
       expect(Math.abs(edge.lengthM - s12)).toBeLessThan(1e-7);
-      expect(Math.abs(edge.beneathM2 - S12)).toBeLessThan(0.03);
+      expect(Math.abs(edge.beneathM2 - S12)).toBeLessThan(0.003);
     }),
   ));
 

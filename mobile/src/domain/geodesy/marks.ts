@@ -3,7 +3,7 @@ import type { Crossing } from './crossings';
 
 const MAX_MARKS = 12;
 
-/** A crossing parts a ring into two loops. Prefix sums give the narrower one's mean width without going round it. */
+/** A crossing divides a ring into two loops. This gives the narrower one's mean width, in constant time by prefix sums. */
 function createLoopGauge(ring: XY[]): (crossing: Crossing) => number {
   const origin = ring[0]!;
   const lengths = [0];

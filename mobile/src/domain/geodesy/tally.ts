@@ -4,7 +4,7 @@ import { createRingSum, type Ring } from './ring';
 import { createAreaError } from './uncertainty';
 
 const SIGMAS_IN_95_PCT = 1.96;
-/** Drift alone gives one doubled-back walk in twenty more area than 1.96 σ, and under one in a thousand more than this. */
+/** A walk out and back encloses only what GPS drift adds. In under one such walk in a thousand, that exceeds this many σ. */
 const SIGMAS_BEYOND_DRIFT = 3.5;
 /** Area over perimeter squared, of a strip five times as long as it is wide. A walk that doubles back has less. */
 const STRIP_PLUMPNESS = 0.035;
@@ -53,7 +53,7 @@ function createTally(
     const perimeterM = lengthM + closingM;
     const biasM2 = enclosure ? retracingBiasM2(enclosure, windingM2, perimeterM) : 0;
     const areaM2 = enclosure?.areaM2 ?? windingM2;
-    // A thin area that drift alone could have drawn, with no broad piece to show otherwise, is in doubt as a whole.
+    // If the area is thin, has no broad piece and is small enough to come from drift alone, the ± covers all of it.
     const mayBeDrift =
       areaM2 < Math.min(SIGMAS_BEYOND_DRIFT * sigmaM2 + biasM2, STRIP_PLUMPNESS * perimeterM ** 2) &&
       (!enclosure || areaM2 - enclosure.sliverM2 < SIGMAS_IN_95_PCT * sigmaM2);

@@ -30,7 +30,7 @@ interface Sums {
   varianceM4: number;
   /** Signed: cutting a corner loses ground where the outline turns inwards, and gains it where it turns outwards. */
   cutM2: number;
-  /** The inner points' gradients, each faded by its time from the first point and from the last. */
+  /** Sums of the inner points' gradients, each weighted by how much error it shares with the first point, or the last. */
   fromFirst: XY;
   fromLast: XY;
 }
@@ -100,7 +100,7 @@ function areaErrorFrom(start: Sums): AreaError {
 
       if (sums.count < 2) sums.head = [...sums.head, next];
       else addInner(sums.tail[0]!, last!, next);
-      // A bridge stands for a way that was not seen, and may lie off it by as much as its weaker end is in doubt.
+      // The true way across a gap is unknown. It is taken to lie off the straight edge by the error of the worse end.
       if (afterGap && last?.walked) sums.varianceM4 += (distance(last, next) * Math.max(last.sigmaM, sigmaM)) ** 2;
       sums.tail = last ? [last, next] : [next];
       sums.count++;

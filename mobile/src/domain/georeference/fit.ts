@@ -1,4 +1,4 @@
-import { applyAffine, boxOf, centreOf, gap, invertAffine, sizeOf, type Affine, type Pair } from '@/domain/plane';
+import { applyAffine, boxOf, centreOf, gap, invertAffine, boxSize, type Affine, type Pair } from '@/domain/plane';
 import { PdfRefusal } from './refusals';
 
 /** A place on the page, and the same place on the map's grid. */
@@ -39,7 +39,7 @@ function solve(rows: number[][]): number[] {
 /** Grid coordinates run to millions, so both sides are brought to about ±1 before they are squared. */
 function normaliser(points: Pair[]): Affine {
   const box = boxOf(points);
-  const [[x, y], scale] = [centreOf(box), 2 / Math.max(...sizeOf(box))];
+  const [[x, y], scale] = [centreOf(box), 2 / Math.max(...boxSize(box))];
   return [scale, 0, 0, scale, -x * scale, -y * scale];
 }
 
@@ -76,7 +76,7 @@ function bestFit(points: ControlPoint[], projective: boolean): PageFit {
  */
 export function fitControlPoints(points: ControlPoint[], roundingGrid: number): PageFit {
   if (points.length < 3) throw new PdfRefusal('bad_coordinates');
-  const diagonal = Math.hypot(...sizeOf(boxOf(points.map((point) => point.grid))));
+  const diagonal = Math.hypot(...boxSize(boxOf(points.map((point) => point.grid))));
   const within = (fit: PageFit, limit: number) =>
     points.every(({ page, grid }) => gap(fit.toGrid(page), grid) <= limit);
 

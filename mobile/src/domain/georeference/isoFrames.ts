@@ -4,7 +4,7 @@ import type { CoordinateSystem } from './coordinateSystem';
 import { fitControlPoints } from './fit';
 import { roundingOf, type Frame, type Georeference } from './frame';
 import type { PdfValue } from './pdfValue';
-import { boxOf, pairsOf, sizeOf, type Pair } from '@/domain/plane';
+import { boxOf, pairsOf, boxSize, type Pair } from '@/domain/plane';
 import { PdfRefusal } from './refusals';
 import { datumOfWkt, systemOfWkt } from './wkt';
 
@@ -37,7 +37,7 @@ function gridPoints(system: CoordinateSystem, gpts: number[], onPage: Pair[]): P
 
   // From 179° to −179° looks like most of the world, mirrored.
   const circle = 360 / system.unit;
-  const crossesAntimeridian = sizeOf(boxOf(points))[0] > circle / 2 && turn(points) * turn(onPage) < 0;
+  const crossesAntimeridian = boxSize(boxOf(points))[0] > circle / 2 && turn(points) * turn(onPage) < 0;
   return crossesAntimeridian ? points.map(([lon, lat]) => [lon < 0 ? lon + circle : lon, lat]) : points;
 }
 

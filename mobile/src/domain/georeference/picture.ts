@@ -1,6 +1,6 @@
 import { PdfNumber, PdfStream } from '@libpdf/core';
 import type { PdfValue } from './pdfValue';
-import { sizeOf, type Box, type Pair } from '@/domain/plane';
+import { boxSize, type Box, type Pair } from '@/domain/plane';
 
 /** The compressed bytes that are inflated in one go. */
 const CHUNK_BYTES = 16_384;
@@ -82,7 +82,7 @@ export function createCropper(picture: PdfValue): (box: Box) => Promise<PdfStrea
       if (spare) firstRow++;
       rows.push(await readRow(spare ?? new Uint8Array(rowBytes)));
     }
-    const [width, height] = sizeOf(box);
+    const [width, height] = boxSize(box);
     const data = new Uint8Array(width * height * pixelBytes);
     for (let y = 0; y < height; y++) {
       const row = rows[box.minY + y - firstRow]!;

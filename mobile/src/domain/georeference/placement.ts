@@ -11,7 +11,7 @@ import {
   gap,
   isFinitePoint,
   overlap,
-  sizeOf,
+  boxSize,
   type Box,
   type Pair,
 } from '@/domain/plane';
@@ -53,7 +53,7 @@ function circlesPole(ring: LatLon[]): boolean {
 function boundsOnEarth({ outline, box, toWgs84, toPage }: Omit<Placement, 'bounds'>): Bounds {
   const edge = edgeOf(outline, box);
   const places = edge.map(toWgs84);
-  const slack = ROUND_TRIP_SHARE * Math.hypot(...sizeOf(box));
+  const slack = ROUND_TRIP_SHARE * Math.hypot(...boxSize(box));
   const returns = edge.every((point, i) => gap(toPage(places[i]!), point) <= slack);
   const hasCorners = cornersOf(box).every((corner) => Number.isFinite(toWgs84(corner).lat));
   if (!returns || !hasCorners || circlesPole(places)) throw new PdfRefusal('off_the_map');

@@ -2,7 +2,7 @@ import { latAt, lonAt, lonNear, MAX_ZOOM, TILE_PX, worldX, worldY } from '@field
 import { MIN_ZOOM } from '@/domain/map/viewport';
 import type { PlacedSheet } from '@/types/geoPdf';
 import { MAX_TILES } from './limits';
-import { areaOf, centreOf, cornersOf, gap, sizeOf, type Box, type Pair } from '@/domain/plane';
+import { areaOf, centreOf, cornersOf, gap, boxSize, type Box, type Pair } from '@/domain/plane';
 import type { Sheet } from './readSheet';
 
 /** Text and lines are drawn at about this resolution or up to twice it, which makes 4 pt print legible. */
@@ -24,13 +24,13 @@ export interface TilePlan extends PlacedSheet {
 
 function wantedPxPerUnit({ placement: { box }, content, unitIn }: Sheet): number {
   const ofPictures = Math.sqrt(content.picturePixels / areaOf(box));
-  return Math.max(ofPictures, content.drawn ? DRAWING_DPI * unitIn : 0, LEAST_SIDE_PX / Math.max(...sizeOf(box)));
+  return Math.max(ofPictures, content.drawn ? DRAWING_DPI * unitIn : 0, LEAST_SIDE_PX / Math.max(...boxSize(box)));
 }
 
 /** How much of the world's width a unit of the page covers at the frame's centre, along x and along y. */
 function worldPerUnit({ placement: { box, toWgs84 } }: Sheet): number[] {
   const [x, y] = centreOf(box);
-  const step = Math.min(...sizeOf(box)) / 100;
+  const step = Math.min(...boxSize(box)) / 100;
   const centre = toWgs84([x, y]);
   const inWorld = (page: Pair): Pair => {
     const { lat, lon } = toWgs84(page);

@@ -11,7 +11,7 @@ import {
   invertAffine,
   isFinitePoint,
   overlap,
-  sizeOf,
+  boxSize,
   type Affine,
   type Box,
   type Pair,
@@ -72,7 +72,7 @@ function cellsOf(toSource: (tilePx: Pair) => Pair, frame: Box, x = 0, y = 0, siz
 }
 
 function halves(range: Box): Box[] {
-  const [width, height] = sizeOf(range);
+  const [width, height] = boxSize(range);
   const [x, y] = centreOf(range).map(Math.floor) as Pair;
   return width >= height
     ? [

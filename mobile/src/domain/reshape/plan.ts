@@ -22,7 +22,7 @@ export interface Slide {
   lines: LatLon[][];
 }
 
-export interface Field {
+export interface TracedField {
   parts: Part[];
   ground: Ground;
   blurM: number;
@@ -30,7 +30,7 @@ export interface Field {
   thinned(): Ground;
 }
 
-export function fieldOf(parts: Part[]): Field {
+export function fieldOf(parts: Part[]): TracedField {
   const ground = netGround(parts);
   const thinned = once(() => {
     const borders = ground.patches.flatMap(bordersOf);
@@ -50,11 +50,11 @@ function sameLines(a: LatLon[][], b: LatLon[][]): boolean {
 }
 
 /** The pieces that would be saved. */
-export const piecesOf = ({ ground, blurM }: Field, lines: LatLon[][], slide?: Slide): Ground[] =>
+export const piecesOf = ({ ground, blurM }: TracedField, lines: LatLon[][], slide?: Slide): Ground[] =>
   slide && sameLines(slide.lines, lines) ? strips(ground, slide.along, slide.sizesM2) : split(ground, lines, blurM);
 
 /** The pieces while a line is dragged or walked. Their areas add up to the field's, even where they are estimates. */
-export function livePiecesOf(field: Field, lines: LatLon[][]): { pieces: Ground[]; approximate: boolean } {
+export function livePiecesOf(field: TracedField, lines: LatLon[][]): { pieces: Ground[]; approximate: boolean } {
   const copy = field.thinned();
   const short = lines.map((line) => simplify(line, COPY_POINTS));
   const scale = field.ground.areaM2 / copy.areaM2;
@@ -65,7 +65,7 @@ export function livePiecesOf(field: Field, lines: LatLon[][]): { pieces: Ground[
 }
 
 /** Slides cuts parallel to `along` until they leave `sizesM2`, from its left. Each line runs from border to border. */
-export function slideOf({ ground }: Field, along: LatLon[], sizesM2: number[]): Slide {
+export function slideOf({ ground }: TracedField, along: LatLon[], sizesM2: number[]): Slide {
   const { project } = planeAlong(along[0]!, along[0]!, along[1]!);
   const corners = strips(ground, along, sizesM2).map(({ patches }) => patches.flatMap(bordersOf).flat());
   const lines = corners.slice(1).flatMap((right, k) => {

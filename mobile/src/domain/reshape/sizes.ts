@@ -4,7 +4,7 @@ import { compassWord } from '../coordinates/wayTo';
 import { bearingDeg } from '../geodesy/geodesic';
 import { readArea } from '../typedFigures';
 import { formatArea, type Units } from '../units';
-import type { Field } from './plan';
+import type { TracedField } from './plan';
 import { areaLeftOf } from './strips';
 
 const MOST_PARTS = 50;
@@ -21,7 +21,7 @@ export function sidesOf([from, to]: LatLon[]): Record<Side, string> {
 }
 
 /** The side that the line cuts off, which is the one that a size is most likely meant for. */
-export const smallerSide = (field: Field, along: LatLon[]): Side =>
+export const smallerSide = (field: TracedField, along: LatLon[]): Side =>
   areaLeftOf(field.thinned(), along) <= field.thinned().areaM2 / 2 ? 'left' : 'right';
 
 /** The sizes of all the strips but the last, from the left. */

@@ -1,5 +1,6 @@
 import { distance } from '@/domain/plane';
 import type { LatLon, Patch } from '@/types/geometry';
+import { bearingDeg } from '../geodesy/geodesic';
 import { onGrid, type Grid } from '../geodesy/grid';
 import { cutAlong, union, type Ground } from '../geodesy/overlay';
 import { bordersOf, patchSize } from '../geodesy/ring';
@@ -10,6 +11,13 @@ import { reachingBorder } from './reach';
 
 /** How many of a piece's corners are looked at to tell how near it is. */
 const SAMPLED_CORNERS = 200;
+
+/** A line's two ends, in the order that has the west or the north on its left, since pieces are numbered from there. */
+export function directionOf(line: LatLon[]): LatLon[] {
+  const ends = [line[0]!, line.at(-1)!].map(({ lat, lon }) => ({ lat, lon }));
+  const deg = bearingDeg(ends[0]!, ends[1]!);
+  return deg > -45 && deg <= 135 ? ends : ends.reverse();
+}
 
 /** The patches on a grid in which `line` runs upwards. A straight cut then has a thin box, which few edges meet. */
 export const gridAlong = (patches: Patch[], line: LatLon[]): Grid =>
@@ -32,7 +40,7 @@ function withScraps(pieces: Ground[], scraps: Ground[], { vertexAt }: Grid): Gro
 const sized = (patch: Patch) => ({ patches: [patch], ...patchSize(patch) });
 
 /**
- * Each connected piece that `lines` leave, from their left to their right, or the one ground if they divide nothing.
+ * Each connected piece that `lines` leave, from west to east or north to south, or the one ground if they divide nothing.
  * The loops and crumbs that GPS noise draws, up to `blurM` wide, are not pieces of their own.
  */
 export function split(ground: Ground, lines: LatLon[][], blurM = 0): Ground[] {
@@ -42,7 +50,7 @@ export function split(ground: Ground, lines: LatLon[][], blurM = 0): Ground[] {
     widthM < blurM && areaM2 < ground.areaM2 / given.length;
   const bodies = given.filter((patch) => !isLoop(patch)).flatMap(({ patches }) => patches);
 
-  const grid = gridAlong(bodies, lines[0]!);
+  const grid = gridAlong(bodies, directionOf(lines[0]!));
   const reaching = lines.map((line) => reachingBorder(line, grid));
   const cut = cutAlong(grid, reaching).map(sized);
   const isCrumb = ({ widthM, areaM2 }: (typeof cut)[number]) =>

@@ -1,14 +1,14 @@
 import { useDraft } from '@/contexts/DraftContext';
-import { fieldOf, type Field } from '@/domain/reshape/plan';
+import { fieldOf, type TracedField } from '@/domain/reshape/plan';
 import { namePiece, saveSplit, slideCuts } from '@/services/measuring/splitting';
 import type { Part } from '@/types/shape';
 import { useMeasurement } from '../library/useMeasurements';
 import { useShapeParts } from '../useShape';
 
 const actions = { slideCuts, namePiece, saveSplit };
-const fields = new WeakMap<Part[], Field>();
+const fields = new WeakMap<Part[], TracedField>();
 
-function tracedOnce(parts: Part[]): Field {
+function tracedOnce(parts: Part[]): TracedField {
   if (!fields.has(parts)) fields.set(parts, fieldOf(parts));
   return fields.get(parts)!;
 }

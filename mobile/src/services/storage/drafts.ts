@@ -95,9 +95,9 @@ export async function writeDraft(sql: Sql, account: string, draft: Draft | null,
 }
 
 /** Keeps a stored draft only for as long as its Undo is on offer. */
-export async function setDraftAside(sql: Sql, account: string, { id, details, original }: Draft): Promise<void> {
+export async function setDraftAside(sql: Sql, account: string, { id, details, original, split }: Draft): Promise<void> {
   const name = details.name?.trim();
-  const what = `${original ? 'the changes to ' : ''}${name ? quoted(name) : 'a measurement'}`;
+  const what = `${original ? 'the changes to ' : split ? 'the cut through ' : ''}${name ? quoted(name) : 'a measurement'}`;
   const operationId = await offerUndo(sql, account, 'discard', `Discarded ${what}`, []);
   await sql.run('UPDATE drafts SET discarded_by = ? WHERE id = ?', [operationId, id]);
 }

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
+import { useDraft } from '@/contexts/DraftContext';
 import { useMapTool, useToolShape } from '@/contexts/MapToolContext';
 import { latelyPlaced } from '@/domain/draft/sketch';
 import { ringAt } from '@/domain/geodesy/parts';
@@ -22,7 +23,9 @@ export function Editor({ pinchedFrom, ...links }: MapLinks & { pinchedFrom: View
   // The handle under a pinching finger must stay mounted, or its touch would end.
   const view = pinchedFrom ?? settled;
   const pinching = pinchedFrom !== null;
-  const { kind, sketch, selection, tapsAdd } = useMapTool();
+  const { tool, kind, sketch, selection, tapsAdd } = useMapTool();
+  // The lengths of a cut would cover the areas of its pieces.
+  const showsLengths = !useDraft().draft?.split || tool === 'profile';
   const { parts, open } = sketch;
   const latest = tapsAdd ? latelyPlaced(sketch)[0] : undefined;
   const { dragging } = useToolShape();
@@ -57,9 +60,7 @@ export function Editor({ pinchedFrom, ...links }: MapLinks & { pinchedFrom: View
   return (
     <>
       <Anchored>
-        {lengths.map(({ x, y, lengthM }, index) => (
-          <Length key={index} {...{ x, y, lengthM }} />
-        ))}
+        {showsLengths && lengths.map(({ x, y, lengthM }, index) => <Length key={index} {...{ x, y, lengthM }} />)}
         {handleViews}
       </Anchored>
       {dragging && <SnapMarks snapper={links.snapper} around={dragging.place} snap={snap} />}
