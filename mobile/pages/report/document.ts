@@ -7,7 +7,7 @@ import { createProgress } from '@/utils/progress';
 import type { Figure } from './figure';
 import { createLabeller, DETAIL, NUMBER, type Labeller } from './labels';
 import { drawMap, LEGEND_HEIGHT, type MapContent } from './map';
-import { boundsAround, closeUpsOf, viewOf } from './mapPlan';
+import { extentOf, closeUpsOf, viewOf } from './mapPlan';
 import { createPages, MARGIN, SMALL, type Pages } from './pages';
 import { LEADING } from './pen';
 import { drawTable } from './table';
@@ -57,7 +57,7 @@ function labelCorners(labeller: Labeller, view: Viewport, { corners }: Report): 
 function markCloseUps(labeller: Labeller, view: Viewport, closeUps: Figure[][]): MapContent['frames'] {
   const clearance = 3;
   return closeUps.map((group, index) => {
-    const bounds = boundsAround(group);
+    const bounds = extentOf(group);
     const [from, to] = [
       { lat: bounds.north, lon: bounds.west },
       { lat: bounds.south, lon: bounds.east },

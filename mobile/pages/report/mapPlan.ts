@@ -1,5 +1,6 @@
 // Which maps a report needs, and what each shows.
 import { lonNear, worldY } from '@field-mapping/contract/mercator';
+import { boundsAround } from '@/domain/geodesy/bounds';
 import { centreOf, diagonalPx, zoomFor } from '@/domain/map/viewport';
 import type { Bounds } from '@/types/geometry';
 import type { Size, Viewport } from '@/types/map';
@@ -18,24 +19,12 @@ interface Placed {
   bounds: Bounds;
 }
 
-/** The narrowest box around all, which leaves out the widest stretch of longitude that is empty. */
-export function boundsAround(shapes: Placed[]): Bounds {
-  const boxes = shapes.map(({ bounds }) => bounds).sort((a, b) => a.west - b.west);
-  const most = (edgeOf: (box: Bounds) => number) => boxes.reduce((far, box) => Math.max(far, edgeOf(box)), -Infinity);
-  let reached = most(({ east }) => east) - 360;
-  let widest = { west: 0, gap: -Infinity };
-  for (const { west, east } of boxes) {
-    if (west - reached > widest.gap) widest = { west, gap: west - reached };
-    reached = Math.max(reached, east);
-  }
-  const { west, gap } = widest;
-  return { north: most(({ north }) => north), south: -most(({ south }) => -south), west, east: west + 360 - gap };
-}
+export const extentOf = (shapes: Placed[]): Bounds => boundsAround(shapes.map(({ bounds }) => bounds));
 
 /** As close as shows them all, and never wider than the world. */
 export function viewOf(shapes: Placed[], { width, height }: Size): Viewport {
-  const bounds = boundsAround(shapes);
-  const across = zoomFor(Math.max(bounds.east - bounds.west, 0), width * FILL);
+  const bounds = extentOf(shapes);
+  const across = zoomFor(bounds.east - bounds.west, width * FILL);
   const down = zoomFor((worldY(bounds.south) - worldY(bounds.north)) * 360, height * FILL);
   const zoom = Math.max(Math.min(across, down, CLOSEST_ZOOM), zoomFor(359, width));
   return { ...centreOf(bounds), zoom, width, height };
@@ -51,7 +40,7 @@ function crowding(shapes: Placed[], frame: Size): number {
 
 /** Cuts north–south or east–west, where a wide gap parts many shapes. `null` if they all lie in one place. */
 function bisect<T extends Placed>(shapes: T[]): [T[], T[]] | null {
-  const middle = centreOf(boundsAround(shapes));
+  const middle = centreOf(extentOf(shapes));
   const axes = [
     ({ bounds }: T) => lonNear(centreOf(bounds).lon - middle.lon) / 360,
     ({ bounds }: T) => worldY(centreOf(bounds).lat),

@@ -1,9 +1,8 @@
-import { StyleSheet, View } from 'react-native';
 import { Question } from '@/components/modals/Question';
 import { Sheet } from '@/components/modals/Sheet';
 import { useStackShown } from '@/components/modals/SheetStack';
 import { Button } from '@/components/shared/Button';
-import { EmbeddedPage } from '@/components/shared/EmbeddedPage';
+import { UnseenPage } from '@/components/shared/EmbeddedPage';
 import { Notice } from '@/components/shared/Notice';
 import { useImport, type ImportRequest } from '@/hooks/import/useImport';
 import renderer from '../../../generated/geopdf.html';
@@ -46,17 +45,8 @@ function Import({ onClose, ...request }: Props) {
       }
       return (
         <ProgressSheet title={title} name={state.name} percent={state.percent} onCancel={onClose}>
-          {state.page && (
-            // Unseen, but laid out: phones suspend a WebView that is not on the screen.
-            <View aria-hidden style={styles.renderer}>
-              <EmbeddedPage page={renderer} title="GeoPDF renderer" {...state.page} />
-            </View>
-          )}
+          {state.page && <UnseenPage page={renderer} title="GeoPDF renderer" {...state.page} />}
         </ProgressSheet>
       );
   }
 }
-
-const styles = StyleSheet.create({
-  renderer: { position: 'absolute', width: 1, height: 1, opacity: 0.01, overflow: 'hidden' },
-});

@@ -16,14 +16,15 @@ export function boundsOf(places: LatLon[]): Bounds {
   return { north, south, west: west + shift, east: Math.min(east, west + 360) + shift };
 }
 
-/** The box around one or more boxes. */
-export const boundsAround = (boxes: Bounds[]): Bounds =>
-  boundsOf(
-    [...boxes]
-      .sort((a, b) => a.west - b.west)
-      .flatMap(({ north, south, east, west }) => [
-        { lat: south, lon: west },
-        { lat: south, lon: (west + east) / 2 },
-        { lat: north, lon: east },
-      ]),
-  );
+/** The narrowest box around one or more boxes. It leaves out the widest stretch of longitude that none of them covers. */
+export function boundsAround(boxes: Bounds[]): Bounds {
+  const most = (edgeOf: (box: Bounds) => number) => boxes.reduce((far, box) => Math.max(far, edgeOf(box)), -Infinity);
+  let [west, east] = [-most((box) => -box.west), most((box) => box.east)];
+  let reached = east - 360;
+  for (const box of [...boxes].sort((a, b) => a.west - b.west)) {
+    // Starting at this box instead, the way leads round the globe to where those before it reached.
+    if (box.west > west && reached + 360 - box.west < east - west) [west, east] = [box.west, reached + 360];
+    reached = Math.max(reached, box.east);
+  }
+  return { north: most((box) => box.north), south: -most((box) => -box.south), west, east: Math.min(east, west + 360) };
+}

@@ -8,16 +8,13 @@ import { importFile } from '@/services/import/importFile';
 import type { FromRenderer, ToRenderer } from '@/types/geoPdf';
 import type { ImportReport, MergeAnswer, MergeQuestion } from '@/types/import';
 import { createMailbox } from '@/utils/mailbox';
+import { createPageLink, type PageLink } from '@/utils/pageLink';
 import { explain, Refusal } from '@/utils/refusal';
 
 const FAILED = 'The file could not be read or stored. Check that the device has free space, then try again.';
 
-/** The handlers for the renderer's <EmbeddedPage>, which is mounted while they are given. */
-interface PageHandlers {
-  onConnect(send: (message: ToRenderer) => void): void;
-  onMessage(message: FromRenderer): void;
-  onFailure(): void;
-}
+/** For the renderer's <EmbeddedPage>, which is mounted while they are given. */
+type PageHandlers = PageLink<ToRenderer, FromRenderer>['handlers'];
 
 type Asking = MergeQuestion & { onAnswer(answer: MergeAnswer): void };
 
@@ -48,20 +45,15 @@ export function useImport(request: ImportRequest, onEnd: () => void): ImportStat
 
   useEffect(() => {
     let mounted = true;
-    const connections = createMailbox<Renderer['send']>();
-    const mailbox = createMailbox<FromRenderer>();
+    const link = createPageLink<ToRenderer, FromRenderer>(new Refusal(RENDERER_STOPPED));
     const answers = createMailbox<MergeAnswer>();
-    const stop = (reason: Error) => [connections, mailbox, answers].forEach((box) => box.close(reason));
+    const stop = (reason: Error) => [link, answers].forEach((each) => each.close(reason));
     const update = (change: { percent: number } | { page: PageHandlers } | { question?: Asking }) =>
       setState((now) => (now.step === 'working' ? { ...now, ...change } : now));
 
     async function openRenderer(): Promise<Renderer> {
-      const onFailure = () => stop(new Refusal(RENDERER_STOPPED));
-      update({ page: { onConnect: connections.put, onMessage: mailbox.put, onFailure } });
-      const send = await connections.take();
-      // A page that connects again has been reloaded, and has lost its work.
-      connections.take().then(onFailure, () => undefined);
-      return { send, mailbox };
+      update({ page: link.handlers });
+      return { send: await link.connected(), take: link.take };
     }
 
     function ask(question: MergeQuestion): Promise<MergeAnswer> {

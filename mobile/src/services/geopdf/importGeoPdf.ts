@@ -7,17 +7,17 @@ import { formatCount } from '@/domain/units';
 import { titleOf } from '@/services/files/pickedFile';
 import type { DrawnPages, FromRenderer, ToRenderer } from '@/types/geoPdf';
 import type { ImportJob, ImportReport } from '@/types/import';
-import type { Mailbox } from '@/utils/mailbox';
 import { Refusal } from '@/utils/refusal';
 import { keepSource, readBase64, storeTiles } from './files';
 import { refillMissing } from './missing';
 import { insertGeoPdfs } from './records';
 import { whileImporting } from './sweep';
 
-/** The page that reads and draws the PDF. Closing its mailbox ends the import. */
+/** The page that reads and draws the PDF. */
 export interface Renderer {
   send(message: ToRenderer): void;
-  mailbox: Mailbox<FromRenderer>;
+  /** Rejects once the page has stopped, or the import is cancelled. */
+  take(): Promise<FromRenderer>;
 }
 
 export interface GeoPdfOptions {
@@ -31,12 +31,12 @@ export const RENDERER_STOPPED = 'The map could not be drawn. This device may be 
 
 async function serve(
   { file, onProgress }: ImportJob,
-  { send, mailbox }: Renderer,
+  { send, take }: Renderer,
   idOf: (pageNumber: number) => string,
 ): Promise<DrawnPages> {
   send({ type: 'start', sizeBytes: file.sizeBytes });
   for (;;) {
-    const message = await mailbox.take();
+    const message = await take();
     switch (message.type) {
       case 'read':
         send({ type: 'bytes', base64: await readBase64(file, message.start, message.length) });
