@@ -15,12 +15,14 @@ export function Cell({ share = 1, children }: { share?: number; children: ReactN
 export function FooterButton({ share, ...button }: ComponentProps<typeof Button> & { share?: number }) {
   return (
     <Cell share={share}>
-      <Button look="outline" style={styles.button} {...button} />
+      <Button look="outline" style={button.label.includes(' ') ? styles.wrapping : styles.word} {...button} />
     </Cell>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  button: { paddingHorizontal: 0 },
+  // Several words wrap before they touch the border. One word needs all the room there is.
+  wrapping: { paddingHorizontal: space.xs },
+  word: { paddingHorizontal: 0 },
 });

@@ -45,7 +45,7 @@ function ShowProfileButton() {
     if (problem) actions.say(problem.message);
     else navigation.navigate('Profile', { line: openRing(sketch).map(({ lat, lon }) => ({ lat, lon })) });
   }
-  return <FooterButton share={1.3} label="Elevation profile" icon="show-chart" look="primary" onPress={show} />;
+  return <FooterButton share={2} label="Elevation profile" icon="show-chart" look="primary" onPress={show} />;
 }
 
 export function ProfilePanel() {
