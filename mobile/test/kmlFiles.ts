@@ -74,8 +74,8 @@ export function manyFields(count: number): string {
       polygon(fieldTuples(index)),
     );
   };
-  const blocks = Array.from({ length: count / 100 }, (_, block) =>
-    folder(`Block ${block + 1}`, ...Array.from({ length: 100 }, (_, index) => field(100 * block + index))),
+  const blocks = Array.from({ length: Math.ceil(count / 100) }, (_, block) =>
+    folder(`Block ${block + 1}`, ...Array.from({ length: Math.min(100, count - 100 * block) }, (_, index) => field(100 * block + index))),
   );
   return kml(...blocks);
 }
