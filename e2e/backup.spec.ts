@@ -3,7 +3,8 @@ import sharp from 'sharp';
 import { closeReport, downloadBackup, pickBackup } from './support/backup';
 import { openDetail } from './support/detail';
 import { expect, test as base } from './support/fixtures';
-import { buildPdf, importMap, storedMaps, utmSheet } from './support/geoPdf';
+import { buildPdf, importMap, startImport, storedMaps, utmSheet } from './support/geoPdf';
+import { FARM_KML } from './support/kmlFiles';
 import { act, expectListed, row } from './support/library';
 import { Phone } from './support/phone';
 import { withStorage } from './support/storage';
@@ -79,6 +80,29 @@ test('a second browser restores a backup, and shows the same totals, shapes and 
   await picture(newPhone, 'again');
   expect(await valuesOf(newPhone, newEmail)).toEqual(await valuesOf(phone, email));
   await openDetail(newPhone, 'Pond');
+});
+
+test("two people import a client's file and change a limit each, and a restore doubles nothing", async ({ phone }) => {
+  async function work(limit: string, value: string) {
+    await startImport(phone, { name: 'Silva.kml', buffer: Buffer.from(FARM_KML) });
+    await closeReport(phone, '2 areas, 5.91 ha');
+    await phone.press('Dismiss');
+    await phone.openTab('Settings');
+    await phone.page.getByLabel(limit).fill(value);
+    await phone.press('Save thresholds');
+  }
+  await work('Max wind', '7');
+  const file = await downloadBackup(phone);
+  await closeReport(phone, 'The backup holds');
+  await phone.signOut();
+  await phone.signUp();
+  await work('Max gust', '9');
+  await pickBackup(phone, file.path);
+  await closeReport(phone, 'Restored 1 setting.');
+  await expect(phone.page.getByLabel('Max wind')).toHaveValue('7');
+  await expect(phone.page.getByLabel('Max gust')).toHaveValue('9');
+  await phone.openTab('Library');
+  await expect(row(phone, 'Silva')).toContainText('5.91 ha');
 });
 
 test('a restore asks about an edit, keeps the other version out of the total, and has an Undo', async ({

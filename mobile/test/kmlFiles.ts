@@ -75,7 +75,10 @@ export function manyFields(count: number): string {
     );
   };
   const blocks = Array.from({ length: Math.ceil(count / 100) }, (_, block) =>
-    folder(`Block ${block + 1}`, ...Array.from({ length: Math.min(100, count - 100 * block) }, (_, index) => field(100 * block + index))),
+    folder(
+      `Block ${block + 1}`,
+      ...Array.from({ length: Math.min(100, count - 100 * block) }, (_, index) => field(100 * block + index)),
+    ),
   );
   return kml(...blocks);
 }

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { undoDiscard } from '@/services/measuring/drafts';
 import { read } from '@/services/storage/database';
+import { dropStaged } from '@/services/storage/library/changes';
 import { remarked } from '@/services/storage/library/remarks';
 import { expireOperation, readUndoOffers, undoOperation } from '@/services/storage/library/undo';
 import type { UndoOffer } from '@/types/library';
@@ -29,6 +30,8 @@ export function UndoProvider({ children }: { children: ReactNode }) {
   });
   const [remarks, setRemarks] = useState<string[]>([]);
   useEffect(() => remarked.subscribe((remark) => setRemarks((unread) => [...new Set([...unread, remark])])), []);
+  // What a killed import left behind shows nowhere, so a failure to remove it can wait for the next start.
+  useEffect(() => void dropStaged().catch(() => undefined), []);
 
   const value = useMemo<UndoAccess>(
     () => ({

@@ -45,7 +45,7 @@ function matchFolders(rows: Entry[], records: Entry[]): Map<string | null, Entry
   return rowOf;
 }
 
-/** Gives the rows that are versions of a record. */
+/** Gives the rows that are versions of a record. A name counts only on the same ground, unless `nameIsEnough`. */
 function versionsIn(rows: Entry[], nameIsEnough: (record: Entry) => boolean): (record: Entry) => Entry[] {
   const isMap = ({ kind }: Entry) => kind === 'geopdf';
   // A farm's soil and yield maps share one frame, so a GeoPDF is not known by that.
@@ -58,12 +58,14 @@ function versionsIn(rows: Entry[], nameIsEnough: (record: Entry) => boolean): (r
     indexBy(rows, ({ ids }) => ids.filter(isTag)),
     indexBy(rows, (row) => [slotOf(row)]),
   ];
-  return (record) =>
-    [
+  return (record) => {
+    const namesakes = named([slotOf(record)]);
+    return [
       ...proven(proofs(record)),
       ...tagged(record.ids).filter((row) => onSameGround(row, record)),
-      ...named([slotOf(record)]).filter((row) => nameIsEnough(record) || onSameGround(row, record)),
+      ...namesakes.filter((row) => onSameGround(row, record) || (namesakes.length === 1 && nameIsEnough(record))),
     ].filter((row) => isMap(row) === isMap(record));
+  };
 }
 
 /** The connected components of the records and their versions, by union-find. */

@@ -53,7 +53,7 @@ export function mergeLines(comparison: Comparison, answer: MergeAnswer, resoluti
   const differing = conflictsOf(comparison).map(({ rows }) => rows[0]!);
   const chosen = answer === 'keep' ? "Kept this phone's" : `Took the ${comparison.source}'s`;
   return [
-    formatCensus(census) ? `Added ${formatCensus(census)}` : 'No new records to add',
+    formatCensus(census) ? `Added ${formatCensus(census)}` : answer === 'keep' && 'No new records to add',
     differing.length > 0 && `${chosen} version of ${formatRows(differing)}.`,
     setAside.length > 0 && `Put ${formatCount(setAside.length, 'other version')} in the hidden folder ${ASIDE}.`,
     comparison.alreadyHere > 0 && `Already here, and not changed: ${formatCount(comparison.alreadyHere, 'item')}.`,

@@ -1,4 +1,3 @@
-import { dropStaged } from '@/services/storage/library/changes';
 import { purged } from '@/services/storage/library/undo';
 import { listStoredMaps, removeStoredMap } from './files';
 import { readAllGeoPdfIds } from './records';
@@ -17,9 +16,9 @@ async function sweep(): Promise<void> {
 /** What cannot be removed now is tried again at the next start. */
 const trySweep = () => sweep().catch(() => undefined);
 
-/** Clears up after a killed import, then sweeps now and after each purge. Returns the call that stops it. */
+/** Sweeps now and after each purge. Returns the call that stops it. */
 export function keepSwept(): () => void {
-  void dropStaged().then(trySweep, trySweep);
+  void trySweep();
   return purged.subscribe(trySweep);
 }
 

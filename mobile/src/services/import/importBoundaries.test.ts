@@ -103,6 +103,16 @@ test('the same names on other ground, and the same file at another place, are ot
   expect(await hectares()).toEqual(['2027 2.00', 'Silva 2.00', 'Silva (2) 1.25']);
 });
 
+test('shapes of one name are told apart by their ground', async () => {
+  await bringIn(kml(plot('Field', 100, 0), plot('Field', 100, 200)));
+  const ask = jest.fn(async () => 'keep');
+  await bringIn(kml(plot('Field', 110, 0), plot('Field', 110, 200), plot('Field', 50, 400)), { ask });
+  expect([ask.mock.lastCall[0].title, (await hectares()).at(-1)]).toEqual([
+    '2 records differ from the file',
+    'Silva 2.25',
+  ]);
+});
+
 test('what a killed import had staged never shows, and goes at the next start', async () => {
   const before = await dumpTables();
   watchStatements((sql) => {

@@ -15,6 +15,7 @@ import { lift, setDown } from './refile';
 import { attachMeasurements, sizeOf } from './shapeRows';
 import { countIn } from './totals';
 import { idsOf, PLACED } from './tree';
+import { purged } from './undo';
 
 export interface Change {
   /** For the snackbar. */
@@ -43,6 +44,7 @@ export async function dropStaged(): Promise<void> {
       sql.run(`DELETE FROM nodes WHERE id IN (SELECT id FROM nodes WHERE deleted_by = ? LIMIT ${ROWS_PER_DROP})`, [id]);
     while ((await writeWithReserve([], dropSome)).changes > 0) await new Promise((resolve) => setTimeout(resolve));
     await writeWithReserve([], (sql) => sql.run('DELETE FROM operations WHERE id = ?', [id]));
+    purged.emit();
   }
 }
 
