@@ -1,13 +1,14 @@
 // No two controls overlap, and none is out of reach, on any screen of any phone.
 import { openDetail } from './support/detail';
 import { expect } from './support/fixtures';
+import { startImport } from './support/geoPdf';
 import { expectControlsApart } from './support/layout';
 import { hold, openLibraryWith } from './support/library';
 import { draw, FARM, goTo, mapView, offset, square } from './support/map';
 import type { Phone } from './support/phone';
-import { tapOn } from './support/tap';
+import { centreOf, tapOn } from './support/tap';
 import { withTerrain, writeRidge } from './support/terrain';
-import { route, start, walk } from './support/walk';
+import { start, walk } from './support/walk';
 
 const test = withTerrain(writeRidge);
 
@@ -38,9 +39,14 @@ test('the map and its sheets', async ({ phone, email }) => {
       ).length,
     width - 64,
   );
-  expect(rail).toBeGreaterThanOrEqual(4);
-  expect(rail).toBeLessThanOrEqual(5);
-  await visit(phone, 'Layers', 'Layers');
+  expect(rail).toBe(5);
+  await visit(phone, 'Layers', 'Keep offline');
+  await expectControlsApart(phone, 'Keep offline');
+  await phone.press('Keep');
+  await expect(phone.button('Keep')).toBeHidden();
+  await expectControlsApart(phone, 'a kept area');
+  await phone.press('Layers');
+  await visit(phone, 'Offset', 'Cancel');
   await visit(phone, 'Cut out', 'Done');
   await visit(phone, 'Finish', 'Cancel');
   await tapOn(phone.page.getByLabel('Vertex 1', { exact: true }));
@@ -48,17 +54,7 @@ test('the map and its sheets', async ({ phone, email }) => {
   await phone.press('Discard');
 
   await start(phone, 'Area');
-  await walk(
-    phone,
-    route(
-      [
-        [0, 0],
-        [60, 0],
-        [60, 60],
-      ],
-      10,
-    ),
-  );
+  await walk(phone, [offset(20, 0), offset(20, 20), offset(0, 20)]);
   await expectControlsApart(phone, 'walking, under an Undo');
   await phone.press('Profile');
   await expectControlsApart(phone, 'a profile during a walk');
@@ -71,7 +67,7 @@ test('the map and its sheets', async ({ phone, email }) => {
   await visit(phone, 'Pause', 'Discard');
 });
 
-test('the Library and the detail', async ({ phone, email }) => {
+test('the Library, the detail and a split', async ({ phone, email }) => {
   await openLibraryWith(phone, email, LIBRARY);
   await expectControlsApart(phone, 'Library');
   for (const button of ['Sort', 'New folder', 'Actions for Silva']) await visit(phone, button);
@@ -80,7 +76,9 @@ test('the Library and the detail', async ({ phone, email }) => {
     await visit(phone, action);
   }
   await hold(phone, 'Plot A');
+  await hold(phone, 'Plot B');
   await expectControlsApart(phone, 'a selection');
+  await visit(phone, 'Merge');
   await phone.page.reload();
 
   await openDetail(phone, 'Plot A');
@@ -99,6 +97,30 @@ test('the Library and the detail', async ({ phone, email }) => {
   await expectControlsApart(phone, 'the detail');
   await visit(phone, 'More');
   await visit(phone, 'Elevation profile', 'Back');
+
+  await phone.press('More');
+  await phone.press('Split');
+  const { x, y } = await centreOf(mapView(phone));
+  for (const downPx of [-150, 150]) await phone.page.mouse.click(x + 30, y + downPx);
+  await expectControlsApart(phone, 'a cut line');
+  await visit(phone, 'Size or parts', 'Cancel');
+  await phone.press('Finish');
+  await expectControlsApart(phone, 'the pieces');
+  await phone.press('Save');
+  await expect(phone.button('Undo')).toBeVisible();
+  await expectControlsApart(phone, 'an Undo over the map');
+});
+
+test('an import that asks which version to keep', async ({ phone }) => {
+  const kml = (east: number) =>
+    `<kml><Placemark><name>North</name><Polygon><outerBoundaryIs><LinearRing><coordinates>0,0 ${east},0 0,0.001</coordinates></LinearRing></outerBoundaryIs></Polygon></Placemark></kml>`;
+  await startImport(phone, { name: 'Silva.kml', buffer: Buffer.from(kml(0.001)) });
+  await expect(phone.button('Show on map')).toBeVisible();
+  await expectControlsApart(phone, 'a report');
+  await phone.press('Close');
+  await startImport(phone, { name: 'Silva.kml', buffer: Buffer.from(kml(0.002)) });
+  await expect(phone.button("Take the file's")).toBeVisible();
+  await expectControlsApart(phone, 'two versions');
 });
 
 test('sign-in, Conditions and Settings', async ({ freshPhone: phone }) => {
@@ -115,6 +137,7 @@ test('sign-in, Conditions and Settings', async ({ freshPhone: phone }) => {
   await phone.press('Back');
   await phone.openTab('Settings');
   await expectControlsApart(phone, 'Settings');
+  await phone.press('Other');
   await visit(phone, 'Kp and S4 limits', 'Kp and S4 limits');
   await visit(phone, 'Request data deletion');
 });
