@@ -81,6 +81,7 @@ test('the Library, the detail and a split', async ({ phone, email }) => {
   await visit(phone, 'Merge');
   await phone.page.reload();
 
+  await phone.page.setViewportSize({ width: 360, height: 568 });
   await openDetail(phone, 'Plot A');
   await expect(phone.page.getByRole('button').filter({ visible: true })).toHaveCount(8);
   for (const name of [
@@ -93,15 +94,17 @@ test('the Library, the detail and a split', async ({ phone, email }) => {
     'Show on map',
     'Share KML',
   ])
-    await expect(phone.button(name)).toBeVisible();
+    await expect(phone.button(name)).toBeInViewport({ ratio: 1 });
   await expectControlsApart(phone, 'the detail');
   await visit(phone, 'More');
   await visit(phone, 'Elevation profile', 'Back');
 
   await phone.press('More');
   await phone.press('Split');
+  await expect(phone.text('Tap a line across the field')).toBeVisible();
+  await expectControlsApart(phone, 'a field to split');
   const { x, y } = await centreOf(mapView(phone));
-  for (const downPx of [-150, 150]) await phone.page.mouse.click(x + 30, y + downPx);
+  for (const downPx of [-130, 130]) await phone.page.mouse.click(x + 30, y + downPx);
   await expectControlsApart(phone, 'a cut line');
   await visit(phone, 'Size or parts', 'Cancel');
   await phone.press('Finish');

@@ -67,7 +67,6 @@ export async function expectControlsApart({ page }: Phone, state: string) {
       .configure({ soft: true })
       .poll(() => page.evaluate(layoutFaults), { message, timeout: 1500 })
       .toEqual([]);
-    if (process.env.SHOTS) await page.screenshot({ path: `${process.env.SHOTS}/${message}.png` });
   }
   await page.setViewportSize(usual);
 }

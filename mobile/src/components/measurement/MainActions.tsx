@@ -1,3 +1,4 @@
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/shared/Button';
@@ -9,6 +10,12 @@ import { useEditShape } from '@/hooks/useEditShape';
 import { useShare } from '@/hooks/useShare';
 import { colors, space } from '@/theme';
 import type { Measurement } from '@/types/measurement';
+
+export const ActionRow = ({ children }: { children: ReactNode }) => <View style={styles.row}>{children}</View>;
+
+export const Action = (button: ComponentProps<typeof Button>) => (
+  <Button look="outlineLight" style={styles.button} {...button} />
+);
 
 /** Stays under the thumb while the page scrolls. */
 export function MainActions({ measurement }: { measurement: Measurement }) {
@@ -31,16 +38,11 @@ export function MainActions({ measurement }: { measurement: Measurement }) {
       <BelowSnackbars>
         <View style={[styles.bar, { paddingBottom: bottom + space.m }]}>
           {failure && <Notice text={failure} />}
-          <View style={styles.row}>
-            <Button label="Edit shape" look="outlineLight" style={styles.button} onPress={open(() => editShape(id))} />
-            <Button
-              label="Show on map"
-              look="outlineLight"
-              style={styles.button}
-              onPress={open(() => showOnMap(measurement))}
-            />
-            <Button label="Share KML" look="light" style={styles.button} disabled={sharing.busy} onPress={share} />
-          </View>
+          <ActionRow>
+            <Action label="Edit shape" onPress={open(() => editShape(id))} />
+            <Action label="Show on map" onPress={open(() => showOnMap(measurement))} />
+            <Action label="Share KML" look="light" disabled={sharing.busy} onPress={share} />
+          </ActionRow>
         </View>
       </BelowSnackbars>
     </View>

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { RenameSheet } from '@/components/library/editSheets';
-import { Button } from '@/components/shared/Button';
-import { ButtonRow } from '@/components/shared/ButtonRow';
 import { Notice } from '@/components/shared/Notice';
 import { previewOf } from '@/domain/map/previewOf';
 import { useLibraryActions } from '@/hooks/library/useLibraryActions';
@@ -11,7 +9,7 @@ import { useShapeParts } from '@/hooks/useShape';
 import { useCompletedParts } from '@/hooks/useTerrain';
 import type { Measurement } from '@/types/measurement';
 import { FactsCard } from './FactsCard';
-import { MainActions } from './MainActions';
+import { Action, ActionRow, MainActions } from './MainActions';
 import { PointList } from './PointList';
 import { Preview } from './Preview';
 import { ReadStatus } from './ReadStatus';
@@ -39,18 +37,13 @@ export function MeasurementDetail({ measurement }: { measurement: Measurement })
     <>
       <PointList parts={parts}>
         <Preview preview={preview} status={<ReadStatus subject="the points" query={stored} />} />
-        <FactsCard measurement={measurement} crossed={!!preview?.crossings.length} />
-        <Button
-          label="Elevation profile"
-          icon="show-chart"
-          look="outlineLight"
-          onPress={() => navigation.navigate('Profile', { measurementId: id })}
-        />
-        <ButtonRow>
-          <Button label="Edit name" icon="edit" look="outlineLight" onPress={() => setRenaming(true)} />
-          <Button label="Delete" icon="delete" look="outlineLight" onPress={() => attempt(deleteAndLeave)} />
-        </ButtonRow>
+        <ActionRow>
+          <Action label="Edit name" onPress={() => setRenaming(true)} />
+          <Action label="Elevation profile" onPress={() => navigation.navigate('Profile', { measurementId: id })} />
+          <Action label="Delete" onPress={() => attempt(deleteAndLeave)} />
+        </ActionRow>
         {failure && <Notice text={failure} />}
+        <FactsCard measurement={measurement} crossed={!!preview?.crossings.length} />
       </PointList>
       <MainActions measurement={measurement} />
       {/* Outside the list, which would otherwise take the sheet's taps and scrolling for its own. */}

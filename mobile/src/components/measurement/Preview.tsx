@@ -22,6 +22,6 @@ export function Preview({ preview, status }: Props) {
 }
 
 const styles = StyleSheet.create({
-  frame: { height: 220, overflow: 'hidden', borderRadius: radius, backgroundColor: colors.card },
+  frame: { height: 180, overflow: 'hidden', borderRadius: radius, backgroundColor: colors.card },
   still: { pointerEvents: 'none' },
 });
