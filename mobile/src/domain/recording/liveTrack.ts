@@ -13,7 +13,7 @@ const FIXED_POINTS = 500;
 /** The shape is traced again when the open ring's signed area has changed by this share of the shape's area. */
 const RETRACE_SWEEP = 0.007;
 /** Between two traces the open ring gains at least, and at most, these shares of its points. So the cost stays flat. */
-const RETRACE_GROWTH = { least: 0.003, most: 0.02 };
+const RETRACE_GROWTH = { least: 0.005, most: 0.02 };
 
 export interface LiveSnapshot extends Measured {
   /** The shape, thinned to a bounded size. `afterGap` still marks the bridged edges. */
