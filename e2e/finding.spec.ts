@@ -50,6 +50,55 @@ test('typed coordinates lead to the field offline, and an unclear entry is kept 
   expect(mean(0)).toBeCloseTo(BRASILIA.lon, 4);
 });
 
+test('a typed place is marked and stored as typed, and pasted corners are one step', async ({ phone }) => {
+  const guide = phone.page.getByTestId('place-guide');
+  async function addCorners(...lines: string[]) {
+    await phone.field('Coordinates').fill(lines.join('\n'));
+    await phone.press('Add corners');
+  }
+  await goTo(phone, { lat: -15.79, lon: -47.8828 });
+  await phone.press('Go to coordinates');
+  await addCorners('Corner\tE\tN', 'P1\t191100\t8251700', 'P2\t1913');
+  await expect(phone.page.getByRole('dialog').getByRole('alert')).toContainText('Line 3');
+  await addCorners(
+    'Corner\tE\tN',
+    ...[0, 1, 3, 2, 0].map((n) => `P${n}\t${191100 + 200 * (n & 1)},5\t${8251700 + 50 * (n & 2)}`),
+  );
+  await phone.field('UTM zone').fill('23S');
+  await phone.page.screenshot({ path: test.info().outputPath('zone.png') });
+  await phone.press('Add corners');
+  await expect(phone.page.getByText(/South of the equator: -15.794.*North of the equator: 74/s)).toBeVisible();
+  await phone.page.screenshot({ path: test.info().outputPath('which.png') });
+  await phone.press('South of the equator');
+  await expectPoints(phone, 4);
+  await expect(liveSize(phone)).toContainText('2.00 ha');
+  await expect(phone.button('Vertex 3')).toBeInViewport();
+  await phone.page.screenshot({ path: test.info().outputPath('corners.png') });
+  await phone.press('Undo vertex');
+  await expectPoints(phone, 0);
+
+  const typed = [
+    [-15.7939123, -47.8828456],
+    [-15.7949876, -47.8828123],
+    [-15.7949321, -47.8811987],
+  ];
+  for (const [lat, lon] of typed) {
+    await phone.press('Go to coordinates');
+    await goToText(phone, `Farm gate: ${lat}, ${lon}`);
+    await expect(guide).toContainText(`${lat}, ${lon}`);
+    await phone.press('Add point');
+  }
+  await expect(guide).toContainText(/57\d.* m south \(162°\) of you/);
+  await expectAccessible(phone.page);
+  await phone.page.screenshot({ path: test.info().outputPath('marked.png') });
+  await phone.press('Dismiss marked place');
+  await expect(phone.page.getByLabel('Marked place')).toHaveCount(0);
+  await finishAndSave(phone, 'Exact');
+  await openDetail(phone, 'Exact');
+  const { placemarks } = await downloadKml(phone);
+  expect(placemarks[0].paths[0].slice(0, 3).map(([lon, lat]) => [lat, lon])).toEqual(typed);
+});
+
 test('a notice takes the taps on it, shows alone, and stays dismissed', async ({ phone }) => {
   const [first, second, third, fourth] = square(200);
   await goTo(phone);

@@ -17,9 +17,11 @@ import { useOfferedWay } from '@/hooks/map/useOfferedWay';
 import { useSavedShapes } from '@/hooks/map/useSavedShapes';
 import { useShownMeasurement } from '@/hooks/map/useShownMeasurement';
 import { useSnapper } from '@/hooks/map/useSnapper';
+import { useTypedPlace } from '@/hooks/map/useTypedPlace';
 import { useMapCentre, useRememberCamera } from '@/hooks/useMapCentre';
 import { usePosition } from '@/hooks/usePosition';
 import { space, touchTarget } from '@/theme';
+import type { LatLon } from '@/types/geometry';
 import type { SavedOutline } from '@/types/library';
 import type { Camera, ScreenPoint, Viewport } from '@/types/map';
 import { acceptTap } from '@/utils/doubleTap';
@@ -36,7 +38,7 @@ import { SmallShapes } from './SmallShapes';
 import { Anchored } from './Surface/Anchored';
 import { Dot } from './Surface/Dot';
 import { OverlapSheet } from './Surface/OverlapSheet';
-import { PlaceGuide } from './Surface/PlaceGuide';
+import { PlaceGuide, PlaceMark } from './Surface/PlaceGuide';
 import { ToolSurface } from './ToolSurface';
 
 const FILL = { flex: 1 };
@@ -66,16 +68,22 @@ function RestoredMap({ start }: { start: Camera }) {
   const editor = useEditorTaps(freshOutlines);
   const way = useOfferedWay(map, snapper);
   const { touches, pinchedFrom } = useTouches(map);
+  const typed = useTypedPlace();
   const rememberCamera = useRememberCamera();
   const position = usePosition(focused);
   const follow = useFollowPosition(map, position, isRecording(draft) ? 'inView' : tapsAdd ? 'centred' : 'loose');
 
   function addPoint() {
     const view = map?.viewport();
-    if (view)
-      editor.addAtCrosshair(view, snapper.snap(view, middleOf(view))?.place ?? { lat: view.lat, lon: view.lon });
+    if (!view) return;
+    const exact = typed.underCrosshair(view) ?? snapper.snap(view, middleOf(view))?.place;
+    editor.addAtCrosshair(view, exact ?? { lat: view.lat, lon: view.lon });
   }
-  useOfferAim({ addPoint, show, goTo: follow.goTo, viewport: () => map?.viewport() ?? null }, way);
+  function goTo(place: LatLon) {
+    typed.mark(place);
+    follow.goTo(place);
+  }
+  useOfferAim({ addPoint, show, goTo, viewport: () => map?.viewport() ?? null }, way);
 
   function open(id: string) {
     setOverlapping(null);
@@ -112,11 +120,13 @@ function RestoredMap({ start }: { start: Camera }) {
         {focused && small && <SmallShapes {...small} />}
         <Anchored>{focused && <SavedLabels outlines={labelled} position={position} crosshair={tapsAdd} />}</Anchored>
         <Anchored>{focused && splitId && <PieceLabels />}</Anchored>
+        {typed.marked && <PlaceMark place={typed.marked} />}
         {position && <Dot place={position} label="Your position" />}
         {tapsAdd && <Crosshair snapper={snapper} />}
         {editor.snap && <SnapMarks snapper={snapper} around={editor.snap.place} snap={editor.snap} />}
         {editable && <Editor {...{ snapper, touches, pinchedFrom }} onTap={editor.tap} onHold={follow.hold} />}
         {sought && <PlaceGuide place={sought} position={position} />}
+        {!sought && typed.marked && <PlaceGuide place={typed.marked} position={position} onDismiss={typed.dismiss} />}
         <Rail onRecentre={follow.recentre}>
           <Notices>
             {retry && (

@@ -1,59 +1,119 @@
 import type { LatLon } from '@/types/geometry';
-import { readAngle, withPlainMarks, type Angle } from './angle';
-import { isLink, pairInLink } from './link';
+import { distanceM, samePlace } from '../geodesy/geodesic';
+import { withPlainMarks } from './angle';
+import { readRows } from './rows';
+import { placeOfUtm, readZone, tellsHemisphere } from './utm';
+import { isProblem, type Order, type Problem, type Written } from './written';
 
-type Reading = { place: LatLon } | { problem: string };
+const MOST_LINES = 2000;
+/** A corner this far from the rest, and this many times further than they usually lie apart, is a slip. */
+const STRAY = { metres: 10_000, steps: 50 };
+const OTHER_DATUM = /\b(?:SAD|NAD ?-?27|ED ?-?50|PSAD|AGD|C[OÓ]RREGO ALEGRE|ARC ?19)[ -]?\d*\b/i;
 
-/** Twice the longest way to write a place. Longer text is not tried, since each character is a place to cut it. */
-const LONGEST_PAIR = 160;
-
-const NOT_A_PAIR = `Enter a latitude and a longitude, such as -15.7939, -47.8828 or 15°47'38"S 47°52'58"W.`;
-
-/** Every way to cut the text into two angles. A comma may part them or mark decimals, so there can be several. */
-function pairsIn(text: string): [Angle, Angle][] {
-  const pairs = new Map<string, [Angle, Angle]>();
-  for (let cut = 1; cut < text.length; cut++) {
-    if (/^[\d.]{2}/.test(text.slice(cut - 1))) continue;
-    const first = readAngle(text.slice(0, cut).trim());
-    const second = readAngle(text.slice(cut).replace(/^ ?[,;/]? ?/, ''));
-    // With no letters to show where one ends, both must be written alike.
-    if (first && second && (first.numbers === second.numbers || (first.axis && second.axis))) {
-      pairs.set(JSON.stringify([first, second]), [first, second]);
-    }
-  }
-  return [...pairs.values()];
+/** What the user has said about text that can be read in several ways. */
+export interface Answers {
+  zone?: string;
+  order?: Order;
+  south?: boolean;
 }
 
-function placeOf([first, second]: [Angle, Angle]): Reading {
-  const fault = first.fault ?? second.fault;
-  if (fault) return { problem: fault };
-  if (!first.axis !== !second.axis) return { problem: 'Only one number has a hemisphere. Give N or S, and E or W.' };
-  if (first.axis && first.axis === second.axis) {
-    return { problem: `Both numbers are ${first.axis === 'lat' ? 'latitudes' : 'longitudes'}.` };
-  }
-  const [lat, lon] = first.axis === 'lon' ? [second.degrees, first.degrees] : [first.degrees, second.degrees];
-  if (Math.min(Math.abs(lat), Math.abs(lon)) > 360) {
-    return { problem: 'These look like grid metres, such as UTM. Enter degrees.' };
-  }
-  if (Math.abs(lat) > 90) return { problem: 'The latitude comes first, and is at most 90°.' };
-  if (Math.abs(lon) > 180) return { problem: 'A longitude is at most 180°.' };
-  return { place: { lat, lon } };
+/** One way to read the text, and where it puts the first place. */
+export interface Option {
+  label: string;
+  answers: Answers;
+  place: LatLon;
 }
 
-/** The place that someone typed or pasted. Text that could mean two places is refused, never guessed at. */
-export function readCoordinates(typed: string): Reading {
-  const numbers = isLink(typed) ? pairInLink(typed) : typed;
-  if (numbers === null) return { problem: 'This link holds no coordinates. Open it, and copy the numbers from there.' };
-  const text = withPlainMarks(numbers);
-  if (text.length > LONGEST_PAIR) return { problem: NOT_A_PAIR };
-  if (readAngle(text)?.fault === null) {
-    return { problem: 'This reads as one coordinate. Enter two, with a comma and a space between them.' };
-  }
+export type Reading =
+  | { places: LatLon[] }
+  | { options: Option[] }
+  /** With `needsZone`, the user can mend it by giving the UTM zone. */
+  | (Problem & { needsZone?: true });
 
-  const readings = pairsIn(text).map(placeOf);
-  const places = readings.filter((reading) => 'place' in reading);
-  if (places.length > 1) {
-    return { problem: 'It is unclear which comma marks decimals. Put a semicolon between the two coordinates.' };
+const isOpen = ({ order }: Written): boolean => order === undefined || order === 'unknown';
+
+function placeOf(written: Written, answers: Answers): LatLon | Problem {
+  const [first, second] = written.numbers;
+  const order = isOpen(written) ? answers.order : written.order;
+  const [north, east] = order === 'eastFirst' ? [second, first] : [first, second];
+  if (written.unit === 'metres') return placeOfUtm(east, north, written.zone ?? answers.zone!, !!answers.south);
+  if (Math.abs(north) > 90)
+    return { problem: `${order === 'eastFirst' ? 'A latitude' : 'The latitude comes first, and'} is at most 90°.` };
+  return Math.abs(east) > 180 ? { problem: 'A longitude is at most 180°.' } : { lat: north, lon: east };
+}
+
+/** The ways to settle what neither the text nor the user has. */
+function waysToRead(all: Written[], given: Answers): Omit<Option, 'place'>[] {
+  const [north, east] = all[0]!.unit === 'degrees' ? ['Latitude', 'Longitude'] : ['Northing', 'Easting'];
+  const isUsual = all.length === 1 && all[0]!.unit === 'degrees' && all[0]!.order === undefined;
+  const orders: [string, Answers][] =
+    given.order || isUsual || !all.some(isOpen)
+      ? [['', {}]]
+      : [
+          [`${north} first`, { order: 'northFirst' }],
+          [`${east} first`, { order: 'eastFirst' }],
+        ];
+  const hemispheres: [string, Answers][] =
+    given.south !== undefined ||
+    all.every(({ unit, zone }) => unit === 'degrees' || tellsHemisphere(zone ?? given.zone))
+      ? [['', {}]]
+      : [
+          ['South of the equator', { south: true }],
+          ['North of the equator', { south: false }],
+        ];
+  return orders.flatMap(([orderLabel, order]) =>
+    hemispheres.map(([label, hemisphere]) => ({
+      label: orderLabel && label ? `${orderLabel}, ${label.split(' ')[0]!.toLowerCase()}` : orderLabel + label,
+      answers: { ...given, ...order, ...hemisphere },
+    })),
+  );
+}
+
+/** The index of a place that lies far from both its neighbours, as after a lost minus or digit; -1 if none does. */
+function strayOf(places: LatLon[]): number {
+  const stepsM = places.map((place, i) => distanceM(place, places[(i + 1) % places.length]!));
+  const usualM = stepsM.filter(Boolean).sort((a, b) => a - b)[Math.floor((places.length - 2) / 2)] ?? Infinity;
+  const farM = Math.max(STRAY.metres, STRAY.steps * usualM);
+  return stepsM.findIndex((stepM, i) => stepM > farM && stepsM.at(i - 1)! > farM);
+}
+
+/** The place, or the list of corners, that someone typed or pasted. Text that could mean several things is never guessed at. */
+export function readCoordinates(text: string, { zone: typedZone = '', ...chosen }: Answers = {}): Reading {
+  if (text.split('\n', MOST_LINES + 1).length > MOST_LINES) {
+    return { problem: 'A list has at most 2,000 lines. Import a longer boundary as a file.' };
   }
-  return places[0] ?? readings[0] ?? { problem: NOT_A_PAIR };
+  const rows = readRows(text);
+  const onRow = (index: number, { problem }: Problem) => ({
+    problem: rows.length > 1 ? `Line ${rows[index]!.line}: ${problem}` : problem,
+  });
+  const all: Written[] = [];
+  for (const [index, { reading }] of rows.entries()) {
+    if (isProblem(reading)) return onRow(index, reading);
+    all.push(reading);
+  }
+  const datum = OTHER_DATUM.exec(text);
+  if (datum)
+    return { problem: `Coordinates are read on WGS84. On ${datum[0].trim()} the same numbers are another place.` };
+
+  const given = { ...chosen, zone: all.find(({ zone }) => zone)?.zone ?? withPlainMarks(typedZone) };
+  if (all.some(({ unit, zone }) => unit === 'metres' && !zone) && !readZone(given.zone)) {
+    return { problem: 'These are grid metres. Give their UTM zone, such as 23L or 32N.', needsZone: true };
+  }
+  const ways = waysToRead(all, given);
+  const options = ways.flatMap((way) => {
+    const place = all.map((written) => placeOf(written, way.answers)).find((each): each is LatLon => !isProblem(each));
+    return place ? [{ ...way, place }] : [];
+  });
+  if (options.length > 1) return { options };
+
+  const { answers } = options[0] ?? ways[0]!;
+  const places: LatLon[] = [];
+  for (const [index, written] of all.entries()) {
+    const place = placeOf(written, answers);
+    if (isProblem(place)) return onRow(index, place);
+    places.push(place);
+  }
+  const stray = strayOf(places);
+  if (stray >= 0) return onRow(stray, { problem: 'This corner lies far from the others. Check its signs and digits.' });
+  return { places: places.filter((place, i) => !samePlace(place, places[i - 1])) };
 }

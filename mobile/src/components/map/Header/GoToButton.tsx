@@ -1,33 +1,125 @@
 import { useState } from 'react';
-import { TextSheet } from '@/components/library/TextSheet';
+import { Question } from '@/components/modals/Question';
+import { Sheet } from '@/components/modals/Sheet';
+import { Button } from '@/components/shared/Button';
+import { ButtonRow } from '@/components/shared/ButtonRow';
+import { Field } from '@/components/shared/Field';
 import { IconButton } from '@/components/shared/IconButton';
 import { useMapAim } from '@/contexts/MapAimContext';
-import { readCoordinates } from '@/domain/coordinates/readCoordinates';
+import { useSettings } from '@/contexts/SettingsContext';
+import { readCoordinates, type Answers, type Option } from '@/domain/coordinates/readCoordinates';
+import { formatPlace, formatWayTo } from '@/domain/coordinates/wayTo';
+import { useAddCorners } from '@/hooks/map/useAddCorners';
+import { useAttempt } from '@/hooks/useAttempt';
+import type { LatLon } from '@/types/geometry';
 import { Refusal } from '@/utils/refusal';
 
-export function GoToButton() {
-  const { goTo } = useMapAim();
-  const [asking, setAsking] = useState(false);
+type Action = (places: LatLon[]) => unknown;
 
-  async function go(text: string) {
-    const reading = readCoordinates(text);
-    if ('problem' in reading) throw new Refusal(reading.problem);
-    goTo(reading.place);
+/** A long list scrolls inside the box, so that the message below it stays in view. */
+const LIST_HEIGHT = { maxHeight: 120 };
+
+/** Takes a place to go to, or a list of corners to draw. */
+function GoToSheet({ onClose }: { onClose(): void }) {
+  const { goTo, viewport } = useMapAim();
+  const addCorners = useAddCorners();
+  const { units } = useSettings().settings;
+  const [text, setText] = useState('');
+  /** `undefined` until the text turns out to need one. */
+  const [zone, setZone] = useState<string>();
+  const [asking, setAsking] = useState<{ options: Option[]; action: Action } | null>(null);
+  const [leaving, setLeaving] = useState(false);
+  const { attempt, failure, clearFailure } = useAttempt('Could not add the corners. Try again.');
+
+  const submit = (action: Action, answers: Answers = { zone }) =>
+    attempt(async () => {
+      const reading = readCoordinates(text, answers);
+      setAsking('options' in reading ? { ...reading, action } : null);
+      if ('options' in reading) return;
+      if ('problem' in reading) {
+        if (reading.needsZone) setZone(zone ?? '');
+        throw new Refusal(reading.problem);
+      }
+      await action(reading.places);
+      onClose();
+    });
+
+  const typeInto = (set: (typed: string) => void) => (typed: string) => {
+    set(typed);
+    clearFailure();
+  };
+
+  function describe({ label, place }: Option): string {
+    const view = viewport();
+    return `${label}: ${formatPlace(place)}${view ? `, ${formatWayTo(place, view, units)} of the map's centre` : ''}.`;
   }
 
   return (
-    <>
-      <IconButton look="onDark" icon="pin-drop" label="Go to coordinates" onPress={() => setAsking(true)} />
-      {asking && (
-        <TextSheet
-          title="Go to coordinates"
-          label="Coordinates"
-          placeholder="-15.7939, -47.8828 or a map link"
-          confirmLabel="Go"
-          onConfirm={go}
-          onClose={() => setAsking(false)}
+    <Sheet
+      title="Go to coordinates"
+      onClose={() => (text ? setLeaving(true) : onClose())}
+      footer={
+        <>
+          <Button label="Add corners" look="outline" onPress={() => submit(addCorners)} />
+          <ButtonRow>
+            <Button label="Cancel" look="outline" onPress={onClose} />
+            <Button label="Go" onPress={() => submit(([place]) => goTo(place!))} />
+          </ButtonRow>
+        </>
+      }
+    >
+      <Field
+        label="Coordinates"
+        value={text}
+        placeholder="-15.7939, -47.8828, UTM, a map link, or a corner on each line"
+        error={failure}
+        multiline
+        numberOfLines={4}
+        style={LIST_HEIGHT}
+        autoFocus
+        autoCorrect={false}
+        onChangeText={typeInto(setText)}
+      />
+      {zone !== undefined && (
+        <Field
+          label="UTM zone"
+          value={zone}
+          autoFocus
+          autoCapitalize="characters"
+          autoCorrect={false}
+          onChangeText={typeInto(setZone)}
         />
       )}
+      {asking && (
+        <Question
+          title="Which is meant?"
+          text={asking.options.map(describe).join('\n\n')}
+          answers={asking.options.map(({ label, answers }) => ({
+            label,
+            onPress: () => submit(asking.action, answers),
+          }))}
+          onCancel={() => setAsking(null)}
+        />
+      )}
+      {leaving && (
+        <Question
+          title="Discard what you typed?"
+          text="It has not been used."
+          answers={[{ label: 'Discard', look: 'danger', onPress: onClose }]}
+          cancelLabel="Keep editing"
+          onCancel={() => setLeaving(false)}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+export function GoToButton() {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton look="onDark" icon="pin-drop" label="Go to coordinates" onPress={() => setOpen(true)} />
+      {open && <GoToSheet onClose={() => setOpen(false)} />}
     </>
   );
 }
