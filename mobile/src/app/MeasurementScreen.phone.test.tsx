@@ -99,13 +99,13 @@ test('hand-placed points without a height get one for good, and the others keep 
   expect(sharedPlacemark().paths[0].map(([, , heightM]) => heightM)).toEqual([500, 7, 501, 502]);
 });
 
-test("a walk's unknown heights are not made up from terrain", async () => {
+test("a walk's unknown heights come from terrain", async () => {
   const walk = SQUARE.map((point, second) => ({ ...point, t: new Date(1000 * second).toISOString() }));
   open(await storeMeasurement(ANA, 'distance', walk, { method: 'gps' }));
-  await seeLabel('Point 1, elevation Unknown');
+  await seeLabel('Point 1, elevation 500.0 m');
   await press('Share KML');
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
-  expect(sharedPlacemark().paths[0].map(([, , heightM]) => heightM)).toEqual([0, 0, 0, 0]);
+  expect(sharedPlacemark().paths[0].map(([, , heightM]) => heightM)).toEqual([500, 501, 502, 503]);
 });
 
 test('a measurement that is deleted while it is open says so', async () => {
