@@ -37,23 +37,28 @@ async function readEntry(entry: FileEntry, onChunk: Parameters<ZipEntry['read']>
   await entry.getData(new WritableStream({ write })).catch(() => Promise.reject(failure));
 }
 
-/** The archive's files, from its central directory. */
-export async function openZip(source: ByteSource): Promise<ZipEntry[]> {
+/** The archive's files, from its central directory. It stops after `mostFiles`, since each takes a kilobyte of memory. */
+export async function openZip(source: ByteSource, mostFiles = Infinity): Promise<ZipEntry[]> {
   // Some programs start a name with a slash. A name is only a label: whoever makes a path of one must check it.
   const zip = new ZipReader(readerOf(source), {
     useWebWorkers: false,
     checkCrc32: true,
     filenameValidation: 'tolerant',
   });
-  const entries = await zip.getEntries().catch(() => Promise.reject(new DamagedZip()));
-  return entries
-    .filter((entry) => !entry.directory)
-    .map((entry) => ({
-      // Some Windows programs write backslashes.
-      name: entry.filename.replaceAll('\\', '/'),
-      sizeBytes: entry.uncompressedSize,
-      read: (onChunk) => readEntry(entry, onChunk),
-    }));
+  const files: FileEntry[] = [];
+  try {
+    for await (const entry of zip.getEntriesGenerator()) {
+      if (!entry.directory && files.push(entry) >= mostFiles) break;
+    }
+  } catch {
+    throw new DamagedZip();
+  }
+  return files.map((entry) => ({
+    // Some Windows programs write backslashes.
+    name: entry.filename.replaceAll('\\', '/'),
+    sizeBytes: entry.uncompressedSize,
+    read: (onChunk) => readEntry(entry, onChunk),
+  }));
 }
 
 /** An entry, whole and in memory. The caller checks its size first. */

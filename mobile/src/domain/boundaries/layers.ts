@@ -3,7 +3,7 @@ import { openZip, startsAsZip, unzipped, type ZipEntry } from '@/domain/zip';
 import type { ByteSource } from '@/types/files';
 import { sumOf } from '@/utils/sumOf';
 import type { ReadLayer } from './feature';
-import { loneShapefilePart, MAX_FILE_BYTES, needsUnzipping, tooManyBytes } from './refusals';
+import { loneShapefilePart, MAX_FILE_BYTES, MAX_FILES, needsUnzipping, tooManyBytes, tooManyFiles } from './refusals';
 import { shapefileLayer, startsAsShapefilePart } from './shapefile';
 import { PIECE_BYTES, textLayer } from './textFile';
 
@@ -32,17 +32,18 @@ function checkSize(files: { sizeBytes: number }[]): void {
   if (bytesOf(files) > MAX_FILE_BYTES) throw tooManyBytes();
 }
 
-async function filesOf(zip: ByteSource, folder = ''): Promise<ZipEntry[]> {
-  const files = (await openZip(zip)).map((file) => ({
-    ...file,
-    name: folder + file.name.replaceAll('\\', '/').replace(/^\.?\//, ''),
-  }));
-  return files.filter(({ name }) => !LITTER.test(name));
-}
-
 /** A zip's files, with those of each zip or KMZ in it in that one's place. */
 async function filesOneLevelDeep(zip: ByteSource): Promise<ZipEntry[]> {
-  const files = await filesOf(zip);
+  let count = 0;
+  async function filesOf(source: ByteSource, folder: string) {
+    const files = await openZip(source, MAX_FILES + 1);
+    count += files.length;
+    if (count > MAX_FILES) throw tooManyFiles();
+    const named = files.map((file) => ({ ...file, name: folder + file.name.replace(/^\.?\//, '') }));
+    return named.filter(({ name }) => !LITTER.test(name));
+  }
+
+  const files = await filesOf(zip, '');
   const isArchive = ({ name }: ZipEntry) => /\.(zip|kmz)$/i.test(name);
   checkSize(files.filter(isArchive));
   const found: ZipEntry[][] = [];

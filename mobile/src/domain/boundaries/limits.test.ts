@@ -52,16 +52,13 @@ const lineOfText = (positions) =>
   geoJson([feature({}, 'POSITIONS', 'LineString')]).replace('"POSITIONS"', `[${positions}]`);
 const zeros = (megabytes) => Buffer.alloc(megabytes * 2 ** 20);
 
+const zipOfMany = (count, extension, content) =>
+  zipOf(Object.fromEntries(Array.from({ length: count }, (_, at) => [`${at}.${extension}`, content])));
+
 const OTHER_CASES = [
   ['a zip in a zip, of 101 MB', () => zipOf({ 'a.zip': zipOf({ 'a.shp': zeros(101) }) }), '100 MB'],
-  [
-    'many zips in a zip, of 5 GB together',
-    () => {
-      const inner = zipOf({ 'a.shp': zeros(10) });
-      return zipOf(Object.fromEntries(Array.from({ length: 500 }, (_, at) => [`${at}.zip`, inner])));
-    },
-    '100 MB',
-  ],
+  ['zips in a zip, of 5 GB together', () => zipOfMany(500, 'zip', zipOf({ 'a.shp': zeros(10) })), '100 MB'],
+  ['zips in a zip, of 250,000 files together', () => zipOfMany(500, 'zip', zipOfMany(500, 'gpx', '')), '20,000 files'],
   ['zips three deep', () => zipOf({ 'a.zip': zipOf({ 'b.zip': zipOf(layerOf('a', [[square()]])) }) }), 'Unzip it'],
   ['a shapefile of 50,001 shapes', () => zipOf(layerOf('a', Array(50_001).fill([square()]))), '50,000 shapes'],
   ['a shape of 100,001 points', () => zipOf(layerOf('a', [[toAndFro(100_001)]], undefined, 3)), '100,000 points'],

@@ -102,6 +102,9 @@ describe('text', () => {
   });
 });
 
+const repeatingIndex = layerOf('a', Array(9).fill([square()]))['a.shx'];
+repeatingIndex.fill(FARM_LAYER['farm.shx'].subarray(100, 108), 100);
+
 const inMetres = (prj) => zipOf({ ...layerOf('a', [[square().map(([x, y]) => [1e4 * x, 1e4 * y])]]), 'a.prj': prj });
 
 test.each([
@@ -109,6 +112,7 @@ test.each([
   ['a lone .dbf', FARM_LAYER['farm.dbf'], 'Zip the .shp, .shx, .dbf and .prj'],
   ['a zip with no .shp', zipOf(without('farm.shp')), 'Zip the .shp, .shx, .dbf and .prj'],
   ["another layer's table", zipOf({ ...FARM_LAYER, 'farm.dbf': dbfOf([{ name: 'A' }]) }), 'damaged'],
+  ['an index that repeats a record', zipOf({ ...without('farm.dbf'), 'farm.shx': repeatingIndex }), 'damaged'],
   ['metres with no .prj', inMetres(''), 'there is no .prj file'],
   ['metres with a .prj of degrees', inMetres(WGS84_PRJ), 'lie outside the coordinate system'],
   ['a local grid', inMetres('LOCAL_CS["Site",UNIT["metre",1]]'), 'no system on the Earth'],

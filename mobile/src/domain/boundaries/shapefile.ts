@@ -3,6 +3,7 @@ import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { unzipped, type ZipEntry } from '@/domain/zip';
 import type { ByteSource } from '@/types/files';
 import type { Point } from '@/types/measurement';
+import { sumOf } from '@/utils/sumOf';
 import { openTable, startsAsTable } from './dbf';
 import type { Feature, Geometry, Listener, ReadLayer } from './feature';
 import { placeByWkt, placeInDegrees, type Place } from './grids';
@@ -99,6 +100,8 @@ async function openShapefile(files: Map<string, ZipEntry>, { onPiece }: Listener
 
   const [shp, shx, dbf] = [viewOf(await bytesOf('shp')), await bytesOf('shx'), await bytesOf('dbf')];
   const starts = recordStarts(shp, shx.length > 0 ? viewOf(shx) : undefined);
+  // An index that names one record again and again would make a small file endless.
+  if (sumOf(starts, (start) => recordAt(shp, start).byteLength) > shp.byteLength) throw damaged();
   const table = dbf.length > 0 ? openTable(dbf, (await textOf('cpg')) || (await textOf('cst'))) : null;
   // Rows and shapes are paired only by their order.
   if (table?.rowCount && table.rowCount !== starts.length) throw damaged();
