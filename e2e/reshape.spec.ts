@@ -122,7 +122,7 @@ test('areas follow a drag, equal parts outlive a kill, an end can be found, and 
   await expect(labels(phone)).toHaveText([1, 2, 3, 4, 5].map((number) => `${number}7.80 ha`));
 
   await phone.standAt(offset(-400, -250));
-  await tapOn(vertex(phone, 2));
+  await tapOn(vertex(phone, 1));
   await expect(phone.page.getByTestId('place-guide')).toHaveText(/^47\.01815\d\d, -99\.1\d{6}\d+\.\d m east \(90°\)/);
   await shoot(phone, 'parts');
   await finishAndSave(phone);

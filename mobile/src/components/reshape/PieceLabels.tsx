@@ -25,7 +25,15 @@ export function PieceLabels() {
     const lines = linesOf(shape.parts);
     return moving ? livePiecesOf(field, lines) : { pieces: piecesOf(field, lines, slide), approximate: false };
   }, [field, shape.parts, moving, slide]);
-  const labels = useMemo(() => cut && pieceLabelsOf(view, cut.pieces), [view, cut]);
+  const labels = useMemo(
+    () =>
+      cut &&
+      pieceLabelsOf(
+        view,
+        cut.pieces.map(({ patches }) => patches),
+      ),
+    [view, cut],
+  );
 
   return labels?.map((label) => (
     <View key={label.index} style={centredAt(label, 2 * label.width, label.height)}>

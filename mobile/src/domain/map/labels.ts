@@ -1,10 +1,10 @@
+import type { Patch } from '@/types/geometry';
 import type { SavedOutline } from '@/types/library';
 import type { MapOutline, ScreenPoint, Size, Viewport } from '@/types/map';
 import { boundsOf } from '../geodesy/bounds';
-import type { Ground } from '../geodesy/overlay';
 import { lerp } from '../plane';
 import { spansAt } from './spans';
-import { centreOf, diagonalPx, isInView, toScreen } from './viewport';
+import { centreOf, diagonalPx, isInView, middleOf, toScreen } from './viewport';
 
 const LEAST_DIAGONAL_PX = 80;
 const NARROWEST_PX = 64;
@@ -44,7 +44,7 @@ export function nameParts(name: string, widthPx: number): [start: string, end: s
 type Anchor = ScreenPoint & { roomPx: number };
 
 /** On the area's own ground, which the middle of its bounds is not for an L or a field around a pond. */
-function areaAnchor(view: Viewport, { bounds, outline }: Pick<SavedOutline, 'bounds' | 'outline'>): Anchor {
+function areaAnchor(view: Viewport, { bounds, outline }: SavedOutline): Anchor {
   const rowOf = (lat: number) => toScreen(view, { lat, lon: view.lon }).y;
   const [top, bottom] = [rowOf(bounds.north), rowOf(bounds.south)];
   let best = { ...toScreen(view, centreOf(bounds)), roomPx: 0 };
@@ -87,25 +87,40 @@ export function labelsOf(view: Viewport, outlines: MapOutline[]): Label[] {
 }
 
 const PIECE_LABEL = { width: 96, height: 24 };
+/** The crosshair with the length that it shows above or below itself. */
+const CROSSHAIR = { width: 64, height: 80 };
+/** The rows tried for a piece's label, as shares of the height that it has in view. */
+const PIECE_ROWS = [0.5, 0.25, 0.75, 0.1, 0.9];
+
+/** Places for a label in the part of a piece that is in view, the best first. */
+function* placesOn(view: Viewport, ground: Patch[]): Generator<Frame> {
+  const { north, south } = boundsOf(ground.flatMap(({ outer }) => outer));
+  const rowOf = (lat: number) => toScreen(view, { lat, lon: view.lon }).y;
+  const [top, bottom] = [Math.max(rowOf(north), 0), Math.min(rowOf(south), view.height)];
+  for (const y of top < bottom ? PIECE_ROWS.map((share) => top + (bottom - top) * share) : []) {
+    const [widest] = spansAt(view, y, { lines: [], ground })
+      .map(({ left, right }) => ({ left: Math.max(left, 0), right: Math.min(right, view.width) }))
+      .sort((a, b) => b.right - b.left - (a.right - a.left));
+    if (widest && widest.left < widest.right) yield { x: (widest.left + widest.right) / 2, y, ...PIECE_LABEL };
+  }
+}
 
 /**
- * Where the pieces of a split show their areas. Narrow strips take turns above and below their middle, and a label that
- * still has no room waits for a closer look.
+ * Where the pieces of a split show their areas: never over each other, and clear of the crosshair if they can be. A
+ * label that has no room waits for a closer look.
  */
-export function pieceLabelsOf(view: Viewport, pieces: Ground[]): (Frame & { index: number })[] {
+export function pieceLabelsOf(view: Viewport, pieces: Patch[][]): (Frame & { index: number })[] {
+  const crosshair = { ...middleOf(view), ...CROSSHAIR };
   const labels: (Frame & { index: number })[] = [];
-  pieces.forEach(({ patches: ground }, index) => {
-    if (ground.length === 0) return;
-    const piece = { bounds: boundsOf(ground.flatMap(({ outer }) => outer)), outline: { lines: [], ground } };
-    const { x, y } = areaAnchor(view, piece);
-    const steps = [0, -1, 1, -2, 2].flatMap((step) => {
-      const row = y + step * PIECE_LABEL.height;
-      return step === 0
-        ? [{ x, y }]
-        : spansAt(view, row, piece.outline).map((span) => ({ x: (span.left + span.right) / 2, y: row }));
-    });
-    const free = steps.find((at) => !labels.some((other) => framesOverlap(other, { ...at, ...PIECE_LABEL })));
-    if (free) labels.push({ ...free, ...PIECE_LABEL, index });
+  pieces.forEach((ground, index) => {
+    let best: Frame | undefined;
+    for (const place of placesOn(view, ground)) {
+      if (labels.some((other) => framesOverlap(other, place))) continue;
+      const isClear = !framesOverlap(crosshair, place);
+      if (isClear || !best) best = place;
+      if (isClear) break;
+    }
+    if (best) labels.push({ ...best, index });
   });
   return labels;
 }

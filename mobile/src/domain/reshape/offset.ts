@@ -28,10 +28,10 @@ const STRAIGHT = 0.02;
 const LEAST_PATCH_M2 = 0.1;
 
 /**
- * The ring with each edge moved `by` to its right. A new vertex has the place of the one that it was moved from. A run of
- * turns less than `jitter` apart is rounded, since mitres there would be spikes.
+ * The ring with each edge moved `by` to its right. A new vertex has the place of the one that it was moved from. A turn
+ * among others, between edges that `isJitter` finds short, is rounded, since a mitre there would be a spike.
  */
-function rawOffset(ring: Vertex[], by: number, jitter: number): Vertex[] {
+function rawOffset(ring: Vertex[], by: number, isJitter: (before: number, after: number) => boolean): Vertex[] {
   const count = ring.length;
   const reach = Math.abs(by);
   const lengths = ring.map((a, k) => distance(a, ring[(k + 1) % count]!));
@@ -60,9 +60,9 @@ function rawOffset(ring: Vertex[], by: number, jitter: number): Vertex[] {
       add(turn, 1);
       return;
     }
-    const isJitter =
-      Math.max(lengths[last]!, lengths[k]!) < jitter && Math.abs(turns[last]!) + Math.abs(turns[next]!) > STRAIGHT;
-    const steps = Math.max(1, Math.ceil(turn / (isJitter ? ROUNDING_STEP : MITRE_LIMIT)));
+    const isRounded =
+      isJitter(lengths[last]!, lengths[k]!) && Math.abs(turns[last]!) + Math.abs(turns[next]!) > STRAIGHT;
+    const steps = Math.max(1, Math.ceil(turn / (isRounded ? ROUNDING_STEP : MITRE_LIMIT)));
     for (let step = 0.5; step < steps; step++) add((turn * step) / steps, 1 / Math.cos(turn / steps / 2));
   });
   return moved;
@@ -83,8 +83,10 @@ function movedOutline(outline: Point[], byM: number): Part[] {
 
   const grid = onGrid(borders, planeAt(outline[0]!), 5 * Math.abs(byM));
   const { lengthM, signedAreaM2 } = ringOf(outline);
-  const jitterM = Math.min(Math.max(2 * Math.abs(byM), blurM), SIDE_SHARE * lengthM);
-  const rings = grid.rings.filter(canEnclose).map((ring) => rawOffset(ring, byM / grid.unitM, jitterM / grid.unitM));
+  const short = Math.min(Math.max(2 * Math.abs(byM), blurM), SIDE_SHARE * lengthM) / grid.unitM;
+  // One short edge may be a step that was drawn on purpose. In a walk it is noise, as where it meets its closing edge.
+  const isJitter = (...edges: number[]) => (blurM > 0 ? Math.min(...edges) : Math.max(...edges)) < short;
+  const rings = grid.rings.filter(canEnclose).map((ring) => rawOffset(ring, byM / grid.unitM, isJitter));
   const order = new Map<LatLon, number>(outline.map((point, k) => [point, k]));
 
   function pointsOf(loop: XY[]): Point[] {
