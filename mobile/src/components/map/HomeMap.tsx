@@ -119,12 +119,12 @@ function RestoredMap({ start }: { start: Camera }) {
       >
         {focused && small && <SmallShapes {...small} />}
         <Anchored>{focused && <SavedLabels outlines={labelled} position={position} crosshair={tapsAdd} />}</Anchored>
-        <Anchored>{focused && splitId && <PieceLabels />}</Anchored>
         {typed.marked && <PlaceMark place={typed.marked} />}
         {position && <Dot place={position} label="Your position" />}
         {tapsAdd && <Crosshair snapper={snapper} />}
         {editor.snap && <SnapMarks snapper={snapper} around={editor.snap.place} snap={editor.snap} />}
         {editable && <Editor {...{ snapper, touches, pinchedFrom }} onTap={editor.tap} onHold={follow.hold} />}
+        <Anchored>{focused && splitId && <PieceLabels />}</Anchored>
         {sought && <PlaceGuide place={sought} position={position} />}
         {!sought && typed.marked && <PlaceGuide place={typed.marked} position={position} onDismiss={typed.dismiss} />}
         <Rail onRecentre={follow.recentre}>

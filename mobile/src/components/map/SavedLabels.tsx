@@ -2,7 +2,7 @@ import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
-import { clearOf, labelsOf, nameParts } from '@/domain/map/labels';
+import { clearOf, CROSSHAIR, labelsOf, nameParts } from '@/domain/map/labels';
 import { middleOf, toScreen } from '@/domain/map/viewport';
 import { formatSize } from '@/domain/units';
 import { colors, space } from '@/theme';
@@ -19,8 +19,6 @@ interface Props {
 }
 
 const DOT = { width: 32, height: 32 };
-/** With the length of the next edge, which is written above or below it. */
-const CROSSHAIR = { width: 64, height: 84 };
 
 /** The names and sizes of the saved measurements that are large enough on screen to carry them. */
 export const SavedLabels = memo(function SavedLabels({ outlines, position, crosshair }: Props) {
