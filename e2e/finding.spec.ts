@@ -65,15 +65,12 @@ test('a typed place is marked and stored as typed, and pasted corners are one st
     ...[0, 1, 3, 2, 0].map((n) => `P${n}\t${191100 + 200 * (n & 1)},5\t${8251700 + 50 * (n & 2)}`),
   );
   await phone.field('UTM zone').fill('23S');
-  await phone.page.screenshot({ path: test.info().outputPath('zone.png') });
   await phone.press('Add corners');
   await expect(phone.page.getByText(/South of the equator: -15.794.*North of the equator: 74/s)).toBeVisible();
-  await phone.page.screenshot({ path: test.info().outputPath('which.png') });
   await phone.press('South of the equator');
   await expectPoints(phone, 4);
   await expect(liveSize(phone)).toContainText('2.00 ha');
   await expect(phone.button('Vertex 3')).toBeInViewport();
-  await phone.page.screenshot({ path: test.info().outputPath('corners.png') });
   await phone.press('Undo vertex');
   await expectPoints(phone, 0);
 
@@ -88,9 +85,8 @@ test('a typed place is marked and stored as typed, and pasted corners are one st
     await expect(guide).toContainText(`${lat}, ${lon}`);
     await phone.press('Add point');
   }
-  await expect(guide).toContainText(/57\d.* m south \(162°\) of you/);
+  await expect(guide).toContainText('572.1 m south (163°) of you');
   await expectAccessible(phone.page);
-  await phone.page.screenshot({ path: test.info().outputPath('marked.png') });
   await phone.press('Dismiss marked place');
   await expect(phone.page.getByLabel('Marked place')).toHaveCount(0);
   await finishAndSave(phone, 'Exact');

@@ -8,6 +8,7 @@ import type { FromReportPage, ToReportPage } from '@/types/report';
 import { createPageLink, type PageLink } from '@/utils/pageLink';
 import { Refusal } from '@/utils/refusal';
 import { useAttempt } from './useAttempt';
+import { useAwakeWhile } from './useAwakeWhile';
 import { useCoverScreen } from './useScreenSpace';
 
 /** A PDF that is being made. `page` is for the <EmbeddedPage> that makes it. */
@@ -29,6 +30,7 @@ export function useShare(ids: string[], onShared?: () => void) {
   const running = useRef<AbortController>(null);
   useEffect(() => () => running.current?.abort(), []);
   useCoverScreen(busy);
+  useAwakeWhile(busy);
   const [pdfWork, setPdfWork] = useState<PdfWork | null>(null);
 
   const share = (send: typeof shareKml) =>
