@@ -4,19 +4,20 @@ import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { useFonts } from 'expo-font';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { IncomingImport } from '@/components/import/IncomingImport';
-import { ErrorBoundary } from '@/components/shared/ErrorBoundary';
-import { UnopenedRecords } from '@/components/shared/UnopenedRecords';
+import { ImportSheet } from '@/components/import/ImportSheet';
+import { SheetStack } from '@/components/modals/SheetStack';
+import { ErrorBoundary, UnopenedRecords } from '@/components/shared/Trouble';
 import { AccountProvider, useSession } from '@/contexts/AccountContext';
 import { DraftProvider } from '@/contexts/DraftContext';
 import { QueryProvider } from '@/contexts/QueryProvider';
 import { SettingsProvider } from '@/contexts/SettingsContext';
 import { UndoProvider } from '@/contexts/UndoContext';
-import { useGeoPdfSweep } from '@/hooks/geopdf/useSweep';
-import { useIncomingFile } from '@/hooks/import/useIncomingFile';
+import { useGeoPdfSweep } from '@/hooks/geopdf/useLayers';
+import { useIncomingFile, type IncomingFile } from '@/hooks/import/useIncomingFile';
+import { useScreenCovered } from '@/hooks/useScreenSpace';
 import { fonts } from '@/theme';
 import { watchTouches } from '@/utils/doubleTap';
 import { Navigation } from './Navigation';
@@ -25,6 +26,19 @@ import { SignInScreen } from './SignInScreen';
 const FONT_FILES = { [fonts.regular]: RobotoSlab_400Regular, [fonts.bold]: RobotoSlab_700Bold, ...MaterialIcons.font };
 
 void preventAutoHideAsync();
+
+/** Imports a file from another app into the Library's top level. It waits for any open sheet, such as Save, to close. */
+function IncomingImport({ file, onDone }: IncomingFile) {
+  const covered = useScreenCovered();
+  const [begun, setBegun] = useState(false);
+  if (!begun && !covered) setBegun(true);
+  if (!begun) return null;
+  return (
+    <SheetStack>
+      <ImportSheet key={file.uri} folderId={null} picked={file} onClose={onDone} />
+    </SheetStack>
+  );
+}
 
 function Content() {
   const session = useSession();

@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { markImageryHintRead, wasImageryHintRead } from '@/services/tiles/imageryHint';
+import { markImageryHintRead, wasImageryHintRead } from '@/services/tiles/tileInfo';
 import { useTileInfo } from './useTileInfo';
 
 const queryKey = ['imageryHintRead'];

@@ -8,7 +8,7 @@ import { SPEED_UNITS, systemOf } from '@/domain/units';
 import { colors, space } from '@/theme';
 import { formatClock } from '@/utils/formatDate';
 import { spoken } from './Figure';
-import { FLIGHTS } from './levels';
+import { FLIGHTS } from './StatusCard';
 
 /** A day's name over the column labels, which would otherwise have scrolled out of sight. */
 export function DayHeading({ day }: { day: string }) {

@@ -3,7 +3,24 @@ import { Icon } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
 import type { Assessment } from '@/domain/flight/assess';
 import { colors, radius, space } from '@/theme';
-import { FLIGHTS, RISKS } from './levels';
+
+/** Each level has its own shape and word as well as its colour. */
+const FINE = { icon: 'check-circle', fill: colors.good, ink: 'ink' } as const;
+const DOUBTFUL = { icon: 'warning', fill: colors.warning, ink: 'ink' } as const;
+const BAD = { icon: 'dangerous', fill: colors.danger, ink: 'onDark' } as const;
+
+export const FLIGHTS = {
+  go: { ...FINE, word: 'Go' },
+  caution: { ...DOUBTFUL, word: 'Caution' },
+  nogo: { ...BAD, word: 'No-go' },
+} as const;
+
+const RISKS = {
+  low: { ...FINE, word: 'Low' },
+  moderate: { ...DOUBTFUL, word: 'Moderate' },
+  high: { ...BAD, word: 'High' },
+  unknown: { icon: 'help', fill: colors.rule, ink: 'ink', word: 'Unknown' },
+} as const;
 
 /** The flight summary with its reasons, and the GNSS risk badge. */
 export function StatusCard({ flight, gnssRisk, reasons, kpAlone }: Assessment & { kpAlone: boolean }) {

@@ -5,7 +5,7 @@ import { Button } from '@/components/shared/Button';
 import { ButtonRow } from '@/components/shared/ButtonRow';
 import { Notice } from '@/components/shared/Notice';
 import { Text } from '@/components/shared/Text';
-import { useFolderPath } from '@/hooks/library/useFolders';
+import { useFolderPath } from '@/hooks/library/useLibraryQuery';
 import { useShowOnMap } from '@/hooks/library/useShowOnMap';
 import { useAttempt } from '@/hooks/useAttempt';
 import type { ImportReport } from '@/types/import';

@@ -5,7 +5,7 @@ import { Icon } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
 import { endOf } from '@/domain/library/folderTree';
 import { formatPath } from '@/domain/library/wording';
-import { useFolderPath } from '@/hooks/library/useFolders';
+import { useFolderPath } from '@/hooks/library/useLibraryQuery';
 import { colors, fieldBox, space } from '@/theme';
 import { FolderPicker } from './FolderPicker';
 import { HiddenNotice } from './HiddenNotice';

@@ -11,7 +11,7 @@ import { endOf } from '@/domain/library/folderTree';
 import { searchKey } from '@/domain/library/keys';
 import { formatPath } from '@/domain/library/wording';
 import { formatCount } from '@/domain/units';
-import { useFolderLevel } from '@/hooks/library/useFolders';
+import { useFolderLevel } from '@/hooks/library/useLibraryQuery';
 import { useAttempt } from '@/hooks/useAttempt';
 import { colors, space } from '@/theme';
 import type { FolderPath } from '@/types/library';

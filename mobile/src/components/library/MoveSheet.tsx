@@ -1,5 +1,5 @@
-import { useRecentDestinations } from '@/hooks/library/useFolders';
 import { useLibraryActions } from '@/hooks/library/useLibraryActions';
+import { useRecentDestinations } from '@/hooks/library/useLibraryQuery';
 import { FolderPicker } from './FolderPicker';
 
 interface Props {

@@ -6,10 +6,12 @@ import { Icon, type IconName } from '@/components/shared/Icon';
 import { IconButton } from '@/components/shared/IconButton';
 import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
+import { METHOD_NAMES } from '@/domain/measurementFacts';
+import { formatArea, formatCount, formatLength, type Units } from '@/domain/units';
 import { colors, space } from '@/theme';
 import type { LibraryRow, NodeKind } from '@/types/library';
 import { nameLines } from '@/domain/georeference/pages';
-import { describeRow } from './describeRow';
+import { formatDate } from '@/utils/formatDate';
 import { RowCaptions } from './RowCaptions';
 
 export type RowGesture = 'tap' | 'hold' | 'menu' | 'toggleOpen';
@@ -35,6 +37,22 @@ const TICKS = { true: 'check-box', false: 'check-box-outline-blank', mixed: 'ind
 
 /** The steps shrink after the fourth, so that the twentieth level still has room for a name. */
 const indentPx = (level: number) => Math.min(level, 4) * space.l + Math.max(level - 4, 0) * 2;
+
+/** A total below this, in metres or square metres, is a rounding error, left behind when the last row went. */
+const ROUNDING = 0.05;
+
+function facts(row: LibraryRow, units: Units) {
+  const area = formatArea(row.areaM2, units);
+  const length = formatLength(row.lengthM, units);
+  if (row.kind === 'folder') {
+    return [formatCount(row.itemCount, 'item'), row.areaM2 > ROUNDING && area, row.lengthM > ROUNDING && length];
+  }
+  const what = { area, distance: length, geopdf: 'GeoPDF' }[row.kind];
+  return [what, row.method && METHOD_NAMES[row.method], formatDate(row.createdAt)];
+}
+
+/** The line under a row's name. */
+const describeRow = (row: LibraryRow, units: Units): string => facts(row, units).filter(Boolean).join(' · ');
 
 function Row({ row, ticked, isHit, isTarget, onGesture }: Props) {
   const { units } = useSettings().settings;

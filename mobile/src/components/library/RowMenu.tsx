@@ -1,9 +1,12 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Sheet } from '@/components/modals/Sheet';
-import { GroundCovered } from '@/components/share/GroundCovered';
+import { Text } from '@/components/shared/Text';
+import { useSettings } from '@/contexts/SettingsContext';
 import { quoted } from '@/domain/library/wording';
+import { formatArea } from '@/domain/units';
 import type { LibraryBrowser } from '@/hooks/library/useLibraryBrowser';
+import { useGroundCovered } from '@/hooks/library/useLibraryQuery';
 import { space } from '@/theme';
 import type { LibraryRow } from '@/types/library';
 import type { LibrarySheet } from '@/types/librarySheet';
@@ -17,6 +20,20 @@ interface Props {
 }
 
 type Item = ComponentProps<typeof MenuItem>;
+
+/** Goes above a sheet's buttons. A sheet grows upwards, so they stay where they are when the answer comes. */
+function GroundCovered({ folderId }: { folderId: string }) {
+  const { units } = useSettings().settings;
+  const { data: coveredM2, status } = useGroundCovered(folderId);
+  if (coveredM2 === null) return null;
+  return (
+    <Text size="detail" color={status === 'success' ? 'ink' : 'inkMuted'} aria-live="polite">
+      {status === 'pending' && 'Checking for overlaps…'}
+      {status === 'error' && 'Could not check for overlaps. Open this menu again.'}
+      {status === 'success' && `Areas overlap. Ground covered: ${formatArea(coveredM2, units)}`}
+    </Text>
+  );
+}
 
 /** In two columns, so that all of a folder's actions are within the thumb's reach on a small phone. */
 export function RowMenu({ row, browser, onSheet }: Props) {

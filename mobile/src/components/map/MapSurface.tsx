@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useImperativeHandle, useMemo, useState, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { Icon } from '@/components/shared/Icon';
 import { useBaseTiles } from '@/hooks/map/useBaseTiles';
 import { useOverKeptImagery } from '@/hooks/map/useKeptAreas';
 import { useMapCamera, type CameraOptions, type MapControl } from '@/hooks/map/useMapCamera';
@@ -8,8 +9,8 @@ import { colors } from '@/theme';
 import type { LatLon } from '@/types/geometry';
 import type { BaseTiles, MapShape, Size, TileOverlay } from '@/types/map';
 import { MapCanvas } from './Canvas/MapCanvas';
-import { Crossings } from './Surface/Crossings';
 import { Legend } from './Surface/Legend';
+import { Pin } from './Surface/Pin';
 import { LiveViewport, SettledViewport } from './Surface/ViewportContext';
 
 interface Props extends CameraOptions {
@@ -40,6 +41,14 @@ export function MapSurface(props: Props) {
       {size && base && <SizedMap {...props} size={size} base={base} />}
     </View>
   );
+}
+
+function Crossings({ places }: { places: LatLon[] }) {
+  return places.map((place, index) => (
+    <Pin key={index} place={place} label="Crossing" sizePx={24} style={{ backgroundColor: colors.warning }}>
+      <Icon name="close" size={18} />
+    </Pin>
+  ));
 }
 
 function SizedMap({

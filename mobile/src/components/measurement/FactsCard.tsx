@@ -5,7 +5,7 @@ import { useSettings } from '@/contexts/SettingsContext';
 import { formatPath } from '@/domain/library/wording';
 import { factsOf, type Fact } from '@/domain/measurementFacts';
 import { formatHeadline, formatSmallArea } from '@/domain/units';
-import { useFolderPath } from '@/hooks/library/useFolders';
+import { useFolderPath } from '@/hooks/library/useLibraryQuery';
 import { space } from '@/theme';
 import type { Measurement } from '@/types/measurement';
 

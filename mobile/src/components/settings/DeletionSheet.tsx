@@ -7,8 +7,8 @@ import { Notice } from '@/components/shared/Notice';
 import { Text } from '@/components/shared/Text';
 import { useAccount, useAccountActions, useSession } from '@/contexts/AccountContext';
 import { formatCount } from '@/domain/units';
+import { useRecordCounts, type RecordCounts } from '@/hooks/library/useLibraryQuery';
 import { useAttempt } from '@/hooks/useAttempt';
-import { useRecordCounts, type RecordCounts } from '@/hooks/useRecordCounts';
 import { BackUpButton } from './BackUpButton';
 
 const listed = ({ measurements, geoPdfs, folders, drafts }: RecordCounts): string =>

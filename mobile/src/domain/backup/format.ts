@@ -88,3 +88,11 @@ export const shapesSchema = z
 export type BackupIndex = z.infer<typeof indexSchema>;
 export type BackupRecord = z.infer<typeof record>;
 export type BackupShape = z.infer<typeof shapesSchema>[number];
+
+// Rough costs for the progress bar, each as the bytes that could be copied in the same time.
+
+export const FILE_WORK = 40_000;
+
+export const fileWork = ({ sizeBytes }: { sizeBytes: number }): number => FILE_WORK + sizeBytes;
+
+export const shapeWork = ({ pointCount }: { pointCount: number }): number => 20_000 + 1000 * pointCount;

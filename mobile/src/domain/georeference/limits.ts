@@ -4,3 +4,9 @@ export const MAX_FILE_BYTES = MAX_FILE_MB * 2 ** 20;
 
 /** At a sheet's deepest zoom: 16,384 px square. The zooms above it add a third. */
 export const MAX_TILES = 4096;
+
+/** Readers look this far for the header, past whatever a server or a mailer put in front. */
+export const HEADER_BYTES = 1024;
+
+export const startsAsPdf = (bytes: Uint8Array): boolean =>
+  String.fromCharCode(...bytes.subarray(0, HEADER_BYTES)).includes('%PDF-');

@@ -1,7 +1,7 @@
 import { PDF } from '@libpdf/core';
 import type { Frame } from './frame';
-import { startsAsPdf } from './header';
 import { isoFrames } from './isoFrames';
+import { startsAsPdf } from './limits';
 import { ogcFrames } from './ogcFrames';
 import { surveyPage, type PageContent } from './pageContent';
 import { PdfValue } from './pdfValue';

@@ -1,8 +1,7 @@
 import { latAt, lonAt } from '@field-mapping/contract/mercator';
 import { terrainTile } from '@test/terrain';
 import fc from 'fast-check';
-import { readHeights, TILE_BUDGET } from './heights';
-import { pixelHeightM } from './terrarium';
+import { pixelHeightM, readHeights, TILE_BUDGET } from './heights';
 
 const ZOOM = { minZoom: 12, maxZoom: 12 };
 const CORNER = { lat: latAt(2300 / 4096), lon: lonAt(1500 / 4096) };

@@ -1,9 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useAccount } from '@/contexts/AccountContext';
 import { useLibraryQuery } from '@/hooks/library/useLibraryQuery';
 import { tileSource } from '@/services/geopdf/files';
 import { changeLayer, readLayers, type LayerChange } from '@/services/geopdf/records';
+import { keepSwept } from '@/services/geopdf/sweep';
 import type { TileOverlay } from '@/types/map';
 
 /** The account's GeoPDFs, from the top down. */
@@ -37,3 +38,6 @@ export function useOverlays(): TileOverlay[] {
     [layers],
   );
 }
+
+/** Frees the files of GeoPDFs that are gone. It belongs at the app's root, since an account is erased as it signs out. */
+export const useGeoPdfSweep = (): void => useEffect(keepSwept, []);

@@ -1,6 +1,12 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useAccount } from '@/contexts/AccountContext';
+import { endOf } from '@/domain/library/folderTree';
+import { findGroundCoveredM2 } from '@/services/share/groundCovered';
 import { read, type Sql } from '@/services/storage/database';
+import { countAccountRecords, type RecordCounts } from '@/services/storage/library/accountRecords';
+import { readRecentDestinations } from '@/services/storage/library/destinations';
+import { readSubfolders } from '@/services/storage/library/lists';
+import { readPath } from '@/services/storage/library/tree';
 
 /** Reads from the account's library, and again after each change to it. `steady` keeps the last answer meanwhile. */
 export function useLibraryQuery<T>(
@@ -18,4 +24,39 @@ export function useLibraryQuery<T>(
     enabled,
     structuralSharing,
   });
+}
+
+/** The path to a folder or, if it is gone, to the nearest one left. */
+export const useFolderPath = (folderId: string | null) =>
+  useLibraryQuery(['path', folderId], (sql, account) => readPath(sql, account, folderId));
+
+export const useRecentDestinations = () => useLibraryQuery(['destinations'], readRecentDestinations);
+
+/** One level of the folder picker. */
+export const useFolderLevel = (folderId: string | null) =>
+  useLibraryQuery(
+    ['level', folderId],
+    async (sql, account) => {
+      const path = await readPath(sql, account, folderId);
+      return { path, folders: await readSubfolders(sql, account, endOf(path)) };
+    },
+    { steady: true },
+  );
+
+/** In m², or `null` if the folder's areas do not overlap. The work stops once nothing shows it. */
+export function useGroundCovered(folderId: string) {
+  const account = useAccount();
+  return useQuery({
+    queryKey: ['library', account, 'groundCovered', folderId],
+    queryFn: ({ signal }) => findGroundCoveredM2(account, [folderId], signal),
+    gcTime: 0,
+  });
+}
+
+export type { RecordCounts };
+
+/** Counted afresh each time it is shown, since a draft comes and goes without a change to the library. */
+export function useRecordCounts() {
+  const account = useAccount();
+  return useQuery({ queryKey: ['library', account, 'counts'], queryFn: () => countAccountRecords(account), gcTime: 0 });
 }

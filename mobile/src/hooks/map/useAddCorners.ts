@@ -5,11 +5,14 @@ import { useMapTool } from '@/contexts/MapToolContext';
 import { isRecording } from '@/domain/draft/draft';
 import { boundsOf } from '@/domain/geodesy/bounds';
 import { samePlace } from '@/domain/geodesy/geodesic';
+import { cornerOf, isUsable } from '@/domain/recording/goodFix';
+import { currentFix } from '@/services/location/watch';
 import { chooseKind, openTool } from '@/services/measuring/drafts';
 import { draftState } from '@/services/measuring/draftStore';
 import type { LatLon } from '@/types/geometry';
 import type { TabRoutes } from '@/types/navigation';
 import { Refusal } from '@/utils/refusal';
+import { tick } from '@/utils/tick';
 
 /** Puts pasted corners into the open drawing, or starts one, as one step of Undo vertex. */
 export function useAddCorners(): (places: LatLon[]) => Promise<void> {
@@ -31,5 +34,16 @@ export function useAddCorners(): (places: LatLon[]) => Promise<void> {
     actions.edit({ type: 'addAll', places: isClosed && isArea ? places.slice(0, -1) : places });
     if (places.length > 1) navigation.setParams({ fit: boundsOf(places), shownId: undefined });
     else goTo(places[0]!);
+  };
+}
+
+/** Adds the user's position as a corner. The fix is judged at the tap, since no timer runs while the phone is locked. */
+export function useAddPosition() {
+  const { actions } = useMapTool();
+  return () => {
+    const fix = currentFix();
+    if (!fix || !isUsable(fix)) return actions.say('Weak GPS: no point was added. Wait for a better fix.');
+    tick();
+    actions.edit({ type: 'addCorner', point: cornerOf(fix) });
   };
 }

@@ -1,18 +1,24 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { metresPerPixel } from '@field-mapping/contract/mercator';
 import { useMapTool } from '@/contexts/MapToolContext';
 import { latelyPlaced, openRing } from '@/domain/draft/sketch';
 import { samePlace } from '@/domain/geodesy/geodesic';
 import { editedRings, handleTapped, layoutOf, THUMB_REACH_PX } from '@/domain/map/handles';
 import type { Snap } from '@/domain/map/snap';
+import { createSnapper } from '@/domain/map/snapper';
 import { middleOf, toPlace } from '@/domain/map/viewport';
+import { read } from '@/services/storage/database';
+import { readShapes } from '@/services/storage/shapes';
 import type { LatLon } from '@/types/geometry';
 import type { SavedOutline } from '@/types/library';
 import type { ScreenPoint, Viewport } from '@/types/map';
 import { acceptTap } from '@/utils/doubleTap';
 import { createSerial } from '@/utils/serial';
 import { tick } from '@/utils/tick';
-import { snapperOf } from './useSnapper';
+
+const snapperOf = (outlines: SavedOutline[]) => createSnapper(outlines, (ids) => read((sql) => readShapes(sql, ids)));
+
+export const useSnapper = (outlines: SavedOutline[]) => useMemo(() => snapperOf(outlines), [outlines]);
 
 /** What a tap means to the shape that is being edited. `snap` is the last point, if a tap put it on a saved shape. */
 export function useEditorTaps(freshOutlines: () => Promise<SavedOutline[]>) {

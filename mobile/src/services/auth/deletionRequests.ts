@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { readDeviceValue, writeDeviceValue } from '@/services/storage/deviceValues';
+import { readDeviceValue, writeDeviceValue } from '@/services/storage/preferences';
 import { createSerial } from '@/utils/serial';
 import { createSignal } from '@/utils/signal';
 

@@ -1,7 +1,7 @@
 // Who is signed in is kept beside the records, and only the token in the secure store. So a secure store that cannot
 // be read signs nobody out, and a token that outlives an iOS reinstall signs nobody in.
 import { z } from 'zod';
-import { readDeviceValue, writeDeviceValue } from '@/services/storage/deviceValues';
+import { readDeviceValue, writeDeviceValue } from '@/services/storage/preferences';
 import { readSecret, writeSecret } from './vault';
 
 const ACCOUNT = 'account';

@@ -1,6 +1,5 @@
-import type { BackupRecord } from '@/domain/backup/format';
+import { FILE_WORK, fileWork, shapeWork, type BackupRecord } from '@/domain/backup/format';
 import type { Backup } from '@/domain/backup/openBackup';
-import { FILE_WORK, fileWork, shapeWork } from '@/domain/backup/work';
 import { boundsAround } from '@/domain/geodesy/bounds';
 import { boxKey, type Entry } from '@/domain/merge/entry';
 import { unpackPoint } from '@/domain/packedPoint';

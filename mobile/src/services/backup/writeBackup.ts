@@ -1,9 +1,18 @@
-import { GEOPDFS_FOLDER, INDEX_PATH, KML_PATH, shapesPath, VERSION, type BackupIndex } from '@/domain/backup/format';
-import { backupLines } from '@/domain/backup/wording';
-import { FILE_WORK, fileWork, shapeWork } from '@/domain/backup/work';
+import {
+  FILE_WORK,
+  fileWork,
+  GEOPDFS_FOLDER,
+  INDEX_PATH,
+  KML_PATH,
+  shapesPath,
+  shapeWork,
+  VERSION,
+  type BackupIndex,
+} from '@/domain/backup/format';
 import type { Filed } from '@/domain/folderGroups';
 import { writeKml } from '@/domain/kml/document';
-import type { Units } from '@/domain/units';
+import { formatCensus, formatRows } from '@/domain/library/wording';
+import { formatCount, type Units } from '@/domain/units';
 import { writeZip, type ZipOutput } from '@/domain/zipWriter';
 import { read } from '@/services/storage/database';
 import { createPartsReader, inShortReads } from '@/services/storage/partsReader';
@@ -44,6 +53,20 @@ async function addFiles(zip: ZipOutput, folder: string, files: NamedFile[], adva
       read: (start, length) => advance(length).then(() => file.read(start, length)),
     });
   }
+}
+
+type Contents = Pick<BackupIndex, 'folders' | 'geoPdfs'> & { measurements: unknown[] };
+
+/** What a backup holds, the headline first. `open` is the measurement in progress, if there is one. */
+function backupLines({ folders, measurements, geoPdfs }: Contents, open: { name: string }[]): string[] {
+  const lacking = geoPdfs.filter(({ fileCount }) => fileCount === 0);
+  const census = { folder: folders.length, area: measurements.length, geopdf: geoPdfs.length - lacking.length };
+  const held = [formatCensus(census), open.length > 0 && 'the measurement in progress'].filter(Boolean);
+  return [
+    `The backup holds ${held.join(' and ') || 'only your settings'}`,
+    open.length > 0 && `That will be restored as ${formatRows(open)}, outside your folders.`,
+    lacking.length > 0 && `It lacks the files of ${formatCount(lacking.length, 'GeoPDF')}, since this device has none.`,
+  ].filter((line) => line !== false);
 }
 
 /**

@@ -1,5 +1,5 @@
 import { openBackup, REFUSALS } from '@/domain/backup/openBackup';
-import { HEADER_BYTES, startsAsPdf } from '@/domain/georeference/header';
+import { HEADER_BYTES, startsAsPdf } from '@/domain/georeference/limits';
 import type { Units } from '@/domain/units';
 import { startsAsZip } from '@/domain/zip';
 import { restoreBackup } from '@/services/backup/restoreBackup';

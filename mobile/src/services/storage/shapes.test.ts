@@ -1,8 +1,7 @@
 import fc from 'fast-check';
 import { anyParts, anyPoint } from '@test/arbitraryShapes';
 import { read, write } from './database';
-import { storeHeights } from './heights';
-import { copyPoints, freePoints, readParts, readShapes, writeShapes } from './shapes';
+import { copyPoints, freePoints, readParts, readShapes, storeHeights, writeShapes } from './shapes';
 
 const partsOf = (id) => read((sql) => readParts(sql, id));
 const [a, b, c, d] = fc.sample(anyPoint, { seed: 2, numRuns: 4 });

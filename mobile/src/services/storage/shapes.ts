@@ -1,8 +1,8 @@
 // The points of saved shapes. They travel as JSON, many shapes to a statement.
 import { packPoint, unpackPoint, type PackedPoint } from '@/domain/packedPoint';
-import type { Part, Shape } from '@/types/shape';
+import type { Part, RingRef, Shape } from '@/types/shape';
 import { batches } from '@/utils/batches';
-import type { Sql } from './database';
+import { write, type Sql } from './database';
 
 /** Keeps the text that one statement is given to a few megabytes. */
 const POINTS_PER_STATEMENT = 50_000;
@@ -69,5 +69,18 @@ export async function copyPoints(sql: Sql, pairs: [fromShapeId: string, toShapeI
     `INSERT INTO points SELECT value ->> 1, part, ring, seq, lat, lon, elev_m, accuracy_m, t, after_gap
      FROM json_each(?) CROSS JOIN points ON shape_id = value ->> 0`,
     [JSON.stringify(pairs)],
+  );
+}
+
+/** Heights are all that may change in a saved shape. Nothing is stored for a shape that has been purged meanwhile. */
+export async function storeHeights(shapeId: string, heights: (RingRef & { seq: number; elevM: number | null })[]) {
+  const packed = heights.map(({ part, ring, seq, elevM }) => [part, ring, seq, elevM]);
+  await write([], (sql) =>
+    sql.run(
+      `INSERT OR REPLACE INTO points SELECT shape_id, part, ring, seq, lat, lon, value ->> 3, accuracy_m, t, after_gap
+       FROM json_each(?) CROSS JOIN points
+       ON shape_id = ? AND part = value ->> 0 AND ring = value ->> 1 AND seq = value ->> 2`,
+      [JSON.stringify(packed), shapeId],
+    ),
   );
 }

@@ -1,4 +1,4 @@
-import { storeHeights } from '@/services/storage/heights';
+import { storeHeights } from '@/services/storage/shapes';
 import type { Point } from '@/types/measurement';
 import type { Part, Shape } from '@/types/shape';
 import { elevationsAt } from './elevations';

@@ -35,7 +35,7 @@ beforeEach(async () => {
   const terrain = { minZoom: 13, maxZoom: 13, bounds: BOUNDS, attribution: '', revision: `r${revisions++}` };
   backend = { terrain, heightM: 572.25, calls: [] };
   start();
-  await require('@/services/storage/deviceValues').writeDeviceValue('tileInfo', null);
+  await require('@/services/storage/preferences').writeDeviceValue('tileInfo', null);
 });
 
 test("the PNG decoder loads with the phone's TextDecoder, which knows only UTF-8", () => {

@@ -1,7 +1,7 @@
 import { tileOf } from '@field-mapping/contract/tiles';
 import { decode } from 'fast-png';
 import { fetchTerrainTile } from '@/api/tiles';
-import type { TerrainTile } from '@/domain/terrain/terrarium';
+import type { TerrainTile } from '@/domain/terrain/heights';
 import { folderOf, type TileSet } from '@/domain/tiles/keptAreas';
 import { readKeptTile } from '@/services/tiles/keptFiles';
 import { emptyTileStore, readStoredTile, storeTile } from './tileStore';

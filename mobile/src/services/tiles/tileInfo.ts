@@ -1,6 +1,7 @@
 import { tileInfoSchema, type TileInfo } from '@field-mapping/contract/tiles';
+import { z } from 'zod';
 import { publicApi } from '@/api/client';
-import { readDeviceValue, writeDeviceValue } from '@/services/storage/deviceValues';
+import { readDeviceValue, writeDeviceValue } from '@/services/storage/preferences';
 
 const KEY = 'tileInfo';
 
@@ -15,3 +16,9 @@ export async function fetchTileInfo(): Promise<TileInfo> {
   if (JSON.stringify(info) !== JSON.stringify(await rememberedTileInfo())) await writeDeviceValue(KEY, info);
   return info;
 }
+
+const HINT_KEY = 'imageryHintRead';
+
+export const wasImageryHintRead = async (): Promise<boolean> => (await readDeviceValue(HINT_KEY, z.boolean())) === true;
+
+export const markImageryHintRead = (): Promise<void> => writeDeviceValue(HINT_KEY, true);

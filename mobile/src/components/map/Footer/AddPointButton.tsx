@@ -5,7 +5,7 @@ import { Text } from '@/components/shared/Text';
 import { useMapAim } from '@/contexts/MapAimContext';
 import { useSettings } from '@/contexts/SettingsContext';
 import { formatAccuracy } from '@/domain/draft/wording';
-import { useAddPosition } from '@/hooks/map/useAddPosition';
+import { useAddPosition } from '@/hooks/map/useAddCorners';
 import { usePosition } from '@/hooks/usePosition';
 import { space } from '@/theme';
 import { Cell, FooterButton } from './FooterRow';

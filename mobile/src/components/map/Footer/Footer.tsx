@@ -5,7 +5,7 @@ import { colors, space } from '@/theme';
 import { LayersPanel } from '../Layers/LayersPanel';
 import { DraftPanel } from './DraftPanel';
 import { ProfilePanel } from './ProfilePanel';
-import { useCompact } from './useCompact';
+import { useCompact } from './Readout';
 
 /** The open tool's figures and buttons. Its height is steady, so that the map never shifts under a finger. */
 export function Footer() {

@@ -20,7 +20,6 @@ import { formatAreaDetail, formatLength, formatNumber, formatShortLength, type U
 import { useSignal } from '@/hooks/map/useSignal';
 import { useVertexHeight } from '@/hooks/map/useVertexHeight';
 import { colors, maxTextScale, space } from '@/theme';
-import { useCompact } from './useCompact';
 
 /** Room for the lines beside the figure, however many of them there are just now. */
 const HEADLINE_PX = { compact: 32, full: 48 };
@@ -31,6 +30,15 @@ const elevationOf = (elevM: number | null, units: Units): Reading => ({
   label: 'Elevation',
   value: elevM === null ? '–' : formatShortLength(elevM, units),
 });
+
+/** Below this height, the full footer and the system's bars would leave the map less than 60 % of it. */
+const TALL_PX = 800;
+
+/** Whether the footer gives up room to the map. A walker, or anyone who has asked for large text, keeps large figures. */
+export function useCompact(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return useMapTool().tapsAdd && height < TALL_PX && fontScale <= 1;
+}
 
 /**
  * The live figures of the shape in progress. `hint` shows until the open ring has a point. The offer to follow a

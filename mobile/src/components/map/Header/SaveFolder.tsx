@@ -7,8 +7,8 @@ import { Text } from '@/components/shared/Text';
 import { useDraft } from '@/contexts/DraftContext';
 import { endOf } from '@/domain/library/folderTree';
 import { formatPath } from '@/domain/library/wording';
-import { useFolderPath } from '@/hooks/library/useFolders';
 import { useLibraryActions } from '@/hooks/library/useLibraryActions';
+import { useFolderPath } from '@/hooks/library/useLibraryQuery';
 import { useSaveDefaults } from '@/hooks/library/useMeasurements';
 import { space, touchTarget } from '@/theme';
 

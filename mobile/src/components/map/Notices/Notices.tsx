@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { TerrainNotice } from '@/components/profile/TerrainNotice';
 import { useDraft } from '@/contexts/DraftContext';
 import { useMapTool, useToolShape } from '@/contexts/MapToolContext';
 import { crossesAsDrawn } from '@/domain/draft/liveShape';
+import { keptSets } from '@/domain/tiles/keptAreas';
 import { useEndAtClosure } from '@/hooks/map/useEndAtClosure';
+import { useKeptAreas } from '@/hooks/map/useKeptAreas';
+import { useTileInfo } from '@/hooks/useTileInfo';
 import { GpsNotices } from './GpsNotices';
 import { ImageryNotice } from './ImageryNotice';
 import { MapNotice, NoticeSlot } from './MapNotice';
@@ -37,6 +39,14 @@ function StorageNotice() {
       action={{ label: 'Try again', onPress: actions.store }}
     />
   );
+}
+
+/** Saves the user from drawing a line that can have no profile. */
+function TerrainNotice() {
+  const info = useTileInfo();
+  const { data: isKept } = useKeptAreas((areas) => keptSets(areas, 'terrain').length > 0);
+  if (!info || info.terrain || isKept) return null;
+  return <MapNotice topic="terrain" text="No terrain is set up on the server, so a drawn line has no profile." />;
 }
 
 /** All that the map may have to say. */

@@ -12,7 +12,7 @@ import type { Finished } from '@/domain/draft/finish';
 import { describeOverlaps } from '@/domain/draft/neighbours';
 import { boundsOf } from '@/domain/geodesy/bounds';
 import { formatSize } from '@/domain/units';
-import { useOverlaps } from '@/hooks/map/useOverlaps';
+import { useOverlaps } from '@/hooks/map/useFinish';
 import { useAttempt } from '@/hooks/useAttempt';
 import { SaveSummary } from './SaveSummary';
 
