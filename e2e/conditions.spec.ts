@@ -1,7 +1,7 @@
 import { ismrRow, writeStation } from '../server/conditions/test/ismr';
 import { expectAccessible } from './support/axe';
 import { openStored } from './support/detail';
-import { expect, test as withStandIns } from './support/fixtures';
+import { expect, lend, test as withStandIns } from './support/fixtures';
 import { FARM, goTo, square } from './support/map';
 import { startBackendWithNoaa } from './support/noaa';
 import { PASSWORD, Phone } from './support/phone';
@@ -17,12 +17,9 @@ const test = withStandIns.extend({
     await use(sources);
     await sources.stop();
   },
-  freshPhone: async ({ sources, viewport }, use) => {
-    const phone = await new Phone(sources.url, viewport).launch();
-    await use(phone);
-    await phone.close();
-    expect(phone.errors).toEqual([]);
-  },
+  freshPhone: ({ sources, viewport }, use) => lend(new Phone(sources.url, viewport), use),
+  email: async ({ freshPhone }, use) => use(await freshPhone.signUp()),
+  phone: async ({ freshPhone, email: _ }, use) => use(freshPhone),
 });
 
 const group = (phone, name) => phone.page.getByRole('group', { name, exact: true });

@@ -27,7 +27,7 @@ export class Phone {
   readonly errors: string[] = [];
   /** Blocked unless a test is about them, since each new profile would download the whole release. */
   serviceWorkers: 'allow' | 'block' = 'block';
-  private readonly profile = tempFolder();
+  readonly profile = tempFolder();
   private cdp: CDPSession;
   private offline = false;
   private locationAllowed = true;
