@@ -15,9 +15,12 @@ const { FARM_KML } = createRequire(import.meta.url)('../mobile/test/kmlFiles');
 
 const test = withTerrain(writeRidge);
 
+/** Away from the walked boundary, whose bends a paddock beside it would follow. */
+const YARD = offset(0, -400);
+
 const PADDOCKS = Array.from({ length: 10 }, (_, index) => ({
   name: `Paddock ${index + 1}`,
-  corners: square(100, offset((index % 4) * 110 - 230, 110 - Math.floor(index / 4) * 110)),
+  corners: square(100, offset((index % 4) * 110 - 230, 110 - Math.floor(index / 4) * 110, YARD)),
 }));
 
 const POND = offset(100, 50);
@@ -108,10 +111,10 @@ for (const viewport of [
       });
 
       await test.step('draw ten paddocks, which name themselves after the first', async () => {
-        await goTo(phone);
+        await goTo(phone, YARD);
         for (const { name, corners } of PADDOCKS) {
           await phone.press('Measure manual');
-          await tapPlaces(phone, corners);
+          await tapPlaces(phone, corners, YARD);
           await expectPoints(phone, 4);
           if (name === 'Paddock 1') {
             await finishAndSave(phone, name);
