@@ -90,7 +90,7 @@ const PIECE_LABEL = { width: 96, height: 24 };
 /** With the length of the next edge, which is written above or below it. */
 export const CROSSHAIR = { width: 64, height: 84 };
 /** The rows tried for a piece's label, as shares of the height that it has in view. A cut's handle is halfway. */
-const PIECE_ROWS = [0.3, 0.7, 0.5, 0.12, 0.88];
+const PIECE_ROWS = [0.25, 0.75, 0.5, 0.1, 0.9];
 
 /** Places for a label in the part of a piece that is in view, the best first. */
 function* placesOn(view: Viewport, ground: Patch[]): Generator<Frame> {
