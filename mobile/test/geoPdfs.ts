@@ -11,7 +11,7 @@ interface Picture {
   alpha?: Buffer;
 }
 
-export interface PageSpec {
+interface PageSpec {
   /** Dictionary entries, such as a georeference. */
   entries?: string;
   mediaBox?: number[];

@@ -5,7 +5,7 @@ import { read, write } from '@/services/storage/database';
 import { insertMeasurement } from '@/services/storage/library/measurements';
 import { insertNode } from '@/services/storage/library/nodes';
 import { replaceShape } from '@/services/storage/library/shapeEdits';
-import { freePoints, writeShapes } from '@/services/storage/shapes';
+import { writeShapes } from '@/services/storage/shapes';
 
 /** A ring of `pointCount` points around a place. */
 function ring({ lat, lon, radiusDeg, pointCount }) {
@@ -51,7 +51,7 @@ export const editMeasurement = (account, id, given) =>
   write(['library'], async (sql) => {
     const shape = await storeRing(sql, given);
     const replaced = await replaceShape(sql, account, id, shape);
-    if (!replaced) await freePoints(sql, [shape.id]);
+    if (!replaced) await sql.run('DELETE FROM points WHERE shape_id = ?', [shape.id]);
     return replaced;
   });
 

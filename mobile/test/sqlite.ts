@@ -13,7 +13,7 @@ export function watchStatements(listener) {
 }
 
 /** Puts the database at `path` in the place of the present one, and returns it. */
-export function switchDatabase(path = ':memory:') {
+function switchDatabase(path = ':memory:') {
   shared.database.close();
   return (shared.database = new Database(path));
 }

@@ -16,7 +16,7 @@ import { QueryProvider } from '@/contexts/QueryProvider';
 import { SettingsProvider } from '@/contexts/SettingsContext';
 import { UndoProvider } from '@/contexts/UndoContext';
 import { useGeoPdfSweep } from '@/hooks/geopdf/useLayers';
-import { useIncomingFile, type IncomingFile } from '@/hooks/import/useIncomingFile';
+import { useIncomingFile, type IncomingFile } from '@/hooks/import/useImport';
 import { useScreenCovered } from '@/hooks/useScreenSpace';
 import { fonts } from '@/theme';
 import { watchTouches } from '@/utils/doubleTap';

@@ -2,15 +2,17 @@ import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useMemo, useState, type ComponentProps } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { PositionNotice } from '@/components/conditions/PositionNotice';
 import { Report } from '@/components/conditions/Report';
 import { Choice } from '@/components/shared/Choice';
 import { Notice } from '@/components/shared/Notice';
 import { Page } from '@/components/shared/Page';
 import { roughly } from '@/domain/flight/snapshot';
+import { useClock } from '@/hooks/conditions/useClock';
 import { usePlace, type PlaceSource } from '@/hooks/conditions/usePlace';
+import { useLocationAccess } from '@/hooks/useLocationAccess';
 import { space } from '@/theme';
 import type { StackRoutes } from '@/types/navigation';
+import { formatAgo } from '@/utils/formatDate';
 
 const SOURCES = { centre: 'Map centre', position: 'My position' };
 
@@ -24,7 +26,22 @@ function ConditionsPage({ children, ...page }: ComponentProps<typeof Page>) {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: space.s, paddingHorizontal: space.m, paddingBottom: space.m } });
+const OLD_FIX_MS = 10 * 60_000;
+
+/** Says why there is no position, or that it may no longer be where the user stands. */
+function PositionNotice({ fixedAtMs, active }: { fixedAtMs?: number; active: boolean }) {
+  const { access, request, openSettings } = useLocationAccess(active);
+  const nowMs = useClock();
+  if (access === 'undetermined' || access === 'denied' || access === 'off') {
+    const action =
+      access === 'undetermined' ? { label: 'Allow', onPress: request } : { label: 'Settings', onPress: openSettings };
+    const why = access === 'off' ? 'switched off' : 'not allowed';
+    return <Notice icon="location-off" text={`Location is ${why}. The map centre still works.`} action={action} />;
+  }
+  if (fixedAtMs === undefined) return <Notice icon="gps-not-fixed" text="Finding your position…" />;
+  if (nowMs - fixedAtMs < OLD_FIX_MS) return null;
+  return <Notice icon="gps-not-fixed" text={`Your position is from ${formatAgo(fixedAtMs, nowMs)}.`} />;
+}
 
 export function ConditionsScreen() {
   const active = useIsFocused();
@@ -51,3 +68,5 @@ export function FieldConditionsScreen({ route, navigation }: NativeStackScreenPr
     </ConditionsPage>
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: space.s, paddingHorizontal: space.m, paddingBottom: space.m } });

@@ -139,5 +139,5 @@ export function MapToolProvider({ children }: { children: ReactNode }) {
 
 export const useMapTool = () => useProvided(MapToolContext);
 
-/** Apart from the tool, since it changes with every move of a finger. */
+/** A context separate from the tool's, since it changes with every move of a finger. */
 export const useToolShape = () => useProvided(ToolShapeContext);

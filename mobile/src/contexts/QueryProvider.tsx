@@ -6,7 +6,10 @@ import { storedChanges } from '@/services/storage/database';
 // Most queries read the device, which works offline and does not get better by asking again.
 const LOCAL = { networkMode: 'always', retry: false } as const;
 
-/** Holds what the screens have read, and reads it again after a write. Mounted for one account, it goes with it. */
+/**
+ * Holds what the screens have read, and reads it again after a write. Each account gets a new one, so nothing is left
+ * after a sign-out.
+ */
 export function QueryProvider({ children }: { children: ReactNode }) {
   const [client] = useState(
     () => new QueryClient({ defaultOptions: { queries: { ...LOCAL, refetchOnWindowFocus: false }, mutations: LOCAL } }),

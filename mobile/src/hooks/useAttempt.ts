@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { explain } from '@/utils/refusal';
 
-/** Runs one action at a time, however fast it is tapped, and keeps the words for its failure. */
+/** Runs one action at a time, however fast it is tapped, and keeps the error message if it fails. */
 export function useAttempt(fallback: string) {
   const running = useRef(false);
   const [busy, setBusy] = useState(false);

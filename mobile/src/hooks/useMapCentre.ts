@@ -21,7 +21,7 @@ export function useRememberCamera(): (camera: Camera) => void {
   return ({ lat, lon, zoom }) => {
     const camera = { lat, lon, zoom };
     queries.setQueryData(['camera', account], camera);
-    // A camera that fails to be stored costs the user one pan.
+    // A failure is ignored: at worst the map next opens at an older place.
     writeCamera(account, camera).catch(() => undefined);
   };
 }

@@ -37,7 +37,10 @@ export const { useShare: useClaimSideBar, useTotal: useSideBarsWidth } = createT
 /** The snackbars themselves, so that a list can scroll its last row clear of them. */
 export const { useShare: useClaimSnackbarSpace, useTotal: useSnackbarsHeight } = createTally();
 
-/** A phone held sideways, which has no height for a panel below a map. The width rules out an open keyboard. */
+/**
+ * A phone held sideways, which has no height for a panel below a map. The width is checked too, since an open keyboard
+ * also makes a screen low.
+ */
 export function useSideways(): boolean {
   const { width, height } = useWindowDimensions();
   return height < 480 && width > 500;

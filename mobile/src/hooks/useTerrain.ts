@@ -1,8 +1,10 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import { useId } from 'react';
+import { useEffect, useId, useState } from 'react';
 import { readProfile } from '@/domain/profile/readProfile';
+import { heightOf } from '@/services/measuring/vertexHeights';
 import { completeHeights } from '@/services/terrain/completeHeights';
 import { readTerrain } from '@/services/terrain/elevations';
+import type { Point } from '@/types/measurement';
 import type { Part } from '@/types/shape';
 import type { ProfiledShape } from '@/types/terrain';
 import { useOnline } from './useOnline';
@@ -36,4 +38,15 @@ export function useProfile(shape: ProfiledShape) {
 export function useCompletedParts(shapeId: string, stored: Part[] | undefined): Part[] | undefined {
   const { data } = useTerrainQuery(shapeId, stored ? () => completeHeights({ id: shapeId, parts: stored }) : skipToken);
   return data ?? stored;
+}
+
+/** A point's own height, or else the terrain's once that is found. */
+export function useVertexHeight(point: Point | undefined): number | null {
+  const [found, setFound] = useState<{ point: Point; elevM: number | null }>();
+  useEffect(() => {
+    let wanted = true;
+    if (point) void heightOf(point).then((elevM) => wanted && elevM !== point.elevM && setFound({ point, elevM }));
+    return () => void (wanted = false);
+  }, [point]);
+  return (found?.point === point ? found : point)?.elevM ?? null;
 }

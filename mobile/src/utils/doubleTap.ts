@@ -11,7 +11,7 @@ const REPORTED_MS = 1000;
 interface Touch {
   pageX: number;
   pageY: number;
-  /** When the screen felt it, which is earlier than now if the app was busy. */
+  /** When the touch happened, which is earlier than now if the app was busy. */
   timestamp: number;
 }
 

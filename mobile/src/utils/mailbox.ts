@@ -1,5 +1,5 @@
 /** Turns messages that arrive by callback into ones that a single reader awaits in order. */
-export interface Mailbox<T> {
+interface Mailbox<T> {
   put(message: T): void;
   take(): Promise<T>;
   /** Makes this and every later `take` throw `reason`, whatever is still waiting. */

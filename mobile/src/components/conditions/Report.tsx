@@ -1,23 +1,47 @@
+import type { WeatherHour } from '@field-mapping/contract/conditions';
 import { useNavigation } from '@react-navigation/native';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { Notice } from '@/components/shared/Notice';
 import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
 import { assess } from '@/domain/flight/assess';
+import { hourFigures } from '@/domain/flight/hourFigures';
+import { formatShortLength } from '@/domain/units';
 import { useConditions } from '@/hooks/conditions/useConditions';
-import { colors } from '@/theme';
+import { colors, space } from '@/theme';
 import type { LatLon } from '@/types/geometry';
 import { FailureNotice } from './FailureNotice';
+import { Figure } from './Figure';
 import { HourTable } from './HourTable';
 import { ReportHeader } from './ReportHeader';
 import { Section } from './Section';
 import { SpaceWeather } from './SpaceWeather';
 import { StatusCard } from './StatusCard';
-import { WeatherNow } from './WeatherNow';
 
 /** A forecast is published on a whole five minutes, so the table finds it too old when the summary does. */
 const TABLE_TICK_MS = 5 * 60_000;
+
+const WIND_HEIGHT_M = 10;
+
+function WeatherNow({ hour }: { hour?: WeatherHour }) {
+  const { settings } = useSettings();
+  const height = formatShortLength(WIND_HEIGHT_M, settings.units);
+  const note = `Wind is forecast for ${height} above ground, and is often stronger higher up. Rain chance is an estimate.`;
+  return (
+    <Section title="Weather now" note={hour && note}>
+      {hour ? (
+        <View style={styles.figures}>
+          {hourFigures(hour, settings).map(({ label, reading }) => (
+            <Figure key={label} label={label} reading={reading} />
+          ))}
+        </View>
+      ) : (
+        <Text color="onDark">Unavailable</Text>
+      )}
+    </Section>
+  );
+}
 
 /** All that is known of one place, kept fresh while `active`. */
 export function Report({ place, active }: { place: LatLon; active: boolean }) {
@@ -56,3 +80,5 @@ export function Report({ place, active }: { place: LatLon; active: boolean }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.s } });

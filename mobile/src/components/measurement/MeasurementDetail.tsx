@@ -1,18 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { RenameSheet } from '@/components/library/editSheets';
+import { MapSurface } from '@/components/map/MapSurface';
 import { Notice } from '@/components/shared/Notice';
 import { previewOf } from '@/domain/map/previewOf';
+import { useOverlays } from '@/hooks/geopdf/useLayers';
 import { useLibraryActions } from '@/hooks/library/useLibraryActions';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useShapeParts } from '@/hooks/useShape';
 import { useCompletedParts } from '@/hooks/useTerrain';
+import { colors, radius } from '@/theme';
 import type { Measurement } from '@/types/measurement';
 import { FactsCard } from './FactsCard';
 import { Action, ActionRow, MainActions } from './MainActions';
 import { PointList } from './PointList';
-import { Preview } from './Preview';
 import { ReadStatus } from './ReadStatus';
+
+interface Props {
+  preview: ReturnType<typeof previewOf> | undefined;
+  /** Shown until there is a shape. */
+  status: ReactElement;
+}
+
+/** A still map of the shape, over the GeoPDFs that are switched on. */
+function Preview({ preview, status }: Props) {
+  const overlays = useOverlays();
+  return (
+    <View style={[styles.frame, preview && styles.still]}>
+      {preview ? <MapSurface {...preview} overlays={overlays} /> : status}
+    </View>
+  );
+}
 
 /** The stored figures and the actions do not wait for the points. */
 export function MeasurementDetail({ measurement }: { measurement: Measurement }) {
@@ -51,3 +70,8 @@ export function MeasurementDetail({ measurement }: { measurement: Measurement })
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { height: 180, overflow: 'hidden', borderRadius: radius, backgroundColor: colors.card },
+  still: { pointerEvents: 'none' },
+});

@@ -5,7 +5,7 @@ import type { SaveDetails } from '@/domain/draft/draft';
 import { nameProblem, notesProblem } from '@/domain/library/names';
 import { mergedName, mergedNotes } from '@/domain/reshape/wording';
 import { formatCount } from '@/domain/units';
-import { useMerge } from '@/hooks/reshape/useMerge';
+import { useMerge } from '@/hooks/useReshape';
 import { useAttempt } from '@/hooks/useAttempt';
 import { FormSheet } from './FormSheet';
 

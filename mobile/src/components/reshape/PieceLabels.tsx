@@ -8,7 +8,7 @@ import { useSettings } from '@/contexts/SettingsContext';
 import { pieceLabelsOf } from '@/domain/map/labels';
 import { linesOf, livePiecesOf, piecesOf } from '@/domain/reshape/plan';
 import { formatArea } from '@/domain/units';
-import { useSplit } from '@/hooks/reshape/useSplit';
+import { useSplit } from '@/hooks/useReshape';
 import { colors, space } from '@/theme';
 
 /** The area of each piece that the cut leaves, on that piece, with the number that the Save sheet gives it. */

@@ -10,7 +10,7 @@ import { createPartMaker } from '@/domain/reshape/ground';
 import { linesOf, piecesOf } from '@/domain/reshape/plan';
 import { pieceName } from '@/domain/reshape/wording';
 import { formatArea, formatNumber } from '@/domain/units';
-import { useSplit } from '@/hooks/reshape/useSplit';
+import { useSplit } from '@/hooks/useReshape';
 import { useAttempt } from '@/hooks/useAttempt';
 import { FormSheet } from './FormSheet';
 

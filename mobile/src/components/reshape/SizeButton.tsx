@@ -9,7 +9,7 @@ import { linesOf, slideOf, type TracedField } from '@/domain/reshape/plan';
 import { readSizes, sidesOf, smallerSide, type Side } from '@/domain/reshape/sizes';
 import { directionOf } from '@/domain/reshape/split';
 import { areaUnitOf, formatArea } from '@/domain/units';
-import { useSplit } from '@/hooks/reshape/useSplit';
+import { useSplit } from '@/hooks/useReshape';
 import type { LatLon } from '@/types/geometry';
 import { FormSheet } from './FormSheet';
 

@@ -23,7 +23,7 @@ export const isEmpty = (value: string): boolean => /^(<?null>?)?$/i.test(value);
 const isKey = (key: string, whole: string) => key.slice(0, 10).toLowerCase() === whole.slice(0, 10);
 
 /**
- * Parts the shape's own notes, which some formats hold as an attribute, from the other attributes that say something.
+ * Separates the shape's notes, which some formats hold as an attribute, from the other attributes worth keeping.
  * `exportedNotes` is given only in a file that this app wrote, whose figures would only repeat the measurement's.
  */
 export function sortAttributes(attributes: Map<string, string>) {

@@ -44,7 +44,7 @@ const SAMPLE_BYTES = 4096;
 /** chardet's score for text that is valid UTF-8. With few accents to go by, it may score a code page higher. */
 const VALID_UTF8 = 80;
 
-/** Judged by some rows from where the text stops being ASCII, which tells nothing. */
+/** Guesses from a sample that starts near the first byte outside ASCII, since ASCII is alike in every code page. */
 function likelyEncoding(rows: Uint8Array): string | null {
   let first = 0;
   while (rows[first]! < 0x80) first++;
@@ -53,7 +53,7 @@ function likelyEncoding(rows: Uint8Array): string | null {
   return encodingNamed((utf8 ?? matches[0])?.name);
 }
 
-/** Without trailing zeros and round-off. A number that is unknown is written as stars. */
+/** A numeric cell without trailing zeros and round-off. dBASE writes an unknown number as stars. */
 const decimalOf = (text: string) =>
   Number.isFinite(Number(text || NaN)) ? String(Number(Number(text).toPrecision(15))) : '';
 

@@ -20,7 +20,7 @@ export const placeInDegrees =
   (x, y, height) =>
     pointAt(x, y, height) ?? refuse(unnamedGrid(missing));
 
-/** Words a GeoPDF's refusal for a file of boundaries. */
+/** Rewords a refusal from the GeoPDF code so that it fits a file of boundaries. */
 function explained<T>(work: () => T): T {
   try {
     return work();
@@ -35,7 +35,7 @@ function explained<T>(work: () => T): T {
 
 export function placeByWkt(wkt: string): Place {
   const system = explained(() => systemOfWkt(wkt));
-  // Beside a grid in feet, a height may be in either unit.
+  // Where the grid is in feet, the heights could be in feet or in metres.
   const hasHeights = system.geographic || system.unit === 1;
   const outside = (x: number, y: number) =>
     cannotPlace(`the coordinates “${x}, ${y}” lie outside the coordinate system that it names`);

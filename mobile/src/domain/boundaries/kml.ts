@@ -93,7 +93,8 @@ function visitPlacemark(placemark: Feature): XmlVisitor {
           endLine();
           break;
         case 'polygon':
-          // KML allows one outer ring. Where there are more, a hole may lie in any, so each stores them all.
+          // KML allows one outer ring. If there are several, a hole could lie in any of them, so each gets all the
+          // holes.
           pointCount += outer.length > 1 ? (outer.length - 1) * inner.flat().length : 0;
           if (pointCount > MAX_SHAPE_POINTS) throw tooManyPoints();
           for (const outline of outer) geometry.polygons.push({ outline, cutouts: inner });

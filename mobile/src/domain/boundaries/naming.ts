@@ -46,7 +46,7 @@ function rankOf(key: string, { filled, sample }: Column, shapeCount: number): nu
     return null;
   }
   if (HAS_NAME.test(words)) return 2;
-  // Any attribute tells a single shape apart, so there its key must speak for it.
+  // In a layer of one shape every attribute is unique, so only one whose key suggests a name or a code is taken.
   if (!isNumber) return HAS_CODE.test(words) ? 4 : shapeCount > 1 ? 5 : null;
   const numbers = sample.map(Number);
   const countsRows = Math.max(...numbers) - Math.min(...numbers) < distinct;

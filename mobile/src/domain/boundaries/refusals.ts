@@ -7,7 +7,7 @@ export const MAX_FILES = 20_000;
 export const MAX_SHAPES = 50_000;
 export const MAX_SHAPE_POINTS = 100_000;
 const MAX_TEXT_MB = 16;
-/** Of one list of coordinates, or one description. */
+/** The longest that one list of coordinates, or one description, may be. */
 export const MAX_TEXT_LENGTH = MAX_TEXT_MB * 2 ** 20;
 
 type Reason = 'not_kml' | 'damaged' | 'no_shapes' | 'bad_coordinates' | 'too_large';

@@ -14,7 +14,7 @@ import { partsOfRings } from './ringNesting';
 const FILE_CODE = 9994;
 const HEADER_BYTES = 100;
 const RECORD_HEADER_BYTES = 8;
-/** A type's last digit. 10 more has heights, and 20 more has measures. */
+/** The last digit of a shape type. Its variant with heights (Z) is 10 higher, and that with measures (M) 20 higher. */
 const [POINT, LINE, POLYGON, POINTS] = [1, 3, 5, 8];
 const [NULL_SHAPE, MULTIPATCH] = [0, 31];
 /** About a tenth of a second of a phone's measuring. */
@@ -30,7 +30,7 @@ export async function startsAsShapefilePart(source: ByteSource): Promise<boolean
   return hasFileCode(start) || startsAsTable(start);
 }
 
-/** Where each record starts. The index knows best, since an edit in place leaves old records in the .shp. */
+/** Where each record starts. The .shx is trusted first, since an edit in place leaves old records in the .shp. */
 function recordStarts(shp: DataView, shx: DataView | undefined): number[] {
   const file = shx ?? shp;
   if (!hasFileCode(shp) || !hasFileCode(file) || lengthAt(file, 24) > file.byteLength) throw damaged();
@@ -113,7 +113,7 @@ export function shapefileLayer(files: Map<string, ZipEntry>): ReadLayer {
   let opened: Awaited<ReturnType<typeof openShapefile>> | undefined;
   return async (listener) => {
     const { shp, starts, table, wkt } = (opened ??= await openShapefile(files, listener));
-    // A layer of pins needs no system, so none is refused before a point is placed.
+    // A layer of pins needs no coordinate system, so a bad one is refused only when a point has to be converted.
     let place: Place | undefined;
     const placeOf = () => (place ??= wkt ? placeByWkt(wkt) : placeInDegrees('.prj file'));
     let [pieceBytes, pieceRows] = [0, 0];

@@ -1,8 +1,11 @@
 import { isWorldSized, measure, type Measured } from '@/domain/geodesy/measure';
+import { ringsOf } from '@/domain/geodesy/parts';
 import { DamagedZip } from '@/domain/zip';
 import type { ByteSource } from '@/types/files';
+import type { LatLon } from '@/types/geometry';
 import type { MeasurementKind } from '@/types/measurement';
 import type { Part } from '@/types/shape';
+import { sumOf } from '@/utils/sumOf';
 import type { FileFolder } from './feature';
 import { labelsOf, type Labels } from './labels';
 import { layersIn } from './layers';
@@ -10,13 +13,37 @@ import { createNamer } from './naming';
 import { readLayers, type FileShape, type OnShapes } from './read';
 import { damaged, noShapes, tooTangled } from './refusals';
 import { addToTotals, emptyTotals, type Totals } from './summary';
-import { isTangled } from './tangle';
 
-export interface MeasuredShape extends Labels {
+interface MeasuredShape extends Labels {
   folder: FileFolder | null;
   kind: MeasurementKind;
   parts: Part[];
   measured: Measured;
+}
+
+/** A field has about 2. Crossings, and so the time to measure, grow with the square of it. */
+const MAX_EDGES_ACROSS = 1000;
+
+/** How many edges a meridian (`lon`) or a parallel (`lat`) through the rings meets, on average. */
+function edgesAcross(rings: LatLon[][], axis: keyof LatLon): number {
+  let [least, most, travel] = [Infinity, -Infinity, 0];
+  for (const ring of rings) {
+    let before = ring.at(-1)![axis];
+    for (const { [axis]: at } of ring) {
+      least = Math.min(least, at);
+      most = Math.max(most, at);
+      travel += Math.abs(at - before);
+      before = at;
+    }
+  }
+  return travel / (most - least);
+}
+
+/** True of thousands of points joined in the wrong order, which would keep a phone measuring for hours. */
+function isTangled(polygons: Part[]): boolean {
+  const rings = ringsOf('area', polygons);
+  if (sumOf(rings, ({ length }) => length) <= MAX_EDGES_ACROSS) return false;
+  return edgesAcross(rings, 'lon') > MAX_EDGES_ACROSS && edgesAcross(rings, 'lat') > MAX_EDGES_ACROSS;
 }
 
 /** `null`, and counted in `totals`, if it gives no measurement. */

@@ -10,7 +10,7 @@ import { createXmlReader, type TextReader } from './xml';
 
 /** About a tenth of a second of a phone's work. */
 export const PIECE_BYTES = 2 ** 16;
-/** Further on, the sniffer would heed the <meta> of a description's HTML. */
+/** Given more of the file, the encoding sniffer would obey a <meta> tag in a description's HTML. */
 const DECLARATION_BYTES = 80;
 
 /** Programs that write a fragment leave out `kml`. */

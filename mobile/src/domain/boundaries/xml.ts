@@ -32,7 +32,7 @@ const ignore = () => {};
  * the library's parser mends a damaged file without saying so.
  */
 export function createXmlReader(visitorOf: (root: string) => XmlVisitor): TextReader {
-  /** The file from `unreadAt` on. The tokens before `readTo` are done with. */
+  /** The file's text from offset `unreadAt` on. Everything before offset `readTo` has been handled. */
   let unread = '';
   let unreadAt = 0;
   let readTo = 0;
@@ -86,7 +86,7 @@ export function createXmlReader(visitorOf: (root: string) => XmlVisitor): TextRe
   }
 
   const tokenizer = new Tokenizer(
-    // Looking for entities would take it through the coordinates one character at a time.
+    // With entity decoding on, the tokenizer would step through long lists of coordinates one character at a time.
     { xmlMode: true, decodeEntities: false },
     {
       onopentagname(start, end) {

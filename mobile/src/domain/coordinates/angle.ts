@@ -48,7 +48,7 @@ export function readAngle(text: string): Angle | null {
   const letter = before ?? after;
   const southOrWest = letter === 'S' || letter === 'W';
   const isLatitude = letter ? 'NS'.includes(letter) : label === 'LAT' || label === 'Y';
-  // A dash that stands apart may only part the numbers. A letter settles it.
+  // A dash with a space after it may be just a separator. With a hemisphere letter, it is taken as one.
   const isMinus = sign === '-' || (sign === '- ' && !letter);
 
   let fault = null;

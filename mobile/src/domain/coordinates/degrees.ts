@@ -19,7 +19,7 @@ function pairsIn(text: string): Pair[] {
     if (/^[\d.]{2}/.test(text.slice(cut - 1))) continue;
     const first = readAngle(text.slice(0, cut).trim());
     const second = first && readAngle(text.slice(cut).replace(/^ ?[,;/|]? ?/, ''));
-    // With no signs and letters to show where each starts and ends, both must be written alike.
+    // Both angles must have as many numbers, unless degree signs and hemisphere letters show where each ends.
     if (!first || !second) continue;
     if (first.numbers !== second.numbers && ![first, second].every(({ marked, axis }) => marked && axis)) continue;
     if (/^\d-/.test(text.slice(cut - 1)) && !second.axis && text[0] !== '+') second.fault ??= DASH_OR_MINUS;
@@ -82,7 +82,7 @@ export function readDegrees(text: string): Written | Problem {
     const pairs = pairsIn(text.slice(start, end));
     if (pairs.length === 0) continue;
     const rest = `${text.slice(0, start)} ${text.slice(end)}`;
-    // Hemisphere letters mark a pair as well as a decimal does, unless a number beside it could be part of it.
+    // A hemisphere letter counts like one decimal place, unless other numbers in the text could belong to the pair.
     const lettered = /\b\d/.test(rest) ? 0 : 1;
     const exactness = ({ marked, decimals, axis }: Angle) =>
       marked ? SURE_DECIMALS : decimals || (axis ? lettered : 0);

@@ -42,7 +42,7 @@ function placeOf(written: Written, answers: Answers): LatLon | Problem {
   return Math.abs(east) > 180 ? { problem: 'A longitude is at most 180°.' } : { lat: north, lon: east };
 }
 
-/** The ways to settle what neither the text nor the user has. */
+/** The readings that remain possible, given what the text states and what the user has answered. */
 function waysToRead(all: Written[], given: Answers): Omit<Option, 'place'>[] {
   const [north, east] = all[0]!.unit === 'degrees' ? ['Latitude', 'Longitude'] : ['Northing', 'Easting'];
   const isUsual = all.length === 1 && all[0]!.unit === 'degrees' && all[0]!.order === undefined;

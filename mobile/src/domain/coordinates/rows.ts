@@ -54,7 +54,9 @@ function readLine(line: string): Written | Problem {
   return readLink(line) ?? (holdsCoordinate(beside) ? reading : { problem });
 }
 
-/** Of degrees and metres, the degrees are taken, since they need no zone. Of two "N", the first heads the row numbers. */
+/**
+ * Prefers a column in degrees, which needs no UTM zone. Otherwise the last match: a first "N" often numbers the rows.
+ */
 function columnOf(names: string[], column: RegExp): number {
   const inDegrees = names.findIndex((name) => column.test(name) && /LAT|LON|LNG/.test(name));
   return inDegrees < 0 ? names.findLastIndex((name) => column.test(name)) : inDegrees;
@@ -87,7 +89,7 @@ function readerUnder(header: string): ((line: string) => Written | Problem) | nu
       };
     };
   }
-  // Names with only spaces between them give the order alone.
+  // A header separated only by spaces gives no column positions, just which coordinate comes first.
   const names = header.toUpperCase().split(/[\s(]+/);
   const [north, east] = [columnOf(names, NORTH_COLUMN), columnOf(names, EAST_COLUMN)];
   if (north < 0 || east < 0) return null;

@@ -5,7 +5,7 @@ import { cross, distance, distanceToSegment, type XY } from '../plane';
 
 /** A walk is back when it is nearer to its start than this share of the way walked. */
 const BACK_SHARE = 0.04;
-/** A return this near is taken before any earlier one that is not. */
+/** A pass this close to the start is preferred to any earlier pass that was farther from it. */
 const SURELY_BACK_M = 15;
 
 const START = { x: 0, y: 0 };

@@ -28,7 +28,7 @@ export interface Walk {
 export interface Splitting {
   fieldId: string;
   slide?: Slide;
-  /** Those that the user typed, by the index of the piece. */
+  /** The names that the user typed for the pieces, by each piece's index. */
   names?: Record<string, string>;
 }
 

@@ -1,4 +1,4 @@
-// What each thing that the user does by hand makes of a sketch.
+// How each manual edit changes a sketch.
 import type { LatLon } from '@/types/geometry';
 import type { MeasurementKind, Point } from '@/types/measurement';
 import type { Part, RingRef } from '@/types/shape';
@@ -26,7 +26,7 @@ import {
 } from './sketch';
 
 /** What is known of the map around a point that is being placed. */
-export interface Surroundings {
+interface Surroundings {
   /** A thumb's reach on the ground. */
   reachM?: number;
   /** Lets the point's edges follow a saved outline that runs close to them. */
@@ -54,7 +54,7 @@ export type Edit =
   | { type: 'reshape'; parts: Part[] }
   | { type: 'cutOut' | 'done' | 'clear' | 'undo' };
 
-/** A point that is put on an edge that was not walked leaves that edge as one not walked. */
+/** An edge that was not walked stays marked as a gap when a point is inserted into it. */
 const fitted = ({ parts }: Sketch, { ring, index }: Vertex, point: Point): Point => ({
   ...point,
   afterGap: ringAt(parts, ring)[index]?.afterGap ?? false,

@@ -45,7 +45,7 @@ function cutoutMessage(parts: Part[], refs: RingRef[]): string | null {
   const holes = new Set(shapeAtRest('area', parts).ground.flatMap(({ holes }) => holes.flat()));
   for (const ref of refs) {
     const points = ringAt(parts, ref);
-    // One that borders a hole in the ground needs no closer look.
+    // A cut-out with a point on a hole in the measured ground clearly removes something, so the slow check is skipped.
     const removes =
       points.length === 0 || points.some((point) => holes.has(point)) ? 'some' : cutoutRemoves(parts, ref);
     if (removes === 'nothing' || (removes === 'everything' && parts.length === 1)) return CUTOUT_MESSAGES[removes];
@@ -102,7 +102,7 @@ export function finished(before: Draft, nowMs: number, keepAs?: KeepAs): Outcome
   return { draft: problem ? before : draft, report };
 }
 
-/** What a walk that makes no trusty area can be kept as. Any other problem leaves no choice. */
+/** What a walk can be saved as when its area is zero or too uncertain. Other problems offer no choice. */
 export function choicesFor({ method, problem }: Finished): KeepAs[] {
   if (method !== 'gps' && method !== 'gpsEdited') return [];
   if (problem?.reason === 'uncertain') return ['distance', 'area'];

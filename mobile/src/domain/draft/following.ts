@@ -6,7 +6,7 @@ import type { Selection, Vertex } from './selection';
 import { latelyPlaced, ringRefsOf, type Sketch } from './sketch';
 
 /** The corners of a saved outline between two places on it. */
-export interface Way {
+interface Way {
   corners: LatLon[];
   /** None of them is farther from the straight edge than the snap distance. */
   isClose: boolean;

@@ -64,7 +64,7 @@ export function createDragFollower(kind: MeasurementKind, sketch: Sketch, grip: 
   return (edit: DragEdit): LiveSnapshot => corrected(moveTo(draggedPoint(sketch, edit)));
 }
 
-/** A place on an edge makes no detour from it, but for round-off. */
+/** A place lies on an edge if going through it lengthens the edge by less than this, which allows for round-off. */
 const NO_DETOUR_M = 0.001;
 
 /** Whether the shape crosses itself, leaving out a closing edge that the next point will replace. */

@@ -18,7 +18,7 @@ export function insertionOf(sketch: Sketch, kind: MeasurementKind, place: LatLon
   const { project } = planeAt(place);
   const closed = kind === 'area';
   let best = { vertex: null as Vertex | null, offM: Infinity, asideM: 0 };
-  // Outside a corner its two edges are equally near. The one that faces the place lies farther aside from it.
+  // Outside a corner, both its edges are equally near. The tie goes to the edge whose line is farther from the place.
   function consider(vertex: Vertex, offM: number, asideM: number) {
     const wins = Math.abs(offM - best.offM) < TIE_M ? asideM > best.asideM : offM < best.offM;
     if (wins) best = { vertex, offM, asideM };

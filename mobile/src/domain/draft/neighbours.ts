@@ -25,7 +25,7 @@ export function checkOverlaps(parts: Part[], areaM2: number, others: { name: str
   return { overlaps, trim: leftM2 > LEAST_KEPT * areaM2 ? { parts: left, areaM2: leftM2 } : null };
 }
 
-export type OverlapCheck = ReturnType<typeof checkOverlaps>;
+type OverlapCheck = ReturnType<typeof checkOverlaps>;
 
 export function describeOverlaps({ overlaps, trim }: OverlapCheck, units: Units): string {
   const named = overlaps.slice(0, MOST_NAMED).map(({ name, commonM2, sameField }) => {

@@ -7,7 +7,7 @@ import { samePlace } from '../geodesy/geodesic';
 import { onePart, ringAt, sameRing, withRing } from '../geodesy/parts';
 import type { Sketch } from './sketch';
 
-/** The first of a part's places for a cut-out that is not in use. */
+/** The ring for a part's next cut-out: the first one that is empty, or else a new one. */
 export function nextCutout(parts: Part[], part: number): RingRef {
   const free = [...parts[part]!.cutouts, []].findIndex(({ length }) => length === 0);
   return { part, ring: free + 1 };

@@ -1,4 +1,4 @@
-// A shape in progress is the sum of its steps. That one list is both what is stored and what Undo walks back.
+// A shape in progress is built by applying a list of steps. That list is what is stored, and is also the undo history.
 import type { LatLon } from '@/types/geometry';
 import type { Point } from '@/types/measurement';
 import type { Part, RingRef } from '@/types/shape';
@@ -32,7 +32,7 @@ export const STEP_SOURCES = [
 
 export interface Step {
   source: (typeof STEP_SOURCES)[number];
-  /** Those of one ring do not overlap, and run from its end towards its start. */
+  /** The splices of one ring do not overlap, and are ordered from its end towards its start. */
   splices: Splice[];
   /** The ring that takes new points after this step. */
   open: RingRef;
@@ -177,6 +177,6 @@ export function undone(sketch: Sketch): Sketch {
   if (!canUndo(sketch)) return sketch;
   const shorter = trimmedWalk(sketch, 1);
   if (!shorter) return withoutLastStep(sketch);
-  // If that used the step up, the one before it must show that the walk was trimmed.
+  // If that removed the whole step, the step before it is marked as a trimmed walk instead.
   return trimmedWalk(shorter, 0) ?? shorter;
 }

@@ -1,4 +1,4 @@
-// What Start, Pause and each batch of fixes make of a draft.
+// How Start, Pause and each batch of fixes change a draft.
 import type { Fix } from '@/types/measurement';
 import { settleAll, startWindow, takeFixes, type WindowStep } from '../recording/fixWindow';
 import { isRecording, type Draft, type Walk } from './draft';
@@ -6,7 +6,7 @@ import { openRing, pointCountOf, withoutClosingBends, withPoints } from './sketc
 
 export const MAX_POINTS = 100_000;
 
-/** Fixes that arrive after this long a silence from a process that has died belong to some other journey. */
+/** If the app died and was silent for this long, new fixes are not added: they belong to some other journey. */
 const LONGEST_DOWNTIME_MS = 2 * 60_000;
 /** A clock that is set back by less than this costs only a fix or two. */
 const CLOCK_STEP_MS = 2000;

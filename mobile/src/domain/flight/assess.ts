@@ -16,7 +16,7 @@ const FORECAST_TOO_OLD_MS = 9 * HOUR_MS;
 const WEATHER_GAUGES = ['windMs', 'gustMs', 'precipPct'] as const;
 
 export type Flight = 'go' | 'caution' | 'nogo';
-export type GnssRisk = 'low' | 'moderate' | 'high' | 'unknown';
+type GnssRisk = 'low' | 'moderate' | 'high' | 'unknown';
 
 export interface Assessment {
   flight: Flight;

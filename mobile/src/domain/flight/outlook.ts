@@ -1,4 +1,4 @@
-// The best that the snapshots say about one place.
+// Puts together the best conditions for one place from the stored snapshots.
 import { FORECAST_HOURS, type Conditions, type WeatherHour } from '@field-mapping/contract/conditions';
 import { distanceM } from '@/domain/geodesy/geodesic';
 import type { LatLon } from '@/types/geometry';
@@ -20,12 +20,12 @@ interface HeldHour extends Origin {
   weather: WeatherHour;
 }
 
-export interface OutlookHour extends HeldHour {
-  /** The forecasts held for this hour that have as good a claim to be right here. */
+interface OutlookHour extends HeldHour {
+  /** Other stored forecasts for this hour that are just as likely to be right for this place. */
   rivals: WeatherHour[];
 }
 
-/** Its origin is that of Kp and the current hour. */
+/** The conditions at one place. Its `Origin` fields describe Kp and the current hour. */
 export interface Outlook extends Origin, Pick<Conditions, 'kp' | 'kpCachedAt' | 's4' | 's4Origin' | 'sample'> {
   /** 48, from the current one on. */
   hours: (OutlookHour | undefined)[];
@@ -45,7 +45,7 @@ function bestHour(candidates: HeldHour[]): OutlookHour | undefined {
     fetchedAtMs = Math.min(fetchedAtMs, source.fetchedAtMs);
     awayM = Math.max(awayM, source.awayM);
   }
-  // The place's own forecast is put in doubt only by a clearly newer one.
+  // A forecast fetched for this very place has a rival only in one that is clearly newer.
   const rivals = candidates.filter((each) => awayM > SAME_PLACE_M || each.fetchedAtMs > fetchedAtMs + FRESH_MS);
   return { weather, fetchedAtMs, awayM, rivals: rivals.map((each) => each.weather) };
 }

@@ -22,7 +22,7 @@ export function boundsAround(boxes: Bounds[]): Bounds {
   let [west, east] = [-most((box) => -box.west), most((box) => box.east)];
   let reached = east - 360;
   for (const box of [...boxes].sort((a, b) => a.west - b.west)) {
-    // Starting at this box instead, the way leads round the globe to where those before it reached.
+    // Try a result that starts at this box and wraps round the globe to the eastern end of the earlier boxes.
     if (box.west > west && reached + 360 - box.west < east - west) [west, east] = [box.west, reached + 360];
     reached = Math.max(reached, box.east);
   }

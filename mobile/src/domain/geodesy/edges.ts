@@ -35,14 +35,14 @@ const ROUNDING = Math.SQRT2;
 const endsOn = ({ a, b }: Edge, q: Edge): boolean =>
   distanceToSegment(a, q.a, q.b) <= ROUNDING || distanceToSegment(b, q.a, q.b) <= ROUNDING;
 
-/** Leaves out the pairs in which one edge follows the other. */
+/** Whether `test` holds for some pair of nearby edges, not counting consecutive ones. */
 const somePair = (rings: XY[][], test: (p: Edge, q: Edge) => boolean): boolean =>
   rings.length > 0 && someNearPair(edgeTree(rings.map(edgesOf)), (p, q) => !areAdjacent(p, q) && test(p, q));
 
 /** Whether any two edges cross or touch. */
 export const edgesMeet = (rings: XY[][]): boolean => somePair(rings, intersect);
 
-/** Whether they do, or may have done before they were rounded to the grid. */
+/** Whether any two edges cross or touch, or may have done so before they were rounded to the grid. */
 export const edgesMayMeet = (rings: XY[][]): boolean =>
   somePair(rings, (p, q) => intersect(p, q) || endsOn(p, q) || endsOn(q, p));
 

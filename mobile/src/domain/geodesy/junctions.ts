@@ -51,7 +51,7 @@ function placeOf(crossing: Crossing, grid: Grid, tolerance: number): LatLon {
   return junction;
 }
 
-/** Parts a loop wherever it comes back to a place that it has passed. What ran there and back is dropped. */
+/** Splits a loop wherever it revisits a place. Stretches that only run out and back are dropped. */
 function simpleLoops(loop: Vertex[]): Vertex[][] {
   const loops: Vertex[][] = [];
   const path: Vertex[] = [];

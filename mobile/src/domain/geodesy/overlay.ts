@@ -42,7 +42,7 @@ export const groundOf = (patches: Patch[]): Ground => ({
 const hasPatches = ({ patches }: Ground): boolean => patches.length > 0;
 const allBordersOf = (grounds: Ground[]) => grounds.flatMap(({ patches }) => patches.flatMap(bordersOf));
 
-/** A grid is the coarser the farther it reaches, so grounds that lie apart are not put on the same one. */
+/** A larger grid is coarser, so areas that lie apart each get their own. */
 const clustered = (grounds: Ground[]): Ground[][] =>
   clustersOf(grounds.filter(hasPatches), ({ patches }) => patches.map(({ outer }) => outer));
 

@@ -1,7 +1,7 @@
 import type { MeasurementKind, Point } from '@/types/measurement';
 import type { Part, RingRef } from '@/types/shape';
 
-/** A part, with anything in the place of each ring. */
+/** The structure of a part, holding any value in place of each ring. */
 export interface PartOf<R> {
   outline: R;
   cutouts: R[];
@@ -13,7 +13,7 @@ export const onePart = (outline: Point[], cutouts: Point[][] = []): Part[] => [{
 export const ringsOf = <R>(kind: MeasurementKind, parts: PartOf<R>[]): R[] =>
   parts.flatMap(({ outline, cutouts }) => (kind === 'area' ? [outline, ...cutouts] : [outline]));
 
-/** Something about each ring that counts for this kind, in that ring's place. */
+/** Maps each ring that counts for this kind to a value, and keeps the structure of the parts. */
 export const mapRings = <R, S>(kind: MeasurementKind, parts: PartOf<R>[], map: (ring: R) => S): PartOf<S>[] =>
   parts.map(({ outline, cutouts }) => ({ outline: map(outline), cutouts: kind === 'area' ? cutouts.map(map) : [] }));
 

@@ -37,7 +37,7 @@ interface Sums {
 
 interface AreaError {
   add(point: Point): void;
-  /** One that starts from the same points, and that further points can be added to without changing this one. */
+  /** An independent copy: points added to it do not change this one. */
   copy(): AreaError;
   /** Of the GPS points; 0 if there are none. */
   meanAccuracyM(): number;

@@ -17,7 +17,7 @@ function systemOf(gcs: PdfValue): CoordinateSystem {
   const wkt = gcs.at('WKT').text || listed;
   if (!wkt) throw new PdfRefusal('unknown_projection', code ? `EPSG:${code}` : undefined);
   const system = systemOfWkt(wkt);
-  // The text may spell its datum in a way that only the code makes plain.
+  // The WKT may spell its datum in an unknown way, so the datum's names under the EPSG code are added.
   if (listed) system.datum.names.push(...datumOfWkt(listed).names);
   return system;
 }

@@ -1,8 +1,8 @@
 export const MAX_FILE_MB = 200;
-/** Of 2^20 bytes, so that no file which any system lists as 200 MB is refused. */
+/** A megabyte counts as 2^20 bytes, so that no file which any system lists as 200 MB is refused. */
 export const MAX_FILE_BYTES = MAX_FILE_MB * 2 ** 20;
 
-/** At a sheet's deepest zoom: 16,384 px square. The zooms above it add a third. */
+/** The most tiles at a sheet's deepest zoom, which make 16,384 px square. The coarser zooms add a third more. */
 export const MAX_TILES = 4096;
 
 /** Readers look this far for the header, past whatever a server or a mailer put in front. */

@@ -23,7 +23,7 @@ function fitOf(dictionary: PdfValue, system: CoordinateSystem): PageFit {
   return fitControlPoints(points, roundingOf(system));
 }
 
-/** Whether the grid at the page's origin, or at the first control point, is small enough. */
+/** Whether the grid coordinates of the page's origin, or of the first control point, are small enough for degrees. */
 function couldBeDegrees(dictionary: PdfValue): boolean {
   const placing = [dictionary.at('CTM'), ...dictionary.at('Registration').list].find(({ list }) => list.length > 0);
   return (placing?.numbers.slice(-2) ?? []).every((value) => Math.abs(value) <= 720);

@@ -13,7 +13,10 @@ export interface PageContent {
   drawn: boolean;
 }
 
-/** Placing pictures takes a line each, so a longer stream is not worth unpacking: it draws. */
+/**
+ * A content stream that only places pictures is short. A longer one is taken to draw lines or text, and is not
+ * unpacked.
+ */
 const LONGEST_PLACING_BYTES = 200_000;
 const PAINTING_OPERATOR = /(?:^|[\s\])>])(?:[SsfFBb]\*?|T[jJ]|sh|BI)(?=\s|$)/;
 

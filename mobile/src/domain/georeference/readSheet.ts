@@ -87,7 +87,7 @@ function findSheets(pdf: PDF): Pages {
     }
   }
   if (sheets.length > 0) return { sheets, refused };
-  // A map that cannot be placed says more than the cover before it.
+  // Report why a map page could not be placed, rather than that a cover page has no georeference.
   const telling = refused.find(({ refusal }) => refusal.reason !== 'no_georeference') ?? refused[0];
   throw telling?.refusal ?? new PdfRefusal('damaged');
 }

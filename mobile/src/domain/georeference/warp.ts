@@ -66,7 +66,7 @@ function cellsOf(toSource: (tilePx: Pair) => Pair, frame: Box, x = 0, y = 0, siz
     const half = sizePx / 2;
     return [0, 1, 2, 3].flatMap((i) => cellsOf(toSource, frame, x + (i % 2) * half, y + (i >> 1) * half, half));
   }
-  // What is still torn at the least size lies on the projection's edge.
+  // A cell that is still far from affine at the smallest size lies on the projection's edge, and is left out.
   const source = errorPx <= LEAST_CELL_PX ? overlap(grown(boxOf(sources), MARGIN_PX), frame) : null;
   return source ? [{ x, y, sizePx, toTile, source }] : [];
 }

@@ -5,7 +5,7 @@ import { PdfRefusal } from './refusals';
 export interface WktParameter {
   name: string;
   value: number;
-  /** The value if it is an angle, and if it is a length. */
+  /** The value converted both ways, since only the projection knows whether it is an angle or a length. */
   asDegrees: number;
   asMetres: number;
 }

@@ -31,7 +31,7 @@ function footprintsOf(operations: Operation[], rows: TrackedRow[]): Footprint[] 
       if (name || newShapeId) changes.add(`content ${row.id}`);
       if (row.kind !== 'folder') return;
       changes.add(`name ${slotOf(row)}`);
-      // Where those folders lie decides whether this one nests too deep, or inside itself.
+      // Moving any folder above could make this one nest too deep, or inside itself.
       if (moved || !name) above.forEach((folder) => reliesOn.add(`place ${folder.id}`));
     }
 

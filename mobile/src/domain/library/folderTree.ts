@@ -46,7 +46,7 @@ function arrange(folders: Placed[], changes: Placed[]) {
   return { get, above, overlong };
 }
 
-/** Who holds which name in the folders that `arrivals` go to. */
+/** Tracks which rows have which name in the folders that `arrivals` go to. */
 function nameRegister(folders: Placed[], arrivals: Placed[]) {
   const holders = new Map<string, string[]>();
   const holdersOf = (row: Placed) => holders.get(slotOf(row)) ?? [];

@@ -104,7 +104,7 @@ function cornersOf(view: Viewport, points: Path, looked: number[]): number[] {
   return corners.sort((a, b) => b.sharpnessPx - a.sharpnessPx).map(({ tip }) => tip);
 }
 
-/** A ring's vertices in view, in their order of claim to a handle: its ends, its corners, and then the latest. */
+/** A ring's vertices in view, by their priority for a handle: its ends, then its corners, then the newest. */
 function claimsOf(
   view: Viewport,
   { ring, points, before }: EditedRing,
@@ -119,7 +119,8 @@ function claimsOf(
     ...cornersOf(view, points, looked),
     ...[...looked].reverse(),
   ]);
-  // Dots that took every drag near a walked line would leave no room to pan there, so those must be hit or selected.
+  // Where points crowd, as on a walk, a drag must start on the dot or on a selected point. Otherwise nobody could pan
+  // there.
   const isCrowded = (index: number) =>
     [index - 1, index + 1].some((other) => points[other] && distance(line.at(other), line.at(index)) < 2 * GRIP_PX);
   return [...claims]

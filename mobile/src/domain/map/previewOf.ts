@@ -8,7 +8,7 @@ import { shapesOf } from './shapesOf';
 
 const PREVIEW_POINTS = 1000;
 
-/** What a map of one shape alone is given, of bounded size however long the walk was. */
+/** What to draw on a map that shows a single shape. Its size is bounded however long the walk was. */
 export function previewOf({ kind, method }: Pick<Measurement, 'kind' | 'method'>, parts: Part[]) {
   const copy = simplifyParts(parts, PREVIEW_POINTS);
   const lines = ringsOf(kind, copy);

@@ -23,7 +23,7 @@ export interface Snap {
   offPx: number;
 }
 
-/** Whether a moving point has just caught on something. Sliding along an edge is nothing new. */
+/** Whether a moving point has just snapped to something new. Sliding along an edge does not count. */
 export const isNewSnap = (snap: Snap | null, before: Snap | null): boolean =>
   snap !== null && (before === null || (snap.to === 'corner' && !samePlace(snap.place, before.place)));
 

@@ -8,7 +8,7 @@ import { cornersAround, SHOWN_PX, SNAP_PX, snapAt, type Snap, type SnapTarget } 
 import { diagonalPx, shapesNear, toPlace, toScreen } from './viewport';
 import { wayFinderOf } from './ways';
 
-/** True points are read this far around the pointer, and again when it has gone half as far. */
+/** Shapes' full points are read this far around the pointer, and again when it has moved half as far. */
 const READ_AHEAD_PX = 96;
 
 /** Kept for as long as the map holds the shape's simplified copy. */
@@ -41,7 +41,7 @@ export function createSnapper(outlines: SavedOutline[], readShapes: (ids: string
     const sameScale = latest && Math.abs(latest.zoom - view.zoom) < 0.5;
     if (latest && sameScale && distance(toScreen(view, latest.centre), at) < READ_AHEAD_PX / 2) return latest;
 
-    // A shape smaller than the reach is a speck, with no corner to tell from another.
+    // A shape that is smaller on screen than the snap distance is skipped: its corners cannot be told apart.
     const near = shapesNear(view, at, READ_AHEAD_PX, outlines).filter(
       ({ bounds }) => diagonalPx(view, bounds) >= SNAP_PX,
     );
@@ -69,11 +69,11 @@ export function createSnapper(outlines: SavedOutline[], readShapes: (ids: string
   }
 
   return {
-    /** Settles once the others know all that lies near `at`. */
+    /** Resolves once the points near `at` have been read. Until then, the methods below may miss them. */
     ready: (view: Viewport, at: ScreenPoint): Promise<void> => around(view, at).read,
     snap: (view: Viewport, at: ScreenPoint): Snap | null => snapAt(view, at, within(view, at, SNAP_PX)),
     corners: (view: Viewport, at: ScreenPoint) => cornersAround(view, at, within(view, at, SHOWN_PX)),
-    /** For the edges that have one end at `at`, or where it snaps to. */
+    /** Finds ways along saved outlines for the edges that end at `at`, or at the place that it snaps to. */
     wayFinder: (view: Viewport, at: ScreenPoint) => wayFinderOf(view, within(view, at, SNAP_PX)),
   };
 }

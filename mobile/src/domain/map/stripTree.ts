@@ -23,7 +23,7 @@ export const extentPx = ({ from, to, strayPx }: Strip): number => distance(from,
 interface StripTree {
   /** Web Mercator, with no jump at the antimeridian. */
   world: XY[];
-  /** Each stretch's stray, under the index of its middle point. */
+  /** How far each stretch strays from its chord, stored at the index of its middle point. */
   strays: Float64Array;
 }
 
@@ -78,7 +78,10 @@ export function onScreen(view: Viewport, line: LatLon[]) {
     whole: strip(0, end),
     /** Enough points to hold every edge within `reachPx` of `point`. */
     near: (point: ScreenPoint, reachPx: number) => indexes((each) => clearancePx(each, point) <= reachPx),
-    /** Opens the strips that weigh over 1, or over 2, 4, … where that is needed to stay within `most` points. */
+    /**
+     * Splits each strip whose weight is over a limit. The limit starts at 1, and doubles until `most` points are
+     * enough.
+     */
     thinned(weightOf: (strip: Strip) => number, most: number): number[] {
       for (let limit = 1; ; limit *= 2) {
         const found = indexes((each) => weightOf(each) > limit, most);

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import geographiclib from 'geographiclib-geodesic';
-import { heightAxis } from './axis';
-import { layOutChart } from './chart';
+import { heightAxis, layOutChart } from './chart';
 import { readProfile } from './readProfile';
 import { stationsAlong } from './stations';
 import { summarise } from './summary';

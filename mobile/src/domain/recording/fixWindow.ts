@@ -13,7 +13,7 @@ const HINDSIGHT = 20;
 const LONGEST_HINDSIGHT = 300;
 /** Fixes settle at fixed counts, this far apart, so how they were batched never changes the result. */
 const BLOCK = 10;
-/** So many settled fixes are kept to judge the newer ones by. */
+/** This many settled fixes are kept, as context for judging the newer ones. */
 const CONTEXT = 40;
 const LAST_DATE_MS = Date.UTC(9999, 0);
 
@@ -54,7 +54,7 @@ export const startWindow = (sinceMs: number, after: LatLon | null): FixWindow =>
   last: after && { lat: after.lat, lon: after.lon },
 });
 
-/** Receivers repeat a position while they have no new one, and some report many times a second. Neither is news. */
+/** Receivers repeat a position while they have no new one, and some report many times a second. Both are ignored. */
 const repeats = (held: Fix, fix: Fix): boolean =>
   samePlace(held, fix) || (fix.t - held.t < 1000 * LEAST_INTERVAL_S && distanceM(held, fix) < LEAST_STEP_M);
 
@@ -67,7 +67,7 @@ function withFix(window: FixWindow, fix: Fix): FixWindow {
   let { fixes, missed } = window;
   const beforeMs = fixes.findLast((held) => held.t <= t)?.t ?? t;
   if (fixes.some((held) => held.t === beforeMs && repeats(held, fix))) {
-    // The last position, given again after a silence, does not end that silence.
+    // A repeat of the last position does not end a silence, since the receiver may still have no signal.
     return isNew && t - window.seenMs <= 1000 * SILENCE_S ? { ...window, seenMs: t } : window;
   }
 

@@ -13,7 +13,10 @@ const within = (value: number | null, least: number, most: number): boolean =>
 export const isUsable = (fix: Fix): fix is GoodFix =>
   within(fix.accuracyM, 0, WORST_ACCURACY_M) && within(fix.lat, -90, 90) && within(fix.lon, -180, 180);
 
-/** The corner that "Add my position" adds. It has no time, which tells it from a walk's points: those cut corners. */
+/**
+ * The corner that "Add my position" adds. It has no time, which sets it apart from a walk's points in the error
+ * estimate.
+ */
 export const cornerOf = ({ lat, lon, elevM, accuracyM }: Fix): Point => ({
   lat,
   lon,

@@ -14,7 +14,7 @@ export interface Moment extends XY {
   t: number;
 }
 
-export interface Candidate extends Moment {
+interface Candidate extends Moment {
   accuracyM: number;
   /** The speed that drift alone could give here. */
   driftMs: number;

@@ -4,23 +4,23 @@ import { velocityChanges, whittaker } from './whittaker';
 
 /** Jitter is at most this share of the accuracy. A wider sidestep may be a real turn, and counts as no more. */
 const MOST_JITTER_PER_ACCURACY = 0.1;
-/** So many sidesteps are put down to corners, so a few fixes round a small plot show no jitter. */
+/** This many sidesteps are taken for corners, so that a few fixes round a small plot are not mistaken for jitter. */
 const CORNER_SIDESTEPS = 4;
-/** A first, stiff fit shows the speed. It averages over about ten seconds, */
+/** The stiffness of a first fit, from which the speed is read. It averages over about ten seconds. */
 const PILOT_STIFFNESS = 30;
-/** and the speed over this many more. */
+/** The speed on that fit is averaged over this many seconds. */
 const SPEED_S = 8;
-/** Jitter adds length by the square of its share of a step, so the stiffness is this times that square, */
+/** Jitter adds length by the square of its share of a step, so the stiffness is this times that square. */
 const STIFFNESS = 6000;
-/** up to this, which averages over about as many fixes as may follow one before it settles. */
+/** The cap on the stiffness. It averages over about as many fixes as may follow one before it settles. */
 const MOST_STIFFNESS = 300;
 /** A bend that pulls the path off its fixes by more than this many times the jitter is a corner, and is let go. */
 const CORNER_JITTERS = 6;
-/** Drift moves the stiff fit by up to this many times its usual change of velocity, */
+/** The first of three caps on the speed of drift: this many times the first fit's usual change of velocity. */
 const DRIFT_PER_WOBBLE = 6;
-/** by up to this share of the accuracy each second, */
+/** The second cap: this share of the accuracy each second. */
 const DRIFT_SPEED_PER_ACCURACY = 0.08;
-/** and never faster than this, which is half a walking pace. */
+/** The third cap, in m/s: half a walking pace. */
 const MOST_DRIFT_MS = 0.55;
 /** An accuracy is the radius that holds 68 % of errors, which is this many times their median. */
 const ACCURACY_PER_MEDIAN = 1.28;

@@ -57,7 +57,7 @@ export function trackPoints(all: HeldFix[], settled: number, last: (LatLon & { t
       const fix = fixes[first + k]!;
       from = stretch[k]!;
       const { lat, lon } = plane.unproject(from);
-      // Variances subtract. Smoothing cannot remove drift, so at least half of the claimed error stays.
+      // Take the jitter's variance out of the claimed error. Smoothing cannot remove drift, so at least half stays.
       const accuracyM = Math.sqrt(Math.max(fix.accuracyM ** 2 - removedM ** 2, (fix.accuracyM / 2) ** 2));
       track.points.push({ lat, lon, elevM: fix.elevM, accuracyM, t: new Date(fix.t).toISOString(), afterGap });
       track.sources.push(believed[first + k]!);

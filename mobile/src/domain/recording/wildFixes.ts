@@ -23,7 +23,7 @@ const REPLAY_STEPS = 10;
 const LONGEST_STRIDE_M = 20_000;
 /** The most that a jump costs if the track travels before and after it: 90 fixes later, any jump is believed. */
 const MOST_PENALTY = 90;
-/** A stay on one spot is worth at most this many fixes, since a stuck receiver gives any number. */
+/** Fixes on one spot add at most this much to a chain's score, since a stuck receiver repeats itself without end. */
 const MOST_STUCK_WORTH = 30;
 
 /** The fixes from `first` to `last`, with no impossible step and no silence among them. */

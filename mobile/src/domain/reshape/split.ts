@@ -64,7 +64,7 @@ export function split(ground: Ground, lines: LatLon[][], blurM = 0): Ground[] {
   return scraps.length > 0 ? withScraps(pieces, scraps, grid) : pieces;
 }
 
-/** The x of some point well inside the patch's span, from a few of its corners. */
+/** Roughly the middle of the patch's range of x, from a sample of its corners. */
 export function middleX({ outer }: Patch, { vertexAt }: Grid): number {
   const stride = Math.ceil(outer.length / 16);
   const xs = outer.filter((_, k) => k % stride === 0).map((place) => vertexAt(place).x);

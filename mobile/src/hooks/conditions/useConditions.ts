@@ -5,8 +5,7 @@ import { useAccount, useSession } from '@/contexts/AccountContext';
 import { outlookAt } from '@/domain/flight/outlook';
 import { lastReplyAt, refreshInMs, withReply } from '@/domain/flight/snapshot';
 import { useOnline } from '@/hooks/useOnline';
-import { failureOf, type Failure } from '@/services/conditions/failure';
-import { getConditions, readSnapshots, storeSnapshots } from '@/services/conditions/snapshots';
+import { failureOf, getConditions, readSnapshots, storeSnapshots, type Failure } from '@/services/conditions';
 import type { LatLon } from '@/types/geometry';
 import { useClock } from './useClock';
 

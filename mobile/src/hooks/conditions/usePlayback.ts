@@ -1,8 +1,7 @@
 import { FORECAST_HOURS, HOUR_MS, hourAt, type Frame, type WeatherLayer } from '@field-mapping/contract/conditions';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { failureOf } from '@/services/conditions/failure';
-import { frameOptions } from '@/services/conditions/frames';
+import { failureOf, frameOptions } from '@/services/conditions';
 import type { LatLon } from '@/types/geometry';
 import { useClock } from './useClock';
 

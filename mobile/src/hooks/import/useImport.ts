@@ -2,6 +2,7 @@ import type { DocumentPickerAsset } from 'expo-document-picker';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useAccount } from '@/contexts/AccountContext';
 import { useSettings } from '@/contexts/SettingsContext';
+import { watchIncomingFiles } from '@/services/files/incoming';
 import { pickFile, titleOf, withPickedFile } from '@/services/files/pickedFile';
 import { RENDERER_STOPPED, type Renderer } from '@/services/geopdf/importGeoPdf';
 import { importFile } from '@/services/import/importFile';
@@ -88,4 +89,18 @@ export function useImport(request: ImportRequest, onEnd: () => void): ImportStat
   }, [account, folderId, missingId, backupOnly, given]);
 
   return state;
+}
+
+export interface IncomingFile {
+  file: DocumentPickerAsset;
+  /** Makes way for the next. */
+  onDone(): void;
+}
+
+/** The first of the files that were opened in the app or dropped on it. At the app's root, they outlast a sign-in. */
+export function useIncomingFile(): IncomingFile | null {
+  const [waiting, setWaiting] = useState<DocumentPickerAsset[]>([]);
+  useEffect(() => watchIncomingFiles((files) => files.length > 0 && setWaiting((now) => [...now, ...files])), []);
+  const [file] = waiting;
+  return file ? { file, onDone: () => setWaiting((now) => now.filter((other) => other !== file)) } : null;
 }

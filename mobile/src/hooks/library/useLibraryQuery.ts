@@ -19,7 +19,7 @@ export function useLibraryQuery<T>(
     queryKey: ['library', account, ...key],
     queryFn: () => read((sql) => reader(sql, account)),
     placeholderData: steady ? keepPreviousData : undefined,
-    // An answer that nobody shows is outdated by the next change, and must not flash up later.
+    // A result that no screen uses is dropped at once. Otherwise it could flash up later, out of date.
     gcTime: 0,
     enabled,
     structuralSharing,

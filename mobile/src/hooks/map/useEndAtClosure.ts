@@ -8,7 +8,7 @@ import { openRing } from '@/domain/draft/sketch';
 import { formatSizeAfter } from '@/domain/draft/wording';
 import { editDraft } from '@/services/measuring/drafts';
 
-/** The notice for a walk at rest that came back to its start and then went on, or `null`. */
+/** The notice for a paused walk that came back to its start and then went on, or `null`. */
 export function useEndAtClosure() {
   const { draft } = useDraft();
   const { units } = useSettings().settings;

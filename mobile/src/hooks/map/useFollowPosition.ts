@@ -19,7 +19,7 @@ export function useFollowPosition(map: MapControl | null, position: LatLon | nul
   const { access, request } = useLocationAccess();
   /** Recentre was pressed before there was a position. */
   const [waiting, setWaiting] = useState(false);
-  /** The position that the map was centred on, until the user and the map's centre part. */
+  /** The position that the map was centred on. It is forgotten once the user is no longer at the map's centre. */
   const followed = useRef<LatLon | null>(null);
   /** The last position during this recording. */
   const previous = useRef<LatLon | null>(null);

@@ -11,7 +11,7 @@ import type { Bounds } from '@/types/geometry';
 import type { TabRoutes } from '@/types/navigation';
 import { useOwnAreas } from './useKeptAreas';
 
-/** That of the folder or field that Show on map framed, while it is in view. `null` until it is read. */
+/** The name of the folder or field that Show on map framed, while it is in view. `null` until it is read. */
 function useOfferedName(view: Bounds): string | null {
   const { fit, shownId } = useRoute<RouteProp<TabRoutes, 'Map'>>().params ?? {};
   const ids = fit && shownId && clipBounds(view, fit) ? [shownId] : [];

@@ -9,7 +9,7 @@ const LEAST_REVEALED_PX = 48;
 export interface CameraOptions {
   /** Where the map starts, unless `fit` is given. */
   start?: Camera;
-  /** Shown in full, and again whenever it is another object. */
+  /** Bounds that the map moves to show in full. It does so again each time that a new object is passed. */
   fit?: Bounds;
   /** Left free on each side of `fit`, besides the usual margin. */
   fitMarginPx?: number;

@@ -8,7 +8,7 @@ import type { Snapper } from '@/domain/map/snapper';
 import { toScreen } from '@/domain/map/viewport';
 import type { MapControl } from './useMapCamera';
 
-/** A way along a saved outline that one of the edges being worked on could take, and has not. */
+/** The stretch of a saved outline that Follow boundary offers for a recent or selected edge. */
 export function useOfferedWay(map: MapControl | null, snapper: Snapper): EdgeWay | null {
   const { tool, kind, sketch, selection, editable } = useMapTool();
   // A cut is meant to leave the boundary that it starts on.

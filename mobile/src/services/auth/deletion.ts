@@ -76,7 +76,7 @@ export async function isBeingDeleted(account: string): Promise<boolean> {
   return (await readDeletions()).some((request) => request.account === account && isUnfinished(request));
 }
 
-/** Rejects unless the account's requests are all finished, so that none can catch up with its next session. */
+/** Rejects unless the account's requests are all finished, so that none can delete data from its next session. */
 export async function finishDeletionsOf(account: string): Promise<void> {
   if (await isBeingDeleted(account)) await finish((request) => request.account === account);
 }

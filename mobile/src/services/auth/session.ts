@@ -34,7 +34,7 @@ function refuse(error: unknown): never {
 
 function noteRejection(account: string): void {
   tokenRejections.emit();
-  // If this write fails, the backend's next answer tells the same.
+  // A failed write is ignored, since the backend will reject the token again.
   markTokenRejected(account).catch(() => undefined);
 }
 

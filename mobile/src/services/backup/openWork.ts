@@ -18,7 +18,7 @@ export async function readOpenWork(sql: Sql, account: string) {
   if (!result) return [];
   const { name = '', notes = '' } = draft.details;
   const { createdAt } = draft;
-  // Not the id that Save will give it, or a restore would offer it in place of the finished field.
+  // Its id differs from the one that Save will give. Otherwise a restore would offer it in place of the finished field.
   const id = `unfinished:${draft.id}`;
   return [
     {

@@ -4,7 +4,10 @@ import { clearSharedPayloads, getResolvedSharedPayloadsAsync, getSharedPayloads 
 import { Linking, Platform } from 'react-native';
 import { takeCopy } from './pickedCopy';
 
-/** Copied at once, since leave to read it may not outlast a sign-in. If that fails, Import tries again and tells why. */
+/**
+ * Copied at once, since the permission to read it may end while the user signs in. If that fails, Import tries again
+ * and tells why.
+ */
 async function kept(uri: string, name: string): Promise<DocumentPickerAsset[]> {
   const file = { uri, name, lastModified: 0 };
   return [{ ...file, uri: await takeCopy(file).catch(() => uri) }];
@@ -31,7 +34,7 @@ let initialUrlTaken = false;
 
 /** Calls `onFiles` for the file that started the app, and for each later one. Returns the call that stops it. */
 export function watchIncomingFiles(onFiles: (files: DocumentPickerAsset[]) => void): () => void {
-  // In turn, so that a share is cleared before the next look for one.
+  // One at a time, so that a shared file is cleared before the next check finds it again.
   let last = Promise.resolve();
   function receive(url: Promise<string | null> | string | null) {
     last = last

@@ -1,6 +1,6 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 
-/** Loose parts of a shapefile would each be refused with the same words, so its .shp speaks for them. */
+/** The loose files of a shapefile would each be refused with the same message, so only the .shp is passed on. */
 function withoutShapefileParts(files: File[]): File[] {
   const hasShp = files.some(({ name }) => /\.shp$/i.test(name));
   return hasShp ? files.filter(({ name }) => !/\.(shx|dbf|prj|cpg)$/i.test(name)) : files;

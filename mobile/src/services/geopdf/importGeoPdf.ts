@@ -56,7 +56,7 @@ async function serve(
   }
 }
 
-/** The records are written last, so an import that ends in any other way leaves nothing that a sweep will not take. */
+/** The records are written last. An import that fails or is cancelled leaves only files, which the sweep removes. */
 export async function importGeoPdf(job: ImportJob, { openRenderer, missingId }: GeoPdfOptions): Promise<ImportReport> {
   const { account, folderId, file } = job;
   if (file.sizeBytes > MAX_FILE_BYTES) throw pdfTooLarge();

@@ -8,7 +8,8 @@ const SAME_DEG = 1e-7;
 const SIDES = ['north', 'south', 'east', 'west'] as const;
 
 /**
- * Gives each map's files to the record that lacks them, which so keeps its name, folder and opacity. Returns the maps
+ * Gives each map's files to the record that lacks them, which thereby keeps its name, folder and opacity. Returns the
+ * maps
  * that have no such record. The place alone does not settle it, since a farm's soil and yield maps share one frame.
  */
 export async function refillMissing(account: string, maps: NewGeoPdf[], pickedForId?: string): Promise<NewGeoPdf[]> {

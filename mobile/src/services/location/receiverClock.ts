@@ -13,5 +13,8 @@ export function noteFixTime(t: number): void {
   previous = { t, lagMs };
 }
 
-/** The present as fixes are stamped. By a phone clock that runs ahead, a walk's first fixes would seem older than Start. */
+/**
+ * The current time by the receiver's clock. If the phone's clock runs ahead, a walk's first fixes would seem older than
+ * Start.
+ */
 export const receiverNowMs = (): number => Date.now() - aheadMs;

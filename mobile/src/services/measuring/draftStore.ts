@@ -52,7 +52,10 @@ function exclusively<T>(work: () => Promise<T>): Promise<T> {
 
 const worthStoring = (draft: Draft | null) => (draft && !isBlank(draft) ? draft : null);
 
-/** Stores all that has changed by its turn, so a burst leaves no backlog for a kill to take. Never rejects. */
+/**
+ * Stores every change made so far in one write, so that a burst of edits leaves no backlog for a crash to lose. Never
+ * rejects.
+ */
 export const storeDraft = (): Promise<void> =>
   inTurn(async () => {
     const [taken, shownBefore] = [state, shown];
@@ -69,7 +72,10 @@ export const storeDraft = (): Promise<void> =>
     else if (shown === shownBefore) show(taken);
   });
 
-/** An edit shows at once, to keep up with the finger. A fix shows once stored, so a kill takes none that was seen. */
+/**
+ * An edit shows at once, to keep up with the finger. A fix shows only once stored, so a crash never loses one that the
+ * user saw.
+ */
 type Showing = 'atOnce' | 'onceStored';
 
 /** Opens, changes or drops the draft. Resolves once the write has been tried. */
@@ -92,7 +98,7 @@ export async function setDraft(
 export const changeDraft = (change: (draft: Draft) => Draft, showing?: Showing): Promise<void> =>
   setDraft((draft) => draft && change(draft), showing);
 
-/** Reads the account's draft, unless it is here already. A sound one needs no write, so that works on a full disk. */
+/** Reads the account's draft, unless it is loaded. An undamaged draft needs no write, so this works on a full disk. */
 export const loadDraft = (account: string): Promise<void> =>
   exclusively(async () => {
     if (state.account === account && state.status === 'ready') return;

@@ -66,7 +66,7 @@ export async function startRecording(): Promise<void> {
     throw error;
   }
   if (!isFirst) return;
-  // Asked only now, so that a question left unanswered in a pocket holds up no walk.
+  // The permission is asked for after recording has started, so that an unanswered prompt does not hold up the walk.
   requestNotifications()
     .then((granted) => granted && runTask())
     .catch(() => undefined);

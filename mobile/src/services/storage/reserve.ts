@@ -4,7 +4,7 @@ import { createSerial } from '@/utils/serial';
 
 export interface ReserveFiles {
   /** 0 for a file that is not there. */
-  sizeOf(name: string): Promise<number>;
+  bytesIn(name: string): Promise<number>;
   /** Replaces the file's contents with that many bytes. */
   resize(name: string, sizeBytes: number): Promise<void>;
 }
@@ -35,7 +35,7 @@ async function fits({ resize }: ReserveFiles, sizeBytes: number): Promise<boolea
 
 /** Takes at most half of the room that there is, so that work can go on in the rest. */
 async function fill(reserve: ReserveFiles): Promise<void> {
-  const heldBytes = await reserve.sizeOf('space');
+  const heldBytes = await reserve.bytesIn('space');
   for (let sizeBytes = RESERVE_BYTES; sizeBytes > heldBytes && sizeBytes >= LEAST_BYTES; sizeBytes /= 2) {
     if (await fits(reserve, 2 * sizeBytes - heldBytes)) return reserve.resize('space', sizeBytes);
   }
@@ -53,12 +53,12 @@ export async function blameSpace(error: unknown): Promise<never> {
   throw (await onFiles(async (reserve) => saysFull || !(await fits(reserve, LEAST_BYTES)))) ? new SpaceShort() : error;
 }
 
-/** If `work` fails for want of space, runs it again in the space that was set aside. */
+/** If `work` fails for lack of space, runs it again in the space that was set aside. */
 export async function withReserve<T>(work: () => Promise<T>): Promise<T> {
   try {
     return await work();
   } catch (error) {
-    // Any fault may be for want of space: a large deletion can need more than the trial file did.
+    // Any error may be caused by a lack of space: a large deletion can need more than the trial file did.
     if (!files || (error instanceof Refusal && !(error instanceof SpaceShort))) throw error;
     await onFiles(({ resize }) => resize('space', 0));
     return work().finally(() => onFiles(fill));

@@ -5,7 +5,7 @@ import type { ReserveFiles } from './reserve';
 const fileOf = (name: string) => new File(Paths.document, `reserve-${name}`);
 
 export const reserveFiles: ReserveFiles = {
-  sizeOf: async (name) => (fileOf(name).exists ? fileOf(name).size : 0),
+  bytesIn: async (name) => (fileOf(name).exists ? fileOf(name).size : 0),
   async resize(name, sizeBytes) {
     if (sizeBytes > 0) fileOf(name).write(new Uint8Array(sizeBytes));
     else if (fileOf(name).exists) fileOf(name).delete();

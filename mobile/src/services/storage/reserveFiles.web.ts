@@ -5,7 +5,7 @@ const folder = async () => (await navigator.storage.getDirectory()).getDirectory
 const find = async (name: string) => (await folder()).getFileHandle(name).catch(() => null);
 
 export const reserveFiles: ReserveFiles = {
-  sizeOf: async (name) => (await (await find(name))?.getFile())?.size ?? 0,
+  bytesIn: async (name) => (await (await find(name))?.getFile())?.size ?? 0,
   async resize(name, sizeBytes) {
     if (sizeBytes > 0) {
       const file = await (await folder()).getFileHandle(name, { create: true });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { anyParts, anyPoint } from '@test/arbitraryShapes';
 import { read, write } from './database';
-import { copyPoints, freePoints, readParts, readShapes, storeHeights, writeShapes } from './shapes';
+import { copyPoints, readParts, readShapes, storeHeights, writeShapes } from './shapes';
 
 const partsOf = (id) => read((sql) => readParts(sql, id));
 const [a, b, c, d] = fc.sample(anyPoint, { seed: 2, numRuns: 4 });
@@ -16,9 +16,9 @@ test('shapes come back to the last bit, in the order asked for, and a copy outli
       await write([], (sql) => writeShapes(sql, shapes));
       expect(await read((sql) => readShapes(sql, ['z', 'a']))).toEqual(shapes);
       await write([], async (sql) => {
-        await freePoints(sql, ['copy']);
+        await sql.exec(`DELETE FROM points WHERE shape_id = 'copy'`);
         await copyPoints(sql, [['z', 'copy']]);
-        await freePoints(sql, ['z', 'a']);
+        await sql.exec(`DELETE FROM points WHERE shape_id IN ('z', 'a')`);
       });
       expect([await partsOf('z'), await partsOf('copy')]).toEqual([[], first]);
     }),

@@ -37,11 +37,6 @@ export async function readParts(sql: Sql, shapeId: string): Promise<Part[]> {
   return (await readShapes(sql, [shapeId]))[0]!.parts;
 }
 
-/** For points that no saved shape owns. A saved shape's go with its row. */
-export async function freePoints(sql: Sql, shapeIds: string[]): Promise<void> {
-  await sql.run('DELETE FROM points WHERE shape_id IN (SELECT value FROM json_each(?))', [JSON.stringify(shapeIds)]);
-}
-
 /** Stores the points of new shapes. */
 export async function writeShapes(sql: Sql, shapes: Shape[]): Promise<void> {
   const rings = shapes.flatMap(({ id, parts }) =>

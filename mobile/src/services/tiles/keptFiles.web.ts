@@ -27,7 +27,7 @@ export async function readKeptTile(folder: string, tile: TileId): Promise<Uint8A
 export async function writeKeptTiles(folder: string, files: TileFile[]): Promise<void> {
   const cache = await caches.open(cacheOf(folder));
   const writes = files.map(({ tile, bytes }) => cache.put(addressOf(tile), new Response(bytes)));
-  // After one has failed, the others must not land behind the back of whoever cleans up.
+  // If one write fails, the others are still awaited, so that none finishes after the clean-up.
   await Promise.allSettled(writes);
   await Promise.all(writes);
 }

@@ -17,8 +17,8 @@ import {
 } from '@/domain/draft/wording';
 import { ringAt } from '@/domain/geodesy/parts';
 import { formatAreaDetail, formatLength, formatNumber, formatShortLength, type Units } from '@/domain/units';
-import { useSignal } from '@/hooks/map/useSignal';
-import { useVertexHeight } from '@/hooks/map/useVertexHeight';
+import { useSignal } from '@/hooks/usePosition';
+import { useVertexHeight } from '@/hooks/useTerrain';
 import { colors, maxTextScale, space } from '@/theme';
 
 /** Room for the lines beside the figure, however many of them there are just now. */

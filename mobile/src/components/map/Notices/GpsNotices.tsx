@@ -2,9 +2,8 @@ import { Platform } from 'react-native';
 import { useDraft } from '@/contexts/DraftContext';
 import { MAX_POINTS, roomIn } from '@/domain/draft/walk';
 import { formatNumber } from '@/domain/units';
-import { useSignal } from '@/hooks/map/useSignal';
-import { useWalkAccess } from '@/hooks/map/useWalkAccess';
-import { useLocationAccess } from '@/hooks/useLocationAccess';
+import { useLocationAccess, useWalkAccess } from '@/hooks/useLocationAccess';
+import { useSignal } from '@/hooks/usePosition';
 import { MapNotice } from './MapNotice';
 
 const UNASKED_PAUSES = {

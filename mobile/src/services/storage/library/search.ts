@@ -77,7 +77,7 @@ export async function searchRows(sql: Sql, account: string, listing: Listing, li
   const words = searchWords(listing.search);
   const rows = await withPaths(sql, account, hits);
   return rows.map(({ notes, ...row }) => {
-    // A word that the name lacks is the one that explains the hit.
+    // The note's excerpt is taken around a word that the name lacks, since that word explains why the row was found.
     const lacking = words.filter((word) => !searchKey(row.name).includes(word));
     return { ...row, excerpt: excerptOf(notes ?? '', [...lacking, ...words]) };
   });

@@ -47,7 +47,9 @@ async function removeAdded(sql: Sql, operationId: number, leaving: Placed[]): Pr
   return new Set(ids);
 }
 
-/** Gives rows the places and names of their steps or, where those are not to be had, the nearest. */
+/**
+ * Gives rows the places and names of their steps or, if a place is gone or a name is taken, the nearest alternative.
+ */
 async function putBack(sql: Sql, account: string, rows: Touched[], steps: Map<string, Step>): Promise<string[]> {
   const wanted = rows.map((row) => ({ ...row, ...steps.get(row.id) }));
   const pathTo = await readPaths(sql, account, parentsOf(wanted));

@@ -99,7 +99,9 @@ export async function readContents(sql: Sql, account: string, outermost: Placed[
 export const idsOf = (rows: { id: string }[]): string[] => rows.map((row) => row.id);
 export const parentsOf = (rows: { folderId: string | null }[]): (string | null)[] => rows.map((row) => row.folderId);
 
-/** What decides whether `folders` fit where each is to go: their subfolders, and the folders on and beside the way there. */
+/**
+ * Reads what is needed to check a move of `folders`: their subfolders, and the folders above and in each destination.
+ */
 export function readFoldersAround(sql: Sql, account: string, folders: Placed[]): Promise<Placed[]> {
   const subfolders = 'CROSS JOIN nodes n INDEXED BY nodes_by_name ON n.account = ?1 AND n.is_item = 0';
   return sql.all(

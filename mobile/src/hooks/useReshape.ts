@@ -1,9 +1,14 @@
+import { useAccount } from '@/contexts/AccountContext';
 import { useDraft } from '@/contexts/DraftContext';
+import { useSettings } from '@/contexts/SettingsContext';
 import { fieldOf, type TracedField } from '@/domain/reshape/plan';
 import { namePiece, saveSplit, slideCuts } from '@/services/measuring/splitting';
+import { readFiledMeasurements } from '@/services/storage/library/measurements';
+import { mergeAreas, type Details } from '@/services/storage/library/reshape';
 import type { Part } from '@/types/shape';
-import { useMeasurement } from '../library/useMeasurements';
-import { useShapeParts } from '../useShape';
+import { useLibraryQuery } from './library/useLibraryQuery';
+import { useMeasurement } from './library/useMeasurements';
+import { useShapeParts } from './useShape';
 
 const actions = { slideCuts, namePiece, saveSplit };
 const fields = new WeakMap<Part[], TracedField>();
@@ -22,4 +27,12 @@ export function useSplit() {
   const measurement = useMeasurement(split?.fieldId ?? '').data;
   const parts = useShapeParts(measurement?.kind === 'area' ? measurement.shapeId : undefined).data;
   return { ...split, measurement, field: parts && tracedOnce(parts), actions };
+}
+
+/** The areas `ids` by name, once they are read, and the call that makes one of them. */
+export function useMerge(ids: string[]) {
+  const account = useAccount();
+  const { units } = useSettings().settings;
+  const { data: areas, isError } = useLibraryQuery(['merging', ids], (sql) => readFiledMeasurements(sql, account, ids));
+  return { areas, isError, merge: (details: Details) => mergeAreas(account, areas!, details, units) };
 }
