@@ -6,6 +6,7 @@ import { MenuItem } from '@/components/library/MenuItem';
 import { MoveSheet } from '@/components/library/MoveSheet';
 import { Sheet } from '@/components/modals/Sheet';
 import { SheetStack } from '@/components/modals/SheetStack';
+import { ShareSheet } from '@/components/share/ShareSheet';
 import { IconButton } from '@/components/shared/IconButton';
 import { Notice } from '@/components/shared/Notice';
 import { boundsOf } from '@/domain/geodesy/bounds';
@@ -20,7 +21,7 @@ export function MoreMenu({ measurement }: { measurement: Measurement }) {
   const { id, name, folderId, shapeId } = measurement;
   const navigation = useNavigation();
   const parts = useShapeParts(shapeId).data ?? [];
-  const [open, setOpen] = useState<'menu' | 'notes' | 'folder' | null>(null);
+  const [open, setOpen] = useState<'menu' | 'share' | 'notes' | 'folder' | null>(null);
   const close = () => setOpen(null);
   const editShape = useEditShape();
   const { attempt, failure } = useAttempt('Could not open it on the map. Try again.');
@@ -43,6 +44,7 @@ export function MoreMenu({ measurement }: { measurement: Measurement }) {
           {open === 'menu' && (
             <Sheet title={name} onClose={close}>
               {failure && <Notice text={failure} />}
+              <MenuItem icon="share" label="Share" onPress={() => setOpen('share')} />
               {!!measurement.figures.areaM2 && (
                 <MenuItem icon="vertical-split" label="Split" disabled={parts.length === 0} onPress={split} />
               )}
@@ -51,6 +53,7 @@ export function MoreMenu({ measurement }: { measurement: Measurement }) {
               <MenuItem icon="drive-file-move" label="Move" onPress={() => setOpen('folder')} />
             </Sheet>
           )}
+          {open === 'share' && <ShareSheet ids={[id]} subject={quoted(name)} onClose={close} />}
           {open === 'notes' && <NotesSheet measurement={measurement} onClose={close} />}
           {open === 'folder' && <MoveSheet ids={[id]} subject={quoted(name)} folderIds={[folderId]} onClose={close} />}
         </SheetStack>
