@@ -13,9 +13,9 @@ interface Props {
   onChoose(unit: AreaUnit): Promise<void>;
 }
 
-function CustomUnitForm({ inUse, onChoose }: Props & { inUse: AreaUnit }) {
-  const [name, setName] = useState(isCustom(inUse) ? inUse.name : '');
-  const [size, setSize] = useState(isCustom(inUse) ? formatTrimmed(inUse.sizeM2, 6) : '');
+function CustomUnitForm({ inUse, initial, onChoose }: Props & { inUse: AreaUnit; initial?: AreaUnit }) {
+  const [name, setName] = useState(initial?.name ?? '');
+  const [size, setSize] = useState(initial ? formatTrimmed(initial.sizeM2, 6) : '');
   const [submitted, setSubmitted] = useState(false);
   const { unit, nameProblem, sizeProblem } = readAreaUnit(name, size);
   const saved = unit?.name === inUse.name && unit.sizeM2 === inUse.sizeM2;
@@ -59,6 +59,9 @@ function CustomUnitForm({ inUse, onChoose }: Props & { inUse: AreaUnit }) {
 export function AreaUnitChoice({ onChoose }: Props) {
   const inUse = areaUnitOf(useSettings().settings.units);
   const [naming, setNaming] = useState(false);
+  // Remembered, so that a stray tap on Hectares or Acres does not mean typing the unit again.
+  const [replaced, setReplaced] = useState<AreaUnit>();
+  const custom = isCustom(inUse) ? inUse : replaced;
   const standard = inUse.name === AREA_UNITS.metric.name ? 'metric' : 'imperial';
   const value = naming || isCustom(inUse) ? 'custom' : standard;
   return (
@@ -69,10 +72,11 @@ export function AreaUnitChoice({ onChoose }: Props) {
         value={value}
         onChange={(choice) => {
           setNaming(choice === 'custom');
+          setReplaced(custom);
           if (choice !== 'custom') void onChoose(AREA_UNITS[choice]);
         }}
       />
-      {value === 'custom' && <CustomUnitForm {...{ inUse, onChoose }} />}
+      {value === 'custom' && <CustomUnitForm initial={custom} {...{ inUse, onChoose }} />}
     </>
   );
 }
