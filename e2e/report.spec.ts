@@ -3,11 +3,12 @@ import sharp from 'sharp';
 import { metresPerPixel, TILE_PX, worldX, worldY } from '@field-mapping/contract/mercator';
 import { expectAccessible } from './support/axe';
 import { removeFolder, startBackend, tempFolder } from './support/backend';
+import { openDetail } from './support/detail';
 import { expect, test as plainTest } from './support/fixtures';
 import { importMap, storedMaps } from './support/geoPdf';
 import { FARM } from './support/map';
 import type { Phone, Place } from './support/phone';
-import { farmOf, plot, pointsAt, run, sharePdf, textOf, writeImagery } from './support/report';
+import { farmOf, plot, pointsAt, run, savePdf, sharePdf, textOf, writeImagery } from './support/report';
 import { withStorage } from './support/storage';
 
 const test = plainTest.extend({
@@ -93,7 +94,7 @@ test("a farm's PDF has its imagery, its names in any script and the screen's tot
   const pdf = await sharePdf(phone, 'Silva', testInfo.outputPath('farm.pdf'));
   const text = textOf(pdf);
   for (const name of NAMES)
-    expect(text).toMatch(new RegExp(`^ *\\d+ +${name.replace(/[\\()]/g, '\\$&')} +[\\d.]+ ha`, 'm'));
+    expect(text).toMatch(new RegExp(`^ *#\\d+ +${name.replace(/[\\()]/g, '\\$&')} +[\\d.]+ ha`, 'm'));
   expect(text).toMatch(new RegExp(`Total +${await shownArea(phone, 'Silva', 'ha')}`));
   expect(text).toContain('© Aerial survey');
   expect(run('pdfinfo', pdf)).toContain('(letter)');
@@ -128,9 +129,13 @@ test.describe('in Brazil, with no signal', () => {
     await phone.field('Size (m²)').fill('24.200');
     await phone.press('Save unit');
     await expect(phone.text('In use: 1 alqueire = 24.200 m²')).toBeVisible();
-    await phone.openTab('Library');
+    for (const button of ['Acres', 'Other', 'Save unit']) await phone.press(button);
+    await expect(phone.text('In use: 1 alqueire = 24.200 m²')).toBeVisible();
 
-    const pdf = await sharePdf(phone, 'Talhão', testInfo.outputPath('field.pdf'));
+    await openDetail(phone, 'Talhão');
+    await phone.press('More');
+    const pdf = await savePdf(phone, testInfo.outputPath('field.pdf'));
+    await phone.press('Back');
     expect(await shownArea(phone, 'Talhão', 'alqueire')).toBe('9,94 alqueire');
     expect(textOf(pdf)).toMatch(
       /Total +9,94 alqueire +24,06 ha[^]*1 alqueire = 24\.200 m²[^]*Calagem em março[^]*1–2 +601,\d m/,

@@ -78,6 +78,11 @@ export async function writeImagery(folder: string): Promise<string> {
 /** Shares a row of the Library as a PDF, and saves that at `path`. */
 export async function sharePdf(phone: Phone, row: string, path: string): Promise<string> {
   await phone.press(`Actions for ${row}`);
+  return savePdf(phone, path);
+}
+
+/** The same from a menu that is open. */
+export async function savePdf(phone: Phone, path: string): Promise<string> {
   await phone.press('Share');
   const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.press('Share PDF')]);
   await download.saveAs(path);

@@ -1,5 +1,5 @@
 // The report from top to bottom: title, map, table, notes and corners, and then any close-up maps.
-import { centreOf, toPlace, toScreen } from '@/domain/map/viewport';
+import { toPlace, toScreen } from '@/domain/map/viewport';
 import { colors } from '@/theme';
 import type { Viewport } from '@/types/map';
 import type { Report, ReportTable } from '@/types/report';
@@ -14,6 +14,7 @@ import { drawTable } from './table';
 
 const TITLE = { size: 20, bold: true };
 const HEADING = { size: 12, bold: true };
+const LETTER = { size: 10, bold: true };
 const BODY = { size: 9.5 };
 const GAP = 10;
 /** The first map's height, as a share of the paper's. */
@@ -63,9 +64,7 @@ function markCloseUps(labeller: Labeller, view: Viewport, closeUps: Figure[][]):
       { lat: bounds.south, lon: bounds.east },
     ].map((corner) => toScreen(view, corner));
     const [left, top, right, bottom] = [from!.x - clearance, from!.y - clearance, to!.x + clearance, to!.y + clearance];
-    const line: Parameters<Labeller['at']>[0] = [letterOf(index), HEADING];
-    const roomy = Math.min(right - left, bottom - top) > 3 * HEADING.size;
-    if (!roomy || !labeller.at(line, toScreen(view, centreOf(bounds)))) labeller.beside(line, { x: right, y: top });
+    labeller.beside([letterOf(index), LETTER], { x: (left + right) / 2, y: top });
     return [
       [left, top],
       [right, top],
@@ -110,14 +109,17 @@ export async function writeReport(
   const view = viewOf(figures, firstFrame);
   const labeller = createLabeller(view, pages.lettering);
   labelCorners(labeller, view, report);
+  const frames = markCloseUps(labeller, view, closeUps);
   if (figures.length === 1) labeller.addOnlyFigure(figures[0]!);
   else if (closeUps.length === 0) labeller.addFigures(figures);
-  await addMap(view, labeller, markCloseUps(labeller, view, closeUps));
+  else labeller.addInside(figures);
+  await addMap(view, labeller, frames);
+  if (closeUps.length > 0) {
+    pages.paragraph('Each letter marks a closer map, which follows the table.', SMALL);
+    pages.current().y += GAP / 2;
+  }
 
-  await drawTable(pages, withMapColumn(report.table, figures, closeUps), () => advance(1));
-  pages.current().y += GAP / 2;
-  const lettered = closeUps.length > 0 ? ['Each letter marks a closer map, on the pages that follow.'] : [];
-  for (const remark of [...report.remarks, ...lettered]) pages.paragraph(remark, SMALL);
+  await drawTable(pages, withMapColumn(report.table, figures, closeUps), report.remarks, () => advance(1));
   if (report.notes) {
     drawHeading(pages, 'Notes');
     pages.paragraph(report.notes, BODY);

@@ -1,4 +1,4 @@
-// Where the labels of a map go. None covers another.
+// Where the labels of a map go. None covers another, and no number hides a small field.
 import { framesOverlap, type Frame } from '@/domain/map/labels';
 import { spansAt } from '@/domain/map/spans';
 import { centreOf, diagonalPx, toScreen } from '@/domain/map/viewport';
@@ -7,7 +7,7 @@ import type { Size, Viewport } from '@/types/map';
 import { sumOf } from '@/utils/sumOf';
 import type { Figure } from './figure';
 import type { Lettering, TextStyle } from './lettering';
-import { SPECK_PT } from './mapPlan';
+import { isSpeck } from './mapPlan';
 import { LEADING } from './pen';
 
 export const NAME: TextStyle = { size: 8, bold: true };
@@ -22,8 +22,10 @@ const MOST_NAME_LINES = 2;
 /** The rows tried for a label inside an area, as shares of its height. */
 const ROWS = [0.5, 0.4, 0.6, 0.3, 0.7, 0.2, 0.8];
 /** How far from its place a label may stand, nearest first, and in how many directions it is tried. */
-const GAPS = [6, 12, 20, 32, 46, 62];
-const DIRECTIONS = 12;
+const GAPS = [6, 12, 20, 32, 46, 62, 80, 100];
+const DIRECTIONS = 16;
+/** Kept free of numbers around the middle of a speck, so that it can be seen. */
+const SPECK_CLEARING: Size = { width: 8, height: 8 };
 
 type Line = [text: string, style: TextStyle];
 
@@ -40,6 +42,8 @@ export type Labeller = ReturnType<typeof createLabeller>;
 
 export function createLabeller(view: Viewport, lettering: Pick<Lettering, 'widthOf' | 'wrap'>) {
   const labels: Label[] = [];
+  /** What a new label may not cover. */
+  const taken: Frame[] = [];
 
   const plateOf = (lines: Line[]): Plate => ({
     lines,
@@ -54,8 +58,11 @@ export function createLabeller(view: Viewport, lettering: Pick<Lettering, 'width
     const free =
       fits(at.x, plate.width, view.width) &&
       fits(at.y, plate.height, view.height) &&
-      !labels.some((other) => framesOverlap(other, label));
-    if (free) labels.push(label);
+      !taken.some((other) => framesOverlap(other, label));
+    if (free) {
+      labels.push(label);
+      taken.push(label);
+    }
     return free;
   }
 
@@ -115,25 +122,31 @@ export function createLabeller(view: Viewport, lettering: Pick<Lettering, 'width
     );
   }
 
+  /** Gives each the fullest label that fits inside it, and returns those that hold not even their number. */
+  const addInside = (figures: Figure[]): Figure[] =>
+    figures.filter((figure) => isSpeck(view, figure) || !platesOf(figure).some((plate) => putInside(plate, figure)));
+
   return {
     labels,
     at: (line: Line, place: XY): boolean => put(plateOf([line]), place),
     beside: (line: Line, place: XY, from?: XY): boolean => putBeside(plateOf([line]), place, from),
+    addInside,
 
-    /** Each gets what fits inside it. One that holds not even its number has that on it or, if it is a speck, beside it. */
+    /** A figure with no room inside has its number across it or, if that would hide it, beside it. */
     addFigures(figures: Figure[]): void {
-      const unplaced = figures.filter((figure) => !platesOf(figure).some((plate) => putInside(plate, figure)));
-      for (const figure of unplaced) {
-        const [plate, place] = [platesOf(figure).at(-1)!, placeOf(figure)];
-        if (diagonalPx(view, figure.bounds) < SPECK_PT || !put(plate, place)) putBeside(plate, place);
+      const unplaced = addInside(figures).map((figure) => ({ figure, place: placeOf(figure) }));
+      for (const { figure, place } of unplaced) if (isSpeck(view, figure)) taken.push({ ...place, ...SPECK_CLEARING });
+      for (const { figure, place } of unplaced) {
+        const plate = plateOf([[figure.number, NUMBER]]);
+        if (!put(plate, place)) putBeside(plate, place);
       }
     },
 
-    /** The table has no numbers then, and the title has the name. */
+    /** The title names it too, so a label that does not fit inside is not squeezed in among the corners' labels. */
     addOnlyFigure(figure: Figure): void {
       const plates = [...platesOf(figure).slice(0, -1), plateOf([[figure.size, NAME]])];
-      if (!plates.some((plate) => figure.ground.length > 0 && putInside(plate, figure)))
-        putBeside(plates[0]!, placeOf(figure));
+      const inside = figure.ground.length > 0 && plates.some((plate) => putInside(plate, figure));
+      if (!inside && labels.length === 0) putBeside(plates[0]!, placeOf(figure));
     },
   };
 }

@@ -1,4 +1,4 @@
-import { middleOf, radiusPx, scaleBar, shapesNear, toScreen } from '@/domain/map/viewport';
+import { diagonalPx, middleOf, radiusPx, scaleBar, shapesNear, toScreen } from '@/domain/map/viewport';
 import type { Units } from '@/domain/units';
 import { colors } from '@/theme';
 import type { LatLon } from '@/types/geometry';
@@ -14,6 +14,9 @@ export const LEGEND_HEIGHT = 34;
 const LONGEST_SCALE_BAR = 130;
 /** On a map of a continent, the scale differs from row to row. */
 const EVEN_SCALE_ZOOM = 6;
+/** A shape that is smaller across has thinner lines, down to this share, or they would fill it. */
+const FULL_WEIGHT_PT = 150;
+const LEAST_WEIGHT = 0.5;
 
 const DISTANCE: Paint = { stroke: colors.active, width: 1.6 };
 /** A line lies on a wider casing, so that it shows on any ground. */
@@ -34,20 +37,22 @@ export interface MapContent {
 function drawFigures(pen: Pen, { view, figures, frames, imagery }: MapContent): void {
   const { casing, area } = imagery ? STROKES.onImagery : STROKES.onPaper;
   const onPage = (lines: LatLon[][]) => lines.map((line) => line.map((place) => toScreen(view, place)));
-  const drawn = shapesNear(view, middleOf(view), radiusPx(view), figures).map(({ kind, ground, solid, dashed }) => ({
-    stroke: kind === 'area' ? area : DISTANCE,
-    ground: onPage(ground),
-    solid: onPage(solid),
-    dashed: onPage(dashed),
-  }));
-  // An overview's fields are small, and would vanish under the usual lines.
-  const thinning = frames.length > 0 ? 0.4 : 1;
-  const thinned = (paint: Paint) => ({ ...paint, width: paint.width! * thinning });
+  const drawn = shapesNear(view, middleOf(view), radiusPx(view), figures).map((figure) => {
+    const weight = Math.min(1, Math.max(LEAST_WEIGHT, diagonalPx(view, figure.bounds) / FULL_WEIGHT_PT));
+    const weighted = (paint: Paint) => ({ ...paint, width: paint.width! * weight });
+    return {
+      casing: weighted(casing),
+      stroke: weighted(figure.kind === 'area' ? area : DISTANCE),
+      ground: onPage(figure.ground),
+      solid: onPage(figure.solid),
+      dashed: onPage(figure.dashed),
+    };
+  });
   for (const { ground } of drawn) pen.lines(ground, { fill: colors.selection, veil: 'Shade' });
-  for (const { solid, dashed } of drawn) pen.lines([...solid, ...dashed], thinned(casing));
+  for (const { solid, dashed, casing } of drawn) pen.lines([...solid, ...dashed], casing);
   for (const { solid, dashed, stroke } of drawn) {
-    pen.lines(solid, thinned(stroke));
-    pen.lines(dashed, { ...thinned(stroke), dashed: true });
+    pen.lines(solid, stroke);
+    pen.lines(dashed, { ...stroke, dashed: true });
   }
   for (const paint of [casing, DISTANCE]) pen.lines(onPage(frames), paint);
 }

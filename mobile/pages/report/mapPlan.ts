@@ -13,13 +13,16 @@ const FILL = 0.86;
 export const SPECK_PT = 20;
 /** Among larger shapes, this many specks or this share of them can be numbered from beside them. */
 const MOST_SPECKS = { count: 12, share: 0.25 };
-const MOST_CLOSE_UPS = 20;
+/** One for each letter. */
+const MOST_CLOSE_UPS = 26;
 
 interface Placed {
   bounds: Bounds;
 }
 
 export const extentOf = (shapes: Placed[]): Bounds => boundsAround(shapes.map(({ bounds }) => bounds));
+
+export const isSpeck = (view: Viewport, { bounds }: Placed): boolean => diagonalPx(view, bounds) < SPECK_PT;
 
 /** As close as shows them all, and never wider than the world. */
 export function viewOf(shapes: Placed[], { width, height }: Size): Viewport {
@@ -33,7 +36,7 @@ export function viewOf(shapes: Placed[], { width, height }: Size): Viewport {
 /** How many are specks, or 0 if the map will do as it is. */
 function crowding(shapes: Placed[], frame: Size): number {
   const view = viewOf(shapes, frame);
-  const specks = shapes.filter(({ bounds }) => diagonalPx(view, bounds) < SPECK_PT).length;
+  const specks = shapes.filter((shape) => isSpeck(view, shape)).length;
   const tooMany = specks === shapes.length || specks > Math.max(MOST_SPECKS.count, MOST_SPECKS.share * shapes.length);
   return shapes.length > 1 && tooMany ? specks : 0;
 }

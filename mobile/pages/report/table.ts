@@ -1,7 +1,7 @@
 import { colors } from '@/theme';
 import type { ReportTable } from '@/types/report';
 import { sumOf } from '@/utils/sumOf';
-import { MARGIN, type Pages } from './pages';
+import { MARGIN, SMALL, type Pages } from './pages';
 import { LEADING, type Paint } from './pen';
 
 const TEXT_SIZE = 9;
@@ -9,6 +9,7 @@ const TEXT_SIZE = 9;
 const LEAST_WIDE = 15;
 const CELL_PADDING = 0.65;
 const ROW_PADDING = 2.5;
+const FOOTNOTE_GAP = 5;
 
 type Row = ReportTable['rows'][number] | { role: 'heading'; cells: string[] };
 
@@ -42,8 +43,13 @@ function layOutColumns({ lettering, width }: Pages, { columns }: ReportTable, ro
   return { size, cellsOf: ({ role }: Row) => (role === 'group' ? [across] : cells) };
 }
 
-/** Runs on over as many pages as it needs, with its headings on each. */
-export async function drawTable(pages: Pages, table: ReportTable, onRow?: () => Promise<void>): Promise<void> {
+/** Runs on over as many pages as it needs, with its headings on each. Its footnotes share a page with its last row. */
+export async function drawTable(
+  pages: Pages,
+  table: ReportTable,
+  footnotes: string[] = [],
+  onRow?: () => Promise<void>,
+): Promise<void> {
   const heading: Row = { role: 'heading', cells: table.columns.map((column) => column.heading) };
   const { size, cellsOf } = layOutColumns(pages, table, [heading, ...table.rows]);
 
@@ -75,13 +81,18 @@ export async function drawTable(pages: Pages, table: ReportTable, onRow?: () => 
     else blocks.push([row]);
   });
   const headings = set(heading);
+  const footnoteLines = footnotes.flatMap((note) => pages.lettering.wrap(note, SMALL, pages.width));
+  const footnotesHeight = footnotes.length > 0 ? FOOTNOTE_GAP + footnoteLines.length * SMALL.size * LEADING : 0;
   let headed;
   for (const block of blocks) {
     const rows = block.map(set);
-    const page = pages.withRoomFor(sumOf(headed ? rows : [headings, ...rows], ({ height }) => height));
+    const below = block === blocks.at(-1) ? footnotesHeight : 0;
+    const page = pages.withRoomFor(below + sumOf(headed ? rows : [headings, ...rows], ({ height }) => height));
     if (page !== headed) draw(headings);
     headed = page;
     rows.forEach(draw);
     await onRow?.();
   }
+  if (footnotes.length > 0) pages.current().y += FOOTNOTE_GAP;
+  for (const line of footnoteLines) pages.paragraph(line, SMALL);
 }

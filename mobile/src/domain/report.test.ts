@@ -32,10 +32,10 @@ test('a folder gives its subfolders, the totals, the ground covered and a custom
   });
   expect(linesOf(report.table)).toEqual([
     '2027',
-    '1 | North | 49.00 rai | 7.84 ha | 1.20 km | Manual | 6 Jan 2027',
-    '2 | North | 49.00 rai | 7.84 ha | 1.20 km | Manual | 6 Jan 2027',
+    '#1 | North | 49.00 rai | 7.84 ha | 1.20 km | Manual | 6 Jan 2027',
+    '#2 | North | 49.00 rai | 7.84 ha | 1.20 km | Manual | 6 Jan 2027',
     'Silva',
-    '3 | Fence | 1.23 km | Manual | 6 Jan 2027',
+    '#3 | Fence | 1.23 km | Manual | 6 Jan 2027',
     'Total | 98.00 rai | 15.68 ha | 1.23 km',
     'Ground covered | 49.00 rai | 7.84 ha',
   ]);

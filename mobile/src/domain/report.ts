@@ -44,6 +44,9 @@ interface Subject {
   parts: Part[] | null;
 }
 
+/** With a sign, or on the map row 36 would be taken for the field named "36" or "Field 36". */
+const numberOf = (index: number) => `#${index + 1}`;
+
 const namesOf = (path: Filed['path']) => (path.length > 0 ? formatPath(path) : '');
 
 /** The folders between the one that all share and each measurement. */
@@ -74,7 +77,7 @@ function figureTable({ name, measurements, units, coveredM2 }: Subject, folders:
     const { figures, method, createdAt } = measurement;
     if (folders[index] !== (folders[index - 1] ?? '')) rows.push({ role: 'group', cells: [folders[index] || name] });
     const cells = [
-      measurements.length > 1 ? String(index + 1) : '',
+      measurements.length > 1 ? numberOf(index) : '',
       measurement.name,
       ...areas(TABLE_FIGURES.netM2(figures)),
       formatUncertainty(figures, units),
@@ -168,7 +171,7 @@ export function reportOf(subject: Subject, paper: Size, nowMs: number): Report {
       name,
       kind,
       method,
-      number: String(index + 1),
+      number: numberOf(index),
       size: formatSize(figures, units),
       folder: folders[index]!,
     })),
