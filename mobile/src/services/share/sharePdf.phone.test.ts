@@ -41,7 +41,7 @@ test('the page is given the words, shapes and imagery, and the share sheet its f
   const tile = new File(uriOf(`${tilesFolder('plan')}/${tileName(z, x, y)}`));
   tile.create({ intermediates: true });
   tile.write('sheet');
-  await insertGeoPdfs(account, { folderId: null }, [
+  await insertGeoPdfs(account, { folderId: null, title: 'Soil plan' }, [
     { id: 'plan', name: 'Soil plan', bounds, cornerCoords: [], maxZoom: 12 },
   ]);
   // Only a coarser tile is at hand.
