@@ -93,8 +93,7 @@ export const gpxPoints = (element: string, positions: Position[]) =>
 
 export const segment = (positions: Position[]) => tag('trkseg', gpxPoints('trkpt', positions));
 
-export const gpx = (...content: string[]) =>
-  `<?xml version="1.0"?>\n<gpx version="1.1" xmlns="http://www.topografix.com/GPX/1/1">${content.join('\n')}</gpx>`;
+export const gpx = (...content: string[]) => `<?xml version="1.0"?>\n<gpx version="1.1">${content.join('\n')}</gpx>`;
 
 const fields = (count: number) =>
   Array.from({ length: count }, (_, index) => ({
