@@ -61,11 +61,13 @@ async function isOpaque({ bytes, hasAlpha }: SourceTile): Promise<boolean> {
   return !hasAlpha || !(await sharp(bytes).extractChannel('alpha').raw().toBuffer()).some((alpha) => alpha < 255);
 }
 
-/** A 256 px PNG or JPEG: the source's imagery where it has any, and the drawn world everywhere else. */
-export async function baseTile(source: TileSource | undefined, tile: TileId): Promise<Picture> {
+export const drawnTile = (tile: TileId): Promise<Picture> => encode(drawWorld(tile), 'png');
+
+/** A 256 px PNG or JPEG of the source's imagery, with the drawn world in its gaps. `null` where there is none. */
+export async function imageryTile(source: TileSource | undefined, tile: TileId): Promise<Picture | null> {
   const part = source && coveredPart(source, tile);
   const deepest = part && (await deepestTile(source, tile));
-  if (!deepest) return encode(drawWorld(tile), 'png');
+  if (!deepest) return null;
 
   const { zoom, found } = deepest;
   const imagery = () => scaled(found, zoom, tile, part);

@@ -12,7 +12,7 @@ import { crc32 } from 'node:zlib';
 import { z } from 'zod';
 import { usingSetting, type Config, type LayerConfig } from '../config';
 import { HttpError, spend } from '../http';
-import { baseTile } from './base';
+import { drawnTile, imageryTile } from './base';
 import { cacheTiles, TILE_LIFE_S } from './cache';
 import { breakOffFailures } from './breakOffFailures';
 import { createBulkQueue } from './bulkQueue';
@@ -31,6 +31,8 @@ interface Layer {
   hooks?: Pick<RouteShorthandOptions, 'onSend'>;
   check?(sample: SourceTile): Promise<void>;
   make(source: TileSource | undefined, tile: TileId): Promise<Picture | null>;
+  /** What a map gets where the source has no tile. It is left out of packs, so that no device keeps it as imagery. */
+  fallback?(tile: TileId): Promise<Picture>;
 }
 
 const BASE: Layer = {
@@ -39,7 +41,8 @@ const BASE: Layer = {
   usualMaxZoom: 19,
   servedMaxZoom: MAX_ZOOM,
   hooks: { onSend: breakOffFailures },
-  make: baseTile,
+  make: imageryTile,
+  fallback: drawnTile,
 };
 const TERRAIN: Layer = {
   path: 'terrain',
@@ -96,7 +99,7 @@ async function serveLayer(app: FastifyInstance, layer: Layer, config?: LayerConf
     layer.make(source, tile).catch((error: Error) => {
       throw new HttpError(502, `${layer.setting}: ${error.message}`);
     });
-  const tiles = cacheTiles(make);
+  const tiles = cacheTiles(async (tile) => (await make(tile)) ?? layer.fallback?.(tile) ?? null);
   const limit = app.createRateLimit({ max: NEW_TILES[kind], timeWindow: '1 minute' });
   const bulk = createBulkQueue<Picture | null>(BULK_WIDTH[kind]);
 

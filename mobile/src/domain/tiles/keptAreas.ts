@@ -1,7 +1,6 @@
 // Areas whose imagery and terrain a device keeps for use with no signal.
 import { extentSchema, TILE_LAYERS, type Extent, type TileInfo, type TileLayer } from '@field-mapping/contract/tiles';
 import { z } from 'zod';
-import { MIN_ZOOM } from '@/domain/map/viewport';
 import { formatNumber } from '@/domain/units';
 import type { Bounds } from '@/types/geometry';
 import { Refusal } from '@/utils/refusal';
@@ -18,7 +17,7 @@ const tileSetSchema = extentSchema.extend({
   layer: z.enum(TILE_LAYERS),
   revision: z.string(),
   attribution: z.string(),
-  /** The mean of a sample. */
+  /** The mean size of a few of its tiles, from which the whole is estimated. */
   tileBytes: z.number(),
   /** How many of its tiles, in the pyramid's order, are stored, and the room that they take. */
   storedCount: z.int(),
@@ -78,16 +77,18 @@ export function keptLayers(areas: KeptArea[]) {
   });
 }
 
-/** Puts `areas` in the list's place, and notes the sets that are lost by that. */
+/** The list with `areas` for its own. Sets that no area has any more are noted as dropped. */
 export function withAreas(list: KeptList, areas: KeptArea[]): KeptList {
   const held = new Set(setsOf(areas).map(({ id }) => id));
   return { areas, dropped: [...list.dropped, ...setsOf(list.areas).filter(({ id }) => !held.has(id))] };
 }
 
-/** The area once its download is whole. A layer that the backend no longer offers stays as it was. */
+/** The area once its download is whole. A layer of which the backend had no tile stays as it was. */
 export function completed(area: KeptArea, keptAt: string): KeptArea {
-  const unreplaced = area.kept.filter(({ layer }) => !area.coming.some((set) => set.layer === layer));
-  return { ...area, kept: [...area.coming, ...unreplaced], coming: [], keptAt };
+  const found = area.coming.filter((set) => set.storedBytes > 0);
+  if (found.length === 0) return { ...area, coming: [], problem: area.coming.map(noneHere).join(' ') };
+  const unreplaced = area.kept.filter(({ layer }) => !found.some((set) => set.layer === layer));
+  return { ...area, kept: [...found, ...unreplaced], coming: [], keptAt };
 }
 
 export const diskBytes = (fileBytes: number): number => Math.ceil(fileBytes / DISK_BLOCK_BYTES) * DISK_BLOCK_BYTES;
@@ -100,6 +101,8 @@ export const percentStored = (sets: TileSet[]): number =>
   Math.floor((100 * sumOf(sets, (set) => set.storedCount)) / sumOf(sets, tileCount));
 
 const NOUNS = { base: 'imagery', terrain: 'terrain' };
+
+export const noneHere = ({ layer }: { layer: TileLayer }): string => `Your server has no ${NOUNS[layer]} here.`;
 
 export const formatLayers = (sets: TileSet[]): string =>
   sets
@@ -126,22 +129,17 @@ export function refuseTooLarge(bytes: number, freeBytes: number): void {
 
 export type OfferedSet = Extent & Pick<TileSet, 'layer' | 'revision' | 'attribution'>;
 
-/** What the backend lets a device keep within `view`, and a sentence for each layer that is left out. */
-export function offerFor({ base, terrain }: TileInfo, view: Bounds): { sets: OfferedSet[]; leftOut: string[] } {
+/** For each layer, what the backend lets a device keep within `view`, or a sentence that says why it offers nothing. */
+export function offerFor({ base, terrain }: TileInfo, view: Bounds): (OfferedSet | string)[] {
   if (!base.imagery && !terrain) throw new Refusal('Your server has no imagery and no terrain to keep.');
-  // Zoomed out, the backend draws the world around its imagery, and that helps to find the area.
-  const imagery = base.imagery ? { ...base, ...base.extent, minZoom: MIN_ZOOM } : null;
-  const outcomes = TILE_LAYERS.map((layer): OfferedSet | string => {
+  const imagery = base.imagery && base.extent ? { ...base, ...base.extent } : null;
+  return TILE_LAYERS.map((layer) => {
     const [source, noun] = [layer === 'base' ? imagery : terrain, NOUNS[layer]];
     if (!source) return `Your server has no ${noun}.`;
     const { keepable, revision, attribution, minZoom, maxZoom } = source;
-    if (!keepable || maxZoom === undefined) return `Your server does not allow its ${noun} to be kept.`;
-    const bounds = source.bounds && clipBounds(view, source.bounds);
-    if (!bounds) return `Your server has no ${noun} here.`;
-    return { layer, revision, attribution, bounds, minZoom: Math.min(minZoom, maxZoom), maxZoom };
+    if (!keepable) return `Your server does not allow its ${noun} to be kept.`;
+    const bounds = clipBounds(view, source.bounds);
+    if (!bounds) return noneHere({ layer });
+    return { layer, revision, attribution, bounds, minZoom, maxZoom };
   });
-  const sets = outcomes.filter((outcome) => typeof outcome !== 'string');
-  const leftOut = outcomes.filter((outcome) => typeof outcome === 'string').reverse();
-  if (sets.length === 0) throw new Refusal(leftOut.join(' '));
-  return { sets, leftOut };
 }

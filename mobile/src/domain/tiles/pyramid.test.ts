@@ -58,19 +58,15 @@ const FARM = { north: 2, south: 1, west: 1, east: 2 };
 const source = { revision: 'r', attribution: '', keepable: true, minZoom: 10, maxZoom: 14, bounds: FARM };
 const imagery = { ...source, imagery: true, extent: { minZoom: 10, maxZoom: 14, bounds: FARM } };
 
-test.each([
-  [{ base: { imagery: false }, terrain: null }, 'Your server has no imagery and no terrain to keep.'],
-  [
-    { base: { ...imagery, keepable: false }, terrain: { ...source, bounds: { ...FARM, west: 5, east: 6 } } },
-    'Your server does not allow its imagery to be kept. Your server has no terrain here.',
-  ],
-])('with nothing to keep, the refusal says why', (info, words) => expect(() => offerFor(info, FARM)).toThrow(words));
-
-test('a layer that may not be kept is named, and the other is offered', () => {
-  expect(offerFor({ base: { ...imagery, keepable: false }, terrain: source }, FARM)).toMatchObject({
-    sets: [{ layer: 'terrain', minZoom: 10, maxZoom: 14 }],
-    leftOut: ['Your server does not allow its imagery to be kept.'],
-  });
+test('a layer is offered at the zooms that its source has, or else the reason is given', () => {
+  expect(() => offerFor({ base: { imagery: false }, terrain: null }, FARM)).toThrow('no imagery and no terrain');
+  expect(offerFor({ base: { ...imagery, keepable: false }, terrain: source }, FARM)).toMatchObject([
+    { layer: 'terrain', minZoom: 10, maxZoom: 14 },
+    'Your server does not allow its imagery to be kept.',
+  ]);
+  expect(
+    offerFor({ base: imagery, terrain: { ...source, bounds: { ...FARM, west: 5, east: 6 } } }, FARM),
+  ).toMatchObject(['Your server has no terrain here.', { layer: 'base', minZoom: 10, maxZoom: 14 }]);
 });
 
 test('a refusal for size gives the size and the limit, and leaves room for the records', () => {

@@ -32,7 +32,7 @@ async function readServed(places: LatLon[]): Promise<TerrainReading> {
 
 /**
  * Heights above sea level from the terrain tiles. Never rejects. A kept area answers for its own ground alone: its
- * coarse tiles reach farther, but would give rough heights there.
+ * coarse tiles reach farther, but would give rough heights there. Gaps in an outdated area are left to the backend.
  */
 export async function readTerrain(places: LatLon[]): Promise<TerrainReading> {
   const heightsM: (number | null)[] = places.map(() => null);
@@ -42,9 +42,12 @@ export async function readTerrain(places: LatLon[]): Promise<TerrainReading> {
 
   let rest = places.map((_, index) => index);
   for (const set of keptSets(await readKeptAreas().catch(() => []), 'terrain')) {
-    const held = new Set(rest.filter((index) => holdsPlace(set, places[index]!)));
-    rest = rest.filter((index) => !held.has(index));
-    note([...held], await readHeights(placesAt([...held]), set, (key) => loadKeptTile(key, set).catch(() => null)));
+    const held = rest.filter((index) => holdsPlace(set, places[index]!));
+    note(held, await readHeights(placesAt(held), set, (key) => loadKeptTile(key, set).catch(() => null)));
+    // The backend would have the same gaps, if its source is still that of the set.
+    const isCurrent = set.revision === (await rememberedTileInfo().catch(() => null))?.terrain?.revision;
+    const settled = new Set(held.filter((index) => isCurrent || heightsM[index] !== null));
+    rest = rest.filter((index) => !settled.has(index));
   }
   if (rest.length === places.length) return readServed(places);
 

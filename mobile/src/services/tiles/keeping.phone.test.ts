@@ -14,6 +14,7 @@ import { keptSource } from './keptFiles';
 import { readKeptAreas, readKeptList } from './keptList';
 import { planArea } from './planArea';
 import { readBaseTile } from './readBaseTile';
+import { fetchTileInfo } from './tileInfo';
 
 jest.mock('expo-file-system/legacy', () => {
   const disk = require('expo-file-system');
@@ -31,7 +32,7 @@ let backend, stop, freeBytes;
 jest.spyOn(Paths, 'availableDiskSpace', 'get').mockImplementation(() => freeBytes);
 
 publicApi.defaults.adapter = async (config) => {
-  const { revision, flight, packsLeft } = backend;
+  const { revision, flight, packsLeft, lacks = () => false } = backend;
   const source = { revision, attribution: '', keepable: true, minZoom: 10, bounds: WORLD };
   if (packsLeft <= 0) throw new AxiosError('Network Error');
   if (config.url === '/tiles/info') {
@@ -40,10 +41,12 @@ publicApi.defaults.adapter = async (config) => {
   }
   if (config.params.v !== revision) throw new AxiosError('Changed', undefined, config, undefined, { status: 409 });
   backend.packsLeft--;
-  const pictureOf = (key) =>
-    config.url.includes('terrain')
-      ? encode(terrainTile(key, () => 500 + flight, 4))
-      : Uint8Array.of(flight, tileOf(key).z);
+  const layer = config.url.split('/')[2];
+  function pictureOf(key) {
+    if (lacks(layer, tileOf(key))) return null;
+    return layer === 'terrain' ? encode(terrainTile(key, () => 500 + flight, 4)) : Uint8Array.of(flight, tileOf(key).z);
+  }
+  if (!config.params.tiles) return { data: Uint8Array.from(pictureOf(config.url.split(`${layer}/`)[1])).buffer };
   return {
     data: Uint8Array.from(packParts(config.params.tiles.split(',').map(pictureOf)).flatMap((part) => [...part])).buffer,
   };
@@ -101,6 +104,37 @@ test('a kept area is files where the map looks for them, and gives heights for i
     heightsM: [null, 501],
     gapCause: 'unreachable',
   });
+});
+
+test('a layer of which the source has no tile here is not called kept, and replaces nothing', async () => {
+  backend.lacks = (layer) => layer === 'terrain';
+  const yard = { north: FIELD.lat + 1e-5, south: FIELD.lat, west: FIELD.lon, east: FIELD.lon + 1e-5 };
+  expect(await planArea(yard)).toMatchObject({
+    sets: [{ layer: 'base' }],
+    leftOut: ['Your server has no terrain here.'],
+  });
+  await keep();
+  const area = await untilKept();
+  expect(area.kept.map(({ layer }) => layer)).toEqual(['base']);
+
+  backend = { revision: 'b', packsLeft: Infinity, lacks: () => true };
+  await expect(planArea(yard)).rejects.toThrow('Your server has no imagery here. Your server has no terrain here.');
+  await refreshArea(area);
+  expect(await untilKept()).toEqual({ ...area, problem: expect.stringContaining('no imagery here') });
+  expect(await shown()).toEqual([1, 17]);
+});
+
+test('a gap in kept terrain is filled by a newer source, and is not waited on otherwise', async () => {
+  const places = [FIELD, { ...FIELD, lon: -46.99 }];
+  backend.lacks = (_, { z, x }) => x === tileAt(FIELD, z).x;
+  await keepArea(ANA, 'Wider', await planArea({ ...FARM, east: -46.98 }));
+  await untilKept();
+  backend.packsLeft = 0;
+  expect(await readTerrain(places)).toEqual({ heightsM: [null, 501], gapCause: 'notCovered' });
+
+  backend = { revision: 'b', flight: 2, packsLeft: Infinity };
+  await fetchTileInfo();
+  expect((await readTerrain(places)).heightsM).toEqual([502, 501]);
 });
 
 test('a download that meets a new source starts over, so that no area mixes two', async () => {

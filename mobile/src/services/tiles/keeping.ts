@@ -25,7 +25,7 @@ import { planArea, type AreaPlan } from './planArea';
 /** Large enough to hide a link's delay, and small enough for a phone to take in between two frames. */
 const PACK_BYTES = 500_000;
 const RETRY_MS = 5000;
-/** The backend's answers when its source, or its leave to keep that, is no longer what was planned for. */
+/** The backend's answers once keeping is no longer allowed (403), or its source has changed (409). */
 const PLAN_OUTDATED: (number | undefined)[] = [403, 409];
 
 const noRoom = () => new Refusal('Space ran short, so the download was given up. Free some space, then refresh.');
@@ -46,11 +46,17 @@ const editAreas = (edit: (areas: KeptArea[]) => KeptArea[]) =>
 const editDownload = ({ coming }: KeptArea, edit: (area: KeptArea) => KeptArea) =>
   editAreas((areas) => areas.map((area) => (area.coming[0]?.id === coming[0]?.id ? edit(area) : area)));
 
-/** Stores the set's next pack, and returns the set as it then is. */
-async function storePack(set: TileSet, refreshing: boolean, signal: AbortSignal): Promise<TileSet> {
+/** The sets that store their tiles in the same folder as `set`. */
+const sharersOf = (set: TileSet, areas: KeptArea[]) =>
+  setsOf(areas).filter((other) => other.id !== set.id && folderOf(other) === folderOf(set));
+
+const anyHolds = (sets: TileSet[], tile: TileId) => sets.some((set) => holdsTile(set, tile));
+
+/** Stores the set's next pack, less the tiles that `sharers` have stored, and returns the set as it then is. */
+async function storePack(set: TileSet, sharers: TileSet[], signal: AbortSignal): Promise<TileSet> {
   const folder = folderOf(set);
   const tiles = tilesFrom(set, set.storedCount, Math.min(MAX_PACK_TILES, Math.ceil(PACK_BYTES / set.tileBytes)));
-  const sizes = refreshing ? [] : await Promise.all(tiles.map((tile) => keptTileBytes(folder, tile)));
+  const sizes = await Promise.all(tiles.map((tile) => (anyHolds(sharers, tile) ? keptTileBytes(folder, tile) : null)));
   const wanted = tiles.filter((_, index) => !sizes[index]);
   const pack = wanted.length > 0 ? await fetchPack(set, wanted, signal) : [];
   const files = pack.flatMap((bytes, index) => (bytes ? [{ tile: wanted[index]!, bytes }] : []));
@@ -64,9 +70,11 @@ async function storePack(set: TileSet, refreshing: boolean, signal: AbortSignal)
 async function download(area: KeptArea, signal: AbortSignal): Promise<void> {
   const coming = [...area.coming];
   for (const index of coming.keys()) {
+    // A refresh fetches every tile again.
+    const sharers = area.kept.length > 0 ? [] : sharersOf(coming[index]!, await readKeptAreas());
     while (coming[index]!.storedCount < tileCount(coming[index]!)) {
       if (signal.aborted) return;
-      coming[index] = await storePack(coming[index]!, area.kept.length > 0, signal);
+      coming[index] = await storePack(coming[index]!, sharers, signal);
       waiting.delete(area.id);
       await editDownload(area, (now) => ({ ...now, coming }));
     }
@@ -102,8 +110,8 @@ async function sweep(): Promise<void> {
   const { areas, dropped } = await readKeptList();
   for (const set of dropped) {
     const folder = folderOf(set);
-    const sharers = setsOf(areas).filter((other) => folderOf(other) === folder);
-    const isUnwanted = (tile: TileId) => !sharers.some((other) => holdsTile(other, tile));
+    const sharers = sharersOf(set, areas);
+    const isUnwanted = (tile: TileId) => !anyHolds(sharers, tile);
     // Even a folder that goes as a whole is emptied first, since a browser is slow to give its room back otherwise.
     const count = sharers.length > 0 ? tileCount(set) : set.storedCount + MAX_PACK_TILES;
     for (let first = 0; first < count; first += MAX_PACK_TILES) {
@@ -124,7 +132,7 @@ async function noteLostTiles(): Promise<void> {
   }
 }
 
-/** Breaks off what is under way, and does what the list now says is due. */
+/** Stops the running download, then deletes and downloads whatever the stored list calls for. */
 function restart(): void {
   run.abort();
   clearTimeout(retry);
