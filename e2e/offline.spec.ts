@@ -144,6 +144,7 @@ test('areas carry on after a kill, share tiles, outlast their source and are era
   await phone.page.screenshot({ path: `${outputDir}/waiting.png` });
   await phone.setOffline(true);
   await phone.restart();
+  await expect(phone.text('Offline, and this area is not fully kept yet.')).toBeVisible();
   phone.page.on('requestfinished', (request) => PACKS.test(request.url()) && asked.push(...tilesOf(request.url())));
   await phone.setOffline(false);
   await phone.press('Layers');

@@ -5,9 +5,9 @@ import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
 import { vertexAt } from '@/domain/draft/sketch';
 import { useMeasurement } from '@/hooks/library/useMeasurements';
+import { useCredits } from '@/hooks/map/useKeptAreas';
 import { useShapeParts } from '@/hooks/useShape';
 import { useProfile } from '@/hooks/useTerrain';
-import { useTileInfo } from '@/hooks/useTileInfo';
 import { colors, space } from '@/theme';
 import type { LatLon } from '@/types/geometry';
 import type { ProfiledShape } from '@/types/terrain';
@@ -20,7 +20,7 @@ import { ProfileMap } from './ProfileMap';
 function Profile({ kind, method, parts }: ProfiledShape) {
   const shape = useMemo(() => ({ kind, method, parts }), [kind, method, parts]);
   const { units } = useSettings().settings;
-  const attribution = useTileInfo()?.terrain?.attribution;
+  const attribution = useCredits('terrain');
   const { profile, busy, retry } = useProfile(shape);
   const [marked, setMarked] = useState<number | null>(null);
 

@@ -1,7 +1,10 @@
+import type { TileLayer } from '@field-mapping/contract/tiles';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useAccount } from '@/contexts/AccountContext';
-import { keptLayers, type KeptArea } from '@/domain/tiles/keptAreas';
+import { keptLayers, keptSets, type KeptArea } from '@/domain/tiles/keptAreas';
+import { useAwakeWhile } from '@/hooks/useAwakeWhile';
+import { useTileInfo } from '@/hooks/useTileInfo';
 import { cancelDownload, carryOnKeeping, isWaiting, refreshArea, removeArea } from '@/services/tiles/keeping';
 import { keptSource } from '@/services/tiles/keptFiles';
 import { keptListChanged, readKeptAreas } from '@/services/tiles/keptList';
@@ -13,16 +16,28 @@ const queryKey = ['keptAreas'];
 const queryFn = async (): Promise<ListedArea[]> =>
   (await readKeptAreas()).map((area) => ({ ...area, waiting: isWaiting(area.id) }));
 
-/** Something of the areas that every account keeps on this device. Its reader renders again only when that changes. */
+/** A value selected from the kept areas of all accounts. A component renders again only when that value changes. */
 export const useKeptAreas = <T>(select: (areas: ListedArea[]) => T) =>
   useQuery({ queryKey, queryFn, select, staleTime: Infinity, gcTime: Infinity });
 
-/** Keeps the account's downloads going, and the screens abreast of them. Mounted once, while the account is signed in. */
+/** Runs the account's downloads, and updates the screens as they go. Mounted once, while the account is signed in. */
 export function useKeeping(): void {
   const account = useAccount();
   const client = useQueryClient();
   useEffect(() => carryOnKeeping(account), [account]);
   useEffect(() => keptListChanged.subscribe(() => void client.invalidateQueries({ queryKey })), [client]);
+  // A phone suspends the app, and so the download, once its screen locks.
+  const { data: downloading = false } = useKeptAreas((areas) =>
+    areas.some((area) => area.account === account && area.coming.length > 0 && !area.waiting),
+  );
+  useAwakeWhile(downloading);
+}
+
+/** The credits of a layer: those of kept areas, which may be from an earlier source, and the backend's. */
+export function useCredits(layer: TileLayer): string {
+  const { data: kept = [] } = useKeptAreas((areas) => keptSets(areas, layer).map((set) => set.attribution));
+  const credits = [...kept, useTileInfo()?.[layer]?.attribution ?? ''].flatMap((line) => line.split(' · '));
+  return [...new Set(credits.filter(Boolean))].join(' · ');
 }
 
 export function useOwnAreas() {

@@ -40,8 +40,8 @@ export function LayerRow({ layer, onChange }: Props) {
           <Text bold numberOfLines={nameLines(layer.label)}>
             {layer.label}
           </Text>
-          <Text size="detail" color="inkMuted" numberOfLines={2}>
-            {formatPath(layer.path.slice(-2))} · {formatDate(layer.createdAt)}
+          <Text size="detail" color="inkMuted" numberOfLines={1}>
+            {formatDate(layer.createdAt)} · {formatPath(layer.path.slice(-2))}
           </Text>
           {layer.missing && <Text size="detail">Its files are not on this phone. Import it again in the Library.</Text>}
           {layer.inHiddenFolder && <Text size="detail">Not shown while its folder is hidden</Text>}

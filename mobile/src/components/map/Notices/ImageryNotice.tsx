@@ -16,12 +16,14 @@ export function ImageryNotice() {
   const overlays = useOverlays();
   const { data: kept = [] } = useKeptAreas((areas) => keptSets(areas, 'base'));
   const covered = [...kept, ...overlays].some((each) => holdsPlace({ ...each, minZoom: 0 }, view));
+  const { data: partlyKept } = useKeptAreas((areas) =>
+    areas.some(({ coming }) => coming.some((set) => set.layer === 'base' && holdsPlace(set, view))),
+  );
   const outOfReach = useImageryOutOfReach(covered ? null : tileAt(view, Math.round(view.zoom)));
 
   if (outOfReach) {
-    return (
-      <MapNotice topic="imagery" icon="cloud-off" dismissAs="no imagery" text="Offline, and no imagery is kept here." />
-    );
+    const text = partlyKept ? 'Offline, and this area is not fully kept yet.' : 'Offline, and no imagery is kept here.';
+    return <MapNotice topic="imagery" icon="cloud-off" dismissAs="no imagery" text={text} />;
   }
   if (!due || tool || covered || overlays.length > 0) return null;
   return (

@@ -3,9 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
 import { scaleBar } from '@/domain/map/viewport';
-import { keptSets } from '@/domain/tiles/keptAreas';
-import { useKeptAreas } from '@/hooks/map/useKeptAreas';
-import { useTileInfo } from '@/hooks/useTileInfo';
+import { useCredits } from '@/hooks/map/useKeptAreas';
 import { colors, space } from '@/theme';
 import { useLiveViewport } from './ViewportContext';
 
@@ -24,11 +22,9 @@ function ScaleBar() {
   );
 }
 
-/** The scale bar and the credits of the base map and of kept imagery, which may be from an earlier source. */
+/** The scale bar and the base map's credits. */
 export const Legend = memo(function Legend() {
-  const { data: kept = [] } = useKeptAreas((areas) => keptSets(areas, 'base').map((set) => set.attribution));
-  const credits = [...kept, useTileInfo()?.base.attribution ?? ''].flatMap((line) => line.split(' · '));
-  const attribution = [...new Set(credits.filter(Boolean))].join(' · ');
+  const attribution = useCredits('base');
   return (
     <View style={styles.legend}>
       <ScaleBar />
