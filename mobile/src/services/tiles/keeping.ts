@@ -52,29 +52,35 @@ const sharersOf = (set: TileSet, areas: KeptArea[]) =>
 
 const anyHolds = (sets: TileSet[], tile: TileId) => sets.some((set) => holdsTile(set, tile));
 
-/** Stores the set's next pack, less the tiles that `sharers` have stored, and returns the set as it then is. */
-async function storePack(set: TileSet, sharers: TileSet[], signal: AbortSignal): Promise<TileSet> {
-  const folder = folderOf(set);
-  const tiles = tilesFrom(set, set.storedCount, Math.min(MAX_PACK_TILES, Math.ceil(PACK_BYTES / set.tileBytes)));
-  const sizes = await Promise.all(tiles.map((tile) => (anyHolds(sharers, tile) ? keptTileBytes(folder, tile) : null)));
+/** The pack that starts at the set's tile number `first`, less the tiles that `sharers` have stored. */
+async function fetchFrom(set: TileSet, first: number, sharers: TileSet[], signal: AbortSignal) {
+  const tiles = tilesFrom(set, first, Math.min(MAX_PACK_TILES, Math.ceil(PACK_BYTES / set.tileBytes)));
+  const sizes = await Promise.all(
+    tiles.map((tile) => (anyHolds(sharers, tile) ? keptTileBytes(folderOf(set), tile) : null)),
+  );
   const wanted = tiles.filter((_, index) => !sizes[index]);
   const pack = wanted.length > 0 ? await fetchPack(set, wanted, signal) : [];
   const files = pack.flatMap((bytes, index) => (bytes ? [{ tile: wanted[index]!, bytes }] : []));
-
-  if ((await freeBytes()) < SPARE_BYTES) throw noRoom();
-  await writeKeptTiles(folder, files).catch(() => Promise.reject(noRoom()));
   const addedBytes = sumOf([...sizes, ...files.map(({ bytes }) => bytes.length)], (size) => diskBytes(size ?? 0));
-  return { ...set, storedCount: set.storedCount + tiles.length, storedBytes: set.storedBytes + addedBytes };
+  return { files, end: first + tiles.length, addedBytes };
 }
 
 async function download(area: KeptArea, signal: AbortSignal): Promise<void> {
   const coming = [...area.coming];
-  for (const index of coming.keys()) {
+  for (const [index, set] of area.coming.entries()) {
     // A refresh fetches every tile again.
-    const sharers = area.kept.length > 0 ? [] : sharersOf(coming[index]!, await readKeptAreas());
-    while (coming[index]!.storedCount < tileCount(coming[index]!)) {
+    const sharers = area.kept.length > 0 ? [] : sharersOf(set, await readKeptAreas());
+    let next = fetchFrom(set, set.storedCount, sharers, signal);
+    while (coming[index]!.storedCount < tileCount(set)) {
+      const { files, end, addedBytes } = await next;
       if (signal.aborted) return;
-      coming[index] = await storePack(coming[index]!, sharers, signal);
+      // The next pack comes in while this one is stored. If it fails, the await above throws.
+      next = fetchFrom(set, end, sharers, signal);
+      next.catch(() => undefined);
+
+      if ((await freeBytes()) < SPARE_BYTES) throw noRoom();
+      await writeKeptTiles(folderOf(set), files).catch(() => Promise.reject(noRoom()));
+      coming[index] = { ...set, storedCount: end, storedBytes: coming[index]!.storedBytes + addedBytes };
       waiting.delete(area.id);
       await editDownload(area, (now) => ({ ...now, coming }));
     }
