@@ -1,10 +1,6 @@
+const needsBabel = ['(jest-)?react-native', '@react-native', '@react-navigation', 'standard-navigation', '@?expo'];
+
 const shipsAsModules = [
-  '(jest-)?react-native',
-  '@react-native',
-  '@react-navigation',
-  'standard-navigation',
-  'expo',
-  '@expo',
   '@libpdf',
   '@noble',
   '@scure',
@@ -19,26 +15,35 @@ const shipsAsModules = [
 ];
 
 const common = {
-  transformIgnorePatterns: [`/node_modules/(?!(${shipsAsModules.join('|')}))`],
+  // Reading a global from inside Jest's sandbox is very slow. These reach each module as local variables instead.
+  sandboxInjectedGlobals: 'Math Number Infinity Array Object Map Symbol JSON Float64Array Uint8Array'.split(' '),
+  transform: { [`/node_modules/(${shipsAsModules.join('|')}).*\\.m?js$`]: '<rootDir>/test/toCommonJs.js' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${[...needsBabel, ...shipsAsModules].join('|')}))`,
+    // React's renderer is large, and already plain JavaScript.
+    '/react-native/Libraries/Renderer/implementations/',
+  ],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',
     // The same code as CommonJS, since Jest has no `import.meta`.
     '^@zip.js/zip.js/lib/zip-core-native.js$': '@zip.js/zip.js/index-native.cjs',
+    // zod's messages in every language, which metro.config.js leaves out too.
+    '/locales/index\\.cjs$': '<rootDir>/test/empty.js',
     '^expo-sqlite$': '<rootDir>/test/sqlite.ts',
     '^expo-crypto$': '<rootDir>/test/crypto.ts',
   },
 };
 
-/** `*.phone.test.*` runs under both phone presets; every other test runs once, under plain Node. */
-const phone = (platform) => ({
+const phone = (platform, suffixes) => ({
   ...common,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['**/*.phone.test.ts?(x)'],
+  testMatch: suffixes.map((suffix) => `**/*.${suffix}.test.ts?(x)`),
   setupFiles: ['<rootDir>/test/phoneSetup.ts'],
 });
 
+// `*.phone.test.*` runs under both phone presets, `*.expo.test.*` under one, and every other test under plain Node.
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -46,10 +51,10 @@ module.exports = {
       ...common,
       displayName: 'node',
       testMatch: ['**/*.test.ts'],
-      testPathIgnorePatterns: ['\\.phone\\.test\\.'],
-      transform: { '\\.m?[jt]s$': 'babel-jest' },
+      testPathIgnorePatterns: ['\\.(phone|expo)\\.test\\.'],
+      transform: { ...common.transform, '\\.m?[jt]s$': 'babel-jest' },
     },
-    phone('ios'),
-    phone('android'),
+    phone('ios', ['phone', 'expo']),
+    phone('android', ['phone']),
   ],
 };

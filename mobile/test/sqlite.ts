@@ -12,8 +12,30 @@ export function watchStatements(listener) {
   shared.onStatement = listener;
 }
 
+/** Compiling SQL is most of a test's time, so under Jest each text is compiled once. A bench pays what a phone does. */
+const compiled = process.env.JEST_WORKER_ID ? (shared.compiled ??= new Map()) : null;
+
+function forgetCompiled() {
+  compiled?.forEach((statement) => statement.finalize());
+  compiled?.clear();
+}
+
+function runCompiled(method, sql, params) {
+  const statement = compiled.get(sql) ?? shared.database.prepare(sql);
+  compiled.delete(sql);
+  try {
+    // `get` would stop after one row, and keep its table locked.
+    const result = method === 'get' ? (statement.all(params)[0] ?? null) : statement[method](params);
+    compiled.set(sql, statement);
+    return result;
+  } finally {
+    if (!compiled.has(sql)) statement.finalize();
+  }
+}
+
 /** Puts the database at `path` in the place of the present one, and returns it. */
 function switchDatabase(path = ':memory:') {
+  forgetCompiled();
   shared.database.close();
   return (shared.database = new Database(path));
 }
@@ -34,6 +56,9 @@ export function openCopyOf(path) {
 
 const call = (method) => async (sql, params) => {
   shared.onStatement?.(sql);
+  if (compiled && method !== 'exec' && !sql.startsWith('PRAGMA')) return runCompiled(method, sql, params);
+  // A script may change a table's columns.
+  if (!/^(BEGIN|COMMIT|ROLLBACK)/.test(sql)) forgetCompiled();
   return shared.database[method](sql, params);
 };
 

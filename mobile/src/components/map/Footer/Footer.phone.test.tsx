@@ -57,7 +57,7 @@ test.each([
   const nowMs = Date.now();
   const clock = jest.spyOn(Date, 'now').mockReturnValue(nowMs - heardAgoMs);
   const stopWatching = watchFixes(() => {});
-  const coords = { latitude: 47, longitude: -99, altitude: 510, accuracy };
+  const coords = { latitude: 47, longitude: -99, altitude: 510, altitudeAccuracy: 6, accuracy };
   mockPhone.report({ timestamp: nowMs - takenAgoMs, coords });
   clock.mockReturnValue(nowMs);
   await openDrawing();
