@@ -3,7 +3,7 @@ import { MeasurementDetail } from '@/components/measurement/MeasurementDetail';
 import { MoreMenu } from '@/components/measurement/MoreMenu';
 import { ReadStatus } from '@/components/measurement/ReadStatus';
 import { Page } from '@/components/shared/Page';
-import { useMeasurement } from '@/hooks/library/useMeasurements';
+import { useMeasurement } from '@/hooks/library/useLibraryQuery';
 import type { StackRoutes } from '@/types/navigation';
 
 export function MeasurementScreen({ route, navigation }: NativeStackScreenProps<StackRoutes, 'Measurement'>) {

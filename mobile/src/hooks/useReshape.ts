@@ -6,9 +6,7 @@ import { namePiece, saveSplit, slideCuts } from '@/services/measuring/splitting'
 import { readFiledMeasurements } from '@/services/storage/library/measurements';
 import { mergeAreas, type Details } from '@/services/storage/library/reshape';
 import type { Part } from '@/types/shape';
-import { useLibraryQuery } from './library/useLibraryQuery';
-import { useMeasurement } from './library/useMeasurements';
-import { useShapeParts } from './useShape';
+import { useLibraryQuery, useMeasurement, useShapeParts } from './library/useLibraryQuery';
 
 const actions = { slideCuts, namePiece, saveSplit };
 const fields = new WeakMap<Part[], TracedField>();

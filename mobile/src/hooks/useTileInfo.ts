@@ -1,12 +1,28 @@
 import { keyOf, type TileId, type TileInfo } from '@field-mapping/contract/tiles';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { fetchTileInfo, rememberedTileInfo } from '@/services/tiles/tileInfo';
+import { fetchTileInfo, markImageryHintRead, rememberedTileInfo, wasImageryHintRead } from '@/services/tiles/tileInfo';
 import { useOnline } from './useOnline';
 
 const FRESH_MS = 60 * 60_000;
 const RETRY_MS = 10_000;
 const FETCHED = ['tileInfo', 'fetched'];
+
+const queryKey = ['imageryHintRead'];
+
+/** Whether the user has yet to learn that the backend has no imagery. */
+export function useImageryHint(): { due: boolean; dismiss(): void } {
+  const queries = useQueryClient();
+  const { data: read } = useQuery({ queryKey, queryFn: wasImageryHintRead, staleTime: Infinity });
+  return {
+    due: useTileInfo()?.base.imagery === false && read === false,
+    dismiss() {
+      queries.setQueryData(queryKey, true);
+      // If this is not stored, the hint shows once more.
+      markImageryHintRead().catch(() => undefined);
+    },
+  };
+}
 
 const useFetchedInfo = () =>
   useQuery({

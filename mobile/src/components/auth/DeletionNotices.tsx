@@ -28,7 +28,7 @@ function noticeFor({ requestedAt, status, erasing }: DeletionRequest, nowMs: num
   return { text, action };
 }
 
-/** Nothing is shown once somebody has signed in since, and a success only while it is news. */
+/** Nothing is shown once somebody has signed in since, and a success only for a short while. */
 const isNews = ({ signedInSince, status, erasing, answeredAt, requestedAt }: DeletionRequest, nowMs: number) =>
   !signedInSince && (status !== 'sent' || erasing || nowMs - Date.parse(answeredAt ?? requestedAt) < SAME_READER_MS);
 

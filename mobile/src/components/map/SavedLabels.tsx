@@ -13,7 +13,7 @@ import { useSettledViewport } from './Surface/ViewportContext';
 
 interface Props {
   outlines: MapOutline[];
-  /** The user's, which labels keep clear of, as they do of the crosshair. */
+  /** The user's position. Labels keep clear of it, and of the crosshair. */
   position: LatLon | null;
   crosshair: boolean;
 }

@@ -31,7 +31,7 @@ export function MainActions({ measurement }: { measurement: Measurement }) {
     void sharing.asKml();
   }
 
-  // The snackbars count from the screen's edge, so the bar reaches under the home bar.
+  // The snackbars' offset is measured from the screen's edge, so the bar reaches under the home bar.
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={{ marginBottom: -bottom }}>

@@ -11,9 +11,9 @@ import { IconButton } from '@/components/shared/IconButton';
 import { Notice } from '@/components/shared/Notice';
 import { boundsOf } from '@/domain/geodesy/bounds';
 import { quoted } from '@/domain/library/wording';
+import { useShapeParts } from '@/hooks/library/useLibraryQuery';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useEditShape } from '@/hooks/useEditShape';
-import { useShapeParts } from '@/hooks/useShape';
 import type { Measurement } from '@/types/measurement';
 
 /** The detail's rarer actions, behind one button of its title bar. */

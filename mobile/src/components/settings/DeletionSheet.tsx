@@ -33,7 +33,7 @@ export function DeletionSheet({ onClose }: { onClose(): void }) {
 
   const needsPassword = session.status === 'signedIn' && session.tokenRejected;
   const [understood, setUnderstood] = useState(false);
-  // After the password, the finger is on Sign in, which may lie where a deletion comes to be.
+  // After the password, the finger is on Sign in, and a delete button may appear in that same place.
   if (needsPassword && understood) setUnderstood(false);
   const barred = busy || !understood;
 

@@ -38,7 +38,7 @@ export function OfferSnackbar({ offer, shown, seen }: Props) {
   }
 
   if (!shown || leftMs === 0) return null;
-  // Closing a deletion or a discard would purge it, one slip away from Undo.
+  // A deletion or a discard has no close button: a tap that just missed Undo would make it permanent.
   const dismissible = offer.kind !== 'delete' && offer.kind !== 'discard';
   return (
     <Snackbar

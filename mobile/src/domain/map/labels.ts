@@ -50,7 +50,7 @@ function areaAnchor(view: Viewport, { bounds, outline }: SavedOutline): Anchor {
   let best = { ...toScreen(view, centreOf(bounds)), roomPx: 0 };
   for (const share of ROWS) {
     const y = top + (bottom - top) * share;
-    // Only a much wider row is worth leaving the middle for.
+    // The label moves away from the middle only to a row that is much wider.
     const neededPx = best.roomPx * 1.6;
     for (const { left, right } of spansAt(view, y, outline)) {
       if (right - left > Math.max(neededPx, best.roomPx)) best = { x: (left + right) / 2, y, roomPx: right - left };

@@ -31,7 +31,7 @@ const areaSchema = z.object({
   account: z.string(),
   name: z.string(),
   bounds: extentSchema.shape.bounds,
-  /** Whole sets. They go on serving during a refresh. */
+  /** Sets that are fully downloaded. The map keeps using them during a refresh. */
   kept: z.array(tileSetSchema),
   keptAt: z.string().nullable(),
   /** Sets that are being downloaded. */

@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useAccount } from '@/contexts/AccountContext';
 import { endOf } from '@/domain/library/folderTree';
 import { findGroundCoveredM2 } from '@/services/share/groundCovered';
@@ -6,7 +6,11 @@ import { read, type Sql } from '@/services/storage/database';
 import { countAccountRecords, type RecordCounts } from '@/services/storage/library/accountRecords';
 import { readRecentDestinations } from '@/services/storage/library/destinations';
 import { readSubfolders } from '@/services/storage/library/lists';
+import { readMeasurement } from '@/services/storage/library/measurements';
+import { readSaveDefaults } from '@/services/storage/library/saveDefaults';
 import { readPath } from '@/services/storage/library/tree';
+import { readParts } from '@/services/storage/shapes';
+import type { MeasurementKind } from '@/types/measurement';
 
 /** Reads from the account's library, and again after each change to it. `steady` keeps the last answer meanwhile. */
 export function useLibraryQuery<T>(
@@ -59,4 +63,22 @@ export type { RecordCounts };
 export function useRecordCounts() {
   const account = useAccount();
   return useQuery({ queryKey: ['library', account, 'counts'], queryFn: () => countAccountRecords(account), gcTime: 0 });
+}
+
+/** `data` is `null` once the measurement has been deleted. */
+export const useMeasurement = (id: string) =>
+  useLibraryQuery(['measurement', id], (sql, account) => readMeasurement(sql, account, id));
+
+export const useSaveDefaults = (kind: MeasurementKind = 'area') =>
+  useLibraryQuery(['saveDefaults', kind], (sql, account) => readSaveDefaults(sql, account, kind));
+
+/** A saved shape never changes, so it is read once. An edited measurement has another `shapeId`. */
+export function useShapeParts(shapeId: string | undefined) {
+  return useQuery({
+    queryKey: ['shape', shapeId],
+    queryFn: shapeId ? () => read((sql) => readParts(sql, shapeId)) : skipToken,
+    staleTime: Infinity,
+    gcTime: 0,
+    structuralSharing: false,
+  });
 }

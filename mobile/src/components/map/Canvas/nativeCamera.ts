@@ -25,7 +25,7 @@ const googleCamera = ({ lat, lon, zoom }: Camera) => ({
   pitch: 0,
 });
 
-// Its zoom is ours. A region is no way to point it: one given before its layout leaves it at zoom 10.
+// Android's map uses our zoom scale. It is moved by camera, since a region set before its layout leaves it at zoom 10.
 const android: NativeCamera = {
   opening: (view) => ({ initialCamera: googleCamera(view) }),
   move: (map, view) => map.setCamera(googleCamera(view)),

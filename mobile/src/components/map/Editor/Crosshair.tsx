@@ -27,7 +27,7 @@ const CROSS = (
   </Svg>
 );
 
-/** What the map's centre snaps to, with a tick each time it catches. */
+/** What the map's centre snaps to, with a haptic tick each time it snaps to something new. */
 function useCentreSnap(view: Viewport, snapper: Snapper | null): Snap | null {
   const [, lookAgain] = useReducer((count: number) => count + 1, 0);
   const ready = snapper?.ready(view, middleOf(view));
@@ -42,7 +42,7 @@ function useCentreSnap(view: Viewport, snapper: Snapper | null): Snap | null {
   return snap;
 }
 
-/** A turned view, since a native map's own line would trail behind it during a pan. */
+/** A rotated view, since a native map's own line would trail behind it during a pan. */
 function ThinLine({ from, to }: { from: ScreenPoint; to: ScreenPoint }) {
   const turned = { transform: [{ rotate: `${Math.atan2(to.y - from.y, to.x - from.x)}rad` }] };
   return <View style={[centredAt(lerp(from, to, 0.5), distance(from, to), 1.5), styles.line, turned]} />;

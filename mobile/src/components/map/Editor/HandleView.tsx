@@ -12,7 +12,10 @@ import type { Hold, TakeHold } from './useHolds';
 
 const IN_BROWSER = Platform.OS === 'web';
 const ACTIVATE = Platform.select({ android: [{ name: 'activate' }] });
-/** In a browser the library drops the move on which a pointer leaves the view, so a held view grows out of reach. */
+/**
+ * In a browser the library drops the move on which a pointer leaves the view, so a held view is made too large to
+ * leave.
+ */
 const HELD_PX = 10_000;
 const MIDDLE = { x: touchTarget / 2, y: touchTarget / 2 };
 
@@ -96,11 +99,12 @@ export const HandleView = memo(function HandleView({ x, y, dot, number, gripPx, 
     () => gestureFor(name, { x: x - gripPx, y: y - gripPx }, !pinching, takeHold, touching, setHeld),
     [name, x, y, gripPx, pinching, takeHold, touching],
   );
-  // The library says nothing more of a gesture whose view has gone.
+  // The library sends no end event for a gesture whose view has unmounted.
   useEffect(() => () => touching.hold?.end(false), [touching]);
 
   const activate = () => props.activate({ x, y });
-  // A click goes either here or to the map, so none is lost. A new handle's gesture would be deaf for its first frame.
+  // A click goes either here or to the map, so none is lost. A gesture on a new handle would miss clicks during its
+  // first frame.
   function onClick({ detail: clicks, clientX, clientY, currentTarget }: MouseEvent) {
     if (clicks === 0) return activate();
     const { left, top, width, height } = currentTarget.getBoundingClientRect();

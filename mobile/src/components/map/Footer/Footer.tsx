@@ -7,7 +7,7 @@ import { DraftPanel } from './DraftPanel';
 import { ProfilePanel } from './ProfilePanel';
 import { useCompact } from './Readout';
 
-/** The open tool's figures and buttons. Its height is steady, so that the map never shifts under a finger. */
+/** The open tool's figures and buttons. Its height is constant, so that the map never shifts under a finger. */
 export function Footer() {
   const { tool, layersOpen, actions } = useMapTool();
   const compact = useCompact();

@@ -8,8 +8,7 @@ import { useDraft } from '@/contexts/DraftContext';
 import { endOf } from '@/domain/library/folderTree';
 import { formatPath } from '@/domain/library/wording';
 import { useLibraryActions } from '@/hooks/library/useLibraryActions';
-import { useFolderPath } from '@/hooks/library/useLibraryQuery';
-import { useSaveDefaults } from '@/hooks/library/useMeasurements';
+import { useFolderPath, useSaveDefaults } from '@/hooks/library/useLibraryQuery';
 import { space, touchTarget } from '@/theme';
 
 /** The folder that the next measurement goes to. It opens the picker. */

@@ -17,7 +17,7 @@ import { KeepSheet } from './KeepSheet';
 import { KeptAreaRow } from './KeptAreaRow';
 import { LayerRow } from './LayerRow';
 
-/** Of the window's height, so that the map above stays large enough to judge a change by. */
+/** The panel's largest share of the window's height, so that the map above stays large enough to judge a change by. */
 const GREATEST_SHARE = 0.38;
 /** Enough for a row under the heading, on a phone held sideways. */
 const LEAST_HEIGHT_PX = 200;

@@ -3,8 +3,7 @@ import { keptSets } from '@/domain/tiles/keptAreas';
 import { holdsPlace, tileAt } from '@/domain/tiles/pyramid';
 import { useOverlays } from '@/hooks/geopdf/useLayers';
 import { useKeptAreas } from '@/hooks/map/useKeptAreas';
-import { useImageryHint } from '@/hooks/useImageryHint';
-import { useImageryOutOfReach } from '@/hooks/useTileInfo';
+import { useImageryHint, useImageryOutOfReach } from '@/hooks/useTileInfo';
 import { useSettledViewport } from '../Surface/ViewportContext';
 import { MapNotice } from './MapNotice';
 

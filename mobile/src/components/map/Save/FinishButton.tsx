@@ -11,7 +11,7 @@ import { choicesFor } from '@/domain/draft/finish';
 import { isCutting } from '@/domain/draft/sketch';
 import { quoted } from '@/domain/library/wording';
 import { formatSize } from '@/domain/units';
-import { useMeasurement } from '@/hooks/library/useMeasurements';
+import { useMeasurement } from '@/hooks/library/useLibraryQuery';
 import { useFinish } from '@/hooks/map/useFinish';
 import { FooterButton } from '../Footer/FooterRow';
 import { SaveFrame, type SaveProps } from './SaveFrame';

@@ -5,7 +5,7 @@ import { Notice } from '@/components/shared/Notice';
 import { useDraft } from '@/contexts/DraftContext';
 import type { SaveDetails } from '@/domain/draft/draft';
 import { nameProblem, notesProblem } from '@/domain/library/names';
-import { useSaveDefaults } from '@/hooks/library/useMeasurements';
+import { useSaveDefaults } from '@/hooks/library/useLibraryQuery';
 import { SaveFrame, type SaveProps } from './SaveFrame';
 
 /** What the user enters here is kept with the draft. The rest follows the last save. */
