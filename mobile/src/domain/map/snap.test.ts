@@ -40,6 +40,18 @@ test("a point lands on a walk's true point, which the map's copy leaves out", as
   expect((await snapperOf([walk]).at(177.7, 95)).place).toEqual({ lat, lon });
 });
 
+test("a tap beside a walked field's corner lands on that corner, not on a nearer point of the walk", async () => {
+  const walk = savedAt('walk', 'area', [dense(box(100, 100, 300, 300), 130)]);
+  const { at } = snapperOf([walk]);
+  const off = fc.integer({ min: -8, max: 8 });
+  const property = fc.asyncProperty(fc.nat(3), off, off, async (side, dx, dy) => {
+    const { lat, lon } = walk.parts[0].outline[130 * side];
+    const { x, y } = toScreen(VIEW, { lat, lon });
+    expect((await at(x + dx, y + dy)).place).toEqual({ lat, lon });
+  });
+  await fc.assert(property, { seed: 1, numRuns: 100 });
+});
+
 test('a cut-out catches a point too, and zooming in lets it go', async () => {
   const { at } = snapperOf([savedAt('field', 'area', [box(50, 50, 350, 550), box(208, 300, 260, 360)])]);
   expect(await at(200, 300)).toMatchObject({ to: 'corner' });

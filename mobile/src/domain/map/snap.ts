@@ -9,6 +9,8 @@ export const SNAP_PX = 12;
 /** Saved corners are shown this far around the pointer. */
 export const SHOWN_PX = 48;
 const MOST_LOOKS = 100;
+/** A line that strays less than this from straight shows no corner. */
+const BEND_PX = 3;
 
 /** A saved shape's true points. */
 export interface SnapTarget {
@@ -47,23 +49,54 @@ export function cornersAround(view: Viewport, at: ScreenPoint, targets: SnapTarg
   return corners;
 }
 
-/** The nearest corner within reach of `at`, or else the nearest place on an edge. */
+/** The points at which a line visibly bends, with its ends (Douglas-Peucker). */
+function bendsOf(line: ScreenPoint[]): Set<number> {
+  const bends = new Set([0, line.length - 1]);
+  function split(first: number, last: number) {
+    let [tip, tipPx] = [first, BEND_PX];
+    for (let index = first + 1; index < last; index++) {
+      const offPx = distanceToSegment(line[index]!, line[first]!, line[last]!);
+      if (offPx > tipPx) [tip, tipPx] = [index, offPx];
+    }
+    if (tip === first) return;
+    bends.add(tip);
+    split(first, tip);
+    split(tip, last);
+  }
+  split(0, line.length - 1);
+  return bends;
+}
+
+/**
+ * The nearest corner within reach of `at`, or else the nearest place on an edge. A walk's points crowd too closely to
+ * aim at, so one of those is taken only if there is no visible corner within reach.
+ */
 export function snapAt(view: Viewport, at: ScreenPoint, targets: SnapTarget[]): Snap | null {
   let corner: Snap | null = null;
+  let inCrowd: Snap | null = null;
   let edge: Snap | null = null;
   const beats = (best: Snap | null, offPx: number) => offPx < (best?.offPx ?? SNAP_PX);
 
   for (const { rings, closed } of targets) {
     for (const ring of rings) {
       const line = onScreen(view, ring);
-      for (const index of line.near(at, SNAP_PX)) {
-        const from = line.at(index);
+      const near = line.near(at, SNAP_PX);
+      const path = near.map(line.at);
+      const bends = bendsOf(closed ? [...path, path[0]!] : path);
+      for (const [step, index] of near.entries()) {
+        const from = path[step]!;
         const cornerPx = distance(at, from);
-        const { lat, lon } = ring[index]!;
-        if (beats(corner, cornerPx)) corner = { place: { lat, lon }, to: 'corner', offPx: cornerPx };
+        if (beats(corner, cornerPx)) {
+          const { lat, lon } = ring[index]!;
+          const snap: Snap = { place: { lat, lon }, to: 'corner', offPx: cornerPx };
+          const isApart = (other: number) => distance(from, line.at(other % ring.length)) > SNAP_PX;
+          const standsOut = bends.has(step) || isApart(index - 1) || isApart(index + 1);
+          if (standsOut) corner = snap;
+          else if (beats(inCrowd, cornerPx)) inCrowd = snap;
+        }
 
         const next = (index + 1) % ring.length;
-        if (corner || (next === 0 && !closed)) continue;
+        if (corner || inCrowd || (next === 0 && !closed)) continue;
         const to = line.at(next);
         const offPx = distanceToSegment(at, from, to);
         if (!beats(edge, offPx) || distance(at, to) < SNAP_PX) continue;
@@ -72,5 +105,5 @@ export function snapAt(view: Viewport, at: ScreenPoint, targets: SnapTarget[]): 
       }
     }
   }
-  return corner ?? edge;
+  return corner ?? inCrowd ?? edge;
 }
