@@ -48,3 +48,20 @@ test('each obvious pair of points removes the drive home and keeps the field', (
     expectHectare(edited(sketch, { type: 'removeBetween', selection }));
   }
 });
+
+test('Remove all after keeps the field from a point that the walk passed again, and cuts at any other', () => {
+  const after = (sketch, index) => edited(sketch, { type: 'removeAfter', ring, index });
+  const home = walked([...lap(100), ...HOME]);
+  const closure = closureOf(openRing(home));
+  const [halfway, short] = [closure >> 1, closure - 2];
+  for (const index of [0, 2]) expectHectare(after(home, index));
+  for (const index of [halfway, short, closure + 9]) expect(openRing(after(home, index))).toHaveLength(index + 1);
+  expectHectare(after(walked([...lap(100), ...lap(100).slice(1)]), halfway));
+});
+
+test('a point put on the closing edge by hand does not hide where the walk closed', () => {
+  const sketch = walked([...lap(100), ...HOME]);
+  const { lat, lon } = openRing(sketch).at(-1);
+  const mended = edited(sketch, { type: 'add', place: { lat: lat + 0.001, lon } });
+  expect(closureOf(openRing(mended))).toBe(closureOf(openRing(sketch)));
+});

@@ -39,8 +39,11 @@ function findClosure(points: Point[]): number | null {
   const accuracyM = first.accuracyM ?? 1;
   const back = firstReturn(path, accuracyM, SURELY_BACK_M) ?? firstReturn(path, accuracyM, Infinity);
   if (!back) return null;
-  const wentOn = path.some((at, index) => index > back.index && distance(START, at) > 2 * back.reachM);
-  return wentOn && points.at(-1)!.t ? back.index : null;
+  // Points that were placed by hand were meant.
+  const wentOn = path.some(
+    (at, index) => index > back.index && points[index]!.t && distance(START, at) > 2 * back.reachM,
+  );
+  return wentOn ? back.index : null;
 }
 
 const closures = new WeakMap<Point[], number | null>();
@@ -49,4 +52,17 @@ const closures = new WeakMap<Point[], number | null>();
 export function closureOf(points: Point[]): number | null {
   if (!closures.has(points)) closures.set(points, findClosure(points));
   return closures.get(points)!;
+}
+
+/**
+ * The last point that Remove all after keeps. Where a walk passed again after it closed, as at its start, the two
+ * passes share one dot. A point of the first then means the end of the loop, since cutting there would lose the field.
+ */
+export function lastKept(points: Point[], index: number): number {
+  const closure = closureOf(points);
+  if (closure === null || index >= closure) return index;
+  const { project } = planeAt(points[index]!);
+  const isNear = (point: Point) => distance(START, project(point)) <= SURELY_BACK_M;
+  const stopsJustShort = index > closure / 2 && isNear(points[closure]!);
+  return index === 0 || (!stopsJustShort && points.slice(closure).some(isNear)) ? closure : index;
 }

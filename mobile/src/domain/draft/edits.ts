@@ -5,6 +5,7 @@ import type { Part, RingRef } from '@/types/shape';
 import { samePlace } from '../geodesy/geodesic';
 import { ringAt, sameRing } from '../geodesy/parts';
 import { LEAST_POINTS } from '../recording/finishProblem';
+import { lastKept } from './closure';
 import { waysBeside, type WayFinder } from './following';
 import { insertionOf } from './mending';
 import { countIn, runsBetween, type Run, type Selection, type Vertex } from './selection';
@@ -167,8 +168,11 @@ export function edited(sketch: Sketch, edit: Edit, kind: MeasurementKind = 'area
       return withCorners(sketch, edit);
     case 'remove':
       return without(sketch, edit.ring, [[edit.index, edit.index + 1]]);
-    case 'removeAfter':
-      return without(sketch, edit.ring, [[edit.index + 1, ringAt(parts, edit.ring).length]]);
+    case 'removeAfter': {
+      const points = ringAt(parts, edit.ring);
+      const last = kind === 'area' ? lastKept(points, edit.index) : edit.index;
+      return without(sketch, edit.ring, [[last + 1, points.length]]);
+    }
     case 'removeBetween':
       return without(sketch, edit.selection.ring, runsBetween(parts, edit.selection), true);
     case 'removeRing':
