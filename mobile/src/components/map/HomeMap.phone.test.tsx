@@ -189,7 +189,7 @@ test('only a tap on the dot selects, and a tap beside it adds a point even then'
   expect([pixels(), app.tool.selection]).toEqual([[...SQUARE, [86, 400]], null]);
 });
 
-test('in Edit shape a near miss selects, the next tap only deselects, and a new point goes into the nearest edge', async () => {
+test('in Edit shape a near miss selects, the next tap only deselects, a quick nudge adds nothing, and a new point goes into the nearest edge', async () => {
   await open([]);
   const id = await act(() => addMeasurement(mockAccount, { name: 'North', parts: onePart(pointsAt(SQUARE)) }));
   await settle(() => editShape(id));
@@ -197,6 +197,7 @@ test('in Edit shape a near miss selects, the next tap only deselects, and a new 
   expect(screen.getByLabelText('Vertex 2')).toBeSelected();
   await tapMap([150, 200]);
   expect([pixels(), app.tool.selection]).toEqual([SQUARE, null]);
+  await settle(() => [touch('onTouchStart', [200, 250], 1), touch('onTouchEnd', [206, 250], 0, 80)]);
   await tapMap([150, 70]);
   expect(pixels()).toEqual(SQUARE.toSpliced(1, 0, [150, 70]));
 });

@@ -64,9 +64,9 @@ function RestoredMap({ start }: { start: Camera }) {
   const labelled = useMemo(() => outlines.filter(({ id }) => id !== splitId), [outlines, splitId]);
   const sought = selection?.indexes.length === 1 && ringAt(sketch.parts, selection.ring)[selection.indexes[0]!];
   const snapper = useSnapper(outlines);
-  const editor = useEditorTaps(freshOutlines);
   const way = useOfferedWay(map, snapper);
   const { touches, pinchedFrom } = useTouches(map);
+  const editor = useEditorTaps(freshOutlines, touches.slid);
   const typed = useTypedPlace();
   const rememberCamera = useRememberCamera();
   const position = usePosition(focused);

@@ -21,7 +21,7 @@ const snapperOf = (outlines: SavedOutline[]) => createSnapper(outlines, (ids) =>
 export const useSnapper = (outlines: SavedOutline[]) => useMemo(() => snapperOf(outlines), [outlines]);
 
 /** What a tap means to the shape that is being edited. `snap` is the last point, if a tap put it on a saved shape. */
-export function useEditorTaps(freshOutlines: () => Promise<SavedOutline[]>) {
+export function useEditorTaps(freshOutlines: () => Promise<SavedOutline[]>, touchSlid: () => boolean) {
   const { kind, sketch, selection, mending, actions } = useMapTool();
   // A tap may have to wait for a neighbour's points to be read, and the next must not overtake it.
   const [inTurn] = useState(createSerial);
@@ -53,8 +53,11 @@ export function useEditorTaps(freshOutlines: () => Promise<SavedOutline[]>) {
     const deselects = mending && selection && handle?.type !== 'move';
     if (!acceptTap(deselects ? 'deselect' : handle ? `${handle.dot} ${handle.number}` : 'map')) return;
     if (deselects) return actions.select(null);
-    // Before Start there is nothing to mend.
-    if (!handle) return mending && openRing(sketch).length === 0 ? undefined : add(view, at);
+    if (!handle) {
+      // Before Start there is nothing to mend, and a touch that may have been a nudge must not dent a finished shape.
+      if (!mending || (openRing(sketch).length > 0 && !touchSlid())) add(view, at);
+      return;
+    }
     tick();
     const { type, ring, index } = handle;
     if (type === 'move') actions.tapVertex({ ring, index });

@@ -27,6 +27,7 @@ function watchTouches(onPinch: (from: Viewport | null) => void) {
   let mostFingers = 0;
   let onHandle = false;
   let down = { x: 0, y: 0, ms: 0 };
+  let slid = false;
   let nudged = false;
 
   const onMap = (two: ScreenPoint[]) => two.map(({ x, y }) => ({ x: x - origin.x, y: y - origin.y })) as Fingers;
@@ -46,11 +47,12 @@ function watchTouches(onPinch: (from: Viewport | null) => void) {
   }
   function land(event: Contact) {
     down = { ...pointOf(event.nativeEvent), ms: timeOf(event) };
-    nudged = false;
+    slid = nudged = false;
   }
   function follow(event: Contact) {
     const movedPx = distance(down, pointOf(event.nativeEvent));
-    nudged ||= movedPx > TAP_SLOP_PX || (movedPx > NUDGE.px && timeOf(event) - down.ms > NUDGE.ms);
+    slid ||= movedPx > NUDGE.px;
+    nudged ||= movedPx > TAP_SLOP_PX || (slid && timeOf(event) - down.ms > NUDGE.ms);
   }
 
   return {
@@ -76,6 +78,8 @@ function watchTouches(onPinch: (from: Viewport | null) => void) {
     pinched: () => mostFingers > 1,
     /** Whether the last touch moved with intent, though too little for the map or a handle to notice. */
     nudged: () => nudged,
+    /** Whether it moved at all. A quick nudge cannot be told from a tap that slid. */
+    slid: () => slid,
   };
 }
 
