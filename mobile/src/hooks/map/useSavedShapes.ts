@@ -12,7 +12,7 @@ import type { Outline, SavedOutline } from '@/types/library';
 import type { MapOutline, MapShape, Viewport } from '@/types/map';
 import { useLibraryQuery } from '../library/useLibraryQuery';
 
-/** The map itself draws this many: those that were asked for, and then the widest. */
+/** The map itself draws this many, the widest. The rest lie above it. */
 const MOST_IN_MAP = 200;
 /** Under this size across, a shape looks no different from its box. */
 const SPECK_PX = 6;
@@ -71,10 +71,11 @@ export function useSavedShapes({ shownId, editedId }: { shownId?: string; edited
   });
   const outlines = useMemo(() => without(editedId, data?.outlines), [data, editedId]);
   const [shapes, small] = useMemo(() => {
-    const ranked = [...outlines.filter(({ shown }) => shown), ...outlines.filter(({ shown }) => !shown)];
+    // What was asked for comes last, so that another season's fields do not cover it.
+    const ranked = [...outlines.filter(({ shown }) => !shown), ...outlines.filter(({ shown }) => shown)];
     const [first, rest] = [ranked.slice(0, MOST_IN_MAP), ranked.slice(MOST_IN_MAP)];
     return [
-      first.sort((a, b) => Number(a.shown) - Number(b.shown)).flatMap(drawingOf),
+      first.flatMap(drawingOf),
       data && rest.length > 0 ? { around: data.around, shapes: rest.flatMap(drawingOf) } : null,
     ];
   }, [outlines, data]);
