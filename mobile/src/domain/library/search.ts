@@ -19,8 +19,9 @@ const YEAR = /^(19|20)\d\d$/;
 
 export function searchTerms(text: string): Term[] {
   const terms: Term[] = [];
-  for (const typed of searchKey(text).split(' ').slice(0, MAX_WORDS)) {
-    const [, word = '', number = ''] = /^(\D*)(.*)$/.exec(typed)!;
+  for (const typed of searchKey(text).split(/,? /).slice(0, MAX_WORDS)) {
+    // The mark in "plot-2" or "#2" only separates.
+    const [, word = typed, number = ''] = /^(\D*?)[-_#.]?(\d.*)$/.exec(typed) ?? [];
     const before = terms.at(-1);
     if (!word && before && !before.number && !YEAR.test(number)) before.number = number;
     else terms.push({ word, number, joined: !!word && !!number });

@@ -104,7 +104,7 @@ test('a number belongs to the word before it, however the two are spaced', async
   await addTree(ANA, { 'Farm 1/': plots, 'Farm 2/': { 'Season 2026/': plots } });
   expect(await search('plot 2')).toEqual(['Plot 2', 'Plot 2']);
   expect(await search('farm 2')).toEqual(['Farm 2']);
-  for (const typed of ['farm 2 plot 37', 'farm2 plot37', 'plot 37 2026', 'far 2 pl 037'])
+  for (const typed of ['farm 2 plot 37', 'farm2 plot37', 'plot 37 2026', 'far 2 pl 037', 'farm-2, plot #37'])
     expect(await search(typed)).toEqual(['Plot 37']);
 
   await addTree(ANA, { Lot7: {}, 'Lot no. 7': {}, 'Lot 7 (7)': {}, 'Lot 12 block 7': {}, 'Area 1': {}, 'A-1': {} });
