@@ -77,9 +77,11 @@ function fromIndex(entries: ZipEntry[]): Map<string, ZipEntry> | null {
 async function readEntries(file: ByteSource, isInner = false): Promise<Map<string, ZipEntry> | null> {
   const entries = await openZip(file).catch(() => []);
   const found = fromIndex(entries) ?? ((await startsAsBackup(file)) ? refuse('damaged') : null);
-  const inner = entries.find((entry) => /^(?!\._).*\.zip$/i.test(fileNameOf(entry)));
+  const zips = entries.filter((entry) => /^(?!\._).*\.zip$/i.test(fileNameOf(entry)));
+  const named = zips.find((entry) => fileNameOf(entry).startsWith(FILE_STEM));
+  const inner = named ?? zips[0];
   if (found || isInner || !inner) return found;
-  if (inner.sizeBytes > MAX_INNER_BYTES) return fileNameOf(inner).startsWith(FILE_STEM) ? refuse('wrapped') : null;
+  if (inner.sizeBytes > MAX_INNER_BYTES) return named ? refuse('wrapped') : null;
   const source = await unzipped(inner).catch(() => null);
   return source && readEntries(source, true);
 }

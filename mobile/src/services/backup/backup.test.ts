@@ -263,6 +263,8 @@ test('so is one with backslashes, and one inside another zip', async () => {
   const entries = Object.entries(await unzip(file)).map(([name, text]) => [`a/${name}`.replaceAll('/', '\\'), text]);
   expect(await tryRestore(packZip(Object.fromEntries(entries)))).toBeNull();
   expect(await tryRestore(packZip({ 'Download/read me.txt': 'x', 'Download/backup.zip': file }))).toBeNull();
+  const photos = packZip({ 'gate.jpg': 'x' });
+  expect(await tryRestore(packZip({ 'a.zip': photos, 'field-mapping-backup-2027-01-10.zip': file }))).toBeNull();
 });
 
 const failAt = (number) => () => {
