@@ -5,6 +5,7 @@ import { read } from '@/services/storage/database';
 import { dropStaged } from '@/services/storage/library/changes';
 import { remarked } from '@/services/storage/library/remarks';
 import { expireOperation, readUndoOffers, undoOperation } from '@/services/storage/library/undo';
+import { dropSettings } from '@/services/storage/settings';
 import type { UndoOffer } from '@/types/library';
 import { useAccount } from './AccountContext';
 import { useProvided } from './useProvided';
@@ -39,7 +40,7 @@ export function UndoProvider({ children }: { children: ReactNode }) {
       remarks,
       async undo(operationId) {
         if (offers?.find(({ id }) => id === operationId)?.kind === 'discard') await undoDiscard(operationId);
-        else (await undoOperation(account, operationId)).forEach(remarked.emit);
+        else (await undoOperation(account, operationId, dropSettings)).forEach(remarked.emit);
       },
       async expire(operationId) {
         await expireOperation(account, operationId);

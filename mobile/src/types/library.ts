@@ -1,5 +1,6 @@
 import type { Bounds, LatLon, Patch } from './geometry';
 import type { MeasurementKind, MeasurementMethod } from './measurement';
+import type { ChosenSettings } from './settings';
 
 export type NodeKind = 'folder' | 'geopdf' | MeasurementKind;
 export type SortOrder = 'name' | 'date' | 'size';
@@ -88,6 +89,8 @@ export interface Step {
   newShapeId?: string;
   /** It was added in the place of another row. */
   standsIn?: boolean;
+  /** What a restore took from the backup. Such a step is about no row. */
+  settings?: ChosenSettings;
 }
 
 export interface Operation {

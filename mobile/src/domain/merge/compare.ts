@@ -1,7 +1,7 @@
 // Finds out which of a file's records the library has, lacks, or has in another version. No date plays a part.
 import { OTHER_VERSIONS, slotOf, type Placed } from '@/domain/library/folderTree';
 import { identityKey } from '@/domain/library/keys';
-import { covers, indexBy, isTag, onSameGround, pathsIn, type Entry, type LocalEntry } from './entry';
+import { covers, indexBy, isTag, onSameGround, pathsIn, traitsOf, type Entry, type LocalEntry } from './entry';
 
 /** A backup holds the user's own filing, so its names and places count. An imported file's do not. */
 export type Source = 'backup' | 'file';
@@ -120,7 +120,21 @@ export function compare(local: LocalEntry[], given: Entry[], source: Source) {
 
   const fileFolderIds = new Set<string | null>(source === 'file' ? folderPairs.map(([, row]) => row.id) : []);
   const inOwnFolder = ({ folderId }: Entry) => fileFolderIds.has(folderId);
-  const groups = group([...records], versionsIn([...rows], inOwnFolder));
+  const versionsOf = versionsIn([...rows], inOwnFolder);
+
+  // A client may have renamed or rearranged the file's folders. So a record that seems new is looked for once more, among
+  // the rows of the earlier import that no other record stands for.
+  const pathOf = pathsIn(folderRows);
+  const claimed = new Set([...records].flatMap(versionsOf));
+  const leftOver = itemRows.filter(
+    (row) => row.imported && rows.has(row) && !claimed.has(row) && pathOf(row).some(({ id }) => fileFolderIds.has(id)),
+  );
+  const leftOverWith = indexBy(leftOver, traitsOf);
+  const groups = group([...records], (record) => {
+    const versions = versionsOf(record);
+    return versions.length > 0 ? versions : leftOverWith(traitsOf(record)).filter((row) => onSameGround(row, record));
+  });
+  const grouped = new Set(groups.flatMap(({ rows }) => rows));
   const bringsNothing = ({ rows, records }: Conflict) =>
     source === 'file' && records.every((record) => rows.some((row) => covers(row, record)));
 
@@ -135,6 +149,8 @@ export function compare(local: LocalEntry[], given: Entry[], source: Source) {
     alreadyHere: equal.length + groups.filter(bringsNothing).flatMap(({ records }) => records).length,
     missing: groups.flatMap(({ rows, records }) => (rows.length === 0 ? records : [])),
     conflicts: groups.filter((versions) => versions.rows.length > 0 && !bringsNothing(versions)),
+    /** What lies in an imported file's folder from an earlier import, and is not in the file now. */
+    notInFile: leftOver.filter((row) => !grouped.has(row)),
     asideRows: itemRows.filter(rowIsAside),
     asideRecords: itemRecords.filter(recordIsAside).map(atHome),
     deletedVersionsOf: versionsIn(

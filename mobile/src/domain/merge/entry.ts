@@ -2,6 +2,7 @@
 import { md5 } from '@noble/hashes/legacy.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import type { Placed } from '@/domain/library/folderTree';
+import { identityKey } from '@/domain/library/keys';
 import type { Bounds } from '@/types/geometry';
 import type { MeasurementKind } from '@/types/measurement';
 import type { Part } from '@/types/shape';
@@ -15,6 +16,8 @@ export interface Entry extends Placed {
   digest: string;
   /** A folder has none. */
   bounds?: Bounds;
+  /** A measurement's area, or else its length. */
+  size?: number;
 }
 
 export interface LocalEntry extends Entry {
@@ -65,6 +68,9 @@ function holdsCentreOf(box: Bounds, other: Bounds): boolean {
 /** True of two versions of a field, and not of neighbours. */
 export const onSameGround = ({ bounds: one }: Entry, { bounds: other }: Entry): boolean =>
   !!one && !!other && (holdsCentreOf(one, other) || holdsCentreOf(other, one));
+
+/** What a field keeps when a client files it anew: its points, or its name. Either tells only on the same ground. */
+export const traitsOf = ({ digest, name }: Entry): string[] => [digest, `name:${identityKey(name)}`];
 
 /** Whether nothing that was measured or noted is lost if `version` gives way to `other`. */
 export const covers = (other: Entry, version: Entry): boolean =>

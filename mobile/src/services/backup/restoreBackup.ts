@@ -12,7 +12,7 @@ import { listArrivals, planMerge, storeMerge, type ReadArrivals } from '@/servic
 import { storedChanges, write } from '@/services/storage/database';
 import { createIdSeries } from '@/services/storage/idSeries';
 import { adoptPreference } from '@/services/storage/preferences';
-import { adoptSettings } from '@/services/storage/settings';
+import { compareSettings, readSettings, writeSettings } from '@/services/storage/settings';
 import type { ImportJob, ImportReport } from '@/types/import';
 import { batches } from '@/utils/batches';
 import { createProgress, type Advance } from '@/utils/progress';
@@ -83,17 +83,22 @@ async function unzipMap(id: string, files: ZipEntry[], advance: Advance): Promis
   }
 }
 
-/** What comes after the records, and is no part of their Undo. Resolves to its lines of the report. */
-async function finishRestore(account: string, { index }: Backup, refills: { id: string; ownerId: string }[]) {
+/** Stores what lies outside the records' transaction. Resolves to its lines of the report. */
+async function finishRestore(
+  account: string,
+  { index }: Backup,
+  refills: { id: string; ownerId: string }[],
+  { taken, keptCount }: Awaited<ReturnType<typeof compareSettings>>,
+) {
   try {
     for (const { id, ownerId } of refills) await moveStoredMap(id, ownerId);
     if (index.sortOrder) await write([], (sql) => adoptPreference(sql, account, 'sortOrder', index.sortOrder));
-    const { taken, kept } = await adoptSettings(account, index.settings);
+    if (taken) await writeSettings(account, taken).then(() => storedChanges.emit('settings'));
     return [
       refills.length > 0 && `Brought back the files of ${formatCount(refills.length, 'GeoPDF')}.`,
-      taken > 0 && `Restored ${formatCount(taken, 'setting')}.`,
-      kept > 0 && `Kept ${formatCount(kept, 'setting')} that you chose differently here.`,
-    ].filter((line) => line !== false);
+      taken && `Restored ${formatCount(Object.keys(taken).length, 'setting')}.`,
+      keptCount > 0 && `Kept ${formatCount(keptCount, 'setting')} that you chose differently here.`,
+    ].filter((line) => typeof line === 'string');
   } catch {
     // The records are in, so this must not read as a restore that changed nothing.
     return ['Some settings or GeoPDF files could not be stored. Restore again to add them.'];
@@ -107,7 +112,9 @@ export async function restoreBackup(job: ImportJob, backup: Backup): Promise<Imp
   const advance = createProgress(1, job.onProgress);
   const { folders, maps, readArrivals } = recordsOf(backup);
   const { records, readAgain } = await listArrivals(readArrivals, (share) => advance(COMPARING * share));
-  const plan = await planMerge(job, 'backup', [...folders, ...records, ...maps], () => advance(0));
+  const { units } = await readSettings(job.account);
+  const plan = await planMerge({ ...job, units }, 'backup', [...folders, ...records, ...maps], () => advance(0));
+  const settings = await compareSettings(job.account, backup.index.settings);
 
   const addedIds = new Set(plan.added.map(({ id }) => id));
   const newMaps = maps.filter(({ id }) => addedIds.has(id));
@@ -125,6 +132,7 @@ export async function restoreBackup(job: ImportJob, backup: Backup): Promise<Imp
     for (const { id, files } of wanted) await unzipMap(spare(id), files, (work) => advance(barPerWork * work));
     await storeMerge(job, plan, {
       summary: 'Restored a backup',
+      settings: settings.taken,
       readArrivals: readAgain,
       advance: (share) => advance(barPerWork * shapesWork * share),
       async attachMaps(sql, nodes) {
@@ -142,7 +150,7 @@ export async function restoreBackup(job: ImportJob, backup: Backup): Promise<Imp
         ...(lacking > 0
           ? [`The backup has no files for ${formatCount(lacking, 'GeoPDF')}. Import the PDF again.`]
           : []),
-        ...(await finishRestore(job.account, backup, refills)),
+        ...(await finishRestore(job.account, backup, refills, settings)),
       ],
       shown: boxes.length > 0 ? { fit: boundsAround(boxes) } : undefined,
     };

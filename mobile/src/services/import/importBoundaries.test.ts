@@ -89,6 +89,36 @@ test('it finds its folder and fields after they were renamed, moved and noted', 
   expect(await hectares()).toEqual(['Client 1.69', 'Other versions 1.00', 'South 1.00']);
 });
 
+test('a file whose folders were renamed adds no twin, and says what it no longer has', async () => {
+  await bringIn(kml(folder('Pasto', plot('North', 100, 0), plot('South', 100, 200), plot('Old', 100, 600))));
+  const ask = jest.fn(async () => 'take');
+  const changed = kml(folder('Pasture', plot('North', 120, 0), plot('Sul', 100, 200)));
+  expect((await bringIn(changed, { ask })).lines).toContain('Not in this file, but still in its folder: “Old”.');
+  expect(ask.mock.lastCall[0].text).toMatch(/^“North” in “Silva › Pasto”\nThis phone: 1.00 ha\nThe file: 1.44 ha\n/);
+  await bringIn(changed, { ask });
+  expect([ask.mock.calls.length, await hectares()]).toEqual([1, ['Other versions 1.00', 'Silva 3.44']]);
+});
+
+test('a second season of the same fields in the file is added', async () => {
+  const season = (name) => folder(name, plot('North', 100, 0), plot('South', 100, 200));
+  await bringIn(kml(season('2026')));
+  expect(await pathsAfter(kml(season('2027'), season('2026')))).toHaveLength(4);
+});
+
+test('imported from inside the folder that it made, a file fills that folder', async () => {
+  const { shown } = await bringIn(FIRST);
+  await renameNode(account, shown.id, 'Client');
+  expect(await pathsAfter(SECOND, { folderId: shown.id, ask: async () => 'keep' })).toEqual(
+    ['New', 'North', 'South'].map((name) => `Client/${name}`),
+  );
+});
+
+test("a client's folder that only shares the file's name is not taken for the file's own", async () => {
+  const folderId = await createFolder(account, null, 'Silva');
+  for (let time = 0; time < 2; time++)
+    expect(await pathsAfter(FIRST, { folderId })).toEqual(['Silva/Silva/North', 'Silva/Silva/South']);
+});
+
 test('it finds a folder that an earlier release imported', async () => {
   await bringIn(FIRST);
   await write([], (sql) => sql.run('DELETE FROM origins'));

@@ -49,7 +49,7 @@ export async function importBoundaries(job: ImportJob, title: string, units: Uni
   }));
   const given = [...folders, ...records];
   const plan = await planMerge(
-    job,
+    { ...job, units },
     'file',
     given,
     () => advance(0),

@@ -12,7 +12,15 @@ const ROWS_PER_READ = 250;
 const POINTS_PER_READ = 5000;
 
 type Row = Pick<Entry, 'id' | 'name' | 'kind' | 'folderId' | 'notes'> &
-  Bounds & { rowid: number; ids: string; deleted: number; shapeId: string | null; method: string; pointCount: number };
+  Bounds & {
+    size: number;
+    rowid: number;
+    ids: string;
+    deleted: number;
+    shapeId: string | null;
+    method: string;
+    pointCount: number;
+  };
 
 const SIDES = ['north', 'south', 'east', 'west'].map((side) => `ifnull(s.${side}, g.${side}) AS ${side}`).join();
 
@@ -20,7 +28,7 @@ const readPage = (account: string, afterRowid: number) =>
   read((sql) =>
     sql.all<Row>(
       `SELECT n.rowid, ${PLACED}, ${ORIGIN_IDS}, ${SIDES}, ifnull(notes, '') AS notes, deleted_by IS NOT NULL AS deleted,
-         s.id AS shapeId, method, figures ->> 'pointCount' AS pointCount
+         s.id AS shapeId, method, figures ->> 'pointCount' AS pointCount, iif(n.kind = 'area', n.area_m2, n.length_m) AS size
        FROM nodes n LEFT JOIN origins USING (id) LEFT JOIN geopdfs g USING (id) LEFT JOIN measurements m USING (id)
        LEFT JOIN shapes s ON s.id = m.shape_id
        WHERE n.rowid > ? AND n.account = ? ORDER BY n.rowid LIMIT ${ROWS_PER_READ}`,
@@ -45,7 +53,7 @@ export async function readLocalEntries(account: string, records: Entry[], rest: 
       const bounds = kind === 'folder' ? undefined : { north, south, east, west };
       const digest = digests.get(shapeId) ?? shapeId ?? (bounds ? boxKey(bounds) : '');
       const [ids, deleted, imported] = [parseIds(row.ids), !!row.deleted, row.method === 'imported'];
-      entries.push({ id, ids, name, kind, folderId, notes, digest, bounds, deleted, imported });
+      entries.push({ id, ids, name, kind, folderId, notes, digest, bounds, size: row.size, deleted, imported });
     }
     await rest();
   }

@@ -4,8 +4,9 @@ import { compare, type Source } from '@/domain/merge/compare';
 import { digestOf, type Entry, type LocalEntry } from '@/domain/merge/entry';
 import { resolve, type Added, type Resolution } from '@/domain/merge/resolve';
 import { mergeLines, questionOf } from '@/domain/merge/wording';
+import type { Units } from '@/domain/units';
 import { storedChanges, truncateLog, write, type Sql } from '@/services/storage/database';
-import { publish, whileStaging } from '@/services/storage/library/changes';
+import { publish, whileStaging, type Change } from '@/services/storage/library/changes';
 import { insertNodes, type NewNode } from '@/services/storage/library/nodes';
 import { writeOrigins } from '@/services/storage/library/origins';
 import { attachMeasurements, sizeOf } from '@/services/storage/library/shapeRows';
@@ -43,7 +44,13 @@ export async function listArrivals(readArrivals: ReadArrivals, advance: Advance)
   let pointCount = 0;
   await readArrivals(async (arrivals, share) => {
     for (const { record, shape } of arrivals) {
-      records.push({ ...record, bounds: shape.bounds, digest: digestOf(shape.kind, shape.parts) });
+      const { areaM2, lengthM } = sizeOf(shape);
+      records.push({
+        ...record,
+        bounds: shape.bounds,
+        size: areaM2 || lengthM,
+        digest: digestOf(shape.kind, shape.parts),
+      });
     }
     pointCount += sumOf(arrivals, ({ shape }) => shape.figures.pointCount);
     if (pointCount > POINTS_HELD) held.length = 0;
@@ -69,7 +76,7 @@ storedChanges.subscribe((topic) => void (topic === 'library' && revision++));
 
 /** Compares the records with the library, and asks the user if any differ. `adapt` may change them first. */
 export async function planMerge(
-  { account, ask }: ImportJob,
+  { account, ask, units }: ImportJob & { units: Units },
   source: Source,
   given: Entry[],
   rest: () => Promise<void>,
@@ -80,7 +87,7 @@ export async function planMerge(
   const records = adapt(local);
   await rest();
   const comparison = compare(local, records, source);
-  const question = questionOf(comparison);
+  const question = questionOf(comparison, units);
   const answer = question ? await ask(question) : 'keep';
   await rest();
   const resolution = resolve(comparison, answer, randomUUID);
@@ -97,9 +104,7 @@ function withLearntIds(pairs: Resolution['pairs']) {
   });
 }
 
-interface Storing {
-  /** For the snackbar. */
-  summary: string;
+interface Storing extends Pick<Change, 'summary' | 'settings'> {
   readArrivals: ReadArrivals;
   /** Given shares that add up to 1. */
   advance: Advance;
@@ -111,7 +116,7 @@ interface Storing {
 export async function storeMerge(
   { account, onProgress }: ImportJob,
   plan: Awaited<ReturnType<typeof planMerge>>,
-  { summary, readArrivals, advance, attachMaps }: Storing,
+  { readArrivals, advance, attachMaps, ...change }: Storing,
 ): Promise<void> {
   const rowsAtOnce = TRANSACTION_SIZE / ROW_SIZE;
   async function inShortWrites<T>(rows: T[], store: (sql: Sql, batch: T[]) => Promise<void>) {
@@ -119,7 +124,7 @@ export async function storeMerge(
   }
   await inShortWrites(withLearntIds(plan.pairs), writeOrigins);
   const added = [...plan.addedFolders, ...plan.added];
-  if (added.length + plan.refiled.length + plan.removed.length === 0) return onProgress(1);
+  if (added.length + plan.refiled.length + plan.removed.length === 0 && !change.settings) return onProgress(1);
 
   await whileStaging(account, async (stagingId) => {
     async function stageNodes(sql: Sql, nodes: (NewNode & Entry)[]) {
@@ -154,7 +159,7 @@ export async function storeMerge(
 
     await write(['library'], async (sql) => {
       const [removedIds, deletedTwinIds] = [idsOf(plan.removed), idsOf(plan.deletedTwins)];
-      await publish(sql, account, stagingId, { summary, added, refiled: plan.refiled, removedIds, deletedTwinIds });
+      await publish(sql, account, stagingId, { ...change, added, refiled: plan.refiled, removedIds, deletedTwinIds });
       if (revision !== plan.readAtRevision)
         throw new Refusal('The Library changed meanwhile, so nothing was added. Try again.');
       onProgress(1);

@@ -21,23 +21,34 @@ export async function writeSettings(account: string, change: ChosenSettings): Pr
   return settingsOf(chosen);
 }
 
+type Name = keyof ChosenSettings;
+
+const namesIn = (settings: ChosenSettings) => Object.keys(settings) as Name[];
+const only = (names: Name[], settings: ChosenSettings): ChosenSettings =>
+  Object.fromEntries(names.map((name) => [name, settings[name]]));
+/** An area unit is an object. */
+const isSame = (one: unknown, other: unknown) => JSON.stringify(one) === JSON.stringify(other);
+
 /**
- * Takes those of a backup's settings that were not chosen here, and counts those that differ. The form stores all flight
- * limits together, so one that is at its default counts as not chosen.
+ * Of a backup's settings that differ, a restore takes those that were not chosen here, and keeps the rest. The form
+ * stores all flight limits together, so one that is at its default counts as not chosen.
  */
-export async function adoptSettings(account: string, settings: ChosenSettings) {
+export async function compareSettings(account: string, settings: ChosenSettings) {
   const chosen = await readChosenSettings(account);
   const defaults: ChosenSettings = { ...DEFAULT_SETTINGS, units: 'metric' };
-  const names = Object.keys(settings) as (keyof ChosenSettings)[];
-  const isChosen = (of: ChosenSettings, name: keyof ChosenSettings) =>
+  const isChosen = (of: ChosenSettings, name: Name) =>
     name in of && (typeof of[name] !== 'number' || of[name] !== defaults[name]);
-  const differing = names.filter(
-    (name) => isChosen(settings, name) && settings[name] !== (chosen[name] ?? defaults[name]),
+  const differing = namesIn(settings).filter(
+    (name) => isChosen(settings, name) && !isSame(settings[name], chosen[name] ?? defaults[name]),
   );
   const taken = differing.filter((name) => !isChosen(chosen, name));
-  if (taken.length > 0) {
-    await writeSettings(account, Object.fromEntries(taken.map((name) => [name, settings[name]])));
-    storedChanges.emit('settings');
-  }
-  return { taken: taken.length, kept: differing.length - taken.length };
+  return { taken: taken.length > 0 ? only(taken, settings) : undefined, keptCount: differing.length - taken.length };
+}
+
+/** Sets back to their defaults the settings that a restore took, except those that were changed since. */
+export async function dropSettings(account: string, taken: ChosenSettings): Promise<void> {
+  const chosen = await readChosenSettings(account);
+  const staying = namesIn(chosen).filter((name) => !isSame(chosen[name], taken[name]));
+  await writeAccountValue(account, NAME, only(staying, chosen));
+  storedChanges.emit('settings');
 }

@@ -6,6 +6,7 @@ import type { Placed } from '@/domain/library/folderTree';
 import { validNotes } from '@/domain/library/names';
 import type { Step } from '@/types/library';
 import type { Measurement } from '@/types/measurement';
+import type { ChosenSettings } from '@/types/settings';
 import type { ShapeSummary } from '@/types/shape';
 import { read, write, writeWithReserve, type Sql } from '../database';
 import { insertNodes } from './nodes';
@@ -28,6 +29,8 @@ export interface Change {
   removedIds?: string[];
   /** Deleted rows that the added ones stand in for. The Undo of such a deletion will take this change back first. */
   deletedTwinIds?: string[];
+  /** Settings that come with it, for its Undo to drop. They are not kept in the database, so the caller stores them. */
+  settings?: ChosenSettings;
 }
 
 /** Returns the id under which rows are staged. */
@@ -65,7 +68,7 @@ export async function whileStaging(account: string, work: (stagingId: number) =>
 }
 
 export async function publish(sql: Sql, account: string, stagingId: number, change: Change): Promise<void> {
-  const { summary, added, refiled = [], removedIds = [], deletedTwinIds = [] } = change;
+  const { summary, added, refiled = [], removedIds = [], deletedTwinIds = [], settings } = change;
   const before = await sql.all<Placed>(`SELECT ${PLACED} FROM json_each(?) CROSS JOIN nodes n ON n.id = value`, [
     JSON.stringify(idsOf(refiled)),
   ]);
@@ -74,6 +77,7 @@ export async function publish(sql: Sql, account: string, stagingId: number, chan
     ...added.filter((row) => row.standsIn || !addedIds.has(row.folderId)).map(({ id, standsIn }) => ({ id, standsIn })),
     ...before.map(({ id, name, folderId }) => ({ id, name, folderId })),
     ...[...removedIds, ...deletedTwinIds].map((id) => ({ id })),
+    ...(settings ? [{ id: 'settings', settings }] : []),
   ];
   const operationId = await offerUndo(sql, account, 'change', summary, steps);
   const now = new Date().toISOString();

@@ -1,6 +1,7 @@
 // The record of the operations that can still be undone.
 import { z } from 'zod';
 import { findDependencies, type TrackedRow } from '@/domain/library/dependencies';
+import { settingsSchema } from '@/domain/settingsSchema';
 import type { Operation, Step } from '@/types/library';
 import type { Sql } from '../database';
 import { ANCESTRY, PLACED, SUBTREE } from './tree';
@@ -13,6 +14,7 @@ const stepsSchema: z.ZodType<Step[]> = z.array(
     newShapeId: z.string().optional(),
     updatedAt: z.string().optional(),
     standsIn: z.boolean().optional(),
+    settings: settingsSchema.partial().optional(),
   }),
 );
 

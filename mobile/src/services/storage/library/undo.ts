@@ -1,4 +1,5 @@
 import type { UndoOffer } from '@/types/library';
+import type { ChosenSettings } from '@/types/settings';
 import { createSignal } from '@/utils/signal';
 import { write, writeWithReserve, type Sql } from '../database';
 import { readHistory } from './offers';
@@ -14,8 +15,15 @@ export async function readUndoOffers(sql: Sql, account: string): Promise<UndoOff
     .map(({ id, kind, summary, later }) => ({ id, kind, summary, alsoUndoes: later.map((other) => other.summary) }));
 }
 
-/** Takes an operation back, after the later ones that it depends on. Returns what the user should be told. */
-export async function undoOperation(account: string, operationId: number): Promise<string[]> {
+/**
+ * Takes an operation back, after the later ones that it depends on. Returns what the user should be told. Settings are
+ * not kept in the database, so those that a restore brought are handed to `dropSettings`.
+ */
+export async function undoOperation(
+  account: string,
+  operationId: number,
+  dropSettings?: (account: string, settings: ChosenSettings) => Promise<void>,
+): Promise<string[]> {
   const remarks: string[] = [];
   const takenBack = await write(['library'], async (sql) => {
     const asked = (await readHistory(sql, account)).find(({ id, ended }) => id === operationId && !ended);
@@ -27,6 +35,8 @@ export async function undoOperation(account: string, operationId: number): Promi
     return operations;
   });
   if (takenBack.some(({ kind }) => kind === 'add' || kind === 'change')) purged.emit();
+  for (const { settings } of takenBack.flatMap(({ steps }) => steps))
+    if (settings) await dropSettings?.(account, settings);
   return remarks;
 }
 
