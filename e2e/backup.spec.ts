@@ -4,10 +4,11 @@ import { closeReport, downloadBackup, pickBackup } from './support/backup';
 import { openDetail } from './support/detail';
 import { expect, test as base } from './support/fixtures';
 import { buildPdf, importMap, startImport, storedMaps, utmSheet } from './support/geoPdf';
-import { FARM_KML } from './support/kmlFiles';
-import { act, expectListed, row } from './support/library';
+import { FARM_KML, zipOf } from './support/kmlFiles';
+import { act, enterName, expand, expectListed, row, undo } from './support/library';
+import { expectPoints, finishAndSave } from './support/map';
 import { Phone } from './support/phone';
-import { withStorage } from './support/storage';
+import { loadStorage, withStorage } from './support/storage';
 import { tapOn } from './support/tap';
 
 const test = base.extend<{ newPhone: Phone }>({
@@ -82,7 +83,9 @@ test('a second browser restores a backup, and shows the same totals, shapes and 
   await openDetail(newPhone, 'Pond');
 });
 
-test("two people import a client's file and change a limit each, and a restore doubles nothing", async ({ phone }) => {
+test("two people import a client's file and change a limit each, and a restore doubles nothing and can be undone", async ({
+  phone,
+}) => {
   async function work(limit: string, value: string) {
     await startImport(phone, { name: 'Silva.kml', buffer: Buffer.from(FARM_KML) });
     await closeReport(phone, '2 areas, 5.91 ha');
@@ -103,6 +106,10 @@ test("two people import a client's file and change a limit each, and a restore d
   await expect(phone.page.getByLabel('Max gust')).toHaveValue('9');
   await phone.openTab('Library');
   await expect(row(phone, 'Silva')).toContainText('5.91 ha');
+  await undo(phone, 'Restored a backup');
+  await phone.openTab('Settings');
+  await expect(phone.page.getByLabel('Max wind')).toHaveValue('10');
+  await expect(phone.page.getByLabel('Max gust')).toHaveValue('9');
 });
 
 test('a restore asks about an edit, keeps the other version out of the total, and has an Undo', async ({
@@ -139,6 +146,99 @@ test('a restore asks about an edit, keeps the other version out of the total, an
     await expectListed(phone, ['Silva', 'South']);
     await expect(row(phone, 'Silva')).toContainText('4.50 ha');
   }
+});
+
+/** The same backup, as some Windows programs zip it again. */
+async function withBackslashes(bytes: Buffer) {
+  const { openZip, bytesSource } = loadStorage(':memory:', ['@/domain/zip']);
+  const files = {};
+  for (const { name, read } of await openZip(bytesSource(bytes))) {
+    const pieces = [];
+    await read((piece) => void pieces.push(Buffer.from(piece)));
+    files[`copy/${name}`.replaceAll('/', '\\')] = Buffer.concat(pieces);
+  }
+  return zipOf(files);
+}
+
+// Each account stands for a phone: it has its own records, and meets the others only through files.
+test('an edit outlives renames that come by way of a third phone, in backups that were zipped again', async ({
+  phone,
+  email,
+}, info) => {
+  async function backUpAndLeave() {
+    await phone.openTab('Settings');
+    const bytes = readFileSync((await downloadBackup(phone)).path);
+    await closeReport(phone, 'The backup holds');
+    await phone.signOut();
+    return bytes;
+  }
+  async function restoreOnNewPhone(bytes: Buffer) {
+    await phone.signUp();
+    await phone.openTab('Settings');
+    await pickBackup(phone, bytes);
+    await closeReport(phone, 'Added 1 folder, 1 measurement');
+  }
+  async function takeTheBackups(bytes: Buffer, button?: string) {
+    await pickBackup(phone, bytes, button);
+    await expect(phone.text('This phone: “North”, 4.50 ha')).toContainText('The backup: “Top”, 9.00 ha');
+    await expect(phone.text('This phone: “Silva”')).toContainText('The backup: “Souza”');
+    await phone.page.screenshot({ path: info.outputPath('question.png') });
+    await phone.press("Take the backup's");
+    await closeReport(phone, "Took the backup's version of 2 items.");
+  }
+  await phone.page.setViewportSize({ width: 360, height: 640 });
+  const ids = await withStorage(phone, (storage) =>
+    storage.addTree(email, { 'Silva/': { North: { areaM2: 90_000 } } }),
+  );
+  const original = await backUpAndLeave();
+  await withStorage(phone, (storage) =>
+    storage.editMeasurement(email, ids.North, { areaM2: 45_000, radiusDeg: 0.0007 }),
+  );
+  await phone.signIn(email);
+  const edited = await backUpAndLeave();
+
+  await restoreOnNewPhone(original);
+  await phone.openTab('Library');
+  await expand(phone, 'Silva');
+  for (const [name, newName] of [
+    ['North', 'Top'],
+    ['Silva', 'Souza'],
+  ]) {
+    await act(phone, name, 'Rename');
+    await enterName(phone, newName, 'Save');
+  }
+  const renamed = await backUpAndLeave();
+
+  await restoreOnNewPhone(edited);
+  await takeTheBackups(await withBackslashes(renamed));
+  const third = await backUpAndLeave();
+
+  await phone.signIn(email);
+  await phone.openTab('Library');
+  await takeTheBackups(zipOf({ 'Download/backup.zip': third }), 'Import');
+  await expect(row(phone, 'Souza')).toContainText('9.00 ha');
+  await expect(row(phone, 'Other versions')).toContainText('4.50 ha');
+  await undo(phone, 'Restored a backup');
+  await expect(row(phone, 'Other versions')).toBeHidden();
+  await expect(row(phone, 'Silva')).toContainText('4.50 ha');
+});
+
+test('a damaged draft is set aside, and what can be read of it is saved', async ({ phone, email }, info) => {
+  await withStorage(
+    phone,
+    async (storage) => {
+      await storage.storeDraftOf(email, 'area', square(0.002));
+      await storage.write([], (sql) => sql.run(`INSERT INTO draft_steps SELECT id, 1, '{"cut off' FROM drafts`));
+    },
+    ['@test/drafts'],
+  );
+  await phone.page.setViewportSize({ width: 360, height: 640 });
+  await expect(phone.text('was damaged and has been set aside')).toBeVisible();
+  await expectPoints(phone, 4);
+  await phone.page.screenshot({ path: info.outputPath('damaged.png') });
+  await finishAndSave(phone, 'Rescued');
+  await phone.openTab('Library');
+  await expectListed(phone, ['Rescued']);
 });
 
 test('a backup made from the deletion sheet brings records, the open walk and settings to the next account', async ({
