@@ -1,4 +1,5 @@
 import type { ComponentProps } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { Text } from '@/components/shared/Text';
 import { Sheet } from './Sheet';
@@ -22,7 +23,10 @@ export function Question({ title, text, answers, cancelLabel = 'Cancel', onCance
         <Button key={button.label} {...button} />
       ))}
     >
-      <Text>{text}</Text>
+      {/* A long text scrolls, and a keyboard can scroll only what it can focus. */}
+      <View tabIndex={0}>
+        <Text>{text}</Text>
+      </View>
     </Sheet>
   );
 }

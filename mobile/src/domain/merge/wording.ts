@@ -7,7 +7,7 @@ import type { Comparison, Conflict } from './compare';
 import { pathsIn, type Entry } from './entry';
 import type { Resolution } from './resolve';
 
-const NAMES_SHOWN = 3;
+const NAMES_SHOWN = 20;
 const ASIDE = quoted(OTHER_VERSIONS.name);
 
 /** Names a record, and says on a line for each side what differs. */
@@ -60,9 +60,9 @@ export function questionOf(comparison: Comparison, units: Units): MergeQuestion 
   return {
     title: `${formatCount(conflicts.length, 'record')} ${conflicts.length > 1 ? 'differ' : 'differs'} from the ${source}`,
     text: [
+      `A shape or notes that you do not choose will be kept in the hidden folder ${ASIDE}, outside your totals.`,
       ...named,
       ...(rest > 0 ? [`And ${formatCount(rest, 'other')}.`] : []),
-      `A shape or notes that you do not choose will be kept in the hidden folder ${ASIDE}, outside your totals.`,
     ].join('\n\n'),
     labels: { keep: "Keep this phone's", take: `Take the ${source}'s` },
   };
