@@ -58,6 +58,8 @@ test('a typed place is marked and stored as typed, and pasted corners are one st
   }
   await goTo(phone, { lat: -15.79, lon: -47.8828 });
   await phone.press('Go to coordinates');
+  await goToText(phone, '47.02, -99.15\n47.03, -99.15');
+  await expect(phone.page.getByRole('dialog').getByRole('alert')).toContainText('Press Add corners');
   await addCorners('Corner\tE\tN', 'P1\t191100\t8251700', 'P2\t1913');
   await expect(phone.page.getByRole('dialog').getByRole('alert')).toContainText('Line 3');
   await addCorners(

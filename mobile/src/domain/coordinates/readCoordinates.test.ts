@@ -166,8 +166,20 @@ describe('a list of corners', () => {
     ['Second field', /^Line 4: Enter a latitude/],
     ['470.204, -99.15', /^Line 4: The latitude/],
     ['47.0204, 99.15', /^Line 4: This corner lies far/],
+    ['47.0204, 99.15\n47.0205, 99.15', /^Line 4: This corner lies far/],
   ])('the bad line %j is named', (bad, problem) => {
     expect(readCoordinates(`47.02, -99.15\n\n47.03, -99.15\n${bad}\n47.03, -99.16`).problem).toMatch(problem);
+  });
+
+  test('a slip is found in a first corner that is repeated', () => {
+    const text = '47.02,99.15\n47.022,-99.15\n47.022,-99.148\n47.02,-99.148\n47.02,99.15';
+    expect(readCoordinates(text).problem).toMatch(/^Line 1: This corner lies far/);
+  });
+
+  test("the far corners of a ranch along a river, or the end of a long line, are no slips", () => {
+    const river = Array.from({ length: 200 }, (_, i) => `${(47 + i / 1000).toFixed(3)}, -99.15`);
+    expect(readCoordinates([...river, '47.2, -99.35', '47.0, -99.35'].join('\n')).places).toHaveLength(202);
+    expect(readCoordinates('47.02, -99.15\n47.0201, -99.95').places).toHaveLength(2);
   });
 
   test('a bad first line is not taken for a title, and a list has a limit', () => {

@@ -6,8 +6,8 @@ import { placeOfUtm, readZone, tellsHemisphere } from './utm';
 import { isProblem, type Order, type Problem, type Written } from './written';
 
 const MOST_LINES = 2000;
-/** A corner this far from the rest, and this many times further than they usually lie apart, is a slip. */
-const STRAY = { metres: 10_000, steps: 50 };
+/** A corner is a slip if it lies this far from the list's middle, and this many times further than the usual corner. */
+const STRAY = { metres: 10_000, times: 50 };
 const OTHER_DATUM = /\b(?:SAD|NAD ?-?27|ED ?-?50|PSAD|AGD|C[OÓ]RREGO ALEGRE|ARC ?19)[ -]?\d*\b/i;
 
 /** What the user has said about text that can be read in several ways. */
@@ -69,12 +69,14 @@ function waysToRead(all: Written[], given: Answers): Omit<Option, 'place'>[] {
   );
 }
 
-/** The index of a place that lies far from both its neighbours, as after a lost minus or digit; -1 if none does. */
+const upperMedian = (values: number[]): number => values.sort((a, b) => a - b)[values.length >> 1]!;
+
+/** The index of the first place that lies far from most others, as after a lost minus or digit; -1 if none does. */
 function strayOf(places: LatLon[]): number {
-  const stepsM = places.map((place, i) => distanceM(place, places[(i + 1) % places.length]!));
-  const usualM = stepsM.filter(Boolean).sort((a, b) => a - b)[Math.floor((places.length - 2) / 2)] ?? Infinity;
-  const farM = Math.max(STRAY.metres, STRAY.steps * usualM);
-  return stepsM.findIndex((stepM, i) => stepM > farM && stepsM.at(i - 1)! > farM);
+  const middle = { lat: upperMedian(places.map(({ lat }) => lat)), lon: upperMedian(places.map(({ lon }) => lon)) };
+  const awayM = places.map((place) => distanceM(place, middle));
+  const farM = Math.max(STRAY.metres, STRAY.times * upperMedian([...awayM]));
+  return awayM.findIndex((metres) => metres > farM);
 }
 
 /** The place, or the list of corners, that someone typed or pasted. Text that could mean several things is never guessed at. */

@@ -44,6 +44,12 @@ function GoToSheet({ onClose }: { onClose(): void }) {
       onClose();
     });
 
+  function goToOne(places: LatLon[]) {
+    // Going to the first would close the sheet, and lose the rest.
+    if (places.length > 1) throw new Refusal('This is a list of corners. Press Add corners to draw it.');
+    goTo(places[0]!);
+  }
+
   const typeInto = (set: (typed: string) => void) => (typed: string) => {
     set(typed);
     clearFailure();
@@ -63,7 +69,7 @@ function GoToSheet({ onClose }: { onClose(): void }) {
           <Button label="Add corners" look="outline" onPress={() => submit(addCorners)} />
           <ButtonRow>
             <Button label="Cancel" look="outline" onPress={onClose} />
-            <Button label="Go" onPress={() => submit(([place]) => goTo(place!))} />
+            <Button label="Go" onPress={() => submit(goToOne)} />
           </ButtonRow>
         </>
       }
