@@ -23,6 +23,7 @@ test.each([
   [{ crop: ['Soy', 'Maize'], cod_imovel: ['GO-1', 'GO-2'] }, ['GO-1', 'GO-2']],
   [{ name: ['Polygon', 'Polygon'], sigle: ['A7', 'B2'] }, ['A7', 'B2']],
   [{ name: ['Polygon', 'Polygon'], id: [0, 1] }, ['Polygon', 'Polygon']],
+  [{ FIELD: ['Top', 'Top', 'Creek', 'Creek'], year: [2026, 2027, 2026, 2027] }, ['Top', 'Top', 'Creek', 'Creek']],
   [{ Название: ['Луг', null], ref: ['A', 'B'] }, ['Луг', 'B']],
   [{ OBJECTID: [7, 90], blockid: [6137, 6152] }, ['6137', '6152']],
   [{ id: [0, 1], ha: [7.5, 2.25], sown: ['2027-03-01', '2027-03-02'], yield: [61, 48] }, ['Area 1', 'Area 2']],

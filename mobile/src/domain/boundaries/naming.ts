@@ -38,8 +38,10 @@ function rankOf(key: string, { filled, sample }: Column, shapeCount: number): nu
   const distinct = new Set(sample).size;
   const most = (test: (value: string) => boolean) => sample.filter(test).length > sample.length / 2;
   const isNumber = most((value) => /^-?\d+$/.test(value));
-  // A name that most shapes share is still better than none.
-  if (distinct <= sample.length / 2) return IS_NAME.test(words) ? 7 : null;
+  // A name that repeats, as in a file with a row for each field and season, is still better than none.
+  if (distinct <= sample.length / 2) {
+    return IS_NAME.test(words) || (IS_FIELD.test(words) && distinct > 1 && !isNumber) ? 7 : null;
+  }
   if (IS_NAME.test(words)) return 0;
   if (IS_FIELD.test(words)) return isNumber ? 3 : 1;
   if (filled <= shapeCount / 2 || most((value) => NOT_A_NAME.test(value) || value.length === MAX_VALUE_LENGTH)) {
