@@ -87,7 +87,8 @@ export function manyFields(count: number): string {
 export function zipOf(files: Record<string, string | Buffer>, claimedBytes?: number): Buffer {
   const shorts = (...values: number[]) => Buffer.from(Uint16Array.from(values).buffer);
   const longs = (...values: number[]) => Buffer.from(Uint32Array.from(values).buffer);
-  let [body, directory] = [Buffer.alloc(0), Buffer.alloc(0)];
+  const [entries, records]: Buffer[][] = [[], []];
+  let offset = 0;
   for (const [path, content] of Object.entries(files)) {
     const [name, data] = [Buffer.from(path), Buffer.from(content)];
     const packed = deflateRawSync(data);
@@ -96,17 +97,11 @@ export function zipOf(files: Record<string, string | Buffer>, claimedBytes?: num
       longs(crc32(data), packed.length, claimedBytes ?? data.length),
       shorts(name.length, 0),
     ];
-    directory = Buffer.concat([
-      directory,
-      longs(0x02014b50),
-      shorts(20),
-      ...header,
-      shorts(0, 0, 0),
-      longs(0, body.length),
-      name,
-    ]);
-    body = Buffer.concat([body, longs(0x04034b50), ...header, name, packed]);
+    records.push(longs(0x02014b50), shorts(20), ...header, shorts(0, 0, 0), longs(0, offset), name);
+    entries.push(Buffer.concat([longs(0x04034b50), ...header, name, packed]));
+    offset += entries.at(-1).length;
   }
+  const [body, directory] = [Buffer.concat(entries), Buffer.concat(records)];
   const count = Object.keys(files).length;
   return Buffer.concat([
     body,

@@ -1,6 +1,17 @@
 // This build needs only web streams, which Expo gives Hermes: no WebAssembly, workers or Blob.
 import { Reader, ZipReader, type FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
 import type { ByteSource } from '@/types/files';
+import { Refusal } from '@/utils/refusal';
+import { formatNumber } from './units';
+
+/** Listing a file takes a kilobyte of memory, however small the file is. */
+export const MAX_FILES = 20_000;
+
+export class TooManyFiles extends Refusal {
+  constructor() {
+    super(`This zip holds more than ${formatNumber(MAX_FILES)} files. Split it and import each piece.`);
+  }
+}
 
 /** The archive is cut off, fails a checksum, or is packed in a way that cannot be read. */
 export class DamagedZip extends Error {}
@@ -37,8 +48,8 @@ async function readEntry(entry: FileEntry, onChunk: Parameters<ZipEntry['read']>
   await entry.getData(new WritableStream({ write })).catch(() => Promise.reject(failure));
 }
 
-/** The archive's files, from its central directory. It stops after `mostFiles`, since each takes a kilobyte of memory. */
-export async function openZip(source: ByteSource, mostFiles = Infinity): Promise<ZipEntry[]> {
+/** The archive's files, from its central directory. Names that match `uncounted` may go past `MAX_FILES`. */
+export async function openZip(source: ByteSource, uncounted?: RegExp): Promise<ZipEntry[]> {
   // Some programs start a name with a slash. A name is only a label: whoever makes a path of one must check it.
   const zip = new ZipReader(readerOf(source), {
     useWebWorkers: false,
@@ -46,13 +57,16 @@ export async function openZip(source: ByteSource, mostFiles = Infinity): Promise
     filenameValidation: 'tolerant',
   });
   const files: FileEntry[] = [];
+  let count = 0;
   try {
     for await (const entry of zip.getEntriesGenerator()) {
-      if (!entry.directory && files.push(entry) >= mostFiles) break;
+      if (!uncounted?.test(entry.filename) && ++count > MAX_FILES) break;
+      if (!entry.directory) files.push(entry);
     }
   } catch {
     throw new DamagedZip();
   }
+  if (count > MAX_FILES) throw new TooManyFiles();
   return files.map((entry) => ({
     // Some Windows programs write backslashes.
     name: entry.filename.replaceAll('\\', '/'),

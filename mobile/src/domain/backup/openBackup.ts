@@ -32,6 +32,9 @@ const MAX_INNER_BYTES = 64 * 2 ** 20;
 /** These names become paths on the device, so no others are taken. */
 const GEOPDF_FILE = new RegExp(`^${GEOPDFS_FOLDER}/(\\d+)/(source\\.pdf|tiles/[\\d-]+)$`);
 
+/** A few GeoPDFs have more tiles than any other zip may have files. Zipped again, the paths may have backslashes. */
+const TILE_PATH = new RegExp(String.raw`${GEOPDFS_FOLDER}[/\\]\d+[/\\]tiles[/\\]`);
+
 export interface Backup {
   index: BackupIndex;
   /** For each of the index's GeoPDFs, its files, named from its own folder. */
@@ -75,7 +78,9 @@ function fromIndex(entries: ZipEntry[]): Map<string, ZipEntry> | null {
 
 /** Cloud drives and mail programs put what they send in a zip of their own. A Mac adds a "._" twin of each file. */
 async function readEntries(file: ByteSource, isInner = false): Promise<Map<string, ZipEntry> | null> {
-  const entries = await openZip(file).catch(() => []);
+  const entries = await openZip(file, TILE_PATH).catch((error) =>
+    error instanceof DamagedZip ? [] : Promise.reject(error),
+  );
   const found = fromIndex(entries) ?? ((await startsAsBackup(file)) ? refuse('damaged') : null);
   const zips = entries.filter((entry) => /^(?!\._).*\.zip$/i.test(fileNameOf(entry)));
   const named = zips.find((entry) => fileNameOf(entry).startsWith(FILE_STEM));

@@ -1,9 +1,9 @@
 // Finds what can be read in a file or a zip.
-import { openZip, startsAsZip, unzipped, type ZipEntry } from '@/domain/zip';
+import { MAX_FILES, openZip, startsAsZip, TooManyFiles, unzipped, type ZipEntry } from '@/domain/zip';
 import type { ByteSource } from '@/types/files';
 import { sumOf } from '@/utils/sumOf';
 import type { ReadLayer } from './feature';
-import { loneShapefilePart, MAX_FILE_BYTES, MAX_FILES, needsUnzipping, tooManyBytes, tooManyFiles } from './refusals';
+import { loneShapefilePart, MAX_FILE_BYTES, needsUnzipping, tooManyBytes } from './refusals';
 import { shapefileLayer, startsAsShapefilePart } from './shapefile';
 import { PIECE_BYTES, textLayer } from './textFile';
 
@@ -36,9 +36,9 @@ function checkSize(files: { sizeBytes: number }[]): void {
 async function filesOneLevelDeep(zip: ByteSource): Promise<ZipEntry[]> {
   let count = 0;
   async function filesOf(source: ByteSource, folder: string) {
-    const files = await openZip(source, MAX_FILES + 1);
+    const files = await openZip(source);
     count += files.length;
-    if (count > MAX_FILES) throw tooManyFiles();
+    if (count > MAX_FILES) throw new TooManyFiles();
     const named = files.map((file) => ({ ...file, name: folder + file.name.replace(/^\.?\//, '') }));
     return named.filter(({ name }) => !LITTER.test(name));
   }

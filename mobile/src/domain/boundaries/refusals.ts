@@ -3,7 +3,6 @@ import { Refusal } from '@/utils/refusal';
 
 const MAX_FILE_MB = 100;
 export const MAX_FILE_BYTES = MAX_FILE_MB * 2 ** 20;
-export const MAX_FILES = 20_000;
 export const MAX_SHAPES = 50_000;
 export const MAX_SHAPE_POINTS = 100_000;
 const MAX_TEXT_MB = 16;
@@ -23,7 +22,10 @@ export class BoundaryRefusal extends Refusal {
 }
 
 export const unknownFormat = () =>
-  new BoundaryRefusal('not_kml', 'This file is not a GeoPDF, KML, KMZ, zipped shapefile, GeoJSON, GPX or backup');
+  new BoundaryRefusal(
+    'not_kml',
+    'This file is not a GeoPDF, KML, KMZ, zipped shapefile, GeoJSON, GPX or backup. For a list of corners, paste its rows into Go to coordinates on the map.',
+  );
 
 export const loneShapefilePart = () =>
   new BoundaryRefusal(
@@ -63,12 +65,6 @@ export const tooManyBytes = () =>
   new BoundaryRefusal(
     'too_large',
     `A file of boundaries can be at most ${MAX_FILE_MB} MB unzipped. Split this file and import each piece.`,
-  );
-
-export const tooManyFiles = () =>
-  new BoundaryRefusal(
-    'too_large',
-    `This zip holds more than ${formatNumber(MAX_FILES)} files. Split it and import each piece.`,
   );
 
 export const tooManyShapes = () =>

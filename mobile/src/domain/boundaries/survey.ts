@@ -1,6 +1,6 @@
 import { isWorldSized, measure, type Measured } from '@/domain/geodesy/measure';
 import { ringsOf } from '@/domain/geodesy/parts';
-import { DamagedZip } from '@/domain/zip';
+import { DamagedZip, TooManyFiles } from '@/domain/zip';
 import type { ByteSource } from '@/types/files';
 import type { LatLon } from '@/types/geometry';
 import type { MeasurementKind } from '@/types/measurement';
@@ -11,7 +11,7 @@ import { labelsOf, type Labels } from './labels';
 import { layersIn } from './layers';
 import { createNamer } from './naming';
 import { readLayers, type FileShape, type OnShapes } from './read';
-import { damaged, noShapes, tooTangled } from './refusals';
+import { BoundaryRefusal, damaged, noShapes, tooTangled } from './refusals';
 import { addToTotals, emptyTotals, type Totals } from './summary';
 
 interface MeasuredShape extends Labels {
@@ -109,4 +109,7 @@ async function survey(source: ByteSource, onPiece?: (share: number) => Promise<v
  * hands over its measured shapes a few at a time. Either can throw a `BoundaryRefusal`.
  */
 export const surveyBoundaries: typeof survey = (source, onPiece) =>
-  survey(source, onPiece).catch((error) => Promise.reject(error instanceof DamagedZip ? damaged() : error));
+  survey(source, onPiece).catch((error) => {
+    if (error instanceof TooManyFiles) throw new BoundaryRefusal('too_large', error.message);
+    throw error instanceof DamagedZip ? damaged() : error;
+  });

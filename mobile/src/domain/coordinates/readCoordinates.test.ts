@@ -176,7 +176,7 @@ describe('a list of corners', () => {
     expect(readCoordinates(text).problem).toMatch(/^Line 1: This corner lies far/);
   });
 
-  test("the far corners of a ranch along a river, or the end of a long line, are no slips", () => {
+  test('the far corners of a ranch along a river, or the end of a long line, are no slips', () => {
     const river = Array.from({ length: 200 }, (_, i) => `${(47 + i / 1000).toFixed(3)}, -99.15`);
     expect(readCoordinates([...river, '47.2, -99.35', '47.0, -99.35'].join('\n')).places).toHaveLength(202);
     expect(readCoordinates('47.02, -99.15\n47.0201, -99.95').places).toHaveLength(2);
