@@ -57,8 +57,8 @@ export function openCopyOf(path) {
 const call = (method) => async (sql, params) => {
   shared.onStatement?.(sql);
   if (compiled && method !== 'exec' && !sql.startsWith('PRAGMA')) return runCompiled(method, sql, params);
-  // A script may change a table's columns.
-  if (!/^(BEGIN|COMMIT|ROLLBACK)/.test(sql)) forgetCompiled();
+  // A compiled statement would keep the old columns' names.
+  if (/\b(ALTER|DROP)\b/.test(sql)) forgetCompiled();
   return shared.database[method](sql, params);
 };
 
