@@ -90,7 +90,7 @@ function group(records: Entry[], versionsOf: (record: Entry) => Entry[]): Confli
   return [...groups.values()];
 }
 
-/** Tells what lies in the folder of other versions. */
+/** Returns a test for whether an entry lies, at any depth, in the folder of other versions. */
 function asideIn(folders: Entry[]): (entry: Entry) => boolean {
   const pathOf = pathsIn(folders);
   const ids = new Set(folders.filter((folder) => isOtherVersions(pathOf(folder)[0] ?? folder)).map(({ id }) => id));

@@ -9,7 +9,7 @@ import type { Part } from '@/types/shape';
 
 /** A record's `id` is the one that its row would get, and its `folderId` is another record's or a row's. */
 export interface Entry extends Placed {
-  /** What it is known by on every device: its own first id, those of what it was split or merged from, and tags. */
+  /** What identifies it on every device: its first id, the ids of what it was split or merged from, and import tags. */
   ids: string[];
   notes: string;
   /** Equal for equal points, or for equal frames of GeoPDFs. A folder's is empty. */
@@ -53,7 +53,7 @@ export function digestOf(kind: MeasurementKind, parts: Part[]): string {
 /** Shapes with different boxes differ, so their points need not be read. */
 export const boxKey = ({ north, south, east, west }: Bounds): string => [north, south, east, west].map(rounded).join();
 
-/** Lets a line that runs due north be moved a little. */
+/** Widens a box, so that a line running due north, whose box has no width, still matches after a small move. */
 const MARGIN = 0.1;
 
 function holdsCentreOf(box: Bounds, other: Bounds): boolean {
@@ -72,7 +72,7 @@ export const onSameGround = ({ bounds: one }: Entry, { bounds: other }: Entry): 
 /** What a field keeps when a client files it anew: its points, or its name. Either tells only on the same ground. */
 export const traitsOf = ({ digest, name }: Entry): string[] => [digest, `name:${identityKey(name)}`];
 
-/** Whether nothing that was measured or noted is lost if `version` gives way to `other`. */
+/** Whether `other` has the same points as `version` and includes its notes, so that it can replace it with no loss. */
 export const covers = (other: Entry, version: Entry): boolean =>
   other.digest === version.digest && other.notes.includes(version.notes);
 

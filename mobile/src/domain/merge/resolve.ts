@@ -49,7 +49,7 @@ function resolveItems(comparison: Comparison, answer: MergeAnswer, asideId: stri
         continue;
       }
       file({ ...record, name, folderId, ids: [...new Set([...record.ids, ...(only?.ids ?? [])])] }, true);
-      // An earlier answer may have set this very version aside.
+      // An earlier restore or import may have put this same version in the folder of other versions.
       for (const copy of asideWith([record.digest])) {
         if (copy.kind !== 'geopdf' && copy.name === record.name && covers(record, copy)) removed.add(copy);
       }

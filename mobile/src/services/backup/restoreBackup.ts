@@ -15,8 +15,8 @@ import { adoptPreference } from '@/services/storage/preferences';
 import { compareSettings, readSettings, writeSettings } from '@/services/storage/settings';
 import type { ImportJob, ImportReport } from '@/types/import';
 import { batches } from '@/utils/batches';
-import { createProgress, type Advance } from '@/utils/progress';
 import { sumOf } from '@/utils/sumOf';
+import { createProgress, type Advance } from '@/utils/timeSlices';
 import { writeMapFile } from './mapFiles';
 
 /** The part of the progress bar that comes before the question. */

@@ -11,7 +11,7 @@ import { read } from '@/services/storage/database';
 import { createIdSeries } from '@/services/storage/idSeries';
 import { readPath } from '@/services/storage/library/tree';
 import type { ImportJob, ImportReport } from '@/types/import';
-import { createProgress } from '@/utils/progress';
+import { createProgress } from '@/utils/timeSlices';
 import { listArrivals, planMerge, storeMerge, type ReadArrivals } from './merge';
 
 /** The parts of the progress bar. */

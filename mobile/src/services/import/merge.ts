@@ -15,9 +15,9 @@ import { writeShapes } from '@/services/storage/shapes';
 import type { ImportJob } from '@/types/import';
 import type { Shape, ShapeSummary } from '@/types/shape';
 import { batches } from '@/utils/batches';
-import type { Advance } from '@/utils/progress';
 import { Refusal } from '@/utils/refusal';
 import { sumOf } from '@/utils/sumOf';
+import type { Advance } from '@/utils/timeSlices';
 import { readLocalEntries } from './localEntries';
 
 /** A measurement in a file. */

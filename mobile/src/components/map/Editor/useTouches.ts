@@ -76,7 +76,7 @@ function watchTouches(onPinch: (from: Viewport | null) => void) {
     },
     /** Whether a second finger has been down since one landed on a handle. */
     pinched: () => mostFingers > 1,
-    /** Whether the last touch moved with intent, though too little for the map or a handle to notice. */
+    /** Whether the last touch was a deliberate move, though too short to start a pan or a drag. */
     nudged: () => nudged,
     /** Whether it moved at all. A quick nudge cannot be told from a tap that slid. */
     slid: () => slid,
