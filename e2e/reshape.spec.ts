@@ -64,6 +64,11 @@ test('exactly 10 ha are cut off, GDAL finds no gap or overlap, and Merge and Und
   await expect(phone.text('Enter less than the whole field, which is 39.00 ha')).toBeVisible();
   await shoot(phone, 'size');
   await expectAccessible(phone.page);
+  await phone.field('Size (ha)').fill('30');
+  await phone.press('Apply');
+  await expect(labels(phone)).toHaveText(['19.00 ha', '230.00 ha']);
+  // A corrected size stays on its side, though that is now the larger one.
+  await phone.press('Size or parts');
   await phone.field('Size (ha)').fill('10');
   await phone.press('Apply');
   await expect(labels(phone)).toHaveText(['129.00 ha', '210.00 ha']);
@@ -116,6 +121,8 @@ test('areas follow a drag, equal parts outlive a kill, an end can be found, and 
   await phone.press('Apply');
   await expectPoints(phone, 8);
   await phone.press('Finish');
+  await phone.field('Piece 1: 7.80 ha').fill('');
+  await expect(phone.text('Check the name of piece 1.')).toBeVisible();
   await phone.field('Piece 1: 7.80 ha').fill('Maize');
   await shoot(phone, 'save');
   await phone.restart();

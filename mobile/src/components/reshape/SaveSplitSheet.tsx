@@ -35,7 +35,8 @@ export function SaveSplitSheet({ result, onCancel }: SaveProps) {
 
   const names = pieces.map((_, index) => typed?.[index] ?? pieceName(measurement.name, index));
   const problems = names.map(nameProblem);
-  const problem = problems.find(Boolean);
+  // With many pieces, the name that stops Save may be scrolled out of sight.
+  const misnamed = problems.findIndex(Boolean);
   function save() {
     const partsOf = createPartMaker([...field!.parts, ...result.parts]);
     const named = pieces!.map(({ patches }, index) => ({ name: names[index]!, parts: partsOf(patches) }));
@@ -46,9 +47,10 @@ export function SaveSplitSheet({ result, onCancel }: SaveProps) {
     <FormSheet
       title={`Save ${formatNumber(pieces.length)} pieces`}
       confirmLabel="Save"
-      onConfirm={() => problem || attempt(save)}
+      failure={misnamed >= 0 ? `Check the name of piece ${misnamed + 1}.` : failure}
+      onConfirm={() => misnamed < 0 && attempt(save)}
       onClose={onCancel}
-      {...{ busy, failure }}
+      busy={busy}
     >
       <Text>{`They replace ${quoted(measurement.name)}, ${formatArea(field.ground.areaM2, units)}.`}</Text>
       {pieces.map(({ areaM2 }, index) => (

@@ -2,22 +2,26 @@ import { useState } from 'react';
 import { FooterButton } from '@/components/map/Footer/FooterRow';
 import { Choice } from '@/components/shared/Choice';
 import { Field } from '@/components/shared/Field';
+import { Text } from '@/components/shared/Text';
 import { useMapTool } from '@/contexts/MapToolContext';
 import { useSettings } from '@/contexts/SettingsContext';
 import { samePlace } from '@/domain/geodesy/geodesic';
-import { linesOf, slideOf, type TracedField } from '@/domain/reshape/plan';
-import { readSizes, sidesOf, smallerSide, type Side } from '@/domain/reshape/sizes';
+import { holds, linesOf, slideOf, type Side, type TracedField } from '@/domain/reshape/plan';
+import { readSizes, sidesOf, smallerSide } from '@/domain/reshape/sizes';
 import { directionOf } from '@/domain/reshape/split';
 import { areaUnitOf, formatArea } from '@/domain/units';
 import { useSplit } from '@/hooks/useReshape';
 import type { LatLon } from '@/types/geometry';
 import { FormSheet } from './FormSheet';
 
-function SizeSheet({ field, along, onClose }: { field: TracedField; along: LatLon[]; onClose(): void }) {
-  const { actions } = useSplit();
+function SizeSheet({ field, lines, onClose }: { field: TracedField; lines: LatLon[][]; onClose(): void }) {
+  const { slide, actions } = useSplit();
+  // A size that is corrected is meant for the same side as before, even if that is now the larger one.
+  const earlier = slide && holds(slide, lines) ? slide : undefined;
+  const along = earlier?.along ?? directionOf(lines[0]!);
   const { units } = useSettings().settings;
   const [by, setBy] = useState<'size' | 'count'>('size');
-  const [side, setSide] = useState<Side>(() => smallerSide(field, along));
+  const [side, setSide] = useState<Side>(() => earlier?.side ?? smallerSide(field, along));
   const [texts, setTexts] = useState({ size: '', count: '' });
   const [problem, setProblem] = useState<string | null>(null);
   const { areaM2 } = field.ground;
@@ -25,7 +29,7 @@ function SizeSheet({ field, along, onClose }: { field: TracedField; along: LatLo
   function apply() {
     const reading = readSizes(by === 'size' ? side : 'count', texts[by], areaM2, units);
     if ('problem' in reading) return setProblem(reading.problem);
-    void actions.slideCuts(slideOf(field, along, reading.sizesM2));
+    void actions.slideCuts({ ...slideOf(field, along, reading.sizesM2), side });
     onClose();
   }
 
@@ -53,6 +57,7 @@ function SizeSheet({ field, along, onClose }: { field: TracedField; along: LatLo
         onSubmitEditing={apply}
       />
       {by === 'size' && <Choice options={sidesOf(along)} value={side} onChange={setSide} />}
+      {lines[0]!.length > 2 && <Text size="detail">The line will be made straight.</Text>}
     </FormSheet>
   );
 }
@@ -62,13 +67,13 @@ export function SizeButton({ share }: { share: number }) {
   const { sketch, editable } = useMapTool();
   const { field } = useSplit();
   const [open, setOpen] = useState(false);
-  const [line] = linesOf(sketch.parts);
-  const ends = line && directionOf(line);
-  const along = editable && ends && !samePlace(ends[0], ends[1]) ? ends : null;
+  const lines = linesOf(sketch.parts);
+  const hasDirection = !!lines[0] && !samePlace(lines[0][0], lines[0].at(-1));
+  const ready = field && editable && hasDirection;
   return (
     <>
-      <FooterButton share={share} label="Size or parts" disabled={!field || !along} onPress={() => setOpen(true)} />
-      {open && field && along && <SizeSheet {...{ field, along }} onClose={() => setOpen(false)} />}
+      <FooterButton share={share} label="Size or parts" disabled={!ready} onPress={() => setOpen(true)} />
+      {open && ready && <SizeSheet {...{ field, lines }} onClose={() => setOpen(false)} />}
     </>
   );
 }

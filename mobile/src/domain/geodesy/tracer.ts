@@ -1,8 +1,10 @@
 // The one engine behind every area that is more than a plain ring. docs/figures.md describes the method.
+import { distance } from '@/domain/plane';
 import type { LatLon, Patch } from '@/types/geometry';
 import { traceBorders } from './borders';
-import type { FillRule } from './crossings';
+import type { Crossing, FillRule } from './crossings';
 import type { Grid, Vertex } from './grid';
+import type { Junction } from './junctions';
 import { nested, type Polygon } from './nesting';
 import { perturbed } from './perturbation';
 
@@ -25,9 +27,16 @@ export function trace(ringsFor: (perturbation: number) => Vertex[][], fills: Fil
   throw new Error('The borders of an outline did not join up');
 }
 
-/** Polygons back on the globe, with each given place exactly as it came. */
+/** Polygons back on the globe. Each given place is exactly as it came, and each crossing knows an edge that it lies on. */
 export function patchesOf(polygons: Polygon[], { placeAt }: Grid): Patch[] {
+  function junctionAt(crossing: Crossing): Junction {
+    const { a, b }: { a: Vertex; b: Vertex } = crossing.leftward;
+    const { lat, lon } = placeAt(crossing);
+    return { lat, lon, between: [a.place!, b.place!], share: distance(a, crossing) / distance(a, b) };
+  }
   const placesOf = (loop: Vertex[]): LatLon[] =>
-    loop.map((vertex) => vertex.place ?? placeAt(vertex)).filter((place, k, all) => place !== all[k + 1]);
+    loop
+      .map((vertex) => vertex.place ?? junctionAt(vertex as Crossing))
+      .filter((place, k, all) => place !== all[k + 1]);
   return polygons.map(({ outer, holes }) => ({ outer: placesOf(outer), holes: holes.map(placesOf) }));
 }

@@ -3,6 +3,7 @@ import { byHand } from '@test/tracks';
 import { measure } from '../geodesy/measure';
 import { onePart } from '../geodesy/parts';
 import { merged, overlapsM2, trimmed } from './combine';
+import { mergedName, mergedNotes } from './wording';
 
 const field = (...rings) => partsByHand([rings]);
 const figuresOf = (parts) => measure('area', parts).figures;
@@ -55,4 +56,18 @@ test.each([
 ])('what is left of a bridged edge is still bridged, in a ring that runs %s', (_, route) => {
   const outline = byHand(route).map((point, k) => ({ ...point, afterGap: k === 2 }));
   expect(figuresOf(trimmed(onePart(outline), [field(box(-10, 70, 110, 110))])).bridgedM).toBeCloseTo(70, 2);
+});
+
+test.each([
+  [['North-2', 'North-1'], 'North'],
+  [['T-12', 'T-13'], 'T-12 + T-13'],
+  [['A-1', 'B-2'], 'A-1 + B-2'],
+  [['Plot', 'Plot'], 'Plot'],
+])('%j merge into %j', (names, expected) => {
+  expect(mergedName(names.map((name) => ({ name, notes: '' })))).toBe(expected);
+});
+
+test('a note that several areas share names them all', () => {
+  const areas = Object.entries({ A: 'soy', B: 'maize', C: 'soy', D: '' }).map(([name, notes]) => ({ name, notes }));
+  expect(mergedNotes(areas)).toBe('A, C: soy\nB: maize');
 });

@@ -14,12 +14,17 @@ import { strips } from './strips';
 /** While a line moves, it and the field are thinned to this many points, so that a move costs the same for any field. */
 const COPY_POINTS = 400;
 
+/** As seen along the line. */
+export type Side = 'left' | 'right';
+
 /** Cuts that were slid into place. They hold for as long as the draft's lines are these very ones. */
 export interface Slide {
   /** Two points that give the cuts' direction. */
   along: LatLon[];
   sizesM2: number[];
   lines: LatLon[][];
+  /** The side that was chosen for a size. */
+  side?: Side;
 }
 
 export interface TracedField {
@@ -44,14 +49,15 @@ export function fieldOf(parts: Part[]): TracedField {
 export const linesOf = (parts: Part[]): LatLon[][] =>
   parts.map(({ outline }) => outline).filter(({ length }) => length >= 2);
 
-function sameLines(a: LatLon[][], b: LatLon[][]): boolean {
-  const [these, those] = [a.flat(), b.flat()];
+/** Whether `lines` are still the cuts of `slide`. */
+export function holds(slide: Slide, lines: LatLon[][]): boolean {
+  const [these, those] = [slide.lines.flat(), lines.flat()];
   return these.length === those.length && these.every((place, k) => samePlace(place, those[k]));
 }
 
 /** The pieces that would be saved. */
 export const piecesOf = ({ ground, blurM }: TracedField, lines: LatLon[][], slide?: Slide): Ground[] =>
-  slide && sameLines(slide.lines, lines) ? strips(ground, slide.along, slide.sizesM2) : split(ground, lines, blurM);
+  slide && holds(slide, lines) ? strips(ground, slide.along, slide.sizesM2) : split(ground, lines, blurM);
 
 /** The pieces while a line is dragged or walked. Their areas add up to the field's, even where they are estimates. */
 export function livePiecesOf(field: TracedField, lines: LatLon[][]): { pieces: Ground[]; approximate: boolean } {

@@ -4,15 +4,12 @@ import { compassWord } from '../coordinates/wayTo';
 import { bearingDeg } from '../geodesy/geodesic';
 import { readArea } from '../typedFigures';
 import { formatArea, type Units } from '../units';
-import type { TracedField } from './plan';
+import type { Side, TracedField } from './plan';
 import { areaLeftOf } from './strips';
 
 const MOST_PARTS = 50;
 /** No piece is made smaller than this. */
 const LEAST_PIECE_M2 = 1;
-
-/** As seen along the line. */
-export type Side = 'left' | 'right';
 
 /** "West side" and "East side". */
 export function sidesOf([from, to]: LatLon[]): Record<Side, string> {

@@ -106,6 +106,16 @@ test('a walk split by a walk gives two pieces with their heights and ± figures,
   }
 });
 
+test('where a walk crosses itself, its pieces have the height of the walk', () => {
+  const outline = walked([...lap(200), [30, 0]], { stands: { 1: 60 } }).map((point) => ({ ...point, elevM: 512 }));
+  const field = fieldOf(onePart(outline));
+  const points = saved(field, piecesOf(field, [line(80, -30, 80, 230)]))
+    .flat()
+    .flatMap((part) => part.outline.concat(...part.cutouts));
+  expect(points.filter(({ t }) => t === null).length).toBeGreaterThan(4);
+  expect(new Set(points.map(({ elevM }) => elevM))).toEqual(new Set([512]));
+});
+
 test('a size is net of cut-outs, and its cut runs from border to border in the direction given', () => {
   const slide = slideOf(withPond, line(10, 10, 10, 20), [40_000]);
   expect(areasOf(piecesOf(withPond, slide.lines, slide))).toEqual([40_000, 70_000]);

@@ -9,16 +9,18 @@ type Named = Pick<Measurement, 'name' | 'notes'>;
 /** "North-1" for the first piece of "North". */
 export const pieceName = (name: string, index: number): string => fitName(name, `-${index + 1}`);
 
-/** "North" for its own pieces, and otherwise "North + South". */
+/** "North" for its own pieces from "North-1" on, and otherwise "T-12 + T-13". */
 export function mergedName(areas: Named[]): string {
-  const stems = new Set(areas.map(({ name }) => name.replace(/(?<=.)-\d+$/, '')));
-  return fitName([...stems].join(' + '));
+  const names = new Set(areas.map(({ name }) => name));
+  const stem = areas[0]!.name.replace(/(?<=.)-\d+$/, '');
+  return areas.every((_, index) => names.has(pieceName(stem, index))) ? stem : fitName([...names].join(' + '));
 }
 
-/** Each different note once, under the name of its area if there are several. It may be too long to save as it is. */
+/** Each different note once. If there are several, each follows the names of its areas. It may be too long to save. */
 export function mergedNotes(areas: Named[]): string {
-  const noted = areas.filter(({ notes }, k) => notes && areas.findIndex((area) => area.notes === notes) === k);
-  return noted.map(({ name, notes }) => (noted.length > 1 ? `${name}: ${notes}` : notes)).join('\n');
+  const notes = [...new Set(areas.map((area) => area.notes))].filter(Boolean);
+  const namesWith = (note: string) => areas.filter((area) => area.notes === note).map(({ name }) => name);
+  return notes.map((note) => (notes.length > 1 ? `${namesWith(note).join(', ')}: ${note}` : note)).join('\n');
 }
 
 export const describeSplit = (name: string, count: number): string =>

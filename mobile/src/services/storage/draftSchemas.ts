@@ -21,7 +21,14 @@ export const headSchema = z.object({
   split: z
     .object({
       fieldId: z.string(),
-      slide: z.object({ along: line, sizesM2: z.array(z.number()), lines: z.array(line) }).optional(),
+      slide: z
+        .object({
+          along: line,
+          sizesM2: z.array(z.number()),
+          lines: z.array(line),
+          side: z.enum(['left', 'right']).optional(),
+        })
+        .optional(),
       names: z.record(z.string(), z.string()).optional(),
     })
     .optional(),
