@@ -182,6 +182,11 @@ describe('a list of corners', () => {
     expect(readCoordinates('47.02, -99.15\n47.0201, -99.95').places).toHaveLength(2);
   });
 
+  test('in corners lettered from A, the letter E is a label', () => {
+    const text = [...'ABCDEF'].map((letter, i) => `${letter} 47.02${i} -99.15`).join('\n');
+    expect(readCoordinates(text).places[4]).toEqual(at(47.024, -99.15));
+  });
+
   test('a bad first line is not taken for a title, and a list has a limit', () => {
     expect(readCoordinates('P1 47.02\nP2 47.03, -99.15\nP3 47.03, -99.16').problem).toMatch(/^Line 1/);
     expect(readCoordinates('Corner\tE\tN\nP1\t191100\t8251700\nP2\t1913').problem).toMatch(/^Line 3/);

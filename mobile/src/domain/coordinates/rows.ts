@@ -109,11 +109,13 @@ export function readRows(text: string): Row[] {
   const read = isUnderPlaces ? null : readers[header];
   const first = read ? header + 1 : lines.findIndex(holdsCoordinate);
   const zone = zoneNamedIn(withPlainMarks(lines.slice(0, Math.max(first, 0)).join(' ')));
+  // Where the corners are lettered from A, a leading E or N is a label and not a hemisphere.
+  const isLettered = /^A +[-\d]/.test(lines[first] ?? '');
   const rows: Row[] = [];
   let badRows = 0;
   for (const [i, content] of lines.entries()) {
     if (i < first || !/[^\s,;|"`=_-]/.test(content)) continue;
-    const reading = (read ?? readLine)(content);
+    const reading = (read ?? readLine)(isLettered ? content.replace(/^[A-Z] /, '$&: ') : content);
     rows.push({ line: i + 1, reading: isProblem(reading) ? reading : { ...reading, zone: reading.zone ?? zone } });
     if (isProblem(reading) && holdsCoordinate(content) && ++badRows > MOST_BAD_ROWS) return rows;
   }
