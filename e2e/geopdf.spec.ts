@@ -345,6 +345,7 @@ test('a map whose files did not come to a new phone says so, and takes them back
   const [picker] = await Promise.all([phone.page.waitForEvent('filechooser'), phone.press('Import again')]);
   await picker.setFiles({ name: 'Soil.pdf', mimeType: 'application/pdf', buffer: BLUE_MAP });
   await expect(notice).toBeHidden({ timeout: 60_000 });
+  await phone.press('Close');
   await expectListed(phone, ['Clay']);
   await tapOn(row(phone, 'Clay'));
   await expectToSee(phone, 'blue');

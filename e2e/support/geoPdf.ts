@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { createRequire } from 'node:module';
+import { snackbar } from './library';
 import type { Phone } from './phone';
 import { tapOn } from './tap';
 
@@ -21,7 +22,9 @@ export async function importMap(phone: Phone, name: string, file: string | Buffe
   await expect(importSheet(phone).getByRole('button', { name: 'Show on map' })).toBeVisible({ timeout: 300_000 });
   await phone.press('Close');
   await expect(phone.button(`Actions for ${name}`).first()).toBeVisible();
-  for (const dismiss of (await phone.button('Dismiss').all()).slice(-1)) await tapOn(dismiss);
+  const offer = snackbar(phone, `Imported “${name}”`);
+  await tapOn(offer.getByRole('button', { name: 'Dismiss' }));
+  await expect(offer).toBeHidden();
 }
 
 /** For each map that has files in the browser, the names of its tiles. */
