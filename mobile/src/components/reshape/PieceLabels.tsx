@@ -23,7 +23,8 @@ export function PieceLabels() {
   const cut = useMemo(() => {
     if (!field) return null;
     const lines = linesOf(shape.parts);
-    return moving ? livePiecesOf(field, lines) : { pieces: piecesOf(field, lines, slide), approximate: false };
+    if (moving) return { lines, ...livePiecesOf(field, lines) };
+    return { lines, pieces: piecesOf(field, lines, slide), approximate: false };
   }, [field, shape.parts, moving, slide]);
   const labels = useMemo(
     () =>
@@ -31,6 +32,7 @@ export function PieceLabels() {
       pieceLabelsOf(
         view,
         cut.pieces.map(({ patches }) => patches),
+        cut.lines,
       ),
     [view, cut],
   );

@@ -1,6 +1,7 @@
 import { box, savedAt, VIEW } from '@test/mapScenes';
 import { outlinesAt } from './hitTest';
-import { clearOf, labelsOf, nameParts } from './labels';
+import { clearOf, labelsOf, nameParts, pieceLabelsOf } from './labels';
+import { middleOf, toPlace } from './viewport';
 
 const showing = (outlines, id) => outlines.map((saved) => ({ ...saved, shown: saved.id === id }));
 
@@ -38,3 +39,13 @@ test.each([
 ])('a narrow label keeps what tells %s from its neighbours', (name, parts) =>
   expect(nameParts(name, 64)).toEqual(parts),
 );
+
+test('a narrow piece’s label stays beside the crosshair rather than hide an end of the cut', () => {
+  const middle = middleOf(VIEW);
+  const at = (dx, dy) => toPlace(VIEW, { x: middle.x + dx, y: middle.y + dy });
+  const cut = [at(45, -85), at(45, 85)];
+  const piece = [{ outer: [...cut, at(90, 85), at(90, -85)], holes: [] }];
+  const rowsFromMiddle = (cuts) => pieceLabelsOf(VIEW, [piece], cuts).map(({ y }) => Math.abs(y - middle.y));
+  expect(rowsFromMiddle([])).toEqual([expect.closeTo(68, 0)]);
+  expect(rowsFromMiddle([cut])).toEqual([expect.closeTo(42.5, 0)]);
+});

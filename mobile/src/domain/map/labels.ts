@@ -1,4 +1,4 @@
-import type { Patch } from '@/types/geometry';
+import type { LatLon, Patch } from '@/types/geometry';
 import type { SavedOutline } from '@/types/library';
 import type { MapOutline, ScreenPoint, Size, Viewport } from '@/types/map';
 import { boundsOf } from '../geodesy/bounds';
@@ -89,6 +89,7 @@ export function labelsOf(view: Viewport, outlines: MapOutline[]): Label[] {
 const PIECE_LABEL = { width: 96, height: 24 };
 /** With the length of the next edge, which is written above or below it. */
 export const CROSSHAIR = { width: 64, height: 84 };
+const END_DOT = { width: 28, height: 28 };
 /** The rows tried for a piece's label, as shares of the height that it has in view. A cut's handle is halfway. */
 const PIECE_ROWS = [0.25, 0.75, 0.5, 0.1, 0.9];
 
@@ -106,19 +107,21 @@ function* placesOn(view: Viewport, ground: Patch[]): Generator<Frame> {
 }
 
 /**
- * Where the pieces of a split show their areas: never over each other, and clear of the crosshair if they can be. A
- * label that has no room waits for a closer look.
+ * Where the pieces of a split show their areas: never over each other, and if they can be, clear of the ends of the
+ * `cuts` and then of the crosshair. A label that has no room waits for a closer look.
  */
-export function pieceLabelsOf(view: Viewport, pieces: Patch[][]): (Frame & { index: number })[] {
+export function pieceLabelsOf(view: Viewport, pieces: Patch[][], cuts: LatLon[][]): (Frame & { index: number })[] {
   const crosshair = { ...middleOf(view), ...CROSSHAIR };
+  const ends = cuts.flatMap((cut) => [cut[0]!, cut.at(-1)!]).map((end) => ({ ...toScreen(view, end), ...END_DOT }));
+  const costOf = (place: Frame) =>
+    (ends.some((end) => framesOverlap(end, place)) ? 2 : 0) + (framesOverlap(crosshair, place) ? 1 : 0);
   const labels: (Frame & { index: number })[] = [];
   pieces.forEach((ground, index) => {
     let best: Frame | undefined;
     for (const place of placesOn(view, ground)) {
       if (labels.some((other) => framesOverlap(other, place))) continue;
-      const isClear = !framesOverlap(crosshair, place);
-      if (isClear || !best) best = place;
-      if (isClear) break;
+      if (!best || costOf(place) < costOf(best)) best = place;
+      if (costOf(best) === 0) break;
     }
     if (best) labels.push({ ...best, index });
   });
