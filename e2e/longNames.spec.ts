@@ -49,10 +49,11 @@ test('the longest names and notes, with no spaces, widen no page', async ({ fres
   await tapOn(row(phone, PLOT));
   await expect(phone.button('Share KML')).toBeInViewport({ ratio: 1 });
   await expectFits(phone, 'Detail');
-  for (const page of ['Elevation profile', /Conditions/]) {
+  for (const page of ['Elevation profile', 'Conditions']) {
+    if (page === 'Conditions') await phone.press('More');
     await phone.press(page);
     await expect(phone.button('Share KML')).toBeHidden();
-    await expectFits(phone, String(page).replaceAll('/', ''));
+    await expectFits(phone, page);
     await phone.press('Back');
   }
   await phone.press('Back');

@@ -1,13 +1,18 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 /** Keeps the page's latest touch or click where `tapOn` can read it. */
 export const noteTouches = (page: Page) =>
   page.addInitScript(() => addEventListener('pointerdown', (event) => (globalThis.lastTouch = event), true));
 
 export async function centreOf(target: Locator) {
-  await target.scrollIntoViewIfNeeded();
-  const { x, y, width, height } = await target.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
+  let centre: { x: number; y: number };
+  // A list that goes to a row is drawn anew, and may take the target away for a moment.
+  await expect(async () => {
+    await target.scrollIntoViewIfNeeded();
+    const { x, y, width, height } = await target.boundingBox();
+    centre = { x: x + width / 2, y: y + height / 2 };
+  }).toPass({ timeout: 20_000 });
+  return centre;
 }
 
 /** Waits, as a person who reads the screen does, until a tap at this place would not be half of a double tap. */
