@@ -89,6 +89,8 @@ test('400 accepted points outlive a kill, and the walk comes back paused', async
   await expect(liveSize(phone)).toHaveText(size);
   await expect(phone.text('Recording was interrupted')).toBeVisible();
   for (const name of ['Resume', 'Finish', 'Discard']) await expect(phone.button(name)).toBeEnabled();
+  await phone.press('Dismiss notice');
+  await expect(phone.text('Recording was interrupted')).toBeHidden();
   await finishAndSave(phone, 'Long walk');
 });
 
@@ -156,6 +158,8 @@ test('poor or missing fixes show Weak GPS and add nothing, and too few points ke
     through([0, 0], [50, 0]).map((place) => ({ ...place, accuracyM: 24 })),
   );
   await expect(phone.text('Weak GPS')).toBeVisible();
+  const { x: textX } = await phone.text('Weak GPS').boundingBox();
+  expect(textX, 'the words stand beside the icon, not under it').toBeGreaterThan(40);
   await expect(pill(phone, 'Accuracy')).toHaveAccessibleName('Accuracy 24 m');
   await phone.press('Finish');
   await expect(phone.text('Need at least 3 points')).toBeVisible();

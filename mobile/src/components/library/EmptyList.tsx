@@ -24,7 +24,9 @@ export function EmptyList({ browser, onImport, onRestore }: Props) {
           {searched ? `Nothing matches ${quoted(browser.typed.trim())}` : nothingYet}
         </Text>
         <Text color="onDarkMuted" style={styles.centred}>
-          {searched ? 'Try fewer words, from a name or from the notes.' : 'Bring in a GeoPDF, or mark out a field.'}
+          {searched
+            ? 'Try fewer words, from a name or from the notes.'
+            : 'Import boundaries or a GeoPDF, or measure a field.'}
         </Text>
       </View>
       {!searched && (

@@ -18,7 +18,7 @@ interface Props {
 export function Notice({ text, icon = 'warning-amber', action, stacked, onDismiss }: Props) {
   return (
     <View style={styles.notice}>
-      <View style={styles.row}>
+      <View style={[styles.row, action && !stacked && styles.wrapping]}>
         <Icon name={icon} />
         <AlertText text={text} bold tight style={styles.words} />
         {action && !stacked && <Button {...action} />}
@@ -35,7 +35,9 @@ export function Notice({ text, icon = 'warning-amber', action, stacked, onDismis
 
 const styles = StyleSheet.create({
   notice: { maxWidth: '100%', gap: space.s, padding: space.s, borderRadius: radius, backgroundColor: colors.warning },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  // Only a button may drop to a second line. A short text would drop under its icon.
+  wrapping: { flexWrap: 'wrap' },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
   toEdge: { margin: -space.s },
 });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Platform } from 'react-native';
 import { useDraft } from '@/contexts/DraftContext';
 import { MAX_POINTS, roomIn } from '@/domain/draft/walk';
@@ -10,6 +11,12 @@ const UNASKED_PAUSES = {
   interrupted: 'Recording was interrupted. Your points are safe: Resume, Finish or Discard.',
   full: `Recording paused at ${formatNumber(MAX_POINTS)} points, the most that one measurement holds. Finish to save it.`,
 };
+
+/** It can be dismissed, as it may cover a point that needs mending. The next such pause shows it again. */
+function PausedNotice({ text }: { text: string }) {
+  const [dismissed, setDismissed] = useState(false);
+  return !dismissed && <MapNotice topic="paused" icon="pause" text={text} onDismiss={() => setDismissed(true)} />;
+}
 
 function BackgroundNotice() {
   const { background, requestBackground } = useLocationAccess();
@@ -39,9 +46,7 @@ export function GpsNotices() {
   const live = access === 'granted' && (!state || state === 'recording');
   return (
     <>
-      {(state === 'interrupted' || state === 'full') && (
-        <MapNotice topic="paused" icon="pause" text={UNASKED_PAUSES[state]} />
-      )}
+      {(state === 'interrupted' || state === 'full') && <PausedNotice key={state} text={UNASKED_PAUSES[state]} />}
       {live && weak && <MapNotice topic="weakGps" icon="gps-not-fixed" text="Weak GPS" />}
       {live && <BackgroundNotice />}
     </>
