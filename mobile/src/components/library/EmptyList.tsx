@@ -24,9 +24,7 @@ export function EmptyList({ browser, onImport, onRestore }: Props) {
           {searched ? `Nothing matches ${quoted(browser.typed.trim())}` : nothingYet}
         </Text>
         <Text color="onDarkMuted" style={styles.centred}>
-          {searched
-            ? 'Try fewer words, from a name or from the notes.'
-            : 'Import boundaries or a GeoPDF, or measure a field.'}
+          {searched ? 'Try fewer words, from a name or from the notes.' : 'Import boundaries or a map, or measure.'}
         </Text>
       </View>
       {!searched && (
