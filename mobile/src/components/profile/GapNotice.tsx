@@ -19,7 +19,8 @@ function wordsFor({ fromPoints, summary, inside }: Profile, cause: GapCause): st
   if (inside && inside.covered < 1) {
     return `Terrain covers only ${formatNumber(Math.floor(inside.covered * 100))} % of this area, and the rest may be higher. ${REASONS[cause]}`;
   }
-  if (fromPoints) return 'No terrain data, so these are the points’ own heights. GPS noise adds to ascent and slope.';
+  if (fromPoints)
+    return 'No terrain data, so these are the points’ own heights. The ground between them may be higher, and GPS heights are rough.';
   if (summary) return `No terrain data for the gaps, so the figures leave them out. ${REASONS[cause]}`;
   return `No terrain data for this line. ${REASONS[cause]}`;
 }

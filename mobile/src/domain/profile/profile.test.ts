@@ -98,8 +98,8 @@ describe('figures', () => {
 });
 
 /** Reads `heightAt(place, index)` as terrain. */
-const profileOver = (heightAt, kind, method, ...outlines) =>
-  readProfile({ kind, method, parts: outlines.map((outline) => ({ outline, cutouts: [] })) }, async (places) => {
+const profileOver = (heightAt, kind, ...outlines) =>
+  readProfile({ kind, parts: outlines.map((outline) => ({ outline, cutouts: [] })) }, async (places) => {
     const heightsM = places.map((place, index) => heightAt(place, index) ?? null);
     return { heightsM, gapCause: heightsM.includes(null) ? 'notCovered' : null };
   });
@@ -110,10 +110,7 @@ describe('lowest and highest ground', () => {
 
   test('a peak between two samples of a line is its maximum, and the samples stay', async () => {
     const top = go(START, 70, 10_050);
-    const { summary, samples, extremes } = await profileOver(cone(top, 40), 'distance', 'manual', [
-      START,
-      go(START, 70, 20_000),
-    ]);
+    const { summary, samples, extremes } = await profileOver(cone(top, 40), 'distance', [START, go(START, 70, 20_000)]);
     expect([samples.length, Math.max(...samples.map(({ elevM }) => elevM))]).toEqual([201, 0]);
     expect(summary.maxM).toBeGreaterThan(39.5);
     expect(apartM(extremes.highest, top)).toBeLessThan(3);
@@ -127,7 +124,7 @@ describe('lowest and highest ground', () => {
       const { summary, inside } = await profileOver(
         (place) => hill(place) + 2 * beside(place),
         'area',
-        'manual',
+
         square(centre, 700),
       );
       expect([summary.maxM, inside.lowest.elevM, inside.covered]).toEqual([0, 0, 1]);
@@ -140,7 +137,7 @@ describe('lowest and highest ground', () => {
     const { inside, gapCause } = await profileOver(
       (place) => (apartM(START, place) < 100 ? null : 5),
       'area',
-      'manual',
+
       square(START, 200),
     );
     expect([inside.covered, gapCause]).toEqual([expect.closeTo(1 - (Math.PI * 100 ** 2) / 80_000, 1), 'notCovered']);
@@ -149,32 +146,34 @@ describe('lowest and highest ground', () => {
 
 describe("the points' own heights", () => {
   const walk = (from, ...heightsM) => heightsM.map((elevM, index) => ({ ...go(from, 0, 10 * index), elevM }));
-  async function profileWith(terrainM, method, ...outlines) {
-    const profile = await profileOver((_, index) => terrainM[index], 'distance', method, ...outlines);
+  async function profileWith(terrainM, ...outlines) {
+    const profile = await profileOver((_, index) => terrainM[index], 'distance', ...outlines);
     return { ...profile, heightsM: profile.samples.map(({ elevM }) => elevM && Math.round(elevM)) };
   }
   const line = walk(START, 100, 104, 102);
 
-  test.each(['gps', 'gpsEdited', 'imported'])('stand in for terrain where the method is %s', async (method) =>
-    expect(await profileWith([], method, line)).toMatchObject({
-      fromPoints: true,
-      heightsM: [100, 102, 104, 103, 102],
-    }),
-  );
+  test('stand in for terrain', async () =>
+    expect(await profileWith([], line)).toMatchObject({ fromPoints: true, heightsM: [100, 102, 104, 103, 102] }));
 
-  test('are never mixed with terrain, and a drawn line has none between its corners', async () => {
-    expect(await profileWith([90], 'gps', line)).toMatchObject({
+  test('are joined past points that have none, and do not reach beyond the first and the last', async () => {
+    const { heightsM, summary } = await profileWith([], walk(START, null, 100, null, 108, null, 104, null));
+    expect(heightsM.slice(3, 10)).toEqual([102, 104, 106, 108, 107, 106, 105]);
+    expect([...heightsM.slice(0, 2), ...heightsM.slice(-2)]).toEqual([null, null, null, null]);
+    expect(summary).toMatchObject({ minM: 100, maxM: 108 });
+  });
+
+  test('are never mixed with terrain', async () => {
+    expect(await profileWith([90], line)).toMatchObject({
       fromPoints: false,
       heightsM: [90, null, null, null, null],
     });
-    expect((await profileWith([], 'manual', line)).summary).toBeNull();
-    expect(await profileWith([], 'gps', walk(START, null, null))).toMatchObject({ fromPoints: false, summary: null });
+    expect(await profileWith([], walk(START, null, null))).toMatchObject({ fromPoints: false, summary: null });
   });
 
   test('are not summed across a pause, or from one part to the next', async () => {
     const paused = walk(START, 100, 100, 300, 300);
     paused[2].afterGap = true;
-    const { summary, samples } = await profileWith([], 'gps', paused, walk(go(START, 90, 900), 700, 700));
+    const { summary, samples } = await profileWith([], paused, walk(go(START, 90, 900), 700, 700));
     expect(summary).toMatchObject({ minM: 100, maxM: 700, ascentM: 0 });
     expect(samples.at(-1).distM).toBeCloseTo(40);
   });

@@ -44,8 +44,7 @@ async function readInside({ parts }: ProfiledShape, read: ReadTerrain) {
 
 /**
  * The profile of a line, or of the way round an area. The points' own heights stand in only where there is no terrain
- * at all: the two differ by metres, so a profile of both would show steps that are not there. A drawn shape has
- * heights at its corners alone, which say nothing of the ground between.
+ * at all: the two differ by metres, so a profile of both would show steps that are not there.
  */
 export async function readProfile(shape: ProfiledShape, read: ReadTerrain) {
   const lines = profileLines(shape.kind, shape.parts);
@@ -55,7 +54,7 @@ export async function readProfile(shape: ProfiledShape, read: ReadTerrain) {
 
   const recordedM = stations.map((station) => station.recordedM);
   const isBlank = (heightsM: (number | null)[]) => heightsM.every((heightM) => heightM === null);
-  const fromPoints = shape.method !== 'manual' && isBlank(terrain.heightsM) && !isBlank(recordedM);
+  const fromPoints = isBlank(terrain.heightsM) && !isBlank(recordedM);
   const heights = withHeights(stations, fromPoints ? recordedM : terrain.heightsM);
   const samples = heights.slice(0, charted.length);
   const along = extremesOf(known(fromPoints ? lines.flat() : heights));

@@ -8,7 +8,7 @@ export interface Station extends LatLon {
   distM: number;
   /** The index of the line that it lies on. */
   part: number;
-  /** Between the heights of the points on either side. `null` if one has none, or the way between was not walked. */
+  /** Interpolated between the nearest points that have a height. `null` where the way between them was not walked. */
   recordedM: number | null;
 }
 
@@ -19,30 +19,44 @@ const ROUND_OFF_M = 0.001;
 export const profileLines = (kind: MeasurementKind, parts: Part[]): Point[][] =>
   parts.map(({ outline }) => (kind === 'area' ? outline.concat(outline.slice(0, 1)) : outline));
 
-const heightBetween = (from: Point, to: Point, share: number) =>
-  from.elevM === null || to.elevM === null || to.afterGap ? null : from.elevM + share * (to.elevM - from.elevM);
+/** A point's own height. A new `stretch` starts with each line and after each pause. */
+interface KnownHeight {
+  distM: number;
+  elevM: number;
+  stretch: number;
+}
+
+function heightAt(distM: number, from?: KnownHeight, to?: KnownHeight): number | null {
+  if (!from || !to || from.stretch !== to.stretch || distM < from.distM) return null;
+  const share = distM === from.distM ? 0 : (distM - from.distM) / (to.distM - from.distM);
+  return from.elevM + share * (to.elevM - from.elevM);
+}
 
 /** Every max(length / steps, leastStepM) along the geodesics of `lines`, laid end to end, and the last one's end. */
 export function stationsAlong(lines: Point[][], steps = 200, leastStepM = 5): Station[] {
   const edges: { from: Point; to: Point; part: number; startM: number; endM: number }[] = [];
-  let lengthM = 0;
+  const heights: KnownHeight[] = [];
+  let [lengthM, stretch] = [0, 0];
   lines.forEach((line, part) => {
-    for (let i = 1; i < line.length; i++) {
-      const [from, to, startM] = [line[i - 1]!, line[i]!, lengthM];
-      lengthM += distanceM(from, to);
-      if (lengthM > startM) edges.push({ from, to, part, startM, endM: lengthM });
-    }
+    line.forEach((to, index) => {
+      const [from, startM] = [line[index - 1], lengthM];
+      if (from) lengthM += distanceM(from, to);
+      if (from && lengthM > startM) edges.push({ from, to, part, startM, endM: lengthM });
+      if (!from || to.afterGap) stretch++;
+      if (to.elevM !== null) heights.push({ distM: lengthM, elevM: to.elevM, stretch });
+    });
   });
   if (lengthM <= ROUND_OFF_M) return [];
 
   const stepM = Math.max(lengthM / steps, leastStepM);
   const stepCount = Math.ceil((lengthM - ROUND_OFF_M) / stepM);
-  let edge = 0;
+  let [edge, next] = [0, 1];
   return Array.from({ length: stepCount + 1 }, (_, step) => {
     const distM = step === stepCount ? lengthM : step * stepM;
     while (edges[edge]!.endM < distM) edge++;
-    const { from, to, part, startM, endM } = edges[edge]!;
-    const recordedM = heightBetween(from, to, (distM - startM) / (endM - startM));
+    while (next < heights.length && heights[next]!.distM < distM) next++;
+    const { from, to, part, startM } = edges[edge]!;
+    const recordedM = heightAt(distM, heights[next - 1], heights[next]);
     const { lat, lon } = pointAlong(from, to, distM - startM);
     return { lat, lon, distM, part, recordedM };
   });
