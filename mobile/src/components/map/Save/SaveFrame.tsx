@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Sheet } from '@/components/modals/Sheet';
 import { Button } from '@/components/shared/Button';
 import { ButtonRow } from '@/components/shared/ButtonRow';
@@ -46,18 +46,32 @@ export function SaveFrame({ draft, result, folderId, confirm, onCancel, children
   async function save() {
     const details = confirm();
     if (!details) return;
-    // A Save that comes before the check's answer waits for it, and stops if there is something to read.
-    if (check.isLoading && (await check.refetch({ cancelRefetch: false })).data?.overlaps.length) return;
     await actions.save(result, details);
     show({ bounds: boundsOf(result.parts.flatMap(({ outline }) => outline)), id });
   }
+
+  // A Save pressed before the check has answered waits for it, and goes ahead only if there is nothing to read.
+  const [waiting, setWaiting] = useState(false);
+  const endWait = useEffectEvent(() =>
+    attempt(async () => {
+      setWaiting(false);
+      if (check.data?.overlaps.length === 0) await save();
+    }),
+  );
+  useEffect(() => {
+    if (waiting && !check.isLoading) void endWait();
+  }, [waiting, check.isLoading]);
 
   const footer = (
     <>
       {!!failure && <Notice text={failure} />}
       <ButtonRow>
         <Button label="Cancel" look="outline" disabled={busy} onPress={onCancel} />
-        <Button label="Save" disabled={busy} onPress={() => attempt(save)} />
+        <Button
+          label="Save"
+          disabled={busy || waiting}
+          onPress={() => (check.isLoading ? setWaiting(true) : attempt(save))}
+        />
       </ButtonRow>
     </>
   );
