@@ -89,6 +89,12 @@ test('a forecast that could not be renewed has its own age, and gives no Go afte
   ]);
 });
 
+test('nor does a forecast that the phone has held for 9 h without a connection', () => {
+  const outlook = outlookOf(conditions({}), NOW_MS);
+  const heldFor = (hours) => assessHour(outlook, 20, DEFAULT_SETTINGS, NOW_MS + hours * HOUR_MS);
+  expect([8, 9].map(heldFor)).toEqual(['go', 'caution']);
+});
+
 test('a value takes more decimals where rounding would put it on its limit', () => {
   expect(judge({ windMs: 10.04 }).reasons).toEqual(['Wind 10.04 m/s is over your 10 m/s limit']);
   expect(readingOf('s4', 0.396, DEFAULT_SETTINGS)).toEqual({ number: '0.396', text: '0.396', broken: null });

@@ -58,9 +58,8 @@ function checkWeather({ hours, far }: Outlook, hoursAhead: number, settings: Set
 
   const findings = findingsOf(hour.weather);
   if (far) return [...findings, ...missing('The saved weather is from too far away')];
-  const { issuedAt } = hour.weather;
-  if (issuedAt && nowMs - Date.parse(issuedAt) >= FORECAST_TOO_OLD_MS) {
-    return [...findings, ...missing('A current forecast is missing: the last is over 9 h old')];
+  if (nowMs - hour.fetchedAtMs >= FORECAST_TOO_OLD_MS) {
+    return [...findings, ...missing('A current forecast is missing: the last is over 9 hours old')];
   }
   const disputed =
     findings.length === 0 && hour.rivals.flatMap(findingsOf).some(({ verdict }) => verdict !== 'missing');
@@ -72,7 +71,7 @@ function checkSpace({ kp, s4 }: Outlook, settings: Settings, nowMs: number): Fin
   const tooOld = newest && kpAgeMs(newest, nowMs) > KP_TOO_OLD_MS;
   return [
     ...check('kp', newest?.value ?? null, settings),
-    ...(tooOld ? missing('Current Kp is missing: the last is over 6 h old') : []),
+    ...(tooOld ? missing('Current Kp is missing: the last is over 6 hours old') : []),
     // Most places have no S4 station, so its absence is not a finding.
     ...(s4 === null ? [] : check('s4', s4, settings)),
   ];
