@@ -21,7 +21,8 @@ const listed = ({ measurements, geoPdfs, folders, drafts }: RecordCounts): strin
 
 /**
  * The warning comes first and the deletions last, in one scroll, so that no screen is too low to show them in that
- * order. They wait for a tick, so that no repeated tap can reach them, wherever it lands.
+ * order. Cancel scrolls too, or a low sheet would look complete without them. They wait for a tick, so that no
+ * repeated tap can reach them, wherever it lands.
  */
 export function DeletionSheet({ onClose }: { onClose(): void }) {
   const session = useSession();
@@ -38,16 +39,7 @@ export function DeletionSheet({ onClose }: { onClose(): void }) {
   const barred = busy || !understood;
 
   return (
-    <Sheet
-      title="Delete your data?"
-      onClose={() => busy || onClose()}
-      footer={
-        <>
-          {failure && <Notice text={failure} />}
-          <Button label="Cancel" look="outline" disabled={busy} onPress={onClose} />
-        </>
-      }
-    >
+    <Sheet title="Delete your data?" onClose={() => busy || onClose()}>
       <Text size="detail">
         The server erases {account}, its password and its sign-ins, and you are signed out. This cannot be undone.
       </Text>
@@ -72,6 +64,8 @@ export function DeletionSheet({ onClose }: { onClose(): void }) {
       />
       <Button label="Delete account only" look="danger" disabled={barred} onPress={request(false)} />
       <Button label="Delete account and records" look="danger" disabled={barred || !counts} onPress={request(true)} />
+      {failure && <Notice text={failure} />}
+      <Button label="Cancel" look="outline" disabled={busy} onPress={onClose} />
       {needsPassword && (
         <SignInAgainSheet
           text="Your sign-in has ended, so deleting the account needs your password first."
