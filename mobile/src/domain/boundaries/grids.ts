@@ -1,6 +1,6 @@
 // Moves a file's coordinates to WGS84, through the code that places GeoPDFs.
 import { wktOfCode } from '@/domain/georeference/catalogue';
-import { shiftToWgs84 } from '@/domain/georeference/datum';
+import { NO_SHIFT, shiftToWgs84 } from '@/domain/georeference/datum';
 import { PdfRefusal } from '@/domain/georeference/refusals';
 import { systemOfWkt } from '@/domain/georeference/wkt';
 import type { Point } from '@/types/measurement';
@@ -39,9 +39,12 @@ export function placeByWkt(wkt: string): Place {
   const hasHeights = system.geographic || system.unit === 1;
   const outside = (x: number, y: number) =>
     cannotPlace(`the coordinates “${x}, ${y}” lie outside the coordinate system that it names`);
+  const inGreenwichDegrees = system.geographic && system.unit === 1 && system.toDegrees([0, 0])[0] === 0;
+  /** Chosen at the first point, since it may depend on the region. */
   let shift: ReturnType<typeof shiftToWgs84> | undefined;
 
   return (x, y, height) => {
+    if (inGreenwichDegrees && shift === NO_SHIFT) return pointAt(x, y, height) ?? refuse(outside(x, y));
     const own = system.unproject([x, y]);
     if (!areDegrees(own[0], own[1])) throw outside(x, y);
     shift ??= explained(() => shiftToWgs84(system.datum, own));

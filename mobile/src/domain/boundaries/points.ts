@@ -13,10 +13,17 @@ export function pointAt(lon: number, lat: number, heightM: number): Point | null
   return { lat, lon: lon < -180 || lon > 180 ? lonNear(lon) : lon, elevM, accuracyM: null, t: null, afterGap: false };
 }
 
-/** Without repeated points, or `null` if fewer than two are left. */
+/** Takes repeated points out of `points`, in place. `null` if fewer than two are left. */
 export function asLine(points: Point[]): Point[] | null {
-  const line = points.filter((point, index) => index === 0 || !samePlace(point, points[index - 1]!));
-  return line.length >= 2 ? line : null;
+  // Every point of a file passes here, and without a JIT, a call for each costs more than the comparison.
+  let last: Point | undefined;
+  let kept = 0;
+  for (let index = 0, count = points.length; index < count; index++) {
+    const point = points[index]!;
+    if (!last || point.lat !== last.lat || point.lon !== last.lon) points[kept++] = last = point;
+  }
+  points.length = kept;
+  return kept >= 2 ? points : null;
 }
 
 /** Also without the closing point, or `null` if fewer than three are left. */

@@ -42,7 +42,7 @@ export async function readLayers(layers: Layer[], onShapes: OnShapes): Promise<L
     return {
       onFeature(feature) {
         const { geometry, folder = own } = feature;
-        if (geometry) shapes.push({ ...feature, geometry, folder, layer, number: ++number });
+        if (geometry) shapes.push(Object.assign(feature, { geometry, folder, layer, number: ++number }));
         else leftOut[feature.isPin ? 'pins' : 'tooFewPoints']++;
         if (number > MAX_SHAPES) throw tooManyShapes();
       },

@@ -24,6 +24,9 @@ const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffse
 const hasFileCode = (file: DataView) => file.byteLength >= HEADER_BYTES && file.getInt32(0) === FILE_CODE;
 /** The format counts lengths in words of two bytes. */
 const lengthAt = (file: DataView, at: number) => 2 * file.getUint32(at);
+/** A copy, since a typed array must start at a multiple of 8 bytes. Phones are little-endian, as these numbers are. */
+const doublesAt = ({ buffer, byteOffset }: DataView, at: number, count: number) =>
+  new Float64Array(buffer.slice(byteOffset + at, byteOffset + at + 8 * count));
 
 export async function startsAsShapefilePart(source: ByteSource): Promise<boolean> {
   const start = viewOf(await source.read(0, HEADER_BYTES));
@@ -66,17 +69,22 @@ function readPaths(record: DataView, type: number, placeOf: () => Place): Featur
     const [first, end] = [firstOf(path), firstOf(path + 1)];
     if (first > end || end > pointCount || firstOf(0) > 0) throw damaged();
     const place = placeOf();
-    const points: Point[] = [];
-    for (let index = first, at = pointsAt + 16 * first; index < end; index++, at += 16) {
-      const height = hasHeights ? record.getFloat64(heightsAt + 8 * index, true) : NaN;
-      points.push(place(record.getFloat64(at, true), record.getFloat64(at + 8, true), height));
+    const count = end - first;
+    const xy = doublesAt(record, pointsAt + 16 * first, 2 * count);
+    const heights = hasHeights ? doublesAt(record, heightsAt + 8 * first, count) : null;
+    const points = new Array<Point>(count);
+    for (let index = 0; index < count; index++) {
+      points[index] = place(xy[2 * index]!, xy[2 * index + 1]!, heights ? heights[index]! : NaN);
     }
     return points;
   }
 
   return (): Geometry => {
-    const paths = Array.from({ length: pathCount }, (_, path) => (isPolygon ? asRing : asLine)(pathAt(path)));
-    const kept = paths.filter((points) => points !== null);
+    const kept: Point[][] = [];
+    for (let path = 0; path < pathCount; path++) {
+      const points = (isPolygon ? asRing : asLine)(pathAt(path));
+      if (points) kept.push(points);
+    }
     return isPolygon ? { polygons: partsOfRings(kept), lines: [] } : { polygons: [], lines: kept };
   };
 }

@@ -24,7 +24,7 @@ interface Shift {
   inverse(lonLat: Pair): Pair;
 }
 
-const NO_SHIFT: Shift = { forward: (lonLat) => lonLat, inverse: (lonLat) => lonLat };
+export const NO_SHIFT: Shift = { forward: (lonLat) => lonLat, inverse: (lonLat) => lonLat };
 
 /** The ellipsoid's semi-axes in metres. */
 export const axesOf = ({ semiMajorM, inverseFlattening }: Datum) => ({
