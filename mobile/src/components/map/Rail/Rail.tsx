@@ -7,7 +7,7 @@ import { useDraft } from '@/contexts/DraftContext';
 import { useMapTool, useToolShape } from '@/contexts/MapToolContext';
 import { canUndo, isCutting, openRing, pointCountOf } from '@/domain/draft/sketch';
 import { useToolAttempt } from '@/hooks/map/useToolAttempt';
-import { useClaimSideBar } from '@/hooks/useScreenSpace';
+import { useClaimSideBar, useSnackbarsHeight } from '@/hooks/useScreenSpace';
 import { space, touchTarget } from '@/theme';
 import { useSettledViewport } from '../Surface/ViewportContext';
 
@@ -35,6 +35,8 @@ function CutOutButton() {
 }
 
 const STEP_PX = touchTarget + space.s;
+/** A notice of a few lines, with its button. */
+const NOTICE_PX = 144;
 
 /**
  * At most five buttons down the map's right side, with `children` in the room to their left. On a map too low for one
@@ -74,7 +76,11 @@ export function Rail({ onRecentre, children }: { onRecentre(): void; children: R
     shaping && <OffsetButton key="offset" />,
   ].filter(Boolean);
 
-  const rows = Math.max(1, Math.floor((useSettledViewport().height - space.s) / STEP_PX));
+  const { height } = useSettledViewport();
+  const snackbarsPx = useSnackbarsHeight();
+  // On a map too low for both, the notice waits until the snackbars have gone.
+  const crowded = snackbarsPx > 0 && height - snackbarsPx < NOTICE_PX;
+  const rows = Math.max(1, Math.floor((height - space.s) / STEP_PX));
   // A wrapping column does not widen by itself, in Yoga or in a browser.
   const size = {
     width: Math.ceil(buttons.length / rows) * STEP_PX - space.s,
@@ -83,7 +89,7 @@ export function Rail({ onRecentre, children }: { onRecentre(): void; children: R
   useClaimSideBar(useIsFocused() ? size.width : 0);
   return (
     <View style={styles.top}>
-      {children}
+      <View style={[styles.room, crowded && styles.gone]}>{children}</View>
       <View style={[styles.rail, size]}>{buttons}</View>
     </View>
   );
@@ -96,8 +102,11 @@ const styles = StyleSheet.create({
     left: space.s,
     right: space.s,
     flexDirection: 'row',
+    justifyContent: 'flex-end',
     gap: space.s,
     pointerEvents: 'box-none',
   },
+  room: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
+  gone: { display: 'none' },
   rail: { flexWrap: 'wrap-reverse', gap: space.s, pointerEvents: 'box-none' },
 });
