@@ -6,7 +6,7 @@ import { distanceM } from '../geodesy/geodesic';
 import { measure } from '../geodesy/measure';
 import { ringAt, sameRing } from '../geodesy/parts';
 import { unsettledPoints } from '../recording/fixWindow';
-import { createLiveTrack, type LiveSnapshot, type LiveTrack } from '../recording/liveTrack';
+import { createLiveTrack, type LiveSnapshot, type LiveTrack } from '../geodesy/liveTrack';
 import { isMending, type Draft } from './draft';
 import { draggedPoint, partsWhenDone, type DragEdit } from './edits';
 import type { Vertex } from './selection';

@@ -1,5 +1,5 @@
 import type { Figures, MeasurementKind } from '@/types/measurement';
-import type { LiveSnapshot } from '../recording/liveTrack';
+import type { LiveSnapshot } from '../geodesy/liveTrack';
 import {
   formatArea,
   formatAreaDifference,

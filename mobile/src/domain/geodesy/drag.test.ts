@@ -13,6 +13,7 @@ test.each([
   ['area', 0, 2500, true],
   ['area', 0, 4999, false],
   ['area', 1, 300, false],
+  ['distance', 0, 2500, false],
   ['distance', 0, 5000, true],
 ])('%s: a drag in ring %i at %i reads as on release, from a bounded copy', (kind, ringIndex, index, inserts) => {
   const ring = { part: 0, ring: ringIndex };
@@ -39,6 +40,14 @@ test('a drawn cut-out in a long outline stops counting where it is dragged over 
   const released = measure('area', onePart(parts[0].outline, moved.parts[0].cutouts));
   expect(moved.figures.areaM2 / released.figures.areaM2).toBeCloseTo(1, 3);
   expect(moved.approximate).toBe(true);
+});
+
+test('a corner of a long outline that is swung across it, with no change in the signed area, reads as on release', () => {
+  const arc = Array.from({ length: 600 }, (_, k) => [300 * Math.cos(k / 191), 300 * Math.sin(k / 191)]);
+  const [before, released] = [0, 600].map((eastM) => onePart(byHand([...arc, [eastM, 150]])));
+  const grip = { ring: { part: 0, ring: 0 }, index: 600, inserts: false };
+  const moved = startDrag('area', before, grip, measure('area', before).figures)(released[0].outline[600]);
+  expect(moved.figures.areaM2 / measure('area', released).figures.areaM2).toBeCloseTo(1, 4);
 });
 
 test('a small shape is exact even when the drag makes it cross itself', () => {

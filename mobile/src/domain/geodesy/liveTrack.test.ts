@@ -1,7 +1,7 @@
 import { box, shifted } from '@test/rings';
 import { byHand, lap, lobed, noisyTrack, passes, repeated } from '@test/tracks';
-import { measure } from '@/domain/geodesy/measure';
-import { onePart, ringAt, withRing } from '@/domain/geodesy/parts';
+import { measure } from './measure';
+import { onePart, ringAt, withRing } from './parts';
 import { createLiveTrack, MAX_LINE_POINTS } from './liveTrack';
 
 const OUTLINE = { part: 0, ring: 0 };

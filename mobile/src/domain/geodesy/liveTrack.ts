@@ -1,14 +1,15 @@
-import { figuresOf, traceShape, type Measured, type TalliedRing } from '@/domain/geodesy/measure';
-import { findRing, mapRings, ringAt, ringsOf, withRing, type PartOf } from '@/domain/geodesy/parts';
-import { simplify, simplifyParts } from '@/domain/geodesy/simplify';
-import { tallyOf, type Tally } from '@/domain/geodesy/tally';
+// The one estimator of a shape that is changing, under a walk or a finger.
 import type { MeasurementKind, Point } from '@/types/measurement';
 import type { Part, RingRef } from '@/types/shape';
 import { sumOf } from '@/utils/sumOf';
+import { figuresOf, traceShape, type Measured, type TalliedRing } from './measure';
+import { findRing, mapRings, ringAt, ringsOf, withRing, type PartOf } from './parts';
+import { simplify, simplifyParts } from './simplify';
+import { tallyOf, type Tally } from './tally';
 
 export const MAX_LINE_POINTS = 1000;
 const THINNED_POINTS = 800;
-/** The other rings, which the walk does not change, are thinned to this many points in all. */
+/** The other rings, which do not change, are thinned to this many points in all. */
 const FIXED_POINTS = 500;
 /** The shape is traced again when the open ring's signed area has changed by this share of the shape's area. */
 const RETRACE_SWEEP = 0.007;
@@ -24,8 +25,11 @@ export interface LiveSnapshot extends Measured {
 
 export interface LiveTrack {
   add(point: Point): void;
-  /** `tail` holds the unsettled points that follow those added. They are not kept. */
-  snapshot(tail?: Point[]): LiveSnapshot;
+  /**
+   * `tail` holds the unsettled points that follow those added. They are not kept. Unless `retraces` says otherwise, the
+   * ground is traced again once the ring has grown enough.
+   */
+  snapshot(tail?: Point[], retraces?: boolean): LiveSnapshot;
 }
 
 const woundM2 = (tally: Tally): number => Math.abs(tally.sums().signedAreaM2);
@@ -52,8 +56,10 @@ function traceCopy(kind: MeasurementKind, copy: Part[], tallies: PartOf<Tally>[]
   };
 }
 
+type Trace = ReturnType<typeof traceCopy> & { tally: Tally; rate: number };
+
 /**
- * The figures and the lines of a shape while a walk adds to its ring `open`, at a cost per point that stays flat.
+ * The figures and the lines of a shape while the end of its ring `open` changes, at a cost that stays flat.
  * Lengths and signed areas are exact running sums. The ground is traced now and then, on a thinned copy. Between
  * traces its area follows the open ring's signed area, at the rate that the last two traces showed.
  */
@@ -64,22 +70,23 @@ export function createLiveTrack(kind: MeasurementKind, parts: Part[], open: Ring
   const isAlone = ringsOf(kind, fixed).length === 1;
   let line = ringAt(parts, open).slice();
   const settled = tallyOf(kind, line);
-  let traced: (ReturnType<typeof traceCopy> & { tally: Tally; rate: number }) | undefined;
+  let traced: Trace | undefined;
 
-  function latestTrace(copy: Part[], tally: Tally) {
-    const sweptM2 = traced ? woundM2(tally) - woundM2(traced.tally) : 0;
-    if (traced) {
-      const { pointCount } = tally.sums();
-      // From the third lap on, the ground hardly changes, so it is traced less and less often.
-      const hasMoved = Math.abs(sweptM2) > RETRACE_SWEEP * Math.max(traced.netM2, woundM2(tally) / 2);
-      const interval = Math.floor(pointCount * (hasMoved ? RETRACE_GROWTH.least : RETRACE_GROWTH.most));
-      if (Math.abs(pointCount - traced.tally.sums().pointCount) < interval) return traced;
-    }
+  const sweptM2 = (tally: Tally) => (traced ? woundM2(tally) - woundM2(traced.tally) : 0);
+
+  function hasGrown(tally: Tally, since: Trace): boolean {
+    const { pointCount } = tally.sums();
+    // From the third lap on, the ground hardly changes, so it is traced less and less often.
+    const hasMoved = Math.abs(sweptM2(tally)) > RETRACE_SWEEP * Math.max(since.netM2, woundM2(tally) / 2);
+    const interval = Math.floor(pointCount * (hasMoved ? RETRACE_GROWTH.least : RETRACE_GROWTH.most));
+    return Math.abs(pointCount - since.tally.sums().pointCount) >= interval;
+  }
+
+  function traceAgain(copy: Part[], tally: Tally): Trace {
     const fresh = traceCopy(kind, copy, withRing(fixedTallies, open, tally));
     const plainRate = open.ring === 0 ? 1 : -1;
-    const rate = traced && sweptM2 !== 0 ? (fresh.netM2 - traced.netM2) / sweptM2 : plainRate;
-    traced = { ...fresh, tally, rate: Math.max(-1, Math.min(rate, 1)) };
-    return traced;
+    const rate = traced && sweptM2(tally) !== 0 ? (fresh.netM2 - traced.netM2) / sweptM2(tally) : plainRate;
+    return { ...fresh, tally, rate: Math.max(-1, Math.min(rate, 1)) };
   }
 
   return {
@@ -88,26 +95,26 @@ export function createLiveTrack(kind: MeasurementKind, parts: Part[], open: Ring
       line.push(point);
     },
 
-    snapshot(tail = []) {
+    snapshot(tail = [], retraces) {
       if (line.length > MAX_LINE_POINTS) line = simplify(line, THINNED_POINTS);
       const walked = line.concat(tail);
       const copy = withRing(fixedCopy, open, walked);
       const tally = settled.copy();
       tail.forEach(tally.add);
 
-      const trace = latestTrace(copy, tally);
-      const enclosure = findRing(trace.rings, open)?.enclosure ?? null;
-      const isPlain = kind === 'distance' || (isAlone && !enclosure && trace.netM2 > 0);
-      const gainM2 = (isPlain ? 1 : trace.rate) * (woundM2(tally) - woundM2(trace.tally));
-      const grossM2 = Math.max(0, trace.grossM2 + (open.ring === 0 ? gainM2 : 0));
-      const rings = withRing<TalliedRing>(trace.rings, open, { tally, enclosure });
-      const figures = figuresOf(kind, rings, trace.netM2 + gainM2, grossM2);
+      if (!traced || (retraces ?? hasGrown(tally, traced))) traced = traceAgain(copy, tally);
+      const enclosure = findRing(traced.rings, open)?.enclosure ?? null;
+      const isPlain = kind === 'distance' || (isAlone && !enclosure && traced.netM2 > 0);
+      const gainM2 = (isPlain ? 1 : traced.rate) * sweptM2(tally);
+      const grossM2 = Math.max(0, traced.grossM2 + (open.ring === 0 ? gainM2 : 0));
+      const rings = withRing<TalliedRing>(traced.rings, open, { tally, enclosure });
+      const figures = figuresOf(kind, rings, traced.netM2 + gainM2, grossM2);
       return {
         figures,
-        ground: isPlain && figures.areaM2 ? [{ outer: walked, holes: [] }] : trace.ground,
-        crossings: trace.crossings,
+        ground: isPlain && figures.areaM2 ? [{ outer: walked, holes: [] }] : traced.ground,
+        crossings: traced.crossings,
         parts: copy,
-        approximate: !isPlain && !(trace.whole && trace.tally === tally),
+        approximate: !isPlain && !(traced.whole && traced.tally === tally),
       };
     },
   };
