@@ -99,6 +99,8 @@ test('both projects register the types that Import reads, and Android makes an o
     }
     expect(filter).not.toContain('text/plain');
   }
+  // `expo run:android` starts a development build by a link, which has no type.
+  expect(filters.filter((text) => text.includes('"exp+field-mapping"') && !text.includes('mimeType'))).toHaveLength(1);
   expect(generated('android/app/src/main/res/values/strings.xml')).toContain('share_into_scheme');
   const activity = generated('android/app/src/main/java/org/fieldmapping/app/MainActivity.kt');
   expect(activity).toMatch(/shareOpenedFile\(intent\)[^}]*super\.onCreate\([^]*override fun onNewIntent/);
@@ -156,12 +158,28 @@ for (const [address, plain] of [
   });
 }
 
-test('the map library that the Android project links fetches tiles directly', () => {
-  const linker = resolve('node_modules/expo/bin/autolinking');
-  const linked = spawnSync(process.execPath, [linker, 'react-native-config', '--platform', 'android', '--json'], {
-    cwd: 'mobile',
+function autolinking(command: string, platform: string) {
+  const args = [resolve('node_modules/expo/bin/autolinking'), command, '--platform', platform, '--json'];
+  return JSON.parse(`${spawnSync(process.execPath, args, { cwd: 'mobile' }).stdout}`);
+}
+
+test('patched Expo modules are built from source, and so is every Gradle project that they name', () => {
+  expect(autolinking('resolve', 'apple').configuration.buildFromSource).toContain('expo-location');
+  const { configuration, modules } = autolinking('resolve', 'android');
+  // Expo leaves a precompiled module out of the Gradle build, and `project(':name')` then stops that build.
+  const fromSource = modules
+    .flatMap(({ projects }) => projects)
+    .filter(({ name, publication }) => !publication || configuration.buildFromSource.includes(name));
+  const named = fromSource.flatMap(({ sourceDir }) => {
+    const script = readFileSync(join(sourceDir, 'build.gradle'), 'utf8');
+    return [...script.matchAll(/^\s*(?:api|implementation)[ (]project\(['"]:([\w-]+)/gm)].map(([, name]) => name);
   });
-  const { sourceDir } = JSON.parse(`${linked.stdout}`).dependencies['react-native-maps'].platforms.android;
+  expect(fromSource.map(({ name }) => name)).toEqual(expect.arrayContaining(['expo-task-manager', ...named]));
+});
+
+test('the map library that the Android project links fetches tiles directly', () => {
+  const { dependencies } = autolinking('react-native-config', 'android');
+  const { sourceDir } = dependencies['react-native-maps'].platforms.android;
   const provider = readFileSync(join(sourceDir, 'src/main/java/com/rnmaps/maps/MapTileProvider.java'), 'utf8');
   expect(provider).toContain('return fetchAndKeep(');
   expect(provider).not.toMatch(/androidx\.work|Thread\.sleep/);

@@ -81,7 +81,12 @@ const withOpenedAsShared: ConfigPlugin = (base) =>
 
 const withOpenWith: ConfigPlugin = (base) => {
   const data = MIME_TYPES.map((mimeType) => ({ scheme: 'content', mimeType }));
-  const android = { ...base.android, intentFilters: [{ action: 'VIEW', category: ['DEFAULT'], data }] };
+  const intentFilters = [
+    { action: 'VIEW', category: ['DEFAULT'], data },
+    // expo-dev-client puts its link into the VIEW filters that it finds, and one that lists types matches no link.
+    { action: 'VIEW', category: ['DEFAULT', 'BROWSABLE'] },
+  ];
+  const android = { ...base.android, intentFilters };
   return withPlugins({ ...base, android }, [
     ['expo-sharing', { android: { enabled: true, singleShareMimeTypes: MIME_TYPES } }],
     withOpenedAsShared,
