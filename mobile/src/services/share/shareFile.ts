@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { AppState } from 'react-native';
 import type { OutgoingFile } from './outgoingFile';
 
 const outbox = () => new Directory(Paths.cache, 'outbox');
@@ -8,6 +9,18 @@ const outbox = () => new Directory(Paths.cache, 'outbox');
 /** Removes the copy that the last share left for the receiving app to read. */
 export function emptyOutbox(): void {
   if (outbox().exists) outbox().delete();
+}
+
+/** A long file may be finished while another app is in front. Android would refuse the share sheet, with no error. */
+async function untilInFront(): Promise<void> {
+  if (AppState.currentState !== 'background') return;
+  await new Promise<void>((resolve) => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return;
+      subscription.remove();
+      resolve();
+    });
+  });
 }
 
 /** Opens the system's share sheet. Resolves when it closes, whether or not anything was sent. */
@@ -27,5 +40,6 @@ export async function shareFile({ name, mimeType, uti, compose }: OutgoingFile):
   } finally {
     handle.close();
   }
+  await untilInFront();
   await shareAsync(file.uri, { mimeType, UTI: uti, dialogTitle: name });
 }
