@@ -20,7 +20,7 @@ function handOver(name: string, text: string) {
   const copy = new File(Paths.cache, name);
   copy.write(text);
   if (Platform.OS === 'ios') return { copy, url: copy.uri };
-  getSharedPayloads.mockReturnValue([{ value: 'content://messenger/item/7' }]);
+  getSharedPayloads.mockReturnValue([{ value: `content://messenger/${encodeURIComponent(name)}` }]);
   getResolvedSharedPayloadsAsync.mockResolvedValue([{ contentUri: copy.uri, originalName: name }]);
   clearSharedPayloads.mockImplementation(() => {
     getSharedPayloads.mockReturnValue([]);
@@ -31,6 +31,8 @@ function handOver(name: string, text: string) {
 
 const announce = (url) => Linking.addEventListener.mock.lastCall[1]({ url });
 const textOf = (file) => withPickedFile(file, async ({ read }) => `${Buffer.from(await read(0, 100))}`);
+
+beforeEach(() => jest.clearAllMocks());
 
 test('the file that starts the app and a later one each arrive once, with their names, and leave no copy', async () => {
   const first = handOver('São João.geojson', 'first');
@@ -55,4 +57,14 @@ test('the file that starts the app and a later one each arrive once, with their 
   expect([first.copy, second.copy, ...files.map(({ uri }) => new File(uri))].filter(({ exists }) => exists)).toEqual(
     [],
   );
+});
+
+test('a file that is opened while the last one is still being copied arrives too', async () => {
+  const files = [];
+  watchIncomingFiles((more) => files.push(...more));
+  announce(handOver('Orthophoto.pdf', 'large').url);
+  while (Platform.OS === 'android' && !getResolvedSharedPayloadsAsync.mock.lastCall) await Promise.resolve();
+  announce(handOver('Creek.gpx', 'small').url);
+  await waitFor(() => expect(files.map(titleOf)).toEqual(['Orthophoto', 'Creek']));
+  expect(await Promise.all(files.map(textOf))).toEqual(['large', 'small']);
 });

@@ -25,7 +25,8 @@ async function sharedOnAndroid(): Promise<DocumentPickerAsset[]> {
     const [resolved] = await getResolvedSharedPayloadsAsync().catch(() => []);
     return await kept(resolved?.contentUri ?? uri, resolved?.originalName ?? '');
   } finally {
-    clearSharedPayloads();
+    // expo-sharing holds only the latest file, and another may have come while this one was copied.
+    if (getSharedPayloads()[0]?.value === uri) clearSharedPayloads();
   }
 }
 
