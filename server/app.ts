@@ -1,7 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import { fastify, type FastifyInstance } from 'fastify';
-import { requireUser } from './accounts/requireUser';
-import { accountRoutes } from './accounts/routes';
+import { accountRoutes, requireUser } from './accounts/routes';
 import { openAccounts } from './accounts/store';
 import { conditionsPlugin } from './conditions/plugin';
 import { usingSetting, type Config } from './config';

@@ -10,8 +10,26 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import fastq from 'fastq';
 import { randomUUID } from 'node:crypto';
 import { HttpError, spend } from '../http';
-import { notSignedIn, requireUser, tokenOf } from './requireUser';
 import type { Accounts } from './store';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set by `requireUser`. */
+    userId: string;
+  }
+}
+
+const tokenOf = (request: FastifyRequest): string =>
+  /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+
+const notSignedIn = () => new HttpError(401, 'Sign in again');
+
+/** An `onRequest` hook that lets only signed-in users through. */
+export const requireUser = (accounts: Accounts) => async (request: FastifyRequest) => {
+  const userId = await accounts.userIdOf(tokenOf(request));
+  if (!userId) throw notSignedIn();
+  request.userId = userId;
+};
 
 const emailOf = (request: FastifyRequest): string => credentialsSchema.parse(request.body).email;
 
@@ -63,9 +81,7 @@ export async function accountRoutes(app: FastifyInstance, { accounts }: { accoun
     // Cached imagery tells where the user has worked, and a page has no other way to empty the browser's cache.
     reply.header('clear-site-data', '"cache"');
     const { id = randomUUID() } = deletionBodySchema.parse(request.body ?? {});
-    const userId = await accounts.deletableBy(tokenOf(request));
-    if (userId) await accounts.erase(userId, id);
-    else if (!(await accounts.wasErased(id))) throw notSignedIn();
+    if (!(await accounts.erase(tokenOf(request), id))) throw notSignedIn();
     return { id, status: 'sent' };
   });
 }

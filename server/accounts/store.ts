@@ -35,7 +35,7 @@ export class Accounts {
     return user?.rowsAffected ? token : null;
   }
 
-  /** A token, or null when the e-mail or the password is wrong. */
+  /** A token, or null when the e-mail or the password is wrong. Tokens that a new password ended are then forgotten. */
   async logIn({ email, password }: Credentials): Promise<string | null> {
     const passwordHash = await this.text('SELECT password_hash FROM users WHERE email = ?', email);
     if (!passwordHash || !(await verify(passwordHash, password))) return null;
@@ -61,14 +61,6 @@ export class Accounts {
     return this.text('SELECT user_id FROM sessions WHERE token_hash = ? AND NOT ended', tokenHash(token));
   }
 
-  /**
-   * The account that a token may delete. A device may have stored the request offline, so a token that a new password
-   * has ended still may, until the owner shows by signing in that the account is wanted.
-   */
-  deletableBy(token: string): Promise<string | null> {
-    return this.text('SELECT user_id FROM sessions WHERE token_hash = ?', tokenHash(token));
-  }
-
   /** Also ends the account's sessions. False when there is no such account. */
   async setPassword({ email, password }: Credentials): Promise<boolean> {
     const [user] = await this.db.batch(
@@ -81,18 +73,25 @@ export class Accounts {
     return !!user?.rowsAffected;
   }
 
-  async erase(userId: string, requestId: string): Promise<void> {
-    await this.db.batch(
+  /**
+   * Deletes the token's account. True if that request has been carried out, now or earlier.
+   * A device may have stored it offline, so a token that a new password ended still counts, until the owner signs in.
+   * One transaction, so that no sign-in comes between checking the token and deleting.
+   */
+  async erase(token: string, requestId: string): Promise<boolean> {
+    const session = 'FROM sessions WHERE token_hash = ?';
+    const [, , receipts] = await this.db.batch(
       [
-        ['INSERT OR IGNORE INTO deletion_requests VALUES (?, ?, ?)', [requestId, userId, new Date().toISOString()]],
-        ['DELETE FROM users WHERE id = ?', [userId]],
+        [
+          `INSERT OR IGNORE INTO deletion_requests SELECT ?, user_id, ? ${session}`,
+          [requestId, new Date().toISOString(), tokenHash(token)],
+        ],
+        [`DELETE FROM users WHERE id = (SELECT user_id ${session})`, [tokenHash(token)]],
+        ['SELECT 1 FROM deletion_requests WHERE id = ?', [requestId]],
       ],
       'write',
     );
-  }
-
-  async wasErased(requestId: string): Promise<boolean> {
-    return (await this.text('SELECT id FROM deletion_requests WHERE id = ?', requestId)) !== null;
+    return !!receipts?.rows.length;
   }
 
   /** Rejects when the database cannot be read. */

@@ -4,11 +4,12 @@ import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { useFonts } from 'expo-font';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ImportSheet } from '@/components/import/ImportSheet';
-import { SheetStack } from '@/components/modals/SheetStack';
+import { OnceUncovered } from '@/components/modals/SheetStack';
+import { RefusedDeletion } from '@/components/settings/DeletionSheet';
 import { ErrorBoundary, UnopenedRecords } from '@/components/shared/Trouble';
 import { AccountProvider, useSession } from '@/contexts/AccountContext';
 import { DraftProvider } from '@/contexts/DraftContext';
@@ -17,7 +18,6 @@ import { SettingsProvider } from '@/contexts/SettingsContext';
 import { UndoProvider } from '@/contexts/UndoContext';
 import { useGeoPdfSweep } from '@/hooks/geopdf/useLayers';
 import { useIncomingFile, type IncomingFile } from '@/hooks/import/useImport';
-import { useScreenCovered } from '@/hooks/useScreenSpace';
 import { fonts } from '@/theme';
 import { watchTouches } from '@/utils/doubleTap';
 import { Navigation } from './Navigation';
@@ -27,16 +27,12 @@ const FONT_FILES = { [fonts.regular]: RobotoSlab_400Regular, [fonts.bold]: Robot
 
 void preventAutoHideAsync();
 
-/** Imports a file from another app into the Library's top level. It waits for any open sheet, such as Save, to close. */
+/** Imports a file from another app into the Library's top level. */
 function IncomingImport({ file, onDone }: IncomingFile) {
-  const covered = useScreenCovered();
-  const [begun, setBegun] = useState(false);
-  if (!begun && !covered) setBegun(true);
-  if (!begun) return null;
   return (
-    <SheetStack>
+    <OnceUncovered>
       <ImportSheet key={file.uri} folderId={null} picked={file} onClose={onDone} />
-    </SheetStack>
+    </OnceUncovered>
   );
 }
 
@@ -59,7 +55,10 @@ function Content() {
       <SettingsProvider>
         <DraftProvider>
           <UndoProvider>
-            <Navigation>{incoming && <IncomingImport {...incoming} />}</Navigation>
+            <Navigation>
+              {incoming && <IncomingImport {...incoming} />}
+              <RefusedDeletion />
+            </Navigation>
           </UndoProvider>
         </DraftProvider>
       </SettingsProvider>

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { forgetDeletions } from '@/services/auth/deletion';
-import { deletionChanges, readDeletions, type DeletionRequest } from '@/services/auth/deletionRequests';
+import { forgetRefusal, hideDeletions } from '@/services/auth/deletion';
+import { deletionChanges, isRefusalOf, readDeletions, type DeletionRequest } from '@/services/auth/deletionRequests';
 
-export { forgetDeletions, type DeletionRequest };
+export { forgetRefusal, hideDeletions, isRefusalOf, type DeletionRequest };
 
 /** The deletion requests made on this device that are unfinished, or whose outcome is yet to be seen. */
 export function useDeletions(): DeletionRequest[] {

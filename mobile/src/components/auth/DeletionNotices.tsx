@@ -1,6 +1,6 @@
 import { Notice } from '@/components/shared/Notice';
 import { useClock } from '@/hooks/conditions/useClock';
-import { forgetDeletions, useDeletions, type DeletionRequest } from '@/hooks/useDeletions';
+import { hideDeletions, useDeletions, type DeletionRequest } from '@/hooks/useDeletions';
 import { formatDayAndClock } from '@/utils/formatDate';
 
 /** After this long, somebody else may be holding the phone. */
@@ -16,7 +16,7 @@ function noticeFor({ requestedAt, status, erasing }: DeletionRequest, nowMs: num
       text: `${request} is saved. It is sent once the app is open with a connection.`,
     } as const;
   }
-  const action = { label: 'OK', onPress: () => void forgetDeletions(status).catch(() => undefined) };
+  const action = { label: 'OK', onPress: () => void hideDeletions().catch(() => undefined) };
   if (status === 'sent') {
     return {
       icon: 'check',
@@ -24,7 +24,10 @@ function noticeFor({ requestedAt, status, erasing }: DeletionRequest, nowMs: num
       action,
     } as const;
   }
-  const text = `${request} was not accepted, since its sign-in had ended. If that account still exists, sign in to it and request deletion again.`;
+  // Only the owner is told of a refusal.
+  const text = own
+    ? `${request} was not accepted, since your sign-in had ended. If the account still exists, sign in to finish it.`
+    : `Sign in to learn what became of the deletion request of ${formatDayAndClock(requestedAt)}.`;
   return { text, action };
 }
 

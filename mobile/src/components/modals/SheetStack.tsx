@@ -1,6 +1,6 @@
 import { createContext, use, useCallback, useId, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
-import { useCoverScreen } from '@/hooks/useScreenSpace';
+import { useCoverScreen, useScreenCovered } from '@/hooks/useScreenSpace';
 import { watchTouches } from '@/utils/doubleTap';
 
 interface Layer {
@@ -57,6 +57,14 @@ export function SheetStack({ base, children }: { base?: Layer; children?: ReactN
       </StackContext>
     </Modal>
   );
+}
+
+/** A stack for a sheet that opens by itself: it waits for any open one, such as Save, to close. */
+export function OnceUncovered({ children }: { children: ReactNode }) {
+  const covered = useScreenCovered();
+  const [begun, setBegun] = useState(false);
+  if (!begun && !covered) setBegun(true);
+  return begun && <SheetStack>{children}</SheetStack>;
 }
 
 /** Shows its children on top of the stack that it lies in, or starts a stack. */

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { SignInAgainSheet } from '@/components/auth/SignInAgainSheet';
 import { MenuItem } from '@/components/library/MenuItem';
 import { Sheet } from '@/components/modals/Sheet';
+import { OnceUncovered } from '@/components/modals/SheetStack';
 import { Button } from '@/components/shared/Button';
 import { Notice } from '@/components/shared/Notice';
 import { Text } from '@/components/shared/Text';
@@ -9,6 +10,8 @@ import { useAccount, useAccountActions, useSession } from '@/contexts/AccountCon
 import { formatCount } from '@/domain/units';
 import { useRecordCounts, type RecordCounts } from '@/hooks/library/useLibraryQuery';
 import { useAttempt } from '@/hooks/useAttempt';
+import { forgetRefusal, isRefusalOf, useDeletions } from '@/hooks/useDeletions';
+import { formatDayAndClock } from '@/utils/formatDate';
 import { BackUpButton } from './BackUpButton';
 
 const listed = ({ measurements, geoPdfs, folders, drafts }: RecordCounts): string =>
@@ -19,12 +22,17 @@ const listed = ({ measurements, geoPdfs, folders, drafts }: RecordCounts): strin
     ...(drafts > 0 ? [formatCount(drafts, 'unsaved measurement')] : []),
   ].join(', ');
 
+interface Props {
+  /** When an earlier request was made, if the sheet opens because the backend refused it. */
+  refusedRequestOf?: string;
+  onClose(): void;
+}
+
 /**
- * The warning comes first and the deletions last, in one scroll, so that no screen is too low to show them in that
- * order. Cancel scrolls too, or a low sheet would look complete without them. They wait for a tick, so that no
- * repeated tap can reach them, wherever it lands.
+ * Everything scrolls as one, so that even a low screen shows the warning before the delete buttons, and no fixed Cancel
+ * makes it look complete without them. They stay disabled until the tick, so that a repeated tap cannot press one.
  */
-export function DeletionSheet({ onClose }: { onClose(): void }) {
+export function DeletionSheet({ refusedRequestOf, onClose }: Props) {
   const session = useSession();
   const account = useAccount();
   const { requestDeletion } = useAccountActions();
@@ -39,7 +47,12 @@ export function DeletionSheet({ onClose }: { onClose(): void }) {
   const barred = busy || !understood;
 
   return (
-    <Sheet title="Delete your data?" onClose={() => busy || onClose()}>
+    <Sheet title="Delete your data?" keepsOpen={!!refusedRequestOf} onClose={() => busy || onClose()}>
+      {refusedRequestOf && (
+        <Notice
+          text={`Your deletion request of ${formatDayAndClock(refusedRequestOf)} was not carried out, since its sign-in had ended. Finish it here, or cancel to keep this account.`}
+        />
+      )}
       <Text size="detail">
         The server erases {account}, its password and its sign-ins, and you are signed out. This cannot be undone.
       </Text>
@@ -73,5 +86,23 @@ export function DeletionSheet({ onClose }: { onClose(): void }) {
         />
       )}
     </Sheet>
+  );
+}
+
+/** Offers a deletion again that the backend refused, until the account's owner finishes or cancels it. */
+export function RefusedDeletion() {
+  const account = useAccount();
+  const request = useDeletions().find(isRefusalOf(account));
+  const [closed, setClosed] = useState(false);
+  function close() {
+    setClosed(true);
+    // If this write fails, the sheet opens again at the next start.
+    forgetRefusal(account).catch(() => undefined);
+  }
+  if (!request || closed) return null;
+  return (
+    <OnceUncovered>
+      <DeletionSheet refusedRequestOf={request.requestedAt} onClose={close} />
+    </OnceUncovered>
   );
 }

@@ -1,5 +1,6 @@
 // A request carries the token of the session that made it, and is sent with no other.
 // So it can only ever delete that user: never whoever signs in next, nor a newer account with the same e-mail.
+// If the backend no longer knows that token, the request is kept until its owner has signed in and answered it.
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { postDeletion } from '@/api/auth';
@@ -11,7 +12,7 @@ import { eraseTerrainTiles } from '@/services/terrain/tiles';
 import { eraseBaseTiles } from '@/services/tiles/baseTileCache';
 import { eraseKeptAreas } from '@/services/tiles/keeping';
 import { createSerial } from '@/utils/serial';
-import { editDeletions, isUnfinished, readDeletions, type DeletionRequest } from './deletionRequests';
+import { editDeletions, isRefusalOf, isUnfinished, readDeletions, type DeletionRequest } from './deletionRequests';
 import { readSecret, writeSecret } from './vault';
 
 const tokenKey = (id: string): string => `deletion.${id}`;
@@ -20,13 +21,16 @@ export async function queueDeletion(account: string, token: string, erasing: boo
   const id = randomUUID();
   await writeSecret(tokenKey(id), token);
   const requestedAt = new Date().toISOString();
-  await editDeletions((requests) => [...requests, { id, account, requestedAt, status: 'pending_offline', erasing }]);
+  await editDeletions((requests) => [
+    ...requests.filter((request) => !isRefusalOf(account)(request)),
+    { id, account, requestedAt, status: 'pending_offline', erasing },
+  ]);
 }
 
 function record(id: string, change: Partial<DeletionRequest>): Promise<void> {
   const changed = (request: DeletionRequest): DeletionRequest => {
     const next = { ...request, ...change };
-    return isUnfinished(next) ? next : { ...next, account: '' };
+    return next.status === 'sent' && !next.erasing ? { ...next, account: '' } : next;
   };
   return editDeletions((requests) => requests.map((request) => (request.id === id ? changed(request) : request)));
 }
@@ -81,14 +85,13 @@ export async function finishDeletionsOf(account: string): Promise<void> {
   if (await isBeingDeleted(account)) await finish((request) => request.account === account);
 }
 
-/** Drops the finished requests with that outcome, once the user has been told. */
-export function forgetDeletions(status: DeletionRequest['status']): Promise<void> {
-  return editDeletions((requests) => requests.filter((request) => request.status !== status || isUnfinished(request)));
+/** Takes the requests so far off the sign-in screen, and drops those that need nothing more. */
+export function hideDeletions(): Promise<void> {
+  return editDeletions((requests) =>
+    requests.filter(({ account }) => account !== '').map((request) => ({ ...request, signedInSince: true })),
+  );
 }
 
-/** After a sign-in, earlier requests are only carried out: whoever now holds the phone is told nothing of them. */
-export function disownDeletions(): Promise<void> {
-  return editDeletions((requests) =>
-    requests.filter(isUnfinished).map((request) => ({ ...request, signedInSince: true })),
-  );
+export function forgetRefusal(account: string): Promise<void> {
+  return editDeletions((requests) => requests.filter((request) => !isRefusalOf(account)(request)));
 }

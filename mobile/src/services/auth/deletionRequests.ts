@@ -7,7 +7,7 @@ const KEY = 'deletionRequests';
 
 const requestSchema = z.object({
   id: z.string(),
-  /** Emptied once nothing more is to be done about the account. */
+  /** Emptied once the account is deleted and its records are erased. */
   account: z.string(),
   requestedAt: z.string(),
   /** `refused`: the backend no longer knew the request's token, so the account may still exist. */
@@ -16,13 +16,19 @@ const requestSchema = z.object({
   answeredAt: z.string().optional(),
   /** The account's records on this device are still to be erased. */
   erasing: z.boolean(),
-  /** Somebody has signed in on this device since the request was made. */
+  /** The sign-in screen no longer mentions the request: somebody has signed in since, or dismissed its notice. */
   signedInSince: z.boolean().optional(),
 });
 
 export type DeletionRequest = z.infer<typeof requestSchema>;
 
 export const isUnfinished = ({ status, erasing }: DeletionRequest): boolean => status === 'pending_offline' || erasing;
+
+/** Whether the backend turned down this account's request, which its owner is then offered again. */
+export const isRefusalOf =
+  (owner: string) =>
+  ({ account, status }: DeletionRequest): boolean =>
+    status === 'refused' && account === owner;
 
 export const deletionChanges = createSignal<DeletionRequest[]>();
 

@@ -3,7 +3,7 @@ import { fetchToken, isBackendReachable, isTokenValid, isUnanswered, type Entry 
 import { setTokenHolder, statusOf } from '@/api/client';
 import { Refusal } from '@/utils/refusal';
 import { createSignal } from '@/utils/signal';
-import { disownDeletions, finishDeletionsOf, isBeingDeleted, queueDeletion } from './deletion';
+import { finishDeletionsOf, forgetRefusal, hideDeletions, isBeingDeleted, queueDeletion } from './deletion';
 import { queueRevocation } from './revocations';
 import { runSignOutTasks } from './signOutTasks';
 import {
@@ -62,7 +62,9 @@ export async function restoreSession(): Promise<string | null> {
 export async function openSession(entry: Entry, credentials: Credentials): Promise<void> {
   await finishDeletionsOf(credentials.email).catch(refuse);
   const token = await fetchToken(entry, credentials).catch(refuse);
-  await disownDeletions();
+  // The e-mail was free, so the account that a refused request was about is gone.
+  if (entry === 'signup') await forgetRefusal(credentials.email);
+  await hideDeletions();
   await storeSession(credentials.email, token);
   callAs(credentials.email);
 }
