@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { boundsSchema } from './tiles';
 
 export const HOUR_MS = 3_600_000;
 export const FORECAST_HOURS = 48;
@@ -19,7 +20,7 @@ export const hourAt = (timeMs: number): number => Math.floor(timeMs / HOUR_MS);
 export const kpAgeMs = ({ time }: { time: string }, nowMs: number): number => nowMs - Date.parse(time) - KP_INTERVAL_MS;
 
 const time = z.iso.datetime();
-/** Set on a forecast whose successor is due and could not be fetched yet: when it was itself published. */
+/** When the forecast was published. Set only while a newer one is due and could not be fetched. */
 const issuedAt = time.optional();
 const figure = z.number().nullable();
 const queryNumber = (range: z.ZodNumber) => z.string().trim().min(1).transform(Number).pipe(range);
@@ -51,7 +52,7 @@ export const conditionsReply = z.object({
   weather: z.array(weatherHour),
   /** Oldest first. */
   kp: z.array(kpValue),
-  /** Set while the sources have not renewed `kp`: when they last did. */
+  /** When `kp` was last fetched. Set only while both sources fail to renew it. */
   kpCachedAt: time.optional(),
   s4: figure,
   s4Origin: z.object({ station: z.string(), time }).nullable(),
@@ -76,8 +77,7 @@ export const frameQuery = placeQuery.extend({
 export const frameReply = z.object({
   time,
   layer,
-  /** `east` passes 180 across the antimeridian. */
-  bounds: z.object({ north: z.number(), south: z.number(), east: z.number(), west: z.number() }),
+  bounds: boundsSchema,
   /** A Web Mercator picture that fills `bounds`. */
   image: z.string().startsWith('data:image/png;base64,'),
   /** Latitude, longitude and where the wind blows from. None on the rain layer, or in calm air. */

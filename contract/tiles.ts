@@ -17,12 +17,10 @@ export function tileOf(key: string): TileId {
 export const TILE_LAYERS = ['terrain', 'base'] as const;
 export type TileLayer = (typeof TILE_LAYERS)[number];
 
-export const extentSchema = z.object({
-  minZoom: z.int(),
-  maxZoom: z.int(),
-  /** Degrees; `east` passes 180 across the antimeridian. */
-  bounds: z.object({ north: z.number(), south: z.number(), east: z.number(), west: z.number() }),
-});
+/** Degrees; `east` passes 180 across the antimeridian. */
+export const boundsSchema = z.object({ north: z.number(), south: z.number(), east: z.number(), west: z.number() });
+
+export const extentSchema = z.object({ minZoom: z.int(), maxZoom: z.int(), bounds: boundsSchema });
 /** The ground and the zooms that a set of tiles covers. */
 export type Extent = z.infer<typeof extentSchema>;
 
@@ -48,9 +46,9 @@ export const tileInfoSchema = z.object({
 });
 export type TileInfo = z.infer<typeof tileInfoSchema>;
 
-/** A pack is several tiles in one reply: for each, its length in four bytes and then its bytes. Length 0 is no tile. */
 export const MAX_PACK_TILES = 32;
 
+/** A pack is several tiles in one reply: for each, its length in four bytes and then its bytes. Length 0 is no tile. */
 export function packParts(tiles: (Uint8Array | null)[]): Uint8Array[] {
   return tiles.flatMap((tile) => {
     const length = new Uint8Array(4);

@@ -43,7 +43,7 @@ const CATALOGUE_LISTS = { pe_list_geogcs: 'GeographicCoordinateSystems', pe_list
 /** What domain/georeference/catalogue.ts reads. */
 const CATALOGUE_FIELDS = ['wkid', 'latestWkid', 'description', 'deprecated', 'wkt'];
 
-/** Esri's lists of coordinate systems are 15 MB. The app and the pages take modules of 0.4 MB that unpack themselves. */
+/** Esri's lists of coordinate systems are 15 MB. This writes them as modules of 0.4 MB that inflate when first used. */
 async function packCatalogue(): Promise<void> {
   for (const [name, list] of Object.entries(CATALOGUE_LISTS)) {
     const entries = createRequire(SCRIPT)(`@esri/proj-codes/${name}.json`);
@@ -54,7 +54,7 @@ async function packCatalogue(): Promise<void> {
   }
 }
 
-/** mobile/metro.config.js does the same for the app. */
+/** Gives the pages those modules in place of Esri's lists, as mobile/metro.config.js does for the app. */
 const packedCatalogue: Plugin = {
   name: 'packed catalogue',
   setup(bundler) {
@@ -92,7 +92,7 @@ const POLICY = [
   'font-src data:',
 ].join('; ');
 
-/** A script of its own, since an outdated WebView may not even parse the page's. The app would wait for ever. */
+/** Tells the app that the page could not start. It is a script of its own, since an outdated WebView may not parse the page's. */
 const ALARM = `onerror = function () { (window.ReactNativeWebView || parent).postMessage('${PAGE_BROKEN}') }`;
 
 // esbuild escapes "</script" but not "<!--", which also changes where a browser ends the element.

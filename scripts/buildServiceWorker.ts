@@ -4,7 +4,7 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join, sep } from 'node:path';
 import { CONTENT_HASH } from '../server/webApp';
 
-/** The worker lists every file with its hash. If the backend is upgraded while it installs, it fails and starts over. */
+/** The worker lists every file with its hash, so an upgrade of the backend while it installs cannot mix two releases. */
 export async function buildServiceWorker(webDir: string): Promise<void> {
   const files = readdirSync(webDir, { recursive: true, encoding: 'utf8' })
     .filter((name) => statSync(join(webDir, name)).isFile() && !/^sw\.js|\.(gz|br)$/.test(name))

@@ -8,7 +8,7 @@ export class OperatorError extends Error {}
 
 export const wrongSetting = (name: string, problem: string) => new OperatorError(`${name}: ${problem}`);
 
-/** Runs the first use of a setting, and blames that setting for a failure. */
+/** Runs the first use of a setting, and names that setting in any failure. */
 export async function usingSetting<T>(name: string, firstUse: () => Promise<T>): Promise<T> {
   try {
     return await firstUse();

@@ -43,3 +43,15 @@ export async function download(url: string, { maxBytes, redirect, closing }: Opt
   if (bytes > maxBytes) throw new Error('its server sent too large a reply');
   return Buffer.concat(chunks);
 }
+
+/** A redirect is a failure: NOAA uses one to turn a caller away. */
+export const downloadFromNoaa = (url: string, closing: AbortSignal): Promise<Buffer> =>
+  download(url, { maxBytes: 4 * 2 ** 20, redirect: 'manual', closing });
+
+/** Waits for `work`, but no longer than `limitMs`, and says whether it ended in time. It carries on if not. */
+export function within(limitMs: number, work: Promise<unknown>): Promise<boolean> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(resolve, limitMs, false);
+    work.then(() => resolve(true), reject).finally(() => clearTimeout(timer));
+  });
+}

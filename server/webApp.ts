@@ -2,7 +2,7 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { basename } from 'node:path';
 
-/** In the name of a file that never changes. */
+/** Matches the name of a file that holds a hash of its content, and so never changes. */
 export const CONTENT_HASH = /[.-][0-9a-f]{32}[.@]/;
 
 /** Serves the browser build. The app uses only SQLite's async calls, which need no cross-origin isolation. */
@@ -11,7 +11,7 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
     root,
     preCompressed: true,
     cacheControl: false,
-    // Both rest on a file's time and size, which the page of two packed releases can share.
+    // Both come from a file's time and size. npm gives all packed files one time, so two releases' pages could look the same.
     etag: false,
     lastModified: false,
     setHeaders(response, file) {

@@ -1,4 +1,5 @@
 import { PAGE_READY } from '@/types/embeddedPage';
+import { createMailbox } from '@/utils/mailbox';
 
 declare global {
   interface Window {
@@ -25,4 +26,13 @@ export function connectToApp<ToPage, FromPage>(onMessage: (message: ToPage) => v
   window.onerror = null;
   post(PAGE_READY);
   return (message) => post(JSON.stringify(message));
+}
+
+/** For a page that awaits the app's messages in order. The names given to `receive` only say which types can come next. */
+export function converseWithApp<ToPage extends { type: string }, FromPage>() {
+  const mailbox = createMailbox<ToPage>();
+  return {
+    send: connectToApp<ToPage, FromPage>(mailbox.put),
+    receive: <Type extends ToPage['type']>(..._: Type[]) => mailbox.take() as Promise<Extract<ToPage, { type: Type }>>,
+  };
 }

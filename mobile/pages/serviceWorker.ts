@@ -11,7 +11,7 @@ declare const RELEASE_FILES: PrecacheEntry[];
 const TAKE_OVER = 'takeOver';
 
 // A new release waits until the app is closed, since the open page may still need the old one's files. But a browser
-// does not count a reload as closing, so the only open page is sent round once more while the new release takes over.
+// does not count a reload as closing, so if this is the only open page, it is made to reload again while the new release takes over.
 self.addEventListener('fetch', (event) => {
   const { waiting } = self.registration;
   if (!waiting || event.request.destination !== 'document' || new URL(event.request.url).pathname !== '/') return;

@@ -5,7 +5,8 @@ import { copyFileSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import released from '../../mobile/test/version1/session.json';
-import { ANA, scratchFolder, testApp } from '../test/backend';
+import { ANA, mockServer, scratchFolder, testApp } from '../test/backend';
+import { paint } from '../test/tiles';
 import { databaseFile, openDatabase } from './database';
 import { Accounts, openAccounts } from './store';
 
@@ -76,6 +77,20 @@ test('logging out ends that session and no other', async (t) => {
   assert.equal(await statusOf(app, '/auth/logout', {}, { token: first }), 204);
   assert.equal(await statusOf(app, '/account/deletion', {}, { token: first }), 401);
   assert.equal(await statusOf(app, '/account/deletion', undefined, { token: second }), 200);
+});
+
+test('conditions and frames need a token that has not ended', async (t) => {
+  const app = await testApp(t);
+  const token = await signUp(app);
+  const statuses = (given) =>
+    Promise.all(
+      ['/conditions', '/weather/frames'].map((path) =>
+        statusOf(app, `${path}?lat=0&lon=0&hour=0`, undefined, { method: 'GET', token: given }),
+      ),
+    );
+  assert.deepEqual([...(await statuses(token)), ...(await statuses(undefined))], [200, 200, 401, 401]);
+  await post(app, '/auth/logout', {}, { token });
+  assert.deepEqual(await statuses(token), [401, 401]);
 });
 
 test('ten wrong passwords stop that address, but not a colleague or the owner elsewhere', async (t) => {
@@ -196,4 +211,33 @@ test('the accounts and sessions that version 0.1.1 stored still work', async (t)
   assert.equal(await checkSession(), 204);
   await post(app, '/auth/logout', {}, { token });
   assert.equal(await checkSession(), 401);
+});
+
+test('a tile does not wait behind a crowd of sign-ups', async (t) => {
+  const bytes = await paint(() => [200, 0, 0])
+    .png()
+    .toBuffer();
+  const app = await testApp(t, { BASEMAP: `${await mockServer(t, (_, response) => response.end(bytes))}/{z}/{x}/{y}` });
+  await app.inject('/tiles/base/3/2/3');
+  let signedUp = 0;
+  const crowd = Array.from({ length: 40 }, (_, index) =>
+    post(app, '/auth/signup', { ...ANA, email: `user${index}@farm.test` }).then(() => signedUp++),
+  );
+  await Promise.race(crowd);
+  const tile = await app.inject('/tiles/base/3/2/4');
+  const servedFirst = signedUp;
+  await Promise.all(crowd);
+  assert.equal(tile.statusCode, 200);
+  assert.ok(servedFirst < 20, `${servedFirst} sign-ups went first`);
+});
+
+test('simultaneous right passwords are all let in, even one guess short of the limit', async (t) => {
+  const app = await testApp(t);
+  await post(app, '/auth/signup', ANA);
+  for (let guess = 0; guess < 9; guess++) await post(app, '/auth/login', WRONG);
+  const replies = await Promise.all(Array.from({ length: 15 }, () => post(app, '/auth/login', ANA)));
+  assert.deepEqual(
+    replies.map(({ statusCode }) => statusCode),
+    Array(15).fill(200),
+  );
 });

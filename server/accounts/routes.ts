@@ -55,7 +55,7 @@ export async function accountRoutes(app: FastifyInstance, { accounts }: { accoun
   }
 
   // Password hashing shares Node's four worker threads with tiles and files, so each queue takes only one.
-  // Taking sign-ins in turn also means that a right password is refunded before the next attempt is counted.
+  // Every sign-in counts as a guess until it succeeds, so taking them in turn also keeps a crowd of right ones under the limit.
   const signUps = fastq.promise((credentials: Credentials) => accounts.signUp(credentials), 1);
   const logIns = fastq.promise(logIn, 1);
 

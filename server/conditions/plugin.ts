@@ -2,7 +2,7 @@ import { setMaxListeners } from 'node:events';
 import { join } from 'node:path';
 import { FRAME_PENDING, frameQuery, placeQuery, type Conditions, type Frame } from '@field-mapping/contract/conditions';
 import type { FastifyInstance, onRequestAsyncHookHandler } from 'fastify';
-import { usingSetting } from '../config';
+import { usingSetting, type Config } from '../config';
 import { frameAt } from '../frames/frames';
 import { GfsForecast } from './gfs/forecast';
 import { HourStore } from './gfs/store';
@@ -19,12 +19,7 @@ const REFUSALS = {
   tooManyRegions: 'This account has asked about too many regions in the last hour',
 };
 
-interface Options {
-  dataDir: string;
-  swpcUrl: string;
-  nomadsUrl: string;
-  ismrDir?: string;
-  standIns: boolean;
+interface Options extends Pick<Config, 'dataDir' | 'swpcUrl' | 'nomadsUrl' | 'ismrDir' | 'standIns'> {
   requireUser: onRequestAsyncHookHandler;
 }
 
@@ -86,7 +81,7 @@ async function realSources(app: FastifyInstance, options: Options, closing: Abor
   };
 }
 
-/** One line. The system's own errors quote a path, which in the cache names a region, so only their code is told. */
+/** One line. The system's own errors quote a path, which in the cache names a region, so only their code is logged. */
 function describe(error: unknown): string {
   const { syscall, code, message } = error as NodeJS.ErrnoException;
   return (syscall ? `${syscall} failed (${code})` : message).replace(/\s+/g, ' ').slice(0, 200);

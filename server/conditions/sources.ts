@@ -18,7 +18,8 @@ export interface HeldHour {
 export interface Forecast {
   /**
    * Those of `hours` that are at hand, after a wait of a few seconds at most for the `awaited` ones.
-   * An hour's grids stay the same object while they are unchanged and in memory. `filling`: some of `hours` are on their way.
+   * `filling` says that more are on their way. An unchanged hour's grids stay the same object while in memory, so that
+   * they can be the key of a cache.
    */
   read(
     userId: string,

@@ -8,7 +8,7 @@ const ZERO_CELSIUS_K = 273.15;
 const WET_MM_S = 0.099999 / 3600;
 const NEIGHBOURHOOD_CELLS = 2;
 
-/** NaN, which stands for "missing" in the arithmetic here, leaves as null. */
+/** A missing value is NaN in the arithmetic here, and null in the reply. */
 const rounded = (value: number, decimals: number) => (Number.isNaN(value) ? null : Number(value.toFixed(decimals)));
 
 /** The wind at 10 m, and the whole degree that it blows from. */

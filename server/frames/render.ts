@@ -7,7 +7,7 @@ import type { HourGrids } from '../conditions/sources';
 import { windAt } from '../conditions/weather';
 
 const WIDTH_PX = 640;
-/** Towards the poles the pixels grow taller instead of more. */
+/** Web Mercator stretches a region near a pole. Its picture stops at this height, and the map scales it. */
 const MAX_HEIGHT_PX = 1024;
 
 export type Picture = Pick<Frame, 'bounds' | 'image' | 'arrows'>;
@@ -34,7 +34,7 @@ function paint(grid: Grid, layer: WeatherLayer, { north, south, east, west }: Fr
   const palette = new Uint32Array(new Uint8Array(rgba).buffer);
 
   const pixels = new Uint32Array(WIDTH_PX * height);
-  // The grid is blended down to each row of pixels once, and then only along it.
+  // Bilinear interpolation in two passes: between the grid's rows once for each row of pixels, and then along that row.
   const line = new Float64Array(grid.columns);
   for (let y = 0; y < height; y++) {
     const row = rowAt(grid, latAt(top + ((y + 0.5) / height) * span));

@@ -1,3 +1,4 @@
+import { keyOf } from '@field-mapping/contract/tiles';
 import { createClient } from '@libsql/client';
 import assert from 'node:assert/strict';
 import { join } from 'node:path';
@@ -5,7 +6,6 @@ import { test } from 'node:test';
 import { scratchFolder, testApp } from '../test/backend';
 import { boundsText, paint, readPixels, tileAt, writeMbtiles } from '../test/tiles';
 import { worldX, worldY } from '@field-mapping/contract/mercator';
-import { keyOf } from './grid';
 
 const [RED, GREEN, BLUE, WHITE] = [
   [200, 0, 0],

@@ -1,6 +1,7 @@
 import { TILE_PX, worldX, worldY } from '@field-mapping/contract/mercator';
+import type { TileId } from '@field-mapping/contract/tiles';
 import sharp, { type Region, type Sharp } from 'sharp';
-import { ancestorAt, pixelIn, type TileId } from './grid';
+import { ancestorAt, pixelIn } from './grid';
 import type { Picture, SourceTile } from './picture';
 import type { TileSource } from './sources/source';
 import { drawWorld } from './world/draw';

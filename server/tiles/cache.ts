@@ -1,5 +1,5 @@
+import { keyOf, type TileId } from '@field-mapping/contract/tiles';
 import { LRUCache } from 'lru-cache';
-import { keyOf, type TileId } from './grid';
 import type { Picture } from './picture';
 
 export const TILE_LIFE_S = 24 * 3600;

@@ -1,8 +1,7 @@
 import { TILE_PX } from '@field-mapping/contract/mercator';
 import type { TileId } from '@field-mapping/contract/tiles';
 
-export { keyOf, type TileId } from '@field-mapping/contract/tiles';
-
+/** In world coordinates. */
 export interface Box {
   left: number;
   top: number;

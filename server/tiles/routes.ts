@@ -1,22 +1,22 @@
 import { MAX_ZOOM, TILE_PX } from '@field-mapping/contract/mercator';
 import {
+  keyOf,
   MAX_PACK_TILES,
   packParts,
   tileOf,
   type Extent,
+  type TileId,
   type TileInfo,
   type TileLayer,
 } from '@field-mapping/contract/tiles';
-import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest, onSendHookHandler } from 'fastify';
 import { crc32 } from 'node:zlib';
 import { z } from 'zod';
 import { usingSetting, type Config, type LayerConfig } from '../config';
 import { HttpError, spend } from '../http';
 import { drawnTile, imageryTile } from './base';
 import { cacheTiles, TILE_LIFE_S } from './cache';
-import { breakOffFailures } from './breakOffFailures';
 import { createBulkQueue } from './bulkQueue';
-import { keyOf, type TileId } from './grid';
 import type { Picture, SourceTile } from './picture';
 import { openSource, revisionOf } from './sources/open';
 import type { TileSource } from './sources/source';
@@ -26,21 +26,32 @@ import { prepareWorld, WORLD_CREDIT } from './world/draw';
 interface Layer {
   path: TileLayer;
   setting: string;
+  /** Where a tile server's tiles are taken to end, unless the operator says. */
   usualMaxZoom: number;
   servedMaxZoom: number;
-  hooks?: Pick<RouteShorthandOptions, 'onSend'>;
+  onSend?: onSendHookHandler;
   check?(sample: SourceTile): Promise<void>;
   make(source: TileSource | undefined, tile: TileId): Promise<Picture | null>;
   /** What a map gets where the source has no tile. It is left out of packs, so that no device keeps it as imagery. */
   fallback?(tile: TileId): Promise<Picture>;
 }
 
+/**
+ * The map on iOS stores any complete answer as the tile, whatever its status, and even over a good one.
+ * So for it a failure announces one byte, sends none and hangs up: a broken transfer is never stored.
+ */
+const breakOffFailures: onSendHookHandler = (request, reply, _payload, sendAsUsual) => {
+  if (reply.statusCode < 400 || !request.headers['user-agent']?.includes('CFNetwork')) return sendAsUsual();
+  reply.raw.writeHead(reply.statusCode, { 'cache-control': 'no-store', 'content-length': 1, connection: 'close' });
+  reply.raw.end();
+};
+
 const BASE: Layer = {
   path: 'base',
   setting: 'BASEMAP',
   usualMaxZoom: 19,
   servedMaxZoom: MAX_ZOOM,
-  hooks: { onSend: breakOffFailures },
+  onSend: breakOffFailures,
   make: imageryTile,
   fallback: drawnTile,
 };
@@ -56,7 +67,7 @@ const TERRAIN: Layer = {
 /** Tiles a minute for one address, counting only those that are not in the cache. */
 const NEW_TILES = { remote: 2000, local: 20_000 };
 
-/** Tiles of bulk downloads that are made at once, for all devices together. A tile server's are mostly waiting. */
+/** Tiles of bulk downloads that are made at once, for all devices together. More from a tile server, where most of the time is spent waiting. */
 const BULK_WIDTH = { remote: 4, local: 1 };
 
 const packQuerySchema = z.object({
@@ -94,7 +105,7 @@ async function serveLayer(app: FastifyInstance, layer: Layer, config?: LayerConf
   const keepable = !!source && (!source.remote || !!config?.licensedForBulk);
   const kind = source?.remote ? 'remote' : 'local';
 
-  // A failure is never papered over with the drawn world, which devices would keep in place of the imagery.
+  // A failure is an error, not a tile of the drawn world, which devices would keep in place of the imagery.
   const make = (tile: TileId) =>
     layer.make(source, tile).catch((error: Error) => {
       throw new HttpError(502, `${layer.setting}: ${error.message}`);
@@ -103,7 +114,7 @@ async function serveLayer(app: FastifyInstance, layer: Layer, config?: LayerConf
   const limit = app.createRateLimit({ max: NEW_TILES[kind], timeWindow: '1 minute' });
   const bulk = createBulkQueue<Picture | null>(BULK_WIDTH[kind]);
 
-  app.get<{ Params: TileId }>(`/tiles/${layer.path}/:z/:x/:y`, layer.hooks ?? {}, async (request, reply) => {
+  app.get<{ Params: TileId }>(`/tiles/${layer.path}/:z/:x/:y`, { onSend: layer.onSend }, async (request, reply) => {
     bulk.giveWay();
     const tile = parseTile(keyOf(request.params), layer.servedMaxZoom);
     if (!tiles.has(tile)) await spend(limit, request, reply);
@@ -112,7 +123,7 @@ async function serveLayer(app: FastifyInstance, layer: Layer, config?: LayerConf
     return sendTile(picture, request, reply);
   });
 
-  // Packs pass by the maps' cache and their limit, since a team can share one address.
+  // Packs use neither the cache nor the rate limit, or one download would spend them for a team that shares an address.
   app.get(`/tiles/${layer.path}/pack`, async (request, reply) => {
     const query = packQuerySchema.parse(request.query);
     if (!keepable) throw new HttpError(403, 'These tiles may not be downloaded in bulk');

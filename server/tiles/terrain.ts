@@ -1,9 +1,9 @@
+import type { TileId } from '@field-mapping/contract/tiles';
 import sharp from 'sharp';
-import type { TileId } from './grid';
 import type { Picture, SourceTile } from './picture';
 import type { TileSource } from './sources/source';
 
-/** The reds of Terrarium heights from the deepest trench to the highest peak. */
+/** The range of Terrarium's red channel, from the deepest trench to the highest peak. */
 const EARTHLY_RED = { least: 84, most: 162 };
 
 /** The colours are numbers, which a colour profile must not alter. */
@@ -25,6 +25,7 @@ function refuseLossy({ bytes, format }: SourceTile): void {
 export async function checkTerrain(tile: SourceTile): Promise<void> {
   refuseLossy(tile);
   const pixels = await decode(tile.bytes).ensureAlpha().raw().toBuffer();
+  // Pixels outside that range, less those within it.
   let unearthly = 0;
   for (let index = 0; index < pixels.length; index += 4) {
     const red = pixels[index]!;

@@ -19,7 +19,7 @@ import type { Sheet } from '@/domain/georeference/readSheet';
 
 /** The most that a canvas may hold on iOS. */
 const LARGE_PICTURE_PIXELS = 2 ** 24;
-/** 200 MB once decoded. A page with fewer takes no more memory whole, and less time. */
+/** 200 MB once decoded. For a page with fewer, excerpts would save no memory and take longer. */
 const MANY_PIXELS = 50_000_000;
 /** Room for the pixels that smoothing reads beyond a piece. */
 const MARGIN_PX = 8;
@@ -38,6 +38,7 @@ export function needsExcerpts({ content }: Sheet): boolean {
   return large.length > 0 ? large.every(canCrop) : content.picturePixels > MANY_PIXELS;
 }
 
+/** A form XObject 1 wide, which stands in for a picture. Without `content` it draws nothing. */
 function form(height: number, content = '', picture?: PdfRef): PdfStream {
   const entries = {
     Subtype: PdfName.of('Form'),
@@ -63,10 +64,10 @@ async function copyWith({ pdf, content }: Sheet, standIns: (PdfStream | undefine
   return bytes;
 }
 
-/** No real form is this tall. */
+/** A picture's mark is an empty form whose height is this plus the picture's index. No real form is so tall. */
 const FIRST_MARK = 2 ** 23;
 
-/** A copy in which each picture is an empty form, whose height `pictureOfMark` turns into the picture's index. */
+/** A copy with a mark in place of each picture, from which pdf.js can tell where they lie without decoding any. */
 export const markedCopy = (sheet: Sheet): Promise<Uint8Array> =>
   copyWith(
     sheet,
@@ -88,7 +89,7 @@ function pixelsIn(region: Box, [width, height]: Pair, placings: Affine[]): Box |
 
 /** Returns the call that makes a large picture's stand-in: a form that draws one box of it in its place. */
 function createPartMaker({ pdf }: Sheet, picture: PdfValue): (box: Box) => Promise<PdfStream> {
-  // The library never forgets an object, so the same two hold each part in turn.
+  // The library keeps every object that is registered, so one stream for colour and one for alpha serve every part.
   const [colour, alpha] = [picture, picture.at('SMask')].map((plane) => {
     if (!plane.stream) return undefined;
     const stream = new PdfStream();

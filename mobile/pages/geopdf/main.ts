@@ -7,9 +7,8 @@ import { planTiles } from '@/domain/georeference/tilePlan';
 import { planPieces } from '@/domain/georeference/warp';
 import type { DrawnPages, EncodedTile, FromRenderer, PlacedSheet, ToRenderer } from '@/types/geoPdf';
 import { decodeBase64 } from '@/utils/base64';
-import { createMailbox } from '@/utils/mailbox';
-import { connectToApp } from '../bridge';
-import { freeCanvas } from './canvas';
+import { converseWithApp } from '../bridge';
+import { freeCanvas } from '../canvas';
 import { createPainter } from './painter';
 import { createPyramid, cutTile } from './pyramid';
 
@@ -18,11 +17,7 @@ const TILES_PER_MESSAGE = 16;
 /** The part of the progress bar that reading the file fills. */
 const READING_SHARE = 0.15;
 
-const mailbox = createMailbox<ToRenderer>();
-const send = connectToApp<ToRenderer, FromRenderer>(mailbox.put);
-
-const receive = async <Type extends ToRenderer['type']>(_: Type) =>
-  (await mailbox.take()) as ToRenderer & { type: Type };
+const { send, receive } = converseWithApp<ToRenderer, FromRenderer>();
 
 async function readFile(sizeBytes: number): Promise<Uint8Array> {
   const bytes = new Uint8Array(sizeBytes);
@@ -39,7 +34,7 @@ async function readFile(sizeBytes: number): Promise<Uint8Array> {
   return bytes;
 }
 
-/** The app stores one batch while the next is drawn, and no more are ever waiting. */
+/** Sends a batch of tiles once the app has stored the last, so that drawing runs at most one batch ahead. */
 function createOutbox() {
   let stored: Promise<unknown> = Promise.resolve();
   return async (pageNumber: number, tiles: EncodedTile[], share: number) => {
@@ -89,6 +84,7 @@ async function convert(): Promise<DrawnPages> {
   const maps: DrawnPages['maps'] = [];
   for (const [index, sheet] of sheets.entries()) {
     const { pageNumber } = sheet;
+    // pdf.js empties the bytes that it is given, so every page but the last gets a copy.
     const takeBytes = () => (sheet === sheets.at(-1) ? bytes : bytes.slice());
     try {
       const placed = await drawSheet(sheet, takeBytes, (tiles, share) =>

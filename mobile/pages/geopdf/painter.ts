@@ -6,7 +6,7 @@ import { pageToPixels } from '@/domain/georeference/warp';
 import { createExcerpter, markedCopy, needsExcerpts, pictureOfMark } from './excerpts';
 import { closePage, drawPiece, openPage } from './pdfPage';
 
-/** Where the page of a marked copy puts each picture. */
+/** For each picture of a `markedCopy`, the matrices that place it on the page. */
 async function readPlacings(page: PDFPageProxy): Promise<Affine[][]> {
   const { fnArray, argsArray } = await page.getOperatorList({ annotationMode: AnnotationMode.DISABLE });
   const placings: Affine[][] = [];
@@ -26,7 +26,7 @@ async function readPlacings(page: PDFPageProxy): Promise<Affine[][]> {
   return placings;
 }
 
-/** `paint` draws the `source` pixels of the sheet's page, for one piece at a time. What `takeBytes` gives is used up. */
+/** `paint` draws the `source` pixels of the sheet's page, for one piece at a time. `takeBytes` gives the file. */
 export async function createPainter(takeBytes: () => Uint8Array, sheet: Sheet, plan: TilePlan) {
   const { pageNumber } = sheet;
   const toPixels = pageToPixels(plan);

@@ -9,7 +9,7 @@ import type { Sheet } from '@/domain/georeference/readSheet';
 import { cornersOf, boxSize, type Affine, type Box, type Pair } from '@/domain/plane';
 import { PdfRefusal } from '@/domain/georeference/refusals';
 import { decodeBase64 } from '@/utils/base64';
-import { createCanvas } from './canvas';
+import { createCanvas } from '../canvas';
 
 const BUNDLED = { ...cMaps, ...fonts, ...decoders };
 
@@ -19,7 +19,7 @@ class BundledFiles {
   }
 }
 
-// pdf.js draws a slice at each animation frame, and a page that nobody sees is given none.
+// pdf.js draws a little at each animation frame, and a hidden WebView gets no frames. A message stands in for each.
 window.requestAnimationFrame = (draw) => {
   const { port1, port2 } = new MessageChannel();
   port1.onmessage = () => {
@@ -36,14 +36,14 @@ const OPTIONS = {
   BinaryDataFactory: BundledFiles,
   useSystemFonts: false,
   isEvalSupported: false,
-  // As in Android's WebView, where it is the default. Far quicker than pdf.js's own JPEG decoder.
+  // The browser's JPEG decoder is far quicker than pdf.js's own. Android's WebView uses it by default.
   isImageDecoderSupported: true,
   verbosity: 0,
 };
 
 interface OpenPage {
   page: PDFPageProxy;
-  /** Its own, since only ending a worker frees its memory at once. */
+  /** Each page has its own, since only ending a worker frees its memory at once. */
   worker: Worker;
 }
 

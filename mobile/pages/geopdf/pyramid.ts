@@ -4,7 +4,7 @@ import type { Box } from '@/domain/plane';
 import { childCount, type TilePlan } from '@/domain/georeference/tilePlan';
 import type { Cell } from '@/domain/georeference/warp';
 import type { EncodedTile } from '@/types/geoPdf';
-import { createCanvas } from './canvas';
+import { createCanvas } from '../canvas';
 
 const HALF_PX = TILE_PX / 2;
 const JPEG_QUALITY = 0.92;

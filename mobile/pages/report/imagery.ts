@@ -4,7 +4,7 @@ import { colors } from '@/theme';
 import type { Size, Viewport } from '@/types/map';
 import type { ImageryTile } from '@/types/report';
 import { decodeBase64 } from '@/utils/base64';
-import { createCanvas, freeCanvas } from '../geopdf/canvas';
+import { createCanvas, freeCanvas } from '../canvas';
 
 /** 180 dots an inch. */
 const PIXELS_PER_POINT = 2.5;
@@ -46,7 +46,7 @@ export function createMosaic(view: Viewport) {
     picture.close();
   }
 
-  /** `null` if there was no tile. */
+  /** The mosaic, shrunk until its file is small enough. `null` if there was no tile. */
   function toJpeg(mostBytes: number): Uint8Array | null {
     if (!mosaic) return null;
     for (let scale = PIXELS_PER_POINT; ; scale *= SHRINK) {

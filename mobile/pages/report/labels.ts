@@ -10,12 +10,12 @@ import type { Lettering, TextStyle } from './lettering';
 import { isSpeck } from './mapPlan';
 import { LEADING } from './pen';
 
-export const NAME: TextStyle = { size: 8, bold: true };
+const NAME: TextStyle = { size: 8, bold: true };
 export const DETAIL: TextStyle = { size: 7 };
 export const NUMBER: TextStyle = { size: 6.5, bold: true };
 
 const PADDING = 1.5;
-/** Of a label from the outline around it, on both sides together. */
+/** The room between a label and the outline around it, on both sides together. */
 const CLEARANCE = 4;
 const WIDEST_NAME = 130;
 const MOST_NAME_LINES = 2;
@@ -29,6 +29,7 @@ const SPECK_CLEARING: Size = { width: 8, height: 8 };
 
 type Line = [text: string, style: TextStyle];
 
+/** A label's text and the size of the box behind it, before it has a place. */
 interface Plate extends Size {
   lines: Line[];
 }
@@ -66,7 +67,7 @@ export function createLabeller(view: Viewport, lettering: Pick<Lettering, 'width
     return free;
   }
 
-  /** Starts on the side that faces away from `from`. */
+  /** Tries spots around `place`, nearest first, starting on the side that faces away from `from`. */
   function putBeside(plate: Plate, place: XY, from: XY = { x: place.x - 1, y: place.y + 1 }): boolean {
     const outwards = Math.atan2(place.y - from.y, place.x - from.x);
     for (const gap of GAPS) {
@@ -109,7 +110,7 @@ export function createLabeller(view: Viewport, lettering: Pick<Lettering, 'width
 
   const placeOf = (figure: Figure): XY => spotsOn(figure, 0)[0] ?? toScreen(view, centreOf(figure.bounds));
 
-  /** From the fullest to the barest. */
+  /** The labels to try, longest first: name and size, the name alone, the number. */
   function platesOf({ name, size, number }: Figure): Plate[] {
     const oneLine = Math.min(lettering.widthOf(name, NAME), WIDEST_NAME);
     const names = [oneLine, 0.65 * oneLine]
@@ -122,7 +123,7 @@ export function createLabeller(view: Viewport, lettering: Pick<Lettering, 'width
     );
   }
 
-  /** Gives each the fullest label that fits inside it, and returns those that hold not even their number. */
+  /** Gives each figure the longest label that fits inside it, and returns those too small even for their number. */
   const addInside = (figures: Figure[]): Figure[] =>
     figures.filter((figure) => isSpeck(view, figure) || !platesOf(figure).some((plate) => putInside(plate, figure)));
 
@@ -142,7 +143,7 @@ export function createLabeller(view: Viewport, lettering: Pick<Lettering, 'width
       }
     },
 
-    /** The title names it too, so a label that does not fit inside is not squeezed in among the corners' labels. */
+    /** For a report of one measurement. Its title has the name, so the label goes outside only if no corner has one. */
     addOnlyFigure(figure: Figure): void {
       const plates = [...platesOf(figure).slice(0, -1), plateOf([[figure.size, NAME]])];
       const inside = figure.ground.length > 0 && plates.some((plate) => putInside(plate, figure));

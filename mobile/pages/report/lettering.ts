@@ -16,7 +16,7 @@ export interface TextStyle {
   color?: string;
 }
 
-/** A run that is `plain` is set in the app's typeface, and any other is traced. */
+/** A run that is `plain` is set in the app's typeface. Any other is drawn by tracedFonts.ts. */
 interface Piece {
   run: Run;
   plain: boolean;
@@ -77,7 +77,7 @@ export async function createLettering(pdf: PDF) {
     wrap: (text: string, style: TextStyle, width: number): string[] =>
       breakLines(text, (line) => widthOf(line, style) <= width),
 
-    /** Once all text is shown. */
+    /** Writes the fonts into the file. Call it after the last `show`. */
     embed: () => pdf.register(dictOf({ Regular: faces.Regular.ref, Bold: faces.Bold.ref, ...traced.embed(pdf) })),
   };
 }

@@ -1,8 +1,7 @@
 // Lays out a report that the app has worded, and hands back the PDF.
 import type { FromReportPage, ToReportPage } from '@/types/report';
 import { encodeBase64 } from '@/utils/base64';
-import { createMailbox } from '@/utils/mailbox';
-import { connectToApp } from '../bridge';
+import { converseWithApp } from '../bridge';
 import { writeReport, type ImageryReader } from './document';
 import { figureOf, type Figure } from './figure';
 import { createMosaic } from './imagery';
@@ -11,11 +10,7 @@ const BYTES_PER_MESSAGE = 2 ** 18;
 /** The part of the progress bar that reading the shapes fills. */
 const READING_SHARE = 0.2;
 
-const mailbox = createMailbox<ToReportPage>();
-const send = connectToApp<ToReportPage, FromReportPage>(mailbox.put);
-
-const receive = async <Type extends ToReportPage['type']>(..._: Type[]) =>
-  (await mailbox.take()) as Extract<ToReportPage, { type: Type }>;
+const { send, receive } = converseWithApp<ToReportPage, FromReportPage>();
 
 let sentPercent = 0;
 function tellProgress(share: number): void {

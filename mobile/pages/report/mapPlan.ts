@@ -5,13 +5,13 @@ import { centreOf, diagonalPx, zoomFor } from '@/domain/map/viewport';
 import type { Bounds } from '@/types/geometry';
 import type { Size, Viewport } from '@/types/map';
 
-/** A point of the page stands for a pixel of the viewport. Here it is 4 cm of ground, so a garden bed fills a map. */
+/** The viewport's pixels are points of the page. At this zoom one is 4 cm of ground, so a garden bed fills a map. */
 const CLOSEST_ZOOM = 22;
 /** The share of the frame that the shapes may fill. */
 const FILL = 0.86;
-/** A smaller shape shows no form, and cannot hold a number. */
+/** A shape that is smaller across is a speck: it shows no form, and cannot hold a number. */
 export const SPECK_PT = 20;
-/** Among larger shapes, this many specks or this share of them can be numbered from beside them. */
+/** A map can have this many specks, or this share of its shapes if that is more. Their numbers stand beside them. */
 const MOST_SPECKS = { count: 12, share: 0.25 };
 /** One for each letter. */
 const MOST_CLOSE_UPS = 26;
@@ -24,7 +24,7 @@ export const extentOf = (shapes: Placed[]): Bounds => boundsAround(shapes.map(({
 
 export const isSpeck = (view: Viewport, { bounds }: Placed): boolean => diagonalPx(view, bounds) < SPECK_PT;
 
-/** As close as shows them all, and never wider than the world. */
+/** The closest view that shows them all, and is never wider than the world. */
 export function viewOf(shapes: Placed[], { width, height }: Size): Viewport {
   const bounds = extentOf(shapes);
   const across = zoomFor(bounds.east - bounds.west, width * FILL);
@@ -41,7 +41,10 @@ function crowding(shapes: Placed[], frame: Size): number {
   return shapes.length > 1 && tooMany ? specks : 0;
 }
 
-/** Cuts north–south or east–west, where a wide gap parts many shapes. `null` if they all lie in one place. */
+/**
+ * Divides the shapes by a north–south or east–west line. It prefers a wide gap, an even division and the longer axis.
+ * `null` if they all lie in one place.
+ */
 function bisect<T extends Placed>(shapes: T[]): [T[], T[]] | null {
   const middle = centreOf(extentOf(shapes));
   const axes = [

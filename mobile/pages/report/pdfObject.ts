@@ -9,7 +9,7 @@ class PreciseNumber extends PdfNumber {
   }
 }
 
-/** A string stands for a name. */
+/** A string becomes a PDF name, such as /Font. */
 function objectOf(value: Plain): PdfObject {
   if (typeof value === 'number') return new PreciseNumber(value);
   if (typeof value === 'string') return PdfName.of(value);

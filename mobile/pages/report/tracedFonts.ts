@@ -5,7 +5,7 @@ import { PdfStream, type PDF, type PdfRef } from '@libpdf/core';
 import { contours } from 'd3-contour';
 import { distanceToSegment, type XY } from '@/domain/plane';
 import { batches } from '@/utils/batches';
-import { createCanvas } from '../geopdf/canvas';
+import { createCanvas } from '../canvas';
 import { dictOf, hexOf } from './pdfObject';
 import type { Run } from './runs';
 

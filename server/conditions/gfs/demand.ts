@@ -2,14 +2,14 @@ import { HOUR_MS } from '@field-mapping/contract/conditions';
 import { LRUCache } from 'lru-cache';
 
 const REGIONS_PER_HOUR = 12;
-/** A farm on a corner lies in four regions. */
+/** A farm where four regions meet needs them all. An account that wants more at once is `roaming`. */
 const USUAL_REGIONS = 4;
 /** A region that nobody has asked about for this long is no longer filled in or renewed. */
 const INTEREST_MS = 10 * 60_000;
 
 /** Which regions each account wants downloaded. */
 export class Demand {
-  /** The latest first. */
+  /** By user id, the latest first. */
   private readonly asks = new LRUCache<string, { regionId: string; atMs: number }[]>({ max: 1000 });
 
   /** False when the region would be one too many for that account. */

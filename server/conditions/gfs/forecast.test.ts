@@ -3,7 +3,7 @@ import { readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { FARM, HOUR_MS, MANY_REGIONS, NOW_HOUR, setUp, until } from '../test/setup';
+import { FARM, HOUR_MS, MANY_REGIONS, NOW_HOUR, setUp, until, watchTimers } from '../test/setup';
 
 const CYCLE_06_MS = Date.parse('2030-03-14T06:00:00Z');
 const ELSEWHERE = { lat: 40, lon: -100 };
@@ -95,9 +95,11 @@ for (const fault of [500, 404, 302, 'html', 'short', 'dropped']) {
 }
 
 test('answers without weather when NOMADS hangs, and stops downloading on closing', async (t) => {
+  const expire = watchTimers(t);
   const { noaa, conditions, close, asked } = await setUp(t);
   noaa.faults.gfs = 'hang';
-  const { weather, kp, filling } = await conditions();
+  const waited = until(() => asked('gfs').length === 3).then(() => expire(4000));
+  const [{ weather, kp, filling }] = await Promise.all([conditions(), waited]);
   assert.deepEqual([weather, kp.length, filling], [[], 8, true]);
   await close();
   await sleep(100);
@@ -172,4 +174,29 @@ test('the log tells why a download or the cache failed, and not for which region
     'GFS cache: mkdir failed (EEXIST)',
     'GFS: its server gave no whole reply (UND_ERR_SOCKET)',
   ]);
+});
+
+test('an account that asks about 252 regions leaves another its whole forecast within the same minute', async (t) => {
+  const { conditions, filled, advance } = await setUp(t);
+  const replies = await Promise.all(MANY_REGIONS.map((place) => conditions(place, 'greedy')));
+  assert.equal((await filled()).weather.length, 48);
+
+  assert.equal(replies.filter(({ tooManyRegions }) => !tooManyRegions).length, 12);
+  assert.ok(replies.every(({ kp }) => kp.length === 8));
+  const cached = await conditions(FARM, 'greedy');
+  assert.deepEqual([cached.weather.length, cached.tooManyRegions], [48, undefined]);
+  advance(HOUR_MS);
+  assert.equal((await conditions(MANY_REGIONS.at(-1), 'greedy')).weather[0].windMs, 3);
+});
+
+test('the account that has had least goes first', async (t) => {
+  const { conditions, advance } = await setUp(t);
+  await until(async () => !(await conditions(MANY_REGIONS[0], 'busy')).filling);
+  await conditions(MANY_REGIONS[1], 'busy');
+  await conditions(MANY_REGIONS[2], 'busy');
+  assert.equal((await conditions()).weather.length, 2);
+
+  advance(61_000);
+  await until(async () => (await conditions()).weather.length === 48);
+  assert.equal((await conditions(MANY_REGIONS[2], 'busy')).weather.length, 2);
 });

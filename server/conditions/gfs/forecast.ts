@@ -1,8 +1,6 @@
 import { LRUCache } from 'lru-cache';
-import { HttpFailure } from '../../download';
-import { downloadFromNoaa } from '../noaa';
+import { downloadFromNoaa, HttpFailure, within } from '../../download';
 import type { Forecast, HeldHour, Warn } from '../sources';
-import { within } from '../within';
 import { Demand } from './demand';
 import { Limiter, type Claim } from './limiter';
 import { filterUrl, issuedAtIfOld } from './nomads';
@@ -10,11 +8,13 @@ import { RegionPlan, type Job } from './plan';
 import type { Region } from './region';
 import type { HourStore } from './store';
 
+/** How long a request waits for its first hours. */
 const PATIENCE_MS = 4000;
 const THROTTLED_PAUSE_MS = 60_000;
 const SWEEP_EVERY_MS = 10 * 60_000;
 const MAX_REGIONS = 64;
 
+/** How NOMADS says that we ask too often, and that a file is not there. */
 const THROTTLED = [302, 429];
 const ABSENT = [403, 404];
 
@@ -48,7 +48,7 @@ export class GfsForecast implements Forecast {
       this.startDownloads();
       await this.waitFor(plan, awaited);
     }
-    // During the reading, the last hour may arrive too late for it, or a file may prove damaged.
+    // Asked before and after the reading, since meanwhile an hour may arrive too late to be read, or prove damaged.
     const wasFilling = isFilling();
     const held = await readHeld();
     return { held, filling: wasFilling || isFilling() };
@@ -65,7 +65,7 @@ export class GfsForecast implements Forecast {
     return grids && { grids, issuedAt };
   }
 
-  /** A plan that was pushed out in the middle of a download is taken back, or that hour would be asked for twice. */
+  /** A plan that left the cache in the middle of a download is used again, or that hour would be downloaded twice. */
   private planFor(region: Region): RegionPlan {
     return (
       this.plans.get(region.id) ??
@@ -92,7 +92,7 @@ export class GfsForecast implements Forecast {
   }
 
   /**
-   * Fair queuing: each account's next download, with first hours ahead and then the account that has had least.
+   * Fair queuing: each account's next download, urgent ones first, and then the account that has had fewest.
    * An account's own regions fill one by one, starting with the one it asked about last.
    */
   private queue(nowMs: number) {

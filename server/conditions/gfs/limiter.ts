@@ -1,14 +1,15 @@
 const WINDOW_MS = 61_000;
 /** NOAA allows 120 requests a minute. */
 const PER_WINDOW = 59;
-/** One region's later hours. The rest of a window stays free for first hours. */
+/** For ordinary downloads together: enough for one region's 47 later hours. The rest stays free for urgent ones. */
 const FILLING_PER_WINDOW = 47;
-/** Leaves another account its three first hours. */
+/** For one account, which leaves another the three hours that it needs first. */
 const ACCOUNT_PER_WINDOW = 56;
-/** Leaves another account a whole region. */
+/** For an account that wants many regions, which leaves another all 50 hours of one. */
 const ROAMING_PER_WINDOW = 6;
+/** Open connections: in all, and how many rivals an urgent download and any other may have. */
 const AT_ONCE = { all: 12, urgent: 6, other: 3 };
-/** An account's downloads count against its turn for this long. */
+/** How far back `servedTo` counts. */
 const MEMORY_MS = 10 * 60_000;
 
 /** Who wants a download, and how badly. */
@@ -20,6 +21,7 @@ export interface Claim {
   roaming: boolean;
 }
 
+/** An ordinary download, which fills in or renews a region's hours in the background. */
 const isFilling = ({ urgent, roaming }: Claim) => !urgent && !roaming;
 
 /** A sliding-window log. It keeps all downloads under half of NOAA's rate, and no account can take all of that. */
@@ -30,10 +32,11 @@ export class Limiter {
   /** 0 if a download may start now; Infinity if one must end first. */
   waitMs(claim: Claim, nowMs: number): number {
     const isOwn = ({ userId }: Claim) => userId === claim.userId;
-    // All accounts fill through the same connections, so that the one whose turn it is gets them all.
+    // Rivals are the account's own downloads. Ordinary ones also compete across accounts, so the queue decides among them.
     const rivals = [...this.running].filter((each) => isOwn(each) || (isFilling(claim) && isFilling(each))).length;
     if (this.running.size >= AT_ONCE.all || rivals >= AT_ONCE[claim.urgent ? 'urgent' : 'other']) return Infinity;
 
+    // The time until the window holds fewer than `limit` starts of that kind.
     const untilFewer = (limit: number, counts: (start: Claim) => boolean) =>
       (this.starts.filter(counts).at(-limit)?.atMs ?? -Infinity) + WINDOW_MS - nowMs;
     return Math.max(

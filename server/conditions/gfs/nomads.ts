@@ -35,7 +35,7 @@ export function filterUrl(nomadsUrl: string, { north, south, east, west }: Regio
   );
 }
 
-/** GRIB has no checksum, so a value that the Earth does not see is our only sign of damage to the numbers. */
+/** GRIB has no checksum, so an impossible value is the only sign of damage to the numbers. */
 const WANTED: { quantity: Quantity; parameter: string; levels: string[]; min: number; max: number }[] = [
   { quantity: 'tempK', parameter: '0.0.0', levels: ['103:2'], min: 170, max: 345 },
   { quantity: 'eastwardMs', parameter: '0.2.2', levels: ['103:10'], min: -150, max: 150 },

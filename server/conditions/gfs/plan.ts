@@ -3,6 +3,7 @@ import { usableCycles } from './nomads';
 import type { Region } from './region';
 
 const RETRY_AFTER_MS = 60_000;
+/** After this many failures in a row, a region asks for nothing for `REST_MS`. */
 const FAILURES_BEFORE_REST = 9;
 const REST_MS = 20_000;
 
@@ -17,6 +18,7 @@ export interface Job {
 export class RegionPlan {
   /** Hours being downloaded. */
   readonly running = new Set<number>();
+  /** Hours of a cycle that failed, and are not asked for again until `untilMs`. */
   private setbacks: { cycle: number; fromHour: number; toHour: number; untilMs: number }[] = [];
   private failuresInARow = 0;
   private restUntilMs = 0;
@@ -39,7 +41,7 @@ export class RegionPlan {
     return { hour, cycle, rank: held === undefined ? ahead : FORECAST_HOURS + ahead };
   }
 
-  /** The rain estimate needs an hour more at each end. */
+  /** The most pressing download. The chance of rain needs an hour more at each end of the forecast. */
   nextJob(nowMs: number): Job | undefined {
     let best: Job | undefined;
     for (let ahead = -1; ahead <= FORECAST_HOURS; ahead++) {

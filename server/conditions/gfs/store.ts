@@ -7,6 +7,7 @@ import type { HourGrids, Warn } from '../sources';
 import { readHour, usableCycles } from './nomads';
 
 const MEGABYTE = 2 ** 20;
+/** What a file takes on disk beyond its length, at most. */
 const BLOCK_BYTES = 4096;
 
 interface StoredHour {

@@ -19,6 +19,7 @@ export function unpack(packing: Buffer, data: Buffer, count: number): Float32Arr
 
   const constant = template === SIMPLE ? width === 0 : packing.readUInt32BE(31) === 0;
   if (constant) {
+    // The reference is then the value itself, unscaled.
     values.fill(reference);
   } else {
     const body = data.subarray(5);

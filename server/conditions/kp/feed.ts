@@ -1,6 +1,6 @@
 import { HOUR_MS, KP_INTERVAL_MS, kpAgeMs, type Conditions, type KpValue } from '@field-mapping/contract/conditions';
+import { within } from '../../download';
 import type { Sources, Warn } from '../sources';
-import { within } from '../within';
 
 const STALE_AFTER_MS = 3 * HOUR_MS;
 const REUSE_MS = 60_000;
@@ -20,9 +20,11 @@ export function createKpFeed(
   warn: Warn,
 ): () => Promise<Pick<Conditions, 'kp' | 'kpCachedAt' | 'filling'>> {
   let kp: KpValue[] = [];
+  /** When a source last confirmed `kp`, and whether the latest try did. */
   let renewedAt: string | undefined;
   let renewed = false;
   let filling = false;
+  /** Resolves when the latest try has ended, or has taken too long to wait for. */
   let patience = Promise.resolve(true);
   let reuseUntilMs = 0;
 
@@ -44,11 +46,11 @@ export function createKpFeed(
   async function refresh() {
     const primary = await read('primary');
     const fallback = isFresh(primary.at(-1)) ? [] : await read('fallback');
-    // Both are stale from the end of each interval until NOAA publishes it, and then the primary stays.
+    // On a tie the primary wins. That happens after each interval, while NOAA has yet to publish it in either.
     const best = newestTime(fallback) > newestTime(primary) ? fallback : primary;
     const behind = newestTime(best) < newestTime(kp);
     if (!behind) kp = best;
-    // The fallback is often one interval behind. It has not failed, and the value held is still the latest.
+    // The fallback is often one interval behind the value held. That is no failure while that value is current.
     renewed = best.length > 0 && (!behind || isFresh(kp.at(-1)));
     if (renewed) renewedAt = new Date().toISOString();
   }
@@ -63,7 +65,7 @@ export function createKpFeed(
       );
     }
     await patience;
-    // A slow primary is no failure yet, since the fallback has still to be asked.
+    // While a try is still under way, the values held count as live if they are current.
     const live = renewed && (!filling || isFresh(kp.at(-1)));
     return { kp, kpCachedAt: live ? undefined : renewedAt, filling };
   };

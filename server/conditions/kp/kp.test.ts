@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { HOUR_MS, NOW_MS, setUp } from '../test/setup';
+import { HOUR_MS, NOW_MS, setUp, until, watchTimers } from '../test/setup';
 import { parseDailyIndices, parsePlanetaryIndex } from './swpc';
 
 const CASES = join(import.meta.dirname, '../../../../shared/cases/noaa');
@@ -20,7 +20,7 @@ test('gives a day of Kp from the primary, in UTC, and asks once a minute at most
   assert.deepEqual([asked('primary').length, asked('fallback').length], [1, 0]);
 });
 
-for (const fault of [500, 302, 'html', 'short', 'dropped', 'hang']) {
+for (const fault of [500, 302, 'html', 'short', 'dropped']) {
   test(`takes the fallback when the primary answers with: ${fault}`, async (t) => {
     const { noaa, conditions, asked } = await setUp(t);
     noaa.faults.primary = fault;
@@ -30,6 +30,19 @@ for (const fault of [500, 302, 'html', 'short', 'dropped', 'hang']) {
     assert.deepEqual(asked('unknown'), []);
   });
 }
+
+test('takes the fallback when the primary has not answered in 10 s', async (t) => {
+  const expire = watchTimers(t);
+  const { noaa, conditions, asked } = await setUp(t);
+  noaa.faults.primary = 'hang';
+  const reply = conditions();
+  // The weather's downloads have the same timeout, so they are let through first.
+  await until(() => asked('gfs').length === 50);
+  assert.equal(asked('fallback').length, 0);
+  await expire(10_000);
+  const { kp, weather } = await reply;
+  assert.deepEqual([kp.at(-1), weather[0].windMs], [FALLBACK, 3]);
+});
 
 for (const [hoursAgo, source] of [
   [5, 'primary'],
@@ -83,19 +96,21 @@ test('gives no Kp, and the weather all the same, when neither source has ever an
 });
 
 test('gives the weather without waiting for both sources to time out', async (t) => {
+  const expire = watchTimers(t);
   const { noaa, conditions } = await setUp(t);
   noaa.faults = { primary: 'hang', fallback: 'hang' };
-  await conditions();
+  await Promise.all([conditions(), expire(12_000)]);
   const { kp, weather, filling } = await conditions();
   assert.deepEqual([kp, weather[0].tempC, filling], [[], 21, true]);
 });
 
 test('does not wait out a stalled primary while the values held are current', async (t) => {
+  const expire = watchTimers(t);
   const { noaa, conditions, advance, asked } = await setUp(t);
   await conditions();
   noaa.faults.primary = 'hang';
   advance(60_000);
-  const { kp, kpCachedAt, filling } = await conditions();
+  const [{ kp, kpCachedAt, filling }] = await Promise.all([conditions(), expire(2000)]);
   assert.deepEqual([kp.at(-1), kpCachedAt, filling, asked('fallback').length], [PRIMARY, undefined, true, 0]);
 });
 

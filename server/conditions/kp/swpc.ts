@@ -1,6 +1,6 @@
 import { KP_INTERVAL_MS } from '@field-mapping/contract/conditions';
 import { z } from 'zod';
-import { downloadFromNoaa } from '../noaa';
+import { downloadFromNoaa } from '../../download';
 import type { KpSource, Sources } from '../sources';
 
 type Series = Awaited<ReturnType<KpSource>>;

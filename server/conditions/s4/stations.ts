@@ -5,17 +5,20 @@ import { json, text } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
 import { S4_MAX_DELAY_MS, S4_WINDOW_MS, type Place } from '@field-mapping/contract/conditions';
+import { RADIANS } from '@field-mapping/contract/mercator';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { S4Source, Warn } from '../sources';
 import { parseIsmr, type S4Reading } from './ismr';
 
 const REACH_M = 500_000;
+/** How far a station's clock may run ahead. */
 const CLOCK_SLACK_MS = 2 * 60_000;
 const REUSE_MS = 30_000;
 /** Holds 15 minutes of 150 signals, with room to spare. */
 const TAIL_BYTES = 2 * 2 ** 20;
 const MAX_UNZIPPED_BYTES = 64 * 2 ** 20;
+/** A file this long with no usable row is in a wrong format. A shorter one may only have begun. */
 const MANY_ROWS_BYTES = 20_000;
 const ISMR_NAME = /\.ismr(\.gz)?$/i;
 const EARTH_RADIUS_M = 6_371_009;
@@ -38,7 +41,7 @@ interface Station extends Place {
 
 /** On a sphere, to 0.5 %. */
 function apartM(a: Place, b: Place): number {
-  const [latA, latB, lonGap] = [a.lat, b.lat, b.lon - a.lon].map((angle) => (angle * Math.PI) / 180);
+  const [latA, latB, lonGap] = [a.lat, b.lat, b.lon - a.lon].map((angle) => angle * RADIANS);
   const cosine = Math.sin(latA!) * Math.sin(latB!) + Math.cos(latA!) * Math.cos(latB!) * Math.cos(lonGap!);
   return EARTH_RADIUS_M * Math.acos(Math.min(1, cosine));
 }
@@ -62,7 +65,7 @@ async function readRecent(file: string, sinceMs: number): Promise<S4Reading[]> {
   return readings;
 }
 
-/** A file that cannot be read, such as one that is being moved away, does not silence the station's others. */
+/** A station's peak, unless its data is too old. A file that cannot be read, as while it is moved, is passed over. */
 async function readLatest(folder: string, onUnreadable: (error: unknown) => void) {
   const [fromMs, toMs] = [Date.now() - S4_MAX_DELAY_MS - S4_WINDOW_MS, Date.now() + CLOCK_SLACK_MS];
   const names = (await readdir(folder, { recursive: true })).filter((name) => ISMR_NAME.test(name));
@@ -80,7 +83,7 @@ async function readPosition(folder: string): Promise<Place> {
   return data;
 }
 
-/** Each folder is a station: its ISMR files, and its position in `station.json`. Silent ones are left out. */
+/** Each folder is a station: its ISMR files, and its position in `station.json`. One with no recent data is left out. */
 async function readStations(ismrDir: string, warn: Warn): Promise<Station[]> {
   const stations: Station[] = [];
   for (const name of await readdir(ismrDir)) {

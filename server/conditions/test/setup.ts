@@ -23,6 +23,26 @@ export async function until(holds) {
   }
 }
 
+/**
+ * Returns the call that runs the timers of about `ms` now, as if that time had passed, so that a test need not wait
+ * for a timeout. It first waits for there to be one.
+ */
+export function watchTimers(t) {
+  const [set, cleared] = ['setTimeout', 'clearTimeout'].map((name) => t.mock.method(globalThis, name).mock);
+  const pending = (ms) =>
+    set.calls.filter(
+      ({ arguments: [, delayMs], result }) =>
+        ms - 500 < delayMs && delayMs <= ms && !cleared.calls.some((call) => call.arguments[0] === result),
+    );
+  return async function expire(ms) {
+    await until(() => pending(ms).length > 0);
+    for (const { arguments: call, result } of pending(ms)) {
+      clearTimeout(result);
+      call[0](...call.slice(2));
+    }
+  };
+}
+
 /** The routes against a mock of NOAA, with a clock that stands still until `advance`. */
 export async function setUp(t, options = {}) {
   t.mock.timers.enable({ apis: ['Date'], now: NOW_MS });

@@ -44,8 +44,8 @@ async function hasTileWithin(db: Client, zoom: number, bounds: Bounds, rowOf: Ro
 }
 
 /**
- * The format counts rows from the south, but some writers count from the north, and `scheme` does not always say so
- * truly. Where the tiles lie within the bounds tells. Bounds that hold no tile either way are dropped.
+ * The format counts rows from the south, but some writers count from the north, and `scheme` is not reliable.
+ * So the order is the one that puts tiles within the file's bounds. Bounds that hold no tile either way are ignored.
  */
 async function findLayout(db: Client, zoom: number, metadata: Map<string, string>) {
   const bounds = parseBounds(metadata.get('bounds'));

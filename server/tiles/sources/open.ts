@@ -20,6 +20,6 @@ export async function openSource(layer: LayerConfig, usualMaxZoom: number): Prom
   return { ...source, maxZoom, attribution: plainText(layer.attribution ?? source.attribution) };
 }
 
-/** Short enough to say nothing of a secret in the source's identity. */
+/** Changes with the source. The hash is cut short, so that a key in a template cannot be worked out from it. */
 export const revisionOf = (source: TileSource | undefined): string =>
   createHash('sha256').update(`${source?.identity} ${source?.maxZoom}`).digest('hex').slice(0, 6);

@@ -1,10 +1,10 @@
 import { MAX_LAT } from '@field-mapping/contract/mercator';
-import type { TileId } from '../grid';
+import type { TileId } from '@field-mapping/contract/tiles';
 import type { SourceTile } from '../picture';
 
 export const WHOLE_WORLD = { north: MAX_LAT, south: -MAX_LAT, east: 180, west: -180 };
 
-/** Where a layer's tiles come from. The words of its errors can be logged: they hold no address. */
+/** Where a layer's tiles come from. Its errors can be logged, since they hold no address. */
 export interface TileSource {
   /** Whether reading is a request to somebody else's server. */
   remote: boolean;

@@ -1,6 +1,6 @@
+import type { TileId } from '@field-mapping/contract/tiles';
 import { download, HttpFailure } from '../../download';
 import { cacheTiles } from '../cache';
-import type { TileId } from '../grid';
 import { inspectTile, type SourceTile } from '../picture';
 import { WHOLE_WORLD, type TileSource } from './source';
 

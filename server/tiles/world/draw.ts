@@ -1,6 +1,7 @@
 import { latAt, metresPerPixel, TILE_PX } from '@field-mapping/contract/mercator';
+import type { TileId } from '@field-mapping/contract/tiles';
 import sharp, { type Sharp } from 'sharp';
-import { ancestorAt, pixelIn, type TileId } from '../grid';
+import { ancestorAt, pixelIn } from '../grid';
 import type { Path } from './atlas';
 import { outlinesIn } from './outlines';
 
@@ -9,7 +10,7 @@ export const WORLD_CREDIT = 'Natural Earth';
 /** Light enough for orange and teal shapes, and dark enough for white dashes. */
 const COLOURS = { water: '#A5C3D4', land: '#BFC9AE', coast: '#7F9DAE', border: '#7C8470', grid: '#023047' };
 
-/** From here on the atlas's borders would be visibly out of place, and the grid gives the eye its hold. */
+/** From this zoom the atlas's borders would be visibly out of place, so a ground grid is drawn instead. */
 const FIELD_ZOOM = 11;
 /** The grid keeps one scale within each row of tiles at this zoom, so that its lines meet across tiles. */
 const GRID_BAND_ZOOM = 9;
@@ -52,7 +53,7 @@ function groundGrid(tile: TileId): string {
   return lines(cellPx, 0.1) + lines(10 * cellPx, 0.2);
 }
 
-/** Reads the atlas, which takes long enough to be felt in the first tile. */
+/** Reads the atlas ahead, so that the first tile need not wait for it. */
 export const prepareWorld = (): void => void outlinesIn({ z: 0, x: 0, y: 0 });
 
 /** The base map that needs no source: land, water, and borders or a ground grid. */

@@ -1,5 +1,6 @@
+import { keyOf, type TileId } from '@field-mapping/contract/tiles';
 import { LRUCache } from 'lru-cache';
-import { ancestorAt, boxOf, keyOf, type Box, type TileId } from '../grid';
+import { ancestorAt, boxOf, type Box } from '../grid';
 import { extentOf, readAtlas, type Outlines, type Path } from './atlas';
 
 /** Keeps the strokes along a cut outside the tile. */

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { existsSync, writeFileSync } from 'node:fs';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { brotliCompressSync } from 'node:zlib';
 import { OperatorError, readConfig } from './config';
 import { scratchFolder, testApp } from './test/backend';
 import { writeMbtiles } from './test/tiles';
@@ -50,4 +53,33 @@ test('a wrong setting is named, and a secret in it is not repeated', async (t) =
     }
   }
   assert.ok(!existsSync(missing));
+});
+
+test('files named by their content are kept for good, and the page never', async (t) => {
+  const web = scratchFolder(t);
+  const script = `index-${'0a'.repeat(16)}.js`;
+  for (const name of ['index.html', script]) {
+    writeFileSync(join(web, name), name);
+    writeFileSync(join(web, `${name}.br`), brotliCompressSync(name));
+  }
+  const app = await testApp(t, {}, web);
+  const load = async (url) => {
+    const { headers } = await app.inject({ url, headers: { 'accept-encoding': 'gzip, br' } });
+    return [headers['content-type'].split(';')[0].split('/')[1], headers['content-encoding'], headers['cache-control']];
+  };
+  assert.deepEqual(await load('/'), ['html', 'br', 'no-cache']);
+  assert.deepEqual(await load(`/${script}`), ['javascript', 'br', 'public, max-age=31536000, immutable']);
+  assert.equal((await app.inject('/')).body, 'index.html');
+  assert.equal((await app.inject('/missing.js')).statusCode, 404);
+});
+
+// By default, Node would not notice the overdue request within this test's time.
+test('a half-sent body is dropped as soon as its 30 s are over', { timeout: 20_000 }, async (t) => {
+  t.after(() => socket.destroy());
+  const app = await testApp(t);
+  assert.equal(Math.max(app.server.requestTimeout, app.server.headersTimeout), 30_000);
+  Object.assign(app.server, { requestTimeout: 300, headersTimeout: 300 });
+  const socket = connect(new URL(await app.listen({ host: '127.0.0.1', port: 0 })).port, '127.0.0.1');
+  socket.write('POST /auth/login HTTP/1.1\r\nHost: a\r\nContent-Type: application/json\r\nContent-Length: 99\r\n\r\n{');
+  assert.match(String(await once(socket, 'data')), /^HTTP\/1.1 408/);
 });

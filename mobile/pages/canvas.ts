@@ -1,10 +1,10 @@
-/** Kept in memory, not on the GPU: every pixel is read back, and a phone's GPU memory is the scarcer. */
+/** Kept in memory, not on the GPU: every pixel is read back, and a phone has little GPU memory. */
 export function createCanvas(width: number, height: number): CanvasRenderingContext2D {
   const canvas = Object.assign(document.createElement('canvas'), { width, height });
   return canvas.getContext('2d', { willReadFrequently: true })!;
 }
 
-/** iOS counts a canvas against the page's allowance until it is collected, unless it is emptied. */
+/** iOS limits the memory of a page's canvases, and frees one's share at once only if it is emptied. */
 export function freeCanvas({ canvas }: CanvasRenderingContext2D): void {
   canvas.width = canvas.height = 0;
 }
