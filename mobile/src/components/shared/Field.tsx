@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { useLayoutEffect, useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, fieldBox, fonts, fontSizes, maxTextScale, space } from '@/theme';
 import { forgetTap } from '@/utils/doubleTap';
@@ -12,14 +12,24 @@ interface Props extends TextInputProps {
 }
 
 /** A labelled text input with its error beside it, for light surfaces. */
-export function Field({ label, error, multiline, style, ...input }: Props) {
+export function Field({ label, error, multiline, style, value, onChangeText, ...input }: Props) {
+  // In a <SheetStack>, a new `value` comes one render after the keystroke. A phone would write the old one back, which
+  // moves the caret and ends a word that the keyboard is composing. So the typed text stands in for that render.
+  const [typed, setTyped] = useState<string>();
+  // eslint-disable-next-line react-hooks/set-state-in-effect
+  useLayoutEffect(() => setTyped(undefined), [typed]);
   return (
     <View style={styles.field}>
       <Text size="detail">{label}</Text>
       <TextInput
         aria-label={label}
         multiline={multiline}
+        value={typed ?? value}
         onChange={forgetTap}
+        onChangeText={(text) => {
+          setTyped(text);
+          onChangeText?.(text);
+        }}
         maxFontSizeMultiplier={maxTextScale.page}
         placeholderTextColor={colors.inkMuted}
         style={[styles.input, multiline && styles.multiline, !!error && styles.wrong, style]}
