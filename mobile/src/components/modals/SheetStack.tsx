@@ -1,4 +1,4 @@
-import { createContext, use, useCallback, useId, useLayoutEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useCallback, useEffect, useId, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useCoverScreen, useScreenCovered } from '@/hooks/useScreenSpace';
 import { watchTouches } from '@/utils/doubleTap';
@@ -59,11 +59,21 @@ export function SheetStack({ base, children }: { base?: Layer; children?: ReactN
   );
 }
 
+/** Time for iOS to finish dismissing a modal. React Native does not say when, once that modal is unmounted. */
+const DISMISSAL_MS = 300;
+/** Shared, so that two sheets which are due together open one after the other. */
+let nextOpening: ReturnType<typeof setTimeout> | undefined;
+
 /** A stack for a sheet that opens by itself: it waits for any open one, such as Save, to close. */
 export function OnceUncovered({ children }: { children: ReactNode }) {
   const covered = useScreenCovered();
   const [begun, setBegun] = useState(false);
-  if (!begun && !covered) setBegun(true);
+  useEffect(() => {
+    if (begun || covered) return;
+    clearTimeout(nextOpening);
+    const timer = (nextOpening = setTimeout(() => setBegun(true), DISMISSAL_MS));
+    return () => clearTimeout(timer);
+  }, [begun, covered]);
   return begun && <SheetStack>{children}</SheetStack>;
 }
 
