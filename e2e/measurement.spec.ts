@@ -1,6 +1,7 @@
 import { expectAccessible } from './support/axe';
 import { downloadKml, openDetail, openStored, pointRow, showPoints, signedAreaM2 } from './support/detail';
 import { expect, test } from './support/fixtures';
+import { row } from './support/library';
 import { drawAndSave, expectPoints, goTo, mapView, offset, pill, square } from './support/map';
 import { withStorage } from './support/storage';
 import { tapOn } from './support/tap';
@@ -99,8 +100,11 @@ test('the detail renames, annotates, moves and deletes, and Undo brings the meas
   await phone.press('Delete');
   await expect(phone.button('Share KML')).toBeHidden();
   await expect(phone.text(/^Deleted “Plot B”/)).toBeVisible();
+  await expect(row(phone, 'Silva')).toContainText('0 items');
   await tapOn(phone.button('Undo').last());
-  await expect(phone.text(/^1 item/)).toBeVisible();
+  await expect(row(phone, 'Silva')).toContainText('1 item');
+  await phone.field('Search').fill('sown');
+  await expect(row(phone, 'Plot B')).toContainText('in Silva');
 });
 
 test('a long walk lists only the points in view, down to its last', async ({ phone, email }) => {
