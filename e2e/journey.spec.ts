@@ -7,13 +7,11 @@ import { expect } from './support/fixtures';
 import { buildPdf, importMap, startImport, utmSheet } from './support/geoPdf';
 import { act, enterName, expand, expectListed, hold, row, snackbar, undo, walkTo } from './support/library';
 import { expectPoints, finishAndSave, goTo, offset, pill, square, tapPlaces } from './support/map';
-import { withTerrain, writeRidge } from './support/terrain';
+import { onRidge as test } from './support/terrain';
 import { route, start, walk } from './support/walk';
 import { tapOn } from './support/tap';
 
 const { FARM_KML } = createRequire(import.meta.url)('../mobile/test/kmlFiles');
-
-const test = withTerrain(writeRidge);
 
 /** Away from the walked boundary, whose bends a paddock beside it would follow. */
 const YARD = offset(0, -400);

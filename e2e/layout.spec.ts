@@ -7,10 +7,8 @@ import { hold, openLibraryWith } from './support/library';
 import { draw, FARM, goTo, mapView, offset, square } from './support/map';
 import type { Phone } from './support/phone';
 import { centreOf, tapOn } from './support/tap';
-import { withTerrain, writeRidge } from './support/terrain';
+import { onRidge as test } from './support/terrain';
 import { start, walk } from './support/walk';
-
-const test = withTerrain(writeRidge);
 
 const LIBRARY = { 'Silva/': { 'Plot 1': {} }, 'Plot A': { ...FARM }, 'Plot B': { ...offset(300, 0) } };
 

@@ -2,28 +2,17 @@ import { readFileSync, statSync } from 'node:fs';
 import sharp from 'sharp';
 import { metresPerPixel, TILE_PX, worldX, worldY } from '@field-mapping/contract/mercator';
 import { expectAccessible } from './support/axe';
-import { removeFolder, startBackend, tempFolder } from './support/backend';
 import { openDetail } from './support/detail';
-import { expect, test as plainTest } from './support/fixtures';
+import { expect, withBackend } from './support/fixtures';
 import { importMap, storedMaps } from './support/geoPdf';
 import { FARM } from './support/map';
 import type { Phone, Place } from './support/phone';
 import { farmOf, plot, pointsAt, run, savePdf, sharePdf, textOf, writeImagery } from './support/report';
 import { withStorage } from './support/storage';
 
-const test = plainTest.extend({
-  backend: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    async ({}, use) => {
-      const folder = tempFolder();
-      const backend = await startBackend({ BASEMAP: await writeImagery(folder) });
-      await use(backend);
-      await backend.stop();
-      removeFolder(folder);
-    },
-    { scope: 'worker' },
-  ],
-});
+const test = withBackend(async (folder) => ({ BASEMAP: await writeImagery(folder) }));
+// One worker, so that the imagery is drawn once.
+test.describe.configure({ mode: 'default' });
 
 const NAMES = ['Поле Северное', 'उत्तरी खेत', 'حقل القمح', 'นาข้าวที่หนึ่ง', '东边稻田', 'Talhão São João', '(a) \\ <b> Tj'];
 const FIJI = { lat: -16.8, lon: 179.997 };

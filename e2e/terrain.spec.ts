@@ -3,9 +3,8 @@ import { execFileSync, spawnSync } from 'node:child_process';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { downloadKml, openStored, pointRow, showPoints } from './support/detail';
-import { expect } from './support/fixtures';
+import { expect, withBackend } from './support/fixtures';
 import type { Phone, Place } from './support/phone';
-import { withTerrain } from './support/terrain';
 
 const CASES = resolve('../shared/cases/tiles');
 
@@ -35,7 +34,7 @@ function followRecipe(folder: string): string {
   return join(folder, 'terrain.mbtiles');
 }
 
-const recipe = withTerrain(followRecipe);
+const recipe = withBackend((folder) => ({ TERRAIN: followRecipe(folder) }));
 
 recipe.describe(() => {
   recipe.skip(!!spawnSync('ogrinfo', ['--version']).error, 'GDAL is not installed');
@@ -63,9 +62,10 @@ recipe.describe(() => {
   });
 });
 
-const olinda = withTerrain(() => join(CASES, 'olinda_terrarium_z13.mbtiles'));
+const olinda = withBackend(() => ({ TERRAIN: join(CASES, 'olinda_terrarium_z13.mbtiles') }));
 
 olinda.describe(() => {
+  olinda.describe.configure({ mode: 'default' });
   olinda.skip(!existsSync(CASES), 'The Olinda tiles are not beside this checkout');
 
   olinda("heights in Olinda are within 0.5 m of the DEM's on average, and 2.5 m at worst", async ({ phone, email }) => {

@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { cpSync } from 'node:fs';
-import { removeFolder, startBackend, type Backend } from './backend';
+import { removeFolder, startBackend, tempFolder, type Backend } from './backend';
 import { Phone } from './phone';
 
 export { expect };
@@ -31,6 +31,9 @@ class SignedUp {
     const reply = phone.page.waitForResponse('**/auth/signup').then((response) => response.json());
     this.email = await phone.signUp();
     this.token = (await reply).token;
+    // Chromium keeps a script's compiled code from its second run on, and the copies then start with it.
+    await phone.page.reload();
+    await expect(phone.button('Measure manual')).toBeVisible();
     this.profile = phone.profile;
     await phone.context.close();
   }
@@ -47,17 +50,23 @@ export async function lend(phone: Phone, use: (phone: Phone) => Promise<unknown>
   expect(phone.errors).toEqual([]);
 }
 
-/** A spec that needs other backend settings overrides `backend` with `test.extend`. */
+type Settings = Record<string, string>;
+
+/** One backend for all of a worker's tests. `settingsFor` may make the files that its settings name in `folder`. */
+const backendWith = (settingsFor: (folder: string) => Settings | Promise<Settings>) => [
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+  async ({}, use) => {
+    const folder = tempFolder();
+    const backend = await startBackend(await settingsFor(folder));
+    await use(backend);
+    await backend.stop();
+    removeFolder(folder);
+  },
+  { scope: 'worker' },
+];
+
 export const test = base.extend<Fixtures, { backend: Backend; signedUp: SignedUp }>({
-  backend: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    async ({}, use) => {
-      const backend = await startBackend();
-      await use(backend);
-      await backend.stop();
-    },
-    { scope: 'worker' },
-  ],
+  backend: backendWith(() => ({})),
   signedUp: [
     async ({ backend }, use) => {
       const signedUp = new SignedUp(backend.url);
@@ -80,3 +89,7 @@ export const test = base.extend<Fixtures, { backend: Backend; signedUp: SignedUp
     });
   },
 });
+
+/** Tests against a backend with other settings. Each call starts workers of its own, so specs share one where they can. */
+export const withBackend = (settingsFor: Parameters<typeof backendWith>[0]) =>
+  test.extend({ backend: backendWith(settingsFor) });

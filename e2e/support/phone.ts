@@ -1,5 +1,5 @@
 import { chromium, expect, type BrowserContext, type CDPSession, type Page } from '@playwright/test';
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { removeFolder, tempFolder } from './backend';
@@ -9,7 +9,16 @@ export const PASSWORD = 'correct horse battery';
 
 const API_ROUTES = /^https?:\/\/[^/]+\/(auth|account|tiles|conditions|weather|health)\b/;
 
-const executablePath = () => process.env.CHROMIUM ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+/** The headless shell is Chromium without its windows and menus, which cost a quarter of a test's processor time. */
+const executablePath =
+  process.env.CHROMIUM ?? `${spawnSync('which', ['chromium-headless-shell', 'chromium']).stdout}`.split('\n')[0];
+
+const ARGUMENTS = [
+  '--disable-quic',
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+  // A test ends before optimising SQLite's WebAssembly would pay. A bench runs the browser as users have it.
+  ...(process.env.TEST_WORKER_INDEX ? ['--js-flags=--no-wasm-tier-up --no-wasm-dynamic-tiering'] : []),
+];
 
 export interface Place {
   lat: number;
@@ -40,13 +49,13 @@ export class Phone {
 
   async launch() {
     this.context = await chromium.launchPersistentContext(this.profile, {
-      executablePath: executablePath(),
+      executablePath,
       viewport: this.viewport,
       locale: this.locale,
       hasTouch: true,
       serviceWorkers: this.serviceWorkers,
       baseURL: this.url,
-      args: ['--disable-quic', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
+      args: ARGUMENTS,
     });
     this.page = this.context.pages()[0];
     this.page.on('pageerror', (error) => this.errors.push(error.stack ?? error.message));
@@ -63,8 +72,7 @@ export class Phone {
     const browser = await this.context.browser().newBrowserCDPSession();
     const { processInfo } = await browser.send('SystemInfo.getProcessInfo');
     const closed = once(this.context as never, 'close');
-    // The browser leads its own process group.
-    process.kill(-processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL');
+    spawnSync(`kill -9 ${processInfo.map(({ id }) => id).join(' ')}`, { shell: true });
     await closed;
     await this.launch();
   }

@@ -10,8 +10,12 @@ import type { Phone } from './phone';
 const LIBRARY = ['nodes', 'measurements', 'operations', 'undo', 'lists', 'search'].map((name) => `library/${name}`);
 const MODULES = ['database', 'shapes', 'preferences', ...LIBRARY].map((name) => `@/services/storage/${name}`);
 
-/** The exports of the storage modules and of `moreModules`, working on the SQLite file at `path`. */
-export function loadStorage(path = ':memory:', moreModules: string[] = [], standIns: Record<string, string> = {}) {
+const bundles = new Map<string, Function>();
+
+/** Bundles each set of modules once, as a function that runs them afresh. */
+function bundleOf(moreModules: string[], standIns: Record<string, string>) {
+  const key = JSON.stringify([moreModules, standIns]);
+  if (bundles.has(key)) return bundles.get(key);
   const contents = [...MODULES, '@test/library', ...moreModules].map((name) => `export * from '${name}';`).join('');
   const { outputFiles } = buildSync({
     stdin: { contents, resolveDir: 'mobile' },
@@ -28,11 +32,14 @@ export function loadStorage(path = ':memory:', moreModules: string[] = [], stand
     platform: 'node',
     write: false,
   });
+  return bundles.set(key, new Function('module', 'require', 'testSqlite', outputFiles[0].text)).get(key);
+}
+
+/** The exports of the storage modules and of `moreModules`, working on the SQLite file at `path`. */
+export function loadStorage(path = ':memory:', moreModules: string[] = [], standIns: Record<string, string> = {}) {
   const database = new sqlite.Database(path);
   const module = { exports: {} as Record<string, any> };
-  new Function('module', 'require', 'testSqlite', outputFiles[0].text)(module, createRequire(import.meta.url), {
-    database,
-  });
+  bundleOf(moreModules, standIns)(module, createRequire(import.meta.url), { database });
   return { ...module.exports, close: () => database.close() } as Record<string, any>;
 }
 

@@ -3,8 +3,7 @@ import sqlite from 'node-sqlite3-wasm';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { worldX, worldY } from '@field-mapping/contract/mercator';
-import { removeFolder, startBackend, tempFolder } from './backend';
-import { test } from './fixtures';
+import { withBackend } from './fixtures';
 import { FARM } from './map';
 
 const { terrainTile } = createRequire(import.meta.url)('../../mobile/test/terrain');
@@ -35,18 +34,7 @@ export function writeRidge(folder: string): string {
   return path;
 }
 
-/** Tests against a backend whose `TERRAIN` is the file that `provide` names, which it may make in `folder`. */
-export const withTerrain = (provide: (folder: string) => string) =>
-  test.extend({
-    backend: [
-      // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-      async ({}, use) => {
-        const folder = tempFolder();
-        const backend = await startBackend({ TERRAIN: provide(folder) });
-        await use(backend);
-        await backend.stop();
-        removeFolder(folder);
-      },
-      { scope: 'worker' },
-    ],
-  });
+/** Tests against a backend whose terrain is the ridge. */
+export const onRidge = withBackend((folder) => ({ TERRAIN: writeRidge(folder) }));
+
+export const withTerrain = (_) => onRidge;
