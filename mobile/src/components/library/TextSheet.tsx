@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { Question } from '@/components/modals/Question';
-import { Sheet } from '@/components/modals/Sheet';
+import { TypingSheet } from '@/components/modals/TypingSheet';
 import { Button } from '@/components/shared/Button';
 import { ButtonRow } from '@/components/shared/ButtonRow';
 import { Field } from '@/components/shared/Field';
@@ -30,14 +29,14 @@ export function TextSheet({
   onClose,
 }: Props) {
   const [text, setText] = useState(initial);
-  const [leaving, setLeaving] = useState(false);
   const { attempt, failure, clearFailure } = useAttempt('Could not save. Try again.');
   const confirm = () => attempt(() => onConfirm(text).then(onClose));
 
   return (
-    <Sheet
+    <TypingSheet
       title={title}
-      onClose={() => (text === initial ? onClose() : setLeaving(true))}
+      warning={text === initial ? null : 'It has not been saved.'}
+      onClose={onClose}
       footer={
         <ButtonRow>
           <Button label="Cancel" look="outline" onPress={onClose} />
@@ -62,15 +61,6 @@ export function TextSheet({
           clearFailure();
         }}
       />
-      {leaving && (
-        <Question
-          title="Discard what you typed?"
-          text="It has not been saved."
-          answers={[{ label: 'Discard', look: 'danger', onPress: onClose }]}
-          cancelLabel="Keep editing"
-          onCancel={() => setLeaving(false)}
-        />
-      )}
-    </Sheet>
+    </TypingSheet>
   );
 }

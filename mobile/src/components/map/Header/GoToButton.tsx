@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Question } from '@/components/modals/Question';
-import { Sheet } from '@/components/modals/Sheet';
+import { TypingSheet } from '@/components/modals/TypingSheet';
 import { Button } from '@/components/shared/Button';
 import { ButtonRow } from '@/components/shared/ButtonRow';
 import { Field } from '@/components/shared/Field';
@@ -28,7 +28,6 @@ function GoToSheet({ onClose }: { onClose(): void }) {
   /** `undefined` until the text turns out to need one. */
   const [zone, setZone] = useState<string>();
   const [asking, setAsking] = useState<{ options: Option[]; action: Action } | null>(null);
-  const [leaving, setLeaving] = useState(false);
   const { attempt, failure, clearFailure } = useAttempt('Could not add the corners. Try again.');
 
   const submit = (action: Action, answers: Answers = { zone }) =>
@@ -61,9 +60,10 @@ function GoToSheet({ onClose }: { onClose(): void }) {
   }
 
   return (
-    <Sheet
+    <TypingSheet
       title="Go to coordinates"
-      onClose={() => (text ? setLeaving(true) : onClose())}
+      warning={text ? 'It has not been used.' : null}
+      onClose={onClose}
       footer={
         <>
           <Button label="Add corners" look="outline" onPress={() => submit(addCorners)} />
@@ -107,16 +107,7 @@ function GoToSheet({ onClose }: { onClose(): void }) {
           onCancel={() => setAsking(null)}
         />
       )}
-      {leaving && (
-        <Question
-          title="Discard what you typed?"
-          text="It has not been used."
-          answers={[{ label: 'Discard', look: 'danger', onPress: onClose }]}
-          cancelLabel="Keep editing"
-          onCancel={() => setLeaving(false)}
-        />
-      )}
-    </Sheet>
+    </TypingSheet>
   );
 }
 
