@@ -12,23 +12,36 @@ import { readPath } from '@/services/storage/library/tree';
 import { readParts } from '@/services/storage/shapes';
 import type { MeasurementKind } from '@/types/measurement';
 
-/** Reads from the account's library, and again after each change to it. `steady` keeps the last answer meanwhile. */
-export function useLibraryQuery<T>(
+interface Options {
+  /** Keeps the last answer while the next is read. */
+  steady?: boolean;
+  enabled?: boolean;
+  structuralSharing?: boolean;
+}
+
+/** Works something out from the account's library, and again after each change to it. */
+export function useLibraryAnswer<T>(
   key: unknown[],
-  reader: (sql: Sql, account: string) => Promise<T>,
-  { steady = false, enabled = true, structuralSharing = true } = {},
+  answer: (account: string, context: { signal: AbortSignal }) => Promise<T>,
+  { steady, ...options }: Options = {},
 ) {
   const account = useAccount();
   return useQuery({
     queryKey: ['library', account, ...key],
-    queryFn: () => read((sql) => reader(sql, account)),
+    queryFn: (context) => answer(account, context),
     placeholderData: steady ? keepPreviousData : undefined,
     // A result that no screen uses is dropped at once. Otherwise it could flash up later, out of date.
     gcTime: 0,
-    enabled,
-    structuralSharing,
+    ...options,
   });
 }
+
+/** An answer that takes one read. */
+export const useLibraryQuery = <T>(
+  key: unknown[],
+  reader: (sql: Sql, account: string) => Promise<T>,
+  options?: Options,
+) => useLibraryAnswer(key, (account) => read((sql) => reader(sql, account)), options);
 
 /** The path to a folder or, if it is gone, to the nearest one left. */
 export const useFolderPath = (folderId: string | null) =>
@@ -48,22 +61,15 @@ export const useFolderLevel = (folderId: string | null) =>
   );
 
 /** In m², or `null` if the folder's areas do not overlap. The work stops once nothing shows it. */
-export function useGroundCovered(folderId: string) {
-  const account = useAccount();
-  return useQuery({
-    queryKey: ['library', account, 'groundCovered', folderId],
-    queryFn: ({ signal }) => findGroundCoveredM2(account, [folderId], signal),
-    gcTime: 0,
-  });
-}
+export const useGroundCovered = (folderId: string) =>
+  useLibraryAnswer(['groundCovered', folderId], (account, { signal }) =>
+    findGroundCoveredM2(account, [folderId], signal),
+  );
 
 export type { RecordCounts };
 
 /** Counted afresh each time it is shown, since a draft comes and goes without a change to the library. */
-export function useRecordCounts() {
-  const account = useAccount();
-  return useQuery({ queryKey: ['library', account, 'counts'], queryFn: () => countAccountRecords(account), gcTime: 0 });
-}
+export const useRecordCounts = () => useLibraryAnswer(['counts'], countAccountRecords);
 
 /** `data` is `null` once the measurement has been deleted. */
 export const useMeasurement = (id: string) =>

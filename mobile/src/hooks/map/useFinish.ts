@@ -1,10 +1,9 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useAccount } from '@/contexts/AccountContext';
 import { useDraft } from '@/contexts/DraftContext';
 import { useMapTool } from '@/contexts/MapToolContext';
 import { choicesFor, type Finished, type KeepAs } from '@/domain/draft/finish';
 import { findOverlaps } from '@/services/measuring/overlaps';
+import { useLibraryAnswer } from '../library/useLibraryQuery';
 import { useToolAttempt } from './useToolAttempt';
 
 /** `result` is ready to save, or has a problem that the user can answer. Any other problem is shown over the map. */
@@ -39,12 +38,9 @@ export function useFinish() {
 }
 
 /** What the area about to be saved overlaps in a folder. Nothing is asked for a distance. */
-export function useOverlaps(result: Finished, ownId: string, folderId: string | null) {
-  const account = useAccount();
-  return useQuery({
-    queryKey: ['library', account, 'overlaps', folderId, ownId, result.figures],
-    queryFn: result.kind === 'area' ? () => findOverlaps(account, folderId, ownId, result) : skipToken,
-    structuralSharing: false,
-    gcTime: 0,
-  });
-}
+export const useOverlaps = (result: Finished, ownId: string, folderId: string | null) =>
+  useLibraryAnswer(
+    ['overlaps', folderId, ownId, result.figures],
+    (account) => findOverlaps(account, folderId, ownId, result),
+    { enabled: result.kind === 'area', structuralSharing: false },
+  );

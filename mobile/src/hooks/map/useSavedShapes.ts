@@ -1,7 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
-import { useAccount } from '@/contexts/AccountContext';
 import { shapesOf } from '@/domain/map/shapesOf';
 import { boundsInView, diagonalPx, isInView, toPlace, toScreen } from '@/domain/map/viewport';
 import { read } from '@/services/storage/database';
@@ -10,7 +8,7 @@ import { parentsOf, readPaths } from '@/services/storage/library/tree';
 import type { Bounds } from '@/types/geometry';
 import type { Outline, SavedOutline } from '@/types/library';
 import type { MapOutline, MapShape, Viewport } from '@/types/map';
-import { useLibraryQuery } from '../library/useLibraryQuery';
+import { useLibraryAnswer, useLibraryQuery } from '../library/useLibraryQuery';
 
 /** The map itself draws this many, the widest. The rest lie above it. */
 const MOST_IN_MAP = 200;
@@ -50,12 +48,11 @@ function stillServes(around: Viewport, view: Viewport): boolean {
  * highlighted. `editedId` is left out, since the draft stands in its place.
  */
 export function useSavedShapes({ shownId, editedId }: { shownId?: string; editedId?: string }) {
-  const account = useAccount();
   const [around, setAround] = useState<Viewport | null>(null);
   const [known] = useState(() => new Map<string, Outline>());
-  const { data, isFetching, isError, refetch } = useQuery({
-    queryKey: ['library', account, 'outlines', around, shownId],
-    async queryFn() {
+  const { data, isFetching, isError, refetch } = useLibraryAnswer(
+    ['outlines', around, shownId],
+    async (account) => {
       if (!around) return null;
       const isSpeck = (bounds: Bounds) => diagonalPx(around, bounds) < SPECK_PX;
       const found = await readOutlinesInView(account, boundsInView(around), isSpeck, known);
@@ -64,11 +61,8 @@ export function useSavedShapes({ shownId, editedId }: { shownId?: string; edited
       return { around, outlines: found.map((saved) => ({ ...saved, shown: isShown(saved) })) };
     },
     // It waits while the map is not showing, so that work in the Library does not queue behind it.
-    enabled: useIsFocused(),
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-    structuralSharing: false,
-  });
+    { enabled: useIsFocused(), steady: true, structuralSharing: false },
+  );
   const outlines = useMemo(() => without(editedId, data?.outlines), [data, editedId]);
   const [shapes, small] = useMemo(() => {
     // What was asked for comes last, so that another season's fields do not cover it.
