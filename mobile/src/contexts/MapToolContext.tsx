@@ -6,6 +6,7 @@ import { stretchOf, withTapped, type Selection, type Vertex } from '@/domain/dra
 import { EMPTY_SKETCH, type Sketch } from '@/domain/draft/sketch';
 import { draftWanted, editDraft } from '@/services/measuring/drafts';
 import type { MeasurementKind } from '@/types/measurement';
+import { createSerial } from '@/utils/serial';
 import { useDraft } from './DraftContext';
 import { useProvided } from './useProvided';
 
@@ -38,6 +39,7 @@ function useTool(setDrag: (drag: Drag | null) => void) {
   const [line, setLine] = useState(EMPTY_SKETCH);
   const [chosen, setChosen] = useState<{ of: Sketch; selection: Selection | null } | null>(null);
   const [message, say] = useMessage();
+  const [inTapOrder] = useState(createSerial);
 
   const tool: Tool | null = profiling ? 'profile' : (draft?.tool ?? null);
   const kind = profiling ? 'distance' : (draft?.kind ?? 'area');
@@ -63,14 +65,18 @@ function useTool(setDrag: (drag: Drag | null) => void) {
           of: sketch,
           selection: withTapped(kind, sketch.parts, before?.of === sketch ? before.selection : null, vertex),
         })),
-      edit(edit: Edit) {
+      /** A tap may first have to read a neighbour's points. Neither the next tap nor Undo may overtake it. */
+      edit(edit: Edit | (() => Promise<Edit>)) {
         setDrag(null);
         say(null);
-        if (profiling) setLine((before) => edited(before, edit, 'distance'));
-        else void editDraft(edit);
+        const make = (ready: Edit) =>
+          profiling ? setLine((before) => edited(before, ready, 'distance')) : void editDraft(ready);
+        if (typeof edit === 'function') void inTapOrder(() => edit().then(make));
+        else if (edit.type === 'undo') void inTapOrder(async () => make(edit));
+        else make(edit);
       },
     }),
-    [setDrag, say, profiling, kind, sketch],
+    [setDrag, say, inTapOrder, profiling, kind, sketch],
   );
   useEffect(() => draftWanted.subscribe(() => actions.showProfile(false)), [actions]);
 

@@ -159,6 +159,23 @@ test('quick taps close together each add a point, once, and do not zoom the map'
   expect(nativeMap().props.zoomEnabled).toBe(true);
 });
 
+test('Undo waits for a tap that is still reading its neighbour, and takes back that point', async () => {
+  await open(
+    SQUARE.slice(0, 2).map(([x]) => [x, 480]),
+    box(100, 100, 200, 200),
+  );
+  let release;
+  void read(() => new Promise((done) => (release = done)));
+  await tapMap([203, 203], [300, 400]);
+  await settle(() => app.tool.actions.edit({ type: 'undo' }));
+  await settle(release);
+  expect(pixels()).toEqual([
+    [100, 480],
+    [300, 480],
+    [200, 200],
+  ]);
+});
+
 test('a pan that comes back to its start, a slow nudge and a tap of two fingers add nothing', async () => {
   await open([]);
   const pan = [

@@ -13,7 +13,6 @@ import type { LatLon } from '@/types/geometry';
 import type { SavedOutline } from '@/types/library';
 import type { ScreenPoint, Viewport } from '@/types/map';
 import { acceptTap } from '@/utils/doubleTap';
-import { createSerial } from '@/utils/serial';
 import { tick } from '@/utils/tick';
 
 const snapperOf = (outlines: SavedOutline[]) => createSnapper(outlines, (ids) => read((sql) => readShapes(sql, ids)));
@@ -23,27 +22,25 @@ export const useSnapper = (outlines: SavedOutline[]) => useMemo(() => snapperOf(
 /** What a tap means to the shape that is being edited. `snap` is the last point, if a tap put it on a saved shape. */
 export function useEditorTaps(freshOutlines: () => Promise<SavedOutline[]>, touchSlid: () => boolean) {
   const { kind, sketch, selection, mending, actions } = useMapTool();
-  // A tap may have to wait for a neighbour's points to be read, and the next must not overtake it.
-  const [inTurn] = useState(createSerial);
   const [caught, setCaught] = useState<Snap | null>(null);
   const [last] = latelyPlaced(sketch);
 
   /** Adds `exact`, or else the place at `at`, which snaps. */
   function add(view: Viewport, at: ScreenPoint, exact?: LatLon) {
     tick();
-    void inTurn(async () => {
+    actions.edit(async () => {
       const snapper = snapperOf(await freshOutlines());
       await snapper.ready(view, at);
       const found = exact ? null : snapper.snap(view, at);
       // A second point on the same corner would look like a lost tap.
       const snap = samePlace(found?.place, last) ? null : found;
       setCaught(snap);
-      actions.edit({
+      return {
         type: 'add',
         place: exact ?? snap?.place ?? toPlace(view, at),
         reachM: THUMB_REACH_PX * metresPerPixel(view.lat, view.zoom),
         findWay: snapper.wayFinder(view, at),
-      });
+      };
     });
   }
 

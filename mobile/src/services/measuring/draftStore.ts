@@ -3,9 +3,8 @@
 import { isBlank, isRecording, type Draft } from '@/domain/draft/draft';
 import { afterRestart } from '@/domain/draft/walk';
 import { Refusal } from '@/utils/refusal';
-import { createSerial } from '@/utils/serial';
 import { createSignal } from '@/utils/signal';
-import { read, write, writeWithReserve, type Sql } from '../storage/database';
+import { takeTurn, type Sql, type Turn } from '../storage/database';
 import { readDraft, salvageDraft, UnreadableDraft, writeDraft } from '../storage/drafts';
 
 export interface DraftState {
@@ -24,11 +23,10 @@ export const UNLOADED: DraftState = { account: null, status: 'loading', draft: n
 let state = UNLOADED;
 /** What the screens see. It lags only by the fixes that are being stored. */
 let shown = UNLOADED;
-/** The draft as the database has it. */
+/** The draft as the database has it. It is used only during a turn of the database's queue, so the two never differ. */
 let stored: Draft | null = null;
-/** How many loads and swaps are under way. A change waits for them, or it would be made to the wrong draft. */
-let swapping = 0;
-const inTurn = createSerial();
+/** How many loads, swaps and changes are queued. A later change queues too, or it would be made to the wrong draft. */
+let queued = 0;
 const changes = createSignal();
 
 export const draftState = (): DraftState => state;
@@ -45,32 +43,33 @@ function publish(change: Partial<DraftState>): void {
   show(state);
 }
 
-function exclusively<T>(work: () => Promise<T>): Promise<T> {
-  swapping++;
-  return inTurn(() => work().finally(() => swapping--));
+function inOrder(work: (turn: Turn) => Promise<void>): Promise<void> {
+  queued++;
+  return takeTurn((turn) => work(turn).finally(() => queued--));
 }
 
 const worthStoring = (draft: Draft | null) => (draft && !isBlank(draft) ? draft : null);
+
+async function store({ write }: Turn): Promise<void> {
+  const [taken, shownBefore] = [state, shown];
+  const { account } = state;
+  const draft = worthStoring(state.draft);
+  if (account && draft !== stored) {
+    stored = await write([], (sql) => writeDraft(sql, account, draft, stored)).then(
+      () => draft,
+      () => stored,
+    );
+  }
+  const unstored = draft !== stored;
+  if (unstored !== state.unstored) publish({ unstored });
+  else if (shown === shownBefore) show(taken);
+}
 
 /**
  * Stores every change made so far in one write, so that a burst of edits leaves no backlog for a crash to lose. Never
  * rejects.
  */
-export const storeDraft = (): Promise<void> =>
-  inTurn(async () => {
-    const [taken, shownBefore] = [state, shown];
-    const { account } = state;
-    const draft = worthStoring(state.draft);
-    if (account && draft !== stored) {
-      stored = await write([], (sql) => writeDraft(sql, account, draft, stored)).then(
-        () => draft,
-        () => stored,
-      );
-    }
-    const unstored = draft !== stored;
-    if (unstored !== state.unstored) publish({ unstored });
-    else if (shown === shownBefore) show(taken);
-  });
+export const storeDraft = (): Promise<void> => takeTurn(store);
 
 /**
  * An edit shows at once, to keep up with the finger. A fix shows only once stored, so a crash never loses one that the
@@ -79,20 +78,19 @@ export const storeDraft = (): Promise<void> =>
 type Showing = 'atOnce' | 'onceStored';
 
 /** Opens, changes or drops the draft. Resolves once the write has been tried. */
-export async function setDraft(
-  change: (draft: Draft | null) => Draft | null,
-  showing: Showing = 'atOnce',
-): Promise<void> {
-  while (swapping > 0) await inTurn(async () => undefined);
-  if (state.status !== 'ready') return;
-  const before = state.draft;
-  let draft = change(before);
-  if (draft === before) return;
-  // A measurement dates from its first point or its Start, however long its tool was open before.
-  if (before && isBlank(before) && draft?.id === before.id) draft = { ...draft, createdAt: new Date().toISOString() };
-  state = { ...state, draft };
-  if (showing === 'atOnce') show(state);
-  await storeDraft();
+export function setDraft(change: (draft: Draft | null) => Draft | null, showing: Showing = 'atOnce'): Promise<void> {
+  async function make(thenStore: () => Promise<void>) {
+    if (state.status !== 'ready') return;
+    const before = state.draft;
+    let draft = change(before);
+    if (draft === before) return;
+    // A measurement dates from its first point or its Start, however long its tool was open before.
+    if (before && isBlank(before) && draft?.id === before.id) draft = { ...draft, createdAt: new Date().toISOString() };
+    state = { ...state, draft };
+    if (showing === 'atOnce') show(state);
+    await thenStore();
+  }
+  return queued > 0 ? inOrder((turn) => make(() => store(turn))) : make(storeDraft);
 }
 
 export const changeDraft = (change: (draft: Draft) => Draft, showing?: Showing): Promise<void> =>
@@ -100,7 +98,7 @@ export const changeDraft = (change: (draft: Draft) => Draft, showing?: Showing):
 
 /** Reads the account's draft, unless it is loaded. An undamaged draft needs no write, so this works on a full disk. */
 export const loadDraft = (account: string): Promise<void> =>
-  exclusively(async () => {
+  inOrder(async ({ read, writeWithReserve }) => {
     if (state.account === account && state.status === 'ready') return;
     try {
       let salvaged = false;
@@ -123,7 +121,7 @@ export const loadDraft = (account: string): Promise<void> =>
 
 /** Forgets the draft when its screens close, unless the task still adds to it or memory has its only copy. */
 export const releaseDraft = (): Promise<void> =>
-  exclusively(async () => {
+  inOrder(async () => {
     if (isRecording(state.draft) || state.unstored) return;
     stored = null;
     publish(UNLOADED);
@@ -136,7 +134,7 @@ export const releaseDraft = (): Promise<void> =>
 export const swapDraft = (
   work: (sql: Sql, account: string, draft: Draft | null) => Promise<Draft | null>,
 ): Promise<void> =>
-  exclusively(async () => {
+  inOrder(async ({ writeWithReserve }) => {
     const { account, status } = state;
     if (!account || status !== 'ready') throw new Refusal('The measurement in progress could not be read.');
     const draft = worthStoring(state.draft);

@@ -63,6 +63,20 @@ test('after any edits, slow or in a burst, the database holds the draft on scree
   }
 });
 
+test('edits keep their order behind a swap and other reads', async () => {
+  const places = byHand(Array.from({ length: 12 }, (_, index) => [10 * index, 200]));
+  const slowly = () => app.read(() => new Promise((resolve) => setTimeout(resolve, 2)));
+  const work = [app.swapDraft(async (sql, _, open) => open), slowly()];
+  for (const place of places) {
+    work.push(app.editDraft({ type: 'add', place }), app.editDraft({ type: 'add', place: SQUARE[0] }));
+    work.push(app.editDraft({ type: 'undo' }), slowly());
+    await new Promise((resolve) => setTimeout(resolve, 1));
+  }
+  await Promise.all(work);
+  await launch();
+  expect(draft().sketch.parts[0].outline).toEqual([...SQUARE, ...places]);
+});
+
 test('an edit near the start of a large shape, and its Undo, write no more rows than in a small one', async () => {
   async function rowsWritten() {
     const before = await one('SELECT total_changes()');

@@ -12,12 +12,15 @@ export type { Sql };
 /** What a write can outdate, and the first part of the query keys that show it. */
 type Topic = 'library' | 'settings';
 
+type Work<T> = (sql: Sql) => Promise<T>;
+
 export const storedChanges = createSignal<Topic>();
 
 const LOG_LIMIT_BYTES = 2 ** 20;
 
 let connection: SQLiteDatabase | undefined;
-const inTurn = createSerial();
+/** One queue serves the screens and the location task, since unrelated statements would join an open transaction. */
+const enqueue = createSerial();
 
 async function inTransaction<T>(db: SQLiteDatabase, work: () => Promise<T>): Promise<T> {
   try {
@@ -66,28 +69,34 @@ async function open(): Promise<SQLiteDatabase> {
   return db;
 }
 
-/** One queue serves the screens and the location task, since unrelated statements would join an open transaction. */
-function enqueue<T>(work: (db: SQLiteDatabase, sql: Sql) => Promise<T>): Promise<T> {
-  return inTurn(async () => {
-    const db = (connection ??= await open());
-    return work(db, sqlOn(db));
-  });
-}
+const opened = async () => (connection ??= await open());
+
+/** `read`, `write` and `writeWithReserve`, for work whose turn has come. */
+const turn = {
+  read: async <T>(work: Work<T>): Promise<T> => work(sqlOn(await opened())),
+  async write<T>(topics: Topic[], work: Work<T>): Promise<T> {
+    const result = await opened()
+      .then((db) => inTransaction(db, () => work(sqlOn(db))))
+      .catch(blameSpace);
+    topics.forEach(storedChanges.emit);
+    return result;
+  },
+  writeWithReserve: <T>(topics: Topic[], work: Work<T>): Promise<T> => withReserve(() => turn.write(topics, work)),
+};
+
+export type Turn = typeof turn;
+
+/** Gives `work` the connection until it ends, so that it can act on a commit before any other statement runs. */
+export const takeTurn = <T>(work: (turn: Turn) => Promise<T>): Promise<T> => enqueue(() => work(turn));
 
 /** Runs `work` alone on the connection. Calling `read` or `write` from inside it would wait for ever: pass `sql` on. */
-export function read<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
-  return enqueue((_, sql) => work(sql));
-}
+export const read: Turn['read'] = (work) => enqueue(() => turn.read(work));
 
 /** Runs `work` as one transaction, and announces `topics` once it has committed. */
-export async function write<T>(topics: Topic[], work: (sql: Sql) => Promise<T>): Promise<T> {
-  const result = await enqueue((db, sql) => inTransaction(db, () => work(sql))).catch(blameSpace);
-  topics.forEach(storedChanges.emit);
-  return result;
-}
+export const write: Turn['write'] = (topics, work) => enqueue(() => turn.write(topics, work));
 
 /** As `write`, for what must work even when the storage is full, such as a deletion. `work` may be run twice. */
-export const writeWithReserve: typeof write = (topics, work) => withReserve(() => write(topics, work));
+export const writeWithReserve: Turn['write'] = (topics, work) => enqueue(() => turn.writeWithReserve(topics, work));
 
 /** Empties the write-ahead log at once. Left alone, it shrinks to its limit at a later write. */
 export const truncateLog = (): Promise<void> => read((sql) => sql.exec('PRAGMA wal_checkpoint(TRUNCATE)'));
