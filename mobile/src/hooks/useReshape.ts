@@ -1,20 +1,15 @@
 import { useAccount } from '@/contexts/AccountContext';
 import { useDraft } from '@/contexts/DraftContext';
 import { useSettings } from '@/contexts/SettingsContext';
-import { fieldOf, type TracedField } from '@/domain/reshape/plan';
+import { fieldOf } from '@/domain/reshape/plan';
 import { namePiece, saveSplit, slideCuts } from '@/services/measuring/splitting';
 import { readFiledMeasurements } from '@/services/storage/library/measurements';
 import { mergeAreas, type Details } from '@/services/storage/library/reshape';
-import type { Part } from '@/types/shape';
+import { oncePer } from '@/utils/once';
 import { useLibraryQuery, useMeasurement, useShapeParts } from './library/useLibraryQuery';
 
 const actions = { slideCuts, namePiece, saveSplit };
-const fields = new WeakMap<Part[], TracedField>();
-
-function tracedOnce(parts: Part[]): TracedField {
-  if (!fields.has(parts)) fields.set(parts, fieldOf(parts));
-  return fields.get(parts)!;
-}
+const tracedOnce = oncePer(fieldOf);
 
 /**
  * The field that the open draft splits, as it is saved now. Only for a draft that is a cut line. `field` is undefined

@@ -1,5 +1,6 @@
 // Finds where a walk came back to its start, for a user who forgot Finish and drove home, or went round again.
 import type { Point } from '@/types/measurement';
+import { oncePer } from '@/utils/once';
 import { planeAt } from '../geodesy/stereographic';
 import { cross, distance, distanceToSegment, type XY } from '../plane';
 
@@ -32,7 +33,8 @@ function firstReturn(path: XY[], accuracyM: number, mostM: number): { index: num
   return null;
 }
 
-function findClosure(points: Point[]): number | null {
+/** The index of the point at which a walked ring closed, if it then went on. */
+export const closureOf = oncePer((points: Point[]): number | null => {
   const first = points[0];
   if (!first?.t) return null;
   const path = points.map(planeAt(first).project);
@@ -44,15 +46,7 @@ function findClosure(points: Point[]): number | null {
     (at, index) => index > back.index && points[index]!.t && distance(START, at) > 2 * back.reachM,
   );
   return wentOn ? back.index : null;
-}
-
-const closures = new WeakMap<Point[], number | null>();
-
-/** The index of the point at which a walked ring closed, if it then went on. */
-export function closureOf(points: Point[]): number | null {
-  if (!closures.has(points)) closures.set(points, findClosure(points));
-  return closures.get(points)!;
-}
+});
 
 /**
  * The last point that Remove all after keeps. Where a walk passed again after it closed, as at its start, the two

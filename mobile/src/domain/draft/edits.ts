@@ -2,6 +2,7 @@
 import type { LatLon } from '@/types/geometry';
 import type { MeasurementKind, Point } from '@/types/measurement';
 import type { Part, RingRef } from '@/types/shape';
+import { oncePer } from '@/utils/once';
 import { samePlace } from '../geodesy/geodesic';
 import { ringAt, sameRing } from '../geodesy/parts';
 import { LEAST_POINTS } from '../recording/finishProblem';
@@ -135,13 +136,10 @@ function without(sketch: Sketch, ring: RingRef, runs: Run[], cutsAcross = false)
   return withRingEdit(sketch, splices);
 }
 
-const closedParts = new WeakMap<Sketch, Part[]>();
-
 /** The parts as they will be once the open cut-out is closed. */
-export function partsWhenDone(sketch: Sketch): Part[] {
-  if (!closedParts.has(sketch)) closedParts.set(sketch, sharerOf(sketch, sketch.open)?.(sketch.parts) ?? sketch.parts);
-  return closedParts.get(sketch)!;
-}
+export const partsWhenDone = oncePer(
+  (sketch: Sketch): Part[] => sharerOf(sketch, sketch.open)?.(sketch.parts) ?? sketch.parts,
+);
 
 /** Returns the same sketch if the edit changes nothing. While `mending`, a new point goes where it fits best. */
 export function edited(sketch: Sketch, edit: Edit, kind: MeasurementKind = 'area', mending = false): Sketch {

@@ -1,6 +1,7 @@
 // The figures that the map shows for a shape in progress.
 import type { MeasurementKind } from '@/types/measurement';
 import type { Part, RingRef } from '@/types/shape';
+import { oncePer } from '@/utils/once';
 import { startDrag } from '../geodesy/drag';
 import { distanceM } from '../geodesy/geodesic';
 import { measure } from '../geodesy/measure';
@@ -22,18 +23,12 @@ export const countedParts = (kind: MeasurementKind, parts: Part[]): Part[] =>
       cutouts: cutouts.filter(({ length }) => kind === 'area' && length > 0),
     }));
 
-const measuredShapes = { area: new WeakMap<Part[], LiveSnapshot>(), distance: new WeakMap<Part[], LiveSnapshot>() };
+const measuredAs = (kind: MeasurementKind) =>
+  oncePer((parts: Part[]) => ({ ...measure(kind, countedParts(kind, parts)), parts, approximate: false }));
+const measured = { area: measuredAs('area'), distance: measuredAs('distance') };
 
 /** The exact figures. The footer and Finish share one result, so what is shown is what is saved. */
-export function shapeAtRest(kind: MeasurementKind, parts: Part[]): LiveSnapshot {
-  const shape = measuredShapes[kind].get(parts) ?? {
-    ...measure(kind, countedParts(kind, parts)),
-    parts,
-    approximate: false,
-  };
-  measuredShapes[kind].set(parts, shape);
-  return shape;
-}
+export const shapeAtRest = (kind: MeasurementKind, parts: Part[]): LiveSnapshot => measured[kind](parts);
 
 /** The figures that Finish would save now. */
 export const shapeOfSketch = (kind: MeasurementKind, sketch: Sketch): LiveSnapshot =>

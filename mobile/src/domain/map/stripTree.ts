@@ -3,6 +3,7 @@
 import { lonNear, worldX, worldY } from '@field-mapping/contract/mercator';
 import type { LatLon } from '@/types/geometry';
 import type { ScreenPoint, Viewport } from '@/types/map';
+import { oncePer } from '@/utils/once';
 import { sumOf } from '@/utils/sumOf';
 import { distance, distanceToSegment, type XY } from '../plane';
 import { toScreen, worldPx } from './viewport';
@@ -27,9 +28,7 @@ interface StripTree {
   strays: Float64Array;
 }
 
-const trees = new WeakMap<LatLon[], StripTree>();
-
-function build(line: LatLon[]): StripTree {
+const treeOf = oncePer((line: LatLon[]): StripTree => {
   let lon = line[0]?.lon ?? 0;
   const world = line.map((place) => ({ x: worldX((lon = lonNear(place.lon, lon))), y: worldY(place.lat) }));
   const strays = new Float64Array(line.length);
@@ -41,12 +40,11 @@ function build(line: LatLon[]): StripTree {
   }
   strayOf(0, line.length - 1);
   return { world, strays };
-}
+});
 
 /** A line of one or more points as `view` shows it. The tree is built once for each array. */
 export function onScreen(view: Viewport, line: LatLon[]) {
-  if (!trees.has(line)) trees.set(line, build(line));
-  const { world, strays } = trees.get(line)!;
+  const { world, strays } = treeOf(line);
   const scale = worldPx(view.zoom);
   const start = toScreen(view, line[0]!);
   const left = start.x - world[0]!.x * scale;
