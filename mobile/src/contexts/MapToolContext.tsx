@@ -8,6 +8,7 @@ import { draftWanted, editDraft } from '@/services/measuring/drafts';
 import type { MeasurementKind } from '@/types/measurement';
 import { createSerial } from '@/utils/serial';
 import { useDraft } from './DraftContext';
+import { useBriefState } from './useBriefState';
 import { useProvided } from './useProvided';
 
 export type Tool = MeasuringTool | 'profile';
@@ -20,17 +21,6 @@ interface Drag {
 
 const MESSAGE_MS = 8000;
 
-/** Why the last button did not work, for a few seconds. */
-function useMessage() {
-  const [message, say] = useState<string | null>(null);
-  useEffect(() => {
-    if (!message) return;
-    const timer = setTimeout(() => say(null), MESSAGE_MS);
-    return () => clearTimeout(timer);
-  }, [message]);
-  return [message, say] as const;
-}
-
 function useTool(setDrag: (drag: Drag | null) => void) {
   const { draft } = useDraft();
   const [profiling, setProfiling] = useState(false);
@@ -38,7 +28,8 @@ function useTool(setDrag: (drag: Drag | null) => void) {
   // The Profile tool's line is no measurement, and is not stored.
   const [line, setLine] = useState(EMPTY_SKETCH);
   const [chosen, setChosen] = useState<{ of: Sketch; selection: Selection | null } | null>(null);
-  const [message, say] = useMessage();
+  // Why the last button did not work.
+  const [message, say] = useBriefState<string>(MESSAGE_MS);
   const [inTapOrder] = useState(createSerial);
 
   const tool: Tool | null = profiling ? 'profile' : (draft?.tool ?? null);

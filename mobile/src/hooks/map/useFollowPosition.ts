@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useBriefState } from '@/contexts/useBriefState';
 import { isCentredOn, isInView, isWholeWorld, toScreen } from '@/domain/map/viewport';
 import type { LatLon } from '@/types/geometry';
 import type { Viewport } from '@/types/map';
@@ -18,7 +19,7 @@ type Keeping = 'centred' | 'inView' | 'loose';
 export function useFollowPosition(map: MapControl | null, position: LatLon | null, keeping: Keeping) {
   const { access, request } = useLocationAccess();
   /** Recentre was pressed before there was a position. */
-  const [waiting, setWaiting] = useState(false);
+  const [waiting, setWaiting] = useBriefState<true>(PATIENCE_MS);
   /** The position that the map was centred on. It is forgotten once the user is no longer at the map's centre. */
   const followed = useRef<LatLon | null>(null);
   /** The last position during this recording. */
@@ -31,7 +32,7 @@ export function useFollowPosition(map: MapControl | null, position: LatLon | nul
   function centreOn(place: LatLon, leastZoom = FIELD_ZOOM) {
     followed.current = place === position ? place : null;
     map?.moveTo({ ...place, zoom: Math.max(leastZoom, map.viewport().zoom) });
-    setWaiting(false);
+    setWaiting(null);
   }
 
   const follow = useEffectEvent((place: LatLon) => {
@@ -58,12 +59,6 @@ export function useFollowPosition(map: MapControl | null, position: LatLon | nul
     if (access === 'undetermined') void askOnce();
   }, [access]);
 
-  useEffect(() => {
-    if (!waiting) return;
-    const timer = setTimeout(() => setWaiting(false), PATIENCE_MS);
-    return () => clearTimeout(timer);
-  }, [waiting]);
-
   function recentre() {
     if (position) return centreOn(position);
     setWaiting(true);
@@ -73,7 +68,7 @@ export function useFollowPosition(map: MapControl | null, position: LatLon | nul
   return {
     recentre,
     goTo: (place: LatLon) => centreOn(place),
-    waiting,
+    waiting: !!waiting,
     /** Keeps the map still while a finger holds a point. */
     hold: (still: boolean) => void (held.current = still),
   };

@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef } from 'react';
 import type { GestureResponderEvent, NativeTouchEvent, View } from 'react-native';
 import type { MapPressEvent } from 'react-native-maps';
+import { useBriefState } from '@/contexts/useBriefState';
 import { TAP_SLOP_PX, toPlace } from '@/domain/map/viewport';
 import type { MapCanvasProps } from '@/types/map';
 
@@ -15,13 +16,7 @@ export function useNativeTaps({ placing, movable, size, latestCamera, onTap }: M
   const frame = useRef<View>(null);
   /** Where the only finger came down, for as long as it may still be a tap. */
   const down = useRef<NativeTouchEvent>(null);
-  const [recentTap, setRecentTap] = useState<NativeTouchEvent | null>(null);
-
-  useEffect(() => {
-    if (!recentTap) return;
-    const timer = setTimeout(() => setRecentTap(null), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [recentTap]);
+  const [recentTap, setRecentTap] = useBriefState<NativeTouchEvent>(DOUBLE_TAP_MS);
 
   function track({ nativeEvent: { pageX, pageY, touches } }: GestureResponderEvent, fingers: number) {
     const strayPx = down.current ? Math.hypot(pageX - down.current.pageX, pageY - down.current.pageY) : 0;
