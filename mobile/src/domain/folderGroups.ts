@@ -1,5 +1,6 @@
 import type { FolderPath } from '@/types/library';
 import type { Measurement } from '@/types/measurement';
+import { groupBy } from '@/utils/groups';
 import { sortKey } from './library/keys';
 
 /** A measurement with the folders that lead to it. */
@@ -14,16 +15,11 @@ export interface FolderGroup {
 
 /** Sorts measurements into their folders, leaving out the first `level` folders of each path. */
 export function groupByFolder(measurements: Filed[], level = 0): FolderGroup {
-  const folders = new Map<string, { name: string; key: string; contents: Filed[] }>();
-  for (const measurement of measurements) {
-    const step = measurement.path[level];
-    if (!step) continue;
-    const folder = folders.get(step.id) ?? { name: step.name, key: sortKey(step.name), contents: [] };
-    folder.contents.push(measurement);
-    folders.set(step.id, folder);
-  }
+  const folders = groupBy(measurements, ({ path }) => (path[level] ? [path[level].id] : []));
   return {
     folders: [...folders.values()]
+      .map((contents) => ({ contents, name: contents[0]!.path[level]!.name }))
+      .map((folder) => ({ ...folder, key: sortKey(folder.name) }))
       .sort((a, b) => (a.key < b.key ? -1 : 1))
       .map(({ name, contents }) => ({ name, ...groupByFolder(contents, level + 1) })),
     measurements: measurements.filter(({ path }) => path.length === level),

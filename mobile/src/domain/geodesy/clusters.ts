@@ -1,4 +1,5 @@
 import type { LatLon } from '@/types/geometry';
+import { createUnionFind } from '@/utils/groups';
 import { joinByPlace, leaf, someNearPair } from './boxTree';
 import { withLongEdgesSplit } from './grid';
 import { planeAt, type Plane } from './stereographic';
@@ -6,7 +7,7 @@ import { planeAt, type Plane } from './stereographic';
 /** Boxes are this much larger than their rings, so that rings which share an edge fall in one cluster. */
 const MARGIN_M = 1;
 
-function leafOf(index: number, rings: LatLon[][], plane: Plane) {
+function leafOf<T>(item: T, rings: LatLon[][], plane: Plane) {
   let [minX, minY, maxX, maxY] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const ring of rings) {
     withLongEdgesSplit(ring).forEach((place) => {
@@ -17,31 +18,17 @@ function leafOf(index: number, rings: LatLon[][], plane: Plane) {
       if (y > maxY) maxY = y;
     });
   }
-  return leaf(index, minX, minY, maxX + MARGIN_M, maxY + MARGIN_M);
+  return leaf(item, minX, minY, maxX + MARGIN_M, maxY + MARGIN_M);
 }
 
-/** Groups the items whose bounding boxes meet, directly or through others, by union–find. They keep their order. */
+/** Groups the items whose bounding boxes meet, directly or through others. They keep their order. */
 export function clustersOf<T>(items: T[], ringsOf: (item: T) => LatLon[][]): T[][] {
   if (items.length <= 1) return items.map((item) => [item]);
   const plane = planeAt(ringsOf(items[0]!)[0]![0]!);
-  const parents = items.map((_, index) => index);
-  function rootOf(index: number): number {
-    while (parents[index] !== index) {
-      parents[index] = parents[parents[index]!]!;
-      index = parents[index]!;
-    }
-    return index;
-  }
-  someNearPair(joinByPlace(items.map((item, index) => leafOf(index, ringsOf(item), plane))), (a, b) => {
-    parents[rootOf(a)] = rootOf(b);
+  const { join, groupsOf } = createUnionFind<T>();
+  someNearPair(joinByPlace(items.map((item) => leafOf(item, ringsOf(item), plane))), (a, b) => {
+    join(a, b);
     return false;
   });
-
-  const clusters = new Map<number, T[]>();
-  items.forEach((item, index) => {
-    const cluster = clusters.get(rootOf(index)) ?? [];
-    cluster.push(item);
-    clusters.set(rootOf(index), cluster);
-  });
-  return [...clusters.values()];
+  return groupsOf(items);
 }

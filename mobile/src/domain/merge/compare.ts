@@ -1,6 +1,7 @@
 // Finds out which of a file's records the library has, lacks, or has in another version. No date plays a part.
 import { OTHER_VERSIONS, slotOf, type Placed } from '@/domain/library/folderTree';
 import { identityKey } from '@/domain/library/keys';
+import { createUnionFind } from '@/utils/groups';
 import { covers, indexBy, isTag, onSameGround, pathsIn, traitsOf, type Entry, type LocalEntry } from './entry';
 
 /** A backup holds the user's own filing, so its names and places count. An imported file's do not. */
@@ -68,26 +69,20 @@ function versionsIn(rows: Entry[], nameIsEnough: (record: Entry) => boolean): (r
   };
 }
 
-/** The connected components of the records and their versions, by union-find. */
+/** The connected components of the records and their versions. */
 function group(records: Entry[], versionsOf: (record: Entry) => Entry[]): Conflict[] {
-  const parents = new Map<Entry, Entry>();
-  function rootOf(entry: Entry): Entry {
-    let root = entry;
-    while (parents.has(root)) root = parents.get(root)!;
-    if (root !== entry) parents.set(entry, root);
-    return root;
-  }
+  const { join, groupsOf } = createUnionFind<Entry>();
   const rows = new Set<Entry>();
   for (const record of records) {
     for (const row of versionsOf(record)) {
       rows.add(row);
-      if (rootOf(row) !== rootOf(record)) parents.set(rootOf(record), rootOf(row));
+      join(record, row);
     }
   }
-  const groups = new Map(records.map((record): [Entry, Conflict] => [rootOf(record), { rows: [], records: [] }]));
-  for (const record of records) groups.get(rootOf(record))!.records.push(record);
-  for (const row of rows) groups.get(rootOf(row))!.rows.push(row);
-  return [...groups.values()];
+  return groupsOf([...records, ...rows]).map((entries) => ({
+    rows: entries.filter((entry) => rows.has(entry)),
+    records: entries.filter((entry) => !rows.has(entry)),
+  }));
 }
 
 /** Returns a test for whether an entry lies, at any depth, in the folder of other versions. */

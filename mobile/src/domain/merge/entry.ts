@@ -6,6 +6,7 @@ import { identityKey } from '@/domain/library/keys';
 import type { Bounds } from '@/types/geometry';
 import type { MeasurementKind } from '@/types/measurement';
 import type { Part } from '@/types/shape';
+import { groupBy } from '@/utils/groups';
 
 /** A record's `id` is the one that its row would get, and its `folderId` is another record's or a row's. */
 export interface Entry extends Placed {
@@ -78,12 +79,7 @@ export const covers = (other: Entry, version: Entry): boolean =>
 
 /** Gives the entries that have any of the keys asked for. */
 export function indexBy<T>(entries: T[], keysOf: (entry: T) => string[]): (keys: string[]) => T[] {
-  const byKey = new Map<string, T[]>();
-  for (const entry of entries) {
-    for (const key of keysOf(entry)) {
-      if (!byKey.get(key)?.push(entry)) byKey.set(key, [entry]);
-    }
-  }
+  const byKey = groupBy(entries, keysOf);
   return (keys) => keys.flatMap((key) => byKey.get(key) ?? []);
 }
 

@@ -1,5 +1,6 @@
 import { lonNear, worldX, worldY } from '@field-mapping/contract/mercator';
 import type { LatLon } from '@/types/geometry';
+import { groupBy } from '@/utils/groups';
 
 interface ZoomRange {
   minZoom: number;
@@ -47,14 +48,9 @@ const clamp = (row: number, count: number) => Math.max(0, Math.min(count - 1, ro
 
 function groupByTile(spots: Spot[], zoom: number): Map<string, Spot[]> {
   const count = 2 ** zoom;
-  const groups = new Map<string, Spot[]>();
-  for (const spot of spots) {
-    const key = `${zoom}/${wrap(Math.floor(spot.x * count), count)}/${clamp(Math.floor(spot.y * count), count)}`;
-    const group = groups.get(key);
-    if (group) group.push(spot);
-    else groups.set(key, [spot]);
-  }
-  return groups;
+  return groupBy(spots, ({ x, y }) => [
+    `${zoom}/${wrap(Math.floor(x * count), count)}/${clamp(Math.floor(y * count), count)}`,
+  ]);
 }
 
 /** Blends the four nearest pixels, which may lie on other tiles. Pixels with no data are left out of the blend. */
