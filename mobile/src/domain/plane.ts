@@ -30,6 +30,20 @@ export function distanceToSegment(p: XY, a: XY, b: XY): number {
   return along >= squared ? distance(p, b) : Math.abs(cross(a, b, p)) / Math.sqrt(squared);
 }
 
+/** One step of a scanline fill: where rings cross the row `y`, from the left, and what each adds to the winding number. */
+export function crossingsOfRow(rings: XY[][], y: number): { x: number; turn: number }[] {
+  const crossings = [];
+  for (const ring of rings) {
+    let from = ring.at(-1)!;
+    for (const to of ring) {
+      if (from.y <= y !== to.y <= y)
+        crossings.push({ x: lerp(from, to, (y - from.y) / (to.y - from.y)).x, turn: Math.sign(to.y - from.y) });
+      from = to;
+    }
+  }
+  return crossings.sort((a, b) => a.x - b.x);
+}
+
 /** A point as PDF files and proj4 write it. */
 export type Pair = [x: number, y: number];
 

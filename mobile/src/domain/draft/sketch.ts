@@ -3,7 +3,7 @@ import type { LatLon } from '@/types/geometry';
 import type { Point } from '@/types/measurement';
 import type { Part, RingRef } from '@/types/shape';
 import { sumOf } from '@/utils/sumOf';
-import { findRing, onePart, ringAt, ringsOf, sameRing, withRing } from '../geodesy/parts';
+import { eachRing, findRing, onePart, ringAt, ringsOf, sameRing, withRing } from '../geodesy/parts';
 
 /** In one ring, `count` points from `index` on give way to `points`. */
 export interface Splice {
@@ -68,8 +68,7 @@ export const pointCountOf = ({ parts }: Sketch): number => sumOf(ringsOf('area',
 
 export const canUndo = ({ steps }: Sketch): boolean => (steps.at(-1)?.source ?? 'copy') !== 'copy';
 
-export const ringRefsOf = (parts: Part[]): RingRef[] =>
-  parts.flatMap(({ outline, cutouts }, part) => [outline, ...cutouts].map((_, ring) => ({ part, ring })));
+export const ringRefsOf = (parts: Part[]): RingRef[] => eachRing(parts).map(({ part, ring }) => ({ part, ring }));
 
 /** How many points of the open ring the next one comes after: all but those that only bend its closing edge. */
 export function drawnCount(sketch: Sketch): number {

@@ -17,6 +17,10 @@ export const ringsOf = <R>(kind: MeasurementKind, parts: PartOf<R>[]): R[] =>
 export const mapRings = <R, S>(kind: MeasurementKind, parts: PartOf<R>[], map: (ring: R) => S): PartOf<S>[] =>
   parts.map(({ outline, cutouts }) => ({ outline: map(outline), cutouts: kind === 'area' ? cutouts.map(map) : [] }));
 
+/** Every ring with its place, the empty ones too. */
+export const eachRing = (parts: Part[]): (RingRef & { points: Point[] })[] =>
+  parts.flatMap(({ outline, cutouts }, part) => [outline, ...cutouts].map((points, ring) => ({ part, ring, points })));
+
 export const sameRing = (a: RingRef, b: RingRef): boolean => a.part === b.part && a.ring === b.ring;
 
 export const findRing = <R>(parts: PartOf<R>[], { part, ring }: RingRef): R | undefined =>

@@ -2,6 +2,7 @@ import { lonNear } from '@field-mapping/contract/mercator';
 import { measure } from '@/domain/geodesy/measure';
 import { ringsOf } from '@/domain/geodesy/parts';
 import { bordersOf, ringOf } from '@/domain/geodesy/ring';
+import { runsClockwise } from '@/domain/map/keyhole';
 import type { LatLon, Patch } from '@/types/geometry';
 import type { Measurement } from '@/types/measurement';
 import type { Part } from '@/types/shape';
@@ -42,25 +43,10 @@ function linearRing(vertices: Vertex[], reversed: boolean): string {
   return `<LinearRing>${coordinates(reversed ? closed.reverse() : closed)}</LinearRing>`;
 }
 
-/** By the shoelace formula in degrees, as a GIS judges it. Round a pole, the direction of travel decides. */
-function isClockwise(ring: LatLon[]): boolean {
-  const first = ring[0]!;
-  let last = ring.at(-1)!;
-  let beneath = 0;
-  let eastwardDeg = 0;
-  ring.forEach((next) => {
-    const stepDeg = lonNear(next.lon - last.lon);
-    beneath += stepDeg * (last.lat + next.lat - 2 * first.lat);
-    eastwardDeg += stepDeg;
-    last = next;
-  });
-  return Math.abs(eastwardDeg) > 180 ? eastwardDeg * first.lat < 0 : beneath > 0;
-}
-
 /** The outer ring runs anticlockwise, and holes clockwise. */
 function polygon({ outer, holes }: Patch): string {
-  const inner = holes.map((hole) => `<innerBoundaryIs>${linearRing(hole, !isClockwise(hole))}</innerBoundaryIs>`);
-  return `<Polygon>${ON_GROUND}<outerBoundaryIs>${linearRing(outer, isClockwise(outer))}</outerBoundaryIs>${inner.join('')}</Polygon>`;
+  const inner = holes.map((hole) => `<innerBoundaryIs>${linearRing(hole, !runsClockwise(hole))}</innerBoundaryIs>`);
+  return `<Polygon>${ON_GROUND}<outerBoundaryIs>${linearRing(outer, runsClockwise(outer))}</outerBoundaryIs>${inner.join('')}</Polygon>`;
 }
 
 const lineString = (vertices: Vertex[]) => `<LineString>${ON_GROUND}${coordinates(vertices)}</LineString>`;

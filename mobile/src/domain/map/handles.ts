@@ -3,7 +3,7 @@ import type { ScreenPoint, Viewport } from '@/types/map';
 import type { MeasurementKind } from '@/types/measurement';
 import type { Part, RingRef } from '@/types/shape';
 import { isLaterCopy } from '../draft/sharedCutouts';
-import { sameRing } from '../geodesy/parts';
+import { eachRing, sameRing } from '../geodesy/parts';
 import { simplify } from '../geodesy/simplify';
 import { distance, distanceToSegment, lerp } from '../plane';
 import { edgesAmong, type RingEdge, type Grip } from './edges';
@@ -42,13 +42,11 @@ export interface EditedRing {
 export function editedRings(kind: MeasurementKind, parts: Part[]): EditedRing[] {
   const rings: EditedRing[] = [];
   let before = 0;
-  parts.forEach(({ outline, cutouts }, part) =>
-    [outline, ...(kind === 'area' ? cutouts : [])].forEach((points, ring) => {
-      if (points.length === 0 || isLaterCopy(parts, { part, ring })) return;
-      rings.push({ ring: { part, ring }, points, before });
-      before += points.length;
-    }),
-  );
+  for (const { points, ...ring } of eachRing(parts)) {
+    if (points.length === 0 || (kind === 'distance' && ring.ring > 0) || isLaterCopy(parts, ring)) continue;
+    rings.push({ ring, points, before });
+    before += points.length;
+  }
   return rings;
 }
 

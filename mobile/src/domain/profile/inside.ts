@@ -1,6 +1,7 @@
 // The ground within an area, sampled on a grid. Cut-outs count too, since a pilot flies over them.
 import { lonNear, RADIANS } from '@field-mapping/contract/mercator';
 import { boundsOf } from '@/domain/geodesy/bounds';
+import { crossingsOfRow } from '@/domain/plane';
 import type { Bounds, LatLon } from '@/types/geometry';
 import { sumOf } from '@/utils/sumOf';
 
@@ -15,21 +16,13 @@ const eastScale = (lat: number) => Math.cos(lat * RADIANS);
 function fill(ring: LatLon[], { north, south, east, west }: Bounds, stepM: number): LatLon[] {
   const places: LatLon[] = [];
   const latStep = stepM / DEGREE_M;
-  const lons = ring.map(({ lon }) => lonNear(lon, (east + west) / 2));
+  const flat = ring.map(({ lat, lon }) => ({ x: lonNear(lon, (east + west) / 2), y: lat }));
   for (let lat = south + latStep / 2; lat < north; lat += latStep) {
-    const crossings: { lon: number; turn: number }[] = [];
-    for (let to = 0, from = ring.length - 1; to < ring.length; from = to++) {
-      const [fromLat, toLat] = [ring[from]!.lat, ring[to]!.lat];
-      if (fromLat <= lat === toLat <= lat) continue;
-      const lon = lons[from]! + ((lons[to]! - lons[from]!) * (lat - fromLat)) / (toLat - fromLat);
-      crossings.push({ lon, turn: Math.sign(toLat - fromLat) });
-    }
-    crossings.sort((a, b) => a.lon - b.lon);
-
+    const crossings = crossingsOfRow([flat], lat);
     const lonStep = latStep / eastScale(lat);
     let [passed, winding] = [0, 0];
     for (let lon = west + lonStep / 2; lon < east; lon += lonStep) {
-      while (passed < crossings.length && crossings[passed]!.lon < lon) winding += crossings[passed++]!.turn;
+      while (passed < crossings.length && crossings[passed]!.x < lon) winding += crossings[passed++]!.turn;
       if (winding !== 0) places.push({ lat, lon: lonNear(lon) });
     }
   }

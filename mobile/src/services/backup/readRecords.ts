@@ -1,6 +1,7 @@
 // An account's records, in the form that a backup holds them.
 import { indexSchema, type BackupRecord, type BackupShape } from '@/domain/backup/format';
 import { groupByFolder, inFolderOrder } from '@/domain/folderGroups';
+import { mapRings } from '@/domain/geodesy/parts';
 import type { Placed } from '@/domain/library/folderTree';
 import { packPoint } from '@/domain/packedPoint';
 import { outlineSchema } from '@/domain/shapeSchemas';
@@ -67,11 +68,7 @@ export async function readRecords(sql: Sql, account: string) {
 }
 
 export function packShape({ kind, method, parts, figures, bounds, outline }: Shape & ShapeSummary): BackupShape {
-  const packed = parts.map((part) => ({
-    outline: part.outline.map(packPoint),
-    cutouts: part.cutouts.map((ring) => ring.map(packPoint)),
-  }));
-  return { kind, method, parts: packed, figures, bounds, outline };
+  return { kind, method, parts: mapRings('area', parts, (ring) => ring.map(packPoint)), figures, bounds, outline };
 }
 
 /** In the order of `measurements`. */

@@ -1,6 +1,7 @@
 import { FILE_WORK, fileWork, shapeWork, type BackupRecord } from '@/domain/backup/format';
 import type { Backup } from '@/domain/backup/openBackup';
 import { boundsAround } from '@/domain/geodesy/bounds';
+import { mapRings } from '@/domain/geodesy/parts';
 import { boxKey, type Entry } from '@/domain/merge/entry';
 import { unpackPoint } from '@/domain/packedPoint';
 import { formatCount } from '@/domain/units';
@@ -38,14 +39,7 @@ function recordsOf({ index, geoPdfFiles, readShapes }: Backup) {
     readShapes((shapes, first) => {
       const arrivals = shapes.map(({ parts, ...summary }, at) => ({
         record: { ...placed(index.measurements[first + at]!), kind: summary.kind },
-        shape: {
-          ...summary,
-          id: newId(),
-          parts: parts.map(({ outline, cutouts }) => ({
-            outline: outline.map(unpackPoint),
-            cutouts: cutouts.map((ring) => ring.map(unpackPoint)),
-          })),
-        },
+        shape: { ...summary, id: newId(), parts: mapRings('area', parts, (ring) => ring.map(unpackPoint)) },
       }));
       return take(arrivals, shapes.length / index.measurements.length);
     });

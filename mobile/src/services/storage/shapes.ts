@@ -1,4 +1,5 @@
 // The points of saved shapes. They travel as JSON, many shapes to a statement.
+import { eachRing } from '@/domain/geodesy/parts';
 import { packPoint, unpackPoint, type PackedPoint } from '@/domain/packedPoint';
 import type { Part, RingRef, Shape } from '@/types/shape';
 import { batches } from '@/utils/batches';
@@ -39,11 +40,7 @@ export async function readParts(sql: Sql, shapeId: string): Promise<Part[]> {
 
 /** Stores the points of new shapes. */
 export async function writeShapes(sql: Sql, shapes: Shape[]): Promise<void> {
-  const rings = shapes.flatMap(({ id, parts }) =>
-    parts.flatMap(({ outline, cutouts }, part) =>
-      [outline, ...cutouts].map((points, ring) => ({ id, part, ring, points })),
-    ),
-  );
+  const rings = shapes.flatMap(({ id, parts }) => eachRing(parts).map((ring) => ({ id, ...ring })));
   for (const batch of batches(rings, POINTS_PER_STATEMENT, ({ points }) => points.length)) {
     const packed = batch.map(({ id, part, ring, points }) => [id, part, ring, points.map(packPoint)]);
     // Materialised, or SQLite would go through a ring's whole text again for each of its points.

@@ -1,14 +1,12 @@
+import { eachRing, mapRings } from '@/domain/geodesy/parts';
 import { storeHeights } from '@/services/storage/shapes';
-import type { Point } from '@/types/measurement';
 import type { Part, Shape } from '@/types/shape';
 import { elevationsAt } from './elevations';
 
 /** Gives a saved shape's points the terrain's height where they have none, and stores them. Never rejects. */
 export async function completeHeights({ id, parts }: Shape): Promise<Part[]> {
-  const lacking = parts.flatMap(({ outline, cutouts }, part) =>
-    [outline, ...cutouts].flatMap((points, ring) =>
-      points.flatMap((point, seq) => (point.elevM === null ? [{ part, ring, seq, point }] : [])),
-    ),
+  const lacking = eachRing(parts).flatMap(({ part, ring, points }) =>
+    points.flatMap((point, seq) => (point.elevM === null ? [{ part, ring, seq, point }] : [])),
   );
   if (lacking.length === 0) return parts;
 
@@ -21,6 +19,5 @@ export async function completeHeights({ id, parts }: Shape): Promise<Part[]> {
   // Heights that cannot be stored now are still right to show, and are stored the next time.
   await storeHeights(id, found).catch(() => undefined);
   const completed = new Map(found.map(({ point, elevM }) => [point, { ...point, elevM }]));
-  const complete = (ring: Point[]) => ring.map((point) => completed.get(point) ?? point);
-  return parts.map(({ outline, cutouts }) => ({ outline: complete(outline), cutouts: cutouts.map(complete) }));
+  return mapRings('area', parts, (ring) => ring.map((point) => completed.get(point) ?? point));
 }

@@ -5,10 +5,9 @@
 import type { Placed } from '@/domain/library/folderTree';
 import { validNotes } from '@/domain/library/names';
 import type { Step } from '@/types/library';
-import type { Measurement } from '@/types/measurement';
 import type { ChosenSettings } from '@/types/settings';
-import type { ShapeSummary } from '@/types/shape';
 import { read, write, writeWithReserve, type Sql } from '../database';
+import type { NewMeasurement } from './measurements';
 import { insertNodes } from './nodes';
 import { offerUndo } from './offers';
 import { readOrigins, writeOrigins } from './origins';
@@ -95,11 +94,6 @@ export async function publish(sql: Sql, account: string, stagingId: number, chan
   ]);
   await countIn(sql, idsOf([...added, ...refiled]));
   await sql.run('DELETE FROM operations WHERE id = ?', [stagingId]);
-}
-
-export interface NewMeasurement extends Pick<Measurement, 'id' | 'folderId' | 'name' | 'notes' | 'createdAt'> {
-  /** Its points are already stored under its id. */
-  shape: ShapeSummary;
 }
 
 /**

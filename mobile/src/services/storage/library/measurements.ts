@@ -14,11 +14,12 @@ import { rememberSave } from './saveDefaults';
 import { attachMeasurements, sizeOf } from './shapeRows';
 import { parentsOf, readPaths, SUBTREE } from './tree';
 
-interface NewMeasurement extends Pick<Measurement, 'id' | 'folderId' | 'name' | 'notes' | 'createdAt'> {
+export interface NewMeasurement extends Pick<Measurement, 'id' | 'folderId' | 'name' | 'notes' | 'createdAt'> {
+  /** Its points are already stored under its id. */
   shape: ShapeSummary;
 }
 
-/** Files a measurement whose points are already stored under its shape's id. Returns the path to where it went. */
+/** Files a measurement. Returns the path to where it went. */
 export async function insertMeasurement(sql: Sql, account: string, measurement: NewMeasurement): Promise<FolderPath> {
   const { id, shape } = measurement;
   const notes = validNotes(measurement.notes);
