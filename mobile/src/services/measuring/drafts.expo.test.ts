@@ -63,18 +63,29 @@ test('after any edits, slow or in a burst, the database holds the draft on scree
   }
 });
 
-test('edits keep their order behind a swap and other reads', async () => {
-  const places = byHand(Array.from({ length: 12 }, (_, index) => [10 * index, 200]));
-  const slowly = () => app.read(() => new Promise((resolve) => setTimeout(resolve, 2)));
-  const work = [app.swapDraft(async (sql, _, open) => open), slowly()];
-  for (const place of places) {
-    work.push(app.editDraft({ type: 'add', place }), app.editDraft({ type: 'add', place: SQUARE[0] }));
-    work.push(app.editDraft({ type: 'undo' }), slowly());
-    await new Promise((resolve) => setTimeout(resolve, 1));
-  }
+test('taps and Undo keep their order among swaps, slow reads and failed writes, and a kill then loses none', async () => {
+  const wait = () => new Promise((resolve) => setTimeout(resolve));
+  const expected = [...SQUARE];
+  const work = [];
+  const moves = {
+    tap(turn) {
+      expected.push(...byHand([[turn, 200]]));
+      work.push(app.editDraft({ type: 'add', place: expected.at(-1) }));
+    },
+    undo: () => [expected.pop(), work.push(app.editDraft({ type: 'undo' }))],
+    swap: () => work.push(app.swapDraft(async (sql, _, open) => open).catch(() => undefined)),
+    slowRead: () => work.push(app.read(wait)),
+    fail: () => failAt('COMMIT'),
+    recover: () => watchStatements(undefined),
+    wait,
+  };
+  const anyMove = fc.constantFrom('tap', 'tap', 'wait', ...Object.keys(moves));
+  for (const [turn, move] of fc.sample(anyMove, { seed: 1, numRuns: 400 }).entries()) await moves[move](turn);
   await Promise.all(work);
+  watchStatements(undefined);
+  await app.storeDraft();
   await launch();
-  expect(draft().sketch.parts[0].outline).toEqual([...SQUARE, ...places]);
+  expect(draft().sketch.parts[0].outline).toEqual(expected);
 });
 
 test('an edit near the start of a large shape, and its Undo, write no more rows than in a small one', async () => {
