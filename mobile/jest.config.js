@@ -1,6 +1,8 @@
-const needsBabel = ['(jest-)?react-native', '@react-native', '@react-navigation', 'standard-navigation', '@?expo'];
+const needsBabel = ['(jest-)?react-native', '@react-native', '@?expo'];
 
 const shipsAsModules = [
+  '@react-navigation',
+  'standard-navigation',
   '@libpdf',
   '@noble',
   '@scure',
@@ -46,6 +48,7 @@ const phone = (platform, suffixes) => ({
 // `*.phone.test.*` runs under both phone presets, `*.expo.test.*` under one, and every other test under plain Node.
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...common,
