@@ -1,4 +1,5 @@
 // Reads a GeoPDF from the app by byte ranges, and hands back its map as Web Mercator tiles.
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import { areaOf } from '@/domain/plane';
 import { isPhotographic } from '@/domain/georeference/pageContent';
 import { readSheets, type Sheet } from '@/domain/georeference/readSheet';
@@ -6,7 +7,6 @@ import { PdfRefusal } from '@/domain/georeference/refusals';
 import { planTiles } from '@/domain/georeference/tilePlan';
 import { planPieces } from '@/domain/georeference/warp';
 import type { DrawnPages, EncodedTile, FromRenderer, PlacedSheet, ToRenderer } from '@/types/geoPdf';
-import { decodeBase64 } from '@/utils/base64';
 import { converseWithApp } from '../bridge';
 import { freeCanvas } from '../canvas';
 import { createPainter } from './painter';
@@ -29,7 +29,7 @@ async function readFile(sizeBytes: number): Promise<Uint8Array> {
   for (let start = 0; start < sizeBytes; start += RANGE_BYTES) {
     // The app reads the next range while this one is decoded.
     ask(start + RANGE_BYTES);
-    bytes.set(decodeBase64((await receive('bytes')).base64), start);
+    bytes.set(fromBase64((await receive('bytes')).base64), start);
   }
   return bytes;
 }

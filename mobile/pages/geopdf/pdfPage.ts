@@ -1,4 +1,5 @@
 /* eslint import/no-unresolved: ["error", { ignore: ["^(files|script):"] }] -- scripts/buildPages.ts resolves these */
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import cMaps from 'files:pdfjs-dist/cmaps';
 import fonts from 'files:pdfjs-dist/standard_fonts';
 import decoders from 'files:pdfjs-dist/wasm';
@@ -8,14 +9,13 @@ import { needsPaper } from '@/domain/georeference/pageContent';
 import type { Sheet } from '@/domain/georeference/readSheet';
 import { cornersOf, boxSize, type Affine, type Box, type Pair } from '@/domain/plane';
 import { PdfRefusal } from '@/domain/georeference/refusals';
-import { decodeBase64 } from '@/utils/base64';
 import { createCanvas } from '../canvas';
 
 const BUNDLED = { ...cMaps, ...fonts, ...decoders };
 
 class BundledFiles {
   async fetch({ filename }: { filename: string }) {
-    return decodeBase64(BUNDLED[filename]!);
+    return fromBase64(BUNDLED[filename]!);
   }
 }
 

@@ -1,9 +1,9 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import { worldX, worldY } from '@field-mapping/contract/mercator';
 import { worldPx } from '@/domain/map/viewport';
 import { colors } from '@/theme';
 import type { Size, Viewport } from '@/types/map';
 import type { ImageryTile } from '@/types/report';
-import { decodeBase64 } from '@/utils/base64';
 import { createCanvas, freeCanvas } from '../canvas';
 
 /** 180 dots an inch. */
@@ -28,7 +28,7 @@ export function createMosaic(view: Viewport) {
 
   async function add({ z, x, y, base64, opacity }: ImageryTile): Promise<void> {
     // A damaged tile leaves a gap, as it does on the screen.
-    const picture = await createImageBitmap(new Blob([decodeBase64(base64)])).catch(() => null);
+    const picture = await createImageBitmap(new Blob([fromBase64(base64)])).catch(() => null);
     if (!picture) return;
     mosaic ??= begin();
     const { width, height } = mosaic.canvas;
@@ -53,7 +53,7 @@ export function createMosaic(view: Viewport) {
       const copy = canvasFor(view, scale);
       copy.imageSmoothingQuality = 'high';
       copy.drawImage(mosaic.canvas, 0, 0, copy.canvas.width, copy.canvas.height);
-      const jpeg = decodeBase64(copy.canvas.toDataURL('image/jpeg', JPEG_QUALITY).split(',')[1]!);
+      const jpeg = fromBase64(copy.canvas.toDataURL('image/jpeg', JPEG_QUALITY).split(',')[1]!);
       freeCanvas(copy);
       if (jpeg.length > mostBytes) continue;
       freeCanvas(mosaic);

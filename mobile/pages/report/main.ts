@@ -1,6 +1,6 @@
 // Lays out a report that the app has worded, and hands back the PDF.
+import { toBase64 } from '@exodus/bytes/base64.js';
 import type { FromReportPage, ToReportPage } from '@/types/report';
-import { encodeBase64 } from '@/utils/base64';
 import { converseWithApp } from '../bridge';
 import { writeReport, type ImageryReader } from './document';
 import { figureOf, type Figure } from './figure';
@@ -39,7 +39,7 @@ async function makeFile(): Promise<void> {
   const onProgress = (share: number) => tellProgress(READING_SHARE + (1 - READING_SHARE) * share);
   const bytes = await writeReport(report, figures, { readImagery, onProgress });
   for (let start = 0; start < bytes.length; start += BYTES_PER_MESSAGE) {
-    send({ type: 'bytes', base64: encodeBase64(bytes.subarray(start, start + BYTES_PER_MESSAGE)) });
+    send({ type: 'bytes', base64: toBase64(bytes.subarray(start, start + BYTES_PER_MESSAGE)) });
   }
 }
 

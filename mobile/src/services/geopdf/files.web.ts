@@ -1,9 +1,9 @@
 // The browser has no documents folder. Each map's folder is a cache of that name, whose keys are the files' paths.
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import type { TileId } from '@field-mapping/contract/tiles';
 import type { PickedFile } from '@/types/files';
 import type { EncodedTile } from '@/types/geoPdf';
 import type { TileOverlay } from '@/types/map';
-import { decodeBase64, encodeBase64 } from '@/utils/base64';
 import { mapFolder, sourcePath, tileName, tilesFolder } from './paths';
 
 async function readFile(path: string): Promise<Blob | undefined> {
@@ -32,14 +32,14 @@ export async function storeTiles(id: string, tiles: EncodedTile[]): Promise<void
   const cache = await caches.open(mapFolder(id));
   await Promise.all(
     tiles.map(({ z, x, y, base64 }) =>
-      cache.put(`/${tilesFolder(id)}/${tileName(z, x, y)}`, new Response(decodeBase64(base64))),
+      cache.put(`/${tilesFolder(id)}/${tileName(z, x, y)}`, new Response(fromBase64(base64))),
     ),
   );
 }
 
 export async function readTileBase64(rasterUri: string, { z, x, y }: TileId): Promise<string | null> {
   const file = await readFile(`${rasterUri}/${tileName(z, x, y)}`);
-  return file ? encodeBase64(new Uint8Array(await file.arrayBuffer())) : null;
+  return file ? toBase64(new Uint8Array(await file.arrayBuffer())) : null;
 }
 
 /** The same reader each time, so that the map keeps the layer when only its opacity changes. */

@@ -1,4 +1,5 @@
 // The pictures under a report's map: the base imagery, and over it the GeoPDFs that the Map tab shows.
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { keyOf, type TileId } from '@field-mapping/contract/tiles';
 import { boundsInView } from '@/domain/map/viewport';
 import { keptSets } from '@/domain/tiles/keptAreas';
@@ -12,7 +13,6 @@ import { rememberedTileInfo } from '@/services/tiles/tileInfo';
 import type { Bounds } from '@/types/geometry';
 import type { Viewport } from '@/types/map';
 import type { ImageryTile } from '@/types/report';
-import { encodeBase64 } from '@/utils/base64';
 import { batches } from '@/utils/batches';
 import { inTime } from '@/utils/inTime';
 
@@ -48,7 +48,7 @@ export function createImageryReader(account: string, pause: () => Promise<void>)
     async function readOne(tile: TileId) {
       const answer = await inTime(Promise.all([readBaseTile(tile)]), waitMs);
       if (!answer) waitMs = WAIT_MS.stalled;
-      if (answer?.[0]) found.push({ ...tile, base64: encodeBase64(answer[0]), opacity: 1 });
+      if (answer?.[0]) found.push({ ...tile, base64: toBase64(answer[0]), opacity: 1 });
       else parents.set(keyOf(parentOf(tile)), parentOf(tile));
     }
     for (const batch of batches(tiles, TILES_AT_ONCE)) {

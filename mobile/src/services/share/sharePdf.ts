@@ -1,9 +1,9 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import { fileNameOf } from '@/domain/fileName';
 import { groupByFolder, inFolderOrder } from '@/domain/folderGroups';
 import { paperOf, reportOf } from '@/domain/report';
 import { createPartsReader, inShortReads } from '@/services/storage/partsReader';
 import type { FromReportPage, ToReportPage } from '@/types/report';
-import { decodeBase64 } from '@/utils/base64';
 import type { PageLink } from '@/utils/pageLink';
 import { Refusal } from '@/utils/refusal';
 import { createTimeSlicer } from '@/utils/timeSlices';
@@ -52,7 +52,7 @@ export async function sharePdf(request: ShareRequest, { link, onProgress }: Make
           onProgress(message.percent);
           break;
         case 'bytes':
-          append(decodeBase64(message.base64));
+          append(fromBase64(message.base64));
           break;
         case 'failed':
           throw new Refusal(PDF_STOPPED);
