@@ -4,6 +4,6 @@ export const { FARM_KML, kml, line, manyFields, PIN, placemark, squareTuples, ta
   import.meta.url,
 )('../../mobile/test/kmlFiles');
 
-export const { FARM_GEOJSON, FARM_GPX, FARM_LAYER, feature, geoJson, MANY_FIELDS_AS } = createRequire(import.meta.url)(
+export const { FARM_GPX, FARM_LAYER, feature, geoJson, MANY_FIELDS_AS } = createRequire(import.meta.url)(
   '../../mobile/test/boundaryFiles',
 );

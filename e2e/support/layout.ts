@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import type { Phone } from './phone';
 
 /** What the system's bars leave of three phones, upright and held sideways. */
-export const SCREENS = [
+const SCREENS = [
   [320, 496],
   [360, 568],
   [390, 763],

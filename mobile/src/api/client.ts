@@ -1,8 +1,6 @@
 import { create, isAxiosError } from 'axios';
 import { backendUrl } from './backendUrl';
 
-export { backendUrl };
-
 /** Where signed-in calls get their token, and who hears that the backend turned it down. */
 interface TokenHolder {
   read(): Promise<string | null>;

@@ -8,7 +8,7 @@ import { Button } from './Button';
 import { Page } from './Page';
 
 /** A whole screen for a failure that leaves nothing else to show. */
-export function Trouble({ text, onRetry }: { text: string; onRetry(): void }) {
+function Trouble({ text, onRetry }: { text: string; onRetry(): void }) {
   return (
     <Page title="Field Mapping">
       <View style={styles.body}>

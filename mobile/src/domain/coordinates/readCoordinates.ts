@@ -24,7 +24,7 @@ export interface Option {
   place: LatLon;
 }
 
-export type Reading =
+type Reading =
   | { places: LatLon[] }
   | { options: Option[] }
   /** With `needsZone`, the user can mend it by giving the UTM zone. */

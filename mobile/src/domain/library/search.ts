@@ -7,7 +7,7 @@ const MAX_WORDS = 12;
 const LEAD_LENGTH = 16;
 
 /** A word with the number that belongs to it, or either one alone. */
-export interface Term {
+interface Term {
   word: string;
   number: string;
   /** Typed with no space between, as in "plot37". */

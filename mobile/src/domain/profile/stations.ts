@@ -4,7 +4,7 @@ import type { MeasurementKind, Point } from '@/types/measurement';
 import type { Part } from '@/types/shape';
 
 /** A place where the profile is sampled, `distM` along the lines. */
-export interface Station extends LatLon {
+interface Station extends LatLon {
   distM: number;
   /** The index of the line that it lies on. */
   part: number;

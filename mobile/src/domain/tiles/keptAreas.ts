@@ -7,7 +7,7 @@ import { Refusal } from '@/utils/refusal';
 import { sumOf } from '@/utils/sumOf';
 import { clipBounds, tileCount } from './pyramid';
 
-export const MAX_AREA_BYTES = 2e9;
+const MAX_AREA_BYTES = 2e9;
 /** Left free for the records, however much room an area needs. */
 export const SPARE_BYTES = 50e6;
 const DISK_BLOCK_BYTES = 4096;

@@ -1,4 +1,4 @@
-import { backendUrl } from '@/api/client';
+import { backendUrl } from '@/api/backendUrl';
 import type { BaseTiles } from '@/types/map';
 import { baseTileFolder, gridFile } from './baseTileCache';
 
