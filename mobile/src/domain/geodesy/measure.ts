@@ -22,7 +22,9 @@ export interface TalliedRing {
   enclosure: Enclosure | null;
 }
 
-function traceRing(kind: MeasurementKind, points: Point[]): TalliedRing & { ground: Ground } {
+type TracedRing = TalliedRing & { ground: Ground };
+
+function traceRing(kind: MeasurementKind, points: Point[]): TracedRing {
   const tally = tallyOf(kind, points);
   if (kind === 'distance') return { tally, enclosure: null, ground: NO_GROUND };
   const enclosure = enclose(points, tally.meanAccuracyM());
@@ -32,9 +34,16 @@ function traceRing(kind: MeasurementKind, points: Point[]): TalliedRing & { grou
   return ground.areaM2 < LEAST_AREA_M2 ? { tally, enclosure: null, ground: NO_GROUND } : { tally, enclosure, ground };
 }
 
+/** A ring's points never change. So an edit traces only the ring that it replaces, and Finish and Offset trace none again. */
+const tracedRings = { area: new WeakMap<Point[], TracedRing>(), distance: new WeakMap<Point[], TracedRing>() };
+
 /** A part is its outline's ground less its cut-outs', and a shape is the ground that any part covers. */
 export function traceShape(kind: MeasurementKind, parts: Part[]) {
-  const rings = mapRings(kind, parts, (points) => traceRing(kind, points));
+  const rings = mapRings(kind, parts, (points) => {
+    const traced = tracedRings[kind].get(points) ?? traceRing(kind, points);
+    tracedRings[kind].set(points, traced);
+    return traced;
+  });
   const grounds = mapRings(kind, rings, ({ ground }) => ground);
   const net = union(grounds.map(({ outline, cutouts }) => difference(outline, cutouts)));
   const gross = grounds.some(({ cutouts }) => cutouts.length > 0) ? union(grounds.map(({ outline }) => outline)) : net;

@@ -1,8 +1,11 @@
+import fc from 'fast-check';
 import { box, partsByHand, shifted } from '@test/rings';
 import { byHand } from '@test/tracks';
 import { measure } from '../geodesy/measure';
+import { difference } from '../geodesy/overlay';
 import { onePart } from '../geodesy/parts';
 import { merged, overlapsM2, trimmed } from './combine';
+import { netGround } from './ground';
 import { mergedName, mergedNotes } from './wording';
 
 const field = (...rings) => partsByHand([rings]);
@@ -48,6 +51,18 @@ test('overlap is the ground in common, net of cut-outs, and a shared border is n
   const others = [field(box(50, 0, 200, 100), box(60, 10, 70, 20)), field(box(100, 0, 200, 100)), field(hectare)];
   expect(overlapsM2(field(hectare), others)).toEqual([expect.closeTo(4900, 1), 0, expect.closeTo(10_000, 1)]);
   expect(trimmed(field(hectare), [field(hectare)])).toEqual([]);
+});
+
+test.each([1, 3000])('a border is cropped to each neighbour with no change in the overlap, at scale %d', (scale) => {
+  const coordinate = fc.integer({ min: -500, max: 500 }).map((m) => m * scale);
+  const scribble = fc.array(fc.tuple(coordinate, coordinate), { minLength: 3, maxLength: 30 });
+  const property = fc.property(scribble, fc.tuple(coordinate, coordinate), (route, [eastM, northM]) => {
+    const [large, small] = [field(route), field(shifted(box(0, 0, 60 * scale, 40 * scale), eastM, northM))];
+    const uncroppedM2 = netGround(small).areaM2 - difference(netGround(small), [netGround(large)]).areaM2;
+    for (const [commonM2] of [overlapsM2(large, [small]), overlapsM2(small, [large])])
+      expect(Math.abs(commonM2 - uncroppedM2) / scale ** 2).toBeLessThan(0.5);
+  });
+  fc.assert(property, { seed: 31, numRuns: 60 });
 });
 
 test.each([

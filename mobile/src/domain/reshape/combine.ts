@@ -1,5 +1,7 @@
 // What two or more shapes make together.
 import type { Part } from '@/types/shape';
+import { once } from '@/utils/once';
+import { createRemover } from '../geodesy/cropping';
 import { difference, union } from '../geodesy/overlay';
 import { createPartMaker, netGround, SHARED_M } from './ground';
 
@@ -16,8 +18,11 @@ export function trimmed(shape: Part[], neighbours: Part[][]): Part[] {
 /** The ground that `shape` has in common with each of `others`; 0 where it is no more than a shared border. */
 export function overlapsM2(shape: Part[], others: Part[][]): number[] {
   const ground = netGround(shape);
+  const withoutShape = once(() => createRemover(ground, SHARED_M));
   return others.map(netGround).map((other) => {
-    const commonM2 = ground.areaM2 - difference(ground, [other], SHARED_M).areaM2;
-    return commonM2 > SHARED_M * Math.sqrt(Math.min(ground.areaM2, other.areaM2)) ? commonM2 : 0;
+    const [smaller, withoutLarger] =
+      other.areaM2 < ground.areaM2 ? [other, withoutShape()] : [ground, createRemover(other, SHARED_M)];
+    const commonM2 = smaller.areaM2 - withoutLarger(smaller).areaM2;
+    return commonM2 > SHARED_M * Math.sqrt(smaller.areaM2) ? commonM2 : 0;
   });
 }
