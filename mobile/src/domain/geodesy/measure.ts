@@ -1,6 +1,7 @@
 import type { LatLon, Patch } from '@/types/geometry';
 import type { Figures, MeasurementKind, Point } from '@/types/measurement';
 import type { Part } from '@/types/shape';
+import { oncePer } from '@/utils/once';
 import { sumOf } from '@/utils/sumOf';
 import { enclose, type Enclosure } from './enclosure';
 import { distanceM } from './geodesic';
@@ -22,9 +23,7 @@ export interface TalliedRing {
   enclosure: Enclosure | null;
 }
 
-type TracedRing = TalliedRing & { ground: Ground };
-
-function traceRing(kind: MeasurementKind, points: Point[]): TracedRing {
+function traceRing(kind: MeasurementKind, points: Point[]): TalliedRing & { ground: Ground } {
   const tally = tallyOf(kind, points);
   if (kind === 'distance') return { tally, enclosure: null, ground: NO_GROUND };
   const enclosure = enclose(points, tally.meanAccuracyM());
@@ -35,15 +34,14 @@ function traceRing(kind: MeasurementKind, points: Point[]): TracedRing {
 }
 
 /** A ring's points never change. So an edit traces only the ring that it replaces, and Finish and Offset trace none again. */
-const tracedRings = { area: new WeakMap<Point[], TracedRing>(), distance: new WeakMap<Point[], TracedRing>() };
+const traceOnce = {
+  area: oncePer((points: Point[]) => traceRing('area', points)),
+  distance: oncePer((points: Point[]) => traceRing('distance', points)),
+};
 
 /** A part is its outline's ground less its cut-outs', and a shape is the ground that any part covers. */
 export function traceShape(kind: MeasurementKind, parts: Part[]) {
-  const rings = mapRings(kind, parts, (points) => {
-    const traced = tracedRings[kind].get(points) ?? traceRing(kind, points);
-    tracedRings[kind].set(points, traced);
-    return traced;
-  });
+  const rings = mapRings(kind, parts, traceOnce[kind]);
   const grounds = mapRings(kind, rings, ({ ground }) => ground);
   const net = union(grounds.map(({ outline, cutouts }) => difference(outline, cutouts)));
   const gross = grounds.some(({ cutouts }) => cutouts.length > 0) ? union(grounds.map(({ outline }) => outline)) : net;

@@ -1,7 +1,7 @@
 import { areaPaths, EndType, inflatePaths, JoinType } from 'clipper2-ts';
 import fc from 'fast-check';
 import { box, partsByHand } from '@test/rings';
-import { byHand, lap, noisyTrack, ORIGIN } from '@test/tracks';
+import { byHand, lap, lobed, noisyTrack, normalsFrom, ORIGIN } from '@test/tracks';
 import { measure } from '../geodesy/measure';
 import { onePart } from '../geodesy/parts';
 import { ringOf } from '../geodesy/ring';
@@ -70,4 +70,24 @@ test.each([3, -3, 15])('a walk moved by %d m has no loops or spikes, and keeps i
   const walk = outline.map(project);
   const gapM = (point) => Math.min(...walk.map((a, k) => distanceToSegment(point, a, walk.at(k - 1))));
   expect(Math.max(...parts[0].outline.map(project).map(gapM))).toBeLessThan(1.25 * Math.abs(byM));
+});
+
+test('a jittery outline ends up just beyond the round offset of clipper2-ts, however far it is moved', () => {
+  const distance = fc.integer({ min: -40, max: 120 }).filter((byM) => byM !== 0);
+  const property = fc.property(fc.nat(), distance, (seed, byM) => {
+    const normal = normalsFrom(seed);
+    const route = lobed(90, 500)
+      .slice(1)
+      .map((corner) => corner.map((m) => m + 0.3 * normal()));
+    const outline = byHand(route).map((point) => ({ ...point, accuracyM: 0.5 }));
+    const inMm = [outline.map(project).map(({ x, y }) => ({ x: Math.round(1000 * x), y: Math.round(1000 * y) }))];
+    // Rounding in steps of 45° reaches up to 8 % farther than a circle.
+    const [near, far] = [1000, 1083].map(
+      (mm) => areaPaths(inflatePaths(inMm, mm * byM, JoinType.Round, EndType.Polygon, 3, 5)) / 1e6,
+    );
+    const { areaM2 } = figuresOf(offsetShape(onePart(outline), byM));
+    expect(areaM2).toBeGreaterThan(Math.min(near, far) - 2);
+    expect(areaM2).toBeLessThan(Math.max(near, far) + 2);
+  });
+  fc.assert(property, { seed: 5, numRuns: 8 });
 });

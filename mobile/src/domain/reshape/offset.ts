@@ -27,43 +27,84 @@ const STRAIGHT = 0.02;
 /** A crumb or a pocket smaller than this is dropped, however exact the points. */
 const LEAST_PATCH_M2 = 0.1;
 
-/**
- * The ring with each edge moved `by` to its right. A new vertex has the place of the one that it was moved from. A turn
- * among others, between edges that `isJitter` finds short, is rounded, since a mitre there would be a spike.
- */
-function rawOffset(ring: Vertex[], by: number, isJitter: (before: number, after: number) => boolean): Vertex[] {
-  const count = ring.length;
-  const reach = Math.abs(by);
-  const lengths = ring.map((a, k) => distance(a, ring[(k + 1) % count]!));
-  const headings = ring.map((a, k) => Math.atan2(ring[(k + 1) % count]!.y - a.y, ring[(k + 1) % count]!.x - a.x));
-  // Positive where the moved edges part, and negative where they overlap.
-  const turns = ring.map((vertex, k) => {
-    const [before, after] = [ring[(k + count - 1) % count]!, ring[(k + 1) % count]!];
-    const dot = (vertex.x - before.x) * (after.x - vertex.x) + (vertex.y - before.y) * (after.y - vertex.y);
-    return Math.atan2(Math.sign(by) * cross(before, vertex, after), dot);
-  });
+interface Corner {
+  vertex: Vertex;
+  isRounded: boolean;
+  /** 0 if a straight edge leads here. If an arc does, the angle between it and its chord. */
+  bow: number;
+}
 
-  const moved: Vertex[] = [];
-  ring.forEach((vertex, k) => {
-    const [last, next] = [(k + count - 1) % count, (k + 1) % count];
-    const turn = turns[k]!;
-    const add = (turned: number, scale: number) => {
-      const heading = headings[last]! + Math.sign(by) * turned;
-      const [x, y] = [vertex.x + scale * by * Math.sin(heading), vertex.y - scale * by * Math.cos(heading)];
-      moved.push({ x, y, place: vertex.place });
+/** The angle from the direction `a` to `b` to the direction `c` to `d`, positive away from the side that `by` moves to. */
+function angleBetween(a: XY, b: XY, c: XY, d: XY, by: number): number {
+  const [x, y] = [b.x - a.x, b.y - a.y];
+  const left = x * (d.y - c.y) - y * (d.x - c.x);
+  return Math.atan2(by < 0 ? -left : left, x * (d.x - c.x) + y * (d.y - c.y));
+}
+
+/** A turn among others, between edges that `isJitter` finds short, is rounded, since a mitre there would be a spike. */
+function cornersOf(ring: Vertex[], isJitter: (before: number, after: number) => boolean): Corner[] {
+  const lengths = ring.map((vertex, k) => distance(ring.at(k - 1)!, vertex));
+  const turns = ring.map((vertex, k) =>
+    Math.abs(angleBetween(ring.at(k - 1)!, vertex, vertex, ring[k + 1] ?? ring[0]!, 1)),
+  );
+  return ring.map((vertex, k) => {
+    const next = (k + 1) % ring.length;
+    return {
+      vertex,
+      isRounded: isJitter(lengths[k]!, lengths[next]!) && turns.at(k - 1)! + turns[next]! > STRAIGHT,
+      bow: 0,
     };
-    const overlap = reach * Math.max(Math.sin(-turn), Math.tan(-turn / 2));
-    if (turn < 0 && 2 * overlap > Math.min(lengths[last]!, lengths[k]!)) {
+  });
+}
+
+/**
+ * Rolls a disc of radius `by` along the jitter, as in a Graham scan. A notch that the disc cannot enter does not shape
+ * the offset, and would only draw loops. The disc's arc takes its place, and is moved to a single point: its centre.
+ */
+function withNotchesBridged(corners: Corner[], by: number): Corner[] {
+  const kept: Corner[] = [];
+  for (const to of corners) {
+    while (to.isRounded && kept.length > 2) {
+      const from = kept[kept.length - 2]!;
+      const notch = kept[kept.length - 1]!;
+      const span = distance(from.vertex, to.vertex) / Math.abs(by);
+      if (!from.isRounded || !notch.isRounded || span === 0 || span > 1) break;
+      const bow = Math.asin(span / 2);
+      if (angleBetween(from.vertex, to.vertex, from.vertex, notch.vertex, by) + notch.bow < bow) break;
+      if (angleBetween(notch.vertex, to.vertex, from.vertex, to.vertex, by) + to.bow < bow) break;
+      kept.pop();
+      to.bow = bow;
+    }
+    kept.push(to);
+  }
+  return kept;
+}
+
+/** The ring with each edge moved `by` to its right. A new vertex has the place of the one that it was moved from. */
+function rawOffset(corners: Corner[], by: number): Vertex[] {
+  const moved: Vertex[] = [];
+  corners.forEach(({ vertex, isRounded, bow }, k) => {
+    const before = corners.at(k - 1)!.vertex;
+    const { vertex: after, bow: nextBow } = corners[k + 1] ?? corners[0]!;
+    const arriving = Math.atan2(vertex.y - before.y, vertex.x - before.x);
+    // Positive where the moved edges part, and negative where they overlap.
+    const turn = angleBetween(before, vertex, vertex, after, by) + bow + nextBow;
+    const add = (turned: number, scale: number) => {
+      const heading = arriving + Math.sign(by) * (turned - bow);
+      const x = vertex.x + scale * by * Math.sin(heading);
+      moved.push({ x, y: vertex.y - scale * by * Math.cos(heading), place: vertex.place });
+    };
+    const overlap = Math.abs(by) * Math.max(Math.sin(-turn), Math.tan(-turn / 2));
+    if (turn < 0 && (bow + nextBow > 0 || 2 * overlap > Math.min(distance(before, vertex), distance(vertex, after)))) {
       // The edges are too short to meet. A detour through the vertex keeps the winding numbers right.
-      add(0, 1);
+      if (bow === 0) add(0, 1);
       add(0, 0);
       add(turn, 1);
       return;
     }
-    const isRounded =
-      isJitter(lengths[last]!, lengths[k]!) && Math.abs(turns[last]!) + Math.abs(turns[next]!) > STRAIGHT;
     const steps = Math.max(1, Math.ceil(turn / (isRounded ? ROUNDING_STEP : MITRE_LIMIT)));
     for (let step = 0.5; step < steps; step++) add((turn * step) / steps, 1 / Math.cos(turn / steps / 2));
+    if (nextBow > 0) add(turn, 1);
   });
   return moved;
 }
@@ -86,7 +127,10 @@ function movedOutline(outline: Point[], byM: number): Part[] {
   const short = Math.min(Math.max(2 * Math.abs(byM), blurM), SIDE_SHARE * lengthM) / grid.unitM;
   // One short edge may be a step that was drawn on purpose. In a walk it is noise, as where it meets its closing edge.
   const isJitter = (...edges: number[]) => (blurM > 0 ? Math.min(...edges) : Math.max(...edges)) < short;
-  const rings = grid.rings.filter(canEnclose).map((ring) => rawOffset(ring, byM / grid.unitM, isJitter));
+  const by = byM / grid.unitM;
+  const rings = grid.rings
+    .filter(canEnclose)
+    .map((ring) => rawOffset(withNotchesBridged(cornersOf(ring, isJitter), by), by));
   const order = new Map<LatLon, number>(outline.map((point, k) => [point, k]));
 
   function pointsOf(loop: XY[]): Point[] {
