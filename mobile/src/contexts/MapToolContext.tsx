@@ -56,15 +56,17 @@ function useTool(setDrag: (drag: Drag | null) => void) {
           of: sketch,
           selection: withTapped(kind, sketch.parts, before?.of === sketch ? before.selection : null, vertex),
         })),
-      /** A tap may first have to read a neighbour's points. Neither the next tap nor Undo may overtake it. */
+      /** A tap may first have to read a neighbour's points. What the user does next must not overtake it. */
+      afterTaps: () => inTapOrder(async () => undefined),
       edit(edit: Edit | (() => Promise<Edit>)) {
         setDrag(null);
         say(null);
         const make = (ready: Edit) =>
           profiling ? setLine((before) => edited(before, ready, 'distance')) : void editDraft(ready);
         if (typeof edit === 'function') void inTapOrder(() => edit().then(make));
-        else if (edit.type === 'undo') void inTapOrder(async () => make(edit));
-        else make(edit);
+        // These were worked out from the shape on screen, whose points a waiting tap could renumber.
+        else if ('ring' in edit || 'selection' in edit || 'parts' in edit) make(edit);
+        else void inTapOrder(async () => make(edit));
       },
     }),
     [setDrag, say, inTapOrder, profiling, kind, sketch],

@@ -13,6 +13,7 @@ import { QueryProvider } from '@/contexts/QueryProvider';
 import { onePart } from '@/domain/geodesy/parts';
 import { LIFT_PX } from '@/domain/map/carry';
 import { toScreen } from '@/domain/map/viewport';
+import { useFinish } from '@/hooks/map/useFinish';
 import { editShape } from '@/services/measuring/drafts';
 import { read } from '@/services/storage/database';
 import { colors } from '@/theme';
@@ -55,7 +56,7 @@ const TOP = 120;
 
 const app: Record<string, any> = {};
 function Probe() {
-  const seen = { draft: useDraft(), tool: useMapTool(), shown: useToolShape(), aim: useMapAim() };
+  const seen = { draft: useDraft(), tool: useMapTool(), shown: useToolShape(), aim: useMapAim(), finish: useFinish() };
   useEffect(() => void Object.assign(app, seen));
   return null;
 }
@@ -159,21 +160,31 @@ test('quick taps close together each add a point, once, and do not zoom the map'
   expect(nativeMap().props.zoomEnabled).toBe(true);
 });
 
-test('Undo waits for a tap that is still reading its neighbour, and takes back that point', async () => {
-  await open(
-    SQUARE.slice(0, 2).map(([x]) => [x, 480]),
-    box(100, 100, 200, 200),
-  );
-  let release;
-  void read(() => new Promise((done) => (release = done)));
-  await tapMap([203, 203], [300, 400]);
-  await settle(() => app.tool.actions.edit({ type: 'undo' }));
-  await settle(release);
-  expect(pixels()).toEqual([
-    [100, 480],
-    [300, 480],
-    [200, 200],
-  ]);
+describe('two taps that are still reading their neighbour', () => {
+  const [DRAWN, SNAPPED, FREE] = [box(100, 480, 300, 520).slice(0, 2), [200, 200], [300, 400]];
+  async function tapAndThen(action) {
+    await open(DRAWN, box(100, 100, 200, 200));
+    let release;
+    void read(() => new Promise((done) => (release = done)));
+    await tapMap([203, 203], FREE);
+    await settle(() => void action());
+    await settle(release);
+  }
+
+  test.each([
+    [{ type: 'undo' }, [...DRAWN, SNAPPED]],
+    [{ type: 'clear' }, []],
+    [{ type: 'addCorner', point: pointsAt([[40, 300]])[0] }, [...DRAWN, SNAPPED, FREE, [40, 300]]],
+  ])('come before a later edit, case %#', async (edit, expected) => {
+    await tapAndThen(() => app.tool.actions.edit(edit));
+    expect(pixels()).toEqual(expected);
+  });
+
+  test('are in what Finish measures, so it does not ask for more points', async () => {
+    await tapAndThen(() => app.finish.finish());
+    expect(app.tool.message).toBeNull();
+    expect(app.finish.result.figures.pointCount).toBe(4);
+  });
 });
 
 test('a pan that comes back to its start, a slow nudge and a tap of two fingers add nothing', async () => {

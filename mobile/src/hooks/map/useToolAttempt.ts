@@ -10,6 +10,7 @@ export function useToolAttempt() {
   return (action: () => Promise<unknown>, failure: string) =>
     attempt(async () => {
       tick();
+      await actions.afterTaps();
       await action().catch((error) => actions.say(explain(error, failure)));
     });
 }
