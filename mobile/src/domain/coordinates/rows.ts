@@ -25,6 +25,9 @@ const EAST_COLUMN = columnNamed(`${LON}|EASTING`, 'ELX');
 const ZONE_COLUMN = /^(?:UTM[ _]?)?(?:ZONE|ZONA|FUSO|HUSO)/;
 const BOTH_AXES = new RegExp(`\\b(?:(${LAT})[ ,;/&|-]*${LON}|${LON}[ ,;/&|-]*${LAT})`);
 
+/** Brackets around several words hold a remark, such as "(north gate)", unless the words only name a hemisphere. */
+const REMARK = /\((?=[a-z]+[ -]+(?!lat|lon|hemi|(?:and )?(?:east|west|[ew])\))\w)/gi;
+
 /** What a place's numbers look like, and a title's or a date's do not. */
 const holdsCoordinate = (line: string): boolean =>
   /\d[.,]\d\d|\d[.,]\d+\D+\d+[.,]\d|\d{6}|\d ?[°º˚]|^[^a-z]*\d[^a-z]*$/i.test(withoutLinks(line)) ||
@@ -43,7 +46,7 @@ function readLine(line: string): Written | Problem {
   const beside = withoutLinks(line);
   if (/\(\d+(?:\.\d+|,\d{3,})\)/.test(beside))
     return { problem: 'A number in brackets may be negative or not. Write a minus.' };
-  const text = withPlainMarks(beside.replace(/"([^"°']*)"/g, '$1'))
+  const text = withPlainMarks(beside.replace(/"([^"°']*)"/g, '$1').replace(REMARK, ', '))
     .replace(BOTH_AXES, '')
     .replace(/;([NSEW])(?=;|$)/g, ' $1')
     .replace(/^[ ,;:]+|[ ,;.!]+$/g, '');
