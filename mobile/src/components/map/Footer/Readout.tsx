@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, type ComponentProps } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/shared/Button';
@@ -17,7 +18,7 @@ import {
 } from '@/domain/draft/wording';
 import { ringAt } from '@/domain/geodesy/parts';
 import { formatAreaDetail, formatLength, formatNumber, formatShortLength, type Units } from '@/domain/units';
-import { useSignal } from '@/hooks/usePosition';
+import { usePosition, useSignal } from '@/hooks/usePosition';
 import { useVertexHeight } from '@/hooks/useTerrain';
 import { colors, maxTextScale, space } from '@/theme';
 
@@ -40,11 +41,19 @@ export function useCompact(): boolean {
   return useMapTool().tapsAdd && height < TALL_PX && fontScale <= 1;
 }
 
+interface Props {
+  /** Shows until the open ring has a point. */
+  hint: string;
+  /** How exact Add my position would be. It stands above that button, on a line of its own if one is free. */
+  accuracy?: string;
+  readings: Reading[];
+}
+
 /**
- * The live figures of the shape in progress. `hint` shows until the open ring has a point. The offer to follow a
- * neighbour takes the room of the lesser figures, since on the map it would cover the next corner.
+ * The live figures of the shape in progress. The offer to follow a neighbour takes the room of the lesser figures, since
+ * on the map it would cover the next corner.
  */
-function Readout({ hint, readings }: { hint: string; readings: Reading[] }) {
+function Readout({ hint, accuracy, readings }: Props) {
   const { kind, sketch, selection, actions } = useMapTool();
   const { way } = useMapAim();
   const { shape } = useToolShape();
@@ -58,17 +67,18 @@ function Readout({ hint, readings }: { hint: string; readings: Reading[] }) {
     [kind, sketch, selection, units],
   );
   const prompt = selected ?? (ringAt(shape.parts, sketch.open).length === 0 && hint);
-  const mostLines = compact ? 2 : 3;
+  const small = compact || figures.areaM2 !== figures.grossAreaM2;
+  const mostLines = small && !compact ? 3 : 2;
   const details = [formatAreaDetail, formatCutOut, formatNotWalked].map((format) => format(figures, units));
   const lines = prompt ? [prompt] : details.filter(Boolean).slice(-mostLines);
-  const small = compact || figures.areaM2 !== figures.grossAreaM2;
+  if (accuracy && !selection) {
+    if (lines.length < mostLines) lines.push(accuracy);
+    else lines[0] += ` · ${accuracy}`;
+  }
   const height = HEADLINE_PX[compact ? 'compact' : 'full'] * Math.min(fontScale, maxTextScale.bar);
   const pills = [
     { label: 'Points', value: formatNumber(figures.pointCount) },
-    {
-      label: figures.perimeterM === null ? 'Length' : 'Perimeter',
-      value: formatLength(figures.perimeterM ?? figures.lengthM, units),
-    },
+    ...(figures.perimeterM === null ? [] : [{ label: 'Perimeter', value: formatLength(figures.perimeterM, units) }]),
     ...(way ? [] : readings),
   ];
   return (
@@ -78,7 +88,7 @@ function Readout({ hint, readings }: { hint: string; readings: Reading[] }) {
           <Text size="title" testID="live-size" tight>
             {formatLiveSize(shape, units)}
           </Text>
-          <Text size={small ? 'caption' : 'detail'} numberOfLines={small ? mostLines : 2} tight style={styles.detail}>
+          <Text size={small ? 'caption' : 'detail'} numberOfLines={mostLines} tight style={styles.detail}>
             {way ? '' : lines.join('\n')}
           </Text>
         </View>
@@ -127,11 +137,13 @@ export function DrawingReadout() {
     : (latelyPlaced(sketch)[0] ?? openRing(sketch).at(-1));
   const { units } = useSettings().settings;
   const metres = useVertexHeight(point);
+  const accuracyM = usePosition(useIsFocused())?.accuracyM ?? null;
   const drawing = useDraft().draft?.split ? 'Tap a line across the field' : 'Tap the map to add points';
   const hint = tool === 'profile' ? 'Tap the map to draw a line' : drawing;
   return (
     <Readout
       hint={isCutting(sketch) ? 'Tap round the ground to cut out' : hint}
+      accuracy={accuracyM === null ? 'No GPS' : `GPS ± ${formatAccuracy(accuracyM, units)}`}
       readings={[elevationOf(metres, units)]}
     />
   );
