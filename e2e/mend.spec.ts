@@ -124,6 +124,7 @@ test('Pause and Finish offer to end a walk where it closed, and a selected point
   ];
   await openWalk(phone, email, [...lap, [-200, -200], [2000, -300]], 2);
   await expect(phone.button('End where it closed: 4.00 ha')).toBeVisible();
+  expect((await phone.button('End where it closed: 4.00 ha').locator('../..').boundingBox()).height).toBeLessThan(70);
   await shoot(phone, 'went on');
   await phone.press('End where it closed: 4.00 ha');
   await expectPoints(phone, 401);

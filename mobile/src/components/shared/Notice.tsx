@@ -6,7 +6,8 @@ import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 
 interface Props {
-  text: string;
+  /** Left out where the action's label says it all. */
+  text?: string;
   icon?: IconName;
   action?: { label: string; onPress(): void };
   /** Puts the action under a long text instead of beside it. */
@@ -19,9 +20,13 @@ export function Notice({ text, icon = 'warning-amber', action, stacked, onDismis
   return (
     <View style={styles.notice}>
       <View style={[styles.row, action && !stacked && styles.wrapping]}>
-        <Icon name={icon} />
-        <AlertText text={text} bold tight style={styles.words} />
-        {action && !stacked && <Button {...action} />}
+        {!!text && (
+          <>
+            <Icon name={icon} />
+            <AlertText text={text} bold tight style={styles.words} />
+          </>
+        )}
+        {action && !stacked && <Button {...action} style={!text && styles.alone} />}
         {onDismiss && (
           <View style={styles.toEdge}>
             <IconButton icon="close" label="Dismiss notice" onPress={onDismiss} />
@@ -39,5 +44,6 @@ const styles = StyleSheet.create({
   // Only a button may drop to a second line. A short text would drop under its icon.
   wrapping: { flexWrap: 'wrap' },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  alone: { flexShrink: 1, paddingHorizontal: space.xs },
   toEdge: { margin: -space.s },
 });

@@ -8,7 +8,7 @@ import { openRing } from '@/domain/draft/sketch';
 import { formatSizeAfter } from '@/domain/draft/wording';
 import { editDraft } from '@/services/measuring/drafts';
 
-/** The notice for a paused walk that came back to its start and then went on, or `null`. */
+/** The offer for a paused walk that came back to its start and then went on, or `null`. */
 export function useEndAtClosure() {
   const { draft } = useDraft();
   const { units } = useSettings().settings;
@@ -18,12 +18,8 @@ export function useEndAtClosure() {
     if (!sketch || index === null) return null;
     const edit: Edit = { type: 'removeAfter', ring: sketch.open, index };
     return {
-      stacked: true,
-      text: 'The walk came back to its start, and then went on.',
-      action: {
-        label: `End where it closed: ${formatSizeAfter('area', sketch, edit, units)}`,
-        onPress: () => void editDraft(edit),
-      },
+      label: `End where it closed: ${formatSizeAfter('area', sketch, edit, units).replace(' ', '\u00a0')}`,
+      onPress: () => void editDraft(edit),
     };
   }, [sketch, units]);
 }

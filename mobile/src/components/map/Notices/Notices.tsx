@@ -63,7 +63,7 @@ export function Notices({ children }: { children: ReactNode }) {
       {(tool === 'gps' || (draft?.tool === 'gps' && draft.walk)) && <GpsNotices />}
       {tool === 'profile' && <TerrainNotice />}
       {closure && tool === 'gps' && !selection && (
-        <MapNotice topic="closure" dismissAs={`closure ${draft?.id} ${draft?.walk?.recordedMs}`} {...closure} />
+        <MapNotice topic="closure" dismissAs={`closure ${draft?.id} ${draft?.walk?.recordedMs}`} action={closure} />
       )}
       {draft && crossesAsDrawn(draft, shape) && (
         <MapNotice
