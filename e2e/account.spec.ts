@@ -205,6 +205,7 @@ test('on any screen the warning shows first, and repeated taps on "Request data 
     await phone.press('Request data deletion');
     await expect(phone.text(/This cannot be undone/)).toBeInViewport({ ratio: 1 });
     if (width < height) await expect(phone.button('Back up first')).toBeInViewport({ ratio: 1 });
+    await expect(phone.text('More below')).toHaveCount(height < 640 ? 1 : 0);
     for (let taps = 0; taps < 2 && (await phone.button('Cancel').isVisible()); taps++) {
       await pauseBeforeTap(phone.page, finger);
       await phone.page.touchscreen.tap(finger.x, finger.y);

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Control } from '@/components/shared/Control';
 import { FormScroll } from '@/components/shared/FormScroll';
+import { Icon } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
 import { colors, column, radius, space } from '@/theme';
 import { SheetLayer } from './SheetStack';
@@ -20,6 +21,26 @@ interface Props {
   children?: ReactNode;
 }
 
+/** Says when it goes on below, since a cut between two rows looks like the end. */
+function ScrollingContent({ children }: { children: ReactNode }) {
+  const [more, setMore] = useState(false);
+  return (
+    <View style={styles.shrinks}>
+      <FormScroll style={styles.content} onMoreBelow={setMore}>
+        {children}
+      </FormScroll>
+      {more && (
+        <View aria-hidden style={styles.more}>
+          <Text size="caption" bold maxFontSizeMultiplier={1}>
+            More below
+          </Text>
+          <Icon name="expand-more" size={16} />
+        </View>
+      )}
+    </View>
+  );
+}
+
 /** A bottom sheet, open while it is mounted. A sheet that opens over another must be its child. */
 export function Sheet({ title, onClose, keepsOpen, footer, scrolls = true, children }: Props) {
   const insets = useSafeAreaInsets();
@@ -34,7 +55,7 @@ export function Sheet({ title, onClose, keepsOpen, footer, scrolls = true, child
             </Text>
           </View>
           {scrolls ? (
-            <FormScroll style={styles.content}>{children}</FormScroll>
+            <ScrollingContent>{children}</ScrollingContent>
           ) : (
             <View style={[styles.content, styles.shrinks]}>{children}</View>
           )}
@@ -59,4 +80,16 @@ const styles = StyleSheet.create({
   title: { marginHorizontal: space.l, paddingBottom: space.s, borderBottomWidth: 1, borderColor: colors.rule },
   content: { gap: space.m, paddingHorizontal: space.l },
   shrinks: { flexShrink: 1 },
+  // In the gap under the content, so that nothing moves when it comes or goes.
+  more: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: -space.m,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.surface,
+  },
 });
