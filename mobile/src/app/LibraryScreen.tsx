@@ -29,7 +29,7 @@ export function LibraryScreen() {
           <IconButton icon="close" label="Clear selection" look="onDark" onPress={browser.clearSelection} />
         ) : (
           <>
-            <IconButton icon="sort" label="Sort" look="onDark" onPress={sort} />
+            {!browser.blank && <IconButton icon="sort" label="Sort" look="onDark" onPress={sort} />}
             <IconButton icon="create-new-folder" label="New folder" look="onDark" onPress={newFolder} />
             <IconButton icon="upload-file" label="Import" look="onDark" onPress={importMap} />
           </>

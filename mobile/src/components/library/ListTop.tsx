@@ -14,7 +14,7 @@ export function ListTop({ browser }: { browser: LibraryBrowser }) {
   const { list, here, failure } = browser;
   return (
     <View style={styles.top}>
-      <SearchBar text={browser.typed} onChange={browser.search} />
+      {!browser.blank && <SearchBar text={browser.typed} onChange={browser.search} />}
       {here && !list.shown?.search && <Breadcrumbs path={list.shown?.path ?? []} color="onDark" onGo={browser.goTo} />}
       {here && !!list.shown?.search && (
         <View style={styles.scope}>

@@ -26,7 +26,8 @@ export function useLibraryBrowser() {
   const actions = useLibraryActions();
   const { clearRemarks } = useUndo();
   const goToMap = useShowOnMap();
-  const [{ typed, folderId, target }, setPlace] = useState<Place>({ typed: '', folderId: null });
+  const [place, setPlace] = useState<Place>({ typed: '', folderId: null });
+  const { typed, folderId, target } = place;
   const list = useLibraryList({ search: searchKey(typed), folderId }, target);
   const { path = [], rows = [], search: searched = '' } = list.shown ?? {};
   const { current: selection, ...ticks } = useSelection({ search: searched, folderId: endOf(path) });
@@ -60,14 +61,19 @@ export function useLibraryBrowser() {
     duplicating,
     /** The folder that is listed or searched, where new things go. */
     here: path.at(-1),
+    /** Whether the whole library is empty, and so has nothing to search or sort. */
+    blank: list.shown?.skipped === 0 && rows.length === 0 && path.length === 0 && !typed && !searched,
     goTo,
     search,
     clearSelection,
     toggleOpen,
     showOnMap,
     goToRow(row: Pick<LibraryRow, 'id' | 'folderId'>) {
+      // A user who has gone elsewhere while the row's position was read stays there.
       const go = (position: number) =>
-        setPlace({ typed: '', folderId: row.folderId, target: { id: row.id, position } });
+        setPlace((now) =>
+          now === place ? { typed: '', folderId: row.folderId, target: { id: row.id, position } } : now,
+        );
       run(actions.positionOf(row).then(go));
     },
     searchEverywhere: () => setPlace({ typed, folderId: null }),
