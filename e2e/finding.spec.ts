@@ -89,6 +89,14 @@ test('a typed place is marked and stored as typed, and pasted corners are one st
   }
   await expect(guide).toContainText('572.1 m south (163°) of you');
   await expectAccessible(phone.page);
+  // The snackbar leaves the readout and its button free.
+  await phone.press('Discard');
+  await expect(phone.button('Undo')).toBeVisible();
+  await expect(async () => {
+    const [readout, undo] = [await guide.boundingBox(), await phone.button('Undo').boundingBox()];
+    expect(readout.y + readout.height).toBeLessThan(undo.y);
+  }).toPass({ timeout: 5000 });
+  await phone.press('Undo');
   await phone.press('Dismiss marked place');
   await expect(phone.page.getByLabel('Marked place')).toHaveCount(0);
   await finishAndSave(phone, 'Exact');

@@ -94,7 +94,7 @@ test('a deletion is announced, and purged after ten seconds in sight', async () 
   jest.setSystemTime(Date.now() + 86_400_000);
 
   await pass(5800);
-  expect(screen.getByText('1 s')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Seconds left')).toHaveAccessibilityValue({ now: 1 });
   expect(await storedNames()).toEqual(['Plot', 'Silva']);
   await pass(300);
   expect(await storedNames()).toEqual([]);

@@ -4,11 +4,13 @@ import { useState } from 'react';
 import { WeatherPlayer } from '@/components/conditions/WeatherPlayer';
 import { Page } from '@/components/shared/Page';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useHoldSnackbars } from '@/hooks/useScreenSpace';
 import type { StackRoutes } from '@/types/navigation';
 
 export function WeatherAnimationScreen({ route, navigation }: NativeStackScreenProps<StackRoutes, 'WeatherAnimation'>) {
   const [fullScreen, setFullScreen] = useState(false);
   useAndroidBack(fullScreen ? () => setFullScreen(false) : null);
+  useHoldSnackbars();
   return (
     <Page title="Weather animation" onBack={navigation.goBack} bare={fullScreen}>
       {fullScreen && <StatusBar style="light" hidden />}

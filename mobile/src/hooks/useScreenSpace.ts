@@ -28,6 +28,12 @@ const covers = createTally();
 export const useCoverScreen = (covering = true): void => covers.useShare(Number(covering));
 export const useScreenCovered = (): boolean => covers.useTotal() > 0;
 
+const withoutRoom = createTally();
+
+/** For a screen whose figures or controls the snackbars would hide. They wait, with their time, until it is left. */
+export const useHoldSnackbars = (): void => withoutRoom.useShare(1);
+export const useSnackbarsHeld = (): boolean => withoutRoom.useTotal() > 0;
+
 /** The bars that the snackbars stay above, in pixels. */
 export const { useShare: useClaimBottomBar, useTotal: useBottomBarsHeight } = createTally();
 

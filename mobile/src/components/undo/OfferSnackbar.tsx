@@ -1,13 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { IconButton } from '@/components/shared/IconButton';
-import { Text } from '@/components/shared/Text';
 import { useUndo } from '@/contexts/UndoContext';
 import { describeLater } from '@/domain/library/wording';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useCountdown } from '@/hooks/useCountdown';
-import { space } from '@/theme';
 import type { UndoOffer } from '@/types/library';
 import { Snackbar } from './Snackbar';
 
@@ -45,20 +42,10 @@ export function OfferSnackbar({ offer, shown, seen }: Props) {
       text={offer.summary}
       warning={describeLater(offer.alsoUndoes)}
       failure={failure}
-      shareLeft={leftMs / UNDO_MS}
+      clock={{ leftMs, totalMs: UNDO_MS }}
     >
-      <View style={styles.clock}>
-        {dismissible && <IconButton icon="close" label="Dismiss" onPress={end} />}
-        <Text size="caption" color="inkMuted" tight style={dismissible && styles.underIcon}>
-          {Math.ceil(leftMs / 1000)} s
-        </Text>
-      </View>
+      {dismissible && <IconButton icon="close" label="Dismiss" onPress={end} />}
       <Button label="Undo" onPress={takeBack} />
     </Snackbar>
   );
 }
-
-const styles = StyleSheet.create({
-  clock: { alignItems: 'center' },
-  underIcon: { position: 'absolute', bottom: -space.xs / 2, pointerEvents: 'none' },
-});

@@ -9,12 +9,11 @@ interface Props {
   warning?: string;
   /** Why the last tap did nothing. */
   failure?: string | null;
-  /** From 1 down to 0. */
-  shareLeft?: number;
+  clock?: { leftMs: number; totalMs: number };
   children: ReactNode;
 }
 
-export function Snackbar({ text, warning, failure, shareLeft = 0, children }: Props) {
+export function Snackbar({ text, warning, failure, clock, children }: Props) {
   return (
     <View role="group" aria-label={text} style={styles.snackbar}>
       <View style={styles.row}>
@@ -23,7 +22,17 @@ export function Snackbar({ text, warning, failure, shareLeft = 0, children }: Pr
       </View>
       {!!warning && <AlertText text={warning} size="caption" bold tight numberOfLines={2} />}
       {!!failure && <AlertText text={failure} color="danger" bold tight />}
-      <View style={[styles.timeLeft, { transform: [{ scaleX: shareLeft }] }]} />
+      {clock && (
+        <View
+          accessible
+          role="progressbar"
+          aria-label="Seconds left"
+          aria-valuemin={0}
+          aria-valuemax={clock.totalMs / 1000}
+          aria-valuenow={Math.ceil(clock.leftMs / 1000)}
+          style={[styles.timeLeft, { transform: [{ scaleX: clock.leftMs / clock.totalMs }] }]}
+        />
+      )}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/shared/Button';
 import { Text } from '@/components/shared/Text';
 import { useUndo } from '@/contexts/UndoContext';
-import { useBottomBarsHeight, useClaimSnackbarSpace, useSideBarsWidth } from '@/hooks/useScreenSpace';
+import { useBottomBarsHeight, useClaimSnackbarSpace, useSideBarsWidth, useSnackbarsHeld } from '@/hooks/useScreenSpace';
 import { useSnackbarsSeen } from '@/hooks/useSnackbarsSeen';
 import { colors, column, radius, space } from '@/theme';
 import { OfferSnackbar } from './OfferSnackbar';
@@ -18,7 +18,8 @@ const fitting = (roomPx: number) => Math.min(3, Math.floor(roomPx / 4 / SNACKBAR
 /** The open offers to undo, over whatever screen is showing. The newest is lowest, nearest the thumb. */
 export function UndoSnackbars() {
   const { offers, remarks, clearRemarks } = useUndo();
-  const seen = useSnackbarsSeen();
+  const held = useSnackbarsHeld();
+  const seen = useSnackbarsSeen() && !held;
   const bottom = Math.max(useBottomBarsHeight(), useSafeAreaInsets().bottom) + space.s;
   const [height, setHeight] = useState(0);
   useClaimSnackbarSpace(height);
@@ -27,7 +28,7 @@ export function UndoSnackbars() {
   const waiting = offers.length - Math.max(room, 1);
 
   return (
-    <View style={[styles.place, { bottom, right }]}>
+    <View style={[styles.place, { bottom, right }, held && styles.gone]}>
       <View style={styles.stack} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
         {waiting > 0 && (
           <Text size="caption" style={styles.waiting}>
@@ -49,6 +50,7 @@ export function UndoSnackbars() {
 
 const styles = StyleSheet.create({
   place: { position: 'absolute', left: 0, pointerEvents: 'box-none' },
+  gone: { display: 'none' },
   stack: {
     ...column,
     gap: space.xs,

@@ -3,6 +3,7 @@ import { IconButton } from '@/components/shared/IconButton';
 import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
 import { formatPlace, formatWayTo } from '@/domain/coordinates/wayTo';
+import { useSnackbarsHeight } from '@/hooks/useScreenSpace';
 import { colors, space } from '@/theme';
 import type { LatLon } from '@/types/geometry';
 import { LEGEND_BOTTOM_PX } from './Legend';
@@ -16,11 +17,15 @@ interface Props {
   onDismiss?(): void;
 }
 
-/** A place's coordinates and the way to it from the position dot, above the scale bar. Taps pass through its text. */
+/**
+ * A place's coordinates and the way to it from the position dot, above the scale bar and any snackbars. Taps pass
+ * through its text.
+ */
 export function PlaceGuide({ place, position, onDismiss }: Props) {
   const { units } = useSettings().settings;
+  const bottom = Math.max(LEGEND_BOTTOM_PX + SCALE_BAR_PX, useSnackbarsHeight() + space.m);
   return (
-    <View testID="place-guide" style={styles.guide}>
+    <View testID="place-guide" style={[styles.guide, { bottom }]}>
       <View style={styles.text}>
         <Text size="detail" color="onDark" tight>
           {formatPlace(place)}
@@ -43,7 +48,6 @@ const styles = StyleSheet.create({
   guide: {
     position: 'absolute',
     left: space.s,
-    bottom: LEGEND_BOTTOM_PX + SCALE_BAR_PX,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: space.xs,
