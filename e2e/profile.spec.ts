@@ -194,6 +194,7 @@ withoutTerrain('with no terrain a walk is profiled by its own heights, and says 
   await openStored(phone, email, 'distance', places, { method: 'gps' });
   await phone.press('Elevation profile');
   await expect(phone.text('these are the points’ own heights')).toBeVisible();
+  await expect(phone.button('Try again')).toBeHidden();
   await expectFigures(phone, 'm', { Minimum: 500, Maximum: 512, 'Total ascent': 12, 'Total descent': 4 }, 0);
 });
 

@@ -21,6 +21,7 @@ const map = L.map(document.body.appendChild(document.createElement('main')), {
   minZoom: 4,
   maxZoom: 9,
   attributionControl: false,
+  zoomControl: false,
   preferCanvas: true,
 });
 /** Greys the ground that the frame does not cover, which would otherwise read as dry. */

@@ -29,5 +29,7 @@ export function GapNotice({ profile, busy, onRetry }: Props) {
   const { gapCause } = profile;
   if (!gapCause) return null;
   const retry = { label: 'Try again', disabled: busy, onPress: onRetry };
-  return <Notice text={wordsFor(profile, gapCause)} action={gapCause === 'notCovered' ? undefined : retry} />;
+  // On a server with no terrain, the points' own heights are the usual profile and not a failure.
+  const settled = gapCause === 'notCovered' || (gapCause === 'noTerrain' && profile.fromPoints);
+  return <Notice text={wordsFor(profile, gapCause)} action={settled ? undefined : retry} />;
 }

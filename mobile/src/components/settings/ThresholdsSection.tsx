@@ -49,7 +49,7 @@ export function ThresholdsSection() {
   }
 
   function status() {
-    if (!edit) return submitted ? 'Thresholds saved.' : 'The flight summary is judged by these.';
+    if (!edit) return submitted ? 'Thresholds saved.' : '';
     return submitted && !thresholds ? 'Not saved: correct the marked fields above.' : 'Not saved yet.';
   }
 
@@ -83,10 +83,10 @@ export function ThresholdsSection() {
       />
       {unfolded && fields(SPACE_ROWS)}
       {failure && <Notice text={failure} />}
+      <Button label="Save thresholds" disabled={!edit} onPress={save} />
       <Text role="status" size="detail" color="inkMuted">
         {status()}
       </Text>
-      <Button label="Save thresholds" disabled={!edit} onPress={save} />
     </Section>
   );
 }

@@ -15,7 +15,7 @@ import { space, touchTarget } from '@/theme';
 export function SaveFolder() {
   const { draft, actions } = useDraft();
   const { chooseSaveFolder } = useLibraryActions();
-  const defaults = useSaveDefaults(draft?.kind ?? 'area').data;
+  const { data: defaults, isPending } = useSaveDefaults(draft?.kind ?? 'area');
   const { folderId = defaults?.folderId ?? null } = draft?.details ?? {};
   const path = useFolderPath(folderId).data ?? defaults?.path ?? [];
   const [picking, setPicking] = useState(false);
@@ -30,7 +30,7 @@ export function SaveFolder() {
       <Control aria-label={`Filing in ${formatPath(path)}`} onPress={() => setPicking(true)} style={styles.button}>
         <Icon name="folder" color="onDarkMuted" size={20} />
         <Text size="detail" color="onDark" numberOfLines={1} ellipsizeMode="head" tight style={styles.path}>
-          {formatPath(path)}
+          {isPending ? '' : formatPath(path)}
         </Text>
         <Icon name="expand-more" color="onDarkMuted" size={20} />
       </Control>

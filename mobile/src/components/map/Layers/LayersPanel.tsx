@@ -97,7 +97,7 @@ export function LayersPanel({ onClose }: { onClose(): void }) {
 
 const styles = StyleSheet.create({
   panel: { paddingHorizontal: space.m, borderTopWidth: 2, borderColor: colors.ink, backgroundColor: colors.surface },
-  top: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingVertical: space.xs },
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingVertical: space.s },
   grows: { flex: 1 },
   list: { paddingBottom: space.s },
   empty: { paddingTop: space.xs },
