@@ -25,6 +25,7 @@ jest.mock('@expo/vector-icons/MaterialIcons', () => 'Icon');
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 // Ground that rises by 1 m from each place asked for to the next.
 jest.mock('@/services/terrain/elevations', () => ({
+  findTerrain() {},
   elevationsAt: async (places) => places.map((_, index) => 500 + index),
   readTerrain: async (places) => ({ heightsM: places.map((_, index) => 500 + index), gapCause: null }),
 }));

@@ -11,7 +11,7 @@ import { emptyOutbox } from './shareFile';
 import { shareKml } from './shareKml';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('@/services/terrain/elevations', () => ({ elevationsAt: jest.fn() }));
+jest.mock('@/services/terrain/elevations', () => ({ findTerrain() {}, elevationsAt: jest.fn() }));
 
 const ANA = 'ana@farm.test';
 

@@ -3,6 +3,7 @@ import { groupByFolder, inFolderOrder } from '@/domain/folderGroups';
 import { writeKml } from '@/domain/kml/document';
 import { createPartsReader } from '@/services/storage/partsReader';
 import { completeHeights } from '@/services/terrain/completeHeights';
+import { findTerrain } from '@/services/terrain/elevations';
 import type { Measurement } from '@/types/measurement';
 import type { Part } from '@/types/shape';
 import { inTime } from '@/utils/inTime';
@@ -17,12 +18,13 @@ const TERRAIN_WAIT_MS = 4000;
 function createHeightsReader(measurements: Measurement[], signal?: AbortSignal) {
   const readParts = createPartsReader(measurements);
   const pause = createTimeSlicer(signal);
+  const terrain = findTerrain();
   let stalled = false;
   return async (measurement: Measurement): Promise<Part[]> => {
     const parts = await readParts(measurement);
     const completed = stalled
       ? null
-      : await inTime(completeHeights({ id: measurement.shapeId, parts }), TERRAIN_WAIT_MS);
+      : await inTime(completeHeights({ id: measurement.shapeId, parts }, terrain), TERRAIN_WAIT_MS);
     stalled = !completed;
     await pause();
     return completed ?? parts;

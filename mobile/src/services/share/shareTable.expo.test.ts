@@ -7,7 +7,7 @@ import { shareKml } from './shareKml';
 import { shareTable } from './shareTable';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('@/services/terrain/elevations', () => ({ elevationsAt: async () => [] }));
+jest.mock('@/services/terrain/elevations', () => ({ findTerrain() {}, elevationsAt: async () => [] }));
 
 async function twoSeasonsOf(account) {
   const plot = (westM) => ({ parts: partsByHand([[box(westM, 0, westM + 100, 100)]]) });

@@ -48,6 +48,8 @@ async function setUp(db: SQLiteDatabase): Promise<void> {
   );
   // The log would otherwise keep the size of the largest write, and Android counts it against the backup's quota.
   await db.execAsync(`PRAGMA journal_size_limit = ${LOG_LIMIT_BYTES}`);
+  // Up to 32 MB. With the usual 2 MB, a change to a large library writes out each page, and reads it back, many times.
+  await db.execAsync('PRAGMA cache_size = -32000');
   // A browser has no WAL. It would take another file for each journal, and count room for all of them.
   const log = await db.getFirstAsync<{ journal_mode: string }>('PRAGMA journal_mode');
   if (log?.journal_mode === 'delete') await db.execAsync('PRAGMA journal_mode = TRUNCATE');
