@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { FARM_GEOJSON, FARM_GPX, FARM_LAYER } from '@test/boundaryFiles';
 import { FARM_KML, zipOf } from '@test/kmlFiles';
-import { readWhole, refusalIn } from '@test/readBoundaries';
+import { readWhole, refusalIn, sourceOf } from '@test/readBoundaries';
 import { BoundaryRefusal } from './refusals';
+import { surveyBoundaries } from './survey';
 
 const check = (arbitrary, predicate) =>
   fc.assert(fc.asyncProperty(arbitrary, predicate), { seed: 16, numRuns: 60, unbiased: true });
@@ -53,5 +54,16 @@ test.each(WITHOUT_CHECKSUM)(
     const countIn = ({ shapes, totals }) => shapes.length + totals.pins + totals.tooFewPoints + totals.noGround;
     const count = countIn(await readWhole(wrap(file)));
     await check(corrupted(file), (bytes) => refusedOr(wrap(bytes), (result) => expect(countIn(result)).toBe(count)));
+  },
+);
+
+test.each([...ZIPS, ...WITHOUT_CHECKSUM])(
+  'a whole %s that is read again gives the shapes that were held',
+  async (_, bytes, wrap) => {
+    const { measureAll } = await surveyBoundaries(sourceOf(wrap(bytes)));
+    const [held, again] = [[], []];
+    for (const found of [held, again]) found.push(await measureAll((shapes) => void found.push(...shapes)));
+    expect(held.length).toBeGreaterThan(2);
+    expect(again).toEqual(held);
   },
 );

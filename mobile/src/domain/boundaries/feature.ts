@@ -27,8 +27,8 @@ export interface Feature {
   hidden?: boolean;
   isPin: boolean;
   /**
-   * `null` if it has no polygon or line. It is called only in the second reading: moving points to WGS84 takes time,
-   * and a GeoJSON may name its system last.
+   * `null` if it has no polygon or line. It is called only after the first reading: moving points to WGS84 takes
+   * time, and a GeoJSON may name its system last.
    */
   geometry: (() => Geometry) | null;
 }
@@ -42,5 +42,5 @@ export interface Listener {
   onPiece(share: number): Promise<void>;
 }
 
-/** One KML, GPX or GeoJSON, or the files of one shapefile. It is read twice. */
+/** One KML, GPX or GeoJSON, or the files of one shapefile. It may be read more than once. */
 export type ReadLayer = (listener: Listener) => Promise<void>;

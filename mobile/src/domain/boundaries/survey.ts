@@ -63,11 +63,16 @@ function measureShape(shape: FileShape, totals: Totals) {
 
 const isHidden = (folder: FileFolder | null): boolean => !!folder && (folder.hidden || isHidden(folder.parent));
 
+/** The shapes of a file up to this size are held in memory until they are measured. A larger one is read again. */
+const BYTES_HELD = 10 * 2 ** 20;
+
 async function survey(source: ByteSource, onPiece?: (share: number) => Promise<void>) {
   const { layers, otherFiles } = await layersIn(source);
   const learnt = new Map(
     layers.map((layer) => [layer, { folders: new Map<number, FileFolder>(), namer: createNamer() }]),
   );
+  const isHeld = sumOf(layers, ({ sizeBytes }) => sizeBytes) <= BYTES_HELD;
+  const held: Parameters<OnShapes>[] = [];
   let shapeCount = 0;
   const leftOut = await readLayers(layers, (shapes, share) => {
     for (const { layer, folder, attributes } of shapes) {
@@ -76,13 +81,19 @@ async function survey(source: ByteSource, onPiece?: (share: number) => Promise<v
       namer.see(attributes);
     }
     shapeCount += shapes.length;
+    if (isHeld) held.push([shapes, share]);
     return onPiece?.(share);
   });
   if (shapeCount === 0) throw noShapes();
 
+  async function readAgain(onShapes: OnShapes): Promise<void> {
+    if (held.length === 0) await readLayers(layers, onShapes);
+    while (held.length > 0) await onShapes(...held.shift()!);
+  }
+
   async function measureAll(onShapes: OnShapes<MeasuredShape>): Promise<Totals> {
     const totals = { ...emptyTotals(), ...leftOut, otherFiles: [...otherFiles, ...leftOut.otherFiles] };
-    await readLayers(layers, (shapes, share) => {
+    await readAgain((shapes, share) => {
       const kept: MeasuredShape[] = [];
       for (const shape of shapes) {
         const found = measureShape(shape, totals);
@@ -105,8 +116,8 @@ async function survey(source: ByteSource, onPiece?: (share: number) => Promise<v
 
 /**
  * Reads a KML, KMZ, zipped shapefile, GeoJSON or GPX through without measuring, so that a bad one is refused quickly,
- * every folder has its name, and the attribute that names the shapes is known. `measureAll` then reads it again, and
- * hands over its measured shapes a few at a time. Either can throw a `BoundaryRefusal`.
+ * every folder has its name, and the attribute that names the shapes is known. `measureAll` then hands over
+ * its measured shapes a few at a time. Either can throw a `BoundaryRefusal`.
  */
 export const surveyBoundaries: typeof survey = (source, onPiece) =>
   survey(source, onPiece).catch((error) => {

@@ -10,7 +10,10 @@ export async function completeHeights({ id, parts }: Shape, sources?: TerrainSou
   );
   if (lacking.length === 0) return parts;
 
-  const heightsM = await elevationsAt(lacking.map(({ point }) => point), sources);
+  const heightsM = await elevationsAt(
+    lacking.map(({ point }) => point),
+    sources,
+  );
   const found = lacking
     .map((place, index) => ({ ...place, elevM: heightsM[index] ?? null }))
     .filter(({ elevM }) => elevM !== null);
