@@ -61,6 +61,7 @@ function Readout({ hint, accuracy, readings }: Props) {
   const { fontScale } = useWindowDimensions();
   const compact = useCompact();
   const { figures } = shape;
+  const size = formatLiveSize(shape, units);
 
   const selected = useMemo(
     () => selection && describeSelection(kind, sketch, selection, units),
@@ -85,9 +86,11 @@ function Readout({ hint, accuracy, readings }: Props) {
     <View style={styles.row}>
       <View style={styles.figures}>
         <View style={[styles.row, { height }]}>
-          <Text size="title" testID="live-size" tight>
-            {formatLiveSize(shape, units)}
-          </Text>
+          <View accessible role="group" aria-label={kind === 'area' ? size : `Length ${size}`}>
+            <Text size="title" testID="live-size" tight>
+              {size}
+            </Text>
+          </View>
           <Text size={small ? 'caption' : 'detail'} numberOfLines={mostLines} tight style={styles.detail}>
             {way ? '' : lines.join('\n')}
           </Text>

@@ -3,7 +3,7 @@ import { Text } from '@/components/shared/Text';
 import { useSettings } from '@/contexts/SettingsContext';
 import { longClosingM, type Finished } from '@/domain/draft/finish';
 import { formatCutOut, formatNotWalked } from '@/domain/draft/wording';
-import { formatAreaDetail, formatCount, formatLength } from '@/domain/units';
+import { formatAreaDetail, formatCount, formatLength, formatSize } from '@/domain/units';
 import { useEndAtClosure } from '@/hooks/map/useEndAtClosure';
 
 /** The figures about to be saved, and whatever in them was not walked or is not plain to see. */
@@ -22,11 +22,7 @@ export function SaveSummary({ result }: { result: Finished }) {
   ];
   return (
     <>
-      {!!cutOut && (
-        <Text size="detail" bold>
-          {cutOut}
-        </Text>
-      )}
+      {!!cutOut && <Text size="detail" bold>{`${cutOut} = ${formatSize(figures, units)} net`}</Text>}
       <Text size="detail">{facts.filter(Boolean).join(' · ')}</Text>
       {closure && <Notice stacked text="The walk came back to its start, and then went on." action={closure} />}
       {result.leftOut && (
