@@ -3,10 +3,8 @@ import { downloadKml, openDetail, openStored, pointRow, showPoints } from './sup
 import { expect, test as withoutTerrain } from './support/fixtures';
 import { drawAndSave, goTo, mapView, offset, pill, square, tapPlaces } from './support/map';
 import type { Phone } from './support/phone';
-import { withTerrain, writeRidge } from './support/terrain';
+import { onRidge as test } from './support/terrain';
 import { tapOn } from './support/tap';
-
-const test = withTerrain(writeRidge);
 
 const OVER_THE_RIDGE = [offset(-400, 0), offset(100, 0)];
 

@@ -36,5 +36,3 @@ export function writeRidge(folder: string): string {
 
 /** Tests against a backend whose terrain is the ridge. */
 export const onRidge = withBackend((folder) => ({ TERRAIN: writeRidge(folder) }));
-
-export const withTerrain = (_) => onRidge;
