@@ -1,5 +1,5 @@
-// Lets a long border be compared with many small areas, each at a cost that goes by the points near it.
-import type { Box, XY } from '@/domain/plane';
+// Lets a long border be compared with many small areas, tracing for each only the stretch that lies near it.
+import { boxOf, grown, type Box, type Pair, type XY } from '@/domain/plane';
 import { canEnclose, GRID_REACH, onGrid, withLongEdgesSplit, type Vertex } from './grid';
 import { difference, groundOf, type Ground } from './overlay';
 import { bordersOf } from './ring';
@@ -29,17 +29,6 @@ function cropped(ring: Vertex[], box: Box): Vertex[] {
   return kept;
 }
 
-function boxAround(points: XY[], margin: number): Box {
-  const box = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
-  for (const { x, y } of points) {
-    box.minX = Math.min(box.minX, x - margin);
-    box.minY = Math.min(box.minY, y - margin);
-    box.maxX = Math.max(box.maxX, x + margin);
-    box.maxY = Math.max(box.maxY, y + margin);
-  }
-  return box;
-}
-
 /** A function that gives what is left of any ground without `removed`, as `difference` does. */
 export function createRemover(removed: Ground, sharedM: number): (kept: Ground) => Ground {
   if (removed.patches.length === 0) return (kept) => kept;
@@ -47,7 +36,8 @@ export function createRemover(removed: Ground, sharedM: number): (kept: Ground) 
   const margin = bowM(GRID_REACH * unitM) / unitM;
   return (kept) => {
     const corners = kept.patches.flatMap(({ outer }) => withLongEdgesSplit(outer).map(vertexAt));
-    const [near, far] = [boxAround(corners, margin), boxAround(corners, 2 * margin)];
+    const near = grown(boxOf(corners.map(({ x, y }): Pair => [x, y])), margin);
+    const far = grown(near, margin);
     // Holes stay holes, since they keep their direction.
     const patches = rings
       .map((ring) => cropped(ring, far))
