@@ -3,7 +3,7 @@ import geographiclib from 'geographiclib-geodesic';
 import { byHand, lap, lobed, noisyTrack, placeAt, repeated } from '@test/tracks';
 import { replay } from '@/domain/recording/fixWindow';
 import { distanceM } from './geodesic';
-import { measure } from './measure';
+import { measure, traceShape } from './measure';
 import { onePart } from './parts';
 import { ringOf } from './ring';
 
@@ -107,4 +107,12 @@ test('a real crossing is marked once, and the overlap where a walk closes is not
     expect(distanceM(crossings[0], placeAt(50, 50))).toBeLessThan(10);
     expect(walked([...lap(100), [10, 0]], seed).crossings).toEqual([]);
   }
+});
+
+test('the trace of a long ring is remembered for each kind, and that of a short one is not kept', () => {
+  const [long, short] = [lobed(100), lap(100)].map((route) => onePart(byHand(route)));
+  const traceOf = (parts, kind = 'area') => traceShape(kind, parts).rings[0].outline;
+  expect(traceOf(long)).toBe(traceOf(long));
+  expect(traceOf(long, 'distance').ground.areaM2).toBe(0);
+  expect(traceOf(short)).not.toBe(traceOf(short));
 });

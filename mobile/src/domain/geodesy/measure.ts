@@ -33,7 +33,10 @@ function traceRing(kind: MeasurementKind, points: Point[]): TalliedRing & { grou
   return ground.areaM2 < LEAST_AREA_M2 ? { tally, enclosure: null, ground: NO_GROUND } : { tally, enclosure, ground };
 }
 
-/** A ring's points never change. So an edit traces only the ring that it replaces, and Finish and Offset trace none again. */
+/** A shorter ring is quick to trace, and its trace would take more memory than its points: an import holds thousands. */
+const LEAST_REMEMBERED_POINTS = 100;
+
+/** A ring's points never change. So an edit traces no long ring but the one that it replaces, and Finish none. */
 const traceOnce = {
   area: oncePer((points: Point[]) => traceRing('area', points)),
   distance: oncePer((points: Point[]) => traceRing('distance', points)),
@@ -41,7 +44,9 @@ const traceOnce = {
 
 /** A part is its outline's ground less its cut-outs', and a shape is the ground that any part covers. */
 export function traceShape(kind: MeasurementKind, parts: Part[]) {
-  const rings = mapRings(kind, parts, traceOnce[kind]);
+  const rings = mapRings(kind, parts, (points) =>
+    points.length < LEAST_REMEMBERED_POINTS ? traceRing(kind, points) : traceOnce[kind](points),
+  );
   const grounds = mapRings(kind, rings, ({ ground }) => ground);
   const net = union(grounds.map(({ outline, cutouts }) => difference(outline, cutouts)));
   const gross = grounds.some(({ cutouts }) => cutouts.length > 0) ? union(grounds.map(({ outline }) => outline)) : net;
