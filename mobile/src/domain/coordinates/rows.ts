@@ -25,8 +25,14 @@ const EAST_COLUMN = columnNamed(`${LON}|EASTING`, 'ELX');
 const ZONE_COLUMN = /^(?:UTM[ _]?)?(?:ZONE|ZONA|FUSO|HUSO)/;
 const BOTH_AXES = new RegExp(`\\b(?:(${LAT})[ ,;/&|-]*${LON}|${LON}[ ,;/&|-]*${LAT})`);
 
-/** Brackets around several words hold a remark, such as "(north gate)", unless the words only name a hemisphere. */
-const REMARK = /\((?=[a-z]+[ -]+(?!lat|lon|hemi|(?:and )?(?:east|west|[ew])\))\w)/gi;
+/** Words that say how to read the numbers, such as "west of Greenwich", or that are all points of the compass. */
+const ABOUT_AXES = new RegExp(`\\b(?:${LAT}|${LON}|HEMI|GREENWICH|E[QC]UA[TD]OR|POSITIV)|^(?:\\W*(?:[NSEW]|AND)\\b)+$`);
+
+/** Any other words in brackets are a remark, such as "(north gate)". A comma keeps it from being read as a hemisphere. */
+const withRemarksApart = (text: string): string =>
+  text.replace(/\(([a-z]+[ -]+\w[^()]*)/gi, (all, words) =>
+    ABOUT_AXES.test(withPlainMarks(words)) ? all : `, ${words}`,
+  );
 
 /** What a place's numbers look like, and a title's or a date's do not. */
 const holdsCoordinate = (line: string): boolean =>
@@ -46,7 +52,7 @@ function readLine(line: string): Written | Problem {
   const beside = withoutLinks(line);
   if (/\(\d+(?:\.\d+|,\d{3,})\)/.test(beside))
     return { problem: 'A number in brackets may be negative or not. Write a minus.' };
-  const text = withPlainMarks(beside.replace(/"([^"°']*)"/g, '$1').replace(REMARK, ', '))
+  const text = withPlainMarks(withRemarksApart(beside.replace(/"([^"°']*)"/g, '$1')))
     .replace(BOTH_AXES, '')
     .replace(/;([NSEW])(?=;|$)/g, ' $1')
     .replace(/^[ ,;:]+|[ ,;.!]+$/g, '');
