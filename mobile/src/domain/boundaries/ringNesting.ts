@@ -1,39 +1,27 @@
-import { areaOf, boxOf, centreOf, type Pair } from '@/domain/plane';
+import { areaOf, boxOf, centreOf, crossingsOfRow, type Pair } from '@/domain/plane';
 import type { Point } from '@/types/measurement';
 import type { Part } from '@/types/shape';
 import { sumOf } from '@/utils/sumOf';
-
-/** The longitudes at which a ring crosses a parallel, from west to east. */
-function crossingsOf(ring: Point[], lat: number): number[] {
-  const lons: number[] = [];
-  let from = ring.at(-1)!;
-  for (const to of ring) {
-    if (from.lat > lat !== to.lat > lat) {
-      lons.push(from.lon + ((to.lon - from.lon) * (lat - from.lat)) / (to.lat - from.lat));
-    }
-    from = to;
-  }
-  return lons.sort((a, b) => a - b);
-}
 
 function describe(points: Point[]) {
   const pairs = points.map(({ lon, lat }): Pair => [lon, lat]);
   const box = boxOf(pairs);
   const lat = centreOf(box)[1];
-  const [west = NaN, east = NaN] = crossingsOf(points, lat);
+  const flat = pairs.map(([x, y]) => ({ x, y }));
+  const [west = NaN, east = NaN] = crossingsOfRow([flat], lat).map(({ x }) => x);
   // The shoelace formula.
   const turns = pairs.map(([x, y], index) => (x - pairs.at(index - 1)![0]) * (y + pairs.at(index - 1)![1] - 2 * lat));
   const clockwise = sumOf(turns, (turn) => turn) > 0;
   // A vertex would not do as the point inside, since a hole may touch its outline.
-  return { points, box, clockwise, inside: { lon: (west + east) / 2, lat }, part: null as Part | null };
+  return { points, flat, box, clockwise, inside: { lon: (west + east) / 2, lat }, part: null as Part | null };
 }
 
 type Ring = ReturnType<typeof describe>;
 
 /** By ray casting. */
-function holds({ points, box }: Ring, { lon, lat }: Ring['inside']): boolean {
+function holds({ flat, box }: Ring, { lon, lat }: Ring['inside']): boolean {
   const inBox = lon > box.minX && lon < box.maxX && lat > box.minY && lat < box.maxY;
-  return inBox && crossingsOf(points, lat).filter((crossing) => crossing < lon).length % 2 === 1;
+  return inBox && crossingsOfRow([flat], lat).filter(({ x }) => x < lon).length % 2 === 1;
 }
 
 /**
