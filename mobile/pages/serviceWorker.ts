@@ -10,18 +10,23 @@ declare const RELEASE_FILES: PrecacheEntry[];
 
 const TAKE_OVER = 'takeOver';
 
+/** It reloads only once the new worker is in charge. A page that is asked for during the change may never come. */
+const HANDOVER_PAGE = `<script>
+  navigator.serviceWorker.oncontrollerchange = () => location.reload();
+  navigator.serviceWorker.ready.then(({ waiting }) => (waiting ? waiting.postMessage('${TAKE_OVER}') : location.reload()));
+</script>`;
+
 // A new release waits until the app is closed, since the open page may still need the old one's files. But a browser
-// does not count a reload as closing, so if this is the only open page, it is made to reload again while the new release takes over.
+// does not count a reload as closing, so the only open page is answered with one that lets the new release take over.
 self.addEventListener('fetch', (event) => {
-  const { waiting } = self.registration;
-  if (!waiting || event.request.destination !== 'document' || new URL(event.request.url).pathname !== '/') return;
+  const { destination, url } = event.request;
+  if (!self.registration.waiting || destination !== 'document' || new URL(url).pathname !== '/') return;
   event.stopImmediatePropagation();
   event.respondWith(
     self.clients.matchAll().then(async (pages) => {
       if (pages.filter(({ frameType }) => frameType === 'top-level').length > 1)
         return (await matchPrecache('/index.html')) ?? fetch(event.request);
-      waiting.postMessage(TAKE_OVER);
-      return new Response('', { headers: { 'content-type': 'text/html', refresh: '0' } });
+      return new Response(HANDOVER_PAGE, { headers: { 'content-type': 'text/html' } });
     }),
   );
 });
