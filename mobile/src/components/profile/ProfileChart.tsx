@@ -52,7 +52,7 @@ export function ProfileChart({ samples, summary, units, marked, onMark }: Props)
           value={marked ?? 0}
           valueText={reading}
           max={last}
-          step={Math.ceil(last / STEPS_BY_KEY)}
+          step={Math.max(1, Math.round(last / STEPS_BY_KEY))}
           onChange={onMark}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           style={styles.chart}

@@ -13,14 +13,16 @@ export type SpotHeight = LatLon & { elevM: number };
 const FINE_STEPS = 5000;
 const LEAST_FINE_STEP_M = 2;
 const OUTLINE_POINTS = 1000;
+/** Heights are shown to a tenth of a metre. */
+const SHOWN_STEP_M = 0.1;
 
 const withHeights = <T extends LatLon>(places: T[], heightsM: (number | null)[]) =>
   places.map((place, index) => ({ ...place, elevM: heightsM[index] ?? null }));
 
-const known = (places: (LatLon & { elevM: number | null })[]) =>
-  places.filter((place): place is SpotHeight => place.elevM !== null);
+const known = <T extends { elevM: number | null }>(places: T[]) =>
+  places.filter((place): place is T & { elevM: number } => place.elevM !== null);
 
-function extremesOf(spots: SpotHeight[]) {
+function extremesOf<T extends SpotHeight>(spots: T[]) {
   if (spots.length === 0) return null;
   return {
     lowest: spots.reduce((lowest, spot) => (spot.elevM < lowest.elevM ? spot : lowest)),
@@ -48,22 +50,27 @@ async function readInside({ parts }: ProfiledShape, read: ReadTerrain) {
  */
 export async function readProfile(shape: ProfiledShape, read: ReadTerrain) {
   const lines = profileLines(shape.kind, shape.parts);
-  const charted = stationsAlong(lines);
-  const stations = charted.concat(stationsAlong(lines, FINE_STEPS, LEAST_FINE_STEP_M));
+  const regular = stationsAlong(lines);
+  const stations = regular.concat(stationsAlong(lines, FINE_STEPS, LEAST_FINE_STEP_M));
   const [terrain, within] = await Promise.all([read(stations), shape.kind === 'area' ? readInside(shape, read) : null]);
 
   const recordedM = stations.map((station) => station.recordedM);
   const isBlank = (heightsM: (number | null)[]) => heightsM.every((heightM) => heightM === null);
   const fromPoints = isBlank(terrain.heightsM) && !isBlank(recordedM);
   const heights = withHeights(stations, fromPoints ? recordedM : terrain.heightsM);
-  const samples = heights.slice(0, charted.length);
-  const along = extremesOf(known(fromPoints ? lines.flat() : heights));
+  const samples = heights.slice(0, regular.length);
   const summary = summarise(samples);
+  const sampled = extremesOf(known(heights));
+  const along = fromPoints ? extremesOf(known(lines.flat())) : sampled;
+  const straddled = Object.values(sampled ?? {}).filter(
+    ({ elevM }) => summary && (elevM < summary.minM - SHOWN_STEP_M || elevM > summary.maxM + SHOWN_STEP_M),
+  );
 
   const rim = fromPoints || !along ? [] : [along.lowest, along.highest];
   const inside = within && extremesOf(within.spots.concat(rim));
   return {
-    samples,
+    /** With the lowest and highest ground if they lie between two samples. Ascent and slope leave those out. */
+    samples: samples.concat(straddled).sort((a, b) => a.distM - b.distM),
     summary: summary && along && { ...summary, minM: along.lowest.elevM, maxM: along.highest.elevM },
     /** The lowest and highest ground within an area or on its boundary, and the share of it that terrain covers. */
     inside: inside && { ...inside, covered: within.covered },
