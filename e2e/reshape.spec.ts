@@ -96,6 +96,10 @@ test('exactly 10 ha are cut off, GDAL finds no gap or overlap, and Merge and Und
   await phone.press('Merge');
   await expect(phone.field('Notes')).toHaveValue('Limed');
   await shoot(phone, 'merge');
+  await phone.field('Notes').fill('Limed twice');
+  await phone.page.keyboard.press('Escape');
+  await phone.press('Keep editing');
+  await expect(phone.field('Notes')).toHaveValue('Limed twice');
   await tapOn(phone.page.getByRole('dialog').getByRole('button', { name: 'Merge' }));
   await expectListed(phone, ['Silva', 'North']);
   await expect(row(phone, 'North')).toContainText('39.00 ha');

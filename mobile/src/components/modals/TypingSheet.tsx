@@ -4,7 +4,7 @@ import { Sheet } from './Sheet';
 
 interface Props extends ComponentProps<typeof Sheet> {
   /** What to tell a user who would lose typed text by leaving, or `null` if there is none. */
-  warning: string | null;
+  warning?: string | null;
 }
 
 /** A sheet that asks before a tap outside it, or Back, drops what was typed. */

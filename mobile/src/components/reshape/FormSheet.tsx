@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Sheet } from '@/components/modals/Sheet';
+import { TypingSheet } from '@/components/modals/TypingSheet';
 import { Button } from '@/components/shared/Button';
 import { ButtonRow } from '@/components/shared/ButtonRow';
 import { Notice } from '@/components/shared/Notice';
@@ -9,13 +9,15 @@ interface Props {
   confirmLabel: string;
   busy?: boolean;
   failure?: string | null;
+  /** Said before Back drops what was typed. */
+  warning?: string | null;
   onConfirm(): void;
   onClose(): void;
   children: ReactNode;
 }
 
 /** A sheet of fields above Cancel and one other button. */
-export function FormSheet({ title, confirmLabel, busy, failure, onConfirm, onClose, children }: Props) {
+export function FormSheet({ title, confirmLabel, busy, failure, warning, onConfirm, onClose, children }: Props) {
   const footer = (
     <>
       {!!failure && <Notice text={failure} />}
@@ -26,8 +28,8 @@ export function FormSheet({ title, confirmLabel, busy, failure, onConfirm, onClo
     </>
   );
   return (
-    <Sheet keepsOpen {...{ title, onClose, footer }}>
+    <TypingSheet keepsOpen {...{ title, warning, onClose, footer }}>
       {children}
-    </Sheet>
+    </TypingSheet>
   );
 }

@@ -41,6 +41,7 @@ export function MergeSheet({ ids, onMerged, onClose }: Props) {
       title={`Merge ${formatCount((areas ?? ids).length, 'area')}`}
       confirmLabel="Merge"
       failure={isError ? 'They could not be read. Try again.' : (failure ?? (notesError && 'Shorten the notes first.'))}
+      warning={(typed.name ?? typed.notes) === undefined ? null : 'The areas have not been merged.'}
       onConfirm={() => attempt(confirm)}
       {...{ busy, onClose }}
     >

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Sheet } from '@/components/modals/Sheet';
+import { TypingSheet } from '@/components/modals/TypingSheet';
 import { Button } from '@/components/shared/Button';
 import { ButtonRow } from '@/components/shared/ButtonRow';
 import { Field } from '@/components/shared/Field';
@@ -37,7 +37,12 @@ export function KeepSheet({ view, onClose }: { view: Bounds; onClose(): void }) 
     </>
   );
   return (
-    <Sheet title="Keep this view offline" onClose={onClose} footer={footer}>
+    <TypingSheet
+      title="Keep this view offline"
+      warning={name === offeredName ? null : 'This view has not been kept.'}
+      onClose={onClose}
+      footer={footer}
+    >
       {isFetching && <Text>Working out its size…</Text>}
       {error && !isFetching && (
         <Notice
@@ -61,6 +66,6 @@ export function KeepSheet({ view, onClose }: { view: Bounds; onClose(): void }) 
           onChangeText={setTyped}
         />
       )}
-    </Sheet>
+    </TypingSheet>
   );
 }
