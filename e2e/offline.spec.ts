@@ -89,6 +89,11 @@ test('a kept farm serves with no backend and an empty browser cache', async ({ s
   await expect(await askToKeep(phone)).toContainText(/About [\d.]+ MB of imagery and terrain/);
   await expect(phone.field('Name')).toHaveValue('Silva');
   await phone.page.screenshot({ path: `${outputDir}/keep.png` });
+  await phone.field('Name').fill('Silva east');
+  await phone.page.keyboard.press('Escape');
+  await phone.press('Keep editing');
+  await expect(phone.field('Name')).toHaveValue('Silva east');
+  await phone.field('Name').fill('Silva');
   await phone.press('Keep');
   await expectKept(phone, 'Silva');
   await expectAccessible(phone.page);
