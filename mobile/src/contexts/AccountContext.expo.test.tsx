@@ -18,7 +18,7 @@ import { SettingsScreen } from '@/app/SettingsScreen';
 import { SignInScreen } from '@/app/SignInScreen';
 import { RefusedDeletion } from '@/components/settings/DeletionSheet';
 import { queueDeletion } from '@/services/auth/deletion';
-import { readDeletions } from '@/services/auth/deletionRequests';
+import { editDeletions, readDeletions } from '@/services/auth/deletionRequests';
 import { beforeSignOut } from '@/services/auth/signOutTasks';
 import { write } from '@/services/storage/database';
 import { countAccountRecords } from '@/services/storage/library/accountRecords';
@@ -257,6 +257,12 @@ async function haveDeletionRefused() {
   await screen.findByText(/^Your deletion request was not accepted/);
   backend.refusals = {};
 }
+
+test('a refusal that 0.3.0 stored without its e-mail is still told', async () => {
+  await haveDeletionRefused();
+  await act(() => editDeletions(([request]) => [{ ...request, account: '' }]));
+  await minutesLater(() => expect(screen.getByText(/delet/)).toHaveTextContent(/^The deletion .* was not accepted/));
+});
 
 test('a refused deletion is told to its owner alone, who finishes it on signing in', async () => {
   await haveDeletionRefused();

@@ -6,7 +6,7 @@ import { formatDayAndClock } from '@/utils/formatDate';
 /** After this long, somebody else may be holding the phone. */
 const SAME_READER_MS = 2 * 60_000;
 
-function noticeFor({ requestedAt, status, erasing }: DeletionRequest, nowMs: number) {
+function noticeFor({ account, requestedAt, status, erasing }: DeletionRequest, nowMs: number) {
   const own = nowMs - Date.parse(requestedAt) < SAME_READER_MS;
   const request = own ? 'Your deletion request' : `The deletion request of ${formatDayAndClock(requestedAt)}`;
   if (erasing) return { icon: 'delete-outline', text: `${request} is erasing its records from this device…` } as const;
@@ -24,10 +24,11 @@ function noticeFor({ requestedAt, status, erasing }: DeletionRequest, nowMs: num
       action,
     } as const;
   }
-  // Only the owner is told of a refusal.
-  const text = own
-    ? `${request} was not accepted, since your sign-in had ended. If the account still exists, sign in to finish it.`
-    : `Sign in to learn what became of the deletion request of ${formatDayAndClock(requestedAt)}.`;
+  // Only the owner is told of a refusal, unless it was stored with no e-mail to know the owner by.
+  const text =
+    own || !account
+      ? `${request} was not accepted, since that sign-in had ended. If the account still exists, sign in to finish it.`
+      : `Sign in to learn what became of the deletion request of ${formatDayAndClock(requestedAt)}.`;
   return { text, action };
 }
 
