@@ -7,7 +7,7 @@ import { doubleTapOn } from './support/tap';
 const dump = (phone) => withStorage(phone, (storage) => storage.dumpTables());
 
 const secondsLeft = async (phone, text) =>
-  Number(await snackbar(phone, text).getByRole('progressbar').getAttribute('aria-valuenow'));
+  parseInt(await snackbar(phone, text).getByRole('timer').getAttribute('aria-label'));
 
 const setVisibility = (phone, value) =>
   phone.page.evaluate((value) => {

@@ -94,7 +94,7 @@ test('a deletion is announced, and purged after ten seconds in sight', async () 
   jest.setSystemTime(Date.now() + 86_400_000);
 
   await pass(5800);
-  expect(screen.getByLabelText('Seconds left')).toHaveAccessibilityValue({ now: 1 });
+  expect(screen.getByRole('timer')).toHaveAccessibleName('1 s left');
   expect(await storedNames()).toEqual(['Plot', 'Silva']);
   await pass(300);
   expect(await storedNames()).toEqual([]);

@@ -25,11 +25,8 @@ export function Snackbar({ text, warning, failure, clock, children }: Props) {
       {clock && (
         <View
           accessible
-          role="progressbar"
-          aria-label="Seconds left"
-          aria-valuemin={0}
-          aria-valuemax={clock.totalMs / 1000}
-          aria-valuenow={Math.ceil(clock.leftMs / 1000)}
+          role="timer"
+          aria-label={`${Math.ceil(clock.leftMs / 1000)} s left`}
           style={[styles.timeLeft, { transform: [{ scaleX: clock.leftMs / clock.totalMs }] }]}
         />
       )}
