@@ -8,8 +8,11 @@ import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import manifest from '../package.json';
 import { buildPages } from './buildPages';
-import { buildServiceWorker } from './buildServiceWorker';
-import { makeInstallable } from './installable';
+
+// An install inside mobile/ runs this too. It lacks the libraries of the backend and the browser app, and needs neither.
+if (['ci', 'install'].includes(process.env.npm_command ?? '') && !existsSync('node_modules/fastify')) process.exit();
+const { buildServiceWorker } = await import('./buildServiceWorker');
+const { makeInstallable } = await import('./installable');
 
 const STAMP = 'dist/.sources';
 

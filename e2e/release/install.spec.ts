@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { removeFolder, startBackend, tempFolder } from '../support/backend';
@@ -38,3 +38,15 @@ for (const [name, source] of Object.entries(SOURCES)) {
     }
   });
 }
+
+test('npm ci works inside mobile/, and patches its libraries', () => {
+  const folder = tempFolder();
+  try {
+    execFileSync('git', ['clone', '--quiet', '.', folder]);
+    npm(join(folder, 'mobile'), 'ci', '--prefer-offline');
+    const patched = 'node_modules/react-native-maps/android/src/main/java/com/rnmaps/maps/MapTileProvider.java';
+    expect(readFileSync(join(folder, patched), 'utf8')).toContain('return fetchAndKeep(');
+  } finally {
+    removeFolder(folder);
+  }
+});
