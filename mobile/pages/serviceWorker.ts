@@ -10,8 +10,8 @@ declare const RELEASE_FILES: PrecacheEntry[];
 
 const TAKE_OVER = 'takeOver';
 
-/** It reloads only once the new worker is in charge. A page that is asked for during the change may never come. */
-const HANDOVER_PAGE = `<script>
+/** It asks for nothing, not even an icon, until the new worker is in charge: a request can stall the change. */
+const HANDOVER_PAGE = `<link rel="icon" href="data:,"><script>
   navigator.serviceWorker.oncontrollerchange = () => location.reload();
   navigator.serviceWorker.ready.then(({ waiting }) => (waiting ? waiting.postMessage('${TAKE_OVER}') : location.reload()));
 </script>`;
